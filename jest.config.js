@@ -1,0 +1,35 @@
+const expoPreset = require('jest-expo/jest-preset');
+
+const sharedSettings = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dist', '<rootDir>/.cache'],
+  transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+    pattern.replace('(?!(', '(?!(d3-|internmap|'),
+  ),
+};
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedSettings,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/__tests__/{screens,components,adapters}/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupPhone.ts'],
+  };
+}
+
+module.exports = {
+  // The first render of the router compiles every screen.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedSettings,
+      displayName: 'unit',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/__tests__/(screens|components|adapters)/'],
+    },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};

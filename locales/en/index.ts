@@ -1,0 +1,43 @@
+import account from './account.json';
+import careTeam from './careTeam.json';
+import common from './common.json';
+import customFoods from './customFoods.json';
+import devices from './devices.json';
+import diagnoses from './diagnoses.json';
+import errors from './errors.json';
+import food from './food.json';
+import labs from './labs.json';
+import medications from './medications.json';
+import nearby from './nearby.json';
+import nutrition from './nutrition.json';
+import recipes from './recipes.json';
+import reports from './reports.json';
+import research from './research.json';
+import search from './search.json';
+import settings from './settings.json';
+import today from './today.json';
+import trends from './trends.json';
+import wellbeing from './wellbeing.json';
+
+export const en = {
+  account,
+  careTeam,
+  common,
+  customFoods,
+  devices,
+  diagnoses,
+  errors,
+  food,
+  labs,
+  medications,
+  nearby,
+  nutrition,
+  recipes,
+  reports,
+  research,
+  search,
+  settings,
+  today,
+  trends,
+  wellbeing,
+};
