@@ -1,0 +1,30 @@
+/** USDA food group codes in display order. Their labels are `groups.<code>` in the search namespace. */
+export const FOOD_GROUP_CODES = [
+  '0900',
+  '1100',
+  '2000',
+  '1800',
+  '0800',
+  '2500',
+  '1900',
+  '1400',
+  '0400',
+  '0100',
+  '0600',
+  '0200',
+  '0300',
+  '1600',
+  '1200',
+  '2200',
+  '2100',
+  '3600',
+  '1500',
+  '0500',
+  '1300',
+  '1000',
+  '1700',
+  '0700',
+  '3500',
+] as const;
+
+export type FoodGroupCode = (typeof FOOD_GROUP_CODES)[number];
