@@ -1,0 +1,50 @@
+import type { AminoAcid, Meal, Nutrient, TargetNutrient } from '@/types/records';
+
+/** In display order. */
+export const AMINO_ACIDS = [
+  'phe',
+  'leu',
+  'met',
+  'ile',
+  'lys',
+  'val',
+] as const satisfies readonly AminoAcid[];
+
+export const NUTRIENTS = ['protein', 'kcal', ...AMINO_ACIDS] as const satisfies readonly Nutrient[];
+
+/** In the order of the rings on Today. */
+export const TARGET_NUTRIENTS = [
+  ...AMINO_ACIDS,
+  'protein',
+  'kcal',
+  'formula_protein',
+] as const satisfies readonly TargetNutrient[];
+
+export type NutrientUnit = 'kcal' | 'g' | 'mg';
+
+export const NUTRIENT_UNITS: Record<TargetNutrient, NutrientUnit> = {
+  kcal: 'kcal',
+  protein: 'g',
+  formula_protein: 'g',
+  ile: 'mg',
+  leu: 'mg',
+  lys: 'mg',
+  met: 'mg',
+  phe: 'mg',
+  val: 'mg',
+};
+
+/** A contribution is rounded to 1 kcal, 0.1 g or 1 mg. */
+export const UNIT_DECIMAL_COUNTS: Record<NutrientUnit, number> = { kcal: 0, g: 1, mg: 0 };
+
+export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const satisfies readonly Meal[];
+
+export const GRAMS_PER_OUNCE = 28.349523125;
+
+export function isAminoAcid(nutrient: TargetNutrient): nutrient is AminoAcid {
+  return NUTRIENT_UNITS[nutrient] === 'mg';
+}
+
+export function isMeal(value: unknown): value is Meal {
+  return MEALS.some((meal) => meal === value);
+}

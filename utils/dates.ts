@@ -1,0 +1,88 @@
+import dayjs from 'dayjs';
+
+import type { Instant, LocalDate, LocalTime } from '@/types/dates';
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+const DAYS_PER_WEEK = 7;
+/** 1970-01-01 was a Thursday. */
+const EPOCH_WEEKDAY = 4;
+
+/** An instant in any form: a Date, epoch milliseconds or an ISO 8601 string. */
+type TimeInput = Date | number | Instant;
+
+/**
+ * Days since 1970-01-01. Calendar arithmetic uses day numbers: no time zone takes part, and
+ * loops over a year of dates allocate no dayjs objects.
+ */
+export function toDayNumber(date: LocalDate): number {
+  const [year, month, day] = [date.slice(0, 4), date.slice(5, 7), date.slice(8, 10)];
+  return Date.UTC(Number(year), Number(month) - 1, Number(day)) / MILLISECONDS_PER_DAY;
+}
+
+export function fromDayNumber(dayNumber: number): LocalDate {
+  return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
+}
+
+export function isLocalDate(value: unknown): value is LocalDate {
+  if (typeof value !== 'string' || !/^\d{4}-\d{2}-\d{2}$/.test(value)) return false;
+  return fromDayNumber(toDayNumber(value)) === value;
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return fromDayNumber(toDayNumber(date) + dayCount);
+}
+
+/** Negative when `to` is before `from`. */
+export function getDaysBetween(from: LocalDate, to: LocalDate): number {
+  return toDayNumber(to) - toDayNumber(from);
+}
+
+/** Every date from `from` to `to`, both included. */
+export function listDates(from: LocalDate, to: LocalDate): LocalDate[] {
+  const firstDayNumber = toDayNumber(from);
+  const length = Math.max(0, getDaysBetween(from, to) + 1);
+  return Array.from({ length }, (_, index) => fromDayNumber(firstDayNumber + index));
+}
+
+/** 0 is Sunday. */
+export function getWeekday(date: LocalDate): number {
+  const weekday = (toDayNumber(date) + EPOCH_WEEKDAY) % DAYS_PER_WEEK;
+  return (weekday + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+}
+
+/** The Monday on or before `date`. */
+export function getWeekStart(date: LocalDate): LocalDate {
+  return addDays(date, -((getWeekday(date) + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK));
+}
+
+/** Completed years. A 29 February birthday falls on 1 March in a common year. */
+export function getAgeInYears(birthDate: LocalDate, onDate: LocalDate): number {
+  const yearCount = Number(onDate.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  return onDate.slice(5) < birthDate.slice(5) ? yearCount - 1 : yearCount;
+}
+
+/** The date on the phone's wall clock at `time`. */
+export function toLocalDate(time: TimeInput): LocalDate {
+  return dayjs(time).format('YYYY-MM-DD');
+}
+
+/** The time on the phone's wall clock at `time`. */
+export function toLocalTime(time: TimeInput): LocalTime {
+  return dayjs(time).format('HH:mm');
+}
+
+export function toInstant(time: TimeInput): Instant {
+  return dayjs(time).toISOString();
+}
+
+/**
+ * The moment when the phone's wall clock shows `date` and `time`, with the UTC offset of that
+ * date. The default is noon, because some daylight-saving changes skip midnight.
+ */
+export function toWallClockDate(date: LocalDate, time: LocalTime = '12:00'): Date {
+  return dayjs(`${date}T${time}`).toDate();
+}
+
+export function toWallClockInstant(date: LocalDate, time: LocalTime): Instant {
+  return toInstant(toWallClockDate(date, time));
+}
