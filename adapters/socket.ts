@@ -1,0 +1,10 @@
+import type { Socket, SocketListener } from '@/types/services';
+
+export function openSocket(url: string, listener: SocketListener): Socket {
+  const socket = new WebSocket(url);
+  socket.onopen = () => listener.onOpen();
+  socket.onmessage = (event) => listener.onMessage(String(event.data));
+  // A failed connection also ends in a close event, so errors need no handler of their own.
+  socket.onclose = () => listener.onClose();
+  return socket;
+}
