@@ -48,3 +48,16 @@ export function isAminoAcid(nutrient: TargetNutrient): nutrient is AminoAcid {
 export function isMeal(value: unknown): value is Meal {
   return MEALS.some((meal) => meal === value);
 }
+
+export function mapAminoAcids<Value>(
+  getValue: (aminoAcid: AminoAcid) => Value,
+): Record<AminoAcid, Value> {
+  return {
+    ile: getValue('ile'),
+    leu: getValue('leu'),
+    lys: getValue('lys'),
+    met: getValue('met'),
+    phe: getValue('phe'),
+    val: getValue('val'),
+  };
+}

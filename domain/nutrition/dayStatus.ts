@@ -1,0 +1,28 @@
+import type { Disorder, Portion, TargetNutrient } from '@/types/records';
+
+import { type ActiveTarget, getPrimaryNutrient } from './targets';
+import { getTargetStatus, type TargetStatus } from './targetStatus';
+
+export interface DayStatus {
+  primaryNutrient: TargetNutrient;
+  /** Null when the profile has no target for `primaryNutrient`. */
+  primaryStatus: TargetStatus | null;
+  /** One for each target, with `primaryStatus` first. */
+  statuses: TargetStatus[];
+}
+
+export function getDayStatus(
+  portions: readonly Portion[],
+  targets: readonly ActiveTarget[],
+  disorder: Disorder,
+): DayStatus {
+  const primaryNutrient = getPrimaryNutrient(targets, disorder);
+  const statuses = targets.map((target) => getTargetStatus(portions, target));
+  const primaryStatus = statuses.find(({ target }) => target.nutrient === primaryNutrient) ?? null;
+  const otherStatuses = statuses.filter((status) => status !== primaryStatus);
+  return {
+    primaryNutrient,
+    primaryStatus,
+    statuses: primaryStatus ? [primaryStatus, ...otherStatuses] : otherStatuses,
+  };
+}

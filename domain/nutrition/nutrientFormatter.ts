@@ -1,0 +1,116 @@
+import type { TFunction } from 'i18next';
+
+import { NUTRIENT_UNITS } from '@/constants/nutrients';
+import type { EntityData, Portion, TargetNutrient } from '@/types/records';
+import type { Formatter } from '@/utils/format';
+import { floorDecimal } from '@/utils/rounding';
+
+import type { Allowance } from './allowance';
+import { type Amount, ZERO_AMOUNT } from './amounts';
+import { isUndetermined, type TargetStatus } from './targetStatus';
+
+export interface NutrientFormatter {
+  /** "mg", or "exch." when the profile counts `nutrient` in exchanges. */
+  getUnit(nutrient: TargetNutrient): string;
+  /** "≈184+", without the unit. A plain number is taken as exact. */
+  formatValue(nutrient: TargetNutrient, amount: Amount | number): string;
+  /** "≈184+ mg", or "Unknown" when no part of the amount is known. */
+  formatAmount(nutrient: TargetNutrient, amount: Amount | number): string;
+  /** The distance to the target in either direction, such as "116 mg". */
+  formatDifference(status: TargetStatus): string;
+  /** "116 mg left", "10 mg over", "20 g to go", "Reached" or "Enter a value". */
+  formatRemaining(status: TargetStatus): string;
+  /** "Up to 133 g today", or null when there is nothing to say. */
+  formatAllowance(allowance: Allowance, isToday: boolean): string | null;
+  formatGrams(grams: number): string;
+  /** "80 g", "1 cup · 122 g" or "2 × 1 cup · 244 g". */
+  formatPortion(portion: Pick<Portion, 'grams' | 'serving'>): string;
+}
+
+export function isWhollyUnknown(amount: Amount): boolean {
+  return amount.hasUnknown && amount.value === 0;
+}
+
+/** Pass no `exchangeUnits` to print milligrams whatever the profile counts in. */
+export function createNutrientFormatter(
+  format: Formatter,
+  t: TFunction<'nutrition'>,
+  exchangeUnits: readonly EntityData['exchange_unit'][] = [],
+): NutrientFormatter {
+  const exchangeSizes = new Map<TargetNutrient, number>(
+    exchangeUnits.map((unit) => [unit.nutrient, unit.milligrams]),
+  );
+  // Translated once: a report formats thousands of amounts.
+  const units = t('units', { returnObjects: true });
+
+  function getUnit(nutrient: TargetNutrient): string {
+    return units[exchangeSizes.has(nutrient) ? 'exchange' : NUTRIENT_UNITS[nutrient]];
+  }
+
+  function formatQuantity(nutrient: TargetNutrient, value: number, roundsDown = false): string {
+    const exchangeSize = exchangeSizes.get(nutrient);
+    if (exchangeSize === undefined) return format.formatNumber(value);
+    const exchanges = value / exchangeSize;
+    // The second decimal keeps a few milligrams from reading as 0 exchanges.
+    const decimalCount = exchanges < 0.1 ? 2 : 1;
+    return format.formatNumber(
+      roundsDown ? floorDecimal(exchanges, decimalCount) : exchanges,
+      decimalCount,
+    );
+  }
+
+  function formatValue(nutrient: TargetNutrient, amount: Amount | number): string {
+    const { value, isEstimated, hasUnknown } =
+      typeof amount === 'number' ? { ...ZERO_AMOUNT, value: amount } : amount;
+    return `${isEstimated ? '≈' : ''}${formatQuantity(nutrient, value)}${hasUnknown ? '+' : ''}`;
+  }
+
+  function formatAmount(nutrient: TargetNutrient, amount: Amount | number): string {
+    if (typeof amount !== 'number' && isWhollyUnknown(amount)) return t('labels.unknown');
+    return `${formatValue(nutrient, amount)} ${getUnit(nutrient)}`;
+  }
+
+  function formatDifference({ target, consumed, remaining }: TargetStatus): string {
+    // What is left is never rounded up.
+    const quantity = formatQuantity(target.nutrient, Math.abs(remaining), remaining > 0);
+    const markedQuantity = `${consumed.isEstimated ? '≈' : ''}${quantity}${consumed.hasUnknown ? '+' : ''}`;
+    return `${markedQuantity} ${getUnit(target.nutrient)}`;
+  }
+
+  function formatRemaining(status: TargetStatus): string {
+    if (isUndetermined(status)) return t('remaining.unknown');
+    return t(`remaining.${status.band}`, { amount: formatDifference(status) });
+  }
+
+  function formatGrams(grams: number): string {
+    return `${format.formatNumber(grams, 2)} ${units.g}`;
+  }
+
+  function formatAllowance(allowance: Allowance, isToday: boolean): string | null {
+    if (allowance.kind === 'none') return null;
+    if (allowance.kind === 'unknown') return t(`allowance.unknown.${allowance.source}`);
+    const day = isToday ? 'today' : 'otherDay';
+    if (allowance.kind === 'unlimited') return t(`allowance.${day}.unlimited`);
+    if (allowance.grams === 0) return t(`allowance.${day}.nothing`);
+    const amount = formatGrams(allowance.grams);
+    return t(`allowance.${day}.${allowance.isEstimated ? 'estimated' : 'exact'}`, { amount });
+  }
+
+  function formatPortion({ grams, serving }: Pick<Portion, 'grams' | 'serving'>): string {
+    if (serving === null) return formatGrams(grams);
+    const multiplier =
+      serving.quantity === 1 ? '' : `${format.formatNumber(serving.quantity, 2)} × `;
+    return `${multiplier}${serving.label} · ${formatGrams(grams)}`;
+  }
+
+  return {
+    getUnit,
+    formatValue,
+    formatAmount,
+    formatDifference,
+    formatRemaining,
+    formatAllowance,
+    formatGrams,
+    formatPortion,
+  };
+}

@@ -1,0 +1,71 @@
+import type { Instant, LocalDate, LocalTime } from '@/types/dates';
+import type {
+  AminoAcid,
+  Composition,
+  EntityData,
+  FoodSnapshot,
+  Meal,
+  Portion,
+} from '@/types/records';
+
+export const MIN_PORTION_GRAMS = 0.1;
+export const MAX_PORTION_GRAMS = 5000;
+
+/** A library food, a custom food, a recipe or an earlier snapshot. */
+export type NamedComposition = Composition & { name: string; description: string };
+
+/** Where an entry is filed. */
+export interface MealSlot {
+  meal: Meal;
+  localDate: LocalDate;
+}
+
+/** Copies the values, so that a later change to the food leaves the entry as it was. */
+export function createSnapshot(food: NamedComposition, isCounted: boolean): FoodSnapshot {
+  return {
+    name: food.name,
+    description: food.description,
+    per100g: { ...food.per100g },
+    provenance: { ...food.provenance },
+    formulaProtein: food.formulaProtein,
+    isFormula: food.isFormula,
+    containsAspartame: food.containsAspartame,
+    isCounted,
+  };
+}
+
+/** Drops the other fields of a record that extends Portion, such as a food log. */
+export function toPortion({ foodId, grams, serving, snapshot }: Portion): Portion {
+  return { foodId, grams, serving, snapshot };
+}
+
+export function createFoodLog(
+  portion: Portion,
+  { meal, localDate }: MealSlot,
+  loggedAt: Instant,
+): EntityData['food_log'] {
+  return { ...toPortion(portion), meal, localDate, loggedAt };
+}
+
+/** Replaces an unknown value with one that the user typed. */
+export function setSnapshotValue(
+  snapshot: FoodSnapshot,
+  aminoAcid: AminoAcid,
+  milligramsPer100g: number,
+): FoodSnapshot {
+  return {
+    ...snapshot,
+    per100g: { ...snapshot.per100g, [aminoAcid]: milligramsPer100g },
+    provenance: { ...snapshot.provenance, [aminoAcid]: 'reported' },
+  };
+}
+
+const MEAL_HOURS: readonly { meal: Meal; from: LocalTime; until: LocalTime }[] = [
+  { meal: 'breakfast', from: '04:00', until: '10:30' },
+  { meal: 'lunch', from: '11:00', until: '14:30' },
+  { meal: 'dinner', from: '17:00', until: '21:00' },
+];
+
+export function getDefaultMeal(time: LocalTime): Meal {
+  return MEAL_HOURS.find(({ from, until }) => time >= from && time < until)?.meal ?? 'snack';
+}

@@ -1,0 +1,46 @@
+import type { Portion } from '@/types/records';
+import { roundDecimal } from '@/utils/rounding';
+
+import { type Amount, EXACT_DECIMAL_COUNT, subtractExactly } from './amounts';
+import { getCountedTotal } from './contribution';
+import type { ActiveTarget } from './targets';
+
+/** A limit is `within` (green), `near` (amber) or `over` (red); a goal is `toGo` or `reached`. */
+export type Band = 'within' | 'near' | 'over' | 'toGo' | 'reached';
+
+export interface TargetStatus {
+  target: ActiveTarget;
+  consumed: Amount;
+  band: Band;
+  /** Negative past the target. An upper bound when `consumed.hasUnknown` is true. */
+  remaining: number;
+  /** The filled part of the ring, from 0 to 1. */
+  fraction: number;
+}
+
+const NEAR_LIMIT_FRACTION = 0.9;
+
+export function getBand(consumed: number, target: Pick<ActiveTarget, 'dailyLimit' | 'kind'>): Band {
+  const { dailyLimit, kind } = target;
+  if (kind === 'goal') return consumed >= dailyLimit ? 'reached' : 'toGo';
+  if (consumed > dailyLimit) return 'over';
+  const nearThreshold = roundDecimal(dailyLimit * NEAR_LIMIT_FRACTION, EXACT_DECIMAL_COUNT);
+  return consumed > 0 && consumed >= nearThreshold ? 'near' : 'within';
+}
+
+export function getTargetStatus(portions: readonly Portion[], target: ActiveTarget): TargetStatus {
+  const consumed = getCountedTotal(portions, target.nutrient, target);
+  return {
+    target,
+    consumed,
+    band: getBand(consumed.value, target),
+    remaining: subtractExactly(target.dailyLimit, consumed.value),
+    // With a target of 0, any intake divides to Infinity and fills the ring.
+    fraction: consumed.value === 0 ? 0 : Math.min(1, consumed.value / target.dailyLimit),
+  };
+}
+
+/** True when an unknown value hides whether the target is passed, so nothing "left" is shown. */
+export function isUndetermined(status: TargetStatus): boolean {
+  return status.consumed.hasUnknown && status.band !== 'over' && status.band !== 'reached';
+}
