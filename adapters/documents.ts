@@ -42,7 +42,7 @@ export const documents: DocumentService = {
     await new File(uri).move(prepareFile(key));
   },
   async saveText(key, text) {
-    await prepareFile(key).write(text);
+    prepareFile(key).write(text);
   },
   shareDocument: (key, dialogTitle) =>
     shareAsync(getFile(key).uri, { ...SHARE_TYPES[key.type], dialogTitle }),

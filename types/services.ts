@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { DocumentService } from './documents';
+import type { ReminderScheduler } from './reminders';
 
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStore {
@@ -65,4 +66,5 @@ export interface DataServices {
 export interface Services extends DataServices {
   DatePicker: ComponentType<DatePickerProps>;
   documents: DocumentService;
+  reminders: ReminderScheduler;
 }

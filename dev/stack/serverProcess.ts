@@ -32,6 +32,10 @@ export function createServerEnvironment(settings: {
     SMTP_SECURITY: 'none',
     MAIL_FROM: 'aminote@example.com',
     CORS_ORIGINS: '*',
+    // Tests and the seed sign in hundreds of users from one address.
+    SIGN_IN_CODES_PER_CLIENT_PER_HOUR: '100000',
+    SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: '1000',
+    INVITE_FAILURES_PER_CLIENT_PER_HOUR: '100000',
   };
 }
 
@@ -81,6 +85,6 @@ export async function startApiProcess(
     ['serve', '--host', LOOPBACK_HOST, '--port', String(port)],
     environment,
   );
-  await waitForValue(`the API at ${url}`, () => fetch(url).catch(() => undefined));
+  await waitForValue(`the API at ${url}`, () => fetch(`${url}/health`).catch(() => undefined));
   return { url, port, childProcess };
 }
