@@ -1,12 +1,13 @@
 import type { TFunction } from 'i18next';
 
 import { NUTRIENT_UNITS } from '@/constants/nutrients';
-import type { EntityData, Portion, TargetNutrient } from '@/types/records';
+import type { EntityData, TargetNutrient } from '@/types/records';
 import type { Formatter } from '@/utils/format';
 import { floorDecimal } from '@/utils/rounding';
 
 import type { Allowance } from './allowance';
 import { type Amount, ZERO_AMOUNT } from './amounts';
+import { isSameUnit, OUNCE, type PortionAmount } from './portionForm';
 import { isUndetermined, type TargetStatus } from './targetStatus';
 
 export interface NutrientFormatter {
@@ -24,7 +25,7 @@ export interface NutrientFormatter {
   formatAllowance(allowance: Allowance, isToday: boolean): string | null;
   formatGrams(grams: number): string;
   /** "80 g", "1 cup · 122 g" or "2 × 1 cup · 244 g". */
-  formatPortion(portion: Pick<Portion, 'grams' | 'serving'>): string;
+  formatPortion(portion: PortionAmount): string;
 }
 
 export function isWhollyUnknown(amount: Amount): boolean {
@@ -96,10 +97,11 @@ export function createNutrientFormatter(
     return t(`allowance.${day}.${allowance.isEstimated ? 'estimated' : 'exact'}`, { amount });
   }
 
-  function formatPortion({ grams, serving }: Pick<Portion, 'grams' | 'serving'>): string {
+  function formatPortion({ grams, serving }: PortionAmount): string {
     if (serving === null) return formatGrams(grams);
-    const multiplier =
-      serving.quantity === 1 ? '' : `${format.formatNumber(serving.quantity, 2)} × `;
+    const quantity = format.formatNumber(serving.quantity, 2);
+    if (isSameUnit(serving, OUNCE)) return `${quantity} ${units.oz} · ${formatGrams(grams)}`;
+    const multiplier = serving.quantity === 1 ? '' : `${quantity} × `;
     return `${multiplier}${serving.label} · ${formatGrams(grams)}`;
   }
 

@@ -1,0 +1,44 @@
+import { mapAminoAcids } from '@/constants/nutrients';
+import { createSnapshot } from '@/domain/nutrition/portions';
+
+/** A food with the given values per 100 g. Other values are 0, and null is unknown. */
+export function createFood(values = {}, overrides = {}) {
+  const per100g = { kcal: 0, protein: 0, ...mapAminoAcids(() => 0), ...values };
+  return {
+    name: 'Test food',
+    description: '',
+    per100g,
+    formulaProtein: 0,
+    isFormula: false,
+    containsAspartame: false,
+    ...overrides,
+    provenance: {
+      protein: 'reported',
+      ...mapAminoAcids((aminoAcid) => (per100g[aminoAcid] === null ? 'unknown' : 'reported')),
+      ...overrides.provenance,
+    },
+  };
+}
+
+export function createFormula(values) {
+  return createFood(values, { name: 'Formula', isFormula: true, formulaProtein: values.protein });
+}
+
+export function createPortion(food, grams, { isCounted = true } = {}) {
+  return { foodId: '09040', grams, serving: null, snapshot: createSnapshot(food, isCounted) };
+}
+
+export function createLog(localDate, portion, meal = 'lunch') {
+  return { ...portion, meal, localDate, loggedAt: `${localDate}T12:00:00.000Z` };
+}
+
+export function createTarget(nutrient, dailyLimit, overrides = {}) {
+  return {
+    nutrient,
+    dailyLimit,
+    kind: 'limit',
+    includesFormula: false,
+    effectiveFrom: '2027-01-01',
+    ...overrides,
+  };
+}

@@ -1,0 +1,84 @@
+import fc from 'fast-check';
+
+import {
+  createNumberSchema,
+  createOptionalNumberSchema,
+  formatNumberInput,
+  parseNumber,
+} from '@/utils/parseNumber';
+
+describe.each(['.', ','])('with the decimal separator "%s"', (decimalSeparator) => {
+  test.each([
+    ['1,5', 1.5],
+    ['1.5', 1.5],
+    ['  12 ', 12],
+    ['0,046', 0.046],
+    ['0.046', 0.046],
+    [',5', 0.5],
+    ['5.', 5],
+    ['1234,567', 1234.567],
+    ['1,200.5', 1200.5],
+    ['1.200,5', 1200.5],
+    ['1,200,000', 1_200_000],
+    ['١٢٫٥', 12.5],
+  ])('%p is %d', (text, expected) => {
+    expect(parseNumber(text, { decimalSeparator })).toBe(expected);
+  });
+
+  test.each(['', '.', '1,5,2', '12abc', '-1', '1e3', '0x10', '1 2', '1/2', 'NaN', '9'.repeat(400)])(
+    '%p is refused',
+    (text) => {
+      expect(parseNumber(text, { decimalSeparator })).toBeNull();
+    },
+  );
+
+  test('a prefilled field reads back as the same number', () => {
+    const values = fc
+      .tuple(fc.integer({ min: 0, max: 9_999_999 }), fc.integer({ min: 0, max: 6 }))
+      .map(([digits, decimalCount]) => digits / 10 ** decimalCount);
+    fc.assert(
+      fc.property(values, (value) => {
+        const text = formatNumberInput(value, decimalSeparator);
+        expect(parseNumber(text, { decimalSeparator })).toBe(value);
+      }),
+      { seed: 2, numRuns: 2000 },
+    );
+  });
+});
+
+test.each([
+  ['1,200', '.', 1200],
+  ['1.200', '.', 1.2],
+  ['1,200', ',', 1.2],
+  ['1.200', ',', 1200],
+])('%p with the decimal separator %p is %d', (text, decimalSeparator, expected) => {
+  expect(parseNumber(text, { decimalSeparator })).toBe(expected);
+});
+
+test.each([
+  ['1/2', 0.5],
+  ['1 1/2', 1.5],
+  ['11/2', null],
+  ['1/0', null],
+  ['1/2/3', null],
+])('the serving quantity %p is %p', (text, expected) => {
+  expect(parseNumber(text, { decimalSeparator: '.', allowsFraction: true })).toBe(expected);
+});
+
+test.each([
+  [' ', {}, 'nutrition:number.required'],
+  ['12abc', {}, 'nutrition:number.invalid'],
+  ['-3', {}, 'nutrition:number.negative'],
+  ['0', { isPositive: true }, 'nutrition:number.notPositive'],
+  ['1.5', { isInteger: true }, 'nutrition:number.notInteger'],
+  ['1', { min: 2 }, 'nutrition:number.tooSmall'],
+  ['3', { max: 2 }, 'nutrition:number.tooLarge'],
+  ['3', { max: 2, rangeMessage: 'custom' }, 'custom'],
+])('a field with %p and rules %j reports %s', (text, rules, expected) => {
+  const { error } = createNumberSchema({ decimalSeparator: '.', ...rules }).safeParse(text);
+  expect(error.issues.map((issue) => issue.message)).toEqual([expected]);
+});
+
+test('a blank optional field is null, not 0', () => {
+  expect(createOptionalNumberSchema({ decimalSeparator: '.' }).parse('  ')).toBeNull();
+});

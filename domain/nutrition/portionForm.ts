@@ -1,0 +1,96 @@
+import { z } from 'zod';
+
+import { GRAMS_PER_OUNCE, MEALS } from '@/constants/nutrients';
+import type { Portion, Serving } from '@/types/records';
+import { createNumberSchema, createOptionalNumberSchema } from '@/utils/parseNumber';
+import type { DecimalSeparator } from '@/utils/parseNumber';
+import { floorDecimal, roundDecimal } from '@/utils/rounding';
+
+import { subtractExactly } from './amounts';
+import { MAX_PORTION_GRAMS, MIN_PORTION_GRAMS } from './portions';
+
+export type PortionAmount = Pick<Portion, 'grams' | 'serving'>;
+
+/** What the amount field counts: a serving, or grams when null. */
+export type PortionUnit = Serving | null;
+
+/** Ounces are stored as a serving with a quantity. */
+export const OUNCE: Serving = { label: 'oz', grams: GRAMS_PER_OUNCE };
+
+const GRAMS_RANGE_MESSAGE = 'nutrition:number.gramsRange';
+const GRAM_STEP = 5;
+const SERVING_STEP = 0.5;
+
+export function isSameUnit(left: PortionUnit, right: PortionUnit): boolean {
+  return left?.label === right?.label && left?.grams === right?.grams;
+}
+
+export function createGramsSchema(decimalSeparator: DecimalSeparator): z.ZodType<number, string> {
+  return createNumberSchema({
+    decimalSeparator,
+    min: MIN_PORTION_GRAMS,
+    max: MAX_PORTION_GRAMS,
+    rangeMessage: GRAMS_RANGE_MESSAGE,
+  });
+}
+
+export function toPortionAmount(quantity: number, unit: PortionUnit): PortionAmount {
+  if (unit === null) return { grams: quantity, serving: null };
+  return {
+    grams: roundDecimal(quantity * unit.grams, 2),
+    serving: { label: unit.label, grams: unit.grams, quantity },
+  };
+}
+
+/** The quantity to show after choosing `unit`: the same weight in grams or ounces, else one. */
+export function convertQuantity(grams: number | null, unit: PortionUnit): number | null {
+  if (unit === null) return grams;
+  // Rounding down keeps an amount that fits from going over.
+  return isSameUnit(unit, OUNCE) && grams !== null ? floorDecimal(grams / unit.grams, 2) : 1;
+}
+
+/** The next multiple of the unit's step, or `quantity` when that would leave the valid range. */
+export function stepQuantity(quantity: number, unit: PortionUnit, direction: 1 | -1): number {
+  const step = unit === null ? GRAM_STEP : SERVING_STEP;
+  const stepCount = direction === 1 ? Math.floor(quantity / step) : Math.ceil(quantity / step);
+  const nextQuantity = (stepCount + direction) * step;
+  const { grams } = toPortionAmount(nextQuantity, unit);
+  return grams >= MIN_PORTION_GRAMS && grams <= MAX_PORTION_GRAMS ? nextQuantity : quantity;
+}
+
+export interface PortionFormInput {
+  quantity: string;
+  unit: PortionUnit;
+  leftoverGrams: string;
+  meal: (typeof MEALS)[number];
+  localDate: string;
+}
+
+export type PortionFormOutput = PortionAmount & Pick<PortionFormInput, 'meal' | 'localDate'>;
+
+/** The output is what was eaten: the amount served, less the leftovers. */
+export function createPortionFormSchema(
+  decimalSeparator: DecimalSeparator,
+): z.ZodType<PortionFormOutput, PortionFormInput> {
+  return z
+    .object({
+      quantity: createNumberSchema({ decimalSeparator, allowsFraction: true }),
+      unit: z.object({ label: z.string(), grams: z.number() }).nullable(),
+      leftoverGrams: createOptionalNumberSchema({ decimalSeparator }),
+      meal: z.enum(MEALS),
+      localDate: z.iso.date(),
+    })
+    .transform(({ quantity, unit, leftoverGrams, meal, localDate }, context) => {
+      const served = toPortionAmount(quantity, unit);
+      const eaten = leftoverGrams
+        ? toPortionAmount(subtractExactly(served.grams, leftoverGrams), null)
+        : served;
+      if (served.grams < MIN_PORTION_GRAMS || served.grams > MAX_PORTION_GRAMS) {
+        context.addIssue({ code: 'custom', path: ['quantity'], message: GRAMS_RANGE_MESSAGE });
+      } else if (eaten.grams < MIN_PORTION_GRAMS) {
+        const message = 'food:leftovers.tooLarge';
+        context.addIssue({ code: 'custom', path: ['leftoverGrams'], message });
+      }
+      return { ...eaten, meal, localDate };
+    });
+}
