@@ -3,6 +3,7 @@ const expoPreset = require('jest-expo/jest-preset');
 const sharedSettings = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dist', '<rootDir>/.cache'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', '(?!(d3-|internmap|'),
   ),
@@ -26,6 +27,7 @@ module.exports = {
       ...sharedSettings,
       displayName: 'unit',
       testEnvironment: 'node',
+      transform: { '\\.(mjs|[jt]sx?)$': 'babel-jest' },
       testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/__tests__/(screens|components|adapters)/'],
     },
