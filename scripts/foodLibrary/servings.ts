@@ -1,0 +1,58 @@
+import type { Serving } from '@/types/records';
+
+const MAXIMUM_SERVING_COUNT = 6;
+const MAXIMUM_SERVING_GRAMS = 1000;
+const FRACTIONS: Record<string, string> = {
+  '0.12': '1/8',
+  '0.125': '1/8',
+  '0.13': '1/8',
+  '0.167': '1/6',
+  '0.17': '1/6',
+  '0.2': '1/5',
+  '0.25': '1/4',
+  '0.33': '1/3',
+  '0.333': '1/3',
+  '0.5': '1/2',
+  '0.66': '2/3',
+  '0.667': '2/3',
+  '0.67': '2/3',
+  '0.75': '3/4',
+};
+/** The portion screen offers plain weights itself, and nobody serves a purchasing yield. */
+const UNUSABLE_LABEL = /^[\d.]+ (oz|ounces?|lb|g|grams?)$|yield from 1 lb|yields$|recipe yield/i;
+const LONG_LABEL_LENGTH = 24;
+
+function formatLabel(usdaLabel: string): string {
+  const label = usdaLabel
+    .replace(/,?\s*\(?(1 )?NLEA serving[^)]*\)|,?\s*\(yield from[^)]*\)?/gi, '')
+    .replace(/NLEA serving/i, 'serving')
+    .replace(/,? (without|excluding) refuse/, '')
+    .replace(/^[\d.]+/, (quantity) => FRACTIONS[Number(quantity)] ?? String(Number(quantity)))
+    .replace(/^1 serving,? (?=\d)/, '')
+    .replace(/,? \(?1 serving\)?$/, '')
+    .replace(/\btablespoons?\b/i, 'tbsp')
+    .replace(/\bteaspoons?\b/i, 'tsp')
+    .replace(/,\s*\(/g, ' (');
+  // The dimensions in parentheses do not fit on a chip.
+  const shortLabel = label.length > LONG_LABEL_LENGTH ? label.replace(/\s*\(.*$/, '') : label;
+  return shortLabel.replace(/\s+/g, ' ').replace(/[, ]+$/, '');
+}
+
+/** Returns short household measures without repeated labels or weights. Earlier entries win. */
+export function cleanServings(usdaServings: Serving[]): Serving[] {
+  const servings: Serving[] = [];
+  for (const { label: usdaLabel, grams } of usdaServings) {
+    const trimmedLabel = usdaLabel.replace(/\s+/g, ' ').trim();
+    const label = formatLabel(trimmedLabel);
+    const isUsable =
+      grams >= 0.1 &&
+      grams <= MAXIMUM_SERVING_GRAMS &&
+      /^[1-9].*[a-z]|^0\.\d.*[a-z]/i.test(label) &&
+      ![trimmedLabel, label].some((text) => UNUSABLE_LABEL.test(text));
+    const isRepeated = servings.some(
+      (serving) => serving.label === label || Math.abs(serving.grams - grams) < 0.1,
+    );
+    if (isUsable && !isRepeated) servings.push({ label, grams: Math.round(grams * 10) / 10 });
+  }
+  return servings.slice(0, MAXIMUM_SERVING_COUNT);
+}
