@@ -1,0 +1,81 @@
+import type { LocalDate } from '@/types/dates';
+import { listDates } from '@/utils/dates';
+
+import { isSlotOpen, listDoseSlots, listExtraDoses } from './doseSlots';
+import type { DoseSlot, DoseState, MedicationHistory } from './types';
+
+export interface Adherence {
+  /** Scheduled doses that were taken, skipped or missed. Doses still open are left out. */
+  expectedCount: number;
+  takenCount: number;
+  skippedCount: number;
+  missedCount: number;
+  /** As-needed and extra doses. They never raise `percent`. */
+  extraCount: number;
+  /** Scheduled doses with more than one taken record. Each counts once in `takenCount`. */
+  doubleDoseCount: number;
+  /** Rounded down, so 100 means every dose. Null when `expectedCount` is 0. */
+  percent: number | null;
+}
+
+/** `none`: nothing scheduled or taken. `open`: none taken yet, and one can still be. */
+export type DayState = 'none' | 'open' | 'taken' | 'partial' | 'skipped' | 'missed';
+
+export interface DaySummary {
+  date: LocalDate;
+  state: DayState;
+}
+
+function countSlots(slots: readonly DoseSlot[], state: DoseState): number {
+  return slots.filter((slot) => slot.state === state).length;
+}
+
+function getDay(
+  history: MedicationHistory,
+  date: LocalDate,
+  now: number,
+): { slots: DoseSlot[]; extraCount: number } {
+  const slots = listDoseSlots(history, date, now);
+  return { slots, extraCount: listExtraDoses(history.dosesByDate.get(date) ?? [], slots).length };
+}
+
+/** Each day from `from` to `to` is judged by the prescriptions in force on that day. */
+export function calculateAdherence(
+  history: MedicationHistory,
+  from: LocalDate,
+  to: LocalDate,
+  now: number,
+): Adherence {
+  const days = listDates(from, to).map((date) => getDay(history, date, now));
+  const slots = days.flatMap((day) => day.slots).filter((slot) => !isSlotOpen(slot));
+  const takenCount = countSlots(slots, 'taken');
+  return {
+    expectedCount: slots.length,
+    takenCount,
+    skippedCount: countSlots(slots, 'skipped'),
+    missedCount: countSlots(slots, 'missed'),
+    extraCount: days.reduce((sum, day) => sum + day.extraCount, 0),
+    doubleDoseCount: slots.filter((slot) => slot.takenDoses.length > 1).length,
+    percent: slots.length === 0 ? null : Math.floor((100 * takenCount) / slots.length),
+  };
+}
+
+function getDayState(slots: readonly DoseSlot[], extraCount: number): DayState {
+  const takenCount = countSlots(slots, 'taken');
+  if (slots.length === 0) return extraCount > 0 ? 'taken' : 'none';
+  if (takenCount > 0) return takenCount === slots.length ? 'taken' : 'partial';
+  if (slots.some(isSlotOpen)) return 'open';
+  return countSlots(slots, 'missed') > 0 ? 'missed' : 'skipped';
+}
+
+export function summarizeDays(
+  history: MedicationHistory,
+  from: LocalDate,
+  to: LocalDate,
+  now: number,
+): DaySummary[] {
+  return listDates(from, to).map((date) => {
+    const { slots, extraCount } = getDay(history, date, now);
+    return { date, state: getDayState(slots, extraCount) };
+  });
+}

@@ -1,0 +1,77 @@
+import type { LocalDate } from '@/types/dates';
+import type { MedDose, Prescription } from '@/types/records';
+import { addDays, toLocalDate } from '@/utils/dates';
+
+import { isSlotOpen, listDoseSlots, listExtraDoses } from './doseSlots';
+import { getDoseDate, sortDoses } from './histories';
+import { compareOccurrences, toOccurrence } from './occurrences';
+import { findPrescriptionAt } from './prescriptions';
+import { getDaySchedule } from './schedule';
+import type { DoseSlot, MedicationHistory } from './types';
+
+export interface AsNeededItem {
+  history: MedicationHistory;
+  prescription: Prescription;
+  /** The latest taken dose up to the end of the checklist's date. */
+  lastDose: MedDose | null;
+}
+
+export interface Checklist {
+  /** In time order. Today's list starts with any dose carried over from last night. */
+  slots: DoseSlot[];
+  /** Taken doses outside the schedule, those of deleted medications included. */
+  extraDoses: MedDose[];
+  asNeededItems: AsNeededItem[];
+  /** Both counts leave out carried-over doses, which belong to the day before. */
+  scheduledCount: number;
+  takenCount: number;
+}
+
+/** Yesterday's doses that are still open, or that were recorded after midnight. */
+function listCarriedOverSlots(
+  history: MedicationHistory,
+  today: LocalDate,
+  now: number,
+): DoseSlot[] {
+  return listDoseSlots(history, addDays(today, -1), now).filter(
+    (slot) => isSlotOpen(slot) || slot.takenDoses.some((dose) => dose.localDate === today),
+  );
+}
+
+function listAsNeededItems(
+  history: MedicationHistory,
+  date: LocalDate,
+  now: number,
+): AsNeededItem[] {
+  const prescription =
+    date === toLocalDate(now)
+      ? findPrescriptionAt(history.prescriptions, toOccurrence(now))
+      : getDaySchedule(history.prescriptions, date)?.prescription;
+  if (!prescription?.isActive || prescription.schedule.kind !== 'as_needed') return [];
+  const takenDoses = history.doses.filter(
+    (dose) => dose.status === 'taken' && dose.localDate <= date,
+  );
+  return [{ history, prescription, lastDose: takenDoses.at(-1) ?? null }];
+}
+
+/** `doses` is all of the profile's doses: those of a deleted medication are in no history. */
+export function buildChecklist(
+  histories: readonly MedicationHistory[],
+  doses: readonly MedDose[],
+  date: LocalDate,
+  now: number,
+): Checklist {
+  const ownSlots = histories.flatMap((history) => listDoseSlots(history, date, now));
+  const carriedOverSlots =
+    date === toLocalDate(now)
+      ? histories.flatMap((history) => listCarriedOverSlots(history, date, now))
+      : [];
+  const ownDoses = doses.filter((dose) => getDoseDate(dose) === date);
+  return {
+    slots: [...carriedOverSlots, ...ownSlots].sort(compareOccurrences),
+    extraDoses: sortDoses(listExtraDoses(ownDoses, ownSlots)),
+    asNeededItems: histories.flatMap((history) => listAsNeededItems(history, date, now)),
+    scheduledCount: ownSlots.length,
+    takenCount: ownSlots.filter((slot) => slot.state === 'taken').length,
+  };
+}

@@ -1,0 +1,88 @@
+import type { LocalDate, LocalTime } from '@/types/dates';
+import type { MedDose } from '@/types/records';
+import { addDays } from '@/utils/dates';
+
+import { getMinutesSince, pairNearestTimes, toOccurrence } from './occurrences';
+import { findPrescriptionAt } from './prescriptions';
+import { getDaySchedule } from './schedule';
+import type { DoseSlot, DoseState, MedicationHistory, Occurrence } from './types';
+
+const DUE_LEAD_MINUTES = 30;
+const OVERDUE_AFTER_MINUTES = 10;
+/** How long after its time yesterday's last dose stays overdue. */
+const CARRY_OVER_MINUTES = 8 * 60;
+
+export function isSlotOpen(slot: DoseSlot): boolean {
+  return slot.state === 'upcoming' || slot.state === 'due' || slot.state === 'overdue';
+}
+
+function hasLaterDoseComeDue(history: MedicationHistory, slot: Occurrence, now: number): boolean {
+  return [slot.date, addDays(slot.date, 1)].some((date) =>
+    getDaySchedule(history.prescriptions, date)?.times.some(
+      (time) =>
+        (date > slot.date || time > slot.time) &&
+        getMinutesSince({ date, time }, now) >= -DUE_LEAD_MINUTES,
+    ),
+  );
+}
+
+/** A dose stops being overdue once the next is due, so the app never prompts for two at once. */
+function getUnrecordedState(history: MedicationHistory, slot: Occurrence, now: number): DoseState {
+  const lateMinutes = getMinutesSince(slot, now);
+  if (lateMinutes < -DUE_LEAD_MINUTES) return 'upcoming';
+  if (lateMinutes <= 0) return 'due';
+  const moment = toOccurrence(now);
+  const isExpired = slot.date < moment.date && lateMinutes > CARRY_OVER_MINUTES;
+  if (isExpired || !findPrescriptionAt(history.prescriptions, moment)?.isActive) return 'missed';
+  if (lateMinutes < OVERDUE_AFTER_MINUTES) return 'due';
+  return hasLaterDoseComeDue(history, slot, now) ? 'missed' : 'overdue';
+}
+
+/**
+ * Maps recorded times that are no longer scheduled to the nearest scheduled ones. They arise when
+ * a dose is recorded early, or on an offline phone, and its time is then moved.
+ */
+function mapMovedTimes(doses: readonly MedDose[], times: LocalTime[]): Map<LocalTime, LocalTime> {
+  const recordedTimes = new Set(doses.flatMap((dose) => dose.scheduledOccurrence?.time ?? []));
+  return pairNearestTimes([...recordedTimes].filter((time) => !times.includes(time)).sort(), times);
+}
+
+/** The scheduled doses of `date`, in time order. `now` is in epoch milliseconds. */
+export function listDoseSlots(
+  history: MedicationHistory,
+  date: LocalDate,
+  now: number,
+): DoseSlot[] {
+  const daySchedule = getDaySchedule(history.prescriptions, date);
+  if (daySchedule === null) return [];
+  const doses = history.dosesByDate.get(date) ?? [];
+  const movedTimes = mapMovedTimes(doses, daySchedule.times);
+
+  return daySchedule.times.map((time) => {
+    const slotDoses = doses.filter(
+      ({ scheduledOccurrence: occurrence }) =>
+        occurrence !== null && (movedTimes.get(occurrence.time) ?? occurrence.time) === time,
+    );
+    const takenDoses = slotDoses.filter((dose) => dose.status === 'taken');
+    const skippedDose = slotDoses.find((dose) => dose.status === 'skipped') ?? null;
+    const recordedState = takenDoses.length > 0 ? 'taken' : skippedDose?.status;
+    return {
+      date,
+      time,
+      medication: history.medication,
+      prescription: daySchedule.prescription,
+      state: recordedState ?? getUnrecordedState(history, { date, time }, now),
+      takenDoses,
+      skippedDose,
+    };
+  });
+}
+
+/** The taken doses among `doses` that answer none of `slots`: as needed, extra or unscheduled. */
+export function listExtraDoses(doses: readonly MedDose[], slots: readonly DoseSlot[]): MedDose[] {
+  return doses.filter(
+    (dose) =>
+      dose.status === 'taken' &&
+      !slots.some((slot) => slot.takenDoses.some(({ id }) => id === dose.id)),
+  );
+}

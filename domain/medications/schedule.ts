@@ -1,0 +1,61 @@
+import type { LocalDate, LocalTime } from '@/types/dates';
+import type { Prescription } from '@/types/records';
+import { getDaysBetween, getWeekday } from '@/utils/dates';
+
+import { pairNearestTimes, START_OF_DAY } from './occurrences';
+import { findPrescriptionAt } from './prescriptions';
+import type { Schedule } from './types';
+
+function isDoseDate(schedule: Exclude<Schedule, { kind: 'as_needed' }>, date: LocalDate): boolean {
+  if (schedule.kind === 'weekly') return schedule.weekdays.includes(getWeekday(date));
+  const dayCount = getDaysBetween(schedule.startDate, date);
+  return dayCount >= 0 && dayCount % schedule.intervalDays === 0;
+}
+
+function getPrescribedTimes(prescription: Prescription | null, date: LocalDate): LocalTime[] {
+  if (prescription === null || !prescription.isActive) return [];
+  const { schedule } = prescription;
+  if (schedule.kind === 'as_needed' || !isDoseDate(schedule, date)) return [];
+  return [...schedule.times].sort();
+}
+
+/**
+ * The day's times after `change` takes effect during it. Each dose before the change counts as
+ * the nearest dose of the new schedule, so moving a time does not add a dose. Where a new time
+ * has already passed, the old time is kept for that day, so moving a time does not drop one.
+ */
+function applyChange(previousTimes: readonly LocalTime[], change: Prescription): LocalTime[] {
+  const newTimes = getPrescribedTimes(change, change.effectiveFrom);
+  const pastTimes = previousTimes.filter((time) => time < change.effectiveTime);
+  const usedTimes = new Set(pairNearestTimes(pastTimes, newTimes).values());
+  const times = [
+    ...pastTimes,
+    ...newTimes.filter((time) => time >= change.effectiveTime && !usedTimes.has(time)),
+  ];
+  const droppedCount = Math.min(previousTimes.length, newTimes.length) - times.length;
+  const keptTimes = previousTimes
+    .filter((time) => !times.includes(time))
+    .slice(0, Math.max(0, droppedCount));
+  return [...times, ...keptTimes].sort();
+}
+
+export interface DaySchedule {
+  /** Ascending. */
+  times: LocalTime[];
+  /** The day's last active prescription, so that a corrected amount replaces a mistyped one. */
+  prescription: Prescription;
+}
+
+/** Null when no prescription is active at any time on `date`. `prescriptions` is sorted. */
+export function getDaySchedule(
+  prescriptions: readonly Prescription[],
+  date: LocalDate,
+): DaySchedule | null {
+  const initial = findPrescriptionAt(prescriptions, { date, time: START_OF_DAY });
+  const changes = prescriptions.filter(
+    (item) => item.effectiveFrom === date && item.effectiveTime > START_OF_DAY,
+  );
+  const prescription = [initial, ...changes].filter((item) => item?.isActive).at(-1);
+  if (!prescription) return null;
+  return { times: changes.reduce(applyChange, getPrescribedTimes(initial, date)), prescription };
+}

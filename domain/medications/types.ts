@@ -1,0 +1,35 @@
+import type { LocalDate, LocalTime } from '@/types/dates';
+import type { MedDose, Medication, Prescription } from '@/types/records';
+
+export type Schedule = Prescription['schedule'];
+
+/** A date and time on the wall clock, without a time zone. */
+export interface Occurrence {
+  date: LocalDate;
+  time: LocalTime;
+}
+
+/** A medication with everything recorded about it. */
+export interface MedicationHistory {
+  medication: Medication;
+  /** In order of taking effect. */
+  prescriptions: readonly Prescription[];
+  /** Oldest first. */
+  doses: readonly MedDose[];
+  /** Keyed by `getDoseDate`. */
+  dosesByDate: ReadonlyMap<LocalDate, readonly MedDose[]>;
+}
+
+/** `missed` is an unrecorded dose that the app no longer prompts for. */
+export type DoseState = 'upcoming' | 'due' | 'overdue' | 'missed' | 'taken' | 'skipped';
+
+/** One scheduled dose, with the records that answer it. */
+export interface DoseSlot extends Occurrence {
+  medication: Medication;
+  /** Supplies the amount while the dose is unrecorded. A record carries its own. */
+  prescription: Prescription;
+  state: DoseState;
+  /** Oldest first. More than one is a possible double dose. */
+  takenDoses: readonly MedDose[];
+  skippedDose: MedDose | null;
+}
