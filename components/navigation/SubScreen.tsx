@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column, IconButton, Row, Text } from '@/components/ui';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
+
+import { goBack } from './goBack';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+
+interface SubScreenProps extends Omit<ScreenFrameProps, 'header'> {
+  title: string;
+  /** Names the profile under the title. Pass it on screens that write to a profile. */
+  profileName?: string;
+  headerRight?: ReactNode;
+  /** Pinned under the title bar, such as `UnderlineTabs`. */
+  headerBottom?: ReactNode;
+  onBack?(): void;
+}
+
+export function SubScreen({
+  title,
+  profileName,
+  headerRight,
+  headerBottom,
+  onBack = goBack,
+  ...frameProps
+}: SubScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  const header = (
+    <View style={[styles.header, { paddingTop: insets.top }]}>
+      <Row gap="none" style={styles.bar}>
+        <IconButton
+          icon="chevron-back"
+          iconSize={26}
+          color="text"
+          label={t('back')}
+          onPress={onBack}
+        />
+        <Column gap="none" isFlexible style={styles.titles}>
+          <Text
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {title}
+          </Text>
+          {profileName ? (
+            <Text variant="caption" color="muted" numberOfLines={1}>
+              {t('forProfile', { name: profileName })}
+            </Text>
+          ) : null}
+        </Column>
+        {headerRight}
+      </Row>
+      {headerBottom}
+    </View>
+  );
+
+  return <ScreenFrame {...frameProps} header={header} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { backgroundColor: colors.surface },
+  bar: {
+    minHeight: 56,
+    paddingVertical: SPACING.xs,
+    paddingLeft: SPACING.sm,
+    paddingRight: SPACING.ms,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.line,
+  },
+  titles: { paddingRight: SPACING.sm },
+}));

@@ -1,0 +1,3 @@
+export { goBack } from './goBack';
+export { SubScreen } from './SubScreen';
+export { TabScreen } from './TabScreen';

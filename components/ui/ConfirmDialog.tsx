@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+
+import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
+
+import { Button } from './Button';
+import { Overlay, OVERLAY_DURATION_MS } from './Overlay';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+export interface ConfirmDialogProps {
+  isVisible?: boolean;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  onConfirm(): unknown;
+  onCancel(): void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  isVisible = true,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isLoading,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactElement | null {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!isVisible) return null;
+
+  return (
+    <Overlay onDismiss={onCancel}>
+      <Animated.View
+        role="alertdialog"
+        aria-label={title}
+        entering={FadeIn.duration(OVERLAY_DURATION_MS)}
+        style={styles.dialog}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          {message ? <Text color="muted">{message}</Text> : null}
+          {children}
+          <Column style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              tone={isDestructive ? 'danger' : 'accent'}
+              isLoading={isLoading}
+              onPress={onConfirm}
+            />
+            <Button label={cancelLabel ?? t('cancel')} variant="secondary" onPress={onCancel} />
+          </Column>
+        </ScrollView>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dialog: {
+    width: '86%',
+    maxWidth: 380,
+    maxHeight: '86%',
+    margin: 'auto',
+    borderRadius: RADIUS.xl,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.high,
+  },
+  content: { padding: SPACING.lg, gap: SPACING.sm },
+  actions: { marginTop: SPACING.ms },
+}));

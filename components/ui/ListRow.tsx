@@ -1,0 +1,107 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
+
+import { Icon } from './Icon';
+import { Column } from './Stack';
+import { type ForegroundColor, Text, type TextVariant } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  /** A string or nested `Text`. */
+  title: ReactNode;
+  titleVariant?: TextVariant;
+  titleColor?: ForegroundColor;
+  /** A string is shown as a muted caption. */
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Static content, inside the pressable area. */
+  trailing?: ReactNode;
+  /** A control, outside the pressable area: screen readers cannot reach nested controls. */
+  action?: ReactNode;
+  onPress?(): unknown;
+  hasChevron?: boolean;
+  /** Draws a line above the row. */
+  hasDivider?: boolean;
+  /** Shows the card's gradient in place of the surface color. */
+  isTransparent?: boolean;
+  isDisabled?: boolean;
+  'aria-label'?: string;
+}
+
+export function ListRow({
+  title,
+  titleVariant = 'bodyStrong',
+  titleColor,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  onPress,
+  hasChevron = false,
+  hasDivider = false,
+  isTransparent = false,
+  isDisabled,
+  'aria-label': label,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const bodyStyle = [styles.body, action ? styles.bodyBeforeAction : null];
+  const body = (
+    <>
+      {leading}
+      <Column gap="none" isFlexible>
+        <Text variant={titleVariant} color={titleColor}>
+          {title}
+        </Text>
+        {typeof subtitle === 'string'
+          ? subtitle !== '' && (
+              <Text variant="caption" color="muted">
+                {subtitle}
+              </Text>
+            )
+          : subtitle}
+      </Column>
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={18} />}
+    </>
+  );
+
+  return (
+    <View style={[styles.row, !isTransparent && styles.filled, hasDivider && styles.divided]}>
+      {onPress ? (
+        <Touchable
+          aria-label={label}
+          isDisabled={isDisabled}
+          onPress={() => onPress()}
+          style={bodyStyle}
+        >
+          {body}
+        </Touchable>
+      ) : (
+        <View accessible role={label ? 'group' : undefined} aria-label={label} style={bodyStyle}>
+          {body}
+        </View>
+      )}
+      {action ? <View style={styles.action}>{action}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  filled: { backgroundColor: colors.surface },
+  divided: { borderTopWidth: 1, borderTopColor: colors.line },
+  body: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.ms,
+    paddingVertical: 9,
+    paddingHorizontal: SPACING.md,
+  },
+  bodyBeforeAction: { paddingRight: SPACING.sm },
+  action: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.ms },
+}));

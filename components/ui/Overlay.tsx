@@ -1,0 +1,80 @@
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { useTheme } from '@/context/ThemeContext';
+
+import { KeyboardSafeView } from './KeyboardSafeView';
+import { registerOverlay, useOverlayStore } from './overlayStore';
+
+export const OVERLAY_DURATION_MS = 200;
+
+interface OverlayProps {
+  onDismiss(): void;
+  hasScrim?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A modal layer that is open while it is mounted. It renders through a portal, since a native
+ * modal would cover the toasts and iOS presents only one at a time.
+ */
+export function Overlay({ onDismiss, hasScrim = true, children }: OverlayProps): ReactElement {
+  const { colors } = useTheme();
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+
+  useEffect(registerOverlay, []);
+  useEffect(() => {
+    // KeyboardAvoidingView misses a keyboard that opened before it mounted.
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <View onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+        <Animated.View
+          entering={FadeIn.duration(OVERLAY_DURATION_MS)}
+          exiting={FadeOut.duration(OVERLAY_DURATION_MS)}
+          style={[StyleSheet.absoluteFill, hasScrim && { backgroundColor: colors.scrim }]}
+        >
+          <Pressable
+            testID="overlay-backdrop"
+            accessible={false}
+            tabIndex={-1}
+            onPress={onDismiss}
+            style={StyleSheet.absoluteFill}
+          />
+        </Animated.View>
+        <KeyboardSafeView style={styles.content}>{children}</KeyboardSafeView>
+      </View>
+    </Portal>
+  );
+}
+
+/** Hosts the overlays, and hides `children` from screen readers while one is open. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const isCovered = useOverlayStore((state) => state.overlayCount > 0);
+  return (
+    <Portal.Host>
+      <View
+        collapsable={false}
+        accessibilityElementsHidden={isCovered}
+        importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+        style={styles.host}
+      >
+        {children}
+      </View>
+    </Portal.Host>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { flex: 1 },
+  content: { pointerEvents: 'box-none' },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+
+import type { Tone } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+const FILL_DURATION_MS = 450;
+
+interface RingProps {
+  /** The filled share, from 0; values above 1 draw a full ring. */
+  fraction: number;
+  tone: Tone;
+  size?: number;
+  strokeWidth?: number;
+  /** The accessible name. Omit it when adjacent text states the same values. */
+  label?: string;
+  children?: ReactNode;
+}
+
+export function Ring({
+  fraction,
+  tone,
+  size = 160,
+  strokeWidth = Math.max(6, size / 10),
+  label,
+  children,
+}: RingProps): ReactElement {
+  const { colors } = useTheme();
+  const center = size / 2;
+  const radius = center - strokeWidth / 2;
+  const circumference = 2 * Math.PI * radius;
+  const circleProps = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
+
+  const dashOffset = useDerivedValue(() =>
+    withTiming(circumference * (1 - Math.min(fraction, 1)), { duration: FILL_DURATION_MS }),
+  );
+  const arcProps = useAnimatedProps(() => ({ strokeDashoffset: dashOffset.get() }));
+
+  return (
+    <View
+      accessible={label !== undefined}
+      role={label === undefined ? undefined : 'img'}
+      aria-label={label}
+      style={[styles.ring, { width: size, height: size, padding: strokeWidth }]}
+    >
+      <View aria-hidden style={styles.arcs}>
+        <Svg width={size} height={size}>
+          <Circle {...circleProps} stroke={colors.track} />
+          {fraction > 0 && (
+            <AnimatedCircle
+              {...circleProps}
+              animatedProps={arcProps}
+              stroke={colors[tone].fill}
+              strokeDasharray={[circumference, circumference]}
+              strokeLinecap="round"
+            />
+          )}
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center' },
+  // An SVG stroke starts at three o'clock.
+  arcs: { position: 'absolute', top: 0, left: 0, transform: [{ rotate: '-90deg' }] },
+});

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import { ChipGroup, MultiChipGroup } from '../ChipGroup';
+import type { ChoiceOption, ChoiceValue } from '../choice';
+import { OptionList } from '../OptionList';
+import { SegmentedControl } from '../SegmentedControl';
+import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
+import { Field, type FormFieldProps, useFormField } from './Field';
+
+const CONTROLS = { chips: ChipGroup, segments: SegmentedControl, list: OptionList };
+
+type ChoiceFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output> & {
+  options: readonly ChoiceOption<ChoiceValue>[];
+};
+
+export function ChoiceField<Values extends FieldValues, Output>({
+  control,
+  name,
+  errorValues,
+  options,
+  variant = 'chips',
+  ...frameProps
+}: ChoiceFieldProps<Values, Output> & { variant?: keyof typeof CONTROLS }): ReactElement {
+  const { field, error } = useFormField({ control, name, errorValues });
+  const Control = CONTROLS[variant];
+  return (
+    <Field {...frameProps} error={error}>
+      <Control
+        label={frameProps.label}
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </Field>
+  );
+}
+
+export function MultiChoiceField<Values extends FieldValues, Output>({
+  control,
+  name,
+  errorValues,
+  options,
+  ...frameProps
+}: ChoiceFieldProps<Values, Output>): ReactElement {
+  const { field, error } = useFormField({ control, name, errorValues });
+  return (
+    <Field {...frameProps} error={error}>
+      <MultiChipGroup
+        label={frameProps.label}
+        options={options}
+        values={field.value}
+        onChange={field.onChange}
+      />
+    </Field>
+  );
+}
+
+export function SwitchField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rowProps
+}: Pick<FormFieldProps<Values, Output>, 'control' | 'name'> &
+  Omit<SwitchRowProps, 'value' | 'onChange'>): ReactElement {
+  const { field } = useFormField({ control, name });
+  return <SwitchRow {...rowProps} value={field.value} onChange={field.onChange} />;
+}

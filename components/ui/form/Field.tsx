@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  type Control,
+  type FieldPath,
+  type FieldValues,
+  useController,
+  type UseControllerReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { RADIUS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
+
+import { Icon } from '../Icon';
+import { Column, Row } from '../Stack';
+import { Text } from '../Text';
+
+export interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export interface FormFieldProps<Values extends FieldValues, Output> extends FieldFrameProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  /** Interpolated into the error's translation. */
+  errorValues?: Record<string, string | number>;
+}
+
+interface FormField<Values extends FieldValues> {
+  field: UseControllerReturn<Values>['field'];
+  error: string | undefined;
+}
+
+/** Binds a field to its form. An error's message is a translation key, or text to show as it is. */
+export function useFormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  errorValues,
+}: Pick<FormFieldProps<Values, Output>, 'control' | 'name' | 'errorValues'>): FormField<Values> {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const key = fieldState.error?.message;
+  return { field, error: key ? t(key, { defaultValue: key, replace: errorValues }) : undefined };
+}
+
+export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  if (!message) return null;
+  return (
+    <Row role="alert" aria-live="polite" accessible gap="xs" align="flex-start">
+      <Icon name="alert-circle" size={16} color="danger" />
+      <Text variant="caption" weight="semibold" color="danger" style={{ flex: 1 }}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+/** A label above a control, and its error or hint below. The control names itself. */
+export function Field({
+  label,
+  hint,
+  error,
+  style,
+  children,
+}: FieldFrameProps & { error?: string; children: ReactNode }): ReactElement {
+  return (
+    <Column gap="xs" style={style}>
+      <Text aria-hidden variant="label" color="muted">
+        {label}
+      </Text>
+      {children}
+      <FieldError message={error} />
+      {hint && !error ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+export const useFieldStyles = createThemedStyles((colors) => ({
+  box: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.md,
+    borderWidth: 1.5,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.accent.fill },
+  invalid: { borderColor: colors.danger.fill },
+  content: { flex: 1, paddingHorizontal: SPACING.ms },
+}));

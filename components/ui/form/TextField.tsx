@@ -1,0 +1,97 @@
+import { type ReactElement, useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { Input, type InputProps } from '../Input';
+import { Text } from '../Text';
+import {
+  Field,
+  type FieldFrameProps,
+  type FormFieldProps,
+  useFieldStyles,
+  useFormField,
+} from './Field';
+
+export interface TextBoxProps extends FieldFrameProps, Omit<InputProps, 'style'> {
+  unit?: string;
+  error?: string;
+  inputStyle?: InputProps['style'];
+}
+
+/** A labelled text input that is not bound to a form. */
+export function TextBox({
+  label,
+  hint,
+  error,
+  unit,
+  style,
+  inputStyle,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextBoxProps): ReactElement {
+  const fieldStyles = useFieldStyles();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <Field label={label} hint={hint} error={error} style={style}>
+      <View
+        style={[fieldStyles.box, isFocused && fieldStyles.focused, !!error && fieldStyles.invalid]}
+      >
+        <Input
+          aria-label={label}
+          accessibilityHint={error ?? unit}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[fieldStyles.content, inputProps.multiline && styles.multiline, inputStyle]}
+        />
+        {unit ? (
+          <Text variant="label" color="muted" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
+      </View>
+    </Field>
+  );
+}
+
+export type TextFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output> &
+  Omit<TextBoxProps, 'value' | 'error' | 'onBlur' | 'ref'>;
+
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  errorValues,
+  onChangeText,
+  ...boxProps
+}: TextFieldProps<Values, Output>): ReactElement {
+  const { field, error } = useFormField({ control, name, errorValues });
+  const { ref, value, onChange, onBlur } = field;
+  return (
+    <TextBox
+      {...boxProps}
+      ref={ref}
+      value={value ?? ''}
+      error={error}
+      onBlur={onBlur}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 96, paddingVertical: SPACING.ms, verticalAlign: 'top' },
+  unit: { paddingRight: SPACING.ms },
+});
