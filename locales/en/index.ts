@@ -15,6 +15,7 @@ import reports from './reports.json';
 import research from './research.json';
 import search from './search.json';
 import settings from './settings.json';
+import startup from './startup.json';
 import today from './today.json';
 import trends from './trends.json';
 import wellbeing from './wellbeing.json';
@@ -37,6 +38,7 @@ export const en = {
   research,
   search,
   settings,
+  startup,
   today,
   trends,
   wellbeing,

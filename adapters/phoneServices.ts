@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import type { Services } from '@/types/services';
+
+import { DatePicker } from './DatePicker';
+import { deviceEvents } from './deviceEvents';
+import { documents } from './documents';
+import { createReminderScheduler } from './reminders';
+import { openSocket } from './socket';
+import { tokenStore } from './tokenStore';
+
+/** The adapters that every build of the app can load. */
+export function createPhoneServices(apiUrl: string): Services {
+  return {
+    apiUrl,
+    fetch: (request) => fetch(request),
+    openSocket,
+    keyValueStore: AsyncStorage,
+    tokenStore,
+    deviceEvents,
+    createUuid: randomUUID,
+    getTime: () => Date.now(),
+    DatePicker,
+    documents,
+    reminders: createReminderScheduler(),
+  };
+}

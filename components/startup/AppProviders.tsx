@@ -1,0 +1,40 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+
+import { createQueryClient } from '@/api/queryClient';
+import { ServicesContext } from '@/context/ServicesContext';
+import { StoresContext } from '@/context/StoresContext';
+import { i18n } from '@/locales/i18n';
+import type { Stores } from '@/stores/createStores';
+import type { Services } from '@/types/services';
+
+import { StartupFailure } from './StartupFailure';
+import { useDataCleanup } from './useDataCleanup';
+import { useStartup } from './useStartup';
+
+interface AppProvidersProps {
+  services: Services;
+  stores: Stores;
+  /** Rendered once the fonts and the stored data are loaded. */
+  children: ReactNode;
+}
+
+export function AppProviders({ services, stores, children }: AppProvidersProps): ReactElement {
+  const [queryClient] = useState(createQueryClient);
+  useDataCleanup(stores, queryClient, services.documents);
+  const status = useStartup(stores);
+
+  return (
+    <ServicesContext value={services}>
+      <StoresContext value={stores}>
+        <QueryClientProvider client={queryClient}>
+          <I18nextProvider i18n={i18n}>
+            {status === 'ready' && children}
+            {status === 'failed' && <StartupFailure />}
+          </I18nextProvider>
+        </QueryClientProvider>
+      </StoresContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,37 @@
+import { Quicksand_500Medium } from '@expo-google-fonts/quicksand/500Medium';
+import { Quicksand_600SemiBold } from '@expo-google-fonts/quicksand/600SemiBold';
+import { Quicksand_700Bold } from '@expo-google-fonts/quicksand/700Bold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { loadAsync } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import type { Stores } from '@/stores/createStores';
+
+const FONT_SOURCES = {
+  Quicksand_500Medium,
+  Quicksand_600SemiBold,
+  Quicksand_700Bold,
+  ...Ionicons.font,
+};
+
+type StartupStatus = 'loading' | 'ready' | 'failed';
+
+/** Loads the fonts and the stored data, and hides the splash screen once that has an outcome. */
+export function useStartup(stores: Stores): StartupStatus {
+  const [status, setStatus] = useState<StartupStatus>('loading');
+
+  useEffect(() => {
+    Promise.all([loadAsync(FONT_SOURCES), stores.start()]).then(
+      () => setStatus('ready'),
+      () => setStatus('failed'),
+    );
+    return () => void stores.stop();
+  }, [stores]);
+
+  useEffect(() => {
+    if (status !== 'loading') hideSplashScreen();
+  }, [status]);
+
+  return status;
+}
