@@ -1,0 +1,66 @@
+import createClient, { type Client } from 'openapi-fetch';
+import { z } from 'zod';
+
+import type { paths } from '@/types/apiSchema';
+import type { DataServices } from '@/types/services';
+
+import { ApiError, OFFLINE_CODE, SERVER_ERROR_CODE } from './errors';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+const errorBodySchema = z.object({
+  code: z.string(),
+  fields: z.record(z.string(), z.string()).nullish(),
+});
+
+/** Every call rejects with `ApiError` unless the server answers with a success status. */
+export type ApiClient = Client<paths>;
+
+/** A client keeps one token for life, so no request can go out under the next user's session. */
+export interface Authorization {
+  token: string;
+  onUnauthorized(): void;
+}
+
+/** Reads the body too, so that the timeout covers a connection that stalls after the headers. */
+async function fetchWithTimeout(fetch: DataServices['fetch'], request: Request): Promise<Response> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  request.signal?.addEventListener('abort', () => controller.abort());
+  try {
+    const response = await fetch(new Request(request, { signal: controller.signal }));
+    return new Response((await response.text()) || null, { status: response.status });
+  } catch {
+    throw new ApiError(OFFLINE_CODE, 0);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+async function readApiError(response: Response): Promise<ApiError> {
+  const { data: body } = errorBodySchema.safeParse(await response.json().catch(() => null));
+  return new ApiError(body?.code ?? SERVER_ERROR_CODE, response.status, body?.fields ?? {});
+}
+
+export function createApiClient(
+  { apiUrl, fetch }: Pick<DataServices, 'apiUrl' | 'fetch'>,
+  authorization?: Authorization,
+): ApiClient {
+  return createClient<paths>({
+    baseUrl: apiUrl,
+    headers: authorization && { Authorization: `Bearer ${authorization.token}` },
+    fetch: async (request) => {
+      const response = await fetchWithTimeout(fetch, request);
+      if (response.status === 401) authorization?.onUnauthorized();
+      if (!response.ok) throw await readApiError(response);
+      return response;
+    },
+  });
+}
+
+/** Resolves to the body of a call: `await getData(api.GET('/account'))`. */
+export async function getData<T>(call: Promise<{ data?: T; response: Response }>): Promise<T> {
+  const { data, response } = await call;
+  if (data === undefined) throw new ApiError(SERVER_ERROR_CODE, response.status);
+  return data;
+}

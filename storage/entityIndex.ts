@@ -1,0 +1,107 @@
+import type { LocalDate } from '@/types/dates';
+import type { EntityName, SyncedRecord } from '@/types/records';
+
+import { getRecordDate, getRecordInstant, isDatedEntity } from './entities';
+
+export const NO_RECORDS: readonly never[] = [];
+
+const MAX_CACHED_RANGE_COUNT = 100;
+
+function compareText(left: string, right: string): number {
+  return Number(left > right) - Number(left < right);
+}
+
+/** The index of the first element of `sortedDates` that is not before `date`. */
+function findLowerBound(sortedDates: readonly LocalDate[], date: LocalDate): number {
+  let low = 0;
+  let high = sortedDates.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((sortedDates[middle] ?? date) < date) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/**
+ * One profile's records of one entity. Every list that it returns is immutable, and keeps its
+ * identity until a record in it changes. A write copies only the records of its date.
+ */
+export class EntityIndex<E extends EntityName> {
+  private readonly recordsById = new Map<string, SyncedRecord<E>>();
+  private readonly recordsByDate = new Map<LocalDate, readonly SyncedRecord<E>[]>();
+  private readonly sortedDates: LocalDate[] = [];
+  private readonly cachedRanges = new Map<
+    string,
+    { from: LocalDate; to: LocalDate; records: readonly SyncedRecord<E>[] }
+  >();
+  private cachedRecords: readonly SyncedRecord<E>[] | undefined;
+
+  constructor(private readonly entity: E) {}
+
+  getRecord(id: string): SyncedRecord<E> | undefined {
+    return this.recordsById.get(id);
+  }
+
+  /** Dated records come oldest first. The others are ordered by ID, the same on every phone. */
+  listRecords(): readonly SyncedRecord<E>[] {
+    this.cachedRecords ??= isDatedEntity(this.entity)
+      ? this.sortedDates.flatMap((date) => this.listRecordsOnDate(date))
+      : [...this.recordsById.values()].sort((left, right) => compareText(left.id, right.id));
+    return this.cachedRecords;
+  }
+
+  listRecordsOnDate(date: LocalDate): readonly SyncedRecord<E>[] {
+    return this.recordsByDate.get(date) ?? NO_RECORDS;
+  }
+
+  /** Both ends are inclusive. */
+  listRecordsInRange(from: LocalDate, to: LocalDate): readonly SyncedRecord<E>[] {
+    const rangeKey = `${from}/${to}`;
+    const cachedRange = this.cachedRanges.get(rangeKey);
+    if (cachedRange) return cachedRange.records;
+
+    const records = this.sortedDates
+      .slice(findLowerBound(this.sortedDates, from), findLowerBound(this.sortedDates, to) + 1)
+      .flatMap((date) => (date <= to ? this.listRecordsOnDate(date) : NO_RECORDS));
+    if (this.cachedRanges.size >= MAX_CACHED_RANGE_COUNT) this.cachedRanges.clear();
+    this.cachedRanges.set(rangeKey, { from, to, records });
+    return records;
+  }
+
+  setRecord(record: SyncedRecord<E>): void {
+    this.deleteRecord(record.id);
+    this.recordsById.set(record.id, record);
+    this.updateDate(record, (records) =>
+      [...records, record].sort(
+        (left, right) =>
+          compareText(getRecordInstant(this.entity, left), getRecordInstant(this.entity, right)) ||
+          compareText(left.id, right.id),
+      ),
+    );
+  }
+
+  deleteRecord(id: string): void {
+    const record = this.recordsById.get(id);
+    if (!record) return;
+    this.recordsById.delete(id);
+    this.updateDate(record, (records) => records.filter((other) => other !== record));
+  }
+
+  private updateDate(
+    record: SyncedRecord<E>,
+    update: (records: readonly SyncedRecord<E>[]) => SyncedRecord<E>[],
+  ): void {
+    this.cachedRecords = undefined;
+    const date = getRecordDate(this.entity, record);
+    if (date === undefined) return;
+
+    if (!this.recordsByDate.has(date)) {
+      this.sortedDates.splice(findLowerBound(this.sortedDates, date), 0, date);
+    }
+    this.recordsByDate.set(date, update(this.listRecordsOnDate(date)));
+    for (const [rangeKey, { from, to }] of this.cachedRanges) {
+      if (from <= date && date <= to) this.cachedRanges.delete(rangeKey);
+    }
+  }
+}

@@ -1,0 +1,18 @@
+/** The layout of the key-value store. docs/sync.md describes what each key holds. */
+
+export const USERS_PREFIX = 'user/';
+export const SESSION_KEY = 'session';
+export const PREFERENCES_KEY = 'preferences';
+
+export const CHECKPOINT_KEY = 'checkpoint';
+export const OUTBOX_PREFIX = 'outbox/';
+export const RECORDS_PREFIX = 'records/';
+export const LOCAL_STATE_PREFIX = 'local/';
+
+export function getVersionPrefix(formatVersion: number): string {
+  return `v${formatVersion}/`;
+}
+
+export function getUserPrefix(userId: string): string {
+  return `${USERS_PREFIX}${userId}/`;
+}

@@ -1,0 +1,43 @@
+import type { KeyValueStore } from '@/types/services';
+
+import { getVersionPrefix } from './keys';
+import { ScopedStore, type StoredEntry } from './scopedStore';
+
+const FORMAT_VERSION_KEY = 'formatVersion';
+
+/** Converts every entry of one format version to the entries of the next. */
+export type Migration = (entries: StoredEntry[]) => StoredEntry[];
+
+/** The migration at index N upgrades format version N + 1. */
+const MIGRATIONS: readonly Migration[] = [];
+
+/**
+ * Upgrades the stored format and returns the scope of the current version. A migration writes a
+ * copy and then switches the version key, so a failure at any point leaves the old data intact.
+ */
+export async function openStorage(
+  keyValueStore: KeyValueStore,
+  migrations: readonly Migration[] = MIGRATIONS,
+): Promise<ScopedStore> {
+  const root = new ScopedStore(keyValueStore);
+  const currentVersion = migrations.length + 1;
+  const storedVersion = Number((await root.readValue(FORMAT_VERSION_KEY)) ?? 1);
+  if (!(storedVersion >= 1 && storedVersion <= currentVersion)) {
+    throw new Error(`Stored format version ${storedVersion} is not in 1..${currentVersion}.`);
+  }
+
+  for (const [index, migrate] of migrations.entries()) {
+    const version = index + 1;
+    if (version < storedVersion) continue;
+    const source = root.createScope(getVersionPrefix(version));
+    const destination = root.createScope(getVersionPrefix(version + 1));
+    const sourceKeys = await source.listKeys();
+    const migratedEntries = migrate(await source.readEntries(sourceKeys));
+    // An interrupted attempt may have left a partial copy.
+    await destination.removeKeys(await destination.listKeys());
+    await destination.writeEntries(migratedEntries);
+    await root.writeJson(FORMAT_VERSION_KEY, version + 1);
+    await source.removeKeys(sourceKeys);
+  }
+  return root.createScope(getVersionPrefix(currentVersion));
+}

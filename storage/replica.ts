@@ -1,0 +1,108 @@
+import type { Change, Membership, PullResponse, PushResponse, User } from '@/types/sync';
+
+import { isNewerVersion, type RecordAddress } from './changes';
+import {
+  addRefusal,
+  type Checkpoint,
+  createRefusal,
+  EMPTY_CHECKPOINT,
+  redactRefusals,
+} from './checkpoint';
+import { ConfirmedRecords } from './confirmedRecords';
+import { isEntityName } from './entities';
+import type { Outbox } from './outbox';
+import { RecordIndex } from './recordIndex';
+
+/** One user's data in memory, and the rules that merge the server's answers into it. */
+export class Replica {
+  readonly confirmedRecords = new ConfirmedRecords();
+  readonly index = new RecordIndex();
+  checkpoint: Checkpoint = EMPTY_CHECKPOINT;
+
+  constructor(
+    private readonly user: User,
+    readonly outbox: Outbox,
+  ) {}
+
+  /** The memberships that the server listed, and those of profiles created here since. */
+  listMemberships(): Membership[] {
+    const { memberships } = this.checkpoint;
+    const { id: userId, displayName, email } = this.user;
+    const unsentMemberships = this.outbox
+      .listUnsentProfileIds()
+      .filter((profileId) => !memberships.some(({ id }) => id === profileId))
+      .map((id): Membership => ({
+        id,
+        role: 'owner',
+        members: [{ userId, displayName, email, role: 'owner' }],
+      }));
+    return [...memberships, ...unsentMemberships];
+  }
+
+  hasAccess(profileId: string): boolean {
+    return this.listMemberships().some(({ id }) => id === profileId);
+  }
+
+  getVisibleChange(address: RecordAddress): Change | undefined {
+    const confirmed = this.confirmedRecords.getChange(address);
+    const pending = this.outbox.getLatestChange(address);
+    if (!confirmed || !pending) return confirmed ?? pending;
+    return isNewerVersion(pending, confirmed) ? pending : confirmed;
+  }
+
+  refreshIndex(addresses: readonly RecordAddress[]): void {
+    for (const address of addresses) this.index.showChange(address, this.getVisibleChange(address));
+  }
+
+  updateCheckpoint(fields: Partial<Checkpoint>): void {
+    this.checkpoint = { ...this.checkpoint, ...fields };
+  }
+
+  /** Settles by write ID, so an edit made during the upload stays queued. */
+  applyPushResponse({ epoch, results }: PushResponse, time: number): void {
+    const memberships = this.listMemberships();
+    for (const result of results) {
+      const change = this.outbox.getPendingChange(result.writeId);
+      if (!change) continue;
+      this.outbox.settleChange(change);
+      const serverChange = result.outcome === 'applied' ? change : result.record;
+      if (serverChange) this.confirmedRecords.applyChange(serverChange);
+      if (result.outcome === 'refused') {
+        this.checkpoint = addRefusal(this.checkpoint, createRefusal(change, result.code, time));
+      }
+      this.refreshIndex([change]);
+    }
+    // A profile that was just uploaded stays accessible until the next pull lists it.
+    this.updateCheckpoint({ epoch, memberships });
+  }
+
+  applyPullResponse(response: PullResponse, time: number): void {
+    const { epoch, cursor, hasMore, changes, profiles, serverTime } = response;
+    // A newer server may send entities that this release does not know.
+    const knownChanges = changes.filter(({ entity }) => isEntityName(entity));
+    for (const change of knownChanges) this.confirmedRecords.applyChange(change);
+    this.refreshIndex(knownChanges);
+    this.updateCheckpoint({
+      epoch,
+      cursor,
+      clockOffset: serverTime - time,
+      lastPulledAt: hasMore ? this.checkpoint.lastPulledAt : time,
+      memberships: profiles.map(({ id, role, members }) => ({ id, role, members })),
+    });
+  }
+
+  listInaccessibleProfileIds(): string[] {
+    return this.index.listProfileIds().filter((profileId) => !this.hasAccess(profileId));
+  }
+
+  removeProfile(profileId: string, time: number): void {
+    for (const change of this.outbox.listPendingChanges()) {
+      if (change.profileId !== profileId) continue;
+      this.outbox.settleChange(change);
+      this.checkpoint = addRefusal(this.checkpoint, createRefusal(change, 'not_a_member', time));
+    }
+    this.checkpoint = redactRefusals(this.checkpoint, profileId);
+    this.confirmedRecords.removeProfile(profileId);
+    this.index.removeProfile(profileId);
+  }
+}

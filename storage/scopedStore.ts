@@ -1,0 +1,69 @@
+import type { ZodType } from 'zod';
+
+import type { KeyValueStore } from '@/types/services';
+
+import { StorageError } from './errors';
+
+export type StoredEntry = readonly [key: string, value: string];
+
+function throwStorageError(cause: unknown): never {
+  throw new StorageError(cause);
+}
+
+/** The keys of a key-value store under one prefix. Failed writes reject with `StorageError`. */
+export class ScopedStore {
+  constructor(
+    private readonly store: KeyValueStore,
+    private readonly prefix: string = '',
+  ) {}
+
+  createScope(prefix: string): ScopedStore {
+    return new ScopedStore(this.store, this.prefix + prefix);
+  }
+
+  async listKeys(): Promise<string[]> {
+    const keys = await this.store.getAllKeys();
+    return keys
+      .filter((key) => key.startsWith(this.prefix))
+      .map((key) => key.slice(this.prefix.length));
+  }
+
+  readValue(key: string): Promise<string | null> {
+    return this.store.getItem(this.prefix + key);
+  }
+
+  async readEntries(keys: readonly string[]): Promise<StoredEntry[]> {
+    if (keys.length === 0) return [];
+    const entries = await this.store.multiGet(keys.map((key) => this.prefix + key));
+    return entries.flatMap(([key, value]): StoredEntry[] =>
+      value === null ? [] : [[key.slice(this.prefix.length), value]],
+    );
+  }
+
+  writeJson(key: string, value: unknown): Promise<void> {
+    return this.store.setItem(this.prefix + key, JSON.stringify(value)).catch(throwStorageError);
+  }
+
+  /** Not atomic: a crash can leave any subset of `entries` written. */
+  async writeEntries(entries: readonly StoredEntry[]): Promise<void> {
+    if (entries.length === 0) return;
+    await this.store
+      .multiSet(entries.map(([key, value]) => [this.prefix + key, value]))
+      .catch(throwStorageError);
+  }
+
+  async removeKeys(keys: readonly string[]): Promise<void> {
+    if (keys.length === 0) return;
+    await this.store.multiRemove(keys.map((key) => this.prefix + key)).catch(throwStorageError);
+  }
+}
+
+/** Returns undefined if `text` is absent, is not JSON, or does not match `schema`. */
+export function parseStoredJson<T>(text: string | null, schema: ZodType<T>): T | undefined {
+  if (text === null) return undefined;
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch {
+    return undefined;
+  }
+}

@@ -1,0 +1,54 @@
+import { openStorage } from '@/storage/migrations';
+import type { ScopedStore } from '@/storage/scopedStore';
+import type { DataServices } from '@/types/services';
+
+import { type CalendarStore, createCalendarStore } from './calendarStore';
+import { createDataStore, type DataStore } from './dataStore';
+import { Emitter } from './emitter';
+import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
+import { createSessionStore, type SessionEvents, type SessionStore } from './sessionStore';
+
+export interface Stores {
+  session: SessionStore;
+  data: DataStore;
+  preferences: PreferencesStore;
+  calendar: CalendarStore;
+  events: SessionEvents;
+  /**
+   * Resolves once the preferences, the session and Today's records are loaded. The history and
+   * sync follow in the background. It rejects if storage cannot be read or upgraded.
+   */
+  start(): Promise<void>;
+  /** Ends all timers, sockets and writes. The stored data stays. */
+  stop(): Promise<void>;
+}
+
+export function createStores(services: DataServices): Stores {
+  let storage: Promise<ScopedStore> | undefined;
+  let stopClock: (() => void) | undefined;
+  const getStorage = (): Promise<ScopedStore> => (storage ??= openStorage(services.keyValueStore));
+
+  const events: SessionEvents = { signedOut: new Emitter(), profilePurged: new Emitter() };
+  const data = createDataStore();
+  const session = createSessionStore(services, getStorage, data, events);
+  const preferences = createPreferencesStore(getStorage);
+  const calendar = createCalendarStore(services);
+  events.signedOut.subscribe(() => calendar.setState({ pinnedDate: null }));
+
+  return {
+    session,
+    data,
+    preferences,
+    calendar,
+    events,
+    async start() {
+      stopClock ??= calendar.startClock();
+      await Promise.all([preferences.loadPreferences(), session.resumeSession()]);
+    },
+    async stop() {
+      stopClock?.();
+      stopClock = undefined;
+      await session.closeSession();
+    },
+  };
+}

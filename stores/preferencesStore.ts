@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { ACCENT_NAMES, type AccentName } from '@/constants/theme';
+import { PREFERENCES_KEY } from '@/storage/keys';
+import { parseStoredJson, type ScopedStore } from '@/storage/scopedStore';
+import { SerialQueue } from '@/storage/serialQueue';
+import type { LocalTime } from '@/types/dates';
+import type { Appearance, DistanceUnit, LabUnitPreference, WeightUnit } from '@/types/preferences';
+
+/** Settings of this phone. They are not synced, and they outlive a sign-out. */
+export interface Preferences {
+  appearance: Appearance;
+  accent: AccentName;
+  weightUnit: WeightUnit;
+  labUnit: LabUnitPreference;
+  distanceUnit: DistanceUnit;
+  medicationRemindersEnabled: boolean;
+  loggingReminderEnabled: boolean;
+  loggingReminderTime: LocalTime;
+}
+
+/** Each field falls back on its own, so one bad value does not reset the others. */
+const preferencesSchema: z.ZodType<Preferences> = z.object({
+  appearance: z.enum(['system', 'light', 'dark']).catch('system'),
+  accent: z.enum(ACCENT_NAMES).catch('green'),
+  weightUnit: z.enum(['g', 'oz']).catch('g'),
+  labUnit: z.enum(['as_entered', 'molar', 'mass']).catch('as_entered'),
+  distanceUnit: z.enum(['km', 'mi']).catch('km'),
+  medicationRemindersEnabled: z.boolean().catch(true),
+  loggingReminderEnabled: z.boolean().catch(false),
+  loggingReminderTime: z.iso.time({ precision: -1 }).catch('20:00'),
+});
+
+export interface PreferencesStore extends StoreApi<Preferences> {
+  loadPreferences(): Promise<void>;
+  /** Rejects, and changes nothing, if storage fails. */
+  updatePreferences(fields: Partial<Preferences>): Promise<void>;
+}
+
+export function createPreferencesStore(getStorage: () => Promise<ScopedStore>): PreferencesStore {
+  const store = createStore<Preferences>(() => preferencesSchema.parse({}));
+  const queue = new SerialQueue();
+
+  return {
+    ...store,
+    async loadPreferences() {
+      const storage = await getStorage();
+      const preferences = parseStoredJson(
+        await storage.readValue(PREFERENCES_KEY),
+        preferencesSchema,
+      );
+      if (preferences) store.setState(preferences);
+    },
+    updatePreferences: (fields) =>
+      queue.runTask(async () => {
+        const preferences = preferencesSchema.parse({ ...store.getState(), ...fields });
+        await (await getStorage()).writeJson(PREFERENCES_KEY, preferences);
+        store.setState(preferences);
+      }),
+  };
+}

@@ -1,0 +1,128 @@
+import { type ApiClient, createApiClient } from '@/api/client';
+import type { ScopedStore } from '@/storage/scopedStore';
+import type { Credentials } from '@/storage/sessionStorage';
+import { UserDatabase } from '@/storage/userDatabase';
+import { createSyncEngine, type SyncEngine } from '@/sync/engine';
+import type { EntityData, RecordEdit } from '@/types/records';
+import type { DataServices } from '@/types/services';
+
+import { ACTIVE_PROFILE_ID, type DataStore, publishDatabase } from './dataStore';
+
+interface UserSessionOptions {
+  services: DataServices;
+  storage: ScopedStore;
+  credentials: Credentials;
+  dataStore: DataStore;
+  onUnauthorized(): void;
+  onProfilePurged(profileId: string): void;
+}
+
+/**
+ * One user's database, API client and sync, from sign-in to sign-out. Nothing is shared between
+ * sessions, so a response or a save that outlives its session cannot reach the next user.
+ */
+export class UserSession {
+  readonly api: ApiClient;
+  readonly database: UserDatabase;
+  private readonly engine: SyncEngine;
+  private isOpen = false;
+
+  constructor(private readonly options: UserSessionOptions) {
+    const { services, storage, credentials, dataStore, onUnauthorized, onProfilePurged } = options;
+    const { user, token } = credentials;
+    this.api = createApiClient(services, { token, onUnauthorized });
+    this.database = new UserDatabase({
+      storage,
+      user,
+      services,
+      onChange: () => this.isOpen && publishDatabase(dataStore, this.database),
+      onProfilePurged,
+    });
+    this.engine = createSyncEngine({
+      services,
+      database: this.database,
+      api: this.api,
+      token,
+      onActivity: (activity) => dataStore.setState(activity),
+    });
+  }
+
+  /** Publishes what the first screen needs. */
+  async open(): Promise<void> {
+    await this.database.loadRecentData();
+    this.isOpen = true;
+    publishDatabase(this.options.dataStore, this.database);
+  }
+
+  /** Loads the history and then keeps in sync. */
+  startSync(): void {
+    this.engine.start();
+  }
+
+  close(): Promise<void> {
+    this.isOpen = false;
+    this.engine.stop();
+    return this.database.close();
+  }
+
+  syncNow(): Promise<boolean> {
+    return this.engine.syncNow();
+  }
+
+  /** Resolves to the records' IDs once the edits are stored, without waiting for the network. */
+  async saveEdits(profileId: string, edits: readonly RecordEdit[]): Promise<string[]> {
+    if (edits.length === 0) return [];
+    const changes = await this.database.saveEdits(profileId, edits);
+    void this.syncNow();
+    return changes.map(({ id }) => id);
+  }
+
+  /** Saves a new profile with its first records, makes it active and resolves to its ID. */
+  async createProfile(
+    data: EntityData['profile'],
+    edits: readonly RecordEdit[] = [],
+  ): Promise<string> {
+    const profileId = this.options.services.createUuid();
+    // The choice is stored first: it has no effect unless the profile is stored too.
+    await this.setActiveProfile(profileId);
+    await this.database.saveEdits(profileId, [{ entity: 'profile', data }, ...edits], {
+      createsProfile: true,
+    });
+    void this.syncNow();
+    return profileId;
+  }
+
+  setActiveProfile(profileId: string): Promise<void> {
+    return this.database.updateLocalState(ACTIVE_PROFILE_ID, null, () => profileId);
+  }
+
+  async deleteProfile(profileId: string): Promise<void> {
+    // The server can only delete a profile that has been uploaded.
+    await this.syncNow();
+    await this.api.DELETE('/profiles/{profileId}', { params: { path: { profileId } } });
+    await this.dropMembership(profileId);
+  }
+
+  async leaveProfile(profileId: string): Promise<void> {
+    // Entries that are still queued would be refused after leaving.
+    await this.syncNow();
+    const path = { profileId, userId: this.options.credentials.user.id };
+    await this.api.DELETE('/profiles/{profileId}/members/{userId}', { params: { path } });
+    await this.dropMembership(profileId);
+  }
+
+  async dismissRefusals(): Promise<void> {
+    await this.database.updateReplica((replica) => replica.updateCheckpoint({ refusals: [] }));
+    await this.database.flushReplica();
+  }
+
+  /** Hides the profile at once. The pull that follows purges its records. */
+  private async dropMembership(profileId: string): Promise<void> {
+    await this.database.updateReplica((replica) =>
+      replica.updateCheckpoint({
+        memberships: replica.checkpoint.memberships.filter(({ id }) => id !== profileId),
+      }),
+    );
+    await this.syncNow();
+  }
+}

@@ -1,0 +1,5 @@
+export type Appearance = 'system' | 'light' | 'dark';
+export type WeightUnit = 'g' | 'oz';
+export type DistanceUnit = 'km' | 'mi';
+/** `as_entered` follows the latest result; `molar` is µmol/L and `mass` is mg/dL. */
+export type LabUnitPreference = 'as_entered' | 'molar' | 'mass';

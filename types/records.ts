@@ -1,0 +1,84 @@
+import type { components } from './apiSchema';
+
+export type Schemas = components['schemas'];
+
+export interface EntityData {
+  profile: Schemas['ProfileData'];
+  target: Schemas['TargetData'];
+  exchange_unit: Schemas['ExchangeUnitData'];
+  custom_food: Schemas['CustomFoodData'];
+  favorite_food: Schemas['FavoriteFoodData'];
+  uncounted_food: Schemas['UncountedFoodData'];
+  custom_serving: Schemas['CustomServingData'];
+  saved_meal: Schemas['SavedMealData'];
+  food_log: Schemas['FoodLogData'];
+  mood_entry: Schemas['MoodEntryData'];
+  symptom_entry: Schemas['SymptomEntryData'];
+  medication: Schemas['MedicationData'];
+  prescription: Schemas['PrescriptionData'];
+  med_dose: Schemas['MedDoseData'];
+  lab_result: Schemas['LabResultData'];
+  diagnosis: Schemas['DiagnosisData'];
+  emergency_plan: Schemas['EmergencyPlanData'];
+  device_sample: Schemas['DeviceSampleData'];
+}
+
+export type EntityName = keyof EntityData;
+
+/** The entities that are filed under a date. Their history loads after the first paint. */
+export type DatedEntityName =
+  'food_log' | 'mood_entry' | 'symptom_entry' | 'med_dose' | 'lab_result' | 'device_sample';
+
+export interface RecordMetadata {
+  id: string;
+  profileId: string;
+  /** Epoch milliseconds. */
+  updatedAt: number;
+  /** The user who created the record; null after that account's deletion. */
+  enteredBy: string | null;
+}
+
+export type SyncedRecord<E extends EntityName> = EntityData[E] & RecordMetadata;
+
+export type Profile = SyncedRecord<'profile'>;
+export type Target = SyncedRecord<'target'>;
+export type ExchangeUnit = SyncedRecord<'exchange_unit'>;
+export type CustomFood = SyncedRecord<'custom_food'>;
+export type FavoriteFood = SyncedRecord<'favorite_food'>;
+export type UncountedFood = SyncedRecord<'uncounted_food'>;
+export type CustomServing = SyncedRecord<'custom_serving'>;
+export type SavedMeal = SyncedRecord<'saved_meal'>;
+export type FoodLog = SyncedRecord<'food_log'>;
+export type MoodEntry = SyncedRecord<'mood_entry'>;
+export type SymptomEntry = SyncedRecord<'symptom_entry'>;
+export type Medication = SyncedRecord<'medication'>;
+export type Prescription = SyncedRecord<'prescription'>;
+export type MedDose = SyncedRecord<'med_dose'>;
+export type LabResult = SyncedRecord<'lab_result'>;
+export type Diagnosis = SyncedRecord<'diagnosis'>;
+export type EmergencyPlan = SyncedRecord<'emergency_plan'>;
+export type DeviceSample = SyncedRecord<'device_sample'>;
+
+export type Portion = Pick<EntityData['food_log'], 'foodId' | 'grams' | 'serving' | 'snapshot'>;
+export type FoodSnapshot = Portion['snapshot'];
+export type Composition = Omit<FoodSnapshot, 'name' | 'description' | 'isCounted'>;
+export type NutrientValues = Composition['per100g'];
+export type NutrientProvenance = Composition['provenance'];
+export type Provenance = NutrientProvenance['protein'];
+export type Nutrient = keyof NutrientValues;
+export type AminoAcid = ExchangeUnit['nutrient'];
+export type TargetNutrient = Target['nutrient'];
+export type TargetKind = Target['kind'];
+export type Serving = CustomFood['servings'][number];
+export type ServingAmount = NonNullable<Portion['serving']>;
+export type Meal = FoodLog['meal'];
+export type Disorder = Profile['disorder'];
+export type Relationship = Profile['relationship'];
+export type Schedule = Prescription['schedule'];
+export type ScheduledOccurrence = NonNullable<MedDose['scheduledOccurrence']>;
+
+/** What a screen asks to save. `data: null` deletes the record with that `id`. */
+export type RecordEdit = {
+  [E in EntityName]:
+    { entity: E; data: EntityData[E]; id?: string } | { entity: E; data: null; id: string };
+}[EntityName];
