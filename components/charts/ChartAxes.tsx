@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { G, Line, Text as SvgText } from 'react-native-svg';
+
+import { FONTS } from '@/constants/theme';
+import { useTheme } from '@/context/ThemeContext';
+import type { ChartGeometry } from '@/domain/charts/chartTypes';
+import { useFormat } from '@/hooks/useFormat';
+
+const LABEL_GAP = 6;
+
+interface ChartAxesProps {
+  geometry: ChartGeometry;
+  labelSize: number;
+  formatTick(value: number): string;
+}
+
+export function ChartAxes({ geometry, labelSize, formatTick }: ChartAxesProps): ReactElement {
+  const { colors } = useTheme();
+  const { formatDate } = useFormat();
+  const { plot, valueTicks, dateTicks, dateStyle } = geometry;
+  const baselineY = plot.y + plot.height;
+  const labelProps = { fill: colors.muted, fontFamily: FONTS.semibold, fontSize: labelSize };
+
+  return (
+    <G>
+      {valueTicks.map(({ value, y }) => (
+        <G key={value}>
+          <Line
+            x1={plot.x}
+            x2={plot.x + plot.width}
+            y1={y}
+            y2={y}
+            stroke={colors.muted}
+            strokeOpacity={y === baselineY ? 0.3 : 0.12}
+          />
+          <SvgText {...labelProps} x={plot.x - LABEL_GAP} y={y + labelSize / 3} textAnchor="end">
+            {formatTick(value)}
+          </SvgText>
+        </G>
+      ))}
+      {dateTicks.map(({ date, x, anchor }) => (
+        <SvgText
+          {...labelProps}
+          key={date}
+          x={x}
+          y={baselineY + LABEL_GAP + labelSize}
+          textAnchor={anchor}
+        >
+          {formatDate(date, dateStyle)}
+        </SvgText>
+      ))}
+    </G>
+  );
+}

@@ -1,0 +1,60 @@
+import { memo, type ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+
+import { useTheme } from '@/context/ThemeContext';
+import type { ChartGeometry, ChartPoint } from '@/domain/charts/chartTypes';
+
+import { getShapePaint, getToneColor } from './chartStyle';
+
+interface ShapeGroup extends Pick<ChartPoint, 'tone' | 'isPartial'> {
+  path: string;
+}
+
+/** Each SVG element is a native view, so shapes with equal paint share one path. */
+function groupShapes(geometry: ChartGeometry): ShapeGroup[] {
+  const groups = new Map<string, ShapeGroup>();
+  for (const { point, barPath, markPath } of geometry.points) {
+    const { tone, isPartial } = point;
+    const key = `${tone}-${isPartial}`;
+    const path = (groups.get(key)?.path ?? '') + (barPath ?? '') + (markPath ?? '');
+    groups.set(key, { tone, isPartial, path });
+  }
+  return [...groups.values()];
+}
+
+export const ChartSeries = memo(function ChartSeries({
+  geometry,
+}: {
+  geometry: ChartGeometry;
+}): ReactElement {
+  const { colors } = useTheme();
+  const { linePath, gapPath, targetPath, bands } = geometry;
+  const lineColor = getToneColor(colors, bands.length > 0 ? 'within' : 'neutral');
+
+  return (
+    <G>
+      {gapPath ? <Path d={gapPath} stroke={colors.muted} strokeWidth={1.5} /> : null}
+      {linePath ? (
+        <Path d={linePath} fill="none" stroke={lineColor} strokeWidth={2} strokeLinejoin="round" />
+      ) : null}
+      {groupShapes(geometry).map(({ tone, isPartial, path }) => (
+        <Path
+          key={`${tone}-${isPartial}`}
+          testID={`chart-${tone}${isPartial ? '-partial' : ''}`}
+          d={path}
+          {...getShapePaint(getToneColor(colors, tone), isPartial)}
+        />
+      ))}
+      {targetPath ? (
+        <Path
+          d={targetPath}
+          fill="none"
+          stroke={colors.text}
+          strokeOpacity={0.65}
+          strokeWidth={1.5}
+          strokeDasharray="4 3"
+        />
+      ) : null}
+    </G>
+  );
+});

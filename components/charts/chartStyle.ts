@@ -1,0 +1,28 @@
+import type { Colors, Tone } from '@/constants/theme';
+import type { ChartTone } from '@/domain/charts/chartTypes';
+
+const THEME_TONES: Record<ChartTone, Tone> = {
+  neutral: 'info',
+  within: 'success',
+  near: 'warning',
+  above: 'danger',
+  below: 'danger',
+};
+
+export function getToneColor(colors: Colors, tone: ChartTone): string {
+  return colors[THEME_TONES[tone]].fill;
+}
+
+interface ShapePaint {
+  fill: string;
+  fillOpacity?: number;
+  stroke?: string;
+  strokeWidth?: number;
+}
+
+/** A partial value is hollow, so it differs by more than colour. */
+export function getShapePaint(color: string, isPartial: boolean): ShapePaint {
+  return isPartial
+    ? { fill: color, fillOpacity: 0.22, stroke: color, strokeWidth: 1.2 }
+    : { fill: color };
+}

@@ -1,0 +1,164 @@
+import { line } from 'd3-shape';
+
+import { getDaysBetween, listDates } from '@/utils/dates';
+
+import type {
+  ChartData,
+  ChartFrame,
+  ChartGeometry,
+  ChartPoint,
+  DateSpan,
+  PlottedPoint,
+  Rectangle,
+} from './chartTypes';
+import { createBarPath, createHorizontalPath, createMarkPath } from './shapes';
+import { createTimeAxis, type TimeAxis } from './timeAxis';
+import { createValueAxis, type ValueAxis } from './valueAxis';
+
+/** As multiples of the label size. */
+const MARGINS = { top: 1.2, right: 0.6, bottom: 2.2, left: 3.3 };
+const BAR_WIDTH_RATIO = 0.62;
+const MAX_BAR_WIDTH = 28;
+/** A logged zero keeps a visible bar, which distinguishes it from a gap. */
+const MIN_BAR_HEIGHT = 3;
+const MIN_MARK_RADIUS = 1.8;
+const MAX_MARK_RADIUS = 4.2;
+const MAX_GAP_DASH_WIDTH = 7;
+const GAP_DASH_OFFSET = 7;
+
+type Layout = TimeAxis & ValueAxis & { data: ChartData; plot: Rectangle };
+type Position = [x: number, y: number];
+
+const createLinePath = line<Position>().digits(2);
+
+function getPlot({ width, height, labelSize }: ChartFrame): Rectangle {
+  return {
+    x: MARGINS.left * labelSize,
+    y: MARGINS.top * labelSize,
+    width: width - (MARGINS.left + MARGINS.right) * labelSize,
+    height: height - (MARGINS.top + MARGINS.bottom) * labelSize,
+  };
+}
+
+function getMarkRadius({ data, plot, dayWidth }: Layout): number {
+  const spacing = data.kind === 'samples' ? plot.width / data.points.length : dayWidth;
+  return Math.min(MAX_MARK_RADIUS, Math.max(MIN_MARK_RADIUS, spacing * 0.3));
+}
+
+function plotPoint(point: ChartPoint, layout: Layout): PlottedPoint {
+  const { data, plot, dayWidth } = layout;
+  const x = layout.getDateX(point.date);
+  const valueY = layout.getValueY(point.value);
+  const radius = getMarkRadius(layout);
+  if (data.kind !== 'dailyBars') {
+    const markPath = createMarkPath(point.tone, x, valueY, radius);
+    return { point, x, y: valueY, barPath: null, markPath };
+  }
+
+  const baselineY = plot.y + plot.height;
+  const y = Math.min(valueY, baselineY - MIN_BAR_HEIGHT);
+  const width = Math.min(MAX_BAR_WIDTH, dayWidth * BAR_WIDTH_RATIO);
+  const barPath = createBarPath({ x: x - width / 2, y, width, height: baselineY - y });
+  const markPath =
+    point.tone === 'above' ? createMarkPath('above', x, y - radius - 3, radius * 0.7) : null;
+  return { point, x, y, barPath, markPath };
+}
+
+/** Splits `items` wherever `isContinued` is false, and returns one subpath for each run. */
+function createRunPaths<Item>(
+  items: readonly Item[],
+  isContinued: (previous: Item, item: Item) => boolean,
+  listPositions: (item: Item) => Position[],
+): string {
+  const runs: Position[][] = [];
+  items.forEach((item, index) => {
+    const previous = items[index - 1];
+    if (previous === undefined || !isContinued(previous, item)) runs.push([]);
+    runs.at(-1)?.push(...listPositions(item));
+  });
+  return runs
+    .filter((run) => run.length > 1)
+    .map((run) => createLinePath(run))
+    .join('');
+}
+
+function createValueLinePath(points: readonly PlottedPoint[], { kind }: ChartData): string {
+  if (kind === 'dailyBars') return '';
+  return createRunPaths(
+    points,
+    (previous, { point }) =>
+      kind === 'samples' || getDaysBetween(previous.point.date, point.date) === 1,
+    ({ x, y }) => [[x, y]],
+  );
+}
+
+/** A span that reaches the end of the axis also covers the edge inset. */
+function getSpanEdges(span: DateSpan, layout: Layout): { left: number; right: number } {
+  const { data, plot, dayWidth } = layout;
+  return {
+    left: span.from <= data.from ? plot.x : layout.getDateX(span.from) - dayWidth / 2,
+    right: span.to >= data.to ? plot.x + plot.width : layout.getDateX(span.to) + dayWidth / 2,
+  };
+}
+
+function createTargetPath(layout: Layout): string {
+  return createRunPaths(
+    layout.data.targets ?? [],
+    (previous, target) => getDaysBetween(previous.to, target.from) === 1,
+    (target) => {
+      const { left, right } = getSpanEdges(target, layout);
+      const y = layout.getValueY(target.value);
+      return [
+        [left, y],
+        [right, y],
+      ];
+    },
+  );
+}
+
+function createBands(layout: Layout): Pick<ChartGeometry, 'bands' | 'bandEdgePath'> {
+  const { data, plot, getValueY } = layout;
+  const edgePaths: string[] = [];
+  const bands = (data.ranges ?? []).map((range) => {
+    const { left, right } = getSpanEdges(range, layout);
+    const top = range.high === null ? plot.y : getValueY(range.high);
+    const bottom = range.low === null ? plot.y + plot.height : getValueY(range.low);
+    if (range.high !== null) edgePaths.push(createHorizontalPath(left, right, top));
+    if (range.low !== null) edgePaths.push(createHorizontalPath(left, right, bottom));
+    return { x: left, y: top, width: right - left, height: bottom - top };
+  });
+  return { bands, bandEdgePath: edgePaths.join('') };
+}
+
+function createGapPath({ data, plot, dayWidth, getDateX }: Layout): string {
+  if (data.kind !== 'dailyBars') return '';
+  const plottedDates = new Set(data.points.map((point) => point.date));
+  const halfWidth = Math.min(MAX_GAP_DASH_WIDTH, dayWidth * BAR_WIDTH_RATIO) / 2;
+  const y = plot.y + plot.height - GAP_DASH_OFFSET;
+  return listDates(data.from, data.to)
+    .filter((date) => !plottedDates.has(date))
+    .map((date) => createHorizontalPath(getDateX(date) - halfWidth, getDateX(date) + halfWidth, y))
+    .join('');
+}
+
+/** Lays out `data` in `frame`. Screens and the report draw the same result. */
+export function createChartGeometry(data: ChartData, frame: ChartFrame): ChartGeometry {
+  const plot = getPlot(frame);
+  const timeAxis = createTimeAxis(data, frame, plot);
+  const valueAxis = createValueAxis(data, frame, plot);
+  const layout = { ...timeAxis, ...valueAxis, data, plot };
+  const points = data.points.map((point) => plotPoint(point, layout));
+  const lastTarget = data.targets?.at(-1);
+
+  return {
+    ...timeAxis,
+    ...createBands(layout),
+    plot,
+    points,
+    valueTicks: valueAxis.valueTicks,
+    linePath: createValueLinePath(points, data),
+    targetPath: createTargetPath(layout),
+    targetY: lastTarget ? valueAxis.getValueY(lastTarget.value) : null,
+    gapPath: createGapPath(layout),
+  };
+}

@@ -1,0 +1,107 @@
+import type { LocalDate } from '@/types/dates';
+
+/** How a value relates to its limit or range. `neutral` has none, or has a goal. */
+export type ChartTone = 'neutral' | 'within' | 'near' | 'above' | 'below';
+
+export interface ChartPoint {
+  date: LocalDate;
+  value: number;
+  tone: ChartTone;
+  /** The value is a bound, not a total: an unfinished day, an unknown value, or "<5". */
+  isPartial: boolean;
+}
+
+/** Both dates are included. */
+export interface DateSpan {
+  from: LocalDate;
+  to: LocalDate;
+}
+
+export interface TargetSpan extends DateSpan {
+  value: number;
+}
+
+/** At least one bound is set. */
+export interface RangeSpan extends DateSpan {
+  low: number | null;
+  high: number | null;
+}
+
+/** What a chart shows, independent of its size. `from` and `to` bound the time axis. */
+export interface ChartData extends DateSpan {
+  /**
+   * `dailyBars` and `dailyLine` hold at most one point a day, and a day without one is a gap.
+   * `samples` joins points however far apart they are, and allows several on one date.
+   */
+  kind: 'dailyBars' | 'dailyLine' | 'samples';
+  /** Sorted by date. */
+  points: readonly ChartPoint[];
+  targets?: readonly TargetSpan[];
+  ranges?: readonly RangeSpan[];
+  /** The default is `fromZero`; `fitted` surrounds the values. */
+  valueAxis?: 'fromZero' | 'fitted' | { min: number; max: number };
+}
+
+/** In points (or CSS pixels). Charts with equal frames and dates have equal time axes. */
+export interface ChartFrame {
+  width: number;
+  height: number;
+  /** The font size of the axis labels; the margins derive from it. */
+  labelSize: number;
+  /** Extra space before the first date and after the last. */
+  edgeInset?: number;
+}
+
+export interface Rectangle {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+export interface PlottedPoint {
+  point: ChartPoint;
+  x: number;
+  y: number;
+  /** SVG path data of the bar; null in a line chart. */
+  barPath: string | null;
+  /** SVG path data of the dot or triangle; null for a bar that is not above its limit. */
+  markPath: string | null;
+}
+
+export interface DateTick {
+  date: LocalDate;
+  x: number;
+  anchor: 'start' | 'middle' | 'end';
+}
+
+export interface ValueTick {
+  value: number;
+  y: number;
+}
+
+/** Coordinates and SVG path data, with no colours or text. */
+export interface ChartGeometry {
+  plot: Rectangle;
+  /** The width of one day. */
+  dayWidth: number;
+  /** The x of a date's centre. */
+  getDateX(date: LocalDate): number;
+  /** The date under `x`, clamped to the axis. */
+  getDateAt(x: number): LocalDate;
+  /** In the order of `ChartData.points`. */
+  points: PlottedPoint[];
+  linePath: string;
+  targetPath: string;
+  /** The y of the last target, for its label. */
+  targetY: number | null;
+  bands: Rectangle[];
+  /** The bounds of the bands. The open side of a one-sided range has no edge. */
+  bandEdgePath: string;
+  /** A dash on the baseline for each day without a bar. */
+  gapPath: string;
+  dateTicks: DateTick[];
+  /** The `formatDate` style that suits `dateTicks`. */
+  dateStyle: 'weekday' | 'short' | 'month';
+  valueTicks: ValueTick[];
+}

@@ -1,0 +1,71 @@
+import { scaleLinear } from 'd3-scale';
+
+import type { ChartData, ChartFrame, Rectangle, ValueTick } from './chartTypes';
+
+const HEADROOM = 0.15;
+/** Between tick labels, as multiples of the label size. */
+const MIN_TICK_SPACING = 1.6;
+const PREFERRED_TICK_SPACING = 4.5;
+
+export interface ValueAxis {
+  getValueY(value: number): number;
+  valueTicks: ValueTick[];
+}
+
+function isNumber(value: number | null | undefined): value is number {
+  return typeof value === 'number';
+}
+
+function getDomain({
+  points,
+  targets = [],
+  ranges = [],
+  valueAxis = 'fromZero',
+}: ChartData): [number, number] {
+  if (typeof valueAxis === 'object') return [valueAxis.min, valueAxis.max];
+
+  const values = [
+    ...points.map((point) => point.value),
+    ...targets.map((target) => target.value),
+    ...ranges.flatMap((range) => [range.low, range.high]).filter(isNumber),
+  ];
+  const max = Math.max(0, ...values);
+  if (max === 0) return [0, 1];
+  if (valueAxis === 'fromZero') return [0, max * (1 + HEADROOM)];
+
+  const min = Math.min(...values);
+  const padding = Math.max(max - min, max * HEADROOM) / 2;
+  return [Math.max(0, min - padding), max + padding];
+}
+
+/** Labels the latest target and range first, then the round values that fit between them. */
+export function createValueAxis(data: ChartData, frame: ChartFrame, plot: Rectangle): ValueAxis {
+  const scale = scaleLinear()
+    .domain(getDomain(data))
+    .range([plot.y + plot.height, plot.y]);
+
+  const latestRange = data.ranges?.at(-1);
+  const roundTickCount = Math.max(2, plot.height / (PREFERRED_TICK_SPACING * frame.labelSize));
+  const candidates = [
+    data.targets?.at(-1)?.value,
+    latestRange?.high,
+    latestRange?.low,
+    ...(typeof data.valueAxis === 'object'
+      ? [data.valueAxis.min, data.valueAxis.max, (data.valueAxis.min + data.valueAxis.max) / 2]
+      : scale.ticks(roundTickCount)),
+  ].filter(isNumber);
+
+  const valueTicks: ValueTick[] = [];
+  for (const value of candidates) {
+    const y = scale(value);
+    const isClear = valueTicks.every(
+      (tick) => Math.abs(tick.y - y) >= MIN_TICK_SPACING * frame.labelSize,
+    );
+    if (isClear) valueTicks.push({ value, y });
+  }
+
+  return {
+    getValueY: (value) => scale(value),
+    valueTicks: valueTicks.sort((left, right) => left.value - right.value),
+  };
+}

@@ -1,0 +1,127 @@
+import { ANALYTES, type AnalyteCode, DISORDER_ANALYTES } from '@/constants/analytes';
+import type { LocalDate } from '@/types/dates';
+import type { LabUnitPreference } from '@/types/preferences';
+import type { Disorder, LabResult } from '@/types/records';
+
+import { findAnalyteCode, getAnalyteKey } from './analyteNames';
+import { getLabStatus, type LabStatus } from './labStatus';
+import {
+  convertLabRange,
+  convertLabValue,
+  getConversionFactor,
+  getUnitDimension,
+  getUnitFamily,
+  getUnitSymbol,
+  type LabRange,
+} from './units';
+
+/** A result in its series' unit. `result` keeps the values as they were typed. */
+export interface LabReading extends LabRange {
+  result: LabResult;
+  date: LocalDate;
+  value: number;
+  comparator: LabResult['comparator'];
+  unit: string;
+  /** Judged on the typed values, so a rounded conversion cannot change it. */
+  status: LabStatus;
+}
+
+/** The results of one analyte whose units convert into each other. */
+export interface LabSeries {
+  key: string;
+  /** An `AnalyteCode`, or the name as it was last typed. */
+  analyte: string;
+  unit: string;
+  /** Oldest first, never empty. */
+  readings: LabReading[];
+  latest: LabReading;
+}
+
+/** Oldest first. Results of one date keep the order in which they were last saved. */
+export function compareLabResults(left: LabResult, right: LabResult): number {
+  if (left.collectedAt === right.collectedAt) return left.updatedAt - right.updatedAt;
+  return left.collectedAt < right.collectedAt ? -1 : 1;
+}
+
+export function getSeriesKey({ analyte, unit }: Pick<LabResult, 'analyte' | 'unit'>): string {
+  return `${getAnalyteKey(analyte)}|${getUnitFamily(findAnalyteCode(analyte), unit)}`;
+}
+
+/** The analyte's usual unit of the preferred kind, if it has one. */
+export function findPreferredUnit(
+  code: AnalyteCode | null,
+  preference: LabUnitPreference,
+): string | undefined {
+  if (code === null) return undefined;
+  const { canonicalUnit, alternativeUnit } = ANALYTES[code];
+  return [canonicalUnit, alternativeUnit].find(
+    (unit) => unit !== undefined && getUnitDimension(unit) === preference,
+  );
+}
+
+function createSeries(
+  key: string,
+  results: readonly LabResult[],
+  preference: LabUnitPreference,
+): LabSeries[] {
+  const latestResult = results.at(-1);
+  if (!latestResult) return [];
+
+  const code = findAnalyteCode(latestResult.analyte);
+  const preferredUnit = findPreferredUnit(code, preference);
+  const unit =
+    preferredUnit && getConversionFactor(code, latestResult.unit, preferredUnit) !== null
+      ? preferredUnit
+      : getUnitSymbol(latestResult.unit);
+
+  function createReading(result: LabResult): LabReading {
+    const factor = getConversionFactor(code, result.unit, unit);
+    if (factor === null) throw new Error(`Series "${key}" cannot convert "${result.unit}".`);
+    return {
+      result,
+      unit,
+      date: result.collectedAt,
+      value: convertLabValue(result.value, factor),
+      comparator: result.comparator,
+      status: getLabStatus(result),
+      ...convertLabRange(result, factor),
+    };
+  }
+
+  return [
+    {
+      key,
+      unit,
+      analyte: code ?? latestResult.analyte,
+      readings: results.map(createReading),
+      latest: createReading(latestResult),
+    },
+  ];
+}
+
+/** The disorder's analytes come first, in their usual order; the rest follow, most recent first. */
+export function groupLabResults(
+  results: readonly LabResult[],
+  disorder: Disorder,
+  preference: LabUnitPreference,
+): LabSeries[] {
+  const groups = new Map<string, LabResult[]>();
+  for (const result of [...results].sort(compareLabResults)) {
+    const key = getSeriesKey(result);
+    const group = groups.get(key) ?? [];
+    group.push(result);
+    groups.set(key, group);
+  }
+
+  const monitoredCodes: readonly string[] = DISORDER_ANALYTES[disorder];
+  const getRank = ({ analyte }: LabSeries): number =>
+    monitoredCodes.includes(analyte) ? monitoredCodes.indexOf(analyte) : monitoredCodes.length;
+
+  return [...groups]
+    .flatMap(([key, group]) => createSeries(key, group, preference))
+    .sort(
+      (left, right) =>
+        getRank(left) - getRank(right) ||
+        compareLabResults(right.latest.result, left.latest.result),
+    );
+}

@@ -1,0 +1,46 @@
+import type { ChartData, DateSpan } from '@/domain/charts/chartTypes';
+import type { LocalDate } from '@/types/dates';
+import type { EntityData } from '@/types/records';
+
+import { type DailyValue, getMean, sortByDate } from './dailyValues';
+
+type MoodEntryData = Pick<EntityData['mood_entry'], 'score' | 'localDate'>;
+
+const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
+
+export type MoodScore = (typeof MOOD_SCORES)[number];
+
+export interface MoodTrend {
+  chart: ChartData;
+  /** The mean of the days, so that a day with many entries counts once. */
+  average: number | null;
+}
+
+/** The score whose word describes `value`, which may be a mean. */
+export function getNearestMoodScore(value: number): MoodScore {
+  return MOOD_SCORES.find((score) => value < score + 0.5) ?? 5;
+}
+
+/** The mean score of each date that has an entry, oldest first. */
+export function getDailyMoods(entries: readonly MoodEntryData[], span: DateSpan): DailyValue[] {
+  const totals = new Map<LocalDate, { sum: number; count: number }>();
+  for (const { localDate, score } of entries) {
+    if (localDate < span.from || localDate > span.to) continue;
+    const { sum, count } = totals.get(localDate) ?? { sum: 0, count: 0 };
+    totals.set(localDate, { sum: sum + score, count: count + 1 });
+  }
+  return sortByDate([...totals].map(([date, { sum, count }]) => ({ date, value: sum / count })));
+}
+
+export function getMoodTrend(entries: readonly MoodEntryData[], span: DateSpan): MoodTrend {
+  const moods = getDailyMoods(entries, span);
+  return {
+    average: getMean(moods.map((mood) => mood.value)),
+    chart: {
+      ...span,
+      kind: 'dailyLine',
+      valueAxis: { min: 1, max: 5 },
+      points: moods.map((mood) => ({ ...mood, tone: 'neutral', isPartial: false })),
+    },
+  };
+}

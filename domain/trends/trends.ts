@@ -1,0 +1,87 @@
+import { DISORDER_ANALYTES } from '@/constants/analytes';
+import type { ChartData, DateSpan } from '@/domain/charts/chartTypes';
+import { createLabChart, getReadingsInSpan } from '@/domain/labs/labChart';
+import { groupLabResults, type LabReading } from '@/domain/labs/labSeries';
+import { getIntakeDays } from '@/domain/nutrition/intakeSeries';
+import type { LocalDate } from '@/types/dates';
+import type { LabUnitPreference } from '@/types/preferences';
+import type { Disorder, EntityData, LabResult } from '@/types/records';
+import { addDays } from '@/utils/dates';
+
+import { DEVICE_KINDS, type DeviceTrend, getDeviceTrend } from './deviceTrend';
+import { getIntakeTrend, type IntakeTrend, listTrendNutrients } from './intakeTrend';
+import { getMoodTrend, type MoodTrend } from './moodTrend';
+
+export const TREND_DAY_COUNTS = [7, 30, 90] as const;
+export type TrendDayCount = (typeof TREND_DAY_COUNTS)[number];
+
+export const MIN_TREND_POINT_COUNT = 2;
+
+/** Records outside the span are ignored. `targets` must be the whole history. */
+export interface TrendRecords {
+  logs: readonly EntityData['food_log'][];
+  targets: readonly EntityData['target'][];
+  moods: readonly EntityData['mood_entry'][];
+  labResults: readonly LabResult[];
+  deviceSamples: readonly EntityData['device_sample'][];
+}
+
+export interface TrendOptions {
+  span: DateSpan;
+  today: LocalDate;
+  disorder: Disorder;
+  labUnit: LabUnitPreference;
+}
+
+export interface LabTrend {
+  key: string;
+  analyte: string;
+  /** One for each point of `chart`. */
+  readings: LabReading[];
+  chart: ChartData;
+}
+
+/** Every chart has the same span, and so the same time axis. */
+export interface Trends {
+  /** The primary nutrient is first. */
+  intake: IntakeTrend[];
+  /** The analytes with a result in the span; with none, the disorder's principal analyte. */
+  labs: LabTrend[];
+  mood: MoodTrend;
+  devices: DeviceTrend[];
+}
+
+export function getTrendSpan(today: LocalDate, dayCount: TrendDayCount): DateSpan {
+  return { from: addDays(today, 1 - dayCount), to: today };
+}
+
+function getLabTrends(results: readonly LabResult[], options: TrendOptions): LabTrend[] {
+  const { span, disorder, labUnit } = options;
+  const createTrend = (key: string, analyte: string, readings: LabReading[]): LabTrend => ({
+    key,
+    analyte,
+    readings,
+    chart: createLabChart(readings, span),
+  });
+
+  const trends = groupLabResults(results, disorder, labUnit)
+    .map(({ key, analyte, readings }) =>
+      createTrend(key, analyte, getReadingsInSpan(readings, span)),
+    )
+    .filter((trend) => trend.readings.length > 0);
+  if (trends.length > 0) return trends;
+  return DISORDER_ANALYTES[disorder].slice(0, 1).map((code) => createTrend(code, code, []));
+}
+
+export function getTrends(records: TrendRecords, options: TrendOptions): Trends {
+  const { span, today, disorder } = options;
+  const days = getIntakeDays(records.logs, records.targets, span.from, span.to);
+  return {
+    intake: listTrendNutrients(days, disorder).map((nutrient) =>
+      getIntakeTrend(days, nutrient, span, today),
+    ),
+    labs: getLabTrends(records.labResults, options),
+    mood: getMoodTrend(records.moods, span),
+    devices: DEVICE_KINDS.map((kind) => getDeviceTrend(records.deviceSamples, kind, span, today)),
+  };
+}
