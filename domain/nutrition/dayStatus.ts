@@ -1,4 +1,5 @@
-import type { Disorder, Portion, TargetNutrient } from '@/types/records';
+import { isAminoAcid } from '@/constants/nutrients';
+import type { AminoAcid, Disorder, Portion, TargetNutrient } from '@/types/records';
 
 import { type ActiveTarget, getPrimaryNutrient } from './targets';
 import { getTargetStatus, type TargetStatus } from './targetStatus';
@@ -25,4 +26,16 @@ export function getDayStatus(
     primaryStatus,
     statuses: primaryStatus ? [primaryStatus, ...otherStatuses] : otherStatuses,
   };
+}
+
+/** The amino acids with a target whose value `portion` lacks, so that its day cannot be judged. */
+export function listMissingValues(
+  portion: Pick<Portion, 'snapshot'>,
+  targets: readonly ActiveTarget[],
+): AminoAcid[] {
+  const { isCounted, per100g } = portion.snapshot;
+  return targets
+    .map((target) => target.nutrient)
+    .filter(isAminoAcid)
+    .filter((aminoAcid) => isCounted && per100g[aminoAcid] === null);
 }

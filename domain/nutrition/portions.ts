@@ -1,3 +1,4 @@
+import { AMINO_ACIDS } from '@/constants/nutrients';
 import type { Instant, LocalDate, LocalTime } from '@/types/dates';
 import type {
   AminoAcid,
@@ -68,4 +69,22 @@ const MEAL_HOURS: readonly { meal: Meal; from: LocalTime; until: LocalTime }[] =
 
 export function getDefaultMeal(time: LocalTime): Meal {
   return MEAL_HOURS.find(({ from, until }) => time >= from && time < until)?.meal ?? 'snack';
+}
+
+/** A snapshot of the food as it is now, keeping the values typed for its unknown amino acids. */
+export function renewSnapshot(
+  previous: FoodSnapshot,
+  currentFood: NamedComposition | undefined,
+  isCounted: boolean,
+): FoodSnapshot {
+  return AMINO_ACIDS.reduce(
+    (snapshot, aminoAcid) => {
+      const typedValue =
+        previous.provenance[aminoAcid] === 'reported' ? previous.per100g[aminoAcid] : null;
+      return snapshot.per100g[aminoAcid] === null && typedValue !== null
+        ? setSnapshotValue(snapshot, aminoAcid, typedValue)
+        : snapshot;
+    },
+    createSnapshot(currentFood ?? previous, isCounted),
+  );
 }

@@ -1,0 +1,36 @@
+import type { Portion } from '@/types/records';
+
+import type { Amount } from './amounts';
+import { getContribution, getCountedNutrient } from './contribution';
+import type { DayStatus } from './dayStatus';
+import { getTargetStatus, type TargetStatus } from './targetStatus';
+
+export interface PortionPreview {
+  /** The portion's amount of the day's primary nutrient. */
+  amount: Amount;
+  /** The primary target's status with the portion; null without that target. */
+  statusAfter: TargetStatus | null;
+  /** The limits that the portion takes over, or further over. */
+  passedLimits: TargetStatus[];
+}
+
+/** What a row shows for `portion`: its primary nutrient, as that day's target counts it. */
+export function getPrimaryAmount(portion: Portion, day: DayStatus): Amount {
+  const nutrient = getCountedNutrient(day.primaryNutrient, day.primaryStatus?.target);
+  return getContribution(portion.snapshot, portion.grams, nutrient);
+}
+
+export function previewPortion(
+  portion: Portion,
+  day: DayStatus & { logs: readonly Portion[] },
+): PortionPreview {
+  const portions = [...day.logs, portion];
+  return {
+    amount: getPrimaryAmount(portion, day),
+    statusAfter: day.primaryStatus && getTargetStatus(portions, day.primaryStatus.target),
+    passedLimits: day.statuses.flatMap((before) => {
+      const after = getTargetStatus(portions, before.target);
+      return after.band === 'over' && after.consumed.value > before.consumed.value ? after : [];
+    }),
+  };
+}

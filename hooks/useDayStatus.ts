@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+
+import { type DayStatus, getDayStatus } from '@/domain/nutrition/dayStatus';
+import { type ActiveTarget, getTargetsInForce } from '@/domain/nutrition/targets';
+import type { LocalDate } from '@/types/dates';
+import type { FoodLog } from '@/types/records';
+
+import { useActiveProfile } from './useProfiles';
+import { useRecords, useRecordsOnDate } from './useRecords';
+
+export interface LoggedDay extends DayStatus {
+  /** Oldest first. */
+  logs: readonly FoodLog[];
+  targets: ActiveTarget[];
+}
+
+/** The active profile's intake on `date`. `excludedLogId` leaves out an entry being edited. */
+export function useDayStatus(date: LocalDate, excludedLogId?: string): LoggedDay {
+  const { disorder } = useActiveProfile();
+  const targetHistory = useRecords('target');
+  const allLogs = useRecordsOnDate('food_log', date);
+
+  return useMemo(() => {
+    const logs = allLogs.filter((log) => log.id !== excludedLogId);
+    const targets = getTargetsInForce(targetHistory, date);
+    return { ...getDayStatus(logs, targets, disorder), logs, targets };
+  }, [allLogs, excludedLogId, targetHistory, date, disorder]);
+}

@@ -1,0 +1,90 @@
+import { useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/context/ServicesContext';
+import { createFoodLog, type MealSlot } from '@/domain/nutrition/portions';
+import type { FoodLog, Portion } from '@/types/records';
+import { toInstant } from '@/utils/dates';
+
+import { useRecordWriter } from './useRecordWriter';
+import { useToast } from './useToast';
+
+const DOUBLE_TAP_INTERVAL_MS = 600;
+
+/** Each function shows a toast with Undo, and resolves to false when nothing was written. */
+export interface FoodLogger {
+  /** `name` is for the toast; it defaults to the food's name, or to the number of foods. */
+  logPortions(portions: readonly Portion[], slot: MealSlot, name?: string): Promise<boolean>;
+  updateLog(log: FoodLog, portion: Portion, slot: MealSlot): Promise<boolean>;
+  deleteLog(log: FoodLog): Promise<boolean>;
+}
+
+export function useFoodLogger(): FoodLogger {
+  const { t } = useTranslation(['food', 'nutrition']);
+  const { getTime } = useServices();
+  const writer = useRecordWriter();
+  const toast = useToast();
+  const recentRequestKeys = useRef(new Set<string>());
+
+  return useMemo(() => {
+    async function logPortions(
+      portions: readonly Portion[],
+      slot: MealSlot,
+      name?: string,
+    ): Promise<boolean> {
+      const requestKey = JSON.stringify([
+        slot,
+        portions.map(({ foodId, grams }) => [foodId, grams]),
+      ]);
+      if (recentRequestKeys.current.has(requestKey)) return false;
+      recentRequestKeys.current.add(requestKey);
+
+      const now = getTime();
+      const ids = await writer.saveRecords(
+        portions.map((portion, index) => ({
+          entity: 'food_log',
+          // Entries sort by instant, so one millisecond apart keeps their order.
+          data: createFoodLog(portion, slot, toInstant(now + index)),
+        })),
+      );
+      setTimeout(() => recentRequestKeys.current.delete(requestKey), DOUBLE_TAP_INTERVAL_MS);
+      if (!ids) return false;
+
+      const defaultName =
+        portions.length === 1
+          ? portions[0]?.snapshot.name
+          : t('foodCount', { count: portions.length });
+      toast.showSuccess(
+        t('toast.added', { name: name ?? defaultName, meal: t(`nutrition:meals.${slot.meal}`) }),
+        {
+          onUndo: () =>
+            writer.saveRecords(ids.map((id) => ({ entity: 'food_log', data: null, id }))),
+        },
+      );
+      return true;
+    }
+
+    function confirmChange(
+      log: FoodLog,
+      change: 'updated' | 'deleted',
+      id: string | null,
+    ): boolean {
+      if (id === null) return false;
+      toast.showSuccess(t(`toast.${change}`, { name: log.snapshot.name }), {
+        onUndo: () => writer.restoreRecord('food_log', log),
+      });
+      return true;
+    }
+
+    return {
+      logPortions,
+      async updateLog(log, portion, slot) {
+        const data = createFoodLog(portion, slot, log.loggedAt);
+        return confirmChange(log, 'updated', await writer.saveRecord('food_log', data, log.id));
+      },
+      async deleteLog(log) {
+        return confirmChange(log, 'deleted', await writer.deleteRecord('food_log', log.id));
+      },
+    };
+  }, [t, getTime, writer, toast]);
+}

@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+
+import { convertCustomFood } from '@/domain/foodLibrary/customFood';
+import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
+import { renewSnapshot, toPortion } from '@/domain/nutrition/portions';
+import type { Food } from '@/types/food';
+import type { Portion } from '@/types/records';
+
+import { useRecords } from './useRecords';
+
+export interface FoodLookup {
+  /** A custom or library food. The first library lookup loads the table. */
+  getFood(foodId: string): Food | undefined;
+  /** False for a food marked "my clinic doesn't count this". */
+  isCounted(foodId: string): boolean;
+  /** The same amount of the food as it is now; a deleted food keeps its earlier values. */
+  refreshPortion(portion: Portion): Portion;
+}
+
+export function useFoodLookup(): FoodLookup {
+  const customFoods = useRecords('custom_food');
+  const uncountedFoods = useRecords('uncounted_food');
+
+  return useMemo(() => {
+    const customFoodsById = new Map(customFoods.map((food) => [food.id, convertCustomFood(food)]));
+    const uncountedFoodIds = new Set(uncountedFoods.map((marker) => marker.foodId));
+    const lookup: FoodLookup = {
+      getFood: (foodId) => customFoodsById.get(foodId) ?? getLibraryFood(foodId),
+      isCounted: (foodId) => !uncountedFoodIds.has(foodId),
+      refreshPortion: (portion) => ({
+        ...toPortion(portion),
+        snapshot: renewSnapshot(
+          portion.snapshot,
+          lookup.getFood(portion.foodId),
+          lookup.isCounted(portion.foodId),
+        ),
+      }),
+    };
+    return lookup;
+  }, [customFoods, uncountedFoods]);
+}
