@@ -1,17 +1,17 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { ACCENT_NAMES, type AccentName } from '@/constants/theme';
+import { ACCENT_NAMES, type AccentName, type Appearance, APPEARANCES } from '@/constants/theme';
 import { PREFERENCES_KEY } from '@/storage/keys';
 import { parseStoredJson, type ScopedStore } from '@/storage/scopedStore';
 import { SerialQueue } from '@/storage/serialQueue';
 import type { LocalTime } from '@/types/dates';
-import type { Appearance, DistanceUnit, LabUnitPreference, WeightUnit } from '@/types/preferences';
+import type { DistanceUnit, LabUnitPreference, WeightUnit } from '@/types/preferences';
 
 /** Settings of this phone. They are not synced, and they outlive a sign-out. */
 export interface Preferences {
   appearance: Appearance;
-  accent: AccentName;
+  accentName: AccentName;
   weightUnit: WeightUnit;
   labUnit: LabUnitPreference;
   distanceUnit: DistanceUnit;
@@ -22,8 +22,8 @@ export interface Preferences {
 
 /** Each field falls back on its own, so one bad value does not reset the others. */
 const preferencesSchema: z.ZodType<Preferences> = z.object({
-  appearance: z.enum(['system', 'light', 'dark']).catch('system'),
-  accent: z.enum(ACCENT_NAMES).catch('green'),
+  appearance: z.enum(APPEARANCES).catch('system'),
+  accentName: z.enum(ACCENT_NAMES).catch('green'),
   weightUnit: z.enum(['g', 'oz']).catch('g'),
   labUnit: z.enum(['as_entered', 'molar', 'mass']).catch('as_entered'),
   distanceUnit: z.enum(['km', 'mi']).catch('km'),

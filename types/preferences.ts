@@ -1,4 +1,3 @@
-export type Appearance = 'system' | 'light' | 'dark';
 export type WeightUnit = 'g' | 'oz';
 export type DistanceUnit = 'km' | 'mi';
 /** `as_entered` follows the latest result; `molar` is µmol/L and `mass` is mg/dL. */

@@ -1,0 +1,83 @@
+/** Arranges the in-memory backend and a phone for a test, without going through the screens. */
+import { randomUUID } from 'node:crypto';
+
+import { deriveRecordId } from '@/storage/entities';
+import { createStores } from '@/stores/createStores';
+import type { EntityData, RecordEdit } from '@/types/records';
+import type { DataServices } from '@/types/services';
+import type { User, Write } from '@/types/sync';
+
+import { createSession } from './accountRoutes';
+import type { MemoryBackend } from './memoryBackend';
+import { applyWrite } from './syncRoutes';
+
+export function seedUser(
+  { state }: MemoryBackend,
+  email: string,
+  displayName: string | null = null,
+): User {
+  const user = { ...createSession(state, email).user, displayName };
+  state.tables.users[user.id] = user;
+  return user;
+}
+
+/** Writes as `user` would from another phone, live update included. Returns the records' IDs. */
+export function seedRecords(
+  { state }: MemoryBackend,
+  user: User,
+  profileId: string,
+  edits: readonly RecordEdit[],
+): string[] {
+  const ids = edits.map(({ entity, data, id: editedId }) => {
+    const id = (data && deriveRecordId(profileId, entity, data)) ?? editedId ?? randomUUID();
+    const previous =
+      state.tables.profiles[profileId]?.records[`${profileId}/${entity}/${id}`]?.change;
+    const updatedAt = Math.max(state.getTime(), (previous?.updatedAt ?? 0) + 1);
+    const result = applyWrite(state, user, {
+      writeId: randomUUID(),
+      entity,
+      profileId,
+      id,
+      updatedAt,
+      data,
+    } as Write);
+    if (result.outcome === 'refused')
+      throw new Error(`Seeding ${entity} was refused with ${result.code}.`);
+    return id;
+  });
+  state.notifyMembers(state.requireProfile(profileId, user));
+  return ids;
+}
+
+/** Returns the profile's ID. */
+export function seedProfile(
+  backend: MemoryBackend,
+  owner: User,
+  data: EntityData['profile'],
+  edits: readonly RecordEdit[] = [],
+): string {
+  const profileId = randomUUID();
+  seedRecords(backend, owner, profileId, [{ entity: 'profile', data }, ...edits]);
+  return profileId;
+}
+
+export function seedCaregiver({ state }: MemoryBackend, profileId: string, caregiver: User): void {
+  const profile = state.tables.profiles[profileId];
+  if (!profile) throw new Error(`Profile ${profileId} does not exist.`);
+  profile.roles[caregiver.id] = 'caregiver';
+  state.notifyMembers(profile);
+}
+
+/** Leaves the phone signed in, synced and with the app closed, ready for a test to launch it. */
+export async function signInPhone(
+  backend: MemoryBackend,
+  services: DataServices,
+  email: string,
+): Promise<void> {
+  const stores = createStores(services);
+  await stores.start();
+  const { requestCode, signIn } = stores.session.actions;
+  await signIn(await requestCode(email), backend.getSignInCode(email));
+  await stores.session.getSession().syncNow();
+  await stores.stop();
+}
