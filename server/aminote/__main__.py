@@ -1,0 +1,3 @@
+from aminote.cli import cli
+
+cli(prog_name="aminote")

@@ -1,0 +1,71 @@
+"""Session tokens: a JWT names a row, so deleting the row revokes the token."""
+
+from dataclasses import dataclass
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import delete, select, update
+from sqlalchemy.orm import Session
+
+from aminote.auth.errors import UnauthenticatedError
+from aminote.auth.models import UserSession
+from aminote.clock import get_current_time
+from aminote.settings import ApiSettings
+from aminote.sync.notifications import notify_session_ended
+
+TOKEN_ALGORITHM = "HS256"
+IDLE_TIMEOUT = timedelta(days=90)
+LAST_USE_RESOLUTION = timedelta(hours=1)
+
+
+@dataclass(frozen=True)
+class Caller:
+    user_id: UUID
+    session_id: UUID
+
+
+def start_session(session: Session, settings: ApiSettings, user_id: UUID) -> str:
+    """Returns the new session's token."""
+    user_session = UserSession(user_id=user_id)
+    session.add(user_session)
+    session.flush()
+    signing_key = settings.signing_key.get_secret_value()
+    return jwt.encode({"sid": str(user_session.id)}, signing_key, TOKEN_ALGORITHM)
+
+
+def authenticate_token(session: Session, settings: ApiSettings, token: str) -> Caller:
+    try:
+        claims = jwt.decode(
+            token,
+            settings.signing_key.get_secret_value(),
+            algorithms=[TOKEN_ALGORITHM],
+            options={"require": ["sid"]},
+        )
+    except jwt.InvalidTokenError:
+        raise UnauthenticatedError from None
+
+    now = get_current_time()
+    session_id = UUID(claims["sid"])
+    row = session.execute(
+        select(UserSession.user_id, UserSession.last_used_at).where(UserSession.id == session_id)
+    ).one_or_none()
+    if row is None or now - row.last_used_at > IDLE_TIMEOUT:
+        raise UnauthenticatedError
+    if now - row.last_used_at > LAST_USE_RESOLUTION:
+        session.execute(
+            update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
+        )
+        # Releases the row lock, which would otherwise precede the user and profile locks.
+        session.commit()
+    return Caller(row.user_id, session_id)
+
+
+def end_session(session: Session, session_id: UUID) -> None:
+    session.execute(delete(UserSession).where(UserSession.id == session_id))
+    notify_session_ended(session, session_id)
+
+
+def delete_idle_sessions(session: Session) -> None:
+    cutoff = get_current_time() - IDLE_TIMEOUT
+    session.execute(delete(UserSession).where(UserSession.last_used_at < cutoff))

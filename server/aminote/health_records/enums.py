@@ -1,0 +1,75 @@
+from enum import StrEnum, auto
+
+
+class Disorder(StrEnum):
+    PKU = "PKU"
+    HCU = "HCU"
+    MSUD = "MSUD"
+    TYR = "TYR"
+    OA = "OA"
+    UCD = "UCD"
+
+
+class Relationship(StrEnum):
+    SELF = auto()
+    DEPENDENT = auto()
+
+
+class AminoAcid(StrEnum):
+    ILE = auto()
+    LEU = auto()
+    LYS = auto()
+    MET = auto()
+    PHE = auto()
+    VAL = auto()
+
+
+class TargetNutrient(StrEnum):
+    KCAL = auto()
+    PROTEIN = auto()
+    ILE = auto()
+    LEU = auto()
+    LYS = auto()
+    MET = auto()
+    PHE = auto()
+    VAL = auto()
+    FORMULA_PROTEIN = auto()
+
+
+class TargetKind(StrEnum):
+    LIMIT = auto()
+    GOAL = auto()
+
+
+class Provenance(StrEnum):
+    REPORTED = auto()
+    ESTIMATED = auto()
+    UNKNOWN = auto()
+
+
+class Meal(StrEnum):
+    BREAKFAST = auto()
+    LUNCH = auto()
+    DINNER = auto()
+    SNACK = auto()
+
+
+class DoseStatus(StrEnum):
+    TAKEN = auto()
+    SKIPPED = auto()
+
+
+class Comparator(StrEnum):
+    BELOW = "<"
+    ABOVE = ">"
+
+
+class DeviceSampleKind(StrEnum):
+    SLEEP_MIN = auto()
+    REST_HR = auto()
+    STEPS = auto()
+
+
+class DeviceSampleSource(StrEnum):
+    HEALTH_STORE = auto()
+    TRACKER = auto()

@@ -1,0 +1,36 @@
+"""The synced entities. A new one needs a schema, a model, a migration and a line here."""
+
+from typing import NamedTuple
+
+from aminote.health_records import models
+from aminote.health_records.schemas import clinical, custom_food, diet, medications, wellbeing
+from aminote.schemas import Schema
+
+
+class Entity(NamedTuple):
+    schema: type[Schema]
+    model: type[models.HealthRecord]
+
+
+PROFILE_ENTITY = "profile"
+
+ENTITIES: dict[str, Entity] = {
+    PROFILE_ENTITY: Entity(clinical.ProfileData, models.ProfileDetails),
+    "target": Entity(diet.TargetData, models.Target),
+    "exchange_unit": Entity(diet.ExchangeUnitData, models.ExchangeUnit),
+    "custom_food": Entity(custom_food.CustomFoodData, models.CustomFood),
+    "favorite_food": Entity(diet.FavoriteFoodData, models.FavoriteFood),
+    "uncounted_food": Entity(diet.UncountedFoodData, models.UncountedFood),
+    "custom_serving": Entity(diet.CustomServingData, models.CustomServing),
+    "saved_meal": Entity(diet.SavedMealData, models.SavedMeal),
+    "food_log": Entity(diet.FoodLogData, models.FoodLog),
+    "mood_entry": Entity(wellbeing.MoodEntryData, models.MoodEntry),
+    "symptom_entry": Entity(wellbeing.SymptomEntryData, models.SymptomEntry),
+    "medication": Entity(medications.MedicationData, models.Medication),
+    "prescription": Entity(medications.PrescriptionData, models.Prescription),
+    "med_dose": Entity(medications.MedDoseData, models.MedDose),
+    "lab_result": Entity(clinical.LabResultData, models.LabResult),
+    "diagnosis": Entity(clinical.DiagnosisData, models.Diagnosis),
+    "emergency_plan": Entity(clinical.EmergencyPlanData, models.EmergencyPlan),
+    "device_sample": Entity(wellbeing.DeviceSampleData, models.DeviceSample),
+}

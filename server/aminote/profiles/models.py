@@ -1,0 +1,56 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from typing import Annotated
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from aminote.clock import get_current_time
+from aminote.database import Base
+
+ProfileReference = Annotated[UUID, mapped_column(ForeignKey("profiles.id", ondelete="CASCADE"))]
+
+
+class Role(StrEnum):
+    OWNER = auto()
+    CAREGIVER = auto()
+
+
+class Profile(Base):
+    """The row that every write to a profile locks. Its synced fields are in `ProfileDetails`."""
+
+    __tablename__ = "profiles"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    sequence: Mapped[int] = mapped_column(BigInteger, default=0)
+    """The sequence number of the latest write."""
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class Membership(Base):
+    __tablename__ = "memberships"
+    __table_args__ = (
+        Index(
+            "memberships_owner_idx",
+            "profile_id",
+            unique=True,
+            postgresql_where=text("role = 'owner'"),
+        ),
+    )
+
+    profile_id: Mapped[ProfileReference] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    role: Mapped[Role]
+    joined_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class DeletedProfile(Base):
+    """Stops a phone that was offline from recreating a deleted profile."""
+
+    __tablename__ = "deleted_profiles"
+
+    id_digest: Mapped[bytes] = mapped_column(primary_key=True)
+    """The SHA-256 of the ID, so that not even the ID remains."""

@@ -1,0 +1,70 @@
+from collections import defaultdict
+from collections.abc import Collection
+from hashlib import sha256
+from uuid import UUID
+
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from aminote import limits
+from aminote.auth.models import User
+from aminote.profiles.access import get_roles
+from aminote.profiles.errors import NotAMemberError, ProfileLimitReachedError
+from aminote.profiles.models import DeletedProfile, Membership, Profile, Role
+from aminote.profiles.schemas import Member
+from aminote.sync.notifications import notify_profiles_changed
+
+
+def digest_profile_id(profile_id: UUID) -> bytes:
+    return sha256(profile_id.bytes).digest()
+
+
+def check_profile_limit(session: Session, user_id: UUID, role: Role) -> None:
+    """Raises if the user cannot take `role` in one more profile. Requires the user's lock."""
+    max_count = limits.MAX_OWNED_PROFILES if role is Role.OWNER else limits.MAX_SHARED_PROFILES
+    if list(get_roles(session, user_id).values()).count(role) >= max_count:
+        raise ProfileLimitReachedError
+
+
+def create_profile(session: Session, profile_id: UUID, owner_id: UUID) -> Profile:
+    """Requires the owner's lock."""
+    if session.get(DeletedProfile, digest_profile_id(profile_id)) is not None:
+        raise NotAMemberError
+    check_profile_limit(session, owner_id, Role.OWNER)
+    profile = session.scalar(
+        insert(Profile).values(id=profile_id).on_conflict_do_nothing().returning(Profile)
+    )
+    if profile is None:
+        raise NotAMemberError
+    session.add(Membership(profile_id=profile_id, user_id=owner_id, role=Role.OWNER))
+    session.flush()
+    return profile
+
+
+def delete_profile(session: Session, profile_id: UUID) -> None:
+    """Requires the profile's lock. Foreign keys cascade to everything that the profile holds."""
+    notify_profiles_changed(session, [profile_id])
+    session.execute(delete(Profile).where(Profile.id == profile_id))
+    session.add(DeletedProfile(id_digest=digest_profile_id(profile_id)))
+    session.flush()
+
+
+def get_members(session: Session, profile_ids: Collection[UUID]) -> dict[UUID, list[Member]]:
+    """Maps each profile ID to its members, in the order in which they joined."""
+    rows = session.execute(
+        select(
+            Membership.profile_id,
+            Membership.user_id,
+            Membership.role,
+            User.display_name,
+            User.email,
+        )
+        .join(User)
+        .where(Membership.profile_id.in_(profile_ids))
+        .order_by(Membership.joined_at)
+    )
+    members: dict[UUID, list[Member]] = defaultdict(list)
+    for row in rows:
+        members[row.profile_id].append(Member.model_validate(row._asdict()))
+    return members

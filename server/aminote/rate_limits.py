@@ -1,0 +1,114 @@
+"""Fixed-window rate limits, counted in PostgreSQL so that all API processes share them."""
+
+import hmac
+import math
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from ipaddress import IPv6Address, ip_address, ip_network
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy import case, delete, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Mapped, Session, mapped_column
+
+from aminote.clock import get_current_time
+from aminote.database import Base, DatabaseSession
+from aminote.errors import RateLimitedError
+from aminote.settings import ApiSettings, Settings
+
+HOUR = timedelta(hours=1)
+DAY = timedelta(days=1)
+
+
+class RateLimitCounter(Base):
+    __tablename__ = "rate_limit_counters"
+
+    key_digest: Mapped[bytes] = mapped_column(primary_key=True)
+    """An HMAC, so that the table holds no email or IP address."""
+    hit_count: Mapped[int]
+    expires_at: Mapped[datetime]
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    key: str
+    max_hit_count: int
+    window: timedelta
+
+
+class RateLimiter:
+    def __init__(self, session: Session, settings: ApiSettings) -> None:
+        self._session = session
+        self._signing_key = settings.signing_key.get_secret_value().encode()
+
+    def consume(self, rate_limits: Sequence[RateLimit]) -> None:
+        """Counts one hit against every limit, or raises and counts none.
+
+        Commits the session, so that the hit counts even if the request then fails. Call it before
+        the request writes or locks anything.
+        """
+        now = get_current_time()
+        for rate_limit in rate_limits:
+            hit_count, expires_at = self._increment_counter(rate_limit, now)
+            if hit_count > rate_limit.max_hit_count:
+                raise RateLimitedError(math.ceil((expires_at - now).total_seconds()))
+        self._session.commit()
+
+    def refund(self, rate_limits: Sequence[RateLimit]) -> None:
+        """Takes back the hit of a request that is not meant to count."""
+        for rate_limit in rate_limits:
+            self._session.execute(
+                update(RateLimitCounter)
+                .where(RateLimitCounter.key_digest == self._digest_key(rate_limit))
+                .values(hit_count=RateLimitCounter.hit_count - 1)
+            )
+
+    def _digest_key(self, rate_limit: RateLimit) -> bytes:
+        return hmac.digest(self._signing_key, f"rate-limit:{rate_limit.key}".encode(), "sha256")
+
+    def _increment_counter(self, rate_limit: RateLimit, now: datetime) -> tuple[int, datetime]:
+        is_expired = RateLimitCounter.expires_at <= now
+        next_expiry = now + rate_limit.window
+        hit_count, expires_at = self._session.execute(
+            insert(RateLimitCounter)
+            .values(key_digest=self._digest_key(rate_limit), hit_count=1, expires_at=next_expiry)
+            .on_conflict_do_update(
+                index_elements=[RateLimitCounter.key_digest],
+                set_={
+                    "hit_count": case((is_expired, 1), else_=RateLimitCounter.hit_count + 1),
+                    "expires_at": case(
+                        (is_expired, next_expiry), else_=RateLimitCounter.expires_at
+                    ),
+                },
+            )
+            .returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
+        ).one()
+        return hit_count, expires_at
+
+
+def delete_expired_counters(session: Session) -> None:
+    session.execute(
+        delete(RateLimitCounter).where(RateLimitCounter.expires_at <= get_current_time())
+    )
+
+
+async def get_rate_limiter(session: DatabaseSession, settings: Settings) -> RateLimiter:
+    return RateLimiter(session, settings)
+
+
+async def get_client_key(request: Request) -> str:
+    """Identifies the client by its IPv4 address or, since one host owns all of it, its IPv6 /64."""
+    host = request.client.host if request.client else ""
+    try:
+        address = ip_address(host)
+    except ValueError:
+        return host
+    if isinstance(address, IPv6Address):
+        return str(address.ipv4_mapped or ip_network((address, 64), strict=False))
+    return host
+
+
+RequestRateLimiter = Annotated[RateLimiter, Depends(get_rate_limiter)]
+ClientKey = Annotated[str, Depends(get_client_key)]

@@ -1,0 +1,67 @@
+"""The base schema and the field types that every package shares."""
+
+from datetime import UTC, date, datetime
+from typing import Annotated
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    EmailStr,
+    Field,
+    PlainSerializer,
+    StringConstraints,
+)
+from pydantic.alias_generators import to_camel
+
+from aminote import limits
+
+
+class Schema(BaseModel):
+    """Attributes are snake_case in Python and camelCase on the wire."""
+
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+    )
+
+
+def format_instant(instant: datetime) -> str:
+    """Formats as JavaScript's `toISOString`, so that a phone receives the text that it sent."""
+    return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+# PostgreSQL cannot store NUL in text or JSON.
+NO_NUL_PATTERN = r"^[^\x00]*$"
+
+ShortText = Annotated[
+    str, StringConstraints(max_length=limits.MAX_NAME_LENGTH, pattern=NO_NUL_PATTERN)
+]
+Name = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True,
+        min_length=1,
+        max_length=limits.MAX_NAME_LENGTH,
+        pattern=NO_NUL_PATTERN,
+    ),
+]
+Description = Annotated[
+    str, StringConstraints(max_length=limits.MAX_DESCRIPTION_LENGTH, pattern=NO_NUL_PATTERN)
+]
+Note = Annotated[str, StringConstraints(max_length=limits.MAX_NOTE_LENGTH, pattern=NO_NUL_PATTERN)]
+EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+
+Quantity = Annotated[float, Field(strict=True, ge=0, le=limits.MAX_QUANTITY)]
+PositiveQuantity = Annotated[float, Field(strict=True, gt=0, le=limits.MAX_QUANTITY)]
+
+LocalDate = Annotated[date, Field(ge=date(1800, 1, 1), le=date(2999, 12, 31))]
+LocalTime = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+Instant = Annotated[
+    AwareDatetime,
+    Field(ge=datetime(1800, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
+    PlainSerializer(format_instant, when_used="json"),
+]

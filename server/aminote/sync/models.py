@@ -1,0 +1,28 @@
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from aminote.database import Base
+from aminote.profiles.models import ProfileReference
+
+
+class RecordVersion(Base):
+    """The latest write to a record of any entity. Without a row of data, it is a tombstone.
+
+    Keeping all entities' versions in one table lets a pull find a page with one index scan.
+    """
+
+    __tablename__ = "record_versions"
+    __table_args__ = (UniqueConstraint("profile_id", "sequence"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    profile_id: Mapped[ProfileReference] = mapped_column(primary_key=True)
+    entity: Mapped[str] = mapped_column(primary_key=True)
+    sequence: Mapped[int] = mapped_column(BigInteger)
+    updated_at: Mapped[int] = mapped_column(BigInteger)
+    """The phone's stamp, in epoch milliseconds."""
+    write_id: Mapped[UUID]
+    entered_by: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )

@@ -1,0 +1,82 @@
+"""Applies a batch of writes. The greatest `(updatedAt, writeId)` wins, deletes included."""
+
+from collections.abc import Iterable
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from aminote.clock import get_epoch_milliseconds
+from aminote.errors import AminoteError
+from aminote.installation import get_epoch
+from aminote.profiles.models import Profile
+from aminote.sync.admission import admit_writes
+from aminote.sync.errors import EpochChangedError
+from aminote.sync.notifications import notify_profiles_changed
+from aminote.sync.records import Version, get_changes, get_versions, store_writes
+from aminote.sync.schemas import BaseWrite, PushRequest, PushResponse, RecordKey
+
+
+def push_writes(session: Session, user_id: UUID, request: PushRequest) -> PushResponse:
+    epoch = get_epoch(session)
+    if request.epoch not in (None, epoch):
+        raise EpochChangedError
+
+    admission = admit_writes(session, user_id, request.writes)
+    keys = [write.key for write in request.writes]
+    versions = get_versions(
+        session, {key for key in keys if key and key.profile_id in admission.profiles}
+    )
+
+    winning_writes: dict[RecordKey, BaseWrite] = {}
+    rejected_keys: dict[int, RecordKey | None] = {}
+    for index, write in enumerate(request.writes):
+        if not isinstance(write, BaseWrite) or index in admission.refusals:
+            rejected_keys[index] = keys[index]
+            continue
+        key = write.key
+        current = versions.get(key)
+        stamp = (write.updated_at, write.write_id)
+        if current is None or stamp > (current.updated_at, current.write_id):
+            author_id = current.entered_by if current else user_id
+            versions[key] = create_version(write, admission.profiles[key.profile_id], author_id)
+            winning_writes[key] = write
+        elif stamp < (current.updated_at, current.write_id):
+            rejected_keys[index] = key
+
+    store_writes(session, winning_writes.values(), (versions[key] for key in winning_writes))
+    notify_profiles_changed(session, {key.profile_id for key in winning_writes})
+
+    records = get_current_records(session, versions, rejected_keys.values())
+    results = [{"write_id": write.write_id, "outcome": "applied"} for write in request.writes]
+    for index, rejected_key in rejected_keys.items():
+        record = records.get(rejected_key) if rejected_key else None
+        results[index] |= describe_rejection(admission.refusals.get(index), record)
+    return PushResponse(epoch=epoch, server_time=get_epoch_milliseconds(), results=results)
+
+
+def create_version(write: BaseWrite, profile: Profile, author_id: UUID | None) -> Version:
+    profile.sequence += 1
+    return Version(*write.key, profile.sequence, write.updated_at, write.write_id, author_id)
+
+
+def get_current_records(
+    session: Session, versions: dict[RecordKey, Version], keys: Iterable[RecordKey | None]
+) -> dict[RecordKey, dict[str, Any]]:
+    existing_versions = [versions[key] for key in keys if key in versions]
+    changes = get_changes(session, existing_versions)
+    return {version.key: change for version, change in zip(existing_versions, changes, strict=True)}
+
+
+def describe_rejection(
+    refusal: AminoteError | None, record: dict[str, Any] | None
+) -> dict[str, Any]:
+    if refusal is None:
+        return {"outcome": "superseded", "record": record}
+    return {
+        "outcome": "refused",
+        "status": refusal.status,
+        "code": refusal.code,
+        "fields": refusal.fields,
+        "record": record,
+    }

@@ -1,0 +1,109 @@
+"""Reads and writes the versions and the data of records, for any entity in the registry."""
+
+from collections import defaultdict
+from collections.abc import Collection, Iterable, Sequence
+from typing import Any, NamedTuple
+from uuid import UUID
+
+from sqlalchemy import Uuid, and_, any_, delete, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import Session
+
+from aminote.bulk import bind_rows, create_row_source, upsert_rows
+from aminote.health_records.registry import ENTITIES
+from aminote.sync.models import RecordVersion
+from aminote.sync.schemas import BaseWrite, RecordKey
+
+
+class Version(NamedTuple):
+    """A row of `RecordVersion`, without the cost of an ORM instance."""
+
+    profile_id: UUID
+    entity: str
+    id: UUID
+    sequence: int
+    updated_at: int
+    write_id: UUID
+    entered_by: UUID | None
+
+    @property
+    def key(self) -> RecordKey:
+        return RecordKey(self.profile_id, self.entity, self.id)
+
+
+SELECT_VERSIONS = select(*(getattr(RecordVersion, name) for name in Version._fields))
+
+REQUESTED_KEYS = create_row_source(RecordVersion, RecordKey._fields)
+SELECT_VERSIONS_BY_KEY = SELECT_VERSIONS.join(
+    REQUESTED_KEYS,
+    and_(*(getattr(RecordVersion, name) == REQUESTED_KEYS.c[name] for name in RecordKey._fields)),
+)
+
+
+def get_versions(session: Session, keys: Iterable[RecordKey]) -> dict[RecordKey, Version]:
+    rows = session.execute(SELECT_VERSIONS_BY_KEY, bind_rows([key._asdict() for key in keys]))
+    return {version.key: version for version in map(Version._make, rows)}
+
+
+def list_versions_after(
+    session: Session, profile_id: UUID, sequence: int, max_count: int
+) -> list[Version]:
+    rows = session.execute(
+        SELECT_VERSIONS.where(
+            RecordVersion.profile_id == profile_id, RecordVersion.sequence > sequence
+        )
+        .order_by(RecordVersion.sequence)
+        .limit(max_count)
+    )
+    return list(map(Version._make, rows))
+
+
+def group_record_ids(keys: Iterable[RecordKey]) -> dict[tuple[UUID, str], list[UUID]]:
+    """Groups record IDs by profile ID and entity."""
+    record_ids = defaultdict(list)
+    for key in keys:
+        record_ids[key.profile_id, key.entity].append(key.id)
+    return record_ids
+
+
+def get_record_data(session: Session, keys: Iterable[RecordKey]) -> dict[RecordKey, dict[str, Any]]:
+    """Returns each record's columns. A deleted record has no entry."""
+    record_data = {}
+    for (profile_id, entity), record_ids in group_record_ids(keys).items():
+        model = ENTITIES[entity].model
+        rows = session.execute(
+            select(model.__table__).where(
+                model.profile_id == profile_id, model.id == any_(literal(record_ids, ARRAY(Uuid)))
+            )
+        )
+        for row in rows:
+            record_data[RecordKey(profile_id, entity, row.id)] = row._asdict()
+    return record_data
+
+
+def get_changes(session: Session, versions: Sequence[Version]) -> list[dict[str, Any]]:
+    """Returns the fields of a `Change` for each version."""
+    record_data = get_record_data(session, (version.key for version in versions))
+    return [{**version._asdict(), "data": record_data.get(version.key)} for version in versions]
+
+
+def store_writes(
+    session: Session, writes: Collection[BaseWrite], versions: Iterable[Version]
+) -> None:
+    """No two writes are to the same record."""
+    upsert_rows(session, RecordVersion, [version._asdict() for version in versions])
+
+    rows_by_entity = defaultdict(list)
+    for write in writes:
+        if write.data is not None:
+            row = {"profile_id": write.profile_id, "id": write.id, **vars(write.data)}
+            rows_by_entity[write.entity].append(row)
+    for entity, rows in rows_by_entity.items():
+        upsert_rows(session, ENTITIES[entity].model, rows)
+
+    deleted_keys = (write.key for write in writes if write.data is None)
+    for (profile_id, entity), record_ids in group_record_ids(deleted_keys).items():
+        model = ENTITIES[entity].model
+        session.execute(
+            delete(model).where(model.profile_id == profile_id, model.id.in_(record_ids))
+        )

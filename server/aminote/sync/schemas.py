@@ -1,0 +1,146 @@
+import operator
+from contextlib import suppress
+from dataclasses import dataclass
+from functools import reduce
+from typing import Annotated, Any, Literal, NamedTuple
+from uuid import UUID
+
+from pydantic import (
+    Field,
+    GetPydanticSchema,
+    ValidationError,
+    ValidatorFunctionWrapHandler,
+    WrapValidator,
+    create_model,
+)
+from pydantic.alias_generators import to_pascal
+from typing_extensions import TypeAliasType
+
+from aminote import limits
+from aminote.errors import ErrorCode, get_field_violations
+from aminote.health_records.registry import ENTITIES
+from aminote.profiles.schemas import ProfileSummary
+from aminote.schemas import Schema
+
+# JavaScript's Number.MAX_SAFE_INTEGER.
+MAX_UPDATED_AT = 2**53 - 1
+
+
+class RecordKey(NamedTuple):
+    profile_id: UUID
+    entity: str
+    id: UUID
+
+
+class WriteIdentity(Schema):
+    write_id: UUID
+
+
+class RecordIdentity(Schema):
+    entity: str
+    profile_id: UUID
+    id: UUID
+
+    @property
+    def key(self) -> RecordKey:
+        return RecordKey(self.profile_id, self.entity, self.id)
+
+
+class BaseWrite(RecordIdentity, WriteIdentity):
+    updated_at: Annotated[int, Field(strict=True, ge=0, le=MAX_UPDATED_AT)]
+    data: Schema | None
+
+
+class BaseChange(BaseWrite):
+    entered_by: UUID | None
+
+
+def create_entity_union(name: str, base: type[BaseWrite]) -> GetPydanticSchema:
+    """Derives a subclass of `base` for each entity, in a union discriminated by `entity`."""
+    variants = []
+    for entity_name, entity in ENTITIES.items():
+        fields: dict[str, Any] = {"entity": Literal[entity_name], "data": entity.schema | None}
+        variants.append(create_model(f"{to_pascal(entity_name)}{name}", __base__=base, **fields))
+    union = Annotated[reduce(operator.or_, variants), Field(discriminator="entity")]
+    named_union = TypeAliasType(name, union)
+    return GetPydanticSchema(lambda _source, handler: handler.generate_schema(named_union))
+
+
+Change = Annotated[BaseChange, create_entity_union("Change", BaseChange)]
+
+
+@dataclass(frozen=True)
+class InvalidWrite:
+    write_id: UUID
+    key: RecordKey | None
+    fields: dict[str, str]
+
+
+def isolate_invalid_write(value: object, validate: ValidatorFunctionWrapHandler) -> object:
+    """Lets the rest of the batch through. Without a valid `writeId`, the whole request fails."""
+    try:
+        return validate(value)
+    except ValidationError as error:
+        key = None
+        with suppress(ValidationError):
+            key = RecordIdentity.model_validate(value).key
+        return InvalidWrite(
+            write_id=WriteIdentity.model_validate(value).write_id,
+            key=key if key and key.entity in ENTITIES else None,
+            # The first part of a location is the entity.
+            fields=get_field_violations(error.errors(), 1),
+        )
+
+
+Write = Annotated[
+    BaseWrite | InvalidWrite,
+    create_entity_union("Write", BaseWrite),
+    WrapValidator(isolate_invalid_write),
+]
+
+
+class PushRequest(Schema):
+    """`epoch` is the last one that the phone received, or null if it has none."""
+
+    epoch: UUID | None = None
+    writes: Annotated[list[Write], Field(max_length=limits.MAX_WRITES_PER_BATCH)]
+
+
+class AppliedWrite(WriteIdentity):
+    outcome: Literal["applied"]
+
+
+class SupersededWrite(WriteIdentity):
+    outcome: Literal["superseded"]
+    record: Change
+
+
+class RefusedWrite(WriteIdentity):
+    """`record` is null if the server has none or the caller is not a member."""
+
+    outcome: Literal["refused"]
+    status: int
+    code: ErrorCode
+    fields: dict[str, str]
+    record: Change | None
+
+
+WriteResult = TypeAliasType(
+    "WriteResult",
+    Annotated[AppliedWrite | SupersededWrite | RefusedWrite, Field(discriminator="outcome")],
+)
+
+
+class PushResponse(Schema):
+    epoch: UUID
+    server_time: int
+    results: list[WriteResult]
+
+
+class PullResponse(Schema):
+    epoch: UUID
+    server_time: int
+    cursor: str
+    has_more: bool
+    changes: list[Change]
+    profiles: list[ProfileSummary]

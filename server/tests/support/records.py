@@ -1,0 +1,134 @@
+"""A valid record of every entity, in the wire format."""
+
+from uuid import uuid4
+
+DATE = "2026-03-09"
+INSTANT = "2026-03-09T07:30:00.000Z"
+MOMENT = {"at": INSTANT, "localDate": DATE, "localTime": "08:30"}
+MEDICATION_ID = "6f1c1c0e-6f0b-4a53-9d0e-3a5d1f6b7c21"
+
+VALUES = {
+    "kcal": 89,
+    "protein": 1.09,
+    "ile": 28,
+    "leu": 68,
+    "lys": 50,
+    "met": 8,
+    "phe": 49,
+    "val": 47,
+}
+COMPOSITION = {
+    "per100g": VALUES,
+    "provenance": {nutrient: "reported" for nutrient in VALUES if nutrient != "kcal"},
+    "formulaProtein": 0,
+    "isFormula": False,
+    "containsAspartame": False,
+}
+PORTION = {
+    "foodId": "09040",
+    "grams": 118,
+    "serving": {"label": "1 medium", "grams": 118, "quantity": 1},
+    "snapshot": {**COMPOSITION, "name": "Bananas", "description": "raw", "isCounted": True},
+}
+
+RECORD_DATA = {
+    "profile": {
+        "displayName": "Mia",
+        "birthDate": "2019-05-04",
+        "disorder": "PKU",
+        "relationship": "dependent",
+    },
+    "target": {
+        "nutrient": "phe",
+        "dailyLimit": 300,
+        "kind": "limit",
+        "includesFormula": False,
+        "effectiveFrom": DATE,
+    },
+    "exchange_unit": {"nutrient": "phe", "milligrams": 50},
+    "custom_food": {
+        **COMPOSITION,
+        "name": "Banana bread",
+        "brand": "Homemade",
+        "group": "1800",
+        "servings": [{"label": "1 slice", "grams": 40}],
+        "label": {"basisGrams": 100, "values": VALUES, "zeroProtein": None},
+        "ingredients": [],
+        "finishedGrams": None,
+    },
+    "favorite_food": {"foodId": "09040"},
+    "uncounted_food": {"foodId": "09040"},
+    "custom_serving": {"foodId": "09040", "label": "Half", "grams": 59},
+    "saved_meal": {"name": "School snack", "portions": [PORTION]},
+    "food_log": {**PORTION, "meal": "breakfast", "loggedAt": INSTANT, "localDate": DATE},
+    "mood_entry": {"score": 4, "note": "Cheerful", **MOMENT},
+    "symptom_entry": {
+        "symptoms": ["headache"],
+        "otherSymptom": "Itchy ears",
+        "severity": 2,
+        "note": "After school",
+        **MOMENT,
+    },
+    "medication": {"name": "Sapropterin", "labelSetId": None, "note": "With food"},
+    "prescription": {
+        "medicationId": MEDICATION_ID,
+        "effectiveFrom": DATE,
+        "effectiveTime": "00:00",
+        "dose": 200,
+        "unit": "mg",
+        "isActive": True,
+        "schedule": {"kind": "interval", "intervalDays": 2, "startDate": DATE, "times": ["08:00"]},
+    },
+    "med_dose": {
+        "medicationId": MEDICATION_ID,
+        "medicationName": "Sapropterin",
+        "status": "taken",
+        "amount": 200,
+        "unit": "mg",
+        "takenAt": INSTANT,
+        "localDate": DATE,
+        "localTime": "08:30",
+        "scheduledOccurrence": {"date": DATE, "time": "08:00"},
+    },
+    "lab_result": {
+        "analyte": "phenylalanine",
+        "value": 420,
+        "comparator": ">",
+        "unit": "µmol/L",
+        "collectedAt": DATE,
+        "rangeLow": 120,
+        "rangeHigh": 360,
+        "note": "Fasting",
+    },
+    "diagnosis": {"code": "E70.0", "label": "Classical phenylketonuria", "diagnosedOn": DATE},
+    "emergency_plan": {
+        "contacts": [{"label": "Clinic", "phone": "555 0100"}],
+        "instructions": "Call the clinic",
+    },
+    "device_sample": {"kind": "steps", "value": 9000, "localDate": DATE, "source": "tracker"},
+}
+
+
+def create_write(entity, profile_id, **fields):
+    return {
+        "writeId": str(uuid4()),
+        "entity": entity,
+        "profileId": profile_id,
+        "id": profile_id if entity == "profile" else str(uuid4()),
+        "updatedAt": 1000,
+        "data": RECORD_DATA[entity] | fields,
+    }
+
+
+def create_child_writes(profile_id):
+    """One write for every entity except the profile."""
+    return [create_write(entity, profile_id) for entity in RECORD_DATA if entity != "profile"]
+
+
+def create_edit(write, **fields):
+    later_stamp = {"writeId": str(uuid4()), "updatedAt": write["updatedAt"] + 1}
+    return write | later_stamp | {"data": (write["data"] or RECORD_DATA[write["entity"]]) | fields}
+
+
+def create_deletion(write):
+    return create_edit(write) | {"data": None}

@@ -1,0 +1,65 @@
+from dataclasses import dataclass
+from functools import partialmethod
+from uuid import uuid4
+
+from fastapi.testclient import TestClient
+from sqlalchemy.orm import Session
+
+from aminote.auth.sessions import start_session
+from aminote.auth.users import get_or_create_user
+from tests.support.records import create_write
+
+
+@dataclass
+class SignedInUser:
+    """Calls the API with this user's token."""
+
+    client: TestClient
+    id: str
+    email: str
+    token: str
+
+    def request(self, method, url, headers=None, **options):
+        headers = {"Authorization": f"Bearer {self.token}", **(headers or {})}
+        return self.client.request(method, url, headers=headers, **options)
+
+    get = partialmethod(request, "GET")
+    post = partialmethod(request, "POST")
+    put = partialmethod(request, "PUT")
+    patch = partialmethod(request, "PATCH")
+    delete = partialmethod(request, "DELETE")
+
+    def push(self, *writes):
+        return self.post("/sync", json={"writes": writes}).raise_for_status().json()["results"]
+
+    def save(self, *writes):
+        """Pushes writes that must all be applied."""
+        results = self.push(*writes)
+        assert [result for result in results if result["outcome"] != "applied"] == []
+
+    def pull(self, cursor=None):
+        return self.get("/sync", params={"since": cursor}).raise_for_status().json()
+
+    def pull_entity(self, entity):
+        return [change for change in self.pull()["changes"] if change["entity"] == entity]
+
+    def create_profile(self, **fields):
+        profile_id = str(uuid4())
+        self.save(create_write("profile", profile_id, **fields))
+        return profile_id
+
+    def invite(self, profile_id, email):
+        response = self.post(f"/profiles/{profile_id}/invites", json={"email": email})
+        return response.raise_for_status().json()
+
+    def accept_invite(self, code):
+        return self.post("/invites/accept", json={"code": code})
+
+    def join_profile(self, owner, profile_id):
+        self.accept_invite(owner.invite(profile_id, self.email)["code"]).raise_for_status()
+
+
+def create_user(client, engine, settings, email):
+    with Session(engine) as session, session.begin():
+        user, _is_new = get_or_create_user(session, email)
+        return SignedInUser(client, str(user.id), email, start_session(session, settings, user.id))
