@@ -1,9 +1,13 @@
 import { z } from 'zod';
 
 import { GRAMS_PER_OUNCE, MEALS } from '@/constants/nutrients';
-import type { Portion, Serving } from '@/types/records';
-import { createNumberSchema, createOptionalNumberSchema } from '@/utils/parseNumber';
-import type { DecimalSeparator } from '@/utils/parseNumber';
+import type { LocalDate } from '@/types/dates';
+import type { Meal, Portion, Serving } from '@/types/records';
+import {
+  createNumberSchema,
+  createOptionalNumberSchema,
+  type DecimalSeparator,
+} from '@/utils/parseNumber';
 import { floorDecimal, roundDecimal } from '@/utils/rounding';
 
 import { subtractExactly } from './amounts';
@@ -62,8 +66,8 @@ export interface PortionFormInput {
   quantity: string;
   unit: PortionUnit;
   leftoverGrams: string;
-  meal: (typeof MEALS)[number];
-  localDate: string;
+  meal: Meal;
+  localDate: LocalDate;
 }
 
 export type PortionFormOutput = PortionAmount & Pick<PortionFormInput, 'meal' | 'localDate'>;

@@ -1,0 +1,112 @@
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Chip, ChipRow, Column, NumberField } from '@/components/ui';
+import type { Allowance } from '@/domain/nutrition/allowance';
+import { convertQuantity, type PortionUnit } from '@/domain/nutrition/portionForm';
+import { useFormat } from '@/hooks/useFormat';
+import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { useRecords } from '@/hooks/useRecords';
+import type { Serving } from '@/types/records';
+
+import { QuantityStepper } from './QuantityStepper';
+import { ServingSheet } from './ServingSheet';
+import { UnitChips } from './UnitChips';
+import type { PortionForm } from './usePortionForm';
+
+interface AmountCardProps {
+  form: PortionForm;
+  foodId: string;
+  foodServings: readonly Serving[];
+  eatenGrams: number | null;
+  allowance: Allowance;
+}
+
+export function AmountCard({
+  form,
+  foodId,
+  foodServings,
+  eatenGrams,
+  allowance,
+}: AmountCardProps): ReactElement {
+  const { t } = useTranslation(['food', 'nutrition']);
+  const { formatInput } = useFormat();
+  const { formatGrams } = useNutrientFormat();
+  const ownServings = useRecords('custom_serving').filter((serving) => serving.foodId === foodId);
+  const [unit, leftoverText] = useWatch({ control: form.control, name: ['unit', 'leftoverGrams'] });
+  const [hasLeftovers, setHasLeftovers] = useState(false);
+  const [isAddingServing, setIsAddingServing] = useState(false);
+  const changeOptions = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+
+  function showLeftovers(isShown: boolean): void {
+    setHasLeftovers(isShown);
+    form.setValue('leftoverGrams', '', changeOptions);
+  }
+
+  /** A new amount replaces what was eaten, so leftovers no longer apply. */
+  function setAmount(quantity: number | null, nextUnit: PortionUnit): void {
+    showLeftovers(false);
+    form.setValue(
+      'unit',
+      nextUnit && { label: nextUnit.label, grams: nextUnit.grams },
+      changeOptions,
+    );
+    form.setValue('quantity', formatInput(quantity), changeOptions);
+  }
+
+  return (
+    <Card>
+      <QuantityStepper form={form} />
+      <Column gap="none">
+        <UnitChips
+          servings={[...ownServings, ...foodServings]}
+          selectedUnit={unit}
+          onSelect={(nextUnit) => setAmount(convertQuantity(eatenGrams, nextUnit), nextUnit)}
+          onAddServing={() => setIsAddingServing(true)}
+        />
+        <ChipRow>
+          {allowance.kind === 'grams' && allowance.grams > 0 && (
+            <Chip
+              icon="speedometer-outline"
+              label={t(
+                allowance.isEstimated ? 'amount.allThatFitsEstimated' : 'amount.allThatFits',
+                { amount: formatGrams(allowance.grams) },
+              )}
+              onPress={() => setAmount(allowance.grams, null)}
+            />
+          )}
+          <Chip
+            icon="remove-circle-outline"
+            label={t('leftovers.subtract')}
+            isSelected={hasLeftovers}
+            onPress={() => showLeftovers(!hasLeftovers)}
+          />
+        </ChipRow>
+      </Column>
+      {hasLeftovers && (
+        <NumberField
+          control={form.control}
+          name="leftoverGrams"
+          label={t('leftovers.label')}
+          unit={t('nutrition:units.g')}
+          hint={
+            leftoverText !== '' && eatenGrams !== null
+              ? t('leftovers.eaten', { amount: formatGrams(eatenGrams) })
+              : t('leftovers.hint')
+          }
+          autoFocus
+        />
+      )}
+      {isAddingServing && (
+        <ServingSheet
+          foodId={foodId}
+          initialGrams={eatenGrams}
+          ownServings={ownServings}
+          onSaved={(serving) => setAmount(1, serving)}
+          onClose={() => setIsAddingServing(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,53 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, NumberField, Sheet } from '@/components/ui';
+import { createMissingValueSchema } from '@/domain/nutrition/foodForms';
+import { useFormat } from '@/hooks/useFormat';
+import type { AminoAcid } from '@/types/records';
+
+import type { SnapshotDraft } from './useSnapshotDraft';
+
+interface MissingValueSheetProps {
+  aminoAcid: AminoAcid;
+  draft: SnapshotDraft;
+  onClose(): void;
+}
+
+export function MissingValueSheet({
+  aminoAcid,
+  draft,
+  onClose,
+}: MissingValueSheetProps): ReactElement {
+  const { t } = useTranslation(['food', 'nutrition']);
+  const { decimalSeparator, formatInput } = useFormat();
+  const { snapshot } = draft;
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createMissingValueSchema(decimalSeparator, snapshot, aminoAcid)),
+    defaultValues: { milligrams: formatInput(snapshot.per100g[aminoAcid]) },
+  });
+  const submitValue = handleSubmit(({ milligrams }) => {
+    draft.setValue(aminoAcid, milligrams);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={t('missingValue.action')}
+      subtitle={snapshot.name}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('missingValue.save')} onPress={submitValue} />}
+    >
+      <NumberField
+        control={control}
+        name="milligrams"
+        label={t('missingValue.label', { nutrient: t(`nutrition:nutrients.${aminoAcid}`) })}
+        hint={t('missingValue.hint')}
+        unit={t('nutrition:units.mg')}
+      />
+    </Sheet>
+  );
+}

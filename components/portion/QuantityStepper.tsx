@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import {
+  Column,
+  FieldError,
+  IconButton,
+  Input,
+  Row,
+  Text,
+  useFormField,
+  useNumberReading,
+} from '@/components/ui';
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, TYPOGRAPHY } from '@/constants/theme';
+import { isSameUnit, OUNCE, stepQuantity, toPortionAmount } from '@/domain/nutrition/portionForm';
+import { useFormat } from '@/hooks/useFormat';
+import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { parseNumber } from '@/utils/parseNumber';
+
+import type { PortionForm } from './usePortionForm';
+
+/** The width of the font's widest digit, as a share of the font size. */
+const DIGIT_WIDTH_RATIO = 0.64;
+const MAX_LARGE_TEXT_LENGTH = 4;
+
+export function QuantityStepper({ form }: { form: PortionForm }): ReactElement {
+  const { t } = useTranslation(['food', 'nutrition']);
+  const { decimalSeparator, formatInput } = useFormat();
+  const { formatPortion } = useNutrientFormat();
+  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_MAX_FONT_SCALE);
+  const { field, error } = useFormField({ control: form.control, name: 'quantity' });
+  const { ref, onChange, onBlur } = field;
+  const [text, unit] = useWatch({ control: form.control, name: ['quantity', 'unit'] });
+  const reading = useNumberReading(text, { allowsFraction: true });
+
+  const quantity = parseNumber(text, { decimalSeparator, allowsFraction: true });
+  const isServing = unit !== null && !isSameUnit(unit, OUNCE);
+  const unitSymbol = isServing ? '×' : t(unit ? 'nutrition:units.oz' : 'nutrition:units.g');
+  const caption =
+    unit && quantity !== null ? formatPortion(toPortionAmount(quantity, unit)) : reading;
+  const variant = text.length > MAX_LARGE_TEXT_LENGTH ? 'figure' : 'hero';
+  const textWidth = text.length * TYPOGRAPHY[variant].fontSize * fontScale * DIGIT_WIDTH_RATIO;
+
+  function renderStepButton(direction: 1 | -1): ReactElement {
+    return (
+      <IconButton
+        variant="tinted"
+        size={MIN_TOUCH_SIZE}
+        icon={direction === 1 ? 'add' : 'remove'}
+        label={t(direction === 1 ? 'amount.increase' : 'amount.decrease')}
+        onPress={() => onChange(formatInput(stepQuantity(quantity ?? 0, unit, direction)))}
+      />
+    );
+  }
+
+  return (
+    <Column gap="xs">
+      <Row>
+        {renderStepButton(-1)}
+        <Row isFlexible gap="xs" justify="center" align="baseline">
+          <Input
+            ref={ref}
+            aria-label={t('amount.label')}
+            accessibilityHint={error ?? unit?.label ?? t('amount.grams')}
+            variant={variant}
+            value={text}
+            onChangeText={onChange}
+            onBlur={onBlur}
+            autoFocus
+            selectTextOnFocus
+            autoCorrect={false}
+            // The decimal pad has no slash or space for "1 1/2".
+            keyboardType={isServing ? 'numbers-and-punctuation' : 'decimal-pad'}
+            returnKeyType="done"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={[styles.input, { width: Math.max(MIN_TOUCH_SIZE, textWidth) }]}
+          />
+          <Text
+            aria-hidden
+            variant="heading"
+            color="muted"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
+            {unitSymbol}
+          </Text>
+        </Row>
+        {renderStepButton(1)}
+      </Row>
+      <FieldError message={error} />
+      {caption !== undefined && !error && (
+        <Text variant="label" color="muted" align="center">
+          {caption}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flexShrink: 1, minHeight: TYPOGRAPHY.hero.lineHeight, textAlign: 'center' },
+});

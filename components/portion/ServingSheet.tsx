@@ -1,0 +1,111 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Button,
+  Card,
+  IconButton,
+  ListRow,
+  NumberField,
+  SectionHeader,
+  Sheet,
+  TextField,
+} from '@/components/ui';
+import { createServingSchema } from '@/domain/nutrition/foodForms';
+import { useFormat } from '@/hooks/useFormat';
+import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { playSuccessHaptic, useToast } from '@/hooks/useToast';
+import type { CustomServing, Serving } from '@/types/records';
+
+interface ServingSheetProps {
+  foodId: string;
+  initialGrams: number | null;
+  ownServings: readonly CustomServing[];
+  onSaved(serving: Serving): void;
+  onClose(): void;
+}
+
+export function ServingSheet({
+  foodId,
+  initialGrams,
+  ownServings,
+  onSaved,
+  onClose,
+}: ServingSheetProps): ReactElement {
+  const { t } = useTranslation(['food', 'nutrition']);
+  const { decimalSeparator, formatInput } = useFormat();
+  const { formatGrams } = useNutrientFormat();
+  const writer = useRecordWriter();
+  const toast = useToast();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createServingSchema(decimalSeparator)),
+    defaultValues: { label: '', grams: formatInput(initialGrams) },
+  });
+
+  async function saveServing(serving: Serving): Promise<void> {
+    if (!(await writer.saveRecord('custom_serving', { ...serving, foodId }))) return;
+    playSuccessHaptic();
+    onSaved(serving);
+    onClose();
+  }
+
+  async function deleteServing(serving: CustomServing): Promise<void> {
+    if (!(await writer.deleteRecord('custom_serving', serving.id))) return;
+    toast.showSuccess(t('toast.deleted', { name: serving.label }), {
+      onUndo: () => writer.restoreRecord('custom_serving', serving),
+    });
+  }
+
+  return (
+    <Sheet
+      title={t('serving.title')}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('serving.save')}
+          isDisabled={formState.isSubmitting}
+          onPress={handleSubmit(saveServing)}
+        />
+      }
+    >
+      <TextField
+        control={control}
+        name="label"
+        label={t('serving.name')}
+        placeholder={t('serving.namePlaceholder')}
+      />
+      <NumberField
+        control={control}
+        name="grams"
+        label={t('serving.weight')}
+        unit={t('nutrition:units.g')}
+      />
+      {ownServings.length > 0 && (
+        <>
+          <SectionHeader title={t('serving.saved')} />
+          <Card isFlush>
+            {ownServings.map((serving, index) => (
+              <ListRow
+                key={serving.id}
+                title={serving.label}
+                subtitle={formatGrams(serving.grams)}
+                hasDivider={index > 0}
+                action={
+                  <IconButton
+                    icon="trash-outline"
+                    label={t('serving.delete', { name: serving.label })}
+                    onPress={() => deleteServing(serving)}
+                  />
+                }
+              />
+            ))}
+          </Card>
+        </>
+      )}
+    </Sheet>
+  );
+}

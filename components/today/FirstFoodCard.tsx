@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Column, Icon, IconCircle, Row, Text } from '@/components/ui';
+import type { LocalDate } from '@/types/dates';
+
+import { useOpenFoodSearch } from './foodRoutes';
+
+interface FirstFoodCardProps {
+  date: LocalDate;
+  isToday: boolean;
+}
+
+export function FirstFoodCard({ date, isToday }: FirstFoodCardProps): ReactElement {
+  const { t } = useTranslation('today');
+  const openFoodSearch = useOpenFoodSearch(date);
+  const variant = isToday ? 'today' : 'pastDay';
+  return (
+    <Card tone="accent" onPress={() => openFoodSearch()}>
+      <Row gap="ms">
+        <IconCircle icon="restaurant-outline" size={52} isOnTint />
+        <Column gap="none" isFlexible>
+          <Text variant="heading">{t(`empty.${variant}.title`)}</Text>
+          <Text variant="caption" color="muted">
+            {t(`empty.${variant}.message`)}
+          </Text>
+        </Column>
+        <Icon name="chevron-forward" size={18} color="accent" />
+      </Row>
+    </Card>
+  );
+}

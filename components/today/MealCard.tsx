@@ -1,0 +1,117 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AddChip, Button, Card, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { getCountedTotal } from '@/domain/nutrition/contribution';
+import type { MealSlot } from '@/domain/nutrition/portions';
+import type { LoggedDay } from '@/hooks/useDayStatus';
+import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+
+import { EntryRow } from './EntryRow';
+import { useOpenFoodSearch } from './foodRoutes';
+import { SaveMealSheet } from './SaveMealSheet';
+import { useMealCopy } from './useMealCopy';
+
+interface MealCardProps {
+  slot: MealSlot;
+  day: LoggedDay;
+}
+
+export function MealCard({ slot, day }: MealCardProps): ReactElement {
+  const { t } = useTranslation(['today', 'nutrition', 'common']);
+  const styles = useStyles();
+  const { formatAmount } = useNutrientFormat();
+  const openFoodSearch = useOpenFoodSearch(slot.localDate);
+  const mealCopy = useMealCopy(slot);
+  const [toggledEntryCount, setToggledEntryCount] = useState<number | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+
+  const logs = day.logs.filter((log) => log.meal === slot.meal);
+  const hasEntries = logs.length > 0;
+  // A toggle lasts until the entry count changes, so a collapsed meal opens to show a new entry.
+  const isToggled = toggledEntryCount === logs.length;
+  const isExpanded = hasEntries !== isToggled;
+  const mealName = t(`nutrition:meals.${slot.meal}`);
+  const total = getCountedTotal(logs, day.primaryNutrient, day.primaryStatus?.target);
+
+  return (
+    <Card isFlush aria-label={mealName}>
+      <Row gap="none" style={styles.header}>
+        <Touchable
+          aria-expanded={isExpanded}
+          onPress={() => setToggledEntryCount(isToggled ? null : logs.length)}
+          style={styles.toggle}
+        >
+          <Icon name={isExpanded ? 'chevron-down' : 'chevron-forward'} size={18} />
+          <Row align="baseline" canWrap isFlexible style={styles.title}>
+            <Text variant="heading">{mealName}</Text>
+            {hasEntries && (
+              <Text variant="caption" weight="semibold" color="muted">
+                {formatAmount(day.primaryNutrient, total)}
+              </Text>
+            )}
+          </Row>
+        </Touchable>
+        <IconButton
+          icon="copy-outline"
+          iconSize={20}
+          label={mealCopy.label}
+          onPress={mealCopy.copyMeal}
+        />
+        <AddChip
+          label={t('common:add')}
+          aria-label={t('meal.add', { meal: mealName })}
+          onPress={() => openFoodSearch(slot.meal)}
+        />
+      </Row>
+      {isExpanded && (
+        <>
+          {logs.map((log) => (
+            <EntryRow key={log.id} log={log} day={day} />
+          ))}
+          <View style={styles.footer}>
+            {hasEntries ? (
+              <Button
+                variant="text"
+                size="small"
+                icon="bookmark-outline"
+                label={t('meal.save')}
+                onPress={() => setIsSaving(true)}
+              />
+            ) : (
+              <Row style={styles.empty}>
+                <Icon name="restaurant-outline" size={18} />
+                <Text variant="caption" color="muted">
+                  {t('meal.empty')}
+                </Text>
+              </Row>
+            )}
+          </View>
+        </>
+      )}
+      {isSaving && hasEntries && <SaveMealSheet logs={logs} onClose={() => setIsSaving(false)} />}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: { paddingVertical: SPACING.xs, paddingRight: SPACING.ms },
+  toggle: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.ms,
+  },
+  title: { rowGap: 0 },
+  footer: {
+    alignItems: 'center',
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  empty: { padding: SPACING.md },
+}));

@@ -1,0 +1,68 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, ListRow, Sheet, TextField } from '@/components/ui';
+import { savedMealSchema } from '@/domain/nutrition/foodForms';
+import { toPortion } from '@/domain/nutrition/portions';
+import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { useToast } from '@/hooks/useToast';
+import type { FoodLog } from '@/types/records';
+
+interface SaveMealSheetProps {
+  logs: readonly FoodLog[];
+  onClose(): void;
+}
+
+export function SaveMealSheet({ logs, onClose }: SaveMealSheetProps): ReactElement {
+  const { t } = useTranslation('today');
+  const { formatPortion } = useNutrientFormat();
+  const { saveRecord } = useRecordWriter();
+  const toast = useToast();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(savedMealSchema),
+    defaultValues: { name: '' },
+  });
+
+  async function saveMeal({ name }: { name: string }): Promise<void> {
+    if (!(await saveRecord('saved_meal', { name, portions: logs.map(toPortion) }))) return;
+    toast.showSuccess(t('saveMeal.saved', { name }));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('meal.save')}
+      subtitle={t('saveMeal.hint')}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('saveMeal.confirm')}
+          isDisabled={formState.isSubmitting}
+          onPress={handleSubmit(saveMeal)}
+        />
+      }
+    >
+      <TextField
+        control={control}
+        name="name"
+        label={t('saveMeal.name')}
+        placeholder={t('saveMeal.placeholder')}
+        returnKeyType="done"
+      />
+      <Card isFlush>
+        {logs.map((log, index) => (
+          <ListRow
+            key={log.id}
+            title={log.snapshot.name}
+            subtitle={formatPortion(log)}
+            hasDivider={index > 0}
+          />
+        ))}
+      </Card>
+    </Sheet>
+  );
+}

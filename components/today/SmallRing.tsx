@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { getStatusStyle } from '@/components/nutrition/bandStyles';
+import { Column, Ring, Text, Touchable } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import type { TargetStatus } from '@/domain/nutrition/targetStatus';
+import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+
+import { useRingLabel } from './useRingLabel';
+
+interface SmallRingProps {
+  status: TargetStatus;
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SmallRing({ status, onPress, style }: SmallRingProps): ReactElement {
+  const { t } = useTranslation(['today', 'nutrition']);
+  const { formatValue, formatAmount, formatRemaining } = useNutrientFormat();
+  const { nutrient, dailyLimit } = status.target;
+  const { tone } = getStatusStyle(status);
+  const target = (nutrient === 'kcal' ? formatValue : formatAmount)(nutrient, dailyLimit);
+
+  return (
+    <Touchable
+      aria-label={useRingLabel(status)}
+      accessibilityHint={t('rings.hint')}
+      onPress={onPress}
+      style={[styles.item, style]}
+    >
+      <Ring size={40} fraction={status.fraction} tone={tone} />
+      <Column gap="none" isFlexible>
+        <Text variant="caption" color="muted">
+          {t(`nutrition:nutrients.${nutrient}`)}
+        </Text>
+        <Text variant="label" weight="bold">
+          {formatValue(nutrient, status.consumed)}
+          <Text variant="caption" weight="semibold" color="muted">
+            {` / ${target.replace(' ', '\u00a0')}`}
+          </Text>
+        </Text>
+        {tone !== 'success' && (
+          <Text variant="small" color={tone}>
+            {formatRemaining(status)}
+          </Text>
+        )}
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+});

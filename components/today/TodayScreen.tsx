@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabScreen } from '@/components/navigation';
+import { DateBar, LoadingState } from '@/components/ui';
+import { MEALS } from '@/constants/nutrients';
+import { useDayStatus } from '@/hooks/useDayStatus';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useIsHistoryLoaded } from '@/hooks/useRecords';
+import { useSelectedDate, useToday } from '@/hooks/useToday';
+import { getDaysBetween } from '@/utils/dates';
+
+import { DayBanners } from './DayBanners';
+import { FirstFoodCard } from './FirstFoodCard';
+import { MealCard } from './MealCard';
+import { QuickActions } from './QuickActions';
+import { TargetsCard } from './TargetsCard';
+
+/** Storage loads this many days before the first paint, and the rest after it. */
+const PRELOADED_DAY_COUNT = 7;
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const profile = useActiveProfile();
+  const today = useToday();
+  const [date, selectDate] = useSelectedDate();
+  const day = useDayStatus(date);
+  const isLoaded = useIsHistoryLoaded() || getDaysBetween(date, today) < PRELOADED_DAY_COUNT;
+
+  return (
+    <TabScreen title={t('today')}>
+      <DateBar date={date} today={today} onChange={selectDate} />
+      {isLoaded ? (
+        <>
+          <DayBanners day={day} isToday={date === today} />
+          <TargetsCard day={day} date={date} />
+          <QuickActions date={date} />
+          {day.logs.length === 0 && <FirstFoodCard date={date} isToday={date === today} />}
+          {MEALS.map((meal) => (
+            <MealCard
+              key={`${profile.id} ${date} ${meal}`}
+              slot={{ meal, localDate: date }}
+              day={day}
+            />
+          ))}
+        </>
+      ) : (
+        <LoadingState />
+      )}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import type { AminoAcid, Composition, Serving } from '@/types/records';
+import { createNumberSchema, type DecimalSeparator } from '@/utils/parseNumber';
+
+import { createGramsSchema } from './portionForm';
+
+const MILLIGRAMS_PER_GRAM = 1000;
+/** Labels round anything under 0.5 g of protein to 0. */
+const MIN_CHECKED_PROTEIN_GRAMS = 0.5;
+
+const nameSchema = z.string().trim().min(1, 'food:name.required').max(200, 'food:name.tooLong');
+
+export const savedMealSchema = z.object({ name: nameSchema });
+
+export function createServingSchema(
+  decimalSeparator: DecimalSeparator,
+): z.ZodType<Serving, Record<keyof Serving, string>> {
+  return z.object({ label: nameSchema, grams: createGramsSchema(decimalSeparator) });
+}
+
+/** For a value per 100 g that `food` lacks. Aspartame adds phenylalanine without any protein. */
+export function createMissingValueSchema(
+  decimalSeparator: DecimalSeparator,
+  food: Composition,
+  aminoAcid: AminoAcid,
+): z.ZodType<{ milligrams: number }, { milligrams: string }> {
+  const isExempt = food.containsAspartame && aminoAcid === 'phe';
+  const maxGrams = isExempt ? 100 : Math.max(food.per100g.protein, MIN_CHECKED_PROTEIN_GRAMS);
+  return z.object({
+    milligrams: createNumberSchema({ decimalSeparator, max: maxGrams * MILLIGRAMS_PER_GRAM }),
+  });
+}
