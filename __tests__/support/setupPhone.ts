@@ -7,3 +7,6 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// renderRouter switches to fake timers, and the next test signs in before it renders.
+afterEach(() => jest.useRealTimers());

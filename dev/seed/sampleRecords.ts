@@ -1,0 +1,63 @@
+/** Builders of invented records, for the demo seed and the tests. */
+import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
+import { createFoodLog, createSnapshot, type NamedComposition } from '@/domain/nutrition/portions';
+import type { LocalDate } from '@/types/dates';
+import type { EntityData, Meal, RecordEdit, TargetNutrient } from '@/types/records';
+import { addDays, toLocalDate, toWallClockInstant } from '@/utils/dates';
+
+const MEAL_TIMES = { breakfast: '07:30', lunch: '12:15', snack: '15:30', dinner: '18:00' };
+
+export function getDateDaysAgo(dayCount: number): LocalDate {
+  return addDays(toLocalDate(Date.now()), -dayCount);
+}
+
+export const SAMPLE_PROFILE: EntityData['profile'] = {
+  displayName: 'Mia',
+  birthDate: '2020-04-12',
+  disorder: 'PKU',
+  relationship: 'dependent',
+};
+
+export function createTargetEdit(
+  nutrient: TargetNutrient,
+  dailyLimit: number,
+  overrides: Partial<EntityData['target']> = {},
+): RecordEdit {
+  const kind = nutrient === 'kcal' || nutrient === 'formula_protein' ? 'goal' : 'limit';
+  return {
+    entity: 'target',
+    data: {
+      nutrient,
+      dailyLimit,
+      kind,
+      includesFormula: false,
+      effectiveFrom: '2024-01-01',
+      ...overrides,
+    },
+  };
+}
+
+export const SAMPLE_TARGET_EDITS = [
+  createTargetEdit('phe', 300),
+  createTargetEdit('protein', 7),
+  createTargetEdit('kcal', 1500),
+];
+
+/** `food` is a library food's ID, or any food with its own. */
+export function createFoodLogEdit(
+  food: string | (NamedComposition & { id: string }),
+  grams: number,
+  meal: Meal = 'lunch',
+  localDate: LocalDate = getDateDaysAgo(0),
+): RecordEdit {
+  const loggedFood = typeof food === 'string' ? getLibraryFood(food) : food;
+  if (loggedFood === undefined) throw new Error(`The library has no food with ID ${food}.`);
+  const portion = {
+    foodId: loggedFood.id,
+    grams,
+    serving: null,
+    snapshot: createSnapshot(loggedFood, true),
+  };
+  const loggedAt = toWallClockInstant(localDate, MEAL_TIMES[meal]);
+  return { entity: 'food_log', data: createFoodLog(portion, { meal, localDate }, loggedAt) };
+}
