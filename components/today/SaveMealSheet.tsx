@@ -9,6 +9,7 @@ import { toPortion } from '@/domain/nutrition/portions';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
+import { API_LIMITS } from '@/types/apiLimits';
 import type { FoodLog } from '@/types/records';
 
 interface SaveMealSheetProps {
@@ -27,6 +28,9 @@ export function SaveMealSheet({ logs, onClose }: SaveMealSheetProps): ReactEleme
   });
 
   async function saveMeal({ name }: { name: string }): Promise<void> {
+    if (logs.length > API_LIMITS.maxPortionsPerRecord) {
+      return toast.showError(t('saveMeal.tooManyFoods', { max: API_LIMITS.maxPortionsPerRecord }));
+    }
     if (!(await saveRecord('saved_meal', { name, portions: logs.map(toPortion) }))) return;
     toast.showSuccess(t('saveMeal.saved', { name }));
     onClose();

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { API_LIMITS } from '@/types/apiLimits';
 import type { AminoAcid, Composition, Serving } from '@/types/records';
 import { createNumberSchema, type DecimalSeparator } from '@/utils/parseNumber';
 
@@ -9,7 +10,11 @@ const MILLIGRAMS_PER_GRAM = 1000;
 /** Labels round anything under 0.5 g of protein to 0. */
 const MIN_CHECKED_PROTEIN_GRAMS = 0.5;
 
-const nameSchema = z.string().trim().min(1, 'food:name.required').max(200, 'food:name.tooLong');
+const nameSchema = z
+  .string()
+  .trim()
+  .min(1, 'food:name.required')
+  .max(API_LIMITS.maxNameLength, 'food:name.tooLong');
 
 export const savedMealSchema = z.object({ name: nameSchema });
 

@@ -1,4 +1,5 @@
 import { AMINO_ACIDS } from '@/constants/nutrients';
+import { API_LIMITS } from '@/types/apiLimits';
 import type { Instant, LocalDate, LocalTime } from '@/types/dates';
 import type {
   AminoAcid,
@@ -9,8 +10,8 @@ import type {
   Portion,
 } from '@/types/records';
 
-export const MIN_PORTION_GRAMS = 0.1;
-export const MAX_PORTION_GRAMS = 5000;
+export const MIN_PORTION_GRAMS: number = API_LIMITS.minPortionGrams;
+export const MAX_PORTION_GRAMS: number = API_LIMITS.maxPortionGrams;
 
 /** A library food, a custom food, a recipe or an earlier snapshot. */
 export type NamedComposition = Composition & { name: string; description: string };
