@@ -31,8 +31,8 @@ const BRAND_PATTERNS = BRANDS.map((brand) => {
   const spellings = [brand.toUpperCase().replace(/^MC/, 'M[Cc]'), brand].map((spelling) =>
     spelling.replaceAll('.', '\\.?').replace(/'s$/i, "(?:'?[Ss])?"),
   );
-  // In mixed case only a leading brand counts, since "Post" and "Sunshine" are also words.
-  const source = `(?:\\b${spellings[0]}|^${spellings[1]})${COMPANY_SUFFIX}(?![\\w'-])`;
+  // In mixed case only a leading brand or a whole segment counts, since "Post" and "Sunshine" are also words.
+  const source = `(?:\\b${spellings[0]}|^${spellings[1]}|(?<=, )${spellings[1]}(?=,))${COMPANY_SUFFIX}(?![\\w'-])`;
   return { brand, pattern: new RegExp(source, 'g') };
 });
 

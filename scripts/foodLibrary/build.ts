@@ -11,6 +11,7 @@ import { createDisplayName } from './displayName';
 import { removeDuplicates } from './duplicates';
 import { fitEstimator } from './estimator';
 import { joinReleases } from './joinReleases';
+import { createSearchFile } from './searchFile';
 import { cleanServings } from './servings';
 import type { SourceFood } from './sourceFood';
 import { downloadSr24Archive, readSr24Foods } from './sr24';
@@ -54,6 +55,7 @@ function buildLibrary(sr24ArchivePath: string): void {
   // One food a line keeps the diff of a rebuild readable.
   const lines = foods.map((food) => JSON.stringify(encodeFood(food)));
   writeOutput('foods.json', `[\n${lines.join(',\n')}\n]`);
+  writeOutput('searchIndex.json', JSON.stringify(createSearchFile(foods, sourceFoods)));
   writeOutput('aminoAcidRatios.json', JSON.stringify(createRatioTable(sourceFoods), null, 2));
   writeOutput('buildReport.json', report);
   console.log(report);

@@ -8,6 +8,7 @@ import {
   MEAT_PRIMAL,
   QUALIFIER,
   REWRITES,
+  STANDALONE_KIND,
   STATE_SEGMENT,
   UNCOUNTED_HEAD,
 } from './namingRules';
@@ -33,7 +34,7 @@ function splitSegments(text: string): string[] {
 
 /** Joins a leading product line with its product: "CHEEZ-IT, Original Crackers" is one name. */
 function joinProductLine(text: string): string {
-  return text.replace(/^[, ]*([A-Z][A-Z .'-]+), (?=[A-Z][a-z])/, (match, line: string) =>
+  return text.replace(/^[, ]*([A-Z][A-Z .'-]+), (?=[A-Z\d])/, (match, line: string) =>
     QUALIFIER.test(line) ? match : `${line} `,
   );
 }
@@ -70,7 +71,8 @@ function composeName(head: string, details: string[]): { name: string; modifier?
   if (!modifier) return { name: noun };
 
   const words = removeParentheses(modifier);
-  if (words.toLowerCase().includes(noun.toLowerCase().replace(/s$/, ''))) {
+  const includesNoun = words.toLowerCase().includes(noun.toLowerCase().replace(/s$/, ''));
+  if (includesNoun || STANDALONE_KIND.test(words)) {
     return { name: words, modifier };
   }
   const isCut = isMeat && !/^ground$/i.test(words);

@@ -12,7 +12,19 @@ export const REWRITES: [RegExp, string][] = [
   ],
   [/, Product Code.*$|, analyzed .*$/i, ''],
   [/; /g, ', '],
-  [/^PREGO Pasta,/, 'PREGO, pasta sauce,'],
+  [/^Cheese, pasteurized process, (\w+)/, 'Cheese, $1, pasteurized process'],
+  [/^Plums, dried \(prunes\)/, 'Prunes, dried plums'],
+  [/^Bread, french or vienna/, 'Bread, French, Vienna'],
+  [/^Cheesecake (?=commercially|prepared)/, 'Cheesecake, '],
+  [/^Sweetener, syrup, agave/, 'Agave syrup, sweetener'],
+  [/^Sweetener, (herbal extract powder) from Stevia leaf/, 'Stevia sweetener, $1'],
+  [/^Side dishes, /, ''],
+  [/^Snacks, corn-based, extruded, ([^,]+)/, 'Snacks, corn $1, extruded'],
+  [
+    /^Fast foods, vanilla, light, soft-serve ice cream/,
+    'Fast foods, soft-serve ice cream, vanilla, light',
+  ],
+  [/^P ?REGO Pasta,/, 'PREGO, pasta sauce,'],
   [/^SPAGHETTIOS, (?=Spaghetti)/, ''],
   [/^Beverages, GEROLSTEINER.*/, 'Mineral water, GEROLSTEINER, sparkling, bottled'],
   [/^Fast Food, Pizza Chain, /i, 'Fast food, '],
@@ -38,13 +50,23 @@ export const REWRITES: [RegExp, string][] = [
   [/^Cream, half and half/, 'Half and half'],
   [/^Beans, snap, (green|yellow)/, 'Beans, $1, snap'],
   [/^Beans, snap,/, 'Green beans, snap,'],
-  [/^Peppers, sweet, (green|red|yellow)/, '$1 bell peppers, sweet'],
-  [/^Corn, sweet/, 'Sweet corn'],
+  [/^Peppers, sweet, (green|red|yellow)/, 'Peppers, $1 bell, sweet'],
+  [/^([^,]+) made (from|with)/, '$1, made $2'],
+  [/^(Veggie burgers|Nuts, hazelnuts) or /, '$1, '],
+  [
+    /^Fast foods, chicken, breaded and fried, boneless pieces/,
+    'Fast foods, chicken nuggets, breaded and fried',
+  ],
+  [/^Potatoes, hash brown/, 'Hash browns, potatoes'],
+  [/^Sweet Potatoes, french fried/, 'Sweet potato fries'],
+  [/^Seeds, (\w+|pumpkin and squash) seed kernels/, '$1 seeds, kernels'],
+  [/^Nuts, formulated/, 'Imitation nuts'],
+  [/^Chicken, ([^,]+, )+(breast|thigh|wing|drumstick|back) meat/, 'Chicken, $1$2, meat'],
   [/^Squash, (summer|winter), (?!all)([^,]+)/, 'Squash, $2, $1'],
   [/^Squash, zucchini/, 'Zucchini'],
   [/^Potatoes, french fried/, 'French fries, potatoes'],
   [/^Fast foods, potato, french fried/, 'Fast foods, french fries, potato, fried'],
-  [/^Potatoes, (mashed|hash brown|scalloped)/, '$1 potatoes'],
+  [/^Potatoes, (mashed|scalloped)/, '$1 potatoes'],
   [/^Tomato products, canned, (paste|puree|sauce)/, 'Tomato $1, canned'],
   [/^Onions, spring or scallions/, 'Spring onions, scallions'],
   [/^Lettuce, cos or romaine/, 'Romaine lettuce, cos'],
@@ -69,10 +91,11 @@ export const REWRITES: [RegExp, string][] = [
     '$1, cookies',
   ],
   [/^Beverages, carbonated, (orange|pepper-type|limeade)/, '$1 soda, carbonated'],
-  [/^Alcoholic beverage, wine, table, (red|white)/i, '$1 wine, table'],
+  [/^Alcoholic beverage, wine, table, (red|white)/i, 'Wine, $1, table'],
   [/^Alcoholic beverage, distilled, all/, 'Spirits, distilled'],
   [/^Sweeteners, tabletop/, 'Sweetener, tabletop'],
   [/^Melons?, (cantaloupe)/, '$1, melon'],
+  [/^Babyfood, cereal, with/, 'Babyfood, cereal with'],
 ];
 
 /** Leading segments that classify a food without naming it, each with the note kept in its place. */
@@ -108,7 +131,11 @@ export const INVERTED_HEAD = createAlternation(`
   cheese|milk|cream|yogurt|oil|vinegar|soup|sauce|gravy|dressing|dip|bread|rolls|bagels|muffins|cake
   cookies?|crackers|pie|pie fillings|puddings|frostings|toppings|syrups?|sugars?|ice creams?|beans|rice
   frozen yogurts|noodles|flour|wheat flour|rice flour|squash|peppers?|lettuce|cabbage|mushrooms?|peas
-  melons?|tea|juice|sausage|pickles|pancakes|waffles?|fat|fish oil|pasta|cherries|mustard|stew|seaweed`);
+  melons?|tea|juice|sausage|pickles|pancakes|waffles?|fat|fish oil|pasta|cherries|mustard|stew|seaweed
+  corn|wine|chocolate`);
+/** Kinds that need no head: "Salsa", not "Salsa sauce". */
+export const STANDALONE_KIND =
+  /(salsa|pesto|saltines|chowder|broth|bisque|kimchi|bread|toast|matzo|naan|paratha|crackers|biscuits|cake|pie|half)$/i;
 /** Of those, the heads that USDA writes in the plural and people say in the singular. */
 export const UNCOUNTED_HEAD =
   /^(pudding|frosting|topping|syrup|sugar|ice cream|frozen yogurt|melon|pie filling)s$/i;

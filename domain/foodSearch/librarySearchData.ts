@@ -1,0 +1,33 @@
+import type { Synonym } from './queryParser';
+import { createScorer, type Scorer } from './scoring';
+import type { SearchIndex } from './searchIndex';
+import { createVocabulary, type Vocabulary } from './vocabulary';
+
+/** The content of assets/foodLibrary/searchIndex.json. Documents are in the order of the library's rows. */
+export interface LibrarySearchFile {
+  index: SearchIndex;
+  /** Grouped by the first term of the phrase. */
+  synonyms: [string, Synonym[]][];
+}
+
+interface LibrarySearchData {
+  scoreLibrary: Scorer;
+  vocabulary: Vocabulary;
+  synonyms: Map<string, Synonym[]>;
+}
+
+let cachedData: LibrarySearchData | undefined;
+
+/** The first call evaluates the prebuilt index, so launch code must not call this. */
+export function loadLibrarySearchData(): LibrarySearchData {
+  if (!cachedData) {
+    const { index, synonyms }: LibrarySearchFile = require('@/assets/foodLibrary/searchIndex.json');
+    const synonymTerms = synonyms.flatMap(([, entries]) => entries.flatMap(({ phrase }) => phrase));
+    cachedData = {
+      scoreLibrary: createScorer(index),
+      vocabulary: createVocabulary(new Set([...index.terms, ...synonymTerms])),
+      synonyms: new Map(synonyms),
+    };
+  }
+  return cachedData;
+}

@@ -1,0 +1,127 @@
+import { stemWord } from './terms';
+import {
+  EXACT_QUALITY,
+  hasWord,
+  matchMisspelling,
+  matchPrefix,
+  type TermMatches,
+  type Vocabulary,
+} from './vocabulary';
+
+const MAXIMUM_INTERPRETATION_COUNT = 8;
+
+/** Fewer letters begin too many synonyms. */
+const MINIMUM_SYNONYM_PREFIX_LENGTH = 4;
+/** A word starts a synonym only through one of its best matches. */
+const MINIMUM_RELATIVE_QUALITY = 0.8;
+const MINIMUM_COMPOUND_PART_LENGTH = 3;
+
+export interface Synonym {
+  /** The terms that people type. */
+  phrase: string[];
+  /** The terms that USDA uses. */
+  replacement: string[];
+  /** Between 0 and 1. */
+  quality: number;
+}
+
+export interface Lexicon {
+  vocabularies: Vocabulary[];
+  /** Keyed by the first term of the phrase. */
+  synonyms: ReadonlyMap<string, readonly Synonym[]>;
+}
+
+/** One reading of a query. A food matches when it has a term from every element. */
+export type Interpretation = TermMatches[];
+
+/** A reading of `wordCount` consecutive query words. */
+interface Reading {
+  wordCount: number;
+  interpretation: Interpretation;
+}
+
+interface QueryWord {
+  text: string;
+  matches: TermMatches;
+}
+
+function createInterpretation(terms: readonly string[], quality: number): Interpretation {
+  return terms.map((term) => new Map([[term, quality]]));
+}
+
+/** Splits "icecream" into "ice" and "cream". */
+function splitCompound(word: string, { vocabularies }: Lexicon): string[] | undefined {
+  const lastIndex = word.length - MINIMUM_COMPOUND_PART_LENGTH;
+  for (let index = MINIMUM_COMPOUND_PART_LENGTH; index <= lastIndex; index += 1) {
+    const parts = [word.slice(0, index), word.slice(index)];
+    if (parts.every((part) => hasWord(vocabularies, part))) return parts.map(stemWord);
+  }
+  return undefined;
+}
+
+function readSynonyms(words: QueryWord[], lexicon: Lexicon): Reading[] {
+  const [firstWord] = words;
+  if (!firstWord) return [];
+  const minimumQuality =
+    firstWord.text.length < MINIMUM_SYNONYM_PREFIX_LENGTH
+      ? EXACT_QUALITY
+      : Math.max(...firstWord.matches.values()) * MINIMUM_RELATIVE_QUALITY;
+
+  const readings: Reading[] = [];
+  firstWord.matches.forEach((firstQuality, firstTerm) => {
+    if (firstQuality < minimumQuality) return;
+    for (const { phrase, replacement, quality } of lexicon.synonyms.get(firstTerm) ?? []) {
+      const qualities = phrase.map((term, index) => words[index]?.matches.get(term) ?? 0);
+      if (qualities.includes(0)) continue;
+      const interpretation = createInterpretation(replacement, quality * Math.min(...qualities));
+      readings.push({ wordCount: phrase.length, interpretation });
+    }
+  });
+  return readings.sort((left, right) => right.wordCount - left.wordCount);
+}
+
+/** Lists the ways to read the start of `words`: as typed, as a compound, or as a synonym. */
+function listReadings(words: QueryWord[], lexicon: Lexicon): Reading[] {
+  const [word, nextWord] = words;
+  if (!word) return [];
+  const readings: Reading[] = [{ wordCount: 1, interpretation: [word.matches] }];
+
+  const joinedWord = word.text + (nextWord?.text ?? '');
+  if (nextWord && hasWord(lexicon.vocabularies, joinedWord)) {
+    const interpretation = createInterpretation([stemWord(joinedWord)], EXACT_QUALITY);
+    readings.push({ wordCount: 2, interpretation });
+  }
+  const parts = splitCompound(word.text, lexicon);
+  if (parts) {
+    // "pineapple" is a word of its own, so "pine apple" is the weaker reading.
+    const quality = hasWord(lexicon.vocabularies, word.text) ? 0.8 : EXACT_QUALITY;
+    readings.push({ wordCount: 1, interpretation: createInterpretation(parts, quality) });
+  }
+  return [...readings, ...readSynonyms(words, lexicon)];
+}
+
+function combineReadings(words: QueryWord[], lexicon: Lexicon): Interpretation[] {
+  // interpretationsFrom[index] covers the words from `index` to the end.
+  const interpretationsFrom: Interpretation[][] = [];
+  interpretationsFrom[words.length] = [[]];
+  for (let index = words.length - 1; index >= 0; index -= 1) {
+    interpretationsFrom[index] = listReadings(words.slice(index), lexicon)
+      .flatMap(({ wordCount, interpretation }) =>
+        (interpretationsFrom[index + wordCount] ?? []).map((rest) => [...interpretation, ...rest]),
+      )
+      .slice(0, MAXIMUM_INTERPRETATION_COUNT);
+  }
+  return interpretationsFrom[0] ?? [];
+}
+
+/** Lists the readings of a query. A word is corrected only when no term begins with it. */
+export function interpretQuery(words: readonly string[], lexicon: Lexicon): Interpretation[] {
+  const queryWords = words.map((text) => {
+    const matches = matchPrefix(lexicon.vocabularies, text);
+    return {
+      text,
+      matches: matches.size > 0 ? matches : matchMisspelling(lexicon.vocabularies, text),
+    };
+  });
+  return combineReadings(queryWords, lexicon);
+}
