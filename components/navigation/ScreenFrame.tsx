@@ -9,7 +9,7 @@ import { createThemedStyles } from '@/context/ThemeContext';
 
 export interface ScreenFrameProps {
   /** Pinned at the top. It adds the top inset itself. */
-  header: ReactNode;
+  header?: ReactNode;
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** False gives an unpadded full-height body, for a virtualized list. */
@@ -33,7 +33,7 @@ export function ScreenFrame({
 
   return (
     <KeyboardSafeView style={styles.screen}>
-      {header}
+      {header ?? <View style={{ height: insets.top }} />}
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -10,6 +10,7 @@ import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 
 import { EdgeFade } from './EdgeFade';
+import { ProfileCapsule } from './ProfileCapsule';
 import { TAB_BAR_HEIGHT } from './tabBarMetrics';
 
 interface TabScreenProps {
@@ -42,6 +43,7 @@ export function TabScreen({ title, children }: TabScreenProps): ReactElement {
           <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {title}
           </Text>
+          <ProfileCapsule />
         </Row>
         {children}
       </ScrollView>

@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -7,6 +7,7 @@ import { useTheme } from '@/context/ThemeContext';
 
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { registerOverlay, useOverlayStore } from './overlayStore';
+import { useHardwareBack } from './useHardwareBack';
 
 export const OVERLAY_DURATION_MS = 200;
 
@@ -22,18 +23,10 @@ interface OverlayProps {
  */
 export function Overlay({ onDismiss, hasScrim = true, children }: OverlayProps): ReactElement {
   const { colors } = useTheme();
-  const handleBackPress = useEffectEvent(() => {
-    onDismiss();
-    return true;
-  });
-
-  useEffect(registerOverlay, []);
-  useEffect(() => {
-    // KeyboardAvoidingView misses a keyboard that opened before it mounted.
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, []);
+  useHardwareBack(onDismiss);
+  useEffect(() => registerOverlay(), []);
+  // KeyboardAvoidingView misses a keyboard that opened before it mounted.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>

@@ -6,7 +6,7 @@ import type { ChoiceOption, ChoiceValue } from '../choice';
 import { OptionList } from '../OptionList';
 import { SegmentedControl } from '../SegmentedControl';
 import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
-import { Field, type FormFieldProps, useFormField } from './Field';
+import { Field, type FieldDependency, type FormFieldProps, useFormField } from './Field';
 
 const CONTROLS = { chips: ChipGroup, segments: SegmentedControl, list: OptionList };
 
@@ -20,9 +20,12 @@ export function ChoiceField<Values extends FieldValues, Output>({
   errorValues,
   options,
   variant = 'chips',
+  dependentField,
   ...frameProps
-}: ChoiceFieldProps<Values, Output> & { variant?: keyof typeof CONTROLS }): ReactElement {
-  const { field, error } = useFormField({ control, name, errorValues });
+}: ChoiceFieldProps<Values, Output> & {
+  variant?: keyof typeof CONTROLS;
+} & FieldDependency<Values>): ReactElement {
+  const { field, error } = useFormField({ control, name, errorValues, dependentField });
   const Control = CONTROLS[variant];
   return (
     <Field {...frameProps} error={error}>

@@ -29,6 +29,11 @@ export interface FormFieldProps<Values extends FieldValues, Output> extends Fiel
   errorValues?: Record<string, string | number>;
 }
 
+export interface FieldDependency<Values extends FieldValues> {
+  /** Another field to revalidate when this one changes, for a rule that spans both. */
+  dependentField?: FieldPath<Values>;
+}
+
 interface FormField<Values extends FieldValues> {
   field: UseControllerReturn<Values>['field'];
   error: string | undefined;
@@ -39,9 +44,11 @@ export function useFormField<Values extends FieldValues, Output>({
   control,
   name,
   errorValues,
-}: Pick<FormFieldProps<Values, Output>, 'control' | 'name' | 'errorValues'>): FormField<Values> {
+  dependentField,
+}: Pick<FormFieldProps<Values, Output>, 'control' | 'name' | 'errorValues'> &
+  FieldDependency<Values>): FormField<Values> {
   const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name, rules: { deps: dependentField } });
   const key = fieldState.error?.message;
   return { field, error: key ? t(key, { defaultValue: key, replace: errorValues }) : undefined };
 }

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { AppThemeProvider } from '@/components/ui/AppThemeProvider';
+import { OverlayHost } from '@/components/ui/Overlay';
+import { ToastHost } from '@/components/ui/ToastHost';
+
+import { RootNavigator } from './RootNavigator';
+
+export function RootLayout(): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <AppThemeProvider>
+        <OverlayHost>
+          <RootNavigator />
+        </OverlayHost>
+        <ToastHost />
+      </AppThemeProvider>
+    </GestureHandlerRootView>
+  );
+}

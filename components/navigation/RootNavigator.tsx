@@ -1,0 +1,54 @@
+import { Stack, useSitemap } from 'expo-router';
+import { type ReactElement, useDeferredValue } from 'react';
+
+import { useOptionalActiveProfile, useProfiles } from '@/hooks/useProfiles';
+import { type SessionStatus, useSession } from '@/hooks/useSession';
+
+/**
+ * The session statuses in which a route exists; an unlisted route needs a profile. When the
+ * current route ceases to exist, the navigator opens the first one that does.
+ */
+const ROUTE_STATUSES: Record<string, readonly SessionStatus[]> = {
+  '(tabs)': ['ready'],
+  'sign-in': ['signed_out', 'loading_profiles'],
+  setup: ['needs_profile'],
+  join: ['needs_profile', 'ready'],
+};
+
+/** The names of the routes in app/ that `ROUTE_STATUSES` does not list. */
+function useUnlistedRouteNames(): string[] {
+  const routes = useSitemap()?.children ?? [];
+  return routes
+    .filter((route) => !route.isInternal)
+    .map((route) => route.filename.replace(/(\/_layout)?\.tsx$/, ''))
+    .filter((name) => !(name in ROUTE_STATUSES));
+}
+
+/** True for one render after the active profile is deleted or the user loses access to it. */
+function useHasLostActiveProfile(): boolean {
+  const profiles = useProfiles();
+  const previousProfileId = useDeferredValue(useOptionalActiveProfile()?.id);
+  return previousProfileId !== undefined && !profiles.some(({ id }) => id === previousProfileId);
+}
+
+export function RootNavigator(): ReactElement {
+  const { status } = useSession();
+  const unlistedRouteNames = useUnlistedRouteNames();
+  // Another profile becomes active, and a form that stayed open would save to that one.
+  const hasLostActiveProfile = useHasLostActiveProfile();
+
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      {Object.entries(ROUTE_STATUSES).map(([name, statuses]) => (
+        <Stack.Protected key={name} guard={statuses.includes(status)}>
+          <Stack.Screen name={name} />
+        </Stack.Protected>
+      ))}
+      <Stack.Protected guard={status === 'ready' && !hasLostActiveProfile}>
+        {unlistedRouteNames.map((name) => (
+          <Stack.Screen key={name} name={name} />
+        ))}
+      </Stack.Protected>
+    </Stack>
+  );
+}

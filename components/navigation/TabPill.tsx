@@ -1,0 +1,89 @@
+import { BlurView } from 'expo-blur';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { applyOpacity, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import { createThemedStyles, useTheme } from '@/context/ThemeContext';
+
+import { MoreMenu } from './MoreMenu';
+import { TAB_PILL_HEIGHT, TAB_PILL_MARGIN } from './tabBarMetrics';
+import { TabButton } from './TabButton';
+
+const TABS = [
+  { routeName: 'index', labelKey: 'tabs.today', icon: 'today' },
+  { routeName: 'health', labelKey: 'tabs.health', icon: 'medkit' },
+  { routeName: 'trends', labelKey: 'tabs.trends', icon: 'stats-chart' },
+  { routeName: 'discover', labelKey: 'tabs.discover', icon: 'compass' },
+] as const;
+
+/** Android's blur needs a target view and is costly, so its pill is almost opaque. */
+const HAS_BLUR = Platform.OS === 'ios';
+const NARROW_WINDOW_WIDTH = 360;
+
+export function TabPill({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { isDark } = useTheme();
+  const styles = useStyles();
+  const { width } = useWindowDimensions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const sideMargin = width < NARROW_WINDOW_WIDTH ? SPACING.md : SPACING.xl;
+
+  function selectTab(routeName: string): void {
+    // The event lets the focused tab scroll to its top.
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
+  return (
+    <View
+      style={[
+        styles.pill,
+        { left: sideMargin, right: sideMargin, bottom: insets.bottom + TAB_PILL_MARGIN },
+      ]}
+    >
+      {HAS_BLUR && <BlurView intensity={80} tint={isDark ? 'dark' : 'light'} style={styles.blur} />}
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ routeName, labelKey, icon }) => {
+          const isSelected = !isMenuOpen && state.routes[state.index]?.name === routeName;
+          return (
+            <TabButton
+              key={routeName}
+              label={t(labelKey)}
+              icon={isSelected ? icon : `${icon}-outline`}
+              isSelected={isSelected}
+              onPress={() => selectTab(routeName)}
+            />
+          );
+        })}
+        <TabButton
+          label={t('tabs.more')}
+          icon={isMenuOpen ? 'ellipsis-horizontal' : 'ellipsis-horizontal-outline'}
+          isSelected={isMenuOpen}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      </View>
+      {isMenuOpen && <MoreMenu onClose={() => setIsMenuOpen(false)} />}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  pill: {
+    position: 'absolute',
+    height: TAB_PILL_HEIGHT,
+    borderRadius: RADIUS.full,
+    boxShadow: SHADOWS.high,
+  },
+  blur: { ...StyleSheet.absoluteFill, borderRadius: TAB_PILL_HEIGHT / 2, overflow: 'hidden' },
+  tabs: {
+    flex: 1,
+    flexDirection: 'row',
+    borderRadius: RADIUS.full,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: applyOpacity(colors.frosted, HAS_BLUR ? 0.7 : 0.98),
+  },
+}));

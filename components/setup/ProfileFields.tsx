@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceField, DateField, TextField } from '@/components/ui';
+import { DISORDERS } from '@/constants/disorders';
+import {
+  EARLIEST_BIRTH_DATE,
+  type Person,
+  type PersonFormValues,
+  RELATIONSHIPS,
+} from '@/domain/profiles/profileForm';
+import { useToday } from '@/hooks/useToday';
+import { API_LIMITS } from '@/types/apiLimits';
+import type { Disorder } from '@/types/records';
+
+const RELATIONSHIP_ICONS = { self: 'person-outline', dependent: 'heart-outline' } as const;
+
+interface PersonFieldsProps {
+  control: Control<PersonFormValues, unknown, Person>;
+}
+
+export function PersonFields({ control }: PersonFieldsProps): ReactElement {
+  const { t } = useTranslation('account');
+  const today = useToday();
+  return (
+    <>
+      <ChoiceField
+        control={control}
+        name="relationship"
+        dependentField="birthDate"
+        variant="list"
+        label={t('setup.relationship')}
+        options={RELATIONSHIPS.map((value) => ({
+          value,
+          label: t(`setup.relationships.${value}`),
+          icon: RELATIONSHIP_ICONS[value],
+        }))}
+      />
+      <TextField
+        control={control}
+        name="displayName"
+        label={t('setup.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+      />
+      <DateField
+        control={control}
+        name="birthDate"
+        label={t('setup.birthDate')}
+        errorValues={{ age: API_LIMITS.minSelfManagedAge }}
+        minimumDate={EARLIEST_BIRTH_DATE}
+        maximumDate={today}
+      />
+    </>
+  );
+}
+
+export function DisorderField({
+  control,
+}: {
+  control: Control<{ disorder: Disorder }>;
+}): ReactElement {
+  const { t } = useTranslation(['account', 'nutrition']);
+  return (
+    <ChoiceField
+      control={control}
+      name="disorder"
+      variant="list"
+      label={t('setup.disorder.label')}
+      options={DISORDERS.map((value) => ({ value, label: t(`nutrition:disorders.${value}`) }))}
+    />
+  );
+}

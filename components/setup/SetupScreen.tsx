@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { goBack } from '@/components/navigation';
+import { SignOutButton } from '@/components/signIn/SignOutButton';
+import { Button, useDiscardGuard } from '@/components/ui';
+import { useHardwareBack } from '@/components/ui/useHardwareBack';
+import type { TargetData } from '@/domain/nutrition/targets';
+import {
+  createPersonSchema,
+  disorderFormSchema,
+  EMPTY_PERSON_FORM,
+  type Person,
+} from '@/domain/profiles/profileForm';
+import { useProfileActions } from '@/hooks/useProfileActions';
+import { playSuccessHaptic } from '@/hooks/useToast';
+import { useToday } from '@/hooks/useToday';
+import type { EntityData } from '@/types/records';
+
+import { DisorderField, PersonFields } from './ProfileFields';
+import { TargetsStep, type TypedAmounts } from './TargetsStep';
+import { WizardStep } from './WizardStep';
+
+type WizardState =
+  | { step: 'person' }
+  | { step: 'disorder'; person: Person }
+  | { step: 'targets'; profile: EntityData['profile'] };
+
+/** The route guard closes the first profile's wizard as soon as a profile exists. */
+export function SetupScreen({ isFirstProfile }: { isFirstProfile: boolean }): ReactElement {
+  const { t } = useTranslation(['account', 'common']);
+  const today = useToday();
+  const { createProfile } = useProfileActions();
+  const [state, setState] = useState<WizardState>({ step: 'person' });
+  const [typedAmounts, setTypedAmounts] = useState<TypedAmounts>();
+  const personForm = useForm({
+    resolver: zodResolver(createPersonSchema(today)),
+    defaultValues: EMPTY_PERSON_FORM,
+  });
+  const disorderForm = useForm({ resolver: zodResolver(disorderFormSchema) });
+  const hasUnsavedChanges = personForm.formState.isDirty && !isFirstProfile;
+  const { discardDialog, allowLeaving } = useDiscardGuard(hasUnsavedChanges);
+  const showPersonStep = (): void => setState({ step: 'person' });
+  useHardwareBack(state.step === 'disorder' ? showPersonStep : undefined);
+
+  async function saveProfile(profile: EntityData['profile'], targets: TargetData[]): Promise<void> {
+    const edits = targets.map((data) => ({ entity: 'target' as const, data }));
+    if ((await createProfile(profile, edits)) === null) return;
+    playSuccessHaptic();
+    allowLeaving();
+    if (!isFirstProfile) router.dismissTo('/');
+  }
+
+  return (
+    <>
+      {state.step === 'person' && (
+        <WizardStep
+          step="person"
+          onBack={isFirstProfile ? undefined : goBack}
+          headerRight={isFirstProfile && <SignOutButton />}
+          footer={
+            <Button
+              label={t('common:continue')}
+              onPress={personForm.handleSubmit((person) => setState({ step: 'disorder', person }))}
+            />
+          }
+        >
+          <PersonFields control={personForm.control} />
+          <Button
+            variant="text"
+            icon="ticket-outline"
+            label={t('setup.inviteCode')}
+            onPress={() => router.push('/join')}
+          />
+        </WizardStep>
+      )}
+      {state.step === 'disorder' && (
+        <WizardStep
+          step="disorder"
+          onBack={showPersonStep}
+          footer={
+            <Button
+              label={t('common:continue')}
+              onPress={disorderForm.handleSubmit(({ disorder }) =>
+                setState({ step: 'targets', profile: { ...state.person, disorder } }),
+              )}
+            />
+          }
+        >
+          <DisorderField control={disorderForm.control} />
+        </WizardStep>
+      )}
+      {state.step === 'targets' && (
+        <TargetsStep
+          patient={state.profile}
+          typedAmounts={typedAmounts}
+          onBack={(amounts) => {
+            setTypedAmounts(amounts);
+            setState({ step: 'disorder', person: state.profile });
+          }}
+          onSubmit={(targets) => saveProfile(state.profile, targets)}
+        />
+      )}
+      {discardDialog}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, NumberField, Sheet } from '@/components/ui';
+import { createExchangeSchema } from '@/domain/profiles/targetForm';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecords } from '@/hooks/useRecords';
+import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { useToast } from '@/hooks/useToast';
+import type { AminoAcid } from '@/types/records';
+
+import { useTargetFormat } from './useTargetFormat';
+
+interface ExchangeSheetProps {
+  nutrient: AminoAcid;
+  onClose(): void;
+}
+
+export function ExchangeSheet({ nutrient, onClose }: ExchangeSheetProps): ReactElement {
+  const { t } = useTranslation(['account', 'common']);
+  const toast = useToast();
+  const { decimalSeparator, formatInput } = useFormat();
+  const { getName, getUnit } = useTargetFormat();
+  const { saveRecord, deleteRecord } = useRecordWriter();
+  const exchangeUnit = useRecords('exchange_unit').find((unit) => unit.nutrient === nutrient);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createExchangeSchema(decimalSeparator)),
+    defaultValues: { milligrams: formatInput(exchangeUnit?.milligrams ?? null) },
+  });
+
+  async function storeSize(milligrams: number | null): Promise<boolean> {
+    if (milligrams !== null) {
+      return (await saveRecord('exchange_unit', { nutrient, milligrams })) !== null;
+    }
+    return !exchangeUnit || (await deleteRecord('exchange_unit', exchangeUnit.id)) !== null;
+  }
+
+  const submitSize = handleSubmit(async ({ milligrams }) => {
+    if (!(await storeSize(milligrams))) return;
+    toast.showSuccess(t('exchanges.saved'));
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={t('exchanges.name', { nutrient: getName(nutrient) })}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button label={t('common:save')} isLoading={formState.isSubmitting} onPress={submitSize} />
+      }
+    >
+      <NumberField
+        control={control}
+        name="milligrams"
+        label={t('exchanges.size')}
+        unit={getUnit(nutrient)}
+        hint={t('exchanges.hint')}
+        variant="heading"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,104 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Button, DateField, NumberField, Sheet } from '@/components/ui';
+import { getTargetsInForce, type TargetData } from '@/domain/nutrition/targets';
+import { createTargetFormValues, createTargetSchema } from '@/domain/profiles/targetForm';
+import { findNextChange } from '@/domain/profiles/targetHistory';
+import { useFormat } from '@/hooks/useFormat';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import type { TargetNutrient } from '@/types/records';
+
+import { IncludesFormulaField, KindField } from './TargetOptionFields';
+import { useSaveTarget } from './useSaveTarget';
+import { useTargetFormat } from './useTargetFormat';
+
+interface TargetSheetProps {
+  nutrient: TargetNutrient;
+  onClose(): void;
+}
+
+export function TargetSheet({ nutrient, onClose }: TargetSheetProps): ReactElement {
+  const { t } = useTranslation(['account', 'common']);
+  const { decimalSeparator, formatDate } = useFormat();
+  const { getName, getUnit } = useTargetFormat();
+  const today = useToday();
+  const patient = useActiveProfile();
+  const targets = useRecords('target');
+  const saveTarget = useSaveTarget();
+  const currentTarget = getTargetsInForce(targets, today).find(
+    (target) => target.nutrient === nutrient,
+  );
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createTargetSchema(nutrient, decimalSeparator)),
+    defaultValues: createTargetFormValues({
+      nutrient,
+      currentTarget,
+      patient,
+      today,
+      decimalSeparator,
+    }),
+  });
+  const effectiveFrom = useWatch({ control, name: 'effectiveFrom' });
+  const nextChange = findNextChange(targets, nutrient, effectiveFrom);
+
+  async function saveAndClose(target: TargetData): Promise<void> {
+    if (await saveTarget(target)) onClose();
+  }
+
+  return (
+    <Sheet
+      title={getName(nutrient)}
+      subtitle={t('common:forProfile', { name: patient.displayName })}
+      hasUnsavedChanges={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t('common:save')}
+          isLoading={formState.isSubmitting}
+          onPress={handleSubmit(saveAndClose)}
+        />
+      }
+    >
+      <NumberField
+        control={control}
+        name="amount"
+        label={t('targets.amount')}
+        unit={getUnit(nutrient)}
+        hint={nutrient === 'formula_protein' ? t('targets.formulaHint') : undefined}
+        variant="heading"
+      />
+      {nutrient !== 'formula_protein' && (
+        <KindField control={control} name="kind" label={t('targets.kind')} />
+      )}
+      {nutrient === 'protein' && <IncludesFormulaField control={control} name="includesFormula" />}
+      <DateField
+        control={control}
+        name="effectiveFrom"
+        label={t('targets.effectiveFrom')}
+        hint={t('targets.effectiveFromHint')}
+      />
+      {nextChange && (
+        <Banner
+          tone="warning"
+          message={t('targets.superseded', { date: formatDate(nextChange.effectiveFrom) })}
+        />
+      )}
+      {currentTarget && (
+        <Button
+          variant="text"
+          tone="danger"
+          label={t('targets.end')}
+          onPress={() => {
+            const { kind, includesFormula } = currentTarget;
+            void saveAndClose({ nutrient, kind, includesFormula, effectiveFrom, dailyLimit: null });
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}

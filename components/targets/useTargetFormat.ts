@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { NUTRIENT_UNITS } from '@/constants/nutrients';
+import { useFormat } from '@/hooks/useFormat';
+import type { TargetNutrient } from '@/types/records';
+
+const MAX_DECIMAL_COUNT = 3;
+
+interface TargetFormat {
+  getName(nutrient: TargetNutrient): string;
+  getUnit(nutrient: TargetNutrient): string;
+  formatValue(value: number): string;
+  formatAmount(nutrient: TargetNutrient, value: number): string;
+}
+
+/** Formats a target as it was prescribed: in its own unit, never in exchanges, and unrounded. */
+export function useTargetFormat(): TargetFormat {
+  const { t } = useTranslation('nutrition');
+  const { formatNumber } = useFormat();
+  const getUnit = (nutrient: TargetNutrient): string => t(`units.${NUTRIENT_UNITS[nutrient]}`);
+  const formatValue = (value: number): string => formatNumber(value, MAX_DECIMAL_COUNT);
+
+  return {
+    getName: (nutrient) => t(`nutrients.${nutrient}`),
+    getUnit,
+    formatValue,
+    formatAmount: (nutrient, value) => `${formatValue(value)} ${getUnit(nutrient)}`,
+  };
+}
