@@ -55,7 +55,7 @@ export const ANALYTES: Record<AnalyteCode, AnalyteDefinition> = definitions;
 export const ANALYTE_CODES = Object.keys(ANALYTES) as AnalyteCode[];
 
 /** The analytes that clinics monitor for each disorder, the principal one first. */
-export const DISORDER_ANALYTES: Record<Disorder, readonly AnalyteCode[]> = {
+export const DISORDER_ANALYTES: Record<Disorder, readonly [AnalyteCode, ...AnalyteCode[]]> = {
   PKU: ['phenylalanine', 'tyrosine'],
   HCU: ['homocysteine', 'methionine'],
   MSUD: ['leucine', 'isoleucine', 'valine'],

@@ -12,7 +12,6 @@ import {
   selectPosition,
 } from '@/domain/charts/chartSelection';
 import type { ChartData } from '@/domain/charts/chartTypes';
-import { useFormat } from '@/hooks/useFormat';
 
 import { ChartAxes } from './ChartAxes';
 import { ChartBands } from './ChartBands';
@@ -38,7 +37,6 @@ export interface ChartProps {
 /** Fills its parent's width. Screen readers step through the points as they would a slider. */
 export function Chart(props: ChartProps): ReactElement {
   const { data, height, edgeInset, label, valueText, selection, onSelect } = props;
-  const { formatNumber } = useFormat();
   const { fontScale } = useWindowDimensions();
   const labelSize = TYPOGRAPHY.micro.fontSize * Math.min(fontScale, COMPACT_MAX_FONT_SCALE);
   const [width, setWidth] = useState(0);
@@ -87,7 +85,7 @@ export function Chart(props: ChartProps): ReactElement {
         {geometry && (
           <Svg width={width} height={height}>
             <ChartBands geometry={geometry} />
-            <ChartAxes geometry={geometry} labelSize={labelSize} formatTick={formatNumber} />
+            <ChartAxes geometry={geometry} labelSize={labelSize} />
             {selection && <ChartCursor geometry={geometry} selection={selection} />}
             <ChartSeries geometry={geometry} />
           </Svg>

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { G, Line, Text as SvgText } from 'react-native-svg';
 
 import { FONTS } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import type { ChartGeometry } from '@/domain/charts/chartTypes';
+import { createTickFormatter } from '@/domain/charts/tickFormatter';
 import { useFormat } from '@/hooks/useFormat';
 
 const LABEL_GAP = 6;
@@ -11,13 +12,16 @@ const LABEL_GAP = 6;
 interface ChartAxesProps {
   geometry: ChartGeometry;
   labelSize: number;
-  formatTick(value: number): string;
 }
 
-export function ChartAxes({ geometry, labelSize, formatTick }: ChartAxesProps): ReactElement {
+export const ChartAxes = memo(function ChartAxes({
+  geometry,
+  labelSize,
+}: ChartAxesProps): ReactElement {
   const { colors } = useTheme();
-  const { formatDate } = useFormat();
+  const format = useFormat();
   const { plot, valueTicks, dateTicks, dateStyle } = geometry;
+  const formatTick = createTickFormatter(valueTicks, format);
   const baselineY = plot.y + plot.height;
   const labelProps = { fill: colors.muted, fontFamily: FONTS.semibold, fontSize: labelSize };
 
@@ -46,9 +50,9 @@ export function ChartAxes({ geometry, labelSize, formatTick }: ChartAxesProps): 
           y={baselineY + LABEL_GAP + labelSize}
           textAnchor={anchor}
         >
-          {formatDate(date, dateStyle)}
+          {format.formatDate(date, dateStyle)}
         </SvgText>
       ))}
     </G>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
@@ -7,33 +7,40 @@ import { useTheme } from '@/context/ThemeContext';
 import type { ChartTone } from '@/domain/charts/chartTypes';
 import { createBarPath, createHorizontalPath, createMarkPath } from '@/domain/charts/shapes';
 
-import { getShapePaint, getToneColor } from './chartStyle';
+import { getShapePaint, getTargetPaint, getToneColor } from './chartStyle';
 
 const SIZE = 12;
 const SWATCH_PATH = createBarPath({ x: 2, y: 1, width: SIZE - 4, height: SIZE - 2 });
 
 export interface LegendItem {
-  symbol: ChartTone | 'partial' | 'gap';
+  symbol: ChartTone | 'partial' | 'partialMark' | 'target' | 'band';
   label: string;
 }
 
 function LegendSymbol({ symbol }: Pick<LegendItem, 'symbol'>): ReactElement {
   const { colors } = useTheme();
-  if (symbol === 'gap') {
-    const path = createHorizontalPath(2, SIZE - 2, SIZE / 2);
-    return <Path d={path} stroke={colors.muted} strokeWidth={1.5} />;
+  if (symbol === 'target') {
+    return <Path d={createHorizontalPath(0, SIZE, SIZE / 2)} {...getTargetPaint(colors)} />;
   }
   if (symbol === 'partial') return <Path d={SWATCH_PATH} {...getShapePaint(colors.muted, true)} />;
+  if (symbol === 'partialMark') {
+    const path = createMarkPath('neutral', SIZE / 2, SIZE / 2, SIZE / 3);
+    return <Path d={path} {...getShapePaint(colors.muted, true)} />;
+  }
+  if (symbol === 'band') {
+    const { tint, fill } = colors.success;
+    return <Rect x={1} y={1} width={SIZE - 2} height={SIZE - 2} rx={2} fill={tint} stroke={fill} />;
+  }
 
   const isTriangle = symbol === 'above' || symbol === 'below';
   const path = isTriangle ? createMarkPath(symbol, SIZE / 2, SIZE / 2 + 1, 3.2) : SWATCH_PATH;
   return <Path d={path} fill={getToneColor(colors, symbol)} />;
 }
 
-/** Hidden from screen readers, which hear each value's status in words. */
-export function ChartLegend({ items }: { items: readonly LegendItem[] }): ReactElement {
+export function ChartLegend({ items }: { items: readonly LegendItem[] }): ReactElement | null {
+  if (items.length === 0) return null;
   return (
-    <Row aria-hidden canWrap gap="xs" style={{ columnGap: SIZE }}>
+    <Row accessible canWrap gap="xs" style={{ columnGap: SIZE }}>
       {items.map(({ symbol, label }) => (
         <Row key={symbol} gap="xs">
           <Svg width={SIZE} height={SIZE}>

@@ -4,7 +4,7 @@ import { G, Path } from 'react-native-svg';
 import { useTheme } from '@/context/ThemeContext';
 import type { ChartGeometry, ChartPoint } from '@/domain/charts/chartTypes';
 
-import { getShapePaint, getToneColor } from './chartStyle';
+import { getShapePaint, getTargetPaint, getToneColor } from './chartStyle';
 
 interface ShapeGroup extends Pick<ChartPoint, 'tone' | 'isPartial'> {
   path: string;
@@ -45,16 +45,7 @@ export const ChartSeries = memo(function ChartSeries({
           {...getShapePaint(getToneColor(colors, tone), isPartial)}
         />
       ))}
-      {targetPath ? (
-        <Path
-          d={targetPath}
-          fill="none"
-          stroke={colors.text}
-          strokeOpacity={0.65}
-          strokeWidth={1.5}
-          strokeDasharray="4 3"
-        />
-      ) : null}
+      {targetPath ? <Path d={targetPath} {...getTargetPaint(colors)} /> : null}
     </G>
   );
 });

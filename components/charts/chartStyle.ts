@@ -1,3 +1,5 @@
+import type { PathProps } from 'react-native-svg';
+
 import type { Colors, Tone } from '@/constants/theme';
 import type { ChartTone } from '@/domain/charts/chartTypes';
 
@@ -13,16 +15,19 @@ export function getToneColor(colors: Colors, tone: ChartTone): string {
   return colors[THEME_TONES[tone]].fill;
 }
 
-interface ShapePaint {
-  fill: string;
-  fillOpacity?: number;
-  stroke?: string;
-  strokeWidth?: number;
-}
-
 /** A partial value is hollow, so it differs by more than colour. */
-export function getShapePaint(color: string, isPartial: boolean): ShapePaint {
+export function getShapePaint(color: string, isPartial: boolean): PathProps {
   return isPartial
     ? { fill: color, fillOpacity: 0.22, stroke: color, strokeWidth: 1.2 }
     : { fill: color };
+}
+
+export function getTargetPaint(colors: Colors): PathProps {
+  return {
+    fill: 'none',
+    stroke: colors.text,
+    strokeOpacity: 0.65,
+    strokeWidth: 1.5,
+    strokeDasharray: '4 3',
+  };
 }

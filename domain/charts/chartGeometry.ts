@@ -148,7 +148,6 @@ export function createChartGeometry(data: ChartData, frame: ChartFrame): ChartGe
   const valueAxis = createValueAxis(data, frame, plot);
   const layout = { ...timeAxis, ...valueAxis, data, plot };
   const points = data.points.map((point) => plotPoint(point, layout));
-  const lastTarget = data.targets?.at(-1);
 
   return {
     ...timeAxis,
@@ -158,7 +157,6 @@ export function createChartGeometry(data: ChartData, frame: ChartFrame): ChartGe
     valueTicks: valueAxis.valueTicks,
     linePath: createValueLinePath(points, data),
     targetPath: createTargetPath(layout),
-    targetY: lastTarget ? valueAxis.getValueY(lastTarget.value) : null,
     gapPath: createGapPath(layout),
   };
 }

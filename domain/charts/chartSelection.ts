@@ -8,8 +8,13 @@ export interface ChartSelection {
   pointIndex: number | null;
 }
 
-/** Selects `date` and its last point. */
-export function selectDate(data: ChartData, date: LocalDate): ChartSelection {
+/** Selects the point at `preferredIndex` if it is on `date`, else the date's last point. */
+export function selectDate(
+  data: ChartData,
+  date: LocalDate,
+  preferredIndex: number | null = null,
+): ChartSelection {
+  if (data.points[preferredIndex ?? -1]?.date === date) return { date, pointIndex: preferredIndex };
   const index = data.points.map((point) => point.date).lastIndexOf(date);
   return { date, pointIndex: index === -1 ? null : index };
 }

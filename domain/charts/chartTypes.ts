@@ -93,8 +93,6 @@ export interface ChartGeometry {
   points: PlottedPoint[];
   linePath: string;
   targetPath: string;
-  /** The y of the last target, for its label. */
-  targetY: number | null;
   bands: Rectangle[];
   /** The bounds of the bands. The open side of a one-sided range has no edge. */
   bandEdgePath: string;

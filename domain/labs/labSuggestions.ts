@@ -24,8 +24,11 @@ export interface RangeWithUnit extends LabRange {
   unit: string;
 }
 
-export interface GuidelineSuggestion extends LabRange {
+export interface GuidelineSuggestion {
   source: GuidelineSource;
+  /** In the unit of the sample. */
+  range: LabRange;
+  publishedRange: RangeWithUnit;
 }
 
 function listResultsNewestFirst(results: readonly LabResult[]): LabResult[] {
@@ -79,12 +82,23 @@ export function getRememberedRange(
   return { ...NO_RANGE, unit };
 }
 
-export function suggestUnits(analyte: string, rememberedUnit: string): string[] {
+/** The analyte's usual units, and the one of its latest result. */
+export function suggestUnits(analyte: string, results: readonly LabResult[]): string[] {
   const code = findAnalyteCode(analyte);
   const usualUnits = code
     ? [ANALYTES[code].canonicalUnit, ANALYTES[code].alternativeUnit ?? '']
     : COMMON_UNITS;
+  const rememberedUnit = getRememberedRange(analyte, results, 'as_entered').unit;
   return [...new Set([...usualUnits, rememberedUnit])].filter((unit) => unit !== '');
+}
+
+/** The first of the disorder's analytes that is not among `savedResults`, else blank. */
+export function getNextAnalyte(
+  disorder: Disorder,
+  savedResults: readonly Pick<LabResult, 'analyte'>[],
+): string {
+  const savedAnalytes = savedResults.map((result) => result.analyte);
+  return DISORDER_ANALYTES[disorder].find((code) => !savedAnalytes.includes(code)) ?? '';
 }
 
 /** Both bounds are null when the units don't convert, so a range never outlives its unit. */
@@ -93,7 +107,7 @@ export function getRangeInUnit(analyte: string, range: RangeWithUnit, unit: stri
   return factor === null ? NO_RANGE : convertLabRange(range, factor);
 }
 
-/** The published ranges for this disorder and the age on `collectedAt`, in `unit`. */
+/** The published ranges for this disorder and the age on `collectedAt`. */
 export function suggestGuidelines(
   sample: { analyte: string; unit: string; collectedAt: LocalDate },
   patient: { disorder: Disorder; birthDate: LocalDate },
@@ -109,8 +123,8 @@ export function suggestGuidelines(
       analyte === code &&
       ageMonths >= fromAgeMonths &&
       ageMonths < untilAgeMonths,
-  ).map(({ source, low, high }) => ({
-    source,
-    ...convertLabRange({ rangeLow: low, rangeHigh: high }, factor),
-  }));
+  ).map(({ source, low, high }) => {
+    const publishedRange = { rangeLow: low, rangeHigh: high, unit: GUIDELINE_UNIT };
+    return { source, publishedRange, range: convertLabRange(publishedRange, factor) };
+  });
 }

@@ -10,7 +10,7 @@ import {
 import { type ActiveTarget, getPrimaryNutrient } from '@/domain/nutrition/targets';
 import type { Band } from '@/domain/nutrition/targetStatus';
 import type { LocalDate } from '@/types/dates';
-import type { Disorder, TargetNutrient } from '@/types/records';
+import type { Disorder, EntityData, TargetNutrient } from '@/types/records';
 
 const BAND_TONES: Record<Band, ChartTone> = {
   within: 'within',
@@ -27,17 +27,23 @@ export interface IntakeTrend {
   summary: IntakeSummary;
   /** The last target in the span. */
   latestTarget: ActiveTarget | null;
-  /** In the nutrient's own unit. */
+  /** In exchanges when the profile counts the nutrient in them, else in its own unit. */
   chart: ChartData;
 }
 
-function getTargetSpans(points: readonly IntakePoint[]): TargetSpan[] {
+interface IntakeTrendOptions {
+  span: DateSpan;
+  today: LocalDate;
+  exchangeUnits: readonly EntityData['exchange_unit'][];
+}
+
+function getTargetSpans(points: readonly IntakePoint[], unitSize: number): TargetSpan[] {
   const spans: TargetSpan[] = [];
   points.forEach(({ date, target }, index) => {
     if (target === null) return;
     const span = spans.at(-1);
     if (span && points[index - 1]?.target?.dailyLimit === target.dailyLimit) span.to = date;
-    else spans.push({ from: date, to: date, value: target.dailyLimit });
+    else spans.push({ from: date, to: date, value: target.dailyLimit / unitSize });
   });
   return spans;
 }
@@ -60,9 +66,9 @@ export function listTrendNutrients(
 export function getIntakeTrend(
   days: readonly IntakeDay[],
   nutrient: TargetNutrient,
-  span: DateSpan,
-  today: LocalDate,
+  { span, today, exchangeUnits }: IntakeTrendOptions,
 ): IntakeTrend {
+  const unitSize = exchangeUnits.find((unit) => unit.nutrient === nutrient)?.milligrams ?? 1;
   const points = getIntakeSeries(days, nutrient);
   return {
     nutrient,
@@ -72,13 +78,13 @@ export function getIntakeTrend(
     chart: {
       ...span,
       kind: 'dailyBars',
-      targets: getTargetSpans(points),
+      targets: getTargetSpans(points, unitSize),
       points: points.flatMap(({ date, amount, band, isIncomplete }) =>
         amount === null
           ? []
           : {
               date,
-              value: amount.value,
+              value: amount.value / unitSize,
               tone: band === null ? 'neutral' : BAND_TONES[band],
               isPartial: isIncomplete || date === today,
             },

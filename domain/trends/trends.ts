@@ -15,12 +15,13 @@ import { getMoodTrend, type MoodTrend } from './moodTrend';
 export const TREND_DAY_COUNTS = [7, 30, 90] as const;
 export type TrendDayCount = (typeof TREND_DAY_COUNTS)[number];
 
-export const MIN_TREND_POINT_COUNT = 2;
+const MIN_POINT_COUNT = 2;
 
 /** Records outside the span are ignored. `targets` must be the whole history. */
 export interface TrendRecords {
   logs: readonly EntityData['food_log'][];
   targets: readonly EntityData['target'][];
+  exchangeUnits: readonly EntityData['exchange_unit'][];
   moods: readonly EntityData['mood_entry'][];
   labResults: readonly LabResult[];
   deviceSamples: readonly EntityData['device_sample'][];
@@ -43,6 +44,7 @@ export interface LabTrend {
 
 /** Every chart has the same span, and so the same time axis. */
 export interface Trends {
+  span: DateSpan;
   /** The primary nutrient is first. */
   intake: IntakeTrend[];
   /** The analytes with a result in the span; with none, the disorder's principal analyte. */
@@ -53,6 +55,10 @@ export interface Trends {
 
 export function getTrendSpan(today: LocalDate, dayCount: TrendDayCount): DateSpan {
   return { from: addDays(today, 1 - dayCount), to: today };
+}
+
+export function hasEnoughPoints(chart: ChartData): boolean {
+  return chart.points.length >= MIN_POINT_COUNT;
 }
 
 function getLabTrends(results: readonly LabResult[], options: TrendOptions): LabTrend[] {
@@ -70,15 +76,17 @@ function getLabTrends(results: readonly LabResult[], options: TrendOptions): Lab
     )
     .filter((trend) => trend.readings.length > 0);
   if (trends.length > 0) return trends;
-  return DISORDER_ANALYTES[disorder].slice(0, 1).map((code) => createTrend(code, code, []));
+  const [principalCode] = DISORDER_ANALYTES[disorder];
+  return [createTrend(principalCode, principalCode, [])];
 }
 
 export function getTrends(records: TrendRecords, options: TrendOptions): Trends {
   const { span, today, disorder } = options;
   const days = getIntakeDays(records.logs, records.targets, span.from, span.to);
   return {
+    span,
     intake: listTrendNutrients(days, disorder).map((nutrient) =>
-      getIntakeTrend(days, nutrient, span, today),
+      getIntakeTrend(days, nutrient, { span, today, exchangeUnits: records.exchangeUnits }),
     ),
     labs: getLabTrends(records.labResults, options),
     mood: getMoodTrend(records.moods, span),

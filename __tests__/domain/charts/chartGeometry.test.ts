@@ -87,14 +87,14 @@ describe('value axis', () => {
       .map((v) => Math.round(v * 1e3) / 1e3);
     fc.assert(
       fc.property(value, value, fc.constantFrom('fromZero', 'fitted'), (point, limit, axis) => {
-        const { plot, points, targetY } = createGeometry({
+        const { plot, points, valueTicks } = createGeometry({
           kind: 'dailyLine',
           valueAxis: axis,
           points: [createPoint('2027-03-10', point)],
           targets: [{ ...WEEK, value: limit }],
         });
 
-        for (const y of [points[0].y, targetY]) {
+        for (const y of [points[0].y, valueTicks.find((tick) => tick.value === limit).y]) {
           expect(y).toBeGreaterThanOrEqual(plot.y);
           expect(y).toBeLessThanOrEqual(plot.y + plot.height);
         }

@@ -63,7 +63,7 @@ describe('remembered unit and range', () => {
 describe('guidelines', () => {
   function listGuidelines(disorder, analyte, birthDate, unit = 'µmol/L') {
     return suggestGuidelines({ analyte, unit, collectedAt: '2027-03-01' }, { disorder, birthDate })
-      .map(({ rangeLow, rangeHigh }) => `${rangeLow ?? ''}-${rangeHigh}`)
+      .map(({ range }) => `${range.rangeLow ?? ''}-${range.rangeHigh}`)
       .join(' ');
   }
 

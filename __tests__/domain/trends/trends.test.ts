@@ -14,7 +14,15 @@ const TODAY = '2027-03-11';
 
 function getWeekTrends(records, options = {}) {
   return getTrends(
-    { logs: [], targets: [], moods: [], labResults: [], deviceSamples: [], ...records },
+    {
+      logs: [],
+      targets: [],
+      exchangeUnits: [],
+      moods: [],
+      labResults: [],
+      deviceSamples: [],
+      ...records,
+    },
     {
       span: getTrendSpan(TODAY, 7),
       today: TODAY,
@@ -93,6 +101,16 @@ describe('intake', () => {
 
     expect(summary.average.value).toBe(280);
     expect(chart.points.map((point) => point.isPartial)).toEqual([false, true]);
+  });
+
+  test('the chart is in exchanges when the profile counts in them', () => {
+    const [{ chart }] = getWeekTrends({
+      logs: [createMealLog('2027-03-10', { phe: 275 })],
+      targets: [createTarget('phe', 300)],
+      exchangeUnits: [{ nutrient: 'phe', milligrams: 50 }],
+    }).intake;
+
+    expect(chart).toMatchObject({ points: [{ value: 5.5 }], targets: [{ value: 6 }] });
   });
 
   test('passing a goal is not marked as over', () => {

@@ -1,0 +1,1 @@
+export { LabFormScreen as default } from '@/components/labs/LabFormScreen';

@@ -1,0 +1,1 @@
+export { LabSeriesScreen as default } from '@/components/labs/LabSeriesScreen';

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+
+import { Column, Figure, SectionHeader } from '@/components/ui';
+import type { LabReading } from '@/domain/labs/labSeries';
+
+import { LabStatusBadge } from './LabStatusBadge';
+import { useLabFormat } from './useLabFormat';
+import { useSampleDateFormat } from './useSampleDateFormat';
+
+export function LabHeadline({ reading }: { reading: LabReading }): ReactElement {
+  const { formatAnalyte, formatValue } = useLabFormat();
+  const formatSampleDate = useSampleDateFormat();
+  return (
+    <Column gap="none">
+      <SectionHeader
+        placement="card"
+        title={formatAnalyte(reading.result.analyte)}
+        trailing={<LabStatusBadge status={reading.status} />}
+      />
+      <Figure
+        variant="display"
+        value={formatValue(reading)}
+        unit={`${reading.unit} · ${formatSampleDate(reading.date)}`}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { ChipGroup, ChoiceField, Column, NumberField, Row, TextField } from '@/components/ui';
+import { getAnalyteKey } from '@/domain/labs/analyteNames';
+import { suggestAnalytes, suggestUnits } from '@/domain/labs/labSuggestions';
+import { getUnitSymbol } from '@/domain/labs/units';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useRecords } from '@/hooks/useRecords';
+
+import type { LabForm } from './useLabForm';
+import { useLabFormat } from './useLabFormat';
+
+export function LabMeasurementFields({ labForm }: { labForm: LabForm }): ReactElement {
+  const { t } = useTranslation('labs');
+  const { formatAnalyte } = useLabFormat();
+  const { disorder } = useActiveProfile();
+  const results = useRecords('lab_result');
+  const { form, changeAnalyte, changeValue, changeUnit } = labForm;
+  const { control } = form;
+  const [analyte, unit] = useWatch({ control, name: ['analyte', 'unit'] });
+  const analytes = suggestAnalytes(analyte, disorder, results);
+
+  return (
+    <>
+      <Column gap="xs">
+        <TextField
+          control={control}
+          name="analyte"
+          label={t('form.analyte')}
+          placeholder={t('form.analytePlaceholder')}
+          autoCorrect={false}
+          selectTextOnFocus
+          onChangeText={changeAnalyte}
+        />
+        {analytes.length > 0 && (
+          <ChipGroup
+            label={t('form.analyteSuggestions')}
+            options={analytes.map((value) => ({ value, label: formatAnalyte(value) }))}
+            value={analytes.find((value) => getAnalyteKey(value) === getAnalyteKey(analyte))}
+            onChange={(value) => changeAnalyte(formatAnalyte(value))}
+          />
+        )}
+      </Column>
+      <Column gap="xs">
+        <Row align="flex-start" gap="ms">
+          <NumberField
+            control={control}
+            name="value"
+            label={t('form.value')}
+            onChangeText={changeValue}
+            style={styles.half}
+          />
+          <TextField
+            control={control}
+            name="unit"
+            label={t('form.unit')}
+            autoCapitalize="none"
+            autoCorrect={false}
+            onChangeText={changeUnit}
+            style={styles.half}
+          />
+        </Row>
+        <Column align="flex-end">
+          <ChipGroup
+            label={t('form.unitSuggestions')}
+            options={suggestUnits(analyte, results).map((value) => ({ value, label: value }))}
+            value={getUnitSymbol(unit)}
+            onChange={changeUnit}
+          />
+        </Column>
+      </Column>
+      <ChoiceField
+        control={control}
+        name="comparator"
+        variant="segments"
+        label={t('form.comparator')}
+        options={[
+          { value: 'exact', label: t('form.comparators.exact') },
+          { value: '<', label: t('form.comparators.less') },
+          { value: '>', label: t('form.comparators.greater') },
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ half: { flex: 1 } });

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row, Stat } from '@/components/ui';
+import type { LabReading } from '@/domain/labs/labSeries';
+import { summarizeReadings } from '@/domain/labs/labSummary';
+
+import { useLabFormat } from './useLabFormat';
+
+interface LabStatsProps {
+  readings: readonly LabReading[];
+  /** The change is from the result before this one. */
+  selectedIndex: number;
+}
+
+export function LabStats({ readings, selectedIndex }: LabStatsProps): ReactElement {
+  const { t } = useTranslation('labs');
+  const { formatNumber, formatChange } = useLabFormat();
+  const { inRangeCount, judgedCount, average } = summarizeReadings(readings);
+  const { change } = summarizeReadings(readings.slice(0, selectedIndex + 1));
+  const none = t('chart.none');
+
+  return (
+    <Row align="flex-start">
+      <Stat
+        label={t('chart.inRange')}
+        value={judgedCount > 0 ? t('chart.inRangeCount', { inRangeCount, judgedCount }) : none}
+      />
+      <Stat label={t('chart.average')} value={average === null ? none : formatNumber(average)} />
+      <Stat label={t('chart.change')} value={change === null ? none : formatChange(change)} />
+    </Row>
+  );
+}

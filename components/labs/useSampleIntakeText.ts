@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+
+import type { SampleIntake } from '@/domain/labs/sampleIntake';
+import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+
+/** "271 mg Phe a day · limit 300 mg", with how many of the days are logged when not all are. */
+export function useSampleIntakeText({ nutrient, points, summary }: SampleIntake): string {
+  const { t } = useTranslation(['labs', 'nutrition']);
+  const { formatAmount } = useNutrientFormat();
+  const { average, averageTarget, loggedDayCount, dayCount, incompleteDayCount } = summary;
+  if (average === null) return t('intake.nothingLogged');
+
+  const targetKind = points.flatMap((point) => point.target?.kind ?? []).at(-1);
+  return [
+    t('intake.average', {
+      amount: formatAmount(nutrient, average),
+      nutrient: t(`nutrition:nutrientsShort.${nutrient}`),
+    }),
+    targetKind &&
+      averageTarget !== null &&
+      t(`intake.${targetKind}`, { amount: formatAmount(nutrient, averageTarget) }),
+    loggedDayCount < dayCount && t('intake.loggedDays', { loggedDayCount, dayCount }),
+    incompleteDayCount > 0 && t('intake.incompleteDays', { incompleteDayCount }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

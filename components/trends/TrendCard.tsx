@@ -1,0 +1,100 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chart } from '@/components/charts/Chart';
+import { Card, Column, Figure, Icon, type IconName, Row, SectionHeader } from '@/components/ui';
+import { type ChartSelection, selectDate } from '@/domain/charts/chartSelection';
+import type { ChartData } from '@/domain/charts/chartTypes';
+import { hasEnoughPoints } from '@/domain/trends/trends';
+import { useFormat } from '@/hooks/useFormat';
+import type { LocalDate } from '@/types/dates';
+
+import { TrendPrompt, type TrendPromptProps } from './TrendPrompt';
+
+const CHART_HEIGHTS = { large: 176, regular: 124 };
+
+/** The day that is selected on every chart at once. */
+export interface DaySelectionProps {
+  selectedDate: LocalDate | null;
+  onSelectDate(date: LocalDate): void;
+}
+
+export interface Headline {
+  value: string;
+  unit?: string;
+  /** Opposite the title: a string, or a badge whose words are repeated in `statusText`. */
+  trailing?: ReactNode;
+  statusText?: string;
+  /** Mutes `value`, which says that there is no data. */
+  isEmpty?: boolean;
+}
+
+interface TrendCardProps extends DaySelectionProps {
+  title: string;
+  icon?: IconName;
+  chart: ChartData;
+  size?: keyof typeof CHART_HEIGHTS;
+  /** The figure of the whole period. */
+  summary: Headline | null;
+  getDayHeadline(selection: ChartSelection): Headline;
+  prompt: TrendPromptProps;
+  /** Below the chart. */
+  children?: ReactNode;
+}
+
+export function TrendCard(props: TrendCardProps): ReactElement {
+  const { title, chart, size = 'regular', selectedDate, onSelectDate, prompt, children } = props;
+  const { t } = useTranslation('trends');
+  const { formatDate } = useFormat();
+  // Tells apart the samples of one date, which the shared date cannot.
+  const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
+  const selection = selectedDate && selectDate(chart, selectedDate, touchedIndex);
+  // A card without a headline never gains one, or the page would move under a dragging finger.
+  const headline = props.summary && selection ? props.getDayHeadline(selection) : props.summary;
+  const valueText = [
+    selection && formatDate(selection.date, 'long'),
+    [headline?.value, headline?.unit].filter(Boolean).join(' '),
+    headline?.statusText,
+  ];
+
+  function selectPoint({ date, pointIndex }: ChartSelection): void {
+    setTouchedIndex(pointIndex);
+    onSelectDate(date);
+  }
+
+  return (
+    <Card aria-label={title}>
+      <Column gap="none">
+        <Row>
+          {props.icon && <Icon name={props.icon} size={18} color="accent" />}
+          <Column isFlexible>
+            <SectionHeader placement="card" title={title} trailing={headline?.trailing} />
+          </Column>
+        </Row>
+        {headline && (
+          <Figure
+            variant="figure"
+            value={headline.value}
+            unit={headline.unit}
+            color={headline.isEmpty ? 'muted' : 'text'}
+          />
+        )}
+      </Column>
+      {hasEnoughPoints(chart) ? (
+        <>
+          <Chart
+            data={chart}
+            height={CHART_HEIGHTS[size]}
+            label={t('chartLabel', { title })}
+            valueText={valueText.filter(Boolean).join(', ')}
+            selection={selection || null}
+            onSelect={selectPoint}
+          />
+          {children}
+        </>
+      ) : (
+        <TrendPrompt {...prompt} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+
+import { hasEnoughPoints, type Trends } from '@/domain/trends/trends';
+
+import { DeviceTrendCards } from './DeviceTrendCards';
+import { IntakeTrendCard } from './IntakeTrendCard';
+import { LabTrendCard } from './LabTrendCard';
+import { MoodTrendCard } from './MoodTrendCard';
+import type { DaySelectionProps } from './TrendCard';
+
+/** The primary intake, the first blood level and mood are adjacent, to be read together. */
+export function TrendCards({
+  trends: { intake, labs, mood, devices },
+  ...selectionProps
+}: DaySelectionProps & { trends: Trends }): ReactElement {
+  // Without a chart, every other nutrient would repeat the primary nutrient's prompt.
+  const [primaryIntakeCard, ...otherIntakeCards] = intake
+    .filter((trend, index) => index === 0 || hasEnoughPoints(trend.chart))
+    .map((trend, index) => (
+      <IntakeTrendCard
+        key={trend.nutrient}
+        trend={trend}
+        isPrimary={index === 0}
+        {...selectionProps}
+      />
+    ));
+  const [firstLabCard, ...otherLabCards] = labs.map((trend) => (
+    <LabTrendCard key={trend.key} trend={trend} {...selectionProps} />
+  ));
+
+  return (
+    <>
+      {primaryIntakeCard}
+      {firstLabCard}
+      <MoodTrendCard trend={mood} {...selectionProps} />
+      {otherIntakeCards}
+      {otherLabCards}
+      <DeviceTrendCards trends={devices} {...selectionProps} />
+    </>
+  );
+}

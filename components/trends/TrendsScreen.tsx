@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TabScreen } from '@/components/navigation';
+import { LoadingState, SegmentedControl } from '@/components/ui';
+import { TREND_DAY_COUNTS, type TrendDayCount } from '@/domain/trends/trends';
+import { useIsHistoryLoaded } from '@/hooks/useRecords';
+import type { LocalDate } from '@/types/dates';
+
+import { SELECTED_DAY_BAR_HEIGHT, SelectedDayBar } from './SelectedDayBar';
+import { TrendCards } from './TrendCards';
+import { useTrends } from './useTrends';
+
+export function TrendsScreen(): ReactElement {
+  const { t } = useTranslation('trends');
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const [dayCount, setDayCount] = useState<TrendDayCount>(7);
+  const [touchedDate, setTouchedDate] = useState<LocalDate | null>(null);
+  const trends = useTrends(dayCount);
+  const { span } = trends;
+  const selectedDate = touchedDate !== null && touchedDate >= span.from ? touchedDate : null;
+
+  return (
+    <View style={styles.screen}>
+      <TabScreen title={t('title')}>
+        <SegmentedControl
+          role="tab"
+          label={t('period')}
+          options={TREND_DAY_COUNTS.map((count) => ({
+            value: count,
+            label: t('dayCount', { count }),
+          }))}
+          value={dayCount}
+          onChange={(value) => setDayCount(value)}
+        />
+        {isHistoryLoaded ? (
+          <TrendCards trends={trends} selectedDate={selectedDate} onSelectDate={setTouchedDate} />
+        ) : (
+          <LoadingState />
+        )}
+        {selectedDate && <View style={styles.barClearance} />}
+      </TabScreen>
+      {selectedDate && <SelectedDayBar date={selectedDate} span={span} onChange={setTouchedDate} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  barClearance: { height: SELECTED_DAY_BAR_HEIGHT },
+});

@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+
+import { getTrends, getTrendSpan, type TrendDayCount, type Trends } from '@/domain/trends/trends';
+import { usePreferences } from '@/hooks/usePreferences';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useRecords, useRecordsInRange } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+
+export function useTrends(dayCount: TrendDayCount): Trends {
+  const today = useToday();
+  const { disorder } = useActiveProfile();
+  const { labUnit } = usePreferences();
+  const span = useMemo(() => getTrendSpan(today, dayCount), [today, dayCount]);
+  const logs = useRecordsInRange('food_log', span.from, span.to);
+  const moods = useRecordsInRange('mood_entry', span.from, span.to);
+  const labResults = useRecordsInRange('lab_result', span.from, span.to);
+  const deviceSamples = useRecordsInRange('device_sample', span.from, span.to);
+  const targets = useRecords('target');
+  const exchangeUnits = useRecords('exchange_unit');
+
+  return useMemo(
+    () =>
+      getTrends(
+        { logs, moods, labResults, deviceSamples, targets, exchangeUnits },
+        { span, today, disorder, labUnit },
+      ),
+    [
+      logs,
+      moods,
+      labResults,
+      deviceSamples,
+      targets,
+      exchangeUnits,
+      span,
+      today,
+      disorder,
+      labUnit,
+    ],
+  );
+}
