@@ -1,14 +1,22 @@
 import json
 from enum import StrEnum, auto
+from pathlib import Path
 
 import typer
 import uvicorn
 
 from aminote import installation
 from aminote.app import create_app, create_openapi_document
-from aminote.command_support import load_settings, open_engine, open_transaction
+from aminote.command_support import exit_with_error, load_settings, open_engine, open_transaction
+from aminote.diagnoses.commands import commands as diagnoses_commands
+from aminote.drugs.commands import commands as drugs_commands
 from aminote.logs import configure_logging
+from aminote.places.commands import commands as places_commands
 from aminote.provisioning import create_database_if_missing, migrate_database
+from aminote.recipes.commands import commands as recipes_commands
+from aminote.reference_data import load_bundled_data
+from aminote.research.consent import reset_all_consents
+from aminote.research.export import write_dataset_csv
 from aminote.settings import ApiSettings, DatabaseSettings, MailSettings
 from aminote.worker import run_worker
 
@@ -18,6 +26,10 @@ KEEP_ALIVE_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 10
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(drugs_commands, name="drugs")
+cli.add_typer(diagnoses_commands, name="diagnoses")
+cli.add_typer(places_commands, name="places")
+cli.add_typer(recipes_commands, name="recipes")
 
 
 class LogLevel(StrEnum):
@@ -32,6 +44,8 @@ def prepare_database() -> None:
     with open_engine() as engine:
         create_database_if_missing(load_settings(DatabaseSettings).database_url)
         migrate_database(engine)
+    with open_transaction() as session:
+        load_bundled_data(session)
 
 
 @cli.command("migrate")
@@ -78,7 +92,22 @@ def export_openapi() -> None:
 
 @cli.command("rotate-epoch")
 def rotate_epoch() -> None:
-    """Make every phone upload its records again. Run after a restore, before the API starts."""
+    """After a restore: make phones upload their records again, and reset research consent."""
     with open_transaction() as session:
         epoch = installation.rotate_epoch(session)
+        reset_all_consents(session)
     typer.echo(f"The sync epoch is now {epoch}.")
+
+
+@cli.command("export-research")
+def export_research(output_path: Path) -> None:
+    """Write the de-identified research dataset to a CSV file."""
+    try:
+        with (
+            open_transaction() as session,
+            output_path.open("w", encoding="utf-8", newline="") as output,
+        ):
+            row_count = write_dataset_csv(session, output)
+    except OSError as error:
+        exit_with_error(f"Cannot write {output_path}: {error.strerror}.")
+    typer.echo(f"Wrote {row_count} records to {output_path}.")

@@ -33,6 +33,7 @@ class ErrorCode(StrEnum):
     INVITE_USED = auto()
     INVITE_REVOKED = auto()
     CONSENT_REQUIRED = auto()
+    SUGGESTION_LIMIT_REACHED = auto()
 
 
 class ErrorResponse(Schema):

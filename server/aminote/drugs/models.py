@@ -1,0 +1,16 @@
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped, mapped_column
+
+from aminote.word_search.models import SearchableRow, create_search_index
+
+
+class Drug(SearchableRow):
+    __tablename__ = "drugs"
+    __table_args__ = (create_search_index(),)
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    """The name in lower case, so that a lookup never lists one name twice."""
+    generic_name: Mapped[str | None]
+    label_set_id: Mapped[UUID | None]
+    is_starter: Mapped[bool]

@@ -1,0 +1,1 @@
+"""File reading, error reporting and bulk loading that the reference data importers share."""

@@ -1,0 +1,32 @@
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from typing import Annotated
+
+import typer
+from sqlalchemy.orm import Session
+
+from aminote.command_support import exit_with_error, open_transaction
+from aminote.importing.errors import ImportFileError
+from aminote.importing.import_file import ProgressCallback
+from aminote.importing.loading import lock_reference_data
+
+FileArgument = Annotated[Path, typer.Argument(exists=True, dir_okay=False, metavar="FILE")]
+
+
+@contextmanager
+def run_import(path: Path) -> Iterator[tuple[Session, ProgressCallback]]:
+    """One transaction and a progress bar. An invalid file rolls back and exits with status 1."""
+    try:
+        with (
+            open_transaction() as session,
+            typer.progressbar(
+                length=path.stat().st_size,
+                label=f"Importing {path.name}",
+                file=typer.get_text_stream("stderr"),
+            ) as progress_bar,
+        ):
+            lock_reference_data(session)
+            yield session, progress_bar.update
+    except ImportFileError as error:
+        exit_with_error(f"{path.name}: {error}. Nothing was changed.")

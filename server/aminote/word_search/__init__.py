@@ -1,0 +1,1 @@
+"""Prefix and typo-tolerant search over a table of names, shared by drugs and diagnoses."""

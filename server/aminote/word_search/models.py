@@ -1,0 +1,36 @@
+from sqlalchemy import Index, Text
+from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
+from sqlalchemy.orm import Mapped, mapped_column
+
+from aminote.database import Base
+
+SUFFIX_LENGTH = 4
+
+
+class SearchableRow(Base):
+    """The columns of a table that `search_rows` can search."""
+
+    __abstract__ = True
+
+    name: Mapped[str]
+    synonyms: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
+    search_rank: Mapped[int] = mapped_column(index=True)
+    """Orders equally good matches, lowest first. Curated rows are negative."""
+
+
+class SearchWord(Base):
+    """The vocabulary of each searchable table, from which typos are corrected."""
+
+    __tablename__ = "search_words"
+
+    table_name: Mapped[str] = mapped_column(primary_key=True)
+    # The "C" collation makes a prefix a contiguous range of the index.
+    word: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
+    suffix: Mapped[str] = mapped_column(index=True)
+    """The last SUFFIX_LENGTH characters of the word."""
+    row_count: Mapped[int]
+
+
+def create_search_index() -> Index:
+    return Index(None, "search_vector", postgresql_using="gin")

@@ -1,0 +1,25 @@
+import re
+import unicodedata
+from collections.abc import Iterable
+
+# Letters and digits are separate words, so "B12" matches "B 12" and "100mg" matches "100 MG".
+WORD_PATTERN = re.compile(r"[a-z]{1,60}|[0-9]{1,12}(?:\.[0-9]{1,12})?")
+STOP_WORDS = frozenset({"and", "the", "of", "in", "for", "to", "or", "with", "unspecified"})
+MIN_PLURAL_LENGTH = 4
+
+
+def split_words(text: str) -> list[str]:
+    """Return the words of `text` without case, accents, apostrophes or a plural "s"."""
+    if not text.isascii():
+        decomposed_text = unicodedata.normalize("NFKD", text.replace("\u2019", "'"))
+        text = "".join(char for char in decomposed_text if not unicodedata.combining(char))
+    return [
+        word.removesuffix("s") if len(word) >= MIN_PLURAL_LENGTH else word
+        for word in WORD_PATTERN.findall(text.lower().replace("'", ""))
+        if word not in STOP_WORDS
+    ]
+
+
+def build_search_vector(names: Iterable[str]) -> str:
+    """Return the `tsvector` literal of every word in `names`."""
+    return " ".join(split_words(" ".join(names)))
