@@ -1,9 +1,8 @@
-import type { EntityData, Medication, Prescription } from '@/types/records';
-import { toInstant, toLocalDate, toLocalTime } from '@/utils/dates';
+import type { Medication, Prescription } from '@/types/records';
+import { toInstant, toLocalDate, toLocalTime, toWallClockDate } from '@/utils/dates';
 
-import type { Occurrence } from './types';
-
-type DoseData = EntityData['med_dose'];
+import { isSlotOpen } from './doseSlots';
+import type { DoseData, DoseSlot, Occurrence } from './types';
 
 export interface DoseSource {
   medication: Medication;
@@ -33,4 +32,15 @@ export function createDoseData(
     scheduledOccurrence: occurrence && { date: occurrence.date, time: occurrence.time },
     ...getDoseTimeFields(time),
   };
+}
+
+/** A missed dose is back-filled at its scheduled time; any other is recorded at `now`. */
+export function createSlotDoseData(
+  slot: DoseSlot,
+  status: DoseData['status'],
+  now: number,
+): DoseData {
+  const isBackFill = slot.state === 'missed' || (slot.date < toLocalDate(now) && !isSlotOpen(slot));
+  const time = isBackFill ? toWallClockDate(slot.date, slot.time).getTime() : now;
+  return createDoseData({ ...slot, occurrence: slot }, status, time);
 }

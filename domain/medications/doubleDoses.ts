@@ -1,13 +1,11 @@
-import type { EntityData, MedDose } from '@/types/records';
+import type { MedDose } from '@/types/records';
 import { addDays } from '@/utils/dates';
 
 import { getDoseDate } from './histories';
 import { listDoseSlots } from './doseSlots';
 import { MILLISECONDS_PER_MINUTE, toMinuteOfDay } from './occurrences';
 import { getDaySchedule } from './schedule';
-import type { MedicationHistory } from './types';
-
-type DoseData = EntityData['med_dose'];
+import type { DoseData, MedicationHistory } from './types';
 
 const MINUTES_PER_DAY = 24 * 60;
 const MAX_RECENT_MINUTES = 4 * 60;

@@ -12,9 +12,7 @@ export function getDoseDate(dose: MedDose): LocalDate {
 }
 
 export function sortDoses(doses: readonly MedDose[]): MedDose[] {
-  return [...doses].sort(
-    (a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt) || compareKeys(a.id, b.id),
-  );
+  return [...doses].sort((a, b) => compareKeys(a.takenAt, b.takenAt) || compareKeys(a.id, b.id));
 }
 
 /** One history per medication, ordered by name. The input of every other calculation here. */

@@ -1,11 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import type { LocalDate } from '@/types/dates';
-import type { Prescription } from '@/types/records';
+import type { Prescription, Schedule } from '@/types/records';
 import { addDays, getDaysBetween } from '@/utils/dates';
 import type { Formatter } from '@/utils/format';
-
-import type { Schedule } from './types';
 
 export const MEASURE_UNITS = ['mg', 'g', 'mcg', 'mL', 'IU'] as const;
 /** These take a plural. Any other unit is shown as it was typed. */

@@ -1,11 +1,9 @@
 import type { Prescription } from '@/types/records';
 
 import { compareKeys, compareOccurrences } from './occurrences';
-import type { Occurrence } from './types';
+import type { Occurrence, PrescriptionTiming } from './types';
 
-export function getStart(
-  prescription: Pick<Prescription, 'effectiveFrom' | 'effectiveTime'>,
-): Occurrence {
+export function getStart(prescription: PrescriptionTiming): Occurrence {
   return { date: prescription.effectiveFrom, time: prescription.effectiveTime };
 }
 
@@ -20,10 +18,10 @@ export function sortPrescriptions(prescriptions: readonly Prescription[]): Presc
 }
 
 /** The prescription in force at `moment`, or null before the first. `prescriptions` is sorted. */
-export function findPrescriptionAt(
-  prescriptions: readonly Prescription[],
+export function findPrescriptionAt<Timing extends PrescriptionTiming>(
+  prescriptions: readonly Timing[],
   moment: Occurrence,
-): Prescription | null {
+): Timing | null {
   return (
     prescriptions.filter((item) => compareOccurrences(getStart(item), moment) <= 0).at(-1) ?? null
   );

@@ -1,10 +1,12 @@
 import type { LocalDate, LocalTime } from '@/types/dates';
-import type { Prescription } from '@/types/records';
-import { getDaysBetween, getWeekday } from '@/utils/dates';
+import type { Schedule } from '@/types/records';
+import { addDays, getDaysBetween, getWeekday } from '@/utils/dates';
 
 import { pairNearestTimes, START_OF_DAY } from './occurrences';
 import { findPrescriptionAt } from './prescriptions';
-import type { Schedule } from './types';
+import type { Occurrence, PrescriptionTiming } from './types';
+
+const SEARCH_DAY_COUNT = 366;
 
 function isDoseDate(schedule: Exclude<Schedule, { kind: 'as_needed' }>, date: LocalDate): boolean {
   if (schedule.kind === 'weekly') return schedule.weekdays.includes(getWeekday(date));
@@ -12,7 +14,7 @@ function isDoseDate(schedule: Exclude<Schedule, { kind: 'as_needed' }>, date: Lo
   return dayCount >= 0 && dayCount % schedule.intervalDays === 0;
 }
 
-function getPrescribedTimes(prescription: Prescription | null, date: LocalDate): LocalTime[] {
+function getPrescribedTimes(prescription: PrescriptionTiming | null, date: LocalDate): LocalTime[] {
   if (prescription === null || !prescription.isActive) return [];
   const { schedule } = prescription;
   if (schedule.kind === 'as_needed' || !isDoseDate(schedule, date)) return [];
@@ -24,7 +26,7 @@ function getPrescribedTimes(prescription: Prescription | null, date: LocalDate):
  * the nearest dose of the new schedule, so moving a time does not add a dose. Where a new time
  * has already passed, the old time is kept for that day, so moving a time does not drop one.
  */
-function applyChange(previousTimes: readonly LocalTime[], change: Prescription): LocalTime[] {
+function applyChange(previousTimes: readonly LocalTime[], change: PrescriptionTiming): LocalTime[] {
   const newTimes = getPrescribedTimes(change, change.effectiveFrom);
   const pastTimes = previousTimes.filter((time) => time < change.effectiveTime);
   const usedTimes = new Set(pairNearestTimes(pastTimes, newTimes).values());
@@ -39,18 +41,18 @@ function applyChange(previousTimes: readonly LocalTime[], change: Prescription):
   return [...times, ...keptTimes].sort();
 }
 
-export interface DaySchedule {
+export interface DaySchedule<Timing> {
   /** Ascending. */
   times: LocalTime[];
   /** The day's last active prescription, so that a corrected amount replaces a mistyped one. */
-  prescription: Prescription;
+  prescription: Timing;
 }
 
 /** Null when no prescription is active at any time on `date`. `prescriptions` is sorted. */
-export function getDaySchedule(
-  prescriptions: readonly Prescription[],
+export function getDaySchedule<Timing extends PrescriptionTiming>(
+  prescriptions: readonly Timing[],
   date: LocalDate,
-): DaySchedule | null {
+): DaySchedule<Timing> | null {
   const initial = findPrescriptionAt(prescriptions, { date, time: START_OF_DAY });
   const changes = prescriptions.filter(
     (item) => item.effectiveFrom === date && item.effectiveTime > START_OF_DAY,
@@ -58,4 +60,17 @@ export function getDaySchedule(
   const prescription = [initial, ...changes].filter((item) => item?.isActive).at(-1);
   if (!prescription) return null;
   return { times: changes.reduce(applyChange, getPrescribedTimes(initial, date)), prescription };
+}
+
+/** The first scheduled dose within a year after `date`. `prescriptions` is sorted. */
+export function findOccurrenceAfter(
+  prescriptions: readonly PrescriptionTiming[],
+  date: LocalDate,
+): Occurrence | null {
+  for (let dayCount = 1; dayCount <= SEARCH_DAY_COUNT; dayCount += 1) {
+    const laterDate = addDays(date, dayCount);
+    const time = getDaySchedule(prescriptions, laterDate)?.times[0];
+    if (time !== undefined) return { date: laterDate, time };
+  }
+  return null;
 }

@@ -1,7 +1,13 @@
 import type { LocalDate, LocalTime } from '@/types/dates';
-import type { MedDose, Medication, Prescription } from '@/types/records';
+import type { EntityData, MedDose, Medication, Prescription } from '@/types/records';
 
-export type Schedule = Prescription['schedule'];
+export type DoseData = EntityData['med_dose'];
+
+/** The fields of a prescription that decide when doses are due. */
+export type PrescriptionTiming = Pick<
+  Prescription,
+  'effectiveFrom' | 'effectiveTime' | 'isActive' | 'schedule'
+>;
 
 /** A date and time on the wall clock, without a time zone. */
 export interface Occurrence {

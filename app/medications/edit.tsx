@@ -1,0 +1,1 @@
+export { MedicationFormScreen as default } from '@/components/medications/MedicationFormScreen';

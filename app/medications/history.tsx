@@ -1,0 +1,1 @@
+export { DoseHistoryScreen as default } from '@/components/medications/DoseHistoryScreen';

@@ -1,0 +1,35 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LabsPanel } from '@/components/labs/LabsPanel';
+import { MedicationsPanel } from '@/components/medications/MedicationsPanel';
+import { TabScreen } from '@/components/navigation';
+import { SegmentedControl } from '@/components/ui';
+import { useActiveProfile } from '@/hooks/useProfiles';
+
+const SECTIONS = ['medications', 'labs'] as const;
+const PANELS = { medications: MedicationsPanel, labs: LabsPanel };
+
+/** The `section` parameter selects the panel. */
+export function HealthScreen(): ReactElement {
+  const { t } = useTranslation('medications');
+  const params = useLocalSearchParams<{ section?: string }>();
+  const profileId = useActiveProfile().id;
+  const section = SECTIONS.find((item) => item === params.section) ?? 'medications';
+  const Panel = PANELS[section];
+
+  return (
+    <TabScreen title={t('health.title')}>
+      <SegmentedControl
+        role="tab"
+        label={t('health.title')}
+        options={SECTIONS.map((value) => ({ value, label: t(`health.sections.${value}`) }))}
+        value={section}
+        onChange={(value) => router.setParams({ section: value })}
+      />
+      {/* The key closes an open sheet when the profile changes. */}
+      <Panel key={profileId} />
+    </TabScreen>
+  );
+}

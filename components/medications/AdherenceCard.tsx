@@ -1,0 +1,91 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Card,
+  Figure,
+  LoadingState,
+  ProgressBar,
+  Row,
+  SectionHeader,
+  SegmentedControl,
+  Stat,
+  Text,
+} from '@/components/ui';
+import { type Adherence, calculateAdherence } from '@/domain/medications/adherence';
+import type { MedicationHistory } from '@/domain/medications/types';
+import { useIsHistoryLoaded } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import { addDays } from '@/utils/dates';
+
+const DAY_COUNTS = [7, 30, 90];
+
+function AdherenceFigures({ adherence }: { adherence: Adherence }): ReactElement {
+  const { t } = useTranslation('medications');
+  const { percent, expectedCount, takenCount, skippedCount, missedCount, extraCount } = adherence;
+  if (percent === null) {
+    return extraCount > 0 ? (
+      <Figure
+        variant="display"
+        value={String(extraCount)}
+        unit={t('adherence.dosesTaken', { count: extraCount })}
+      />
+    ) : (
+      <Text color="muted">{t('adherence.none')}</Text>
+    );
+  }
+  return (
+    <>
+      <Figure
+        variant="display"
+        value={t('adherence.percent', { percent })}
+        unit={t('adherence.summary', { takenCount, count: expectedCount })}
+      />
+      <ProgressBar fraction={takenCount / expectedCount} tone="success" />
+      <Row align="flex-start">
+        <Stat value={String(takenCount)} label={t('adherence.taken')} />
+        <Stat value={String(skippedCount)} label={t('adherence.skipped')} />
+        <Stat value={String(missedCount)} label={t('adherence.missed')} />
+        {extraCount > 0 && <Stat value={String(extraCount)} label={t('adherence.extra')} />}
+      </Row>
+      {adherence.doubleDoseCount > 0 && (
+        <Text variant="captionStrong" color="danger">
+          {t('adherence.doubleDoses', { count: adherence.doubleDoseCount })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+export function AdherenceCard({
+  history,
+  now,
+}: {
+  history: MedicationHistory;
+  now: number;
+}): ReactElement {
+  const { t } = useTranslation('medications');
+  const [dayCount, setDayCount] = useState(30);
+  const today = useToday();
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const adherence = useMemo(
+    () => calculateAdherence(history, addDays(today, 1 - dayCount), today, now),
+    [history, today, dayCount, now],
+  );
+
+  return (
+    <Card>
+      <SectionHeader title={t('adherence.title')} placement="card" />
+      <SegmentedControl<number>
+        label={t('adherence.period')}
+        options={DAY_COUNTS.map((value) => ({
+          value,
+          label: t('adherence.days', { dayCount: value }),
+        }))}
+        value={dayCount}
+        onChange={setDayCount}
+      />
+      {isHistoryLoaded ? <AdherenceFigures adherence={adherence} /> : <LoadingState />}
+    </Card>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, ListRow, SectionHeader } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import type { AsNeededItem } from '@/domain/medications/checklist';
+import { createDoseData } from '@/domain/medications/doseRecords';
+import type { DoseData } from '@/domain/medications/types';
+import { useToday } from '@/hooks/useToday';
+import type { LocalDate } from '@/types/dates';
+import { toWallClockDate } from '@/utils/dates';
+
+import type { DoseActions } from './useDoseActions';
+import { useMedicationFormat } from './useMedicationFormat';
+
+interface AsNeededCardProps {
+  items: readonly AsNeededItem[];
+  date: LocalDate;
+  actions: DoseActions;
+}
+
+export function AsNeededCard({ items, date, actions }: AsNeededCardProps): ReactElement {
+  const { t } = useTranslation('medications');
+  const { getTime } = useServices();
+  const { formatDose, formatMoment } = useMedicationFormat();
+  const isToday = date === useToday();
+
+  function createDraft({ history, prescription }: AsNeededItem): DoseData {
+    const source = { medication: history.medication, prescription, occurrence: null };
+    return createDoseData(source, 'taken', isToday ? getTime() : toWallClockDate(date).getTime());
+  }
+
+  function formatDetails({ prescription, lastDose }: AsNeededItem): string {
+    const dose = formatDose(prescription.dose, prescription.unit);
+    if (lastDose === null) return dose;
+    const moment = formatMoment({ date: lastDose.localDate, time: lastDose.localTime });
+    return t('checklist.lastTaken', { dose, moment });
+  }
+
+  return (
+    <Card isFlush>
+      <SectionHeader title={t('checklist.asNeeded')} placement="list" />
+      {items.map((item) => {
+        const { id, name } = item.history.medication;
+        return (
+          <ListRow
+            key={id}
+            title={name}
+            subtitle={formatDetails(item)}
+            hasDivider
+            onPress={() => actions.openDraft(createDraft(item))}
+            action={
+              <Button
+                label={t(isToday ? 'checklist.take' : 'checklist.record')}
+                aria-label={t(isToday ? 'checklist.takeLabel' : 'checklist.recordLabel', {
+                  name,
+                  time: t('schedule.asNeeded'),
+                })}
+                variant={isToday ? 'tinted' : 'secondary'}
+                size="small"
+                onPress={() => (isToday ? actions.saveDose : actions.openDraft)(createDraft(item))}
+              />
+            }
+          />
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,106 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, DateField, NumberField, Row, Sheet, Text, TimeField } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import { createDoseSchema } from '@/domain/medications/doseForm';
+import type { DoseData } from '@/domain/medications/types';
+import { useFormat } from '@/hooks/useFormat';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useToday } from '@/hooks/useToday';
+import type { MedDose } from '@/types/records';
+
+import type { DoseWriter } from './useDoseWriter';
+import { useMedicationFormat } from './useMedicationFormat';
+
+interface DoseFormSheetProps {
+  /** The initial values. */
+  dose: DoseData;
+  /** The record that saving replaces. */
+  record?: MedDose;
+  /** The medication's note. */
+  note?: string;
+  writer: DoseWriter;
+  onClose(): void;
+}
+
+export function DoseFormSheet({
+  dose,
+  record,
+  note,
+  writer,
+  onClose,
+}: DoseFormSheetProps): ReactElement {
+  const { t } = useTranslation('medications');
+  const { getTime } = useServices();
+  const { decimalSeparator, formatInput } = useFormat();
+  const { formatMoment } = useMedicationFormat();
+  const { displayName: name } = useActiveProfile();
+  const today = useToday();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(createDoseSchema(dose, decimalSeparator, getTime)),
+    defaultValues: { amount: formatInput(dose.amount), date: dose.localDate, time: dose.localTime },
+  });
+  const occurrence = dose.scheduledOccurrence;
+
+  async function closeAfter(write: Promise<boolean>): Promise<void> {
+    if (await write) onClose();
+  }
+
+  const footer = (
+    <>
+      <Button
+        label={t(record?.status === 'taken' ? 'dose.saveCorrection' : 'dose.markTaken')}
+        icon="checkmark"
+        onPress={handleSubmit((data) => closeAfter(writer.saveDose(data, record)))}
+      />
+      {record && (
+        <Button
+          label={t('dose.remove')}
+          variant="text"
+          tone="danger"
+          onPress={() => closeAfter(writer.deleteDose(record))}
+        />
+      )}
+      {!record && occurrence && (
+        <Button
+          label={t('dose.skip')}
+          variant="secondary"
+          onPress={() => closeAfter(writer.saveDose({ ...dose, status: 'skipped' }))}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet
+      title={dose.medicationName}
+      subtitle={
+        occurrence
+          ? t('dose.scheduledFor', { name, moment: formatMoment(occurrence) })
+          : t('dose.unscheduledFor', { name })
+      }
+      hasUnsavedChanges={formState.isDirty}
+      footer={footer}
+      onClose={onClose}
+    >
+      {note ? <Text color="muted">{note}</Text> : null}
+      <NumberField control={control} name="amount" label={t('dose.amount')} unit={dose.unit} />
+      <Row align="flex-start" canWrap>
+        <DateField
+          control={control}
+          name="date"
+          label={t('dose.date')}
+          maximumDate={today}
+          style={styles.field}
+        />
+        <TimeField control={control} name="time" label={t('dose.time')} style={styles.field} />
+      </Row>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 148 } });

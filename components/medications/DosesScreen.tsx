@@ -1,0 +1,70 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SubScreen } from '@/components/navigation';
+import { Button, DateBar, LoadingState } from '@/components/ui';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
+import { useSelectedDate, useToday } from '@/hooks/useToday';
+import type { LocalDate } from '@/types/dates';
+import { getDaysBetween, isLocalDate } from '@/utils/dates';
+
+import { DoseChecklist } from './DoseChecklist';
+import { NoMedications } from './MedicationStates';
+import { useMedicationHistories } from './useMedicationHistories';
+import { useNow } from './useNow';
+
+/** Opens on the `date` parameter, else on Today's selected date. `time` comes from a reminder. */
+export function DosesScreen(): ReactElement {
+  const { t } = useTranslation('medications');
+  const params = useLocalSearchParams<{ date?: string; time?: string }>();
+  const [selectedDate] = useSelectedDate();
+  const today = useToday();
+  const now = useNow();
+  const { displayName } = useActiveProfile();
+  const histories = useMedicationHistories();
+  const hasDoses = useRecords('med_dose').length > 0;
+  const isHistoryLoaded = useIsHistoryLoaded();
+
+  const initialDate = isLocalDate(params.date) ? params.date : selectedDate;
+  // Null follows `today`, so a screen left open overnight shows the new day.
+  const [pinnedDate, setPinnedDate] = useState<LocalDate | null>(
+    initialDate < today ? initialDate : null,
+  );
+  const date = pinnedDate ?? today;
+  const isLoading = !isHistoryLoaded && getDaysBetween(date, today) > 1;
+
+  return (
+    <SubScreen title={t('checklist.title')} profileName={displayName}>
+      {histories.length === 0 && !hasDoses ? (
+        <NoMedications />
+      ) : (
+        <>
+          <DateBar
+            date={date}
+            today={today}
+            onChange={(next) => setPinnedDate(next < today ? next : null)}
+          />
+          {isLoading ? (
+            <LoadingState />
+          ) : (
+            <DoseChecklist
+              histories={histories}
+              date={date}
+              now={now}
+              initialOccurrence={params.time ? { date: initialDate, time: params.time } : undefined}
+            />
+          )}
+          <Button
+            label={t('checklist.manage')}
+            variant="text"
+            onPress={() =>
+              router.dismissTo({ pathname: '/health', params: { section: 'medications' } })
+            }
+          />
+        </>
+      )}
+    </SubScreen>
+  );
+}

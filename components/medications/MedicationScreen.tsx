@@ -1,0 +1,105 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SubScreen } from '@/components/navigation';
+import { Button, Card, ListRow, SectionHeader } from '@/components/ui';
+import { createDoseData } from '@/domain/medications/doseRecords';
+import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
+import { toOccurrence } from '@/domain/medications/occurrences';
+import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
+import { useActiveProfile } from '@/hooks/useProfiles';
+
+import { AdherenceCard } from './AdherenceCard';
+import { DoseRecordRow } from './DoseRecordRow';
+import { MedicationControls } from './MedicationControls';
+import { MissingMedicationScreen } from './MedicationStates';
+import { PrescriptionCard } from './PrescriptionCard';
+import { PrescriptionHistoryCard } from './PrescriptionHistoryCard';
+import { useDoseActions } from './useDoseActions';
+import { findHistory, useMedicationHistories } from './useMedicationHistories';
+import { useNow } from './useNow';
+
+const RECENT_DOSE_COUNT = 4;
+
+export function MedicationScreen(): ReactElement {
+  const { t } = useTranslation('medications');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { displayName } = useActiveProfile();
+  const histories = useMedicationHistories();
+  const now = useNow();
+  const actions = useDoseActions(histories, now);
+  const history = findHistory(histories, id);
+  if (!history) return <MissingMedicationScreen />;
+
+  const { medication, prescriptions, doses } = history;
+  const status = getPrescriptionStatus(prescriptions, toOccurrence(now));
+  const editButton = (
+    <Button
+      label={t('detail.edit')}
+      icon="pencil"
+      variant="tinted"
+      size="small"
+      onPress={() => router.push({ pathname: '/medications/edit', params: { id } })}
+    />
+  );
+
+  return (
+    <SubScreen title={medication.name} profileName={displayName} headerRight={editButton}>
+      {status && <PrescriptionCard medication={medication} status={status} />}
+      <AdherenceCard history={history} now={now} />
+      <Card isFlush>
+        <SectionHeader
+          title={t('history.recent')}
+          trailing={doses.length === 0 && t('history.noneShort')}
+          placement="list"
+        />
+        {doses
+          .slice(-RECENT_DOSE_COUNT)
+          .reverse()
+          .map((dose) => (
+            <DoseRecordRow
+              key={dose.id}
+              dose={dose}
+              isFlagged={isPossibleDoubleDose(history, dose, now)}
+              hasDivider
+              onPress={() => actions.openRecord(dose)}
+            />
+          ))}
+        {doses.length > RECENT_DOSE_COUNT && (
+          <ListRow
+            title={t('history.all')}
+            titleColor="accent"
+            hasChevron
+            hasDivider
+            onPress={() => router.push({ pathname: '/medications/history', params: { id } })}
+          />
+        )}
+        {status && (
+          <ListRow
+            title={t(
+              status.current.schedule.kind === 'as_needed'
+                ? 'detail.recordDose'
+                : 'detail.recordExtraDose',
+            )}
+            titleColor="accent"
+            hasChevron
+            hasDivider
+            onPress={() =>
+              actions.openDraft(
+                createDoseData(
+                  { medication, prescription: status.current, occurrence: null },
+                  'taken',
+                  now,
+                ),
+              )
+            }
+          />
+        )}
+      </Card>
+      {status && <PrescriptionHistoryCard prescriptions={prescriptions} />}
+      <MedicationControls history={history} current={status?.current} />
+      {actions.overlays}
+    </SubScreen>
+  );
+}

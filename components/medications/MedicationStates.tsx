@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SubScreen } from '@/components/navigation';
+import { EmptyState } from '@/components/ui';
+
+export function NoMedications(): ReactElement {
+  const { t } = useTranslation('medications');
+  return (
+    <EmptyState
+      icon="medical"
+      title={t('empty.title')}
+      message={t('empty.message')}
+      action={{
+        label: t('list.addLabel'),
+        icon: 'add',
+        onPress: () => router.push('/medications/edit'),
+      }}
+    />
+  );
+}
+
+/** For a medication that another caregiver deleted, or an old link. */
+export function MissingMedicationScreen(): ReactElement {
+  const { t } = useTranslation('medications');
+  return (
+    <SubScreen title={t('detail.title')}>
+      <EmptyState
+        icon="medical-outline"
+        tone="neutral"
+        title={t('missing.title')}
+        message={t('missing.message')}
+        action={{ label: t('missing.action'), onPress: () => router.dismissTo('/health') }}
+      />
+    </SubScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReminderPermissionBanner } from '@/components/reminders/ReminderPermissionBanner';
+import { AddChip, Button, Card, SectionHeader } from '@/components/ui';
+import { toOccurrence } from '@/domain/medications/occurrences';
+import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
+import type { MedicationHistory } from '@/domain/medications/types';
+import { usePreferences } from '@/hooks/usePreferences';
+import { addDays } from '@/utils/dates';
+
+import { DoseChecklist } from './DoseChecklist';
+import { MedicationCard } from './MedicationCard';
+import { NoMedications } from './MedicationStates';
+import { useMedicationHistories } from './useMedicationHistories';
+import { useNow } from './useNow';
+
+export function MedicationsPanel(): ReactElement {
+  const { t } = useTranslation('medications');
+  const { medicationRemindersEnabled } = usePreferences();
+  const histories = useMedicationHistories();
+  const now = useNow();
+  if (histories.length === 0) {
+    return (
+      <Card>
+        <NoMedications />
+      </Card>
+    );
+  }
+
+  const moment = toOccurrence(now);
+  const stopped = histories.filter(
+    ({ prescriptions }) => getPrescriptionStatus(prescriptions, moment)?.phase === 'stopped',
+  );
+  const current = histories.filter((history) => !stopped.includes(history));
+  const hasSchedule = current.some(
+    ({ prescriptions }) => prescriptions.at(-1)?.schedule.kind !== 'as_needed',
+  );
+  const renderCard = (history: MedicationHistory): ReactElement => (
+    <MedicationCard key={history.medication.id} history={history} now={now} />
+  );
+
+  return (
+    <>
+      <DoseChecklist histories={histories} date={moment.date} now={now} />
+      {medicationRemindersEnabled && hasSchedule && <ReminderPermissionBanner />}
+      <SectionHeader
+        title={t('list.title')}
+        trailing={
+          <AddChip
+            label={t('list.add')}
+            aria-label={t('list.addLabel')}
+            onPress={() => router.push('/medications/edit')}
+          />
+        }
+      />
+      {current.map(renderCard)}
+      {stopped.length > 0 && <SectionHeader title={t('list.stopped')} />}
+      {stopped.map(renderCard)}
+      <Button
+        label={t('list.earlierDoses')}
+        icon="calendar-outline"
+        variant="text"
+        onPress={() =>
+          router.push({
+            pathname: '/medications/doses',
+            params: { date: addDays(moment.date, -1) },
+          })
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge, Banner, Card, Column, IconCircle, Row, Text } from '@/components/ui';
+import type { PrescriptionStatus } from '@/domain/medications/prescriptions';
+import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { useToast } from '@/hooks/useToast';
+import { useToday } from '@/hooks/useToday';
+import type { Medication, Prescription } from '@/types/records';
+
+import { LabelLink } from './LabelLink';
+import { useMedicationFormat } from './useMedicationFormat';
+
+interface PrescriptionCardProps {
+  medication: Medication;
+  status: PrescriptionStatus;
+}
+
+export function PrescriptionCard({ medication, status }: PrescriptionCardProps): ReactElement {
+  const { t } = useTranslation('medications');
+  const { formatDose, formatSchedule, formatPrescription, formatDay } = useMedicationFormat();
+  const { deleteRecord, restoreRecord } = useRecordWriter();
+  const toast = useToast();
+  const today = useToday();
+  const { current, upcoming, phase } = status;
+  const isStopped = phase === 'stopped';
+
+  async function cancelChange(change: Prescription): Promise<void> {
+    if ((await deleteRecord('prescription', change.id)) === null) return;
+    toast.showInfo(t('toast.changeCancelled'), {
+      onUndo: () => restoreRecord('prescription', change),
+    });
+  }
+
+  return (
+    <Card>
+      <Row gap="ms">
+        <IconCircle
+          icon={isStopped ? 'pause' : 'medical'}
+          tone={isStopped ? 'neutral' : 'accent'}
+          size={56}
+        />
+        <Column gap="none" isFlexible>
+          <Text variant="figure">{formatDose(current.dose, current.unit)}</Text>
+          <Text color="muted">{formatSchedule(current.schedule)}</Text>
+        </Column>
+      </Row>
+      {phase !== 'active' && (
+        <Row>
+          <Badge
+            tone={isStopped ? 'neutral' : 'info'}
+            label={t(`phase.${phase}`, { day: formatDay(current.effectiveFrom, today) })}
+          />
+        </Row>
+      )}
+      {medication.note !== '' && <Text>{medication.note}</Text>}
+      {upcoming && (
+        <Banner
+          icon="calendar"
+          title={t('phase.changes', { day: formatDay(upcoming.effectiveFrom, today) })}
+          message={upcoming.isActive ? formatPrescription(upcoming) : t('list.stopped')}
+          action={{ label: t('detail.cancelChange'), onPress: () => cancelChange(upcoming) }}
+        />
+      )}
+      {medication.labelSetId !== null && <LabelLink labelSetId={medication.labelSetId} />}
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  createMedicationFormatter,
+  type MedicationFormatter,
+} from '@/domain/medications/medicationFormatter';
+import type { Occurrence } from '@/domain/medications/types';
+import { useFormat } from '@/hooks/useFormat';
+import { useActiveProfile, useMemberName } from '@/hooks/useProfiles';
+import { useToday } from '@/hooks/useToday';
+import type { MedDose } from '@/types/records';
+
+export interface MedicationFormat extends MedicationFormatter {
+  /** "today at 8:02 AM". */
+  formatMoment(moment: Occurrence): string;
+  /** "given by Dad", "taken" or "skipped by you". */
+  formatAuthor(dose: MedDose): string;
+}
+
+export function useMedicationFormat(): MedicationFormat {
+  const { t } = useTranslation('medications');
+  const format = useFormat();
+  const today = useToday();
+  const getMemberName = useMemberName();
+  const { relationship } = useActiveProfile();
+
+  return useMemo(() => {
+    const formatter = createMedicationFormatter(format, t);
+    return {
+      ...formatter,
+      formatMoment: ({ date, time }) =>
+        t('format.dayAndTime', {
+          day: formatter.formatDay(date, today),
+          time: format.formatTime(time),
+        }),
+      formatAuthor(dose) {
+        const member = getMemberName(dose.enteredBy);
+        if (member === null) return t(`author.${dose.status}`);
+        const name = member.isCurrentUser ? t('author.you') : member.name;
+        if (dose.status === 'skipped') return t('author.skippedBy', { name });
+        return t(relationship === 'self' ? 'author.recordedBy' : 'author.givenBy', { name });
+      },
+    };
+  }, [format, t, today, getMemberName, relationship]);
+}

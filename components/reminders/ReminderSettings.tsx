@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Column, Divider, IconCircle, SwitchRow, Text, TimeBox } from '@/components/ui';
+import { usePreferences, useUpdatePreferences } from '@/hooks/usePreferences';
+
+import { ReminderPermissionBanner } from './ReminderPermissionBanner';
+import { useReminderPermission } from './useReminderPermission';
+
+export function ReminderSettings(): ReactElement {
+  const { t } = useTranslation('medications');
+  const { medicationRemindersEnabled, loggingReminderEnabled, loggingReminderTime } =
+    usePreferences();
+  const updatePreferences = useUpdatePreferences();
+  const { requestPermission } = useReminderPermission();
+
+  async function setEnabled(
+    name: 'medicationRemindersEnabled' | 'loggingReminderEnabled',
+    isEnabled: boolean,
+  ): Promise<void> {
+    if ((await updatePreferences({ [name]: isEnabled })) && isEnabled) await requestPermission();
+  }
+
+  return (
+    <Column gap="ms">
+      {(medicationRemindersEnabled || loggingReminderEnabled) && <ReminderPermissionBanner />}
+      <Card>
+        <SwitchRow
+          label={t('reminders.settings.medications')}
+          description={t('reminders.settings.medicationsHint')}
+          leading={<IconCircle icon="medical" size={40} />}
+          value={medicationRemindersEnabled}
+          onChange={(isEnabled) => setEnabled('medicationRemindersEnabled', isEnabled)}
+        />
+        <Divider />
+        <SwitchRow
+          label={t('reminders.settings.logging')}
+          description={t('reminders.settings.loggingHint')}
+          leading={<IconCircle icon="restaurant" size={40} />}
+          value={loggingReminderEnabled}
+          onChange={(isEnabled) => setEnabled('loggingReminderEnabled', isEnabled)}
+        />
+        {loggingReminderEnabled && (
+          <TimeBox
+            label={t('reminders.settings.loggingTime')}
+            value={loggingReminderTime}
+            onChange={(time) => void updatePreferences({ loggingReminderTime: time })}
+          />
+        )}
+      </Card>
+      <Text variant="caption" color="muted">
+        {t('reminders.settings.note')}
+      </Text>
+    </Column>
+  );
+}
