@@ -1,9 +1,11 @@
+import type { FoodGroupCode } from '@/constants/foodGroups';
+
 /** Grams per 100 g up to which the low-protein filter keeps a food. */
 export const LOW_PROTEIN_GRAMS = 2;
 
 export interface FoodFilters {
-  /** A USDA food group code; null keeps every group. */
-  group: string | null;
+  /** null keeps every group. */
+  group: FoodGroupCode | null;
   isLowProtein: boolean;
 }
 

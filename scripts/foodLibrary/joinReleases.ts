@@ -10,6 +10,8 @@ const EXCLUDED_IDS = new Set([
   // Protein fell to 0 between the releases, so one of them is wrong.
   '14309',
   '14315',
+  // Twenty Pepperidge Farm breads with 0.01 g of protein per 100 g. Bread has about 9 g.
+  ...Array.from({ length: 20 }, (_, index) => String(28377 + index)),
 ]);
 /** One retired food, a drink mix, has an NDB prefix that SR28 does not use. */
 const FALLBACK_GROUP = '1400';

@@ -1,0 +1,129 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { SubScreen } from '@/components/navigation';
+import { RemainingBadge } from '@/components/nutrition/RemainingBadge';
+import { IconButton, Row, UnderlineTabs } from '@/components/ui';
+import { hasActiveFilter, NO_FILTERS } from '@/domain/foodSearch/foodFilters';
+import { useDayStatus } from '@/hooks/useDayStatus';
+import { useFormat } from '@/hooks/useFormat';
+import { useMealSlotParams } from '@/hooks/useMealSlotParams';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useToday } from '@/hooks/useToday';
+
+import { CreateFoodSheet } from './CreateFoodSheet';
+import { FoodResults } from './FoodResults';
+import { type NewFoodKind, openNewFood, openPortion } from './foodSearchRoutes';
+import { MyFoodList } from './MyFoodList';
+import { SavedMealList } from './SavedMealList';
+import { PILL_BUTTON_SIZE, SearchPill } from './SearchPill';
+import { ShortcutList } from './ShortcutList';
+import { useFoodSearch } from './useFoodSearch';
+
+const TABS = ['foods', 'myFoods', 'meals'] as const;
+
+export function FoodSearchScreen(): ReactElement {
+  const { t } = useTranslation(['search', 'nutrition']);
+  const { formatDate } = useFormat();
+  const { displayName } = useActiveProfile();
+  const today = useToday();
+  const slot = useMealSlotParams();
+  const { primaryStatus } = useDayStatus(slot.localDate);
+  const searchFoods = useFoodSearch();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('foods');
+  const [query, setQuery] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [isCreating, setIsCreating] = useState(false);
+
+  function openCreateSheet(): void {
+    Keyboard.dismiss();
+    setIsCreating(true);
+  }
+
+  function createFood(kind: NewFoodKind): void {
+    setIsCreating(false);
+    openNewFood(kind, query, slot);
+  }
+
+  function renderList(): ReactElement {
+    const showFoods = (): void => setTab('foods');
+    const searchProps = { searchFoods, query, filters };
+    if (tab === 'meals')
+      return <SavedMealList query={query} slot={slot} onSearchFoods={showFoods} />;
+    if (tab === 'myFoods') {
+      return (
+        <MyFoodList
+          {...searchProps}
+          slot={slot}
+          onCreate={openCreateSheet}
+          onSearchAll={showFoods}
+        />
+      );
+    }
+    if (query.trim() === '' && !hasActiveFilter(filters)) {
+      return (
+        <ShortcutList
+          slot={slot}
+          onBrowseLowProtein={() => setFilters({ ...NO_FILTERS, isLowProtein: true })}
+        />
+      );
+    }
+    return (
+      <FoodResults
+        {...searchProps}
+        date={slot.localDate}
+        onSelect={({ id }) => openPortion(id, slot)}
+        onClearFilters={() => setFilters(NO_FILTERS)}
+        onCreate={() => createFood('custom')}
+      />
+    );
+  }
+
+  const date = formatDate(slot.localDate, 'weekdayMedium');
+  return (
+    <SubScreen
+      title={t('title', { meal: t(`nutrition:meals.${slot.meal}`) })}
+      profileName={
+        slot.localDate === today ? displayName : t('profileOnDate', { name: displayName, date })
+      }
+      headerRight={
+        primaryStatus && (
+          <Row>
+            <RemainingBadge status={primaryStatus} />
+          </Row>
+        )
+      }
+      headerBottom={
+        <UnderlineTabs
+          label={t('tabs.label')}
+          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          value={tab}
+          onChange={setTab}
+        />
+      }
+      isScrollable={false}
+      footer={
+        <SearchPill
+          label={t(`field.${tab}`)}
+          query={query}
+          onChangeQuery={setQuery}
+          filters={tab === 'meals' ? null : filters}
+          onChangeFilters={setFilters}
+          leading={
+            <IconButton
+              icon="add"
+              variant="outlined"
+              size={PILL_BUTTON_SIZE}
+              label={t('create.open')}
+              onPress={openCreateSheet}
+            />
+          }
+        />
+      }
+    >
+      {renderList()}
+      {isCreating && <CreateFoodSheet onSelect={createFood} onClose={() => setIsCreating(false)} />}
+    </SubScreen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Divider, EmptyState, ListRow, SectionHeader } from '@/components/ui';
+import type { MealSlot } from '@/domain/nutrition/portions';
+import { useDayStatus } from '@/hooks/useDayStatus';
+import { useFoodLogger } from '@/hooks/useFoodLogger';
+import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+
+import { openPortion } from './foodSearchRoutes';
+import { QuickLogRow } from './QuickLogRow';
+import { SearchList } from './SearchList';
+import { type Shortcut, useShortcuts } from './useShortcuts';
+
+interface ShortcutListProps {
+  slot: MealSlot;
+  onBrowseLowProtein(): void;
+}
+
+/** Favorites and recent foods, shown before anything is typed. */
+export function ShortcutList({ slot, onBrowseLowProtein }: ShortcutListProps): ReactElement {
+  const { t } = useTranslation('search');
+  const { formatPortion } = useNutrientFormat();
+  const { logPortions } = useFoodLogger();
+  const day = useDayStatus(slot.localDate);
+  const shortcuts = useShortcuts();
+
+  function renderRow({ food, portion }: Shortcut): ReactElement {
+    const amountText = portion ? formatPortion(portion) : t('shortcuts.chooseAmount');
+    const rowProps = {
+      title: food.name,
+      subtitle: [food.description, amountText].filter(Boolean).join(' · '),
+      onPress: () => openPortion(food.id, slot),
+    };
+    if (!portion) return <ListRow {...rowProps} hasDivider hasChevron />;
+
+    const label = t('shortcuts.add', { name: food.name, portion: amountText });
+    const logButton = { label, onPress: () => logPortions([portion], slot) };
+    return <QuickLogRow {...rowProps} portions={[portion]} day={day} logButton={logButton} />;
+  }
+
+  return (
+    <SearchList
+      data={shortcuts}
+      keyExtractor={({ food }) => food.id}
+      renderItem={({ item, index }) => (
+        <>
+          {item.section !== shortcuts[index - 1]?.section && (
+            <SectionHeader placement="list" title={t(`shortcuts.${item.section}`)} />
+          )}
+          {renderRow(item)}
+          {item.section !== shortcuts[index + 1]?.section && <Divider />}
+        </>
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon="nutrition-outline"
+          title={t('shortcuts.emptyTitle')}
+          message={t('shortcuts.emptyMessage')}
+          action={{ label: t('shortcuts.browse'), variant: 'tinted', onPress: onBrowseLowProtein }}
+        />
+      }
+    />
+  );
+}

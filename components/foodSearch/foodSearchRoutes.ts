@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+
+import type { MealSlot } from '@/domain/nutrition/portions';
+import type { SyncedRecord } from '@/types/records';
+
+export type NewFoodKind = 'custom' | 'mix';
+
+export function openPortion(foodId: string, { meal, localDate }: MealSlot): void {
+  router.navigate({ pathname: '/food/portion', params: { foodId, meal, date: localDate } });
+}
+
+/** `name` prefills the form; the slot lets the form continue to Portion after saving. */
+export function openNewFood(kind: NewFoodKind, name: string, { meal, localDate }: MealSlot): void {
+  router.navigate({
+    pathname: `/food/${kind}`,
+    params: { name: name.trim(), meal, date: localDate },
+  });
+}
+
+export function openFoodEditor({ id, ingredients }: SyncedRecord<'custom_food'>): void {
+  router.navigate({
+    pathname: ingredients.length > 0 ? '/food/mix' : '/food/custom',
+    params: { id },
+  });
+}
