@@ -32,7 +32,7 @@ def create_profile(session: Session, profile_id: UUID, owner_id: UUID) -> Profil
     if session.get(DeletedProfile, digest_profile_id(profile_id)) is not None:
         raise NotAMemberError
     check_profile_limit(session, owner_id, Role.OWNER)
-    profile = session.scalar(
+    profile: Profile | None = session.scalar(
         insert(Profile).values(id=profile_id).on_conflict_do_nothing().returning(Profile)
     )
     if profile is None:

@@ -10,6 +10,7 @@ from aminote.clock import get_epoch_milliseconds
 from aminote.errors import AminoteError
 from aminote.installation import get_epoch
 from aminote.profiles.models import Profile
+from aminote.research.contributions import propagate_writes
 from aminote.sync.admission import admit_writes
 from aminote.sync.errors import EpochChangedError
 from aminote.sync.notifications import notify_profiles_changed
@@ -45,6 +46,7 @@ def push_writes(session: Session, user_id: UUID, request: PushRequest) -> PushRe
             rejected_keys[index] = key
 
     store_writes(session, winning_writes.values(), (versions[key] for key in winning_writes))
+    propagate_writes(session, winning_writes.values())
     notify_profiles_changed(session, {key.profile_id for key in winning_writes})
 
     records = get_current_records(session, versions, rejected_keys.values())

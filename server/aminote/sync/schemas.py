@@ -61,8 +61,9 @@ def create_entity_union(name: str, base: type[BaseWrite]) -> GetPydanticSchema:
     for entity_name, entity in ENTITIES.items():
         fields: dict[str, Any] = {"entity": Literal[entity_name], "data": entity.schema | None}
         variants.append(create_model(f"{to_pascal(entity_name)}{name}", __base__=base, **fields))
-    union = Annotated[reduce(operator.or_, variants), Field(discriminator="entity")]
-    named_union = TypeAliasType(name, union)
+    union: Any = Annotated[reduce(operator.or_, variants), Field(discriminator="entity")]
+    # The alias names the union in the OpenAPI file. mypy supports only literal alias names.
+    named_union = TypeAliasType(name, union)  # type: ignore[misc]
     return GetPydanticSchema(lambda _source, handler: handler.generate_schema(named_union))
 
 

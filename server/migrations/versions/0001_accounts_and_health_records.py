@@ -512,6 +512,63 @@ def upgrade() -> None:
         op.f("record_versions_entered_by_idx"), "record_versions", ["entered_by"], unique=False
     )
     op.create_table(
+        "research_consents",
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "none",
+                "active",
+                "withdrawn",
+                name="consentstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("categories", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("signed_by", sa.Uuid(), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pseudonym", sa.Text(), nullable=False),
+        sa.Column("reference_date", sa.Date(), nullable=False),
+        sa.Column("contributed_sequence", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profiles.id"],
+            name=op.f("research_consents_profile_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["signed_by"],
+            ["users.id"],
+            name=op.f("research_consents_signed_by_fkey"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("profile_id", name=op.f("research_consents_pkey")),
+        sa.UniqueConstraint("pseudonym", name=op.f("research_consents_pseudonym_key")),
+    )
+    op.create_table(
+        "research_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("profile_id", sa.Uuid(), nullable=False),
+        sa.Column("entity", sa.Text(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["profiles.id"],
+            name=op.f("research_links_profile_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("research_links_pkey")),
+        sa.UniqueConstraint(
+            "profile_id",
+            "entity",
+            "record_id",
+            name=op.f("research_links_profile_id_entity_record_id_key"),
+        ),
+    )
+    op.create_table(
         "saved_meals",
         sa.Column("profile_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -616,4 +673,18 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("user_sessions_pkey")),
     )
     op.create_index(op.f("user_sessions_user_id_idx"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "research_records",
+        sa.Column("link_id", sa.Uuid(), nullable=False),
+        sa.Column("pseudonym", sa.Text(), nullable=False),
+        sa.Column("day_offset", sa.Integer(), nullable=False),
+        sa.Column("fields", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["link_id"],
+            ["research_links.id"],
+            name=op.f("research_records_link_id_fkey"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("link_id", name=op.f("research_records_pkey")),
+    )
     op.execute("INSERT INTO installation VALUES (1, gen_random_uuid(), gen_random_uuid())")
