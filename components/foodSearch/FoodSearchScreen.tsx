@@ -99,7 +99,7 @@ export function FoodSearchScreen(): ReactElement {
           label={t('tabs.label')}
           options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
           value={tab}
-          onChange={setTab}
+          onChange={(value) => setTab(value)}
         />
       }
       isScrollable={false}
