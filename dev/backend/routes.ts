@@ -1,6 +1,14 @@
 import { accountRoutes } from './accountRoutes';
 import { careTeamRoutes } from './careTeamRoutes';
+import { diagnosisRoutes } from './diagnosisRoutes';
+import { drugRoutes } from './drugRoutes';
 import type { Route } from './routing';
 import { syncRoutes } from './syncRoutes';
 
-export const ROUTES: readonly Route[] = [...accountRoutes, ...careTeamRoutes, ...syncRoutes];
+export const ROUTES: readonly Route[] = [
+  ...accountRoutes,
+  ...careTeamRoutes,
+  ...diagnosisRoutes,
+  ...drugRoutes,
+  ...syncRoutes,
+];

@@ -8,6 +8,7 @@ BlockKind = Literal["heading", "paragraph", "list_item", "nested_list_item"]
 class DiagnosisMatch(Schema):
     code: str
     label: str
+    common_names: list[str]
 
 
 class ArticleBlock(Schema):

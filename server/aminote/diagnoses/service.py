@@ -17,7 +17,10 @@ from aminote.word_search.service import MAX_RESULT_COUNT, search_rows
 
 def search_codes(session: Session, query: str) -> list[DiagnosisMatch]:
     rows = find_by_code_prefix(session, query) or search_rows(session, DiagnosisCode, query)
-    return [DiagnosisMatch(code=format_code(row.code), label=row.name) for row in rows]
+    return [
+        DiagnosisMatch(code=format_code(row.code), label=row.name, common_names=row.synonyms)
+        for row in rows
+    ]
 
 
 def find_by_code_prefix(session: Session, query: str) -> list[DiagnosisCode]:

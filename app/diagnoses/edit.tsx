@@ -1,0 +1,1 @@
+export { DiagnosisFormScreen as default } from '@/components/diagnoses/DiagnosisFormScreen';

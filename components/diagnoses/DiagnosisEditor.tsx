@@ -1,0 +1,121 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { goBack, SubScreen } from '@/components/navigation';
+import { Button, useDiscardGuard } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import {
+  convertQueryToChoice,
+  createDiagnosisSchema,
+  type DiagnosisChoice,
+  type DiagnosisData,
+} from '@/domain/diagnoses/diagnosisForm';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { useToast } from '@/hooks/useToast';
+import { useToday } from '@/hooks/useToday';
+import type { SyncedRecord } from '@/types/records';
+
+import { DiagnosisFields } from './DiagnosisFields';
+import { DiagnosisSearch } from './DiagnosisSearch';
+import { useDeleteDiagnosis } from './useDeleteDiagnosis';
+
+const EMPTY_DIAGNOSIS: DiagnosisData = { code: '', label: '', diagnosedOn: null };
+
+/** Two views of one form: the search that fills it, and its fields. A new one starts searching. */
+export function DiagnosisEditor({
+  diagnosis,
+}: {
+  diagnosis?: SyncedRecord<'diagnosis'>;
+}): ReactElement {
+  const { t } = useTranslation('diagnoses');
+  const { displayName } = useActiveProfile();
+  const { saveRecord } = useRecordWriter();
+  const deleteDiagnosis = useDeleteDiagnosis();
+  const toast = useToast();
+  const [isSearching, setIsSearching] = useState(!diagnosis);
+  const [searchText, setSearchText] = useState('');
+  // One ID for the form's lifetime, so a second tap on Save cannot add a duplicate.
+  const [newId] = useState(useServices().createUuid);
+  const { control, formState, handleSubmit, setValue, clearErrors } = useForm<DiagnosisData>({
+    defaultValues: diagnosis ?? EMPTY_DIAGNOSIS,
+    resolver: zodResolver(createDiagnosisSchema(useToday())),
+  });
+  const { discardDialog, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const hasValues = diagnosis !== undefined || formState.isDirty;
+
+  function applyChoice({ code, label }: DiagnosisChoice): void {
+    setValue('code', code, { shouldDirty: true });
+    setValue('label', label, { shouldDirty: true });
+    clearErrors();
+    setIsSearching(false);
+  }
+
+  function showFields(): void {
+    if (hasValues) setIsSearching(false);
+    else applyChoice(convertQueryToChoice(searchText));
+  }
+
+  function leaveEditor(): void {
+    allowLeaving();
+    goBack();
+  }
+
+  const submitForm = handleSubmit(async (data) => {
+    if (!(await saveRecord('diagnosis', data, diagnosis?.id ?? newId))) return;
+    toast.showSuccess(t('saved'));
+    leaveEditor();
+  });
+
+  return (
+    <SubScreen
+      title={t(diagnosis ? 'edit' : 'add')}
+      profileName={displayName}
+      onBack={isSearching && hasValues ? showFields : goBack}
+      footer={
+        isSearching ? (
+          <Button
+            variant="tinted"
+            icon="create-outline"
+            label={t('search.typeManually')}
+            onPress={showFields}
+          />
+        ) : (
+          <Button
+            label={t('form.save')}
+            isLoading={formState.isSubmitting}
+            onPress={() => submitForm()}
+          />
+        )
+      }
+    >
+      {isSearching ? (
+        <DiagnosisSearch text={searchText} onChangeText={setSearchText} onSelect={applyChoice} />
+      ) : (
+        <>
+          <DiagnosisFields control={control} />
+          <Button
+            variant="secondary"
+            icon="search"
+            label={t('search.again')}
+            onPress={() => setIsSearching(true)}
+          />
+          {diagnosis && (
+            <Button
+              variant="text"
+              tone="danger"
+              icon="trash-outline"
+              label={t('form.delete')}
+              onPress={async () => {
+                if (await deleteDiagnosis(diagnosis)) leaveEditor();
+              }}
+            />
+          )}
+        </>
+      )}
+      {discardDialog}
+    </SubScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, ListRow, SwipeableRow } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import type { SyncedRecord } from '@/types/records';
+
+import { openDiagnosisArticle, openDiagnosisForm } from './diagnosisRoutes';
+import { useDeleteDiagnosis } from './useDeleteDiagnosis';
+
+interface DiagnosisRowProps {
+  diagnosis: SyncedRecord<'diagnosis'>;
+  hasDivider: boolean;
+}
+
+export function DiagnosisRow({ diagnosis, hasDivider }: DiagnosisRowProps): ReactElement {
+  const { t } = useTranslation(['diagnoses', 'common']);
+  const { formatDate } = useFormat();
+  const deleteDiagnosis = useDeleteDiagnosis();
+  const { id, code, label, diagnosedOn } = diagnosis;
+  const details = diagnosedOn
+    ? t('list.datedCode', { code, date: formatDate(diagnosedOn, 'medium') })
+    : code;
+
+  return (
+    <SwipeableRow actionLabel={t('common:delete')} onAction={() => deleteDiagnosis(diagnosis)}>
+      <ListRow
+        title={label}
+        subtitle={details}
+        hasDivider={hasDivider}
+        aria-label={t('list.editLabel', { label, details })}
+        onPress={() => openDiagnosisForm({ id })}
+        action={
+          <IconButton
+            variant="tinted"
+            icon="information"
+            label={t('list.infoLabel', { label })}
+            onPress={() => openDiagnosisArticle(code)}
+          />
+        }
+      />
+    </SwipeableRow>
+  );
+}
