@@ -2,14 +2,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DiagnosesPanel } from '@/components/diagnoses/DiagnosesPanel';
 import { LabsPanel } from '@/components/labs/LabsPanel';
 import { MedicationsPanel } from '@/components/medications/MedicationsPanel';
 import { TabScreen } from '@/components/navigation';
 import { SegmentedControl } from '@/components/ui';
 import { useActiveProfile } from '@/hooks/useProfiles';
 
-const SECTIONS = ['medications', 'labs'] as const;
-const PANELS = { medications: MedicationsPanel, labs: LabsPanel };
+const SECTIONS = ['medications', 'labs', 'diagnoses'] as const;
+const PANELS = { medications: MedicationsPanel, labs: LabsPanel, diagnoses: DiagnosesPanel };
 
 /** The `section` parameter selects the panel. */
 export function HealthScreen(): ReactElement {
