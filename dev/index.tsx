@@ -19,7 +19,7 @@ function createBrowserServices(): Services {
     ...createPhoneServices(getBrowserApiUrl()),
     tokenStore: browserTokenStore,
     documents: browserDocuments,
-    reminders: createMemoryReminderScheduler(),
+    reminders: createMemoryReminderScheduler('requestable'),
     DatePicker: TypedDatePicker,
   };
 }

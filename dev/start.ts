@@ -11,6 +11,7 @@ import { startMailInbox } from './stack/mailInbox';
 import {
   checkVirtualEnvironment,
   createServerEnvironment,
+  QUIET_LOG_ARGUMENTS,
   REPOSITORY_ROOT,
   runServerCommand,
   spawnServerCommand,
@@ -50,10 +51,10 @@ async function runDevStack(): Promise<void> {
   const childProcesses = [
     // Every interface, so that a phone on the same network reaches the API.
     spawnServerCommand(
-      ['serve', '--host', '0.0.0.0', '--port', String(DEV_PORTS.api)],
+      ['serve', '--host', '0.0.0.0', '--port', String(DEV_PORTS.api), ...QUIET_LOG_ARGUMENTS],
       environment,
     ),
-    spawnServerCommand(['worker'], environment),
+    spawnServerCommand(['worker', ...QUIET_LOG_ARGUMENTS], environment),
     // Expo keeps the terminal, for its QR code and keyboard commands.
     spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
       cwd: REPOSITORY_ROOT,

@@ -9,6 +9,9 @@ export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, 'server');
 export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
+/** At its default level the server logs every request. */
+export const QUIET_LOG_ARGUMENTS = ['--log-level', 'warning'];
+
 export type ServerEnvironment = Record<string, string>;
 
 export function checkVirtualEnvironment(): void {
@@ -82,7 +85,7 @@ export async function startApiProcess(
   const port = requestedPort ?? (await findFreePort());
   const url = `http://${LOOPBACK_HOST}:${port}`;
   const childProcess = spawnServerCommand(
-    ['serve', '--host', LOOPBACK_HOST, '--port', String(port)],
+    ['serve', '--host', LOOPBACK_HOST, '--port', String(port), ...QUIET_LOG_ARGUMENTS],
     environment,
   );
   await waitForValue(`the API at ${url}`, () => fetch(`${url}/health`).catch(() => undefined));

@@ -7,6 +7,7 @@ import { LOOPBACK_HOST } from './network';
 import {
   checkVirtualEnvironment,
   createServerEnvironment,
+  QUIET_LOG_ARGUMENTS,
   runServerCommand,
   type ServerEnvironment,
   spawnServerCommand,
@@ -43,7 +44,7 @@ export async function startTestStack(): Promise<TestStack> {
     smtpPort: inbox.smtpPort,
   });
   await runServerCommand(['prepare-database'], environment);
-  const worker = spawnServerCommand(['worker'], environment);
+  const worker = spawnServerCommand(['worker', ...QUIET_LOG_ARGUMENTS], environment);
   const api = await startApiProcess(environment);
 
   return {
