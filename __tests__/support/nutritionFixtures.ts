@@ -42,3 +42,14 @@ export function createTarget(nutrient, dailyLimit, overrides = {}) {
     ...overrides,
   };
 }
+
+export const CUSTOM_FOOD_ID = '7b0c9a52-3f1e-4c6d-8a47-5d2e9f10b3c8';
+
+export function createCustomFoodEdit({ description, ...food }, id = CUSTOM_FOOD_ID) {
+  const details = { brand: description || null, group: null, servings: [], label: null };
+  return {
+    entity: 'custom_food',
+    id,
+    data: { ...food, ...details, ingredients: [], finishedGrams: null },
+  };
+}

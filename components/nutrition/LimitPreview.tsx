@@ -34,6 +34,12 @@ export function LimitPreview({ portion, date, editedLogId }: LimitPreviewProps):
   const { primaryNutrient: nutrient, primaryStatus: statusBefore } = day;
   const { amount, statusAfter, passedLimits } = previewPortion(portion, day);
   const { snapshot, grams } = portion;
+  const excesses = passedLimits.map((status) =>
+    t('preview.excess', {
+      nutrient: t(`nutrition:nutrientsInSentence.${status.target.nutrient}`),
+      amount: formatDifference(status),
+    }),
+  );
 
   return (
     <Card aria-label={t('preview.title')}>
@@ -67,18 +73,10 @@ export function LimitPreview({ portion, date, editedLogId }: LimitPreviewProps):
           </Text>
         </>
       )}
-      {passedLimits.length > 0 && (
+      {excesses.length > 0 && (
         <Banner
           tone="danger"
-          message={[
-            ...passedLimits.map((status) =>
-              t('preview.over', {
-                nutrient: t(`nutrition:nutrientsInSentence.${status.target.nutrient}`),
-                amount: formatDifference(status),
-              }),
-            ),
-            t('preview.canStillLog'),
-          ].join(' ')}
+          message={t('preview.over', { count: excesses.length, excesses: excesses.join(', ') })}
         />
       )}
       <NutrientGrid

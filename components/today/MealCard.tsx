@@ -33,6 +33,7 @@ export function MealCard({ slot, day }: MealCardProps): ReactElement {
   const hasEntries = logs.length > 0;
   // A toggle lasts until the entry count changes, so a collapsed meal opens to show a new entry.
   const isToggled = toggledEntryCount === logs.length;
+  if (!isToggled && toggledEntryCount !== null) setToggledEntryCount(null);
   const isExpanded = hasEntries !== isToggled;
   const mealName = t(`nutrition:meals.${slot.meal}`);
   const total = getCountedTotal(logs, day.primaryNutrient, day.primaryStatus?.target);

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import { getStatusStyle } from '@/components/nutrition/bandStyles';
 import { Column, Ring, Text, Touchable } from '@/components/ui';
@@ -9,6 +9,8 @@ import type { TargetStatus } from '@/domain/nutrition/targetStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 
 import { useRingLabel } from './useRingLabel';
+
+const NARROW_WINDOW_WIDTH = 360;
 
 interface SmallRingProps {
   status: TargetStatus;
@@ -20,6 +22,7 @@ export function SmallRing({ status, onPress, style }: SmallRingProps): ReactElem
   const { t } = useTranslation(['today', 'nutrition']);
   const { formatValue, formatAmount, formatRemaining } = useNutrientFormat();
   const { nutrient, dailyLimit } = status.target;
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const { tone } = getStatusStyle(status);
   const target = (nutrient === 'kcal' ? formatValue : formatAmount)(nutrient, dailyLimit);
 
@@ -30,7 +33,12 @@ export function SmallRing({ status, onPress, style }: SmallRingProps): ReactElem
       onPress={onPress}
       style={[styles.item, style]}
     >
-      <Ring size={40} fraction={status.fraction} tone={tone} />
+      <Ring
+        size={isNarrow ? 28 : 40}
+        strokeWidth={isNarrow ? 5 : 6}
+        fraction={status.fraction}
+        tone={tone}
+      />
       <Column gap="none" isFlexible>
         <Text variant="caption" color="muted">
           {t(`nutrition:nutrients.${nutrient}`)}

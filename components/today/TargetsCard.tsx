@@ -19,7 +19,7 @@ const MAX_RING_SIZE = 160;
 const MIN_RING_SIZE = 116;
 /** The screen's gutters, the card's padding and the gap beside the large ring. */
 const HORIZONTAL_SPACE = 5 * SPACING.md;
-const SMALL_RING_WIDTH = 120;
+const SMALL_RING_WIDTH = 124;
 const MAX_SIDE_RING_COUNT = 3;
 
 interface TargetsCardProps {
