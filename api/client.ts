@@ -51,9 +51,11 @@ export function createApiClient(
     headers: authorization && { Authorization: `Bearer ${authorization.token}` },
     fetch: async (request) => {
       const response = await fetchWithTimeout(fetch, request);
-      if (response.status === 401) authorization?.onUnauthorized();
-      if (!response.ok) throw await readApiError(response);
-      return response;
+      if (response.ok) return response;
+      const error = await readApiError(response);
+      // The code, not the status: a 401 from a captive portal must not end the session.
+      if (error.code === 'unauthenticated') authorization?.onUnauthorized();
+      throw error;
     },
   });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { LocalDate } from '@/types/dates';
+import type { EntityName } from '@/types/records';
 import type { Change } from '@/types/sync';
 import { toDayNumber } from '@/utils/dates';
 
@@ -22,7 +23,7 @@ function getPartitionKey({ profileId, entity, id, updatedAt, data }: Change): st
   const entityPrefix = `${RECORDS_PREFIX}${profileId}/${entity}`;
   if (!isDatedEntity(entity)) return `${entityPrefix}/shard/${id.charAt(0)}`;
   // A tombstone has no contents, so the time of the deletion stands in for its date.
-  const date = data && getRecordDate(entity, data);
+  const date = data && getRecordDate<EntityName>(entity, data);
   const dayNumber = date ? toDayNumber(date) : updatedAt / MILLISECONDS_PER_DAY;
   return `${entityPrefix}${WEEK_MARKER}${toWeekNumber(dayNumber)}`;
 }

@@ -1,4 +1,4 @@
-import type { EntityName, SyncedRecord } from '@/types/records';
+import type { EntityData, EntityName } from '@/types/records';
 import type { Change } from '@/types/sync';
 
 import type { RecordAddress } from './changes';
@@ -27,8 +27,8 @@ export class RecordIndex {
     const indexes: { [Name in E]?: EntityIndex<Name> } = this.getProfileIndexes(profileId);
     const index = (indexes[entity] ??= new EntityIndex(entity));
     if (!change?.data) return index.deleteRecord(id);
-    const { data, updatedAt, enteredBy } = change;
-    index.setRecord({ ...data, id, profileId, updatedAt, enteredBy } as SyncedRecord<E>);
+    const { updatedAt, enteredBy } = change;
+    index.setRecord({ ...(change.data as EntityData[E]), id, profileId, updatedAt, enteredBy });
   }
 
   removeProfile(profileId: string): void {

@@ -1,4 +1,5 @@
 import { type ApiClient, createApiClient } from '@/api/client';
+import { ApiError, OFFLINE_CODE, SERVER_ERROR_CODE } from '@/api/errors';
 import type { ScopedStore } from '@/storage/scopedStore';
 import type { Credentials } from '@/storage/sessionStorage';
 import { UserDatabase } from '@/storage/userDatabase';
@@ -43,7 +44,10 @@ export class UserSession {
       database: this.database,
       api: this.api,
       token,
-      onActivity: (activity) => dataStore.setState(activity),
+      onActivity: (activity) => {
+        dataStore.setState(activity);
+        if (activity.failure === null) this.storeDefaultActiveProfile();
+      },
     });
   }
 
@@ -105,7 +109,12 @@ export class UserSession {
 
   async leaveProfile(profileId: string): Promise<void> {
     // Entries that are still queued would be refused after leaving.
-    await this.syncNow();
+    if (!(await this.syncNow())) {
+      throw new ApiError(
+        this.options.dataStore.getState().failure === 'offline' ? OFFLINE_CODE : SERVER_ERROR_CODE,
+        0,
+      );
+    }
     const path = { profileId, userId: this.options.credentials.user.id };
     await this.api.DELETE('/profiles/{profileId}/members/{userId}', { params: { path } });
     await this.dropMembership(profileId);
@@ -114,6 +123,15 @@ export class UserSession {
   async dismissRefusals(): Promise<void> {
     await this.database.updateReplica((replica) => replica.updateCheckpoint({ refusals: [] }));
     await this.database.flushReplica();
+  }
+
+  /** Keeps the next launch on the same child. If the write fails, the next sync tries again. */
+  private storeDefaultActiveProfile(): void {
+    const { activeProfile } = this.options.dataStore.getState();
+    if (!activeProfile || this.database.localState.getValue(ACTIVE_PROFILE_ID, null)) return;
+    this.database
+      .updateLocalState(ACTIVE_PROFILE_ID, null, (chosenId) => chosenId ?? activeProfile.id)
+      .catch(() => undefined);
   }
 
   /** Hides the profile at once. The pull that follows purges its records. */

@@ -1,6 +1,6 @@
+import { API_LIMITS } from '@/types/apiLimits';
 import type { Change, Write } from '@/types/sync';
 
-export const MAX_BATCH_WRITE_COUNT = 500;
 /** Far below the server's limit, so that a batch uploads within the timeout on a weak signal. */
 export const MAX_BATCH_BYTE_COUNT = 256 * 1024;
 
@@ -14,7 +14,7 @@ function toWrite({ writeId, entity, profileId, id, updatedAt, data }: Change): W
 export function takeBatch(changes: readonly Change[]): Write[] {
   const writes: Write[] = [];
   let byteCount = 0;
-  for (const change of changes.slice(0, MAX_BATCH_WRITE_COUNT)) {
+  for (const change of changes.slice(0, API_LIMITS.maxWritesPerBatch)) {
     const write = toWrite(change);
     byteCount += textEncoder.encode(JSON.stringify(write)).length;
     if (byteCount > MAX_BATCH_BYTE_COUNT && writes.length > 0) break;

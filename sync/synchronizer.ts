@@ -8,7 +8,7 @@ import { takeBatch } from './batches';
 /** One round of sync: push the outbox, then pull. The scheduler decides when it runs. */
 export class Synchronizer {
   /** What a restore still has to upload. It outlives a failed round, so a retry resumes. */
-  private restoreBacklog: Change[] | null = null;
+  private restore: { backlog: Change[]; epoch: string | null } | null = null;
 
   constructor(
     private readonly database: UserDatabase,
@@ -65,15 +65,21 @@ export class Synchronizer {
    * stamp. The stale epoch is kept until the end, so an interrupted restore starts again.
    */
   private async restoreServer(): Promise<void> {
-    this.restoreBacklog ??= this.listRestorableChanges();
-    while (this.restoreBacklog.length > 0) {
-      const writes = takeBatch(this.restoreBacklog);
-      await this.sendWrites(writes, null);
-      this.restoreBacklog.splice(0, writes.length);
+    const restore = (this.restore ??= { backlog: this.listRestorableChanges(), epoch: null });
+    while (restore.backlog.length > 0) {
+      const writes = takeBatch(restore.backlog);
+      try {
+        restore.epoch = (await this.sendWrites(writes, restore.epoch)).epoch;
+      } catch (error) {
+        // A second restore has undone the batches that were already sent.
+        if (hasErrorCode(error, 'epoch_changed')) this.restore = null;
+        throw error;
+      }
+      restore.backlog.splice(0, writes.length);
     }
-    this.restoreBacklog = null;
+    this.restore = null;
     await this.database.updateReplica((replica) =>
-      replica.updateCheckpoint({ cursor: null, epoch: null }),
+      replica.updateCheckpoint({ cursor: null, epoch: restore.epoch }),
     );
   }
 

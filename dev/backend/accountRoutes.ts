@@ -3,12 +3,13 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { v5 as deriveUuid } from 'uuid';
 import { z } from 'zod';
 
+import { API_LIMITS } from '@/types/apiLimits';
 import type { Schemas } from '@/types/records';
 
 import { BackendError, definePublicRoute, defineRoute } from './routing';
 import type { BackendState } from './state';
 
-const CODE_LIFETIME_MS = 10 * 60_000;
+const CODE_LIFETIME_MS = API_LIMITS.signInCodeMinutes * 60_000;
 
 export function parseEmail(text: string): string {
   const { data: email } = z.email().safeParse(text.trim().toLowerCase());

@@ -1,18 +1,18 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
+import { API_LIMITS } from '@/types/apiLimits';
 import type { Schemas } from '@/types/records';
 
 import { parseEmail } from './accountRoutes';
 import { BackendError, defineRoute } from './routing';
 import type { BackendState, StoredProfile } from './state';
 
-const INVITE_LIFETIME_MS = 7 * 86_400_000;
+const INVITE_LIFETIME_MS = API_LIMITS.inviteDays * 86_400_000;
 const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-const MAX_MEMBER_COUNT = 10;
 
 function createInviteCode(): string {
   return Array.from(
-    { length: 8 },
+    { length: API_LIMITS.inviteCodeLength },
     () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)],
   ).join('');
 }
@@ -21,14 +21,28 @@ function getExpiry(state: BackendState): string {
   return new Date(state.getTime() + INVITE_LIFETIME_MS).toISOString();
 }
 
-function requireInvite(profile: StoredProfile, inviteId: string): Schemas['Invite'] {
-  const invite = profile.invites.find(({ id }) => id === inviteId);
-  if (!invite) throw new BackendError(404, 'invite_not_found');
-  return invite;
+function listOpenInvites(state: BackendState, { invites }: StoredProfile): Schemas['Invite'][] {
+  for (const invite of invites) {
+    if (invite.status === 'pending' && Date.parse(invite.expiresAt) <= state.getTime())
+      invite.status = 'expired';
+  }
+  return invites.filter(({ status }) => status === 'pending' || status === 'expired');
+}
+
+function requireOpenInvite(
+  state: BackendState,
+  profile: StoredProfile,
+  inviteId: string,
+): Schemas['Invite'] {
+  const invite = listOpenInvites(state, profile).find(({ id }) => id === inviteId);
+  if (invite) return invite;
+  const status = profile.invites.find(({ id }) => id === inviteId)?.status;
+  if (!status) throw new BackendError(404, 'invite_not_found');
+  throw new BackendError(409, status === 'accepted' ? 'invite_used' : 'invite_revoked');
 }
 
 function assertVacancy({ roles }: StoredProfile): void {
-  if (Object.keys(roles).length >= MAX_MEMBER_COUNT)
+  if (Object.keys(roles).length >= API_LIMITS.maxMembersPerProfile)
     throw new BackendError(409, 'member_limit_reached');
 }
 
@@ -49,16 +63,16 @@ export const careTeamRoutes = [
   }),
 
   defineRoute('get', '/profiles/{profileId}/invites', ({ state, user, path }) =>
-    state
-      .requireProfile(path.profileId, user, 'owner')
-      .invites.filter(({ status }) => status === 'pending'),
+    listOpenInvites(state, state.requireProfile(path.profileId, user, 'owner')),
   ),
 
   defineRoute('post', '/profiles/{profileId}/invites', ({ state, user, path, body }) => {
     const profile = state.requireProfile(path.profileId, user, 'owner');
     const email = parseEmail(body.email);
+    const earlierInvite = listOpenInvites(state, profile).find((invite) => invite.email === email);
+    if (earlierInvite?.status === 'pending') throw new BackendError(409, 'already_invited');
     if (state.listMembers(profile).some((member) => member.email === email)) {
-      throw new BackendError(409, 'already_a_member');
+      throw new BackendError(409, 'already_member');
     }
     assertVacancy(profile);
     const invite: Schemas['Invite'] = {
@@ -69,7 +83,7 @@ export const careTeamRoutes = [
       emailStatus: 'queued',
       expiresAt: getExpiry(state),
     };
-    profile.invites.push(invite);
+    profile.invites = [...profile.invites.filter((other) => other !== earlierInvite), invite];
     return invite;
   }),
 
@@ -77,30 +91,36 @@ export const careTeamRoutes = [
     'post',
     '/profiles/{profileId}/invites/{inviteId}/resend',
     ({ state, user, path }) => {
-      const invite = requireInvite(
+      const invite = requireOpenInvite(
+        state,
         state.requireProfile(path.profileId, user, 'owner'),
         path.inviteId,
       );
+      if (invite.status === 'expired') invite.code = createInviteCode();
+      invite.status = 'pending';
       invite.expiresAt = getExpiry(state);
       return invite;
     },
   ),
 
   defineRoute('delete', '/profiles/{profileId}/invites/{inviteId}', ({ state, user, path }) => {
-    requireInvite(state.requireProfile(path.profileId, user, 'owner'), path.inviteId).status =
-      'revoked';
+    requireOpenInvite(
+      state,
+      state.requireProfile(path.profileId, user, 'owner'),
+      path.inviteId,
+    ).status = 'revoked';
   }),
 
   defineRoute('post', '/invites/accept', ({ state, user, body }) => {
-    const code = body.code.trim().toUpperCase();
+    const code = body.code.replace(/[\s-]/g, '').toUpperCase();
     const profile = Object.values(state.tables.profiles).find(({ invites }) =>
       invites.some((invite) => invite.code === code),
     );
-    const invite = profile?.invites.find((candidate) => candidate.code === code);
-    if (!profile || invite?.status !== 'pending') throw new BackendError(404, 'invite_not_found');
-    if (Date.parse(invite.expiresAt) <= state.getTime())
-      throw new BackendError(409, 'invite_expired');
-    if (user.id in profile.roles) throw new BackendError(409, 'already_a_member');
+    const inviteId = profile?.invites.find((invite) => invite.code === code)?.id;
+    if (!profile || !inviteId) throw new BackendError(404, 'invite_not_found');
+    if (user.id in profile.roles) throw new BackendError(409, 'already_member');
+    const invite = requireOpenInvite(state, profile, inviteId);
+    if (invite.status === 'expired') throw new BackendError(409, 'invite_expired');
     assertVacancy(profile);
     invite.status = 'accepted';
     profile.roles[user.id] = 'caregiver';

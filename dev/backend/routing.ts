@@ -1,4 +1,5 @@
 import type { paths } from '@/types/apiSchema';
+import type { Schemas } from '@/types/records';
 import type { User } from '@/types/sync';
 
 import type { BackendState } from './state';
@@ -15,7 +16,7 @@ type ResponseBody<Operation> = Operation extends { responses: infer Responses }
 export class BackendError extends Error {
   constructor(
     readonly status: number,
-    readonly code: string,
+    readonly code: Schemas['ErrorCode'],
   ) {
     super(`The in-memory backend answered ${status} ${code}.`);
   }

@@ -1,4 +1,5 @@
 import { getRecordKey, isNewerVersion } from '@/storage/changes';
+import { API_LIMITS } from '@/types/apiLimits';
 import type { Change, User, Write, WriteResult } from '@/types/sync';
 import { getAgeInYears, toLocalDate } from '@/utils/dates';
 
@@ -6,8 +7,6 @@ import { BackendError, defineRoute } from './routing';
 import type { BackendState, StoredProfile } from './state';
 
 const PAGE_CHANGE_COUNT = 500;
-const MAX_OWNED_PROFILE_COUNT = 20;
-const MIN_SELF_MANAGED_AGE = 13;
 
 interface Cursor {
   epoch: string;
@@ -23,14 +22,17 @@ function assertValidWrite(state: BackendState, write: Write): void {
   if (write.entity === 'profile') {
     if (!write.data) throw new BackendError(422, 'invalid_input');
     const age = getAgeInYears(write.data.birthDate, toLocalDate(state.getTime()));
-    if (write.data.relationship === 'self' && age < MIN_SELF_MANAGED_AGE) {
+    if (write.data.relationship === 'self' && age < API_LIMITS.minSelfManagedAge) {
       throw new BackendError(422, 'guardian_required');
     }
   }
   if (
     write.entity === 'food_log' &&
     write.data &&
-    !(write.data.grams >= 0.1 && write.data.grams <= 5000)
+    !(
+      write.data.grams >= API_LIMITS.minPortionGrams &&
+      write.data.grams <= API_LIMITS.maxPortionGrams
+    )
   ) {
     throw new BackendError(422, 'invalid_input');
   }
@@ -41,7 +43,7 @@ function createProfileIfNew(state: BackendState, user: User, id: string): void {
   const ownedProfiles = state
     .listProfiles(user.id)
     .filter(({ roles }) => roles[user.id] === 'owner');
-  if (ownedProfiles.length >= MAX_OWNED_PROFILE_COUNT)
+  if (ownedProfiles.length >= API_LIMITS.maxOwnedProfiles)
     throw new BackendError(409, 'profile_limit_reached');
   state.tables.profiles[id] = {
     id,

@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+
+export const PHONE_COUNT = 3;
+const STEP_COUNT = 80;
+const DAY_MS = 86_400_000;
+
+const actionArbitrary = fc.oneof(
+  { weight: 5, arbitrary: fc.constant('create') },
+  { weight: 5, arbitrary: fc.constant('edit') },
+  { weight: 2, arbitrary: fc.constant('delete') },
+  { weight: 2, arbitrary: fc.constant('set_target') },
+  { weight: 10, arbitrary: fc.constant('sync') },
+  { weight: 1, arbitrary: fc.constant('restart') },
+  { weight: 1, arbitrary: fc.constant('skew_clock') },
+  { weight: 1, arbitrary: fc.constant('deliver_delayed_request') },
+  { weight: 1, arbitrary: fc.constantFrom('back_up_server', 'restore_server') },
+);
+
+const faultArbitrary = fc.constantFrom(
+  'none',
+  'drop_request',
+  'drop_response',
+  'repeat_request',
+  'delay_request',
+  'server_error',
+  'edit_during_request',
+);
+
+const stepArbitrary = fc.record({
+  action: actionArbitrary,
+  phoneIndex: fc.nat(PHONE_COUNT - 1),
+  /** Selects the record to edit or delete. */
+  recordIndex: fc.nat(1000),
+  /** Spans several weekly partitions, on both sides of the launch window. */
+  dayOffset: fc.nat(30),
+  amount: fc.integer({ min: 1, max: 5000 }),
+  clockSkew: fc.integer({ min: -2 * DAY_MS, max: 2 * DAY_MS }),
+  /** One for each of the step's requests, in order. */
+  faults: fc.array(faultArbitrary, { maxLength: 3 }),
+  /** The phone crashes after this many storage writes of the step. */
+  crashAfter: fc.oneof(
+    { weight: 2, arbitrary: fc.constant(Infinity) },
+    { weight: 1, arbitrary: fc.nat(6) },
+  ),
+});
+
+export type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+export type Fault = Step['faults'][number];
+
+export function generateSteps(seed: number): Step[] {
+  return fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true });
+}
