@@ -1,5 +1,6 @@
 """Imports every module that declares a table, so that Alembic sees the whole schema."""
 
+# ruff: noqa: F401
 import aminote.auth.models
 import aminote.care_team.models
 import aminote.diagnoses.models
@@ -13,7 +14,7 @@ import aminote.rate_limits
 import aminote.recipes.models
 import aminote.research.models
 import aminote.sync.models
-import aminote.word_search.models  # noqa: F401
+import aminote.word_search.models
 from aminote.database import Base
 
 metadata = Base.metadata

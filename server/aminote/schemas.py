@@ -3,12 +3,12 @@
 from datetime import UTC, date, datetime
 from typing import Annotated
 
+from email_validator import validate_email
 from pydantic import (
     AfterValidator,
     AwareDatetime,
     BaseModel,
     ConfigDict,
-    EmailStr,
     Field,
     PlainSerializer,
     StringConstraints,
@@ -34,6 +34,15 @@ def format_instant(instant: datetime) -> str:
     return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
 
 
+def normalize_email(address: str) -> str:
+    """Returns the lower-case ASCII form, which needs no SMTPUTF8 support from the mail server."""
+    # Header parsers decode an RFC 2047 encoded word, which can hide a line break.
+    if "=?" in address:
+        raise ValueError("The address must not contain an encoded word.")
+    validated = validate_email(address, allow_smtputf8=False, check_deliverability=False)
+    return f"{validated.local_part}@{validated.ascii_domain}".lower()
+
+
 # PostgreSQL cannot store NUL in text or JSON.
 NO_NUL_PATTERN = r"^[^\x00]*$"
 
@@ -53,7 +62,11 @@ Description = Annotated[
     str, StringConstraints(max_length=limits.MAX_DESCRIPTION_LENGTH, pattern=NO_NUL_PATTERN)
 ]
 Note = Annotated[str, StringConstraints(max_length=limits.MAX_NOTE_LENGTH, pattern=NO_NUL_PATTERN)]
-EmailAddress = Annotated[EmailStr, AfterValidator(str.lower)]
+EmailAddress = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, max_length=limits.MAX_EMAIL_LENGTH),
+    AfterValidator(normalize_email),
+]
 
 Quantity = Annotated[float, Field(strict=True, ge=0, le=limits.MAX_QUANTITY)]
 PositiveQuantity = Annotated[float, Field(strict=True, gt=0, le=limits.MAX_QUANTITY)]

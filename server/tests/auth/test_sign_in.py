@@ -59,6 +59,12 @@ def test_address_is_compared_without_case_or_surrounding_spaces(client, inbox):
     assert (second["isNew"], second["user"]) == (False, first["user"])
 
 
+def test_code_reaches_an_internationalized_domain(client, inbox):
+    start_challenge(client, inbox, "parent@Bücher.example.org")
+
+    assert inbox.messages[0]["To"] == "parent@xn--bcher-kva.example.org"
+
+
 def test_requesting_a_code_creates_no_user(client, inbox, engine):
     start_challenge(client, inbox)
 
@@ -77,7 +83,17 @@ def test_response_does_not_reveal_whether_an_account_exists(client, inbox, user)
     assert (known.status_code, known.json().keys()) == (unknown.status_code, unknown.json().keys())
 
 
-@pytest.mark.parametrize("email", ["", "parent", "a@b", "a@example.org\r\nBcc: b@example.org"])
+@pytest.mark.parametrize(
+    "email",
+    [
+        "",
+        "parent",
+        "a@b",
+        "ü@example.org",
+        "a@example.org\r\nBcc: b@example.org",
+        "=?utf-8?q?a=0Ab?=@example.org",
+    ],
+)
 def test_invalid_address_is_refused_by_field(client, inbox, email):
     assert request_code(client, email).json()["fields"].keys() == {"email"}
 

@@ -18,6 +18,17 @@ from aminote.schemas import Name, PositiveQuantity, Schema, ShortText
 ROUNDED_PROTEIN_GRAMS = 0.5
 
 
+def check_amino_acid_sum(
+    values: NutrientValues, amino_acids: set[AminoAcid], protein_grams: float
+) -> None:
+    milligrams = sum(getattr(values, amino_acid) or 0 for amino_acid in amino_acids)
+    if milligrams > protein_grams * 1000 * TOLERANCE_FACTOR:
+        raise PydanticCustomError(
+            "amino_acids_exceed_protein",
+            "The sum of the entered amino acids must not exceed protein.",
+        )
+
+
 class FoodLabel(Schema):
     """The values as typed, for `basisGrams` of the food. A blank amino acid is null."""
 
@@ -39,31 +50,29 @@ class CustomFoodData(Composition):
     def check_entered_values(self) -> Self:
         # A mix has no entered values: the phone sums its ingredients, estimates included.
         if not self.ingredients:
-            self._check_amino_acid_sum()
+            self._check_amino_acid_sums()
             self._check_estimates()
         return self
 
-    def _check_amino_acid_sum(self) -> None:
-        entered_values = self.label.values if self.label else self.per100g
-        entered_milligrams = sum(
-            getattr(entered_values, amino_acid) or 0
-            for amino_acid in AminoAcid
-            if (self.label or getattr(self.provenance, amino_acid) is Provenance.REPORTED)
-            and not (self.contains_aspartame and amino_acid is AminoAcid.PHE)
-        )
-        protein_grams = entered_values.protein or ROUNDED_PROTEIN_GRAMS
-        if entered_milligrams > protein_grams * 1000 * TOLERANCE_FACTOR:
-            raise PydanticCustomError(
-                "amino_acids_exceed_protein",
-                "The sum of the entered amino acids must not exceed protein.",
-            )
+    def _check_amino_acid_sums(self) -> None:
+        checked_amino_acids = set(AminoAcid)
+        if self.contains_aspartame:
+            checked_amino_acids.remove(AminoAcid.PHE)
+
+        if self.label is None:
+            protein_per_100g = self.per100g.protein or ROUNDED_PROTEIN_GRAMS
+        else:
+            label_protein = self.label.values.protein or ROUNDED_PROTEIN_GRAMS
+            check_amino_acid_sum(self.label.values, checked_amino_acids, label_protein)
+            protein_per_100g = label_protein * 100 / self.label.basis_grams
+        reported_amino_acids = checked_amino_acids & self._get_amino_acids(Provenance.REPORTED)
+        check_amino_acid_sum(self.per100g, reported_amino_acids, protein_per_100g)
+
+    def _get_amino_acids(self, provenance: Provenance) -> set[AminoAcid]:
+        return {name for name in AminoAcid if getattr(self.provenance, name) is provenance}
 
     def _check_estimates(self) -> None:
-        estimated_amino_acids = {
-            amino_acid
-            for amino_acid in AminoAcid
-            if getattr(self.provenance, amino_acid) is Provenance.ESTIMATED
-        }
+        estimated_amino_acids = self._get_amino_acids(Provenance.ESTIMATED)
         if self.is_formula and estimated_amino_acids:
             raise PydanticCustomError(
                 "formula_estimated", "A medical formula must have no estimated amino acid."

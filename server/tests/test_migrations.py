@@ -1,0 +1,60 @@
+import json
+from pathlib import Path
+
+import pytest
+import time_machine
+from alembic import command
+from fastapi.testclient import TestClient
+from sqlalchemy import CheckConstraint, inspect
+
+from aminote.app import create_app
+from aminote.database import create_database_engine
+from aminote.metadata import metadata
+from aminote.provisioning import create_alembic_config, migrate_database
+from tests.support.databases import create_temporary_database
+from tests.support.research import get_consent
+from tests.support.users import SignedInUser
+
+# Each release adds a pair of files and never edits an earlier one: NAME.sql holds the rows of a
+# database, and NAME.json holds its revision and what a signed-in phone pulled from it.
+FIXTURE_PATHS = sorted((Path(__file__).parent / "fixtures/releases").glob("*.json"))
+
+
+def test_migrations_from_empty_match_the_models(migrated_engine):
+    with migrated_engine.connect() as connection:
+        command.check(create_alembic_config(connection))
+
+
+def test_migrations_create_every_check_constraint_of_the_models(migrated_engine):
+    """`alembic check` does not compare check constraints."""
+    constraints = inspect(migrated_engine).get_multi_check_constraints()
+
+    assert {table_name: len(constraints[None, table_name]) for table_name in metadata.tables} == {
+        table_name: sum(isinstance(constraint, CheckConstraint) for constraint in table.constraints)
+        for table_name, table in metadata.tables.items()
+    }
+
+
+@pytest.mark.parametrize("fixture_path", FIXTURE_PATHS, ids=lambda path: path.stem)
+def test_database_of_an_earlier_release_still_opens(settings, fixture_path):
+    release = json.loads(fixture_path.read_bytes())
+    with create_temporary_database() as database_url:
+        release_settings = settings.model_copy(update={"database_url": database_url})
+        engine = create_database_engine(release_settings)
+        migrate_database(engine, release["revision"])
+        with engine.begin() as connection:
+            connection.exec_driver_sql(fixture_path.with_suffix(".sql").read_text("utf-8"))
+        migrate_database(engine)
+        engine.dispose()
+
+        with (
+            time_machine.travel(release["savedAt"]),
+            TestClient(create_app(release_settings)) as client,
+        ):
+            user = SignedInUser(client, **release["user"])
+            page = user.pull()
+            consent = get_consent(user, page["profiles"][0]["id"])
+            incremental_page = user.pull(release["cursor"])
+
+    assert (page["changes"], page["profiles"]) == (release["changes"], release["profiles"])
+    assert (consent, incremental_page["changes"]) == (release["consent"], [])
