@@ -39,6 +39,7 @@ export function Chart(props: ChartProps): ReactElement {
   const { data, height, edgeInset, label, valueText, selection, onSelect } = props;
   const { fontScale } = useWindowDimensions();
   const labelSize = TYPOGRAPHY.micro.fontSize * Math.min(fontScale, COMPACT_MAX_FONT_SCALE);
+  const hasBars = data.kind === 'dailyBars';
   const [width, setWidth] = useState(0);
   const geometry = useMemo(
     () => (width > 0 ? createChartGeometry(data, { width, height, labelSize, edgeInset }) : null),
@@ -86,8 +87,10 @@ export function Chart(props: ChartProps): ReactElement {
           <Svg width={width} height={height}>
             <ChartBands geometry={geometry} />
             <ChartAxes geometry={geometry} labelSize={labelSize} />
-            {selection && <ChartCursor geometry={geometry} selection={selection} />}
-            <ChartSeries geometry={geometry} />
+            {selection && (
+              <ChartCursor geometry={geometry} selection={selection} hasBars={hasBars} />
+            )}
+            <ChartSeries geometry={geometry} hasBars={hasBars} />
           </Svg>
         )}
       </View>

@@ -42,13 +42,13 @@ export const ChartAxes = memo(function ChartAxes({
           </SvgText>
         </G>
       ))}
-      {dateTicks.map(({ date, x, anchor }) => (
+      {dateTicks.map(({ date, x }) => (
         <SvgText
           {...labelProps}
           key={date}
           x={x}
           y={baselineY + LABEL_GAP + labelSize}
-          textAnchor={anchor}
+          textAnchor="middle"
         >
           {format.formatDate(date, dateStyle)}
         </SvgText>

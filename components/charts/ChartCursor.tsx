@@ -8,20 +8,21 @@ import type { ChartGeometry } from '@/domain/charts/chartTypes';
 
 import { getToneColor } from './chartStyle';
 
-const MIN_COLUMN_WIDTH = 3;
+const LINE_WIDTH = 1.5;
 const MAX_COLUMN_WIDTH = 44;
 const HALO_RADIUS = 11;
 
 interface ChartCursorProps {
   geometry: ChartGeometry;
   selection: ChartSelection;
+  hasBars: boolean;
 }
 
-/** Highlights the selected date's column, and its point in a line chart. */
-export function ChartCursor({ geometry, selection }: ChartCursorProps): ReactElement {
+/** Highlights the selected date: a column behind a bar, or a line through a point. */
+export function ChartCursor({ geometry, selection, hasBars }: ChartCursorProps): ReactElement {
   const { colors } = useTheme();
   const { plot, dayWidth, points } = geometry;
-  const width = Math.min(MAX_COLUMN_WIDTH, Math.max(MIN_COLUMN_WIDTH, dayWidth));
+  const width = hasBars ? Math.min(MAX_COLUMN_WIDTH, dayWidth) : LINE_WIDTH;
   const selected = selection.pointIndex === null ? undefined : points[selection.pointIndex];
 
   return (
@@ -35,7 +36,7 @@ export function ChartCursor({ geometry, selection }: ChartCursorProps): ReactEle
         fill={colors.text}
         fillOpacity={width > HALO_RADIUS ? 0.08 : 0.25}
       />
-      {selected && selected.barPath === null && (
+      {selected && !hasBars && (
         <Circle
           cx={selected.x}
           cy={selected.y}

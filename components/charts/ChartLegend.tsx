@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path, Rect } from 'react-native-svg';
 
-import { Row } from '@/components/ui/Stack';
-import { Text } from '@/components/ui/Text';
+import { Row, Text } from '@/components/ui';
 import { useTheme } from '@/context/ThemeContext';
 import type { ChartTone } from '@/domain/charts/chartTypes';
 import { createBarPath, createHorizontalPath, createMarkPath } from '@/domain/charts/shapes';

@@ -6,6 +6,9 @@ import type { ChartGeometry, ChartPoint } from '@/domain/charts/chartTypes';
 
 import { getShapePaint, getTargetPaint, getToneColor } from './chartStyle';
 
+/** On a narrower bar an outline would look like a fill. */
+const MIN_OUTLINED_DAY_WIDTH = 6;
+
 interface ShapeGroup extends Pick<ChartPoint, 'tone' | 'isPartial'> {
   path: string;
 }
@@ -22,14 +25,19 @@ function groupShapes(geometry: ChartGeometry): ShapeGroup[] {
   return [...groups.values()];
 }
 
+interface ChartSeriesProps {
+  geometry: ChartGeometry;
+  hasBars: boolean;
+}
+
 export const ChartSeries = memo(function ChartSeries({
   geometry,
-}: {
-  geometry: ChartGeometry;
-}): ReactElement {
+  hasBars,
+}: ChartSeriesProps): ReactElement {
   const { colors } = useTheme();
   const { linePath, gapPath, targetPath, bands } = geometry;
   const lineColor = getToneColor(colors, bands.length > 0 ? 'within' : 'neutral');
+  const canOutline = !hasBars || geometry.dayWidth >= MIN_OUTLINED_DAY_WIDTH;
 
   return (
     <G>
@@ -42,7 +50,7 @@ export const ChartSeries = memo(function ChartSeries({
           key={`${tone}-${isPartial}`}
           testID={`chart-${tone}${isPartial ? '-partial' : ''}`}
           d={path}
-          {...getShapePaint(getToneColor(colors, tone), isPartial)}
+          {...getShapePaint(getToneColor(colors, tone), isPartial, canOutline)}
         />
       ))}
       {targetPath ? <Path d={targetPath} {...getTargetPaint(colors)} /> : null}

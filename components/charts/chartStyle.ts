@@ -16,10 +16,11 @@ export function getToneColor(colors: Colors, tone: ChartTone): string {
 }
 
 /** A partial value is hollow, so it differs by more than colour. */
-export function getShapePaint(color: string, isPartial: boolean): PathProps {
-  return isPartial
+export function getShapePaint(color: string, isPartial: boolean, canOutline = true): PathProps {
+  if (!isPartial) return { fill: color };
+  return canOutline
     ? { fill: color, fillOpacity: 0.22, stroke: color, strokeWidth: 1.2 }
-    : { fill: color };
+    : { fill: color, fillOpacity: 0.35 };
 }
 
 export function getTargetPaint(colors: Colors): PathProps {

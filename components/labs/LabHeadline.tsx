@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Column, Figure, SectionHeader } from '@/components/ui';
+import { ChartHeader } from '@/components/charts/ChartHeader';
+import { Column, Figure } from '@/components/ui';
 import type { LabReading } from '@/domain/labs/labSeries';
 
 import { LabStatusBadge } from './LabStatusBadge';
@@ -12,8 +13,7 @@ export function LabHeadline({ reading }: { reading: LabReading }): ReactElement 
   const formatSampleDate = useSampleDateFormat();
   return (
     <Column gap="none">
-      <SectionHeader
-        placement="card"
+      <ChartHeader
         title={formatAnalyte(reading.result.analyte)}
         trailing={<LabStatusBadge status={reading.status} />}
       />

@@ -15,7 +15,7 @@ import { useLabFormat } from './useLabFormat';
 import { useLabLegend } from './useLabLegend';
 import { useSampleDateFormat } from './useSampleDateFormat';
 
-const CHART_HEIGHT = 196;
+const CHART_HEIGHT = 184;
 
 interface LabOverviewProps {
   /** Of one series, oldest first. */

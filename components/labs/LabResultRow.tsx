@@ -1,52 +1,50 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Figure, ListRow, SwipeableRow, Text } from '@/components/ui';
-import type { LabReading } from '@/domain/labs/labSeries';
-import { getUnitSymbol } from '@/domain/labs/units';
+import { Figure, SwipeableRow } from '@/components/ui';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { isConverted, type LabReading } from '@/domain/labs/labSeries';
 import { useFormat } from '@/hooks/useFormat';
 
 import { openLabResult } from './labRoutes';
-import { LabStatusBadge } from './LabStatusBadge';
+import { LabRow } from './LabRow';
 import { useDeleteLabResult } from './useDeleteLabResult';
 import { useLabFormat } from './useLabFormat';
 
-interface LabResultRowProps {
-  reading: LabReading;
-  hasDivider: boolean;
-}
-
-export function LabResultRow({ reading, hasDivider }: LabResultRowProps): ReactElement {
+export function LabResultRow({ reading }: { reading: LabReading }): ReactElement {
   const { t } = useTranslation('labs');
+  const styles = useStyles();
   const { formatValue, formatMeasurement } = useLabFormat();
   const { formatDate } = useFormat();
   const deleteResult = useDeleteLabResult();
   const { result, unit, status } = reading;
   const date = formatDate(reading.date);
-  const details = [
-    date,
-    getUnitSymbol(result.unit) !== unit &&
-      t('series.enteredAs', { measurement: formatMeasurement(result) }),
-    result.note,
-  ].filter(Boolean);
 
   return (
+    // The key keeps a recycled row from inheriting another result's open swipe.
     <SwipeableRow
+      key={result.id}
       actionLabel={t('result.deleteNamed', { measurement: formatMeasurement(reading), date })}
       onAction={() => deleteResult(result)}
     >
-      <ListRow
-        hasChevron
-        hasDivider={hasDivider}
-        title={<Figure value={formatValue(reading)} unit={unit} />}
-        subtitle={
-          <Text variant="caption" color="muted" numberOfLines={2}>
-            {details.join(' · ')}
-          </Text>
-        }
-        trailing={<LabStatusBadge status={status} />}
-        onPress={() => openLabResult(result.id)}
-      />
+      <View style={styles.row}>
+        <LabRow
+          title={<Figure value={formatValue(reading)} unit={unit} />}
+          subtitle={
+            isConverted(reading)
+              ? t('series.convertedRow', { date, measurement: formatMeasurement(result) })
+              : date
+          }
+          note={result.note}
+          status={status}
+          onPress={() => openLabResult(result.id)}
+        />
+      </View>
     </SwipeableRow>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { backgroundColor: colors.surface, borderTopWidth: 1, borderTopColor: colors.line },
+}));

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack, SubScreen } from '@/components/navigation';
 import { Banner, Button, Card, Column, Divider, Row, Text } from '@/components/ui';
-import type { LabReading } from '@/domain/labs/labSeries';
-import { getUnitSymbol } from '@/domain/labs/units';
+import { isConverted, type LabReading } from '@/domain/labs/labSeries';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile, useMemberName } from '@/hooks/useProfiles';
 
@@ -44,7 +43,7 @@ function ResultCard({ reading }: { reading: LabReading }): ReactElement {
       <Divider />
       <Detail label={t('result.collected')} value={formatDate(reading.date, 'weekdayMedium')} />
       <Detail label={t('result.range')} value={range ? `${range} ${unit}` : t('result.noRange')} />
-      {getUnitSymbol(result.unit) !== unit && (
+      {isConverted(reading) && (
         <Detail label={t('result.enteredAs')} value={formatMeasurement(result)} />
       )}
       {author && !author.isCurrentUser && (

@@ -47,7 +47,7 @@ export function LabSeriesScreen(): ReactElement {
         data={newestFirst}
         keyExtractor={(reading) => reading.result.id}
         ListHeaderComponent={<LabSeriesHeader series={series} separateUnits={separateUnits} />}
-        renderItem={({ item, index }) => <LabResultRow reading={item} hasDivider={index > 0} />}
+        renderItem={({ item }) => <LabResultRow reading={item} />}
       />
     </SubScreen>
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row, Stat } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import type { LabReading } from '@/domain/labs/labSeries';
 import { summarizeReadings } from '@/domain/labs/labSummary';
 
@@ -21,7 +22,7 @@ export function LabStats({ readings, selectedIndex }: LabStatsProps): ReactEleme
   const none = t('chart.none');
 
   return (
-    <Row align="flex-start">
+    <Row align="flex-start" style={{ marginTop: SPACING.xs }}>
       <Stat
         label={t('chart.inRange')}
         value={judgedCount > 0 ? t('chart.inRangeCount', { inRangeCount, judgedCount }) : none}

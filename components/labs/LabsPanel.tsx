@@ -6,9 +6,9 @@ import {
   Button,
   Card,
   EmptyState,
-  ListRow,
   LoadingState,
   SectionHeader,
+  Text,
 } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { LabSeries } from '@/domain/labs/labSeries';
@@ -16,7 +16,7 @@ import { useIsHistoryLoaded } from '@/hooks/useRecords';
 
 import { LabOverview } from './LabOverview';
 import { openLabForm, openLabSeries } from './labRoutes';
-import { LabStatusBadge } from './LabStatusBadge';
+import { LabRow } from './LabRow';
 import { useLabFormat } from './useLabFormat';
 import { useLabSeries } from './useLabSeries';
 import { useSampleDateFormat } from './useSampleDateFormat';
@@ -46,14 +46,11 @@ function SeriesCard({ series: { key, analyte, latest } }: { series: LabSeries })
   const { formatAnalyte, formatMeasurement } = useLabFormat();
   const formatSampleDate = useSampleDateFormat();
   return (
-    <Card isFlush contentStyle={{ paddingVertical: SPACING.xs }}>
-      <ListRow
-        isTransparent
-        hasChevron
-        titleVariant="heading"
-        title={formatAnalyte(analyte)}
+    <Card isFlush>
+      <LabRow
+        title={<Text variant="heading">{formatAnalyte(analyte)}</Text>}
         subtitle={`${formatMeasurement(latest)} · ${formatSampleDate(latest.date)}`}
-        trailing={<LabStatusBadge status={latest.status} />}
+        status={latest.status}
         onPress={() => openLabSeries(key)}
       />
     </Card>

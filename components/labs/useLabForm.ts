@@ -18,11 +18,12 @@ import { useFormat } from '@/hooks/useFormat';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
+import type { LocalDate } from '@/types/dates';
 import type { LabResult } from '@/types/records';
 
 import { useLabFormat } from './useLabFormat';
 
-export type LabFormStart = { result: LabResult } | { analyte: string; collectedAt?: string };
+export type LabFormStart = { result: LabResult } | { analyte: string; collectedAt?: LocalDate };
 
 export interface LabForm {
   form: UseFormReturn<LabFormValues, unknown, LabResultData>;
@@ -63,8 +64,10 @@ export function useLabForm(start: LabFormStart): LabForm {
     },
   });
 
+  const { isSubmitted } = form.formState;
+
   function setField(name: keyof LabFormValues, value: string): void {
-    form.setValue(name, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
   }
 
   function applyRange(range: RangeWithUnit): void {
@@ -89,6 +92,12 @@ export function useLabForm(start: LabFormStart): LabForm {
     if (prefilledRange) applyRange(prefilledRange);
   }
 
+  function markRangeTyped(): void {
+    setPrefilledRange(null);
+    // The order of the bounds is reported on the upper one, whichever was edited.
+    if (isSubmitted) void form.trigger('rangeHigh');
+  }
+
   function changeValue(text: string): void {
     const { comparator, rest } = splitComparator(text);
     if (comparator === null) return;
@@ -102,6 +111,6 @@ export function useLabForm(start: LabFormStart): LabForm {
     changeValue,
     changeUnit,
     applyRange,
-    markRangeTyped: () => setPrefilledRange(null),
+    markRangeTyped,
   };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isAminoAcid } from '@/constants/nutrients';
 import type { SampleIntake } from '@/domain/labs/sampleIntake';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 
@@ -11,10 +12,11 @@ export function useSampleIntakeText({ nutrient, points, summary }: SampleIntake)
   if (average === null) return t('intake.nothingLogged');
 
   const targetKind = points.flatMap((point) => point.target?.kind ?? []).at(-1);
+  const nameStyle = isAminoAcid(nutrient) ? 'nutrientsShort' : 'nutrientsInSentence';
   return [
     t('intake.average', {
       amount: formatAmount(nutrient, average),
-      nutrient: t(`nutrition:nutrientsShort.${nutrient}`),
+      nutrient: t(`nutrition:${nameStyle}.${nutrient}`),
     }),
     targetKind &&
       averageTarget !== null &&

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, type IconName, SectionHeader } from '@/components/ui';
+import { ChartHeader } from '@/components/charts/ChartHeader';
+import { Card, type IconName } from '@/components/ui';
 import type { ChartSelection } from '@/domain/charts/chartSelection';
 import type { DeviceKind, DeviceTrend } from '@/domain/trends/deviceTrend';
 import { useFormat } from '@/hooks/useFormat';
@@ -68,7 +69,7 @@ export function DeviceTrendCards({
   if (trends.every((trend) => trend.chart.points.length === 0)) {
     return (
       <Card>
-        <SectionHeader placement="card" title={t('devices.title')} />
+        <ChartHeader title={t('devices.title')} />
         <TrendPrompt
           icon="watch-outline"
           message={t('devices.prompt')}

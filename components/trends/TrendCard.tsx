@@ -2,7 +2,8 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chart } from '@/components/charts/Chart';
-import { Card, Column, Figure, Icon, type IconName, Row, SectionHeader } from '@/components/ui';
+import { ChartHeader } from '@/components/charts/ChartHeader';
+import { Card, Column, Figure, type IconName } from '@/components/ui';
 import { type ChartSelection, selectDate } from '@/domain/charts/chartSelection';
 import type { ChartData } from '@/domain/charts/chartTypes';
 import { hasEnoughPoints } from '@/domain/trends/trends';
@@ -34,7 +35,7 @@ interface TrendCardProps extends DaySelectionProps {
   icon?: IconName;
   chart: ChartData;
   size?: keyof typeof CHART_HEIGHTS;
-  /** The figure of the whole period. */
+  /** The figure of the whole period; null without any data. */
   summary: Headline | null;
   getDayHeadline(selection: ChartSelection): Headline;
   prompt: TrendPromptProps;
@@ -48,9 +49,9 @@ export function TrendCard(props: TrendCardProps): ReactElement {
   const { formatDate } = useFormat();
   // Tells apart the samples of one date, which the shared date cannot.
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
-  const selection = selectedDate && selectDate(chart, selectedDate, touchedIndex);
-  // A card without a headline never gains one, or the page would move under a dragging finger.
-  const headline = props.summary && selection ? props.getDayHeadline(selection) : props.summary;
+  const hasChart = hasEnoughPoints(chart);
+  const selection = hasChart && selectedDate ? selectDate(chart, selectedDate, touchedIndex) : null;
+  const headline = selection ? props.getDayHeadline(selection) : props.summary;
   const valueText = [
     selection && formatDate(selection.date, 'long'),
     [headline?.value, headline?.unit].filter(Boolean).join(' '),
@@ -65,12 +66,7 @@ export function TrendCard(props: TrendCardProps): ReactElement {
   return (
     <Card aria-label={title}>
       <Column gap="none">
-        <Row>
-          {props.icon && <Icon name={props.icon} size={18} color="accent" />}
-          <Column isFlexible>
-            <SectionHeader placement="card" title={title} trailing={headline?.trailing} />
-          </Column>
-        </Row>
+        <ChartHeader title={title} icon={props.icon} trailing={headline?.trailing} />
         {headline && (
           <Figure
             variant="figure"
@@ -80,14 +76,14 @@ export function TrendCard(props: TrendCardProps): ReactElement {
           />
         )}
       </Column>
-      {hasEnoughPoints(chart) ? (
+      {hasChart ? (
         <>
           <Chart
             data={chart}
             height={CHART_HEIGHTS[size]}
             label={t('chartLabel', { title })}
             valueText={valueText.filter(Boolean).join(', ')}
-            selection={selection || null}
+            selection={selection}
             onSelect={selectPoint}
           />
           {children}

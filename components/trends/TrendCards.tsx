@@ -8,7 +8,7 @@ import { LabTrendCard } from './LabTrendCard';
 import { MoodTrendCard } from './MoodTrendCard';
 import type { DaySelectionProps } from './TrendCard';
 
-/** The primary intake, the first blood level and mood are adjacent, to be read together. */
+/** The primary intake, the first blood level's chart and mood are adjacent, to be read together. */
 export function TrendCards({
   trends: { intake, labs, mood, devices },
   ...selectionProps
@@ -24,17 +24,18 @@ export function TrendCards({
         {...selectionProps}
       />
     ));
-  const [firstLabCard, ...otherLabCards] = labs.map((trend) => (
+  const labCards = labs.map((trend) => (
     <LabTrendCard key={trend.key} trend={trend} {...selectionProps} />
   ));
+  const leadingLabCount = labs[0] && hasEnoughPoints(labs[0].chart) ? 1 : 0;
 
   return (
     <>
       {primaryIntakeCard}
-      {firstLabCard}
+      {labCards.slice(0, leadingLabCount)}
       <MoodTrendCard trend={mood} {...selectionProps} />
       {otherIntakeCards}
-      {otherLabCards}
+      {labCards.slice(leadingLabCount)}
       <DeviceTrendCards trends={devices} {...selectionProps} />
     </>
   );

@@ -71,8 +71,8 @@ export interface PlottedPoint {
 
 export interface DateTick {
   date: LocalDate;
+  /** The centre of the label, shifted inward if it would leave the frame. */
   x: number;
-  anchor: 'start' | 'middle' | 'end';
 }
 
 export interface ValueTick {

@@ -3,25 +3,20 @@ import { scaleLinear } from 'd3-scale';
 import type { LocalDate } from '@/types/dates';
 import { fromDayNumber, toDayNumber } from '@/utils/dates';
 
-import type { ChartData, ChartFrame, ChartGeometry, DateTick, Rectangle } from './chartTypes';
+import type { ChartData, ChartFrame, ChartGeometry, Rectangle } from './chartTypes';
 
 const DAYS_PER_WEEK = 7;
 const DAYS_PER_YEAR = 365;
 const MAX_DATE_TICK_COUNT = 6;
 /** The widths of the longest label of each style, as multiples of the label size. */
 const LABEL_WIDTHS = { weekday: 2.4, short: 3.6, month: 4.8 };
-/** Leaves room for the first and last labels, which may be shifted inward. */
+/** Leaves room for the last label, which may be shifted inward. */
 const LABEL_SPACING_FACTOR = 1.6;
 
 export type TimeAxis = Pick<
   ChartGeometry,
   'dayWidth' | 'getDateX' | 'getDateAt' | 'dateTicks' | 'dateStyle'
 >;
-
-function getAnchor(x: number, labelWidth: number, frame: ChartFrame): DateTick['anchor'] {
-  if (x - labelWidth / 2 < 0) return 'start';
-  return x + labelWidth / 2 > frame.width ? 'end' : 'middle';
-}
 
 /** Scales day numbers, not `Date` objects, so no time zone can move a date. */
 export function createTimeAxis(data: ChartData, frame: ChartFrame, plot: Rectangle): TimeAxis {
@@ -62,8 +57,7 @@ export function createTimeAxis(data: ChartData, frame: ChartFrame, plot: Rectang
     getDateX: (date) => scale(toDayNumber(date)),
     dateTicks: listTickDays().map((day) => ({
       date: fromDayNumber(day),
-      x: scale(day),
-      anchor: getAnchor(scale(day), labelWidth, frame),
+      x: Math.min(scale(day), frame.width - labelWidth / 2),
     })),
   };
 }

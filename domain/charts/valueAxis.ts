@@ -1,4 +1,4 @@
-import { scaleLinear } from 'd3-scale';
+import { type ScaleLinear, scaleLinear } from 'd3-scale';
 
 import type { ChartData, ChartFrame, Rectangle, ValueTick } from './chartTypes';
 
@@ -38,25 +38,32 @@ function getDomain({
   return [Math.max(0, min - padding), max + padding];
 }
 
-/** Labels the latest target and range first, then the round values that fit between them. */
+/** In order of priority. */
+function listTickCandidates(
+  data: ChartData,
+  scale: ScaleLinear<number, number>,
+  roundTickCount: number,
+): number[] {
+  if (typeof data.valueAxis === 'object') {
+    const { min, max } = data.valueAxis;
+    return [min, max, (min + max) / 2];
+  }
+  const range = data.ranges?.at(-1);
+  const candidates = range
+    ? [range.high, range.low, 0, scale.ticks().at(-1)]
+    : [data.targets?.at(-1)?.value, ...scale.ticks(roundTickCount)];
+  return candidates.filter(isNumber);
+}
+
+/** Labels the latest target or range first, then the round values that don't collide with it. */
 export function createValueAxis(data: ChartData, frame: ChartFrame, plot: Rectangle): ValueAxis {
   const scale = scaleLinear()
     .domain(getDomain(data))
     .range([plot.y + plot.height, plot.y]);
-
-  const latestRange = data.ranges?.at(-1);
   const roundTickCount = Math.max(2, plot.height / (PREFERRED_TICK_SPACING * frame.labelSize));
-  const candidates = [
-    data.targets?.at(-1)?.value,
-    latestRange?.high,
-    latestRange?.low,
-    ...(typeof data.valueAxis === 'object'
-      ? [data.valueAxis.min, data.valueAxis.max, (data.valueAxis.min + data.valueAxis.max) / 2]
-      : scale.ticks(roundTickCount)),
-  ].filter(isNumber);
 
   const valueTicks: ValueTick[] = [];
-  for (const value of candidates) {
+  for (const value of listTickCandidates(data, scale, roundTickCount)) {
     const y = scale(value);
     const isClear = valueTicks.every(
       (tick) => Math.abs(tick.y - y) >= MIN_TICK_SPACING * frame.labelSize,

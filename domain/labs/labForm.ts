@@ -96,5 +96,10 @@ export function createLabFormSchema({
       rangeHigh: createOptionalNumberSchema(numberRules),
       note: z.string().trim().max(API_LIMITS.maxNoteLength, 'errors:tooLong'),
     })
-    .refine(isRangeOrdered, { path: ['rangeHigh'], message: 'labs:errors.invertedRange' });
+    .refine(isRangeOrdered, {
+      path: ['rangeHigh'],
+      message: 'labs:errors.invertedRange',
+      // By default an error in any other field would postpone this one.
+      when: ({ issues }) => issues.every(({ path }) => !String(path?.[0]).startsWith('range')),
+    });
 }

@@ -43,7 +43,11 @@ export function compareLabResults(left: LabResult, right: LabResult): number {
   return left.collectedAt < right.collectedAt ? -1 : 1;
 }
 
-export function getSeriesKey({ analyte, unit }: Pick<LabResult, 'analyte' | 'unit'>): string {
+export function isConverted({ result, unit }: LabReading): boolean {
+  return getUnitSymbol(result.unit) !== unit;
+}
+
+function getSeriesKey({ analyte, unit }: Pick<LabResult, 'analyte' | 'unit'>): string {
   return `${getAnalyteKey(analyte)}|${getUnitFamily(findAnalyteCode(analyte), unit)}`;
 }
 

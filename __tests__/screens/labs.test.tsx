@@ -1,0 +1,189 @@
+import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+
+import { createLabResultEdit } from '@/dev/seed/labs';
+import { getDateDaysAgo } from '@/dev/seed/sampleRecords';
+
+import { findChart, stepChart } from '../support/charts';
+import { createIntakeEdit } from '../support/intakeEdits';
+import { renderApp } from '../support/renderApp';
+
+const LABS_URL = '/health?section=labs';
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function openForm(family) {
+  const app = await renderApp(LABS_URL, family);
+  await pressButton('Add result');
+  await screen.findByLabelText('Result');
+  return app;
+}
+
+function fillField(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+function getFieldValues(...labels) {
+  return labels.map((label) => screen.getByLabelText(label).props.value);
+}
+
+describe('panel', () => {
+  test('selecting an earlier sample shows the intake before that sample', async () => {
+    await renderApp(LABS_URL, {
+      records: [
+        createLabResultEdit(420, 1),
+        createLabResultEdit(240, 20),
+        createIntakeEdit(2, { phe: 340 }),
+        createIntakeEdit(21, { phe: 210 }),
+      ],
+    });
+    const chart = await findChart('Phenylalanine chart, 2 results');
+    expect(screen.getByText(/^340 mg Phe a day · limit 300 mg · 1 of 3 days/)).toBeOnTheScreen();
+
+    stepChart(chart, 'decrement');
+
+    expect(chart).toHaveAccessibilityValue({ text: /240 µmol\/L, In range/ });
+    expect(screen.getByText(/^210 mg Phe a day/)).toBeOnTheScreen();
+  });
+
+  test('an upper limit alone is drawn, and a result above it is marked', async () => {
+    const homocysteine = { analyte: 'homocysteine', rangeLow: null, rangeHigh: 100 };
+    await renderApp(LABS_URL, {
+      records: [
+        createLabResultEdit(130, 1, homocysteine),
+        createLabResultEdit(60, 9, homocysteine),
+      ],
+    });
+
+    const chart = await findChart(/Total homocysteine chart/);
+
+    expect(within(chart).getByTestId('chart-band')).toBeOnTheScreen();
+    expect(within(chart).getByTestId('chart-above')).toBeOnTheScreen();
+    expect(screen.getByText('Target up to 100')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+  });
+});
+
+describe('form', () => {
+  test('saves "<5" for an analyte of the user\'s own while offline', async () => {
+    const app = await openForm();
+    app.phone.setOnline(false);
+    fillField('Test', 'CRP');
+    fillField('Result', '<5');
+    fillField('Unit', 'mg/l');
+
+    await pressButton('Save result');
+
+    await findChart('CRP chart, 1 result');
+    expect(app.listRecords('lab_result')).toMatchObject([
+      { analyte: 'CRP', comparator: '<', value: 5, unit: 'mg/L', rangeHigh: null },
+    ]);
+  });
+
+  test('converts the remembered range when the unit changes', async () => {
+    await openForm({ records: [createLabResultEdit(240, 7)] });
+    expect(getFieldValues('Unit', 'Lowest', 'Highest')).toEqual(['µmol/L', '120', '360']);
+
+    fireEvent.press(screen.getByRole('radio', { name: 'mg/dL' }));
+
+    expect(getFieldValues('Unit', 'Lowest', 'Highest')).toEqual(['mg/dL', '1.98', '5.95']);
+  });
+
+  test("does not carry one analyte's remembered range to another", async () => {
+    await openForm({ records: [createLabResultEdit(240, 7)] });
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Tyrosine' }));
+
+    expect(getFieldValues('Test', 'Lowest', 'Highest')).toEqual(['Tyrosine', '', '']);
+  });
+
+  test('keeps a typed range when the unit changes', async () => {
+    await openForm();
+    fillField('Highest', '6');
+
+    fireEvent.press(screen.getByRole('radio', { name: 'mg/dL' }));
+
+    expect(getFieldValues('Highest')).toEqual(['6']);
+  });
+
+  test('fills in a guideline range only on request', async () => {
+    await openForm();
+    expect(getFieldValues('Lowest', 'Highest')).toEqual(['', '']);
+
+    await pressButton('Use 120–360 µmol/L, US guideline');
+
+    expect(getFieldValues('Lowest', 'Highest')).toEqual(['120', '360']);
+  });
+
+  test('refuses an inverted range until either bound is corrected', async () => {
+    const app = await openForm();
+    fillField('Result', '420');
+    fillField('Lowest', '400');
+    fillField('Highest', '360');
+
+    await pressButton('Save result');
+
+    const error = await screen.findByText('The highest value can’t be below the lowest.');
+    expect(app.listRecords('lab_result')).toEqual([]);
+    fillField('Lowest', '120');
+    await waitFor(() => expect(error).not.toBeOnTheScreen());
+  });
+
+  test('keeps what was typed when the phone cannot store it', async () => {
+    const app = await openForm();
+    app.phone.keyValueStore.isFull = true;
+    fillField('Result', '420');
+
+    await pressButton('Save result');
+
+    expect(await screen.findByText(/storage/i)).toBeOnTheScreen();
+    expect(getFieldValues('Result')).toEqual(['420']);
+  });
+
+  test('"Save and add another" moves on to the next analyte with the same date', async () => {
+    const app = await openForm();
+    fillField('Result', '420');
+    await pressButton(/^Collection date/);
+    fillField('YYYY-MM-DD', getDateDaysAgo(3));
+    await pressButton('OK');
+
+    await pressButton('Save and add another');
+    await screen.findByDisplayValue('Tyrosine');
+    fillField('Result', '58');
+    await pressButton('Save result');
+
+    await waitFor(() => expect(app.listRecords('lab_result')).toHaveLength(2));
+    expect(app.listRecords('lab_result')).toContainEqual(
+      expect.objectContaining({ analyte: 'tyrosine', value: 58, collectedAt: getDateDaysAgo(3) }),
+    );
+  });
+});
+
+describe('result', () => {
+  async function openResult() {
+    const app = await renderApp(LABS_URL, { records: [createLabResultEdit(420, 1)] });
+    await pressButton(/^3 days before this sample/);
+    return app;
+  }
+
+  test('an edit replaces the result', async () => {
+    const app = await openResult();
+    await pressButton('Edit result');
+    fireEvent.changeText(await screen.findByLabelText('Result'), '240');
+
+    await pressButton('Save result');
+
+    await waitFor(() => expect(app.listRecords('lab_result')).toMatchObject([{ value: 240 }]));
+  });
+
+  test('Undo restores a deleted result', async () => {
+    await openResult();
+    await pressButton('Delete result');
+    await screen.findByText('No lab results yet');
+
+    await pressButton('Undo');
+
+    expect(await findChart('Phenylalanine chart, 1 result')).toBeOnTheScreen();
+  });
+});
