@@ -39,7 +39,7 @@ function AdherenceFigures({ adherence }: { adherence: Adherence }): ReactElement
       <Figure
         variant="display"
         value={t('adherence.percent', { percent })}
-        unit={t('adherence.summary', { takenCount, count: expectedCount })}
+        unit={t('adherence.summary', { expectedCount })}
       />
       <ProgressBar fraction={takenCount / expectedCount} tone="success" />
       <Row align="flex-start">

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, ListRow, SectionHeader } from '@/components/ui';
@@ -17,9 +17,11 @@ interface AsNeededCardProps {
   items: readonly AsNeededItem[];
   date: LocalDate;
   actions: DoseActions;
+  /** The day's doses. They go last, so that a new row moves no button under a second tap. */
+  children: ReactNode;
 }
 
-export function AsNeededCard({ items, date, actions }: AsNeededCardProps): ReactElement {
+export function AsNeededCard({ items, date, actions, children }: AsNeededCardProps): ReactElement {
   const { t } = useTranslation('medications');
   const { getTime } = useServices();
   const { formatDose, formatMoment } = useMedicationFormat();
@@ -64,6 +66,7 @@ export function AsNeededCard({ items, date, actions }: AsNeededCardProps): React
           />
         );
       })}
+      {children}
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Column, ListRow, Text } from '@/components/ui';
+import { Column, ListRow, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { LocalTime } from '@/types/dates';
 
@@ -55,15 +55,17 @@ export function ChecklistRow({
       aria-label={[timeText, name, details, alert?.text].filter(Boolean).join(', ')}
       title={name}
       subtitle={
-        <Text variant="caption" color="muted">
-          {!hasTimeColumn && <Text variant="captionStrong">{`${timeText} · `}</Text>}
-          {alert ? `${details} · ` : details}
+        <Row gap="none" canWrap>
+          <Text variant="caption" color="muted">
+            {!hasTimeColumn && <Text variant="captionStrong">{`${timeText} · `}</Text>}
+            {alert ? `${details} · ` : details}
+          </Text>
           {alert && (
             <Text variant="captionStrong" color={alert.tone}>
               {alert.text}
             </Text>
           )}
-        </Text>
+        </Row>
       }
       leading={hasTimeColumn && timeColumn}
       trailing={statusIcon}

@@ -49,7 +49,8 @@ export function DoseChecklist({
     now,
     initialSlots.length === 1 ? initialSlots[0] : undefined,
   );
-  const hasRows = slots.length + extraDoses.length > 0;
+  const isAsNeeded = (dose: MedDose): boolean =>
+    asNeededItems.some(({ history }) => history.medication.id === dose.medicationId);
 
   function renderExtraDose(dose: MedDose): ReactElement {
     const history = findHistory(histories, dose.medicationId);
@@ -59,7 +60,7 @@ export function DoseChecklist({
         key={dose.id}
         time={dose.localTime}
         name={history?.medication.name ?? dose.medicationName}
-        details={t('checklist.extra', {
+        details={t(isAsNeeded(dose) ? 'checklist.doseAndAuthor' : 'checklist.extra', {
           dose: formatDose(dose.amount, dose.unit),
           author: formatAuthor(dose),
         })}
@@ -83,15 +84,17 @@ export function DoseChecklist({
         />
       ),
     })),
-    ...extraDoses.map((dose) => ({
-      moment: { date: dose.localDate, time: dose.localTime },
-      element: renderExtraDose(dose),
-    })),
+    ...extraDoses
+      .filter((dose) => !isAsNeeded(dose))
+      .map((dose) => ({
+        moment: { date: dose.localDate, time: dose.localTime },
+        element: renderExtraDose(dose),
+      })),
   ].sort((a, b) => compareOccurrences(a.moment, b.moment));
 
   return (
     <>
-      {(hasRows || asNeededItems.length === 0) && (
+      {(rows.length > 0 || asNeededItems.length === 0) && (
         <Card isFlush>
           <SectionHeader
             title={t(isToday ? 'checklist.todayTitle' : 'checklist.title')}
@@ -99,7 +102,7 @@ export function DoseChecklist({
             placement="list"
           />
           {rows.map((row) => row.element)}
-          {!hasRows && (
+          {rows.length === 0 && (
             <ListRow
               title={t(isToday ? 'checklist.noneToday' : 'checklist.none')}
               titleVariant="body"
@@ -111,7 +114,9 @@ export function DoseChecklist({
         </Card>
       )}
       {asNeededItems.length > 0 && (
-        <AsNeededCard items={asNeededItems} date={date} actions={actions} />
+        <AsNeededCard items={asNeededItems} date={date} actions={actions}>
+          {extraDoses.filter(isAsNeeded).map(renderExtraDose)}
+        </AsNeededCard>
       )}
       {actions.overlays}
     </>

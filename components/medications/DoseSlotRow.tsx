@@ -37,7 +37,7 @@ export function DoseSlotRow({ slot, date, now, actions }: DoseSlotRowProps): Rea
   if (record) {
     const isFlagged = takenDoses.length > 1;
     const day = record.localDate === date ? '' : `${formatDate(record.localDate, 'weekday')} `;
-    const details = t(`checklist.${record.status}`, {
+    const details = t(record.status === 'taken' ? 'checklist.taken' : 'checklist.doseAndAuthor', {
       dose: formatDose(record.amount, record.unit),
       author: formatAuthor(record),
       time: day + formatTime(record.localTime),

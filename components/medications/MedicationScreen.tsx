@@ -45,7 +45,7 @@ export function MedicationScreen(): ReactElement {
   );
 
   return (
-    <SubScreen title={medication.name} profileName={displayName} headerRight={editButton}>
+    <SubScreen title={t('detail.title')} profileName={displayName} headerRight={editButton}>
       {status && <PrescriptionCard medication={medication} status={status} />}
       <AdherenceCard history={history} now={now} />
       <Card isFlush>

@@ -34,9 +34,10 @@ export function MedicationsPanel(): ReactElement {
     ({ prescriptions }) => getPrescriptionStatus(prescriptions, moment)?.phase === 'stopped',
   );
   const current = histories.filter((history) => !stopped.includes(history));
-  const hasSchedule = current.some(
-    ({ prescriptions }) => prescriptions.at(-1)?.schedule.kind !== 'as_needed',
+  const asNeeded = current.filter(
+    ({ prescriptions }) => prescriptions.at(-1)?.schedule.kind === 'as_needed',
   );
+  const scheduled = current.filter((history) => !asNeeded.includes(history));
   const renderCard = (history: MedicationHistory): ReactElement => (
     <MedicationCard key={history.medication.id} history={history} now={now} />
   );
@@ -44,7 +45,7 @@ export function MedicationsPanel(): ReactElement {
   return (
     <>
       <DoseChecklist histories={histories} date={moment.date} now={now} />
-      {medicationRemindersEnabled && hasSchedule && <ReminderPermissionBanner />}
+      {medicationRemindersEnabled && scheduled.length > 0 && <ReminderPermissionBanner />}
       <SectionHeader
         title={t('list.title')}
         trailing={
@@ -55,7 +56,7 @@ export function MedicationsPanel(): ReactElement {
           />
         }
       />
-      {current.map(renderCard)}
+      {[...scheduled, ...asNeeded].map(renderCard)}
       {stopped.length > 0 && <SectionHeader title={t('list.stopped')} />}
       {stopped.map(renderCard)}
       <Button

@@ -41,8 +41,13 @@ export function PrescriptionCard({ medication, status }: PrescriptionCardProps):
           size={56}
         />
         <Column gap="none" isFlexible>
-          <Text variant="figure">{formatDose(current.dose, current.unit)}</Text>
-          <Text color="muted">{formatSchedule(current.schedule)}</Text>
+          <Text role="heading" variant="title">
+            {medication.name}
+          </Text>
+          <Text color="muted">
+            <Text variant="bodyStrong">{formatDose(current.dose, current.unit)}</Text>
+            {` · ${formatSchedule(current.schedule)}`}
+          </Text>
         </Column>
       </Row>
       {phase !== 'active' && (

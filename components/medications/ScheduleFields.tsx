@@ -3,18 +3,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { ChoiceField, DateField, MultiChoiceField, NumberField, Row } from '@/components/ui';
+import { ChoiceField, DateField, NumberField, Row } from '@/components/ui';
 import { FREQUENCIES } from '@/domain/medications/medicationForm';
-import { WEEKDAYS } from '@/domain/medications/medicationFormatter';
 import { API_LIMITS } from '@/types/apiLimits';
 
 import { TimesField } from './TimesField';
 import type { MedicationForm } from './useMedicationForm';
-import { useMedicationFormat } from './useMedicationFormat';
+import { WeekdaysField } from './WeekdaysField';
 
 export function ScheduleFields({ form }: { form: MedicationForm }): ReactElement {
   const { t } = useTranslation('medications');
-  const { formatWeekday } = useMedicationFormat();
   const { control } = form;
   const frequency = useWatch({ control, name: 'schedule.frequency' });
 
@@ -26,14 +24,7 @@ export function ScheduleFields({ form }: { form: MedicationForm }): ReactElement
         label={t('form.frequency')}
         options={FREQUENCIES.map((value) => ({ value, label: t(`form.frequencies.${value}`) }))}
       />
-      {frequency === 'weekly' && (
-        <MultiChoiceField
-          control={control}
-          name="schedule.weekdays"
-          label={t('form.weekdays')}
-          options={WEEKDAYS.map((value) => ({ value, label: formatWeekday(value) }))}
-        />
-      )}
+      {frequency === 'weekly' && <WeekdaysField form={form} />}
       {frequency === 'interval' && (
         <Row align="flex-start" canWrap>
           <NumberField

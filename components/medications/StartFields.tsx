@@ -78,7 +78,9 @@ export function StartFields({ form, prescriptions }: StartFieldsProps): ReactEle
               ? t('form.previewToday', { times: formatList(todayTimes) })
               : t('form.previewNone')
           }
-          message={t('form.previewNext', { moment: formatMoment(next) })}
+          message={t(todayTimes.length > 0 ? 'form.previewThen' : 'form.previewNext', {
+            moment: formatMoment(next),
+          })}
         />
       )}
     </>
