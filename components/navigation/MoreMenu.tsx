@@ -26,7 +26,7 @@ export function MoreMenu({ onClose }: { onClose(): void }): ReactElement {
   const insets = useSafeAreaInsets();
 
   return (
-    <Overlay hasScrim={false} onDismiss={onClose}>
+    <Overlay onDismiss={onClose}>
       <Animated.View
         role="menu"
         aria-label={t('tabs.more')}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { ReminderManager } from '@/components/reminders/ReminderManager';
 import { AppThemeProvider } from '@/components/ui/AppThemeProvider';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -15,6 +16,7 @@ export function RootLayout(): ReactElement {
           <RootNavigator />
         </OverlayHost>
         <ToastHost />
+        <ReminderManager />
       </AppThemeProvider>
     </GestureHandlerRootView>
   );

@@ -15,13 +15,12 @@ const ROUTE_STATUSES: Record<string, readonly SessionStatus[]> = {
   join: ['needs_profile', 'ready'],
 };
 
-/** The names of the routes in app/ that `ROUTE_STATUSES` does not list. */
-function useUnlistedRouteNames(): string[] {
+/** The names of the routes in app/, which spares listing each one. */
+function useRouteNames(): string[] {
   const routes = useSitemap()?.children ?? [];
   return routes
     .filter((route) => !route.isInternal)
-    .map((route) => route.filename.replace(/(\/_layout)?\.tsx$/, ''))
-    .filter((name) => !(name in ROUTE_STATUSES));
+    .map((route) => route.filename.replace(/(\/_layout)?\.tsx$/, ''));
 }
 
 /** True for one render after the active profile is deleted or the user loses access to it. */
@@ -33,13 +32,15 @@ function useHasLostActiveProfile(): boolean {
 
 export function RootNavigator(): ReactElement {
   const { status } = useSession();
-  const unlistedRouteNames = useUnlistedRouteNames();
+  const routeNames = useRouteNames();
+  const listedRoutes = Object.entries(ROUTE_STATUSES).filter(([name]) => routeNames.includes(name));
+  const unlistedRouteNames = routeNames.filter((name) => !(name in ROUTE_STATUSES));
   // Another profile becomes active, and a form that stayed open would save to that one.
   const hasLostActiveProfile = useHasLostActiveProfile();
 
   return (
     <Stack screenOptions={{ headerShown: false }}>
-      {Object.entries(ROUTE_STATUSES).map(([name, statuses]) => (
+      {listedRoutes.map(([name, statuses]) => (
         <Stack.Protected key={name} guard={statuses.includes(status)}>
           <Stack.Screen name={name} />
         </Stack.Protected>

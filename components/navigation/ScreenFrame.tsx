@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
 import { useToastClearance } from '@/components/ui/overlayStore';
 import { SPACING } from '@/constants/theme';
@@ -29,22 +30,23 @@ export function ScreenFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isContentAtBottom = isScrollable && !footer;
   useToastClearance(footer ? footerHeight : SPACING.sm);
 
   return (
     <KeyboardSafeView style={styles.screen}>
       {header ?? <View style={{ height: insets.top }} />}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, contentStyle]}
+        <FormScrollView
+          bottomInset={isContentAtBottom ? insets.bottom : 0}
+          contentStyle={[styles.content, contentStyle]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.body, contentStyle]}>{children}</View>
       )}
-      <View style={{ paddingBottom: insets.bottom }}>
+      <View style={{ paddingBottom: isContentAtBottom ? 0 : insets.bottom }}>
         {footer ? (
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
@@ -61,7 +63,7 @@ export function ScreenFrame({
 const useStyles = createThemedStyles((colors) => ({
   screen: { backgroundColor: colors.page },
   body: { flex: 1 },
-  content: { flexGrow: 1, padding: SPACING.md, gap: SPACING.ms },
+  content: { padding: SPACING.md, gap: SPACING.ms },
   footer: {
     gap: SPACING.sm,
     paddingTop: SPACING.sm,

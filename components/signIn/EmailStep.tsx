@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { hasErrorCode } from '@/api/errors';
 import { ScreenFrame } from '@/components/navigation/ScreenFrame';
@@ -20,6 +20,9 @@ const FEATURES = [
   { key: 'team', icon: 'people-outline' },
 ] as const;
 
+/** A shorter window has no room for the feature list above the form. */
+const MIN_HEIGHT_FOR_FEATURES = 700;
+
 interface EmailStepProps {
   initialEmail: string;
   onSubmit(email: string): Promise<void>;
@@ -28,6 +31,7 @@ interface EmailStepProps {
 export function EmailStep({ initialEmail, onSubmit }: EmailStepProps): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const { expiredUser } = useSession();
+  const { height, fontScale } = useWindowDimensions();
   const getErrorMessage = useErrorMessage();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(emailFormSchema),
@@ -50,6 +54,7 @@ export function EmailStep({ initialEmail, onSubmit }: EmailStepProps): ReactElem
         name="email"
         label={t('signIn.email')}
         hint={t('signIn.emailHint')}
+        placeholder={t('signIn.emailPlaceholder')}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -72,9 +77,8 @@ export function EmailStep({ initialEmail, onSubmit }: EmailStepProps): ReactElem
           {t('signIn.tagline')}
         </Text>
       </Column>
-      {expiredUser ? (
-        <Banner message={t('signIn.expired')} />
-      ) : (
+      {expiredUser && <Banner message={t('signIn.expired')} />}
+      {!expiredUser && height / fontScale >= MIN_HEIGHT_FOR_FEATURES && (
         <Column gap="ms" style={styles.features}>
           {FEATURES.map(({ key, icon }) => (
             <Row key={key} gap="ms">

@@ -13,7 +13,6 @@ export const OVERLAY_DURATION_MS = 200;
 
 interface OverlayProps {
   onDismiss(): void;
-  hasScrim?: boolean;
   children: ReactNode;
 }
 
@@ -21,7 +20,7 @@ interface OverlayProps {
  * A modal layer that is open while it is mounted. It renders through a portal, since a native
  * modal would cover the toasts and iOS presents only one at a time.
  */
-export function Overlay({ onDismiss, hasScrim = true, children }: OverlayProps): ReactElement {
+export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   useHardwareBack(onDismiss);
   useEffect(() => registerOverlay(), []);
@@ -34,7 +33,7 @@ export function Overlay({ onDismiss, hasScrim = true, children }: OverlayProps):
         <Animated.View
           entering={FadeIn.duration(OVERLAY_DURATION_MS)}
           exiting={FadeOut.duration(OVERLAY_DURATION_MS)}
-          style={[StyleSheet.absoluteFill, hasScrim && { backgroundColor: colors.scrim }]}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
         >
           <Pressable
             testID="overlay-backdrop"

@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import Animated, { SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +7,7 @@ import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 
 import { DiscardDialog } from './DiscardGuard';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay, OVERLAY_DURATION_MS } from './Overlay';
 import { Column, Row } from './Stack';
@@ -66,9 +66,7 @@ export function Sheet({
             </Column>
             <IconButton icon="close" label={t('close')} variant="frosted" onPress={requestClose} />
           </Row>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
           {footer ? <Column style={styles.footer}>{footer}</Column> : null}
         </Animated.View>
       </Overlay>

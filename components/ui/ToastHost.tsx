@@ -17,6 +17,9 @@ import { useOverlayStore } from './overlayStore';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Keeps Undo from lying over an open sheet's main button. */
+const SHEET_FOOTER_HEIGHT = 76;
+
 function ToastCard(props: MessageComponentProps): ReactElement {
   const { t } = useTranslation();
   // FlashMessage passes on the object that `useToast` gave to `showMessage`.
@@ -50,7 +53,9 @@ function ToastCard(props: MessageComponentProps): ReactElement {
 /** Shows toasts above the focused screen's bottom controls and above the keyboard. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const clearance = useOverlayStore((state) => state.toastClearance);
+  const clearance = useOverlayStore((state) =>
+    state.overlayCount > 0 ? SHEET_FOOTER_HEIGHT : state.toastClearance,
+  );
   const isMotionReduced = useReducedMotion();
 
   return (

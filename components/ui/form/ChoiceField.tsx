@@ -28,7 +28,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
   const { field, error } = useFormField({ control, name, errorValues, dependentField });
   const Control = CONTROLS[variant];
   return (
-    <Field {...frameProps} error={error}>
+    <Field {...frameProps} error={error} focusRef={field.ref}>
       <Control
         label={frameProps.label}
         options={options}
@@ -48,7 +48,7 @@ export function MultiChoiceField<Values extends FieldValues, Output>({
 }: ChoiceFieldProps<Values, Output>): ReactElement {
   const { field, error } = useFormField({ control, name, errorValues });
   return (
-    <Field {...frameProps} error={error}>
+    <Field {...frameProps} error={error} focusRef={field.ref}>
       <MultiChipGroup
         label={frameProps.label}
         options={options}

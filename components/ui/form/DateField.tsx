@@ -8,7 +8,12 @@ import type { LocalDate } from '@/types/dates';
 import { toLocalDate } from '@/utils/dates';
 
 import { DatePickerDialog } from '../DatePickerDialog';
-import { type FieldFrameProps, type FormFieldProps, useFormField } from './Field';
+import {
+  type FieldFocusProps,
+  type FieldFrameProps,
+  type FormFieldProps,
+  useFormField,
+} from './Field';
 import { PickerBox } from './PickerBox';
 
 interface DateBounds {
@@ -16,7 +21,7 @@ interface DateBounds {
   maximumDate?: LocalDate;
 }
 
-interface DateBoxProps extends FieldFrameProps, DateBounds {
+interface DateBoxProps extends FieldFrameProps, FieldFocusProps, DateBounds {
   value: LocalDate | null;
   error?: string;
   onChange(value: LocalDate): void;
@@ -73,6 +78,7 @@ export function DateField<Values extends FieldValues, Output>({
       {...boxProps}
       value={field.value}
       error={error}
+      focusRef={field.ref}
       onChange={field.onChange}
       onClear={isClearable ? () => field.onChange(null) : undefined}
     />

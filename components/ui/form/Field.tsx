@@ -1,4 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import {
   type Control,
   type FieldPath,
@@ -7,19 +14,25 @@ import {
   type UseControllerReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 
+import { ScrollToViewContext } from '../FormScrollView';
 import { Icon } from '../Icon';
-import { Column, Row } from '../Stack';
+import { Row } from '../Stack';
 import { Text } from '../Text';
 
 export interface FieldFrameProps {
   label: string;
   hint?: string;
   style?: StyleProp<ViewStyle>;
+}
+
+export interface FieldFocusProps {
+  /** Takes `field.ref`, so that a failed submit scrolls to a control that has no text input. */
+  focusRef?: Ref<{ focus(): void }>;
 }
 
 export interface FormFieldProps<Values extends FieldValues, Output> extends FieldFrameProps {
@@ -58,7 +71,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   return (
     <Row role="alert" aria-live="polite" accessible gap="xs" align="flex-start">
       <Icon name="alert-circle" size={16} color="danger" />
-      <Text variant="caption" weight="semibold" color="danger" style={{ flex: 1 }}>
+      <Text variant="caption" weight="semibold" color="danger" style={styles.message}>
         {message}
       </Text>
     </Row>
@@ -71,10 +84,23 @@ export function Field({
   hint,
   error,
   style,
+  focusRef,
   children,
-}: FieldFrameProps & { error?: string; children: ReactNode }): ReactElement {
+}: FieldFrameProps & FieldFocusProps & { error?: string; children: ReactNode }): ReactElement {
+  const viewRef = useRef<View>(null);
+  const scrollToView = use(ScrollToViewContext);
+  useImperativeHandle(
+    focusRef,
+    () => ({
+      focus() {
+        if (viewRef.current) scrollToView?.(viewRef.current);
+      },
+    }),
+    [scrollToView],
+  );
+
   return (
-    <Column gap="xs" style={style}>
+    <View ref={viewRef} collapsable={false} style={[styles.field, style]}>
       <Text aria-hidden variant="label" color="muted">
         {label}
       </Text>
@@ -85,9 +111,14 @@ export function Field({
           {hint}
         </Text>
       ) : null}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  message: { flex: 1 },
+});
 
 export const useFieldStyles = createThemedStyles((colors) => ({
   box: {

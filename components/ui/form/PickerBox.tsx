@@ -8,9 +8,9 @@ import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { Field, type FieldFrameProps, useFieldStyles } from './Field';
+import { Field, type FieldFocusProps, type FieldFrameProps, useFieldStyles } from './Field';
 
-interface PickerBoxProps extends FieldFrameProps {
+interface PickerBoxProps extends FieldFrameProps, FieldFocusProps {
   icon: IconName;
   text: string | null;
   placeholder: string;

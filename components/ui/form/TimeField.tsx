@@ -7,13 +7,18 @@ import { useFormat } from '@/hooks/useFormat';
 import type { LocalTime } from '@/types/dates';
 import { toLocalTime, toWallClockDate } from '@/utils/dates';
 
-import { type FieldFrameProps, type FormFieldProps, useFormField } from './Field';
+import {
+  type FieldFocusProps,
+  type FieldFrameProps,
+  type FormFieldProps,
+  useFormField,
+} from './Field';
 import { PickerBox } from './PickerBox';
 
 /** A date without a daylight-saving change, so that every time of day can be picked. */
 const PICKER_DATE = '2024-01-10';
 
-interface TimeBoxProps extends FieldFrameProps {
+interface TimeBoxProps extends FieldFrameProps, FieldFocusProps {
   value: LocalTime | null;
   error?: string;
   onChange(value: LocalTime): void;
@@ -59,5 +64,13 @@ export function TimeField<Values extends FieldValues, Output>({
   ...boxProps
 }: FormFieldProps<Values, Output> & Pick<TimeBoxProps, 'onClear'>): ReactElement {
   const { field, error } = useFormField({ control, name, errorValues });
-  return <TimeBox {...boxProps} value={field.value} error={error} onChange={field.onChange} />;
+  return (
+    <TimeBox
+      {...boxProps}
+      value={field.value}
+      error={error}
+      focusRef={field.ref}
+      onChange={field.onChange}
+    />
+  );
 }
