@@ -3,35 +3,37 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { openFoodEditor } from '@/components/foodSearch/foodSearchRoutes';
 import { Card, Icon, ListRow, SwitchRow } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { MealSlot } from '@/domain/nutrition/portions';
-import type { Food } from '@/types/food';
+import { useRecord } from '@/hooks/useRecords';
 
 import { useFoodMarker } from './useFoodMarker';
 import type { SnapshotDraft } from './useSnapshotDraft';
 
+const LINK_ROW_PROPS = { hasChevron: true, hasDivider: true, isTransparent: true };
+
 interface FoodOptionsProps {
   foodId: string;
-  source: Food['source'] | undefined;
+  /** A copy leads to a new entry, so an entry being edited does not offer it. */
+  canCopy: boolean;
   draft: SnapshotDraft;
   slot: MealSlot;
 }
 
-export function FoodOptions({ foodId, source, draft, slot }: FoodOptionsProps): ReactElement {
+export function FoodOptions({ foodId, canCopy, draft, slot }: FoodOptionsProps): ReactElement {
   const { t } = useTranslation('food');
   const [, setIsUncounted] = useFoodMarker('uncounted_food', foodId);
-  const isCustom = source === 'custom';
+  const customFood = useRecord('custom_food', foodId);
 
   async function changeCounting(isUncounted: boolean): Promise<void> {
     if (await setIsUncounted(isUncounted)) draft.setIsCounted(!isUncounted);
   }
 
-  function openFoodForm(): void {
-    const params = isCustom
-      ? { id: foodId }
-      : { copyFrom: foodId, meal: slot.meal, date: slot.localDate };
-    router.push({ pathname: '/food/custom', params });
+  function openCopyForm(): void {
+    const params = { copyFrom: foodId, meal: slot.meal, date: slot.localDate };
+    router.navigate({ pathname: '/food/custom', params });
   }
 
   return (
@@ -44,15 +46,21 @@ export function FoodOptions({ foodId, source, draft, slot }: FoodOptionsProps): 
           onChange={changeCounting}
         />
       </View>
-      {source && (
+      {customFood && (
         <ListRow
-          title={t(isCustom ? 'options.edit' : 'options.copy')}
-          subtitle={isCustom ? t('options.editHint') : undefined}
-          leading={<Icon name={isCustom ? 'create-outline' : 'copy-outline'} color="accent" />}
-          hasChevron
-          hasDivider
-          isTransparent
-          onPress={openFoodForm}
+          {...LINK_ROW_PROPS}
+          title={t('options.edit')}
+          subtitle={t('options.editHint')}
+          leading={<Icon name="create-outline" color="accent" />}
+          onPress={() => openFoodEditor(customFood)}
+        />
+      )}
+      {canCopy && (
+        <ListRow
+          {...LINK_ROW_PROPS}
+          title={t('options.copy')}
+          leading={<Icon name="copy-outline" color="accent" />}
+          onPress={openCopyForm}
         />
       )}
     </Card>

@@ -11,6 +11,7 @@ import type { PortionFormOutput } from '@/domain/nutrition/portionForm';
 import type { MealSlot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
+import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useSelectedDate, useToday } from '@/hooks/useToday';
 import type { Food } from '@/types/food';
@@ -37,6 +38,7 @@ interface PortionEditorProps {
 export function PortionEditor({ portion, slot, food, log }: PortionEditorProps): ReactElement {
   const { t } = useTranslation(['food', 'nutrition']);
   const profile = useActiveProfile();
+  const { formatDate } = useFormat();
   const today = useToday();
   const [, selectDate] = useSelectedDate();
   const logger = useFoodLogger();
@@ -73,7 +75,11 @@ export function PortionEditor({ portion, slot, food, log }: PortionEditorProps):
   return (
     <SubScreen
       title={t(log ? 'editTitle' : 'title')}
-      profileName={profile.displayName}
+      profileName={
+        localDate === today
+          ? profile.displayName
+          : `${profile.displayName} · ${formatDate(localDate, 'weekdayShort')}`
+      }
       headerRight={food && <FavoriteButton foodId={foodId} />}
       footer={
         <>
@@ -111,7 +117,12 @@ export function PortionEditor({ portion, slot, food, log }: PortionEditorProps):
         </Card>
       )}
       <DateField control={form.control} name="localDate" label={t('date')} maximumDate={today} />
-      <FoodOptions foodId={foodId} source={food?.source} draft={draft} slot={{ meal, localDate }} />
+      <FoodOptions
+        foodId={foodId}
+        canCopy={!log && food?.source === 'library'}
+        draft={draft}
+        slot={{ meal, localDate }}
+      />
       {log && (
         <Button
           variant="secondary"

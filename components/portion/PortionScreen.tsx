@@ -4,20 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
 import { EmptyState } from '@/components/ui';
-import { isMeal } from '@/constants/nutrients';
-import { useServices } from '@/context/ServicesContext';
 import { OUNCE, type PortionAmount, toPortionAmount } from '@/domain/nutrition/portionForm';
-import { createSnapshot, getDefaultMeal } from '@/domain/nutrition/portions';
+import { createSnapshot } from '@/domain/nutrition/portions';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
+import { useMealSlotParams } from '@/hooks/useMealSlotParams';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useRecord } from '@/hooks/useRecords';
-import { useSelectedDate, useToday } from '@/hooks/useToday';
 import type { Food } from '@/types/food';
-import { isLocalDate, toLocalTime } from '@/utils/dates';
 
 import { PortionEditor } from './PortionEditor';
-
-type PortionParams = Partial<Record<'foodId' | 'logId' | 'meal' | 'date', string>>;
 
 const DEFAULT_GRAMS = 100;
 
@@ -30,11 +25,9 @@ function getInitialAmount(food: Food, prefersOunces: boolean): PortionAmount {
 
 export function PortionScreen(): ReactElement {
   const { t } = useTranslation('food');
-  const { foodId, logId, meal, date } = useLocalSearchParams<PortionParams>();
-  const { getTime } = useServices();
+  const { foodId, logId } = useLocalSearchParams<{ foodId?: string; logId?: string }>();
   const { weightUnit } = usePreferences();
-  const today = useToday();
-  const [selectedDate] = useSelectedDate();
+  const slot = useMealSlotParams();
   const lookup = useFoodLookup();
   const log = useRecord('food_log', logId);
   const food = lookup.getFood(log?.foodId ?? foodId ?? '');
@@ -51,10 +44,7 @@ export function PortionScreen(): ReactElement {
           foodId: food.id,
           snapshot: createSnapshot(food, lookup.isCounted(food.id)),
         }}
-        slot={{
-          meal: isMeal(meal) ? meal : getDefaultMeal(toLocalTime(getTime())),
-          localDate: isLocalDate(date) && date <= today ? date : selectedDate,
-        }}
+        slot={slot}
       />
     );
   }

@@ -6,7 +6,12 @@ import {
   getCountedTotal,
   getUncountedTotal,
 } from '@/domain/nutrition/contribution';
-import { createSnapshot, getDefaultMeal, setSnapshotValue } from '@/domain/nutrition/portions';
+import {
+  createSnapshot,
+  getDefaultMeal,
+  renewSnapshot,
+  setSnapshotValue,
+} from '@/domain/nutrition/portions';
 
 const LIMIT = { kind: 'limit', includesFormula: false };
 const GOAL = { kind: 'goal', includesFormula: false };
@@ -146,4 +151,13 @@ test.each([
   ['22:00', 'snack'],
 ])('the default meal at %s is %s', (time, expected) => {
   expect(getDefaultMeal(time)).toBe(expected);
+});
+
+test.each([
+  ['takes the current value', createFood({ phe: 90 }), 90],
+  ['keeps a typed value that the food still lacks', createFood({ phe: null }), 30],
+  ['keeps the values of a deleted food', undefined, 30],
+])('a renewed snapshot %s', (_, currentFood, expected) => {
+  const previous = createSnapshot(createFood({ phe: 30 }), true);
+  expect(renewSnapshot(previous, currentFood, true).per100g.phe).toBe(expected);
 });

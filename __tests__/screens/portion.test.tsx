@@ -1,0 +1,172 @@
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { DeviceEventEmitter } from 'react-native';
+
+import {
+  createCustomFoodEdit,
+  createFood,
+  CUSTOM_FOOD_ID,
+} from '@/__tests__/support/nutritionFixtures';
+import { renderApp } from '@/__tests__/support/renderApp';
+import { createFoodLogEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
+
+/** 87 mg of phenylalanine per 100 g. */
+const POTATO = '11363';
+const DIET_COLA = '14416';
+
+async function openPortion(foodId = POTATO, records = []) {
+  const app = await renderApp(`/food/portion?foodId=${foodId}&meal=dinner`, { records });
+  await screen.findByLabelText('Amount');
+  return app;
+}
+
+function typeAmount(text) {
+  fireEvent.changeText(screen.getByLabelText('Amount'), text);
+}
+
+async function pressControl(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+async function savePortion(app, buttonName = 'Add to Dinner') {
+  await pressControl(buttonName);
+  await screen.findByRole('button', { name: 'Undo' });
+  return app.listRecords('food_log');
+}
+
+test('a decimal comma is kept', async () => {
+  const app = await openPortion();
+
+  typeAmount('1,5');
+
+  expect(await savePortion(app)).toMatchObject([{ grams: 1.5, meal: 'dinner' }]);
+});
+
+test('an invalid amount gets a message and stays in the field', async () => {
+  const app = await openPortion();
+
+  typeAmount('12abc');
+  await pressControl('Add to Dinner');
+
+  expect(await screen.findByText(/^Enter a number/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12abc');
+  expect(app.listRecords('food_log')).toEqual([]);
+});
+
+test('a double tap logs one entry', async () => {
+  const app = await openPortion();
+
+  const button = screen.getByRole('button', { name: 'Add to Dinner' });
+  fireEvent.press(button);
+  fireEvent.press(button);
+
+  await screen.findByRole('button', { name: 'Undo' });
+  expect(app.listRecords('food_log')).toHaveLength(1);
+});
+
+test('"All that fits" uses up the limit without passing it', async () => {
+  await openPortion();
+
+  await pressControl('All that fits · 344 g');
+
+  expect(await screen.findByText('299 of 300 mg today')).toBeOnTheScreen();
+});
+
+test('going over warns and still logs', async () => {
+  const app = await openPortion();
+
+  typeAmount('350');
+
+  expect(
+    await screen.findByText(/^This goes over a limit: phenylalanine by 5 mg/),
+  ).toBeOnTheScreen();
+  expect(await savePortion(app)).toHaveLength(1);
+});
+
+test('the preview stays in sight above the keyboard', async () => {
+  await openPortion();
+
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 300 } }),
+  );
+  expect(screen.getAllByText('213 mg left after this')).toHaveLength(2);
+
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(screen.getAllByText('213 mg left after this')).toHaveLength(1);
+});
+
+test('leftovers are subtracted from a serving', async () => {
+  const app = await openPortion();
+
+  await pressControl('1 potato · 156 g', 'radio');
+  await pressControl('Subtract leftovers', 'checkbox');
+  fireEvent.changeText(screen.getByLabelText('Leftovers'), '56');
+
+  expect(await savePortion(app)).toMatchObject([{ grams: 100, serving: null }]);
+});
+
+test('an own serving is saved and selected', async () => {
+  const app = await openPortion();
+
+  await pressControl('My serving');
+  fireEvent.changeText(await screen.findByLabelText('Serving name'), 'Blue bowl');
+  fireEvent.changeText(screen.getByLabelText('Weight'), '45');
+  await pressControl('Save serving');
+
+  expect(
+    await screen.findByRole('radio', { name: 'Blue bowl · 45 g', checked: true }),
+  ).toBeOnTheScreen();
+  expect(app.listRecords('custom_serving')).toMatchObject([{ foodId: POTATO, grams: 45 }]);
+});
+
+test('an uncounted food stays out of the limit', async () => {
+  const app = await openPortion();
+
+  await pressControl('My clinic doesn’t count this', 'switch');
+  await screen.findByText('0 of 300 mg today');
+
+  expect(await savePortion(app)).toMatchObject([{ snapshot: { isCounted: false } }]);
+  expect(app.listRecords('uncounted_food')).toMatchObject([{ foodId: POTATO }]);
+});
+
+test('the star marks a favorite', async () => {
+  const app = await openPortion();
+
+  await pressControl('Add to favorites');
+
+  await waitFor(() => expect(app.listRecords('favorite_food')).toMatchObject([{ foodId: POTATO }]));
+});
+
+test('aspartame warns, and an unknown value offers no "All that fits"', async () => {
+  await openPortion(DIET_COLA);
+
+  expect(screen.getByText('Contains aspartame')).toBeOnTheScreen();
+  expect(screen.queryByText(/All that fits/)).toBeNull();
+});
+
+test('an edit rescales the snapshot and can move the entry', async () => {
+  const logId = '0d6f3c1a-8b2e-4f57-9c34-a1e5b7d92f60';
+  const loggedFood = { ...createFood({ phe: 60, protein: 2 }), id: CUSTOM_FOOD_ID };
+  const app = await renderApp(`/food/portion?logId=${logId}`, {
+    records: [
+      createCustomFoodEdit(createFood({ phe: 90, protein: 2 })),
+      { ...createFoodLogEdit(loggedFood, 100), id: logId },
+    ],
+  });
+
+  fireEvent.changeText(await screen.findByLabelText('Amount'), '50');
+  await screen.findByText('30 of 300 mg today');
+  await pressControl('Snack', 'radio');
+  await pressControl(/^Date, /);
+  fireEvent.changeText(await screen.findByLabelText('YYYY-MM-DD'), getDateDaysAgo(1));
+  await pressControl('OK');
+
+  expect(await savePortion(app, 'Save changes')).toMatchObject([
+    { id: logId, grams: 50, meal: 'snack', localDate: getDateDaysAgo(1) },
+  ]);
+});
+
+test('a link to a deleted food says so', async () => {
+  await renderApp(`/food/portion?foodId=${CUSTOM_FOOD_ID}`);
+
+  expect(await screen.findByText('This food is no longer available')).toBeOnTheScreen();
+});
