@@ -18,7 +18,7 @@ const TABS = [
   { routeName: 'discover', labelKey: 'tabs.discover', icon: 'compass' },
 ] as const;
 
-/** Android's blur needs a target view and is costly, so its pill is almost opaque. */
+/** Android's blur needs a target view and is costly, so its pill is opaque. */
 const HAS_BLUR = Platform.OS === 'ios';
 const NARROW_WINDOW_WIDTH = 360;
 
@@ -84,6 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.full,
     borderWidth: 1,
     borderColor: colors.line,
-    backgroundColor: applyOpacity(colors.frosted, HAS_BLUR ? 0.7 : 0.98),
+    backgroundColor: HAS_BLUR ? applyOpacity(colors.frosted, 0.7) : colors.frosted,
   },
 }));

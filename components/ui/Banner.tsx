@@ -49,14 +49,7 @@ export function Banner({
             {message}
           </Text>
         </Column>
-        {action && (
-          <Button
-            {...action}
-            variant="secondary"
-            size="small"
-            tone={tone === 'danger' ? 'danger' : 'accent'}
-          />
-        )}
+        {action && <Button {...action} variant="secondary" size="small" tone={tone} />}
       </Column>
     </Row>
   );

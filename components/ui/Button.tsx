@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { type Colors, RADIUS, SPACING } from '@/constants/theme';
+import { type Colors, RADIUS, SPACING, type Tone } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
 import { Icon, type IconName } from './Icon';
@@ -9,24 +9,24 @@ import { getForegroundColor, Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 type ButtonVariant = 'primary' | 'tinted' | 'secondary' | 'text';
-type ButtonTone = 'accent' | 'danger';
 
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;
   onPress(): unknown;
   variant?: ButtonVariant;
-  tone?: ButtonTone;
+  tone?: Tone;
   /** `small` is a capsule as wide as its label. */
   size?: 'large' | 'small';
   icon?: IconName;
   isLoading?: boolean;
 }
 
-function getFaceColors(colors: Colors, variant: ButtonVariant, tone: ButtonTone): ViewStyle {
-  const { fill, tint } = colors[tone];
+function getFaceColors(colors: Colors, variant: ButtonVariant, tone: Tone): ViewStyle {
+  // `fill` is too light to carry a label in some tones.
+  const { text: solid, tint } = colors[tone];
   return {
-    primary: { backgroundColor: fill, borderColor: fill },
-    tinted: { backgroundColor: tint, borderColor: fill },
+    primary: { backgroundColor: solid, borderColor: solid },
+    tinted: { backgroundColor: tint, borderColor: solid },
     secondary: { backgroundColor: colors.surface, borderColor: colors.line },
     text: { borderColor: 'transparent' },
   }[variant];
