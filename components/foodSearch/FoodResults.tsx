@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -24,8 +24,7 @@ interface FoodResultsProps extends Pick<FoodResultRowProps, 'date' | 'onSelect'>
 export function FoodResults(props: FoodResultsProps): ReactElement {
   const { searchFoods, filters, date, onSelect, onClearFilters, onCreate } = props;
   const { t } = useTranslation('search');
-  // The field shows each letter at once, and the rows follow.
-  const query = useDeferredValue(props.query).trim();
+  const query = props.query.trim();
   const { foods, isApproximate } = useMemo(
     () => searchFoods(query, { filters }),
     [searchFoods, query, filters],

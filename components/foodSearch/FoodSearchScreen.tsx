@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SubScreen } from '@/components/navigation';
 import { RemainingBadge } from '@/components/nutrition/RemainingBadge';
-import { IconButton, Row, UnderlineTabs } from '@/components/ui';
+import { Banner, IconButton, Row, UnderlineTabs } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import { hasActiveFilter, NO_FILTERS } from '@/domain/foodSearch/foodFilters';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFormat } from '@/hooks/useFormat';
@@ -80,13 +81,11 @@ export function FoodSearchScreen(): ReactElement {
     );
   }
 
-  const date = formatDate(slot.localDate, 'weekdayMedium');
+  const date = formatDate(slot.localDate, 'long');
   return (
     <SubScreen
       title={t('title', { meal: t(`nutrition:meals.${slot.meal}`) })}
-      profileName={
-        slot.localDate === today ? displayName : t('profileOnDate', { name: displayName, date })
-      }
+      profileName={displayName}
       headerRight={
         primaryStatus && (
           <Row>
@@ -122,8 +121,17 @@ export function FoodSearchScreen(): ReactElement {
         />
       }
     >
+      {slot.localDate !== today && (
+        <View style={styles.notice}>
+          <Banner icon="calendar-outline" message={t('pastDay', { date })} />
+        </View>
+      )}
       {renderList()}
       {isCreating && <CreateFoodSheet onSelect={createFood} onClose={() => setIsCreating(false)} />}
     </SubScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.md },
+});

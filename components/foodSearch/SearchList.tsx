@@ -1,30 +1,34 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
-import { Keyboard } from 'react-native';
+import { FlatList, type FlatListProps, Keyboard } from 'react-native';
 
-interface SearchListProps<Item> extends FlashListProps<Item> {
+/** In screen heights. Every letter replaces the rows, so few are rendered ahead. */
+const WINDOW_SIZE = 3;
+
+interface SearchListProps<Item> extends FlatListProps<Item> {
   /** The list scrolls to the top whenever this value changes. */
-  scrollResetKey?: unknown;
+  scrollResetKey?: string;
 }
 
-/** A virtualized list whose rows take the first tap while the keyboard is open. */
+/**
+ * A virtualized list whose rows take the first tap while the keyboard is open. It is not a
+ * FlashList, whose version 2.0.2 throws when a row reports its layout after the data has shrunk.
+ */
 export function SearchList<Item>({
   scrollResetKey,
   ...listProps
 }: SearchListProps<Item>): ReactElement {
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<FlatList<Item>>(null);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
   return (
-    <FlashList
+    <FlatList
       {...listProps}
       ref={listRef}
+      windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
-      // Anchoring a row would hide the better results that the next letter puts above it.
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   );
 }

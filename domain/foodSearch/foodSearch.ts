@@ -4,8 +4,8 @@ import type { Food } from '@/types/food';
 
 import { type FoodFilters, hasActiveFilter, matchesFilters, NO_FILTERS } from './foodFilters';
 import { loadLibrarySearchData } from './librarySearchData';
-import { type Interpretation, interpretQuery, type Lexicon } from './queryParser';
-import { listShorterQueries, splitQuery } from './queryWords';
+import { type Interpretation, interpretLoosely, interpretQuery, type Lexicon } from './queryParser';
+import { splitQuery } from './queryWords';
 import { createScorer, type MatchVisitor } from './scoring';
 import { createSearchIndex } from './searchIndex';
 import { createTopScores } from './topScores';
@@ -124,9 +124,6 @@ export function createFoodSearch({ customFoods, useCounts }: SearchProfile): Foo
     const foods = findFoods(interpretQuery(words, lexicon), scope);
     if (foods.length > 0) return { foods, isApproximate: false };
 
-    const interpretations = listShorterQueries(words).flatMap((shorterWords) =>
-      interpretQuery(shorterWords, lexicon),
-    );
-    return { foods: findFoods(interpretations, scope), isApproximate: true };
+    return { foods: findFoods(interpretLoosely(words, lexicon), scope), isApproximate: true };
   };
 }

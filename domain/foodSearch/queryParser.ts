@@ -15,6 +15,15 @@ const MINIMUM_SYNONYM_PREFIX_LENGTH = 4;
 /** A word starts a synonym only through one of its best matches. */
 const MINIMUM_RELATIVE_QUALITY = 0.8;
 const MINIMUM_COMPOUND_PART_LENGTH = 3;
+/** "pineapple" is a word of its own, so "pine apple" is the weaker reading. */
+const SPLIT_WORD_QUALITY = 0.8;
+/** Words that USDA often leaves out: its apples are not "green", nor its pasta "white". */
+const OPTIONAL_MODIFIER =
+  /^(plain|regular|normal|natural|homemade|ripe|sea|white|red|green|yellow|baked|boiled|roasted|sliced|chopped|diced|grated|mashed)$/;
+/** A reading that leaves out a word ranks below good matches of every word. */
+const OMISSION_QUALITY = 0.5;
+/** A food that lacks one of these words may be unsafe in place of the one that was asked for. */
+const DIETARY_WORD = /^(pku|phe|free|gluten|diet|zero|formula|vegan|dairy)$/;
 
 export interface Synonym {
   /** The terms that people type. */
@@ -49,6 +58,12 @@ function createInterpretation(terms: readonly string[], quality: number): Interp
   return terms.map((term) => new Map([[term, quality]]));
 }
 
+function scaleQuality(interpretation: Interpretation, factor: number): Interpretation {
+  return interpretation.map(
+    (matches) => new Map([...matches].map(([term, quality]) => [term, quality * factor])),
+  );
+}
+
 /** Splits "icecream" into "ice" and "cream". */
 function splitCompound(word: string, { vocabularies }: Lexicon): string[] | undefined {
   const lastIndex = word.length - MINIMUM_COMPOUND_PART_LENGTH;
@@ -80,7 +95,7 @@ function readSynonyms(words: QueryWord[], lexicon: Lexicon): Reading[] {
   return readings.sort((left, right) => right.wordCount - left.wordCount);
 }
 
-/** Lists the ways to read the start of `words`: as typed, as a compound, or as a synonym. */
+/** Lists the ways to read the start of `words`: as typed, as a compound, as a synonym, or shortened. */
 function listReadings(words: QueryWord[], lexicon: Lexicon): Reading[] {
   const [word, nextWord] = words;
   if (!word) return [];
@@ -93,11 +108,17 @@ function listReadings(words: QueryWord[], lexicon: Lexicon): Reading[] {
   }
   const parts = splitCompound(word.text, lexicon);
   if (parts) {
-    // "pineapple" is a word of its own, so "pine apple" is the weaker reading.
-    const quality = hasWord(lexicon.vocabularies, word.text) ? 0.8 : EXACT_QUALITY;
+    const quality = hasWord(lexicon.vocabularies, word.text) ? SPLIT_WORD_QUALITY : EXACT_QUALITY;
     readings.push({ wordCount: 1, interpretation: createInterpretation(parts, quality) });
   }
-  return [...readings, ...readSynonyms(words, lexicon)];
+  readings.push(...readSynonyms(words, lexicon));
+  if (nextWord && OPTIONAL_MODIFIER.test(word.text)) {
+    readings.push({
+      wordCount: 2,
+      interpretation: scaleQuality([nextWord.matches], OMISSION_QUALITY),
+    });
+  }
+  return readings;
 }
 
 function combineReadings(words: QueryWord[], lexicon: Lexicon): Interpretation[] {
@@ -124,4 +145,17 @@ export function interpretQuery(words: readonly string[], lexicon: Lexicon): Inte
     };
   });
   return combineReadings(queryWords, lexicon);
+}
+
+/**
+ * Lists the readings with one word left out, for a query that no food matches in full. The last
+ * word usually names the food, so "strawberry jam" is closer to jam than to strawberries.
+ */
+export function interpretLoosely(words: readonly string[], lexicon: Lexicon): Interpretation[] {
+  if (words.length < 2 || words.some((word) => DIETARY_WORD.test(word))) return [];
+  return words.flatMap((_, omittedIndex) => {
+    const otherWords = words.filter((_word, index) => index !== omittedIndex);
+    const factor = omittedIndex === words.length - 1 ? OMISSION_QUALITY : 1;
+    return interpretQuery(otherWords, lexicon).map((reading) => scaleQuality(reading, factor));
+  });
 }

@@ -45,7 +45,7 @@ function removeParentheses(segment: string): string {
 
 function findMeatCut(details: string[]): string | undefined {
   const candidates = details.filter(
-    (detail) => !/^(separable|composite|with|trimmed)/.test(detail),
+    (detail) => !/^(lean|separable|composite|with|trimmed)/.test(detail),
   );
   return (
     candidates.find((detail) => /^ground$/i.test(detail)) ??

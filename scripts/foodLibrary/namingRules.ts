@@ -6,12 +6,16 @@ function createAlternation(alternatives: string): RegExp {
 
 /** Applied to the whole name, in order, for families that the general rules would misname. */
 export const REWRITES: [RegExp, string][] = [
-  [
-    /\s*\((includes foods for USDA|may (have been previously frozen|contain additives))[^)]*\)/gi,
-    '',
-  ],
+  [/\s*\((includes? |may (have been previously frozen|contain additives))[^)]*\)/gi, ''],
   [/, Product Code.*$|, analyzed .*$/i, ''],
   [/; /g, ', '],
+  [/, without added ascorbic acid|, all areas/, ''],
+  [/separable lean/, 'lean'],
+  [
+    /\bcooked, (?=boiled|roasted|baked|broiled|braised|grilled|fried|pan-|stewed|simmered|steamed|scrambled|poached|hard-boiled)/,
+    '',
+  ],
+  [/boiled, drained/, 'boiled'],
   [/^USDA Commodity (?!Food)/, 'USDA Commodity, '],
   [/KASHI U$/, 'U cereal'],
   [/^Cheese, pasteurized process, (\w+)/, 'Cheese, $1, pasteurized process'],
@@ -43,6 +47,8 @@ export const REWRITES: [RegExp, string][] = [
   [/^Syrups, table blends, pancake/, 'Pancake syrup, table blend'],
   [/^Wheat flour, white \(industrial\)/, 'Wheat flour, industrial, white'],
   [/^Wheat flour, white/, 'Wheat flour, (white)'],
+  [/^Jams( and|,) preserves/, 'Jam, preserves'],
+  [/^Jellies/, 'Jelly'],
   [/^Catsup/, 'Ketchup'],
   [/^Egg, whole/, 'Egg, (whole)'],
   [/^Egg, (white|yolk)/, 'Egg $1'],
@@ -154,7 +160,7 @@ export const MEAT_PRIMAL =
 
 /** Segments that give a state or a grade, so that they cannot precede the head. */
 export const STATE_SEGMENT =
-  /^(raw|cooked|dry|dried|fresh|frozen|canned|fluid|prepared|unprepared|ready|regular|all |with|without|made|from|for|not?\b|in |low |industrial|commercial|home|restaurant|pasteurized|dehydrated|mature|immature|liquid|solids|bottled|instant|edible|enriched|unenriched|NFS|original|plain|mixed|imitation|stock|broth|\(|\d)|\b(type|flavors?|than|or)\b/i;
+  /^(raw|cooked|boiled|roasted|broiled|grilled|stewed|steamed|dry|dried|fresh|frozen|canned|fluid|prepared|unprepared|ready|regular|all |with|without|made|from|for|not?\b|in |low |industrial|commercial|home|restaurant|pasteurized|dehydrated|mature|immature|liquid|solids|bottled|instant|edible|enriched|unenriched|NFS|original|plain|mixed|imitation|stock|broth|\(|\d)|\b(type|flavors?|than|or)\b/i;
 
 /** Segments that tell a reader nothing. */
 export const FILLER_SEGMENT = createAlternation(

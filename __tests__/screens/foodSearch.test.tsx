@@ -1,0 +1,183 @@
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+
+import {
+  createCustomFoodEdit,
+  createFood,
+  CUSTOM_FOOD_ID,
+} from '@/__tests__/support/nutritionFixtures';
+import { renderApp } from '@/__tests__/support/renderApp';
+import { createFoodLogEdit, createTargetEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
+import { toPortion } from '@/domain/nutrition/portions';
+
+const [BANANA, CUCUMBER] = ['09040', '11205'];
+const BREAD = createFood({ protein: 1, phe: 30 }, { name: 'Rice loaf' });
+const yesterday = getDateDaysAgo(1);
+const SNACK_EDIT = {
+  entity: 'saved_meal',
+  data: {
+    name: 'Park snack',
+    portions: [BANANA, CUCUMBER].map((foodId) => toPortion(createFoodLogEdit(foodId, 50).data)),
+  },
+};
+
+async function openSearch(options = {}, parameters = 'meal=dinner') {
+  const app = await renderApp(`/food/search?${parameters}`, options);
+  await screen.findByLabelText('Search foods');
+  return app;
+}
+
+function typeQuery(query) {
+  fireEvent.changeText(screen.getByLabelText(/^Search/), query);
+}
+
+async function pressControl(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+function listDinnerLogs(app) {
+  return app.listRecords('food_log').filter(({ meal }) => meal === 'dinner');
+}
+
+test('a result shows how much still fits today', async () => {
+  await openSearch({ records: [createFoodLogEdit(BANANA, 100)] });
+
+  typeQuery('banana');
+
+  expect(await screen.findByText('Up to 512 g today')).toBeOnTheScreen();
+});
+
+test('results follow the profile’s amino acid and its exchanges', async () => {
+  await openSearch({
+    profile: { disorder: 'MSUD' },
+    targets: [createTargetEdit('leu', 450)],
+    records: [{ entity: 'exchange_unit', data: { nutrient: 'leu', milligrams: 50 } }],
+  });
+
+  typeQuery('raw banana');
+
+  expect(await screen.findByText('Leu per 100 g')).toBeOnTheScreen();
+  expect(screen.getAllByRole('button', { name: /^Bananas\s+raw/ })[0]).toHaveTextContent(
+    /1\.4\s*exch\./,
+  );
+});
+
+test('a diet cola warns about aspartame and shows no number', async () => {
+  await openSearch();
+
+  typeQuery('diet coke');
+
+  const [row] = await screen.findAllByRole('button', { name: /^Diet cola/ });
+  expect(row).toHaveTextContent(/Contains aspartame.*Unknown/);
+});
+
+test('a result opens Portion for the same meal and day', async () => {
+  await openSearch({}, `meal=lunch&date=${yesterday}`);
+
+  typeQuery('banana');
+  await pressControl(/^Bananas\s+raw/);
+
+  expect(screen).toHavePathname('/food/portion');
+  expect(screen).toHaveSearchParams({ foodId: BANANA, meal: 'lunch', date: yesterday });
+});
+
+test('a food that is not found can be created under the typed name', async () => {
+  await openSearch();
+
+  typeQuery('Loprofin');
+  await pressControl('Create “Loprofin”');
+
+  expect(screen).toHavePathname('/food/custom');
+  expect(await screen.findByDisplayValue('Loprofin')).toBeOnTheScreen();
+});
+
+test('filters that hide every match can be cleared', async () => {
+  await openSearch();
+  await pressControl('Browse low-protein foods');
+  typeQuery('gruyere');
+
+  await pressControl('Clear filters');
+
+  expect(await screen.findByRole('button', { name: /^Gruyere cheese/ })).toBeOnTheScreen();
+});
+
+test('one tap logs a recent food’s last amount, and Undo removes it', async () => {
+  const records = [
+    createFoodLogEdit(BANANA, 60, 'breakfast', yesterday),
+    createFoodLogEdit(BANANA, 80, 'snack', yesterday),
+  ];
+  const app = await openSearch({ records });
+
+  await pressControl('Add Bananas, 80 g');
+  await waitFor(() => expect(listDinnerLogs(app)).toMatchObject([{ foodId: BANANA, grams: 80 }]));
+  await pressControl('Undo');
+
+  await waitFor(() => expect(listDinnerLogs(app)).toEqual([]));
+});
+
+test('recent foods keep their order after one is logged', async () => {
+  const records = [
+    createFoodLogEdit(BANANA, 60, 'breakfast', yesterday),
+    createFoodLogEdit(CUCUMBER, 80, 'snack', yesterday),
+  ];
+  await openSearch({ records });
+
+  await pressControl('Add Bananas, 60 g');
+  await screen.findByRole('button', { name: 'Undo' });
+
+  const [firstButton] = screen.getAllByRole('button', { name: /^Add .* g$/ });
+  expect(firstButton).toHaveAccessibleName('Add Cucumber, 80 g');
+});
+
+test('a recent custom food is logged with its present values', async () => {
+  const earlierBread = { ...createFood({ protein: 1, phe: 10 }), id: CUSTOM_FOOD_ID };
+  const records = [
+    createCustomFoodEdit(BREAD),
+    createFoodLogEdit(earlierBread, 40, 'lunch', yesterday),
+  ];
+  const app = await openSearch({ records });
+
+  await pressControl('Add Rice loaf, 40 g');
+
+  await waitFor(() => expect(listDinnerLogs(app)[0]?.snapshot.per100g.phe).toBe(30));
+});
+
+test('a favorite that was never logged asks for an amount', async () => {
+  await openSearch({ records: [{ entity: 'favorite_food', data: { foodId: BANANA } }] });
+
+  await pressControl(/Choose an amount/);
+
+  expect(screen).toHavePathname('/food/portion');
+});
+
+test('My foods searches only the profile’s own foods', async () => {
+  await openSearch({ records: [createCustomFoodEdit(BREAD)] });
+  typeQuery('rice');
+
+  await pressControl('My foods', 'tab');
+
+  expect(await screen.findByRole('button', { name: 'Edit Rice loaf' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^White rice/ })).toBeNull();
+});
+
+test('one tap logs every food of a saved meal', async () => {
+  const app = await openSearch({ records: [SNACK_EDIT] });
+  await pressControl('Meals', 'tab');
+
+  await pressControl('Add Park snack');
+
+  await waitFor(() =>
+    expect(listDinnerLogs(app).map(({ foodId }) => foodId)).toEqual([BANANA, CUCUMBER]),
+  );
+});
+
+test('a deleted meal returns with Undo', async () => {
+  await openSearch({ records: [SNACK_EDIT] });
+  await pressControl('Meals', 'tab');
+  await pressControl(/^Park snack/);
+  await pressControl('Delete this meal');
+  await screen.findByText('No saved meals yet');
+
+  await pressControl('Undo');
+
+  expect(await screen.findByRole('button', { name: 'Add Park snack' })).toBeOnTheScreen();
+});

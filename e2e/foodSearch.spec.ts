@@ -1,0 +1,48 @@
+import { createFoodLogEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
+
+import { expect, test } from './support/fixtures';
+
+const BANANA = '09040';
+
+/** Counts the taps that the page receives, so that a helper's hidden click would count too. */
+async function startCountingTaps(page) {
+  await page.evaluate(() => {
+    window.tapCount = 0;
+    document.addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true });
+  });
+  return () => page.evaluate(() => window.tapCount);
+}
+
+test('a recent food is logged in 2 taps from Today', async ({ createFamily, openPhone }) => {
+  const records = [createFoodLogEdit(BANANA, 100, 'snack', getDateDaysAgo(1))];
+  const page = await openPhone((await createFamily({ records })).owner);
+  const getTapCount = await startCountingTaps(page);
+
+  await page.getByRole('button', { name: 'Add food to Dinner' }).click();
+  await page.getByRole('button', { name: 'Add Bananas, 100 g' }).click();
+
+  await expect(page.getByText('Bananas added to Dinner')).toBeVisible();
+  await expect(page.getByText('251 mg left').filter({ visible: true })).toBeVisible();
+  expect(await getTapCount()).toBe(2);
+});
+
+test('a searched food with a typed amount is logged in 3 taps from Today, offline', async ({
+  createFamily,
+  openPhone,
+}) => {
+  const page = await openPhone((await createFamily()).owner);
+  await expect(page.getByText('Log your first food')).toBeVisible();
+  await page.context().setOffline(true);
+  const getTapCount = await startCountingTaps(page);
+
+  await page.getByRole('button', { name: 'Add food to Dinner' }).click();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await page.keyboard.type('bananna');
+  await page.getByRole('button', { name: /^Bananas raw/ }).click();
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeFocused();
+  await page.keyboard.type('200');
+  await page.getByRole('button', { name: 'Add to Dinner' }).click();
+
+  await expect(page.getByRole('button', { name: /^Phenylalanine: 98/ })).toBeVisible();
+  expect(await getTapCount()).toBe(3);
+});
