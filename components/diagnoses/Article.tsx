@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Banner, Button, Card, Column, Row, SectionHeader, Text } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import type { Schemas } from '@/types/records';
 
 import { ArticleBlock } from './ArticleBlock';
@@ -47,6 +48,7 @@ export function Article({ code, article }: ArticleProps): ReactElement {
           icon="open-outline"
           label={t('article.readMore')}
           onPress={() => openBrowserAsync(url)}
+          style={{ marginTop: SPACING.xs }}
         />
       </Card>
     </>

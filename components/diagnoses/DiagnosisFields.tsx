@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { DateField, TextField } from '@/components/ui';
 import type { DiagnosisData } from '@/domain/diagnoses/diagnosisForm';
@@ -20,7 +19,6 @@ export function DiagnosisFields({ control }: { control: Control<DiagnosisData> }
         multiline
         submitBehavior="blurAndSubmit"
         enterKeyHint="done"
-        inputStyle={styles.labelInput}
       />
       <TextField
         control={control}
@@ -40,7 +38,3 @@ export function DiagnosisFields({ control }: { control: Control<DiagnosisData> }
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  labelInput: { minHeight: 68 },
-});

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge, Card, Column, IconCircle, ListRow, SectionHeader, Text } from '@/components/ui';
-import { DISORDER_CODES } from '@/constants/diagnoses';
+import { DISORDER_CODES, DISORDER_SUBTYPES } from '@/constants/diagnoses';
 import { SPACING } from '@/constants/theme';
 import type { Disorder } from '@/types/records';
 
@@ -12,13 +12,15 @@ import { openDiagnosisArticle } from './diagnosisRoutes';
 export function PrimaryDisorderCard({ disorder }: { disorder: Disorder }): ReactElement {
   const { t } = useTranslation(['diagnoses', 'nutrition']);
   const code = DISORDER_CODES[disorder];
+  // Some members of a group have a code outside its category, so the code could be wrong.
+  const isGroup = disorder in DISORDER_SUBTYPES;
   return (
     <Card isFlush>
       <Column gap="xs" style={styles.summary}>
         <SectionHeader
           placement="card"
           title={t('primary.title')}
-          trailing={<Badge label={code} tone="accent" />}
+          trailing={!isGroup && <Badge label={code} tone="accent" />}
         />
         <Text variant="title">{t(`nutrition:disorders.${disorder}`)}</Text>
         <Text variant="label" weight="medium" color="muted">

@@ -4,6 +4,7 @@ from aminote.auth.dependencies import CurrentCaller
 from aminote.database import DatabaseSession
 from aminote.diagnoses import service
 from aminote.diagnoses.schemas import DiagnosisArticle, DiagnosisMatch
+from aminote.schemas import ShortText
 from aminote.word_search.service import SearchQuery
 
 router = APIRouter(prefix="/diagnoses", tags=["diagnoses"])
@@ -19,7 +20,7 @@ def search_diagnoses(
 
 @router.get("/{code}/article")
 def get_diagnosis_article(
-    code: str, session: DatabaseSession, _caller: CurrentCaller
+    code: ShortText, session: DatabaseSession, _caller: CurrentCaller
 ) -> DiagnosisArticle:
     """Consumer health text for the code, else for its category, else `not_found`."""
     return service.find_article(session, code)

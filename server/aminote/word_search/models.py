@@ -15,8 +15,11 @@ class SearchableRow(Base):
     name: Mapped[str]
     synonyms: Mapped[list[str]] = mapped_column(ARRAY(Text))
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
-    search_rank: Mapped[int] = mapped_column(index=True)
-    """Orders equally good matches, lowest first. Curated rows are negative."""
+    search_rank: Mapped[int]
+    """Orders equally good matches, lowest first. Curated rows are negative.
+
+    Not indexed: the planner would scan that index in place of the faster GIN index.
+    """
 
 
 class SearchWord(Base):

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
 from aminote.limits import MAX_NAME_LENGTH
+from aminote.schemas import NO_NUL_PATTERN
 from aminote.word_search.models import SearchableRow
 from aminote.word_search.vocabulary import correct_word, count_prefix_matches
 from aminote.word_search.words import split_words
@@ -18,7 +19,7 @@ MIN_QUERY_LENGTH = 2
 # A word in more rows than this says too little to be searched on its own.
 MAX_SPECIFIC_ROW_COUNT = 200
 
-SearchQuery = Annotated[str, Query(max_length=MAX_NAME_LENGTH)]
+SearchQuery = Annotated[str, Query(max_length=MAX_NAME_LENGTH, pattern=NO_NUL_PATTERN)]
 RowType = TypeVar("RowType", bound=SearchableRow)
 
 

@@ -4,7 +4,11 @@ from collections.abc import Iterable
 
 # Letters and digits are separate words, so "B12" matches "B 12" and "100mg" matches "100 MG".
 WORD_PATTERN = re.compile(r"[a-z]{1,60}|[0-9]{1,12}(?:\.[0-9]{1,12})?")
-STOP_WORDS = frozenset({"and", "the", "of", "in", "for", "to", "or", "with", "unspecified"})
+STOP_WORDS = frozenset({"and", "the", "of", "in", "for", "to", "or", "with"}) | {
+    # Each is in about half of all ICD-10-CM labels.
+    "encounter",
+    "unspecified",
+}
 MIN_PLURAL_LENGTH = 4
 
 

@@ -43,9 +43,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("diagnosis_codes_pkey")),
     )
     op.create_index(
-        op.f("diagnosis_codes_search_rank_idx"), "diagnosis_codes", ["search_rank"], unique=False
-    )
-    op.create_index(
         op.f("diagnosis_codes_search_vector_idx"),
         "diagnosis_codes",
         ["search_vector"],
@@ -64,7 +61,6 @@ def upgrade() -> None:
         sa.Column("search_rank", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("key", name=op.f("drugs_pkey")),
     )
-    op.create_index(op.f("drugs_search_rank_idx"), "drugs", ["search_rank"], unique=False)
     op.create_index(
         op.f("drugs_search_vector_idx"),
         "drugs",

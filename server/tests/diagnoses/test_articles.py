@@ -44,7 +44,7 @@ def test_code_without_an_article_falls_back_to_its_category(get_article):
     assert get_article("F90.2")["matchedCode"] == "F90"
 
 
-@pytest.mark.parametrize("code", ["Z99.9", "eczema!", "%00"])
+@pytest.mark.parametrize("code", ["Z99.9", "eczema!"])
 def test_code_without_any_article_is_not_found(get_article, code):
     assert get_article(code)["code"] == "not_found"
 

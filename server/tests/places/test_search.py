@@ -90,7 +90,7 @@ def test_city_search_ignores_case_accents_and_punctuation(add_place, user, city,
     assert get_names(user.get("/places", params={"city": query})) == ["Match"]
 
 
-@pytest.mark.parametrize("query", ["", "%", "\0"])
+@pytest.mark.parametrize("query", ["", "%"])
 def test_city_query_without_letters_matches_nothing(add_place, user, query):
     add_place("No city")
     assert get_names(user.get("/places", params={"city": query})) == []
