@@ -8,5 +8,5 @@ export default defineConfig(baseConfig, {
   outputDir: process.env.TEST_RESULTS_DIRECTORY ?? '../../test-results',
   globalSetup: '../support/globalSetup.ts',
   timeout: 300_000,
-  use: { deviceScaleFactor: 2 },
+  use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
 });
