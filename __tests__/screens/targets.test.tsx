@@ -36,6 +36,14 @@ test('Undo restores the limit that a change on the same day replaced', async () 
   expect(getDailyLimit(app, 'phe')).toBe(320);
 });
 
+test('opening a sheet removes the previous Undo', async () => {
+  await renderApp('/targets');
+  await savePheLimit('350');
+  await screen.findByRole('button', { name: 'Undo' });
+  await pressControl('button', PHE_CARD);
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
 test('an invalid amount stays in its field beside the message', async () => {
   await renderApp('/targets');
   await savePheLimit('3,0,0');

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { hideMessage } from 'react-native-flash-message';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
@@ -26,6 +27,8 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
   useEffect(() => registerOverlay(), []);
   // KeyboardAvoidingView misses a keyboard that opened before it mounted.
   useEffect(() => Keyboard.dismiss(), []);
+  // An earlier toast would put its Undo over the overlay's controls.
+  useEffect(() => hideMessage(), []);
 
   return (
     <Portal>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-native-flash-message';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOWS, SPACING } from '@/constants/theme';
@@ -13,6 +13,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { KeyboardSafeView } from './KeyboardSafeView';
+import { OVERLAY_DURATION_MS } from './Overlay';
 import { useOverlayStore } from './overlayStore';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,27 +27,29 @@ function ToastCard(props: MessageComponentProps): ReactElement {
   const { type, message, onUndo } = props.message as ToastMessage;
 
   return (
-    <Card isFlush testID="toast" style={styles.toast} contentStyle={styles.content}>
-      <Icon name={TONE_ICONS[type]} size={22} color={type} />
-      <Text weight="semibold" style={styles.message}>
-        {message}
-      </Text>
-      {onUndo ? (
-        <Touchable
-          onPress={() => {
-            hideMessage();
-            onUndo();
-          }}
-          style={styles.undo}
-        >
-          <Text variant="bodyStrong" color="accent">
-            {t('undo')}
-          </Text>
-        </Touchable>
-      ) : (
-        <IconButton icon="close" iconSize={18} label={t('dismiss')} onPress={hideMessage} />
-      )}
-    </Card>
+    <Animated.View key={message} entering={FadeInDown.duration(OVERLAY_DURATION_MS)}>
+      <Card isFlush testID="toast" style={styles.toast} contentStyle={styles.content}>
+        <Icon name={TONE_ICONS[type]} size={22} color={type} />
+        <Text weight="semibold" style={styles.message}>
+          {message}
+        </Text>
+        {onUndo ? (
+          <Touchable
+            onPress={() => {
+              hideMessage();
+              onUndo();
+            }}
+            style={styles.undo}
+          >
+            <Text variant="bodyStrong" color="accent">
+              {t('undo')}
+            </Text>
+          </Touchable>
+        ) : (
+          <IconButton icon="close" iconSize={18} label={t('dismiss')} onPress={hideMessage} />
+        )}
+      </Card>
+    </Animated.View>
   );
 }
 
@@ -56,12 +59,12 @@ export function ToastHost(): ReactElement {
   const clearance = useOverlayStore((state) =>
     state.overlayCount > 0 ? SHEET_FOOTER_HEIGHT : state.toastClearance,
   );
-  const isMotionReduced = useReducedMotion();
 
   return (
     <KeyboardSafeView style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={[styles.layer, { marginBottom: insets.bottom + clearance + SPACING.sm }]}>
-        <FlashMessage position="bottom" animated={!isMotionReduced} MessageComponent={ToastCard} />
+        {/* The library's hide animation would also clear a message that arrives during it. */}
+        <FlashMessage position="bottom" animated={false} MessageComponent={ToastCard} />
       </View>
     </KeyboardSafeView>
   );
