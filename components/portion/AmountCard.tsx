@@ -21,6 +21,7 @@ interface AmountCardProps {
   foodServings: readonly Serving[];
   eatenGrams: number | null;
   allowance: Allowance;
+  autoFocus: boolean;
 }
 
 export function AmountCard({
@@ -29,6 +30,7 @@ export function AmountCard({
   foodServings,
   eatenGrams,
   allowance,
+  autoFocus,
 }: AmountCardProps): ReactElement {
   const { t } = useTranslation(['food', 'nutrition']);
   const { formatInput } = useFormat();
@@ -57,7 +59,7 @@ export function AmountCard({
 
   return (
     <Card>
-      <QuantityStepper form={form} />
+      <QuantityStepper form={form} autoFocus={autoFocus} />
       <Column gap="none">
         <UnitChips
           servings={[...ownServings, ...foodServings]}

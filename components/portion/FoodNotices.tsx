@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
 import { AMINO_ACIDS } from '@/constants/nutrients';
-import { listMissingValues } from '@/domain/nutrition/dayStatus';
+import { listMissingValues, needsAspartameWarning } from '@/domain/nutrition/dayStatus';
 import type { ActiveTarget } from '@/domain/nutrition/targets';
 import { useFormat } from '@/hooks/useFormat';
 import type { AminoAcid } from '@/types/records';
@@ -22,13 +22,10 @@ export function FoodNotices({ draft, targets }: FoodNoticesProps): ReactElement 
   const { formatNumber } = useFormat();
   const [editedAminoAcid, setEditedAminoAcid] = useState<AminoAcid | null>(null);
   const { snapshot, typedValues } = draft;
-  const limitsPhenylalanine = targets.some(
-    ({ nutrient, kind }) => nutrient === 'phe' && kind === 'limit',
-  );
 
   return (
     <>
-      {snapshot.containsAspartame && limitsPhenylalanine && (
+      {needsAspartameWarning(snapshot, targets) && (
         <Banner tone="warning" title={t('aspartame.title')} message={t('aspartame.message')} />
       )}
       {listMissingValues(draft, targets).map((aminoAcid) => (

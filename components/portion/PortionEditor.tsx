@@ -7,6 +7,7 @@ import { LimitPreview } from '@/components/nutrition/LimitPreview';
 import { Button, Card, DateField, SegmentedControl, Text, useDiscardGuard } from '@/components/ui';
 import { MEALS } from '@/constants/nutrients';
 import { getAllowance } from '@/domain/nutrition/allowance';
+import { listMissingValues, needsAspartameWarning } from '@/domain/nutrition/dayStatus';
 import type { PortionFormOutput } from '@/domain/nutrition/portionForm';
 import type { MealSlot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';
@@ -51,6 +52,9 @@ export function PortionEditor({ portion, slot, food, log }: PortionEditorProps):
 
   const { foodId } = portion;
   const { snapshot } = draft;
+  const hasWarning =
+    needsAspartameWarning(snapshot, day.targets) ||
+    listMissingValues(draft, day.targets).length > 0;
   const eatenPortion = eatenAmount && { ...eatenAmount, foodId, snapshot };
 
   async function savePortion({ grams, serving, ...chosenSlot }: PortionFormOutput): Promise<void> {
@@ -99,6 +103,8 @@ export function PortionEditor({ portion, slot, food, log }: PortionEditorProps):
         foodId={foodId}
         foodServings={food?.servings ?? []}
         eatenGrams={eatenAmount?.grams ?? null}
+        // A warning pushes the field down, where the keyboard would cover it on a small phone.
+        autoFocus={!hasWarning}
         allowance={getAllowance(snapshot, day.statuses, snapshot.isCounted)}
       />
       <SegmentedControl

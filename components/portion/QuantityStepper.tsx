@@ -25,7 +25,12 @@ import type { PortionForm } from './usePortionForm';
 const DIGIT_WIDTH_RATIO = 0.64;
 const MAX_LARGE_TEXT_LENGTH = 4;
 
-export function QuantityStepper({ form }: { form: PortionForm }): ReactElement {
+interface QuantityStepperProps {
+  form: PortionForm;
+  autoFocus: boolean;
+}
+
+export function QuantityStepper({ form, autoFocus }: QuantityStepperProps): ReactElement {
   const { t } = useTranslation(['food', 'nutrition']);
   const { decimalSeparator, formatInput } = useFormat();
   const { formatPortion } = useNutrientFormat();
@@ -68,7 +73,7 @@ export function QuantityStepper({ form }: { form: PortionForm }): ReactElement {
             value={text}
             onChangeText={onChange}
             onBlur={onBlur}
-            autoFocus
+            autoFocus={autoFocus}
             selectTextOnFocus
             autoCorrect={false}
             // The decimal pad has no slash or space for "1 1/2".

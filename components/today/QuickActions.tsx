@@ -9,6 +9,7 @@ import { createThemedStyles } from '@/context/ThemeContext';
 import type { LocalDate } from '@/types/dates';
 
 import { useOpenFoodSearch } from './foodRoutes';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const HEALTH_ACTIONS = [
   { name: 'mood', icon: 'happy-outline', route: '/mood' },
@@ -20,11 +21,12 @@ export function QuickActions({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation('today');
   const styles = useStyles();
   const openFoodSearch = useOpenFoodSearch(date);
+  const isNarrow = useIsNarrowWindow();
   const hasLargeText = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE;
   const tileStyle = hasLargeText ? styles.halfWidth : styles.quarterWidth;
 
   return (
-    <Row align="stretch" canWrap>
+    <Row gap={isNarrow ? 'xs' : 'sm'} align="stretch" canWrap>
       <Touchable
         onPress={() => openFoodSearch()}
         style={[tileStyle, styles.content, styles.primary]}

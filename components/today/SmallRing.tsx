@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { getStatusStyle } from '@/components/nutrition/bandStyles';
 import { Column, Ring, Text, Touchable } from '@/components/ui';
@@ -8,9 +8,8 @@ import { SPACING } from '@/constants/theme';
 import type { TargetStatus } from '@/domain/nutrition/targetStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 import { useRingLabel } from './useRingLabel';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface SmallRingProps {
   status: TargetStatus;
@@ -22,7 +21,7 @@ export function SmallRing({ status, onPress, style }: SmallRingProps): ReactElem
   const { t } = useTranslation(['today', 'nutrition']);
   const { formatValue, formatAmount, formatRemaining } = useNutrientFormat();
   const { nutrient, dailyLimit } = status.target;
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const { tone } = getStatusStyle(status);
   const target = (nutrient === 'kcal' ? formatValue : formatAmount)(nutrient, dailyLimit);
 

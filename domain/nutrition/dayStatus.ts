@@ -1,5 +1,5 @@
 import { isAminoAcid } from '@/constants/nutrients';
-import type { AminoAcid, Disorder, Portion, TargetNutrient } from '@/types/records';
+import type { AminoAcid, Composition, Disorder, Portion, TargetNutrient } from '@/types/records';
 
 import { type ActiveTarget, getPrimaryNutrient } from './targets';
 import { getTargetStatus, type TargetStatus } from './targetStatus';
@@ -38,4 +38,14 @@ export function listMissingValues(
     .map((target) => target.nutrient)
     .filter(isAminoAcid)
     .filter((aminoAcid) => isCounted && per100g[aminoAcid] === null);
+}
+
+export function needsAspartameWarning(
+  food: Composition,
+  targets: readonly ActiveTarget[],
+): boolean {
+  return (
+    food.containsAspartame &&
+    targets.some(({ nutrient, kind }) => nutrient === 'phe' && kind === 'limit')
+  );
 }
