@@ -28,16 +28,17 @@ export async function openStorage(
 
   for (const [index, migrate] of migrations.entries()) {
     const version = index + 1;
-    if (version < storedVersion) continue;
     const source = root.createScope(getVersionPrefix(version));
-    const destination = root.createScope(getVersionPrefix(version + 1));
-    const sourceKeys = await source.listKeys();
-    const migratedEntries = migrate(await source.readEntries(sourceKeys));
-    // An interrupted attempt may have left a partial copy.
-    await destination.removeKeys(await destination.listKeys());
-    await destination.writeEntries(migratedEntries);
-    await root.writeJson(FORMAT_VERSION_KEY, version + 1);
-    await source.removeKeys(sourceKeys);
+    if (version >= storedVersion) {
+      const destination = root.createScope(getVersionPrefix(version + 1));
+      const migratedEntries = migrate(await source.readEntries(await source.listKeys()));
+      // An interrupted attempt may have left a partial copy.
+      await destination.removeKeys(await destination.listKeys());
+      await destination.writeEntries(migratedEntries);
+      await root.writeJson(FORMAT_VERSION_KEY, version + 1);
+    }
+    // Also for an earlier upgrade, in case a crash came between its switch and this removal.
+    await source.removeKeys(await source.listKeys());
   }
   return root.createScope(getVersionPrefix(currentVersion));
 }

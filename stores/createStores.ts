@@ -15,9 +15,13 @@ export interface Stores {
   calendar: CalendarStore;
   events: SessionEvents;
   /**
-   * Resolves once the preferences, the session and Today's records are loaded. The history and
-   * sync follow in the background. It rejects if storage cannot be read or upgraded.
+   * Resolves once the preferences, the session and Today's records are loaded. It rejects if
+   * storage cannot be read or upgraded.
    */
+  load(): Promise<void>;
+  /** Loads the history, then keeps in sync. The app calls it after the first paint. */
+  startSync(): void;
+  /** `load` and then `startSync`, for a caller without screens. */
   start(): Promise<void>;
   /** Ends all timers, sockets and writes. The stored data stays. */
   stop(): Promise<void>;
@@ -35,16 +39,24 @@ export function createStores(services: DataServices): Stores {
   const calendar = createCalendarStore(services);
   events.signedOut.subscribe(() => calendar.setState({ pinnedDate: null }));
 
+  async function load(): Promise<void> {
+    stopClock ??= calendar.startClock();
+    await Promise.all([preferences.loadPreferences(), session.resumeSession()]);
+  }
+
+  function startSync(): void {
+    session.getState().session?.startSync();
+  }
+
   return {
     session,
     data,
     preferences,
     calendar,
     events,
-    async start() {
-      stopClock ??= calendar.startClock();
-      await Promise.all([preferences.loadPreferences(), session.resumeSession()]);
-    },
+    load,
+    startSync,
+    start: () => load().then(startSync),
     async stop() {
       stopClock?.();
       stopClock = undefined;

@@ -34,6 +34,7 @@ export interface SessionActions {
 
 export interface SessionStore extends StoreApi<SessionState> {
   actions: SessionActions;
+  /** Opens the stored session, if there is one, without starting its sync. */
   resumeSession(): Promise<void>;
   /** Keeps the credentials and the data, so `resumeSession` continues the session. */
   closeSession(): Promise<void>;
@@ -87,7 +88,6 @@ export function createSessionStore(
     });
     await session.open();
     store.setState({ session, user: credentials.user, isNewUser, expiredUser: null });
-    session.startSync();
   }
 
   async function closeSession(expiredUser: User | null): Promise<void> {
@@ -128,6 +128,7 @@ export function createSessionStore(
         await sessionStorage.removeOtherUsersData(user.id);
         await sessionStorage.writeCredentials({ user, token });
         await openSession({ user, token }, isNew);
+        store.getState().session?.startSync();
       });
     },
     async signOut() {
@@ -157,7 +158,7 @@ export function createSessionStore(
     ...store,
     actions,
     getSession: () => getSignedInState().session,
-    closeSession: () => runTransition(() => closeSession(null)),
+    closeSession: () => transitions.runTask(() => closeSession(null)),
     resumeSession: () =>
       runTransition(async (sessionStorage) => {
         const credentials = store.getState().session

@@ -61,6 +61,7 @@ export function createSyncEngine({
 
   return {
     start() {
+      if (unsubscribers.length > 0) return;
       catchUp();
       unsubscribers = [
         services.deviceEvents.subscribeToForeground(catchUp),

@@ -29,6 +29,10 @@ export class Synchronizer {
 
   /** Acknowledgements are stored with the pull that follows, so a partition is written once. */
   private async exchangeChanges(): Promise<void> {
+    const { cursor, lastPulledAt } = this.database.replica.checkpoint;
+    // After a restore, a caregiver's queued edit of a lost profile would recreate it as theirs.
+    // Pulling first purges that profile.
+    if (cursor === null && lastPulledAt !== null) await this.pullChanges();
     await this.pushOutbox();
     await this.pullChanges();
   }

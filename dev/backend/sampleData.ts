@@ -1,13 +1,6 @@
-/** Valid record data for the tests, the simulation and the benchmarks of storage and sync. */
+/** Food logs of known size and content, for the tests and benchmarks of storage and sync. */
 import type { LocalDate } from '@/types/dates';
 import type { EntityData, RecordEdit } from '@/types/records';
-
-export const SAMPLE_PROFILE: EntityData['profile'] = {
-  displayName: 'Maya',
-  birthDate: '2016-04-12',
-  disorder: 'PKU',
-  relationship: 'dependent',
-};
 
 /** The food has 100 mg of phenylalanine per 100 g, so `grams` is also the entry's milligrams. */
 export function createSampleLog(localDate: LocalDate, grams: number): EntityData['food_log'] {
@@ -41,11 +34,4 @@ export function createSampleLog(localDate: LocalDate, grams: number): EntityData
 
 export function createLogEdit(localDate: LocalDate, grams: number, id?: string): RecordEdit {
   return { entity: 'food_log', data: createSampleLog(localDate, grams), id };
-}
-
-export function createTargetEdit(effectiveFrom: LocalDate, dailyLimit: number): RecordEdit {
-  return {
-    entity: 'target',
-    data: { nutrient: 'phe', dailyLimit, kind: 'limit', includesFormula: false, effectiveFrom },
-  };
 }

@@ -28,7 +28,7 @@ export function seedRecords(
   profileId: string,
   edits: readonly RecordEdit[],
 ): string[] {
-  const ids = edits.map(({ entity, data, id: editedId }) => {
+  return edits.map(({ entity, data, id: editedId }) => {
     const id = (data && deriveRecordId(profileId, entity, data)) ?? editedId ?? randomUUID();
     const previous =
       state.tables.profiles[profileId]?.records[`${profileId}/${entity}/${id}`]?.change;
@@ -45,8 +45,6 @@ export function seedRecords(
       throw new Error(`Seeding ${entity} was refused with ${result.code}.`);
     return id;
   });
-  state.notifyMembers(state.requireProfile(profileId, user));
-  return ids;
 }
 
 /** Returns the profile's ID. */

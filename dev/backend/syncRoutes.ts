@@ -54,7 +54,12 @@ function createProfileIfNew(state: BackendState, user: User, id: string): void {
   };
 }
 
-function storeWrite(profile: StoredProfile, user: User, write: Write): WriteResult {
+function storeWrite(
+  state: BackendState,
+  profile: StoredProfile,
+  user: User,
+  write: Write,
+): WriteResult {
   const { writeId } = write;
   const current = profile.records[getRecordKey(write)]?.change;
   if (current && isNewerVersion(current, write))
@@ -63,6 +68,7 @@ function storeWrite(profile: StoredProfile, user: User, write: Write): WriteResu
     profile.sequenceNumber += 1;
     const change = { ...write, enteredBy: current ? current.enteredBy : user.id } as Change;
     profile.records[getRecordKey(write)] = { sequenceNumber: profile.sequenceNumber, change };
+    state.notifyMembers(profile);
   }
   return { outcome: 'applied', writeId };
 }
@@ -71,7 +77,7 @@ export function applyWrite(state: BackendState, user: User, write: Write): Write
   try {
     assertValidWrite(state, write);
     if (write.entity === 'profile') createProfileIfNew(state, user, write.profileId);
-    return storeWrite(state.requireProfile(write.profileId, user), user, write);
+    return storeWrite(state, state.requireProfile(write.profileId, user), user, write);
   } catch (error) {
     if (!(error instanceof BackendError)) throw error;
     const profile = state.tables.profiles[write.profileId];
@@ -92,10 +98,6 @@ export const syncRoutes = [
   defineRoute('post', '/sync', ({ state, user, body }) => {
     assertEpoch(state, body.epoch);
     const results = body.writes.map((write) => applyWrite(state, user, write));
-    for (const profile of state.listProfiles(user.id)) {
-      if (body.writes.some(({ profileId }) => profileId === profile.id))
-        state.notifyMembers(profile);
-    }
     return { epoch: state.epoch, serverTime: state.getTime(), results };
   }),
 

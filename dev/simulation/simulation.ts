@@ -9,13 +9,14 @@ import type { Change } from '@/types/sync';
 import { addDays, toLocalDate } from '@/utils/dates';
 
 import { MemoryBackend } from '../backend/memoryBackend';
-import { createLogEdit, createTargetEdit, SAMPLE_PROFILE } from '../backend/sampleData';
+import { createLogEdit } from '../backend/sampleData';
 import {
   addCaregiver,
   connectToMemoryBackend,
   signInAccount,
   type TestServer,
 } from '../backend/testServer';
+import { createTargetEdit, SAMPLE_PROFILE } from '../seed/sampleRecords';
 import { generateSteps, type Step } from './scenario';
 import { SimulatedPhone } from './simulatedPhone';
 
@@ -122,7 +123,9 @@ class Simulation {
       case 'set_target':
         return this.saveEdit(
           phone,
-          createTargetEdit(addDays('2026-01-01', step.dayOffset % 3), step.amount),
+          createTargetEdit('phe', step.amount, {
+            effectiveFrom: addDays('2026-01-01', step.dayOffset % 3),
+          }),
         );
       case 'sync':
         return phone.app.synchronizer.synchronize();

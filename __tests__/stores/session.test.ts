@@ -1,0 +1,192 @@
+import { MemoryBackend } from '@/dev/backend/memoryBackend';
+import { createLogEdit } from '@/dev/backend/sampleData';
+import { seedRecords } from '@/dev/backend/seeding';
+import { SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
+
+import {
+  advanceTime,
+  CAREGIVER_EMAIL,
+  createFamily,
+  installFakeClock,
+  OWNER_EMAIL,
+  startApp,
+  TODAY,
+} from '../support/syncHarness';
+
+installFakeClock();
+
+const STRANGER_EMAIL = 'kim@example.com';
+
+async function expireSessionWithQueuedEntry({ app, backend, profileId }) {
+  backend.state.tables.sessions = {};
+  await app.session.saveEdits(profileId, [createLogEdit(TODAY, 40)]);
+  await advanceTime();
+}
+
+test('the session and its entries survive a restart without a connection', async () => {
+  const { app, profileId } = await createFamily([createLogEdit(TODAY, 60)]);
+  app.phone.setOnline(false);
+  await app.session.saveEdits(profileId, [createLogEdit(TODAY, 40)]);
+
+  await app.launch();
+
+  expect(app.data.activeProfile).toMatchObject({ id: profileId, role: 'owner' });
+  expect(app.listGrams(profileId)).toEqual([40, 60]);
+});
+
+test('a token that outlived an uninstall is not a session', async () => {
+  const { app } = await createFamily();
+  app.phone.keyValueStore.entries.clear();
+
+  await app.launch();
+
+  expect(app.stores.session.getState().user).toBeNull();
+});
+
+describe('sign-out', () => {
+  test('wipes the data and the token, also offline, and keeps the preferences', async () => {
+    const { app } = await createFamily([createLogEdit(TODAY, 60)]);
+    await app.stores.preferences.updatePreferences({ appearance: 'dark' });
+    const onSignedOut = jest.fn();
+    app.stores.events.signedOut.subscribe(onSignedOut);
+    app.phone.setOnline(false);
+
+    await app.stores.session.actions.signOut();
+
+    expect([...app.phone.keyValueStore.entries.keys()]).toEqual(['v1/preferences']);
+    expect(await app.phone.services.tokenStore.getToken()).toBeNull();
+    expect(onSignedOut).toHaveBeenCalledTimes(1);
+  });
+
+  test('revokes the session on the server', async () => {
+    const { app, backend } = await createFamily();
+    const token = await app.phone.services.tokenStore.getToken();
+
+    await app.stores.session.actions.signOut();
+    await advanceTime();
+
+    expect(backend.state.findSessionUser(token)).toBeUndefined();
+  });
+
+  test('during a pull keeps its response from the next user and from storage', async () => {
+    const { app, backend, owner, profileId } = await createFamily();
+    const releaseResponses = app.holdResponses();
+    seedRecords(backend, owner, profileId, [createLogEdit(TODAY, 60)]);
+    await advanceTime();
+    app.interceptRequest = (_request, send) => send();
+
+    await app.stores.session.actions.signOut();
+    await app.signIn(STRANGER_EMAIL);
+    await releaseResponses();
+
+    expect(app.listRecords(profileId)).toEqual([]);
+    expect(app.storedText).not.toContain(profileId);
+  });
+
+  test('makes a late save fail, although the next user shares the profile', async () => {
+    const { app, profileId } = await createFamily();
+    const earlierSession = app.session;
+    await app.stores.session.actions.signOut();
+    await app.signIn(CAREGIVER_EMAIL);
+
+    await expect(earlierSession.saveEdits(profileId, [createLogEdit(TODAY, 40)])).rejects.toThrow(
+      'closed',
+    );
+  });
+
+  test('keeps the old session’s 401 from signing out the next user', async () => {
+    const { app } = await createFamily();
+    const earlierApi = app.session.api;
+    await app.stores.session.actions.signOut();
+    await app.signIn(STRANGER_EMAIL);
+
+    await expect(earlierApi.GET('/account')).rejects.toMatchObject({ status: 401 });
+    await advanceTime();
+
+    expect(app.stores.session.getState().user.email).toBe(STRANGER_EMAIL);
+  });
+});
+
+describe('after a 401', () => {
+  test('the user is signed out and no data is shown', async () => {
+    const family = await createFamily();
+
+    await expireSessionWithQueuedEntry(family);
+
+    expect(family.app.stores.session.getState()).toMatchObject({
+      user: null,
+      expiredUser: { email: OWNER_EMAIL },
+    });
+    expect(family.app.data.profiles).toEqual([]);
+  });
+
+  test('another user neither sees nor uploads the queued entry', async () => {
+    const family = await createFamily();
+    await expireSessionWithQueuedEntry(family);
+
+    await family.app.signIn(CAREGIVER_EMAIL);
+
+    expect(family.app.listGrams(family.profileId)).toEqual([]);
+  });
+
+  test('the queued entry uploads at its user’s next sign-in, even after another user’s', async () => {
+    const family = await createFamily([createLogEdit(TODAY, 60)]);
+    const { app, backend, profileId } = family;
+    await expireSessionWithQueuedEntry(family);
+    await app.signIn(STRANGER_EMAIL);
+    await app.stores.session.actions.signOut();
+
+    await app.signIn(OWNER_EMAIL);
+
+    expect(app.listGrams(profileId)).toEqual([40, 60]);
+    expect((await startApp(backend, CAREGIVER_EMAIL)).listGrams(profileId)).toEqual([40, 60]);
+  });
+});
+
+describe('account deletion', () => {
+  test('wipes the phone', async () => {
+    const { app } = await createFamily([createLogEdit(TODAY, 60)]);
+
+    await app.stores.session.actions.deleteAccount();
+    await advanceTime();
+
+    expect(app.storedText).toBe('[]');
+    expect(app.stores.session.getState()).toMatchObject({ user: null, expiredUser: null });
+  });
+
+  test('changes nothing while offline', async () => {
+    const { app, profileId } = await createFamily([createLogEdit(TODAY, 60)]);
+    app.phone.setOnline(false);
+
+    await expect(app.stores.session.actions.deleteAccount()).rejects.toMatchObject({
+      code: 'offline',
+    });
+
+    expect(app.listGrams(profileId)).toEqual([60]);
+  });
+});
+
+test('a new display name is stored and reaches the care team', async () => {
+  const { app, backend } = await createFamily();
+  const caregiverApp = await startApp(backend, CAREGIVER_EMAIL);
+
+  await app.stores.session.actions.updateDisplayName('Alex');
+  await advanceTime();
+  await app.launch();
+
+  expect(app.stores.session.getState().user.displayName).toBe('Alex');
+  expect(caregiverApp.data.activeProfile.members[0].displayName).toBe('Alex');
+});
+
+test('a first profile is usable offline after a restart, before any pull has succeeded', async () => {
+  const app = await startApp(new MemoryBackend(), OWNER_EMAIL);
+  await app.stores.session.actions.signOut();
+  app.interceptRequest = (request, send) =>
+    request.url.includes('/sync') ? Promise.reject(new TypeError('lost')) : send();
+  await app.signIn(STRANGER_EMAIL);
+  await app.session.createProfile(SAMPLE_PROFILE);
+
+  await app.launch();
+
+  expect(app.data).toMatchObject({ isDownloading: false, activeProfile: { displayName: 'Mia' } });
+});

@@ -1,0 +1,98 @@
+import { createLogEdit, createSampleLog } from '@/dev/backend/sampleData';
+import { createTargetEdit } from '@/dev/seed/sampleRecords';
+
+const DATE = '2027-03-01';
+const MEDICATION_ID = '6f1d4c1e-5b0a-4d53-9c55-0f4f0c6f2a11';
+const MOMENT = { at: `${DATE}T08:00:00.000Z`, localDate: DATE, localTime: '08:00' };
+
+const { foodId, grams, serving, snapshot } = createSampleLog(DATE, 10);
+const { name, per100g, provenance, formulaProtein, isFormula, containsAspartame } = snapshot;
+const composition = { per100g, provenance, formulaProtein, isFormula, containsAspartame };
+
+/** One valid edit of every entity except the profile. */
+export const SAMPLE_ENTITY_EDITS = [
+  createTargetEdit('phe', 300),
+  createLogEdit(DATE, 10),
+  { entity: 'exchange_unit', data: { nutrient: 'phe', milligrams: 15 } },
+  {
+    entity: 'custom_food',
+    data: {
+      ...composition,
+      name,
+      brand: null,
+      group: null,
+      servings: [],
+      label: null,
+      ingredients: [],
+      finishedGrams: null,
+    },
+  },
+  { entity: 'favorite_food', data: { foodId } },
+  { entity: 'uncounted_food', data: { foodId } },
+  { entity: 'custom_serving', data: { foodId, label: 'Small bowl', grams: 80 } },
+  {
+    entity: 'saved_meal',
+    data: { name: 'School lunch', portions: [{ foodId, grams, serving, snapshot }] },
+  },
+  { entity: 'mood_entry', data: { ...MOMENT, score: 4, note: 'Cheerful 🙂' } },
+  {
+    entity: 'symptom_entry',
+    data: { ...MOMENT, symptoms: ['headache'], otherSymptom: '', severity: 2, note: '' },
+  },
+  {
+    entity: 'medication',
+    id: MEDICATION_ID,
+    data: { name: 'Sapropterin', labelSetId: null, note: '' },
+  },
+  {
+    entity: 'prescription',
+    data: {
+      medicationId: MEDICATION_ID,
+      effectiveFrom: DATE,
+      effectiveTime: '00:00',
+      dose: 200,
+      unit: 'mg',
+      isActive: true,
+      schedule: { kind: 'weekly', weekdays: [1, 3], times: ['08:00'] },
+    },
+  },
+  {
+    entity: 'med_dose',
+    data: {
+      medicationId: MEDICATION_ID,
+      medicationName: 'Sapropterin',
+      status: 'taken',
+      amount: 200,
+      unit: 'mg',
+      takenAt: MOMENT.at,
+      localDate: DATE,
+      localTime: '08:00',
+      scheduledOccurrence: { date: DATE, time: '08:00' },
+    },
+  },
+  {
+    entity: 'lab_result',
+    data: {
+      analyte: 'phenylalanine',
+      value: 420,
+      comparator: null,
+      unit: 'µmol/L',
+      collectedAt: DATE,
+      rangeLow: 120,
+      rangeHigh: 360,
+      note: '',
+    },
+  },
+  {
+    entity: 'diagnosis',
+    data: { code: 'E70.0', label: 'Classical phenylketonuria', diagnosedOn: null },
+  },
+  {
+    entity: 'emergency_plan',
+    data: { contacts: [{ label: 'Clinic', phone: '555 0100' }], instructions: 'Call first.' },
+  },
+  {
+    entity: 'device_sample',
+    data: { kind: 'steps', value: 9000, localDate: DATE, source: 'health_store' },
+  },
+];
