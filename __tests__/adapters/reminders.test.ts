@@ -2,10 +2,10 @@ import * as Notifications from 'expo-notifications';
 
 import { createReminderScheduler } from '@/adapters/reminders';
 
-// In Expo Go, which Jest's preset reports, importing the module logs a warning about push.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  SchedulableTriggerInputTypes: { DAILY: 'daily', WEEKLY: 'weekly', DATE: 'date' },
+  AndroidImportance: {},
+  AndroidNotificationVisibility: {},
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),

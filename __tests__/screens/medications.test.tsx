@@ -102,8 +102,8 @@ describe('the checklist', () => {
   });
 
   test('an earlier day is back-filled at its scheduled time', async () => {
-    const app = await openApp('/medications/doses', '12:00');
-    await pressControl('button', 'Previous day');
+    const app = await openApp('/health', '12:00');
+    await pressControl('button', 'Review yesterday');
     await pressControl('button', 'Record: Sapropterin, 8:00 AM');
     await pressControl('button', 'Mark as taken');
     await screen.findByText('1 of 1 taken');

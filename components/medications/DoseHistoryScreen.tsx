@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
 import { SubScreen } from '@/components/navigation';
 import { EmptyState, LoadingState, SectionHeader } from '@/components/ui';
@@ -29,7 +29,7 @@ export function DoseHistoryScreen(): ReactElement {
 
   return (
     <SubScreen title={t('history.title')} profileName={displayName} isScrollable={false}>
-      <FlashList
+      <FlatList
         data={doses}
         keyExtractor={(dose) => dose.id}
         renderItem={({ item }) => (

@@ -15,6 +15,7 @@ import { MedicationCard } from './MedicationCard';
 import { NoMedications } from './MedicationStates';
 import { useMedicationHistories } from './useMedicationHistories';
 import { useNow } from './useNow';
+import { YesterdayBanner } from './YesterdayBanner';
 
 export function MedicationsPanel(): ReactElement {
   const { t } = useTranslation('medications');
@@ -45,6 +46,7 @@ export function MedicationsPanel(): ReactElement {
   return (
     <>
       <DoseChecklist histories={histories} date={moment.date} now={now} />
+      <YesterdayBanner histories={current} now={now} />
       {medicationRemindersEnabled && scheduled.length > 0 && <ReminderPermissionBanner />}
       <SectionHeader
         title={t('list.title')}

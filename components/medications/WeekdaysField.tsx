@@ -19,7 +19,7 @@ export function WeekdaysField({ form }: { form: MedicationForm }): ReactElement 
   const weekdays = field.value as number[];
 
   return (
-    <Field label={t('form.weekdays')} error={error}>
+    <Field label={t('form.weekdays')} error={error} focusRef={field.ref}>
       <Row role="group" aria-label={t('form.weekdays')} gap="none" canWrap>
         {WEEKDAYS.map((weekday) => {
           const isSelected = weekdays.includes(weekday);

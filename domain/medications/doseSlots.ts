@@ -1,8 +1,13 @@
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { MedDose } from '@/types/records';
-import { addDays } from '@/utils/dates';
+import { addDays, toDayNumber } from '@/utils/dates';
 
-import { getMinutesSince, pairNearestTimes, toOccurrence } from './occurrences';
+import {
+  getMinutesSince,
+  MILLISECONDS_PER_MINUTE,
+  pairNearestTimes,
+  toOccurrence,
+} from './occurrences';
 import { findPrescriptionAt } from './prescriptions';
 import { getDaySchedule } from './schedule';
 import type { DoseSlot, DoseState, MedicationHistory, Occurrence } from './types';
@@ -11,6 +16,8 @@ const DUE_LEAD_MINUTES = 30;
 const OVERDUE_AFTER_MINUTES = 10;
 /** How long after its time yesterday's last dose stays overdue. */
 const CARRY_OVER_MINUTES = 8 * 60;
+const DISTANT_DAY_COUNT = 3;
+const MILLISECONDS_PER_DAY = 24 * 60 * MILLISECONDS_PER_MINUTE;
 
 export function isSlotOpen(slot: DoseSlot): boolean {
   return slot.state === 'upcoming' || slot.state === 'due' || slot.state === 'overdue';
@@ -28,6 +35,10 @@ function hasLaterDoseComeDue(history: MedicationHistory, slot: Occurrence, now: 
 
 /** A dose stops being overdue once the next is due, so the app never prompts for two at once. */
 function getUnrecordedState(history: MedicationHistory, slot: Occurrence, now: number): DoseState {
+  // Local time conversion is slow on Hermes, and no UTC offset changes a distant date's state.
+  const dayDistance = toDayNumber(slot.date) - now / MILLISECONDS_PER_DAY;
+  if (Math.abs(dayDistance) > DISTANT_DAY_COUNT) return dayDistance > 0 ? 'upcoming' : 'missed';
+
   const lateMinutes = getMinutesSince(slot, now);
   if (lateMinutes < -DUE_LEAD_MINUTES) return 'upcoming';
   if (lateMinutes <= 0) return 'due';

@@ -24,7 +24,7 @@ export interface MedicationFormatter {
   /** "400 mg · every day at 8:00 AM". */
   formatPrescription(prescription: PrescriptionTerms): string;
   formatWeekday(weekday: number): string;
-  /** "today", "yesterday", "tomorrow" or "Mon, Mar 1". */
+  /** "today", "yesterday", "tomorrow", "Mon, Mar 1" or, in another year, "Mar 1, 2027". */
   formatDay(date: LocalDate, today: LocalDate): string;
   /** "25 min", "2 h 5 min". */
   formatDuration(minuteCount: number): string;
@@ -67,8 +67,11 @@ export function createMedicationFormatter(
   function formatDay(date: LocalDate, today: LocalDate): string {
     const dayCount = getDaysBetween(today, date);
     if (dayCount === 0) return t('format.today');
-    if (Math.abs(dayCount) > 1) return format.formatDate(date, 'weekdayShort');
-    return t(dayCount === 1 ? 'format.tomorrow' : 'format.yesterday');
+    if (Math.abs(dayCount) === 1) return t(dayCount === 1 ? 'format.tomorrow' : 'format.yesterday');
+    return format.formatDate(
+      date,
+      date.slice(0, 4) === today.slice(0, 4) ? 'weekdayShort' : 'medium',
+    );
   }
 
   function formatDuration(minuteCount: number): string {

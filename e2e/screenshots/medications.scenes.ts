@@ -99,6 +99,8 @@ test('medications: after midnight, with long text', async ({ createFamily, openP
   await getButton(page, 'Previous day').click();
   await captureScreen(page, 'medications-earlier-day');
   await getButton(page, 'Manage medications').click();
+  await expect(getButton(page, 'Review yesterday')).toBeVisible();
+  await captureScreen(page, 'medications-unrecorded-yesterday', { height: 1200 });
   await getButton(page, /^Glycerol.*Changes/).click();
   await captureScreen(page, 'medications-planned-change');
   await getButton(page, 'Edit').click();

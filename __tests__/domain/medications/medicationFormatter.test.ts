@@ -37,3 +37,12 @@ test.each([
 ])('%d minutes reads "%s"', (minuteCount, expected) => {
   expect(formatter.formatDuration(minuteCount)).toBe(expected);
 });
+
+test.each([
+  ['2027-02-28', 'yesterday'],
+  ['2027-03-02', 'tomorrow'],
+  ['2027-03-05', 'Fri, Mar 5'],
+  ['2026-03-05', 'Mar 5, 2026'],
+])('on 1 March 2027, %s reads "%s"', (date, expected) => {
+  expect(formatter.formatDay(date, MONDAY)).toBe(expected);
+});
