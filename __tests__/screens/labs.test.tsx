@@ -130,6 +130,15 @@ describe('form', () => {
     await waitFor(() => expect(error).not.toBeOnTheScreen());
   });
 
+  test('asks before discarding what was typed', async () => {
+    await openForm();
+    fillField('Result', '420');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: /^Discard/ })).toBeOnTheScreen();
+  });
+
   test('keeps what was typed when the phone cannot store it', async () => {
     const app = await openForm();
     app.phone.keyValueStore.isFull = true;
@@ -162,10 +171,21 @@ describe('form', () => {
 
 describe('result', () => {
   async function openResult() {
-    const app = await renderApp(LABS_URL, { records: [createLabResultEdit(420, 1)] });
+    const app = await renderApp(LABS_URL, {
+      records: [createLabResultEdit(420, 1), createIntakeEdit(3, { phe: 340 }, { name: 'Pasta' })],
+    });
     await pressButton(/^3 days before this sample/);
     return app;
   }
+
+  test('a day before the sample opens on Today', async () => {
+    await openResult();
+
+    await pressButton(/Pasta/);
+
+    await waitFor(() => expect(screen).toHavePathname('/'));
+    expect(screen.getByText(/^Pasta/)).toBeOnTheScreen();
+  });
 
   test('an edit replaces the result', async () => {
     const app = await openResult();

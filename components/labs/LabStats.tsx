@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Row, Stat } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
@@ -22,13 +23,28 @@ export function LabStats({ readings, selectedIndex }: LabStatsProps): ReactEleme
   const none = t('chart.none');
 
   return (
-    <Row align="flex-start" style={{ marginTop: SPACING.xs }}>
+    <Row canWrap align="flex-start" style={styles.row}>
       <Stat
+        style={styles.stat}
         label={t('chart.inRange')}
         value={judgedCount > 0 ? t('chart.inRangeCount', { inRangeCount, judgedCount }) : none}
       />
-      <Stat label={t('chart.average')} value={average === null ? none : formatNumber(average)} />
-      <Stat label={t('chart.change')} value={change === null ? none : formatChange(change)} />
+      <Stat
+        style={styles.stat}
+        label={t('chart.average')}
+        value={average === null ? none : formatNumber(average)}
+      />
+      <Stat
+        style={styles.stat}
+        label={t('chart.change')}
+        value={change === null ? none : formatChange(change)}
+      />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginTop: SPACING.xs },
+  // A stat keeps its text's width, so large text wraps the row instead of a number.
+  stat: { flexGrow: 1, minWidth: '28%' },
+});
