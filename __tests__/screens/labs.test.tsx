@@ -207,3 +207,15 @@ describe('result', () => {
     expect(await findChart('Phenylalanine chart, 1 result')).toBeOnTheScreen();
   });
 });
+
+test("a row's delete action removes only that result from the series", async () => {
+  const app = await renderApp(LABS_URL, {
+    records: [createLabResultEdit(420, 1), createLabResultEdit(240, 8)],
+  });
+  await pressButton('All 2 results');
+
+  await pressButton(/^Delete 420 µmol\/L/);
+
+  expect(await screen.findByText('1 result')).toBeOnTheScreen();
+  expect(app.listRecords('lab_result')).toMatchObject([{ value: 240 }]);
+});

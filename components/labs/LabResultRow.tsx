@@ -22,9 +22,7 @@ export function LabResultRow({ reading }: { reading: LabReading }): ReactElement
   const date = formatDate(reading.date);
 
   return (
-    // The key keeps a recycled row from inheriting another result's open swipe.
     <SwipeableRow
-      key={result.id}
       actionLabel={t('result.deleteNamed', { measurement: formatMeasurement(reading), date })}
       onAction={() => deleteResult(result)}
     >

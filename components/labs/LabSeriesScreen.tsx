@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
 
 import { SubScreen } from '@/components/navigation';
 import { AddChip } from '@/components/ui';
@@ -43,7 +43,7 @@ export function LabSeriesScreen(): ReactElement {
         />
       }
     >
-      <FlashList
+      <FlatList
         data={newestFirst}
         keyExtractor={(reading) => reading.result.id}
         ListHeaderComponent={<LabSeriesHeader series={series} separateUnits={separateUnits} />}
