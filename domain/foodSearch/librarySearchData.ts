@@ -25,7 +25,7 @@ export function loadLibrarySearchData(): LibrarySearchData {
     const synonymTerms = synonyms.flatMap(([, entries]) => entries.flatMap(({ phrase }) => phrase));
     cachedData = {
       scoreLibrary: createScorer(index),
-      vocabulary: createVocabulary(new Set([...index.terms, ...synonymTerms])),
+      vocabulary: createVocabulary(index.terms.concat(synonymTerms)),
       synonyms: new Map(synonyms),
     };
   }

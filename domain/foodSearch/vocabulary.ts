@@ -2,8 +2,12 @@ import SearchableMap from 'minisearch/SearchableMap';
 
 import { stemWord } from './terms';
 
-/** A radix tree of terms. */
-export type Vocabulary = SearchableMap<true>;
+export interface Vocabulary {
+  hasTerm(term: string): boolean;
+  listCompletions(prefix: string): string[];
+  /** The terms within `maximumDistance` edits of `word`, each with its Levenshtein distance. */
+  listSimilarTerms(word: string, maximumDistance: number): [term: string, distance: number][];
+}
 
 /** The terms that one query word may stand for, each with a quality between 0 and 1. */
 export type TermMatches = Map<string, number>;
@@ -22,14 +26,26 @@ const TWO_EDIT_MINIMUM_LENGTH = 6;
 const MINIMUM_WORD_LENGTH = 3;
 
 export function createVocabulary(terms: Iterable<string>): Vocabulary {
-  const vocabulary: Vocabulary = new SearchableMap();
-  for (const term of terms) vocabulary.set(term, true);
-  return vocabulary;
+  const termSet = new Set(terms);
+  const termList = [...termSet];
+  // Building the tree would double the time to open search, so it waits for the first misspelling.
+  let radixTree: SearchableMap<true> | undefined;
+  return {
+    hasTerm: (term) => termSet.has(term),
+    listCompletions: (prefix) => termList.filter((term) => term.startsWith(prefix)),
+    listSimilarTerms(word, maximumDistance) {
+      radixTree ??= SearchableMap.from(termList.map((term): [string, true] => [term, true]));
+      return [...radixTree.fuzzyGet(word, maximumDistance)].map(([term, [, distance]]) => [
+        term,
+        distance,
+      ]);
+    },
+  };
 }
 
 export function hasWord(vocabularies: readonly Vocabulary[], word: string): boolean {
   const term = stemWord(word);
-  return vocabularies.some((vocabulary) => vocabulary.has(term));
+  return vocabularies.some((vocabulary) => vocabulary.hasTerm(term));
 }
 
 /** Matches `word` as a whole term and as the beginning of longer terms. */
@@ -40,7 +56,7 @@ export function matchPrefix(vocabularies: readonly Vocabulary[], word: string): 
     isWholeWord && word.length >= MINIMUM_WORD_LENGTH ? WORD_PREFIX_QUALITY : PREFIX_QUALITY;
   const matches: TermMatches = new Map();
   for (const vocabulary of isWholeWord && isNumber ? [] : vocabularies) {
-    for (const term of vocabulary.atPrefix(word).keys()) matches.set(term, quality);
+    for (const term of vocabulary.listCompletions(word)) matches.set(term, quality);
   }
   if (isWholeWord) matches.set(stemWord(word), EXACT_QUALITY);
   return matches;
@@ -76,8 +92,8 @@ export function matchMisspelling(vocabularies: readonly Vocabulary[], word: stri
   for (const vocabulary of vocabularies) {
     for (const spelling of new Set([word, typedTerm])) {
       vocabulary
-        .fuzzyGet(spelling, maximumDistance)
-        .forEach(([, distance], term) => addMatch(term, distance));
+        .listSimilarTerms(spelling, maximumDistance)
+        .forEach(([term, distance]) => addMatch(term, distance));
     }
   }
   for (const spelling of listTranspositions(word)) {

@@ -49,6 +49,8 @@ export const REWRITES: [RegExp, string][] = [
   [/^Wheat flour, white/, 'Wheat flour, (white)'],
   [/^Jams( and|,) preserves/, 'Jam, preserves'],
   [/^Jellies/, 'Jelly'],
+  [/^([A-Za-z ]+), meatless/, '$1 substitute, meatless'],
+  [/^Pumpkin, (flowers|leaves)/, 'Pumpkin $1'],
   [/^Catsup/, 'Ketchup'],
   [/^Egg, whole/, 'Egg, (whole)'],
   [/^Egg, (white|yolk)/, 'Egg $1'],
