@@ -17,8 +17,8 @@ DATASET_NAME = "diagnosis_codes"
 DATA_DIRECTORY = Path(__file__).parent / "data"
 BUNDLED_CODES_PATH = DATA_DIRECTORY / "icd10cm_codes_2022.txt.gz"
 SYNONYMS_PATH = DATA_DIRECTORY / "synonyms.toml"
+# About half of all codes repeat an injury for a later visit.
 FOLLOW_UP_PATTERN = re.compile(r", (sequela|subsequent encounter)")
-FOLLOW_UP_PENALTY = 100
 
 
 def load_bundled_codes(session: Session) -> None:
@@ -50,6 +50,7 @@ def replace_codes(session: Session, path: Path, on_progress: ProgressCallback | 
                 "synonyms": synonyms.get(code, []),
                 "search_vector": build_search_vector([label, *synonyms.get(code, [])]),
                 "search_rank": curated_ranks.get(code) or get_label_rank(label),
+                "is_secondary": FOLLOW_UP_PATTERN.search(label) is not None,
             }
             for code, label in read_codes(text)
         )
@@ -59,6 +60,5 @@ def replace_codes(session: Session, path: Path, on_progress: ProgressCallback | 
 
 
 def get_label_rank(label: str) -> int:
-    """A short label is usually the general diagnosis. Follow-up visits for an injury come last."""
-    penalty = FOLLOW_UP_PENALTY if FOLLOW_UP_PATTERN.search(label) else 0
-    return len(label.lower().replace("unspecified", "")) + penalty
+    """A short label is usually the general diagnosis."""
+    return len(label.lower().replace("unspecified", ""))

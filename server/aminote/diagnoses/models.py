@@ -3,14 +3,14 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aminote.database import Base
-from aminote.word_search.models import SearchableRow, create_search_index
+from aminote.word_search.models import SearchableRow, create_search_indexes
 
 
 class DiagnosisCode(SearchableRow):
     """An ICD-10-CM code; `name` is its label."""
 
     __tablename__ = "diagnosis_codes"
-    __table_args__ = (create_search_index(),)
+    __table_args__ = create_search_indexes(__tablename__)
 
     code: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     """Without the dot."""

@@ -55,5 +55,6 @@ def convert_entry(entry: DrugEntry) -> dict[str, object]:
         "generic_name": entry.generic_name,
         "label_set_id": entry.label_set_id,
         "synonyms": synonyms,
+        "is_secondary": False,
         "search_vector": build_search_vector([entry.name, *synonyms, *entry.keywords]),
     }

@@ -2,12 +2,12 @@ from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from aminote.word_search.models import SearchableRow, create_search_index
+from aminote.word_search.models import SearchableRow, create_search_indexes
 
 
 class Drug(SearchableRow):
     __tablename__ = "drugs"
-    __table_args__ = (create_search_index(),)
+    __table_args__ = create_search_indexes(__tablename__)
 
     key: Mapped[str] = mapped_column(primary_key=True)
     """The name in lower case, so that a lookup never lists one name twice."""

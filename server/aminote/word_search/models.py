@@ -1,10 +1,11 @@
-from sqlalchemy import Index, Text
+from sqlalchemy import Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aminote.database import Base
 
 SUFFIX_LENGTH = 4
+TIER_CONDITIONS = {"primary": "NOT is_secondary", "secondary": "is_secondary"}
 
 
 class SearchableRow(Base):
@@ -20,6 +21,8 @@ class SearchableRow(Base):
 
     Not indexed: the planner would scan that index in place of the faster GIN index.
     """
+    is_secondary: Mapped[bool]
+    """A variant of another row. It is searched only when no primary row matches."""
 
 
 class SearchWord(Base):
@@ -35,5 +38,13 @@ class SearchWord(Base):
     row_count: Mapped[int]
 
 
-def create_search_index() -> Index:
-    return Index(None, "search_vector", postgresql_using="gin")
+def create_search_indexes(table_name: str) -> tuple[Index, ...]:
+    return tuple(
+        Index(
+            f"{table_name}_{tier}_search_idx",
+            "search_vector",
+            postgresql_using="gin",
+            postgresql_where=text(condition),
+        )
+        for tier, condition in TIER_CONDITIONS.items()
+    )

@@ -56,11 +56,15 @@ def find_approximate_matches(
 
 
 def find_matches(session: Session, model: type[RowType], words: Sequence[str]) -> list[RowType]:
-    candidates = session.scalars(
+    statement = (
         select(model)
         .where(model.search_vector.op("@@")(cast(build_text_query(words), TSQUERY)))
         .order_by(model.search_rank)
         .limit(MAX_CANDIDATE_COUNT)
+    )
+    candidates = (
+        session.scalars(statement.where(~model.is_secondary)).all()
+        or session.scalars(statement.where(model.is_secondary)).all()
     )
     return sorted(candidates, key=lambda row: get_sort_key(row, words))[:MAX_RESULT_COUNT]
 

@@ -3,7 +3,7 @@ from difflib import SequenceMatcher
 from sqlalchemy import delete, func, insert, literal, select, text
 from sqlalchemy.orm import Session
 
-from aminote.word_search.models import SUFFIX_LENGTH, SearchableRow, SearchWord
+from aminote.word_search.models import SUFFIX_LENGTH, TIER_CONDITIONS, SearchableRow, SearchWord
 from aminote.word_search.prefixes import build_prefix_filter
 
 MIN_CORRECTABLE_LENGTH = 4
@@ -31,7 +31,8 @@ def refresh_search_index(session: Session, model: type[SearchableRow]) -> None:
         )
     )
     # Until autovacuum runs, every search would scan the pending list and use a stale plan.
-    session.execute(select(func.gin_clean_pending_list(f"{table_name}_search_vector_idx")))
+    for tier in TIER_CONDITIONS:
+        session.execute(select(func.gin_clean_pending_list(f"{table_name}_{tier}_search_idx")))
     session.execute(text(f"ANALYZE {table_name}, {SearchWord.__tablename__}"))
 
 

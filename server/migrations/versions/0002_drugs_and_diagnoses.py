@@ -8,6 +8,17 @@ revision = "0002"
 down_revision = "0001"
 
 
+def create_search_indexes(table_name: str) -> None:
+    for tier, condition in (("primary", "NOT is_secondary"), ("secondary", "is_secondary")):
+        op.create_index(
+            f"{table_name}_{tier}_search_idx",
+            table_name,
+            ["search_vector"],
+            postgresql_using="gin",
+            postgresql_where=sa.text(condition),
+        )
+
+
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS fuzzystrmatch")
     op.create_table(
@@ -40,15 +51,10 @@ def upgrade() -> None:
         sa.Column("synonyms", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
         sa.Column("search_rank", sa.Integer(), nullable=False),
+        sa.Column("is_secondary", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("code", name=op.f("diagnosis_codes_pkey")),
     )
-    op.create_index(
-        op.f("diagnosis_codes_search_vector_idx"),
-        "diagnosis_codes",
-        ["search_vector"],
-        unique=False,
-        postgresql_using="gin",
-    )
+    create_search_indexes("diagnosis_codes")
     op.create_table(
         "drugs",
         sa.Column("key", sa.Text(), nullable=False),
@@ -59,15 +65,10 @@ def upgrade() -> None:
         sa.Column("synonyms", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
         sa.Column("search_rank", sa.Integer(), nullable=False),
+        sa.Column("is_secondary", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("key", name=op.f("drugs_pkey")),
     )
-    op.create_index(
-        op.f("drugs_search_vector_idx"),
-        "drugs",
-        ["search_vector"],
-        unique=False,
-        postgresql_using="gin",
-    )
+    create_search_indexes("drugs")
     op.create_table(
         "search_words",
         sa.Column("table_name", sa.Text(), nullable=False),

@@ -57,6 +57,7 @@ def test_every_synonym_belongs_to_a_bundled_code(prepared_session):
         ("crohns", "K50.90"),
         ("Ménière\u2019s bilateral", "H81.03"),
         ("fracture of femur", "S72.90XA"),
+        ("fracture of femur sequela", "S72.90XS"),
         ("fenylketonuria", "E70.0"),
         ("homocysteinuria", "E72.11"),
         ("exzema", "L30.9"),
