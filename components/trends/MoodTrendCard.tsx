@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getNearestMoodScore, type MoodTrend } from '@/domain/trends/moodTrend';
+import { useWellbeingFormat } from '@/components/wellbeing/useWellbeingFormat';
+import type { MoodTrend } from '@/domain/trends/moodTrend';
 import { useFormat } from '@/hooks/useFormat';
 
 import { type DaySelectionProps, type Headline, TrendCard } from './TrendCard';
@@ -13,11 +14,12 @@ export function MoodTrendCard({
 }: DaySelectionProps & { trend: MoodTrend }): ReactElement {
   const { t } = useTranslation('trends');
   const { formatNumber } = useFormat();
+  const { formatMood } = useWellbeingFormat();
 
   function getHeadline(score: number | undefined, caption: 'average' | 'score'): Headline {
     if (score === undefined) return { value: t('notLogged'), isEmpty: true };
     return {
-      value: t(`mood.scores.${getNearestMoodScore(score)}`),
+      value: formatMood(score),
       unit: t(`mood.${caption}`, { score: formatNumber(score, 1) }),
     };
   }

@@ -1,4 +1,5 @@
 import type { ChartData, DateSpan } from '@/domain/charts/chartTypes';
+import { MAX_RATING, MIN_RATING } from '@/domain/wellbeing/ratings';
 import type { LocalDate } from '@/types/dates';
 import type { EntityData } from '@/types/records';
 
@@ -6,19 +7,10 @@ import { type DailyValue, getMean, sortByDate } from './dailyValues';
 
 type MoodEntryData = Pick<EntityData['mood_entry'], 'score' | 'localDate'>;
 
-const MOOD_SCORES = [1, 2, 3, 4, 5] as const;
-
-export type MoodScore = (typeof MOOD_SCORES)[number];
-
 export interface MoodTrend {
   chart: ChartData;
   /** The mean of the days, so that a day with many entries counts once. */
   average: number | null;
-}
-
-/** The score whose word describes `value`, which may be a mean. */
-export function getNearestMoodScore(value: number): MoodScore {
-  return MOOD_SCORES.find((score) => value < score + 0.5) ?? 5;
 }
 
 /** The mean score of each date that has an entry, oldest first. */
@@ -39,7 +31,7 @@ export function getMoodTrend(entries: readonly MoodEntryData[], span: DateSpan):
     chart: {
       ...span,
       kind: 'dailyLine',
-      valueAxis: { min: 1, max: 5 },
+      valueAxis: { min: MIN_RATING, max: MAX_RATING },
       points: moods.map((mood) => ({ ...mood, tone: 'neutral', isPartial: false })),
     },
   };

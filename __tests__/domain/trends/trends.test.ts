@@ -1,5 +1,5 @@
-import { getNearestMoodScore } from '@/domain/trends/moodTrend';
 import { getTrends, getTrendSpan } from '@/domain/trends/trends';
+import { getNearestRating } from '@/domain/wellbeing/ratings';
 
 import { createLabResult } from '../../support/labFixtures';
 import {
@@ -159,7 +159,7 @@ describe('mood', () => {
     [3.5, 4],
     [5, 5],
   ])('a mean of %d takes the word of score %i', (mean, expectedScore) => {
-    expect(getNearestMoodScore(mean)).toBe(expectedScore);
+    expect(getNearestRating(mean)).toBe(expectedScore);
   });
 });
 
