@@ -47,23 +47,28 @@ export class SessionStorage {
     await this.tokenStore.deleteToken();
   }
 
-  removeUserData(userId: string): Promise<void> {
-    return this.removeData((key) => key.startsWith(getUserPrefix(userId)));
+  async removeUserData(userId: string): Promise<void> {
+    const keys = await this.storage.listKeys();
+    await this.removeDataKeys(keys.filter((key) => key.startsWith(getUserPrefix(userId))));
   }
 
-  /** Removes what expired sessions of other users left, except their unsent writes. */
-  removeOtherUsersData(userId: string): Promise<void> {
-    return this.removeData(
+  /**
+   * Removes what other users' expired sessions left, except their unsent writes. Resolves to
+   * whether there was anything.
+   */
+  async removeOtherUsersData(userId: string): Promise<boolean> {
+    const keys = (await this.storage.listKeys()).filter(
       (key) =>
         key.startsWith(USERS_PREFIX) &&
         !key.startsWith(getUserPrefix(userId)) &&
         !key.includes(`/${OUTBOX_PREFIX}`),
     );
+    await this.removeDataKeys(keys);
+    return keys.length > 0;
   }
 
   /** Checkpoints go first: a cursor that outlived its records would never pull them again. */
-  private async removeData(isRemoved: (key: string) => boolean): Promise<void> {
-    const keys = (await this.storage.listKeys()).filter(isRemoved);
+  private async removeDataKeys(keys: readonly string[]): Promise<void> {
     await this.storage.removeKeys(keys.filter((key) => key.endsWith(`/${CHECKPOINT_KEY}`)));
     await this.storage.removeKeys(keys);
   }

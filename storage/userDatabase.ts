@@ -23,7 +23,7 @@ import { SerialQueue } from './serialQueue';
 /** Today's week strip and overdue doses look back this far. */
 const LAUNCH_DAY_COUNT = 7;
 /** Small enough that parsing one batch does not stall an animation. */
-const HISTORY_BATCH_KEY_COUNT = 8;
+const HISTORY_BATCH_KEY_COUNT = 4;
 
 export interface DatabaseOptions {
   storage: ScopedStore;

@@ -43,7 +43,7 @@ export interface SessionStore extends StoreApi<SessionState> {
 }
 
 export interface SessionEvents {
-  /** The user's data was wiped, by sign-out or account deletion. A 401 does not emit it. */
+  /** A user's data was wiped: by sign-out, account deletion, or another's sign-in after a 401. */
   signedOut: Emitter<void>;
   /** Carries the ID of a profile that was deleted, or to which the user lost access. */
   profilePurged: Emitter<string>;
@@ -125,7 +125,7 @@ export function createSessionStore(
       );
       await runTransition(async (sessionStorage) => {
         if (store.getState().session) await closeSession(null);
-        await sessionStorage.removeOtherUsersData(user.id);
+        if (await sessionStorage.removeOtherUsersData(user.id)) events.signedOut.emit();
         await sessionStorage.writeCredentials({ user, token });
         await openSession({ user, token }, isNew);
         store.getState().session?.startSync();

@@ -129,6 +129,23 @@ describe('after a 401', () => {
     expect(family.app.listGrams(family.profileId)).toEqual([]);
   });
 
+  test.each([
+    ['the same user', OWNER_EMAIL, 0],
+    ['another user', STRANGER_EMAIL, 1],
+  ])(
+    'a sign-in by %s (%s) announces %i wipes, which delete report files',
+    async (_description, email, wipeCount) => {
+      const family = await createFamily();
+      const onSignedOut = jest.fn();
+      family.app.stores.events.signedOut.subscribe(onSignedOut);
+      await expireSessionWithQueuedEntry(family);
+
+      await family.app.signIn(email);
+
+      expect(onSignedOut).toHaveBeenCalledTimes(wipeCount);
+    },
+  );
+
   test('the queued entry uploads at its user’s next sign-in, even after another user’s', async () => {
     const family = await createFamily([createLogEdit(TODAY, 60)]);
     const { app, backend, profileId } = family;
