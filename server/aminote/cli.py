@@ -1,3 +1,4 @@
+import gc
 import json
 from enum import StrEnum, auto
 from pathlib import Path
@@ -62,8 +63,11 @@ def serve_api(
     """Run one API process."""
     settings = load_settings(ApiSettings)
     configure_logging(log_level)
+    app = create_app(settings)
+    # A large batch triggers a full collection, which need not scan what start-up allocated.
+    gc.freeze()
     uvicorn.run(
-        create_app(settings),
+        app,
         host=host,
         port=port,
         log_config=None,

@@ -41,12 +41,12 @@ def list_open_invites(session: Session, profile_id: UUID) -> list[Invite]:
 
 def create_invite(session: Session, profile_id: UUID, email: str) -> Invite:
     open_invites = list_open_invites(session, profile_id)
-    invite = next((invite for invite in open_invites if invite.email == email), None)
-    if invite is None:
-        invite = Invite(profile_id=profile_id, email=email)
-    elif invite.current_status is InviteStatus.PENDING:
+    earlier_invite = next((invite for invite in open_invites if invite.email == email), None)
+    if earlier_invite is None:
+        return issue_invite(session, Invite(profile_id=profile_id, email=email))
+    if earlier_invite.current_status is InviteStatus.PENDING:
         raise AlreadyInvitedError
-    return issue_invite(session, invite)
+    return resend_invite(session, profile_id, earlier_invite.id)
 
 
 def resend_invite(session: Session, profile_id: UUID, invite_id: UUID) -> Invite:

@@ -50,7 +50,9 @@ class ConsentActivation(Schema):
     """
 
     status: Literal["active"]
-    categories: Annotated[list[ResearchCategory], Field(min_length=1)]
+    categories: Annotated[
+        list[ResearchCategory], Field(min_length=1, max_length=len(ResearchCategory))
+    ]
     is_confirmed: StrictBool
 
 

@@ -135,6 +135,20 @@ def test_full_care_team_cannot_invite(make_user, user, profile_id, invites_url):
     assert get_error(response) == (409, "member_limit_reached")
 
 
+def test_shared_profile_limit_refuses_one_more(user, caregiver, monkeypatch):
+    monkeypatch.setattr(limits, "MAX_SHARED_PROFILES", 1)
+    code = user.invite(user.create_profile(), caregiver.email)["code"]
+
+    assert get_error(caregiver.accept_invite(code)) == (409, "profile_limit_reached")
+
+
+def test_address_can_be_invited_again_after_expiry(user, stranger, invite, profile_id):
+    with advance_clock(days=8):
+        code = user.invite(profile_id, stranger.email)["code"]
+
+        assert stranger.accept_invite(code).status_code == 200
+
+
 def test_guessing_codes_is_rate_limited(stranger, invite):
     for _ in range(10):
         stranger.accept_invite("00000000")

@@ -86,4 +86,6 @@ class Portion(Schema):
     snapshot: FoodSnapshot
 
 
-PortionList = Annotated[list[Portion], Field(max_length=limits.MAX_PORTIONS_PER_RECORD)]
+PortionList = Annotated[
+    list[Portion], Field(max_length=limits.MAX_PORTIONS_PER_RECORD, fail_fast=True)
+]
