@@ -12,10 +12,6 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
-// FlashList renders no rows until it has measured itself. Its own jestSetup targets an older export.
-jest.mock('@shopify/flash-list', () => ({
-  FlashList: jest.requireActual('react-native').FlatList,
-}));
 
 // renderRouter switches to fake timers, and the next test signs in before it renders. In
 // afterEach this would precede the unmount, which must clear its timers on the same clock.

@@ -17,12 +17,12 @@ const FONT_SOURCES = {
 
 type StartupStatus = 'loading' | 'ready' | 'failed';
 
-/** Loads the fonts and the stored data, and hides the splash screen once that has an outcome. */
+/** Loads what the first screen needs behind the splash screen; history and sync follow its paint. */
 export function useStartup(stores: Stores): StartupStatus {
   const [status, setStatus] = useState<StartupStatus>('loading');
 
   useEffect(() => {
-    Promise.all([loadAsync(FONT_SOURCES), stores.start()]).then(
+    Promise.all([loadAsync(FONT_SOURCES), stores.load()]).then(
       () => setStatus('ready'),
       () => setStatus('failed'),
     );
@@ -31,7 +31,8 @@ export function useStartup(stores: Stores): StartupStatus {
 
   useEffect(() => {
     if (status !== 'loading') hideSplashScreen();
-  }, [status]);
+    if (status === 'ready') stores.startSync();
+  }, [status, stores]);
 
   return status;
 }
