@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 import { openBrowserAsync } from 'expo-web-browser';
 
+import { pressControl, typeText } from '@/__tests__/support/controls';
 import { createSignedInPhone, launchApp, renderApp } from '@/__tests__/support/renderApp';
 import { createDiagnosisEdit } from '@/dev/seed/diagnoses';
 import { SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
@@ -10,16 +11,8 @@ jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 const PANEL_ROUTE = '/health?section=diagnoses';
 const records = [createDiagnosisEdit('J45.909', 'Asthma')];
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
 async function saveDiagnosis(app) {
-  await pressButton('Save diagnosis');
+  await pressControl('button', 'Save diagnosis');
   await screen.findByText('Diagnosis saved');
   return app.listRecords('diagnosis');
 }
@@ -34,7 +27,7 @@ describe('adding a diagnosis', () => {
   test('a search result fills the code and the label', async () => {
     const app = await renderApp('/diagnoses/edit');
     await typeText('Search by name or code', 'eczema');
-    await pressButton(/Dermatitis, unspecified/);
+    await pressControl('button', /Dermatitis, unspecified/);
     expect(await saveDiagnosis(app)).toMatchObject([
       { code: 'L30.9', label: 'Dermatitis, unspecified', diagnosedOn: null },
     ]);
@@ -44,31 +37,31 @@ describe('adding a diagnosis', () => {
     const app = await launchOffline('/diagnoses/edit');
     await typeText('Search by name or code', 'Hay fever');
     await screen.findByText('Offline — try later');
-    await pressButton('Type it in yourself');
+    await pressControl('button', 'Type it in yourself');
     await typeText('ICD-10 code', 'j301');
     expect(await saveDiagnosis(app)).toMatchObject([{ code: 'J30.1', label: 'Hay fever' }]);
   });
 
   test('an invalid code is refused beside its field and stays typed', async () => {
     await renderApp('/diagnoses/edit');
-    await pressButton('Type it in yourself');
+    await pressControl('button', 'Type it in yourself');
     await typeText('ICD-10 code', 'hay');
-    await pressButton('Save diagnosis');
+    await pressControl('button', 'Save diagnosis');
     await screen.findByText(/A code starts with a letter and a number/);
     expect(screen.getByLabelText('ICD-10 code')).toHaveDisplayValue('hay');
   });
 
   test('a urea cycle profile is offered its specific types', async () => {
     await renderApp('/diagnoses/edit', { profile: { ...SAMPLE_PROFILE, disorder: 'UCD' } });
-    await pressButton(/OTC deficiency/);
+    await pressControl('button', /OTC deficiency/);
     expect(screen.getByLabelText('ICD-10 code')).toHaveDisplayValue('E72.4');
   });
 
   test('leaving after a choice asks first', async () => {
     await renderApp(PANEL_ROUTE);
-    await pressButton('Add diagnosis');
-    await pressButton(/Asthma/);
-    await pressButton('Back');
+    await pressControl('button', 'Add diagnosis');
+    await pressControl('button', /Asthma/);
+    await pressControl('button', 'Back');
     expect(await screen.findByText(/^Discard .*\?$/)).toBeOnTheScreen();
   });
 });
@@ -76,17 +69,17 @@ describe('adding a diagnosis', () => {
 describe('a saved diagnosis', () => {
   test('an edit changes the same record', async () => {
     const app = await renderApp(PANEL_ROUTE, { records });
-    await pressButton(/^Edit Asthma/);
+    await pressControl('button', /^Edit Asthma/);
     await typeText('Name', 'Mild asthma');
     expect(await saveDiagnosis(app)).toMatchObject([{ code: 'J45.909', label: 'Mild asthma' }]);
   });
 
   test('a deletion can be undone', async () => {
     const app = await renderApp(PANEL_ROUTE, { records });
-    await pressButton(/^Edit Asthma/);
-    await pressButton('Delete diagnosis');
+    await pressControl('button', /^Edit Asthma/);
+    await pressControl('button', 'Delete diagnosis');
     await screen.findByText('No other diagnoses');
-    await pressButton('Undo');
+    await pressControl('button', 'Undo');
     await waitFor(() => expect(app.listRecords('diagnosis')).toMatchObject([{ label: 'Asthma' }]));
   });
 });
@@ -94,8 +87,8 @@ describe('a saved diagnosis', () => {
 describe('health information', () => {
   test('the primary disorder’s article links to MedlinePlus', async () => {
     await renderApp(PANEL_ROUTE);
-    await pressButton(/About this condition/);
-    await pressButton('Read more on MedlinePlus');
+    await pressControl('button', /About this condition/);
+    await pressControl('button', 'Read more on MedlinePlus');
     expect(openBrowserAsync).toHaveBeenCalledWith(
       'https://medlineplus.gov/genetics/condition/phenylketonuria/',
     );
@@ -115,7 +108,7 @@ describe('health information', () => {
     const app = await launchOffline('/diagnoses/article?code=E70.0');
     await screen.findByText('Offline — try later');
     app.phone.setOnline(true);
-    await pressButton('Try again');
+    await pressControl('button', 'Try again');
     expect(await screen.findByText(/cannot break down phenylalanine/)).toBeOnTheScreen();
   });
 });
