@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/context/StoresContext';
+import { getMemberName } from '@/domain/careTeam/members';
 import type { AccessibleProfile } from '@/types/sync';
 
 import { useLastNonNull } from './useLastNonNull';
@@ -36,7 +37,7 @@ export function useMemberName(): (userId: string | null) => MemberName | null {
     (userId) => {
       const member = members.find((candidate) => candidate.userId === userId);
       if (!member) return null;
-      return { name: member.displayName ?? member.email, isCurrentUser: userId === currentUserId };
+      return { name: getMemberName(member), isCurrentUser: userId === currentUserId };
     },
     [members, currentUserId],
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ReminderManager } from '@/components/reminders/ReminderManager';
+import { EndedProfilesProvider } from '@/components/syncStatus/EndedProfilesContext';
 import { AppThemeProvider } from '@/components/ui/AppThemeProvider';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -13,7 +14,9 @@ export function RootLayout(): ReactElement {
     <GestureHandlerRootView>
       <AppThemeProvider>
         <OverlayHost>
-          <RootNavigator />
+          <EndedProfilesProvider>
+            <RootNavigator />
+          </EndedProfilesProvider>
         </OverlayHost>
         <ToastHost />
         <ReminderManager />

@@ -12,7 +12,7 @@ const ROUTE_STATUSES: Record<string, readonly SessionStatus[]> = {
   '(tabs)': ['ready'],
   'sign-in': ['signed_out', 'loading_profiles'],
   setup: ['needs_profile'],
-  join: ['needs_profile', 'ready'],
+  join: ['signed_out', 'loading_profiles', 'needs_profile', 'ready'],
 };
 
 /** The names of the routes in app/, which spares listing each one. */

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SyncBanners } from '@/components/syncStatus/SyncBanners';
 import { Row, Text } from '@/components/ui';
 import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
 import { useToastClearance } from '@/components/ui/overlayStore';
@@ -45,6 +46,7 @@ export function TabScreen({ title, children }: TabScreenProps): ReactElement {
           </Text>
           <ProfileCapsule />
         </Row>
+        <SyncBanners />
         {children}
       </ScrollView>
       <EdgeFade edge="top" height={insets.top + SPACING.sm} />

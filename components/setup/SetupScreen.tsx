@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/components/navigation';
 import { SignOutButton } from '@/components/signIn/SignOutButton';
+import { SyncBanners } from '@/components/syncStatus/SyncBanners';
 import { Button, useDiscardGuard } from '@/components/ui';
 import { useHardwareBack } from '@/components/ui/useHardwareBack';
 import type { TargetData } from '@/domain/nutrition/targets';
@@ -68,6 +69,7 @@ export function SetupScreen({ isFirstProfile }: { isFirstProfile: boolean }): Re
             />
           }
         >
+          {isFirstProfile && <SyncBanners />}
           <PersonFields control={personForm.control} />
           <Button
             variant="text"

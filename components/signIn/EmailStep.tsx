@@ -25,10 +25,11 @@ const MIN_HEIGHT_FOR_FEATURES = 700;
 
 interface EmailStepProps {
   initialEmail: string;
+  notice?: string;
   onSubmit(email: string): Promise<void>;
 }
 
-export function EmailStep({ initialEmail, onSubmit }: EmailStepProps): ReactElement {
+export function EmailStep({ initialEmail, notice, onSubmit }: EmailStepProps): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const { expiredUser } = useSession();
   const { height, fontScale } = useWindowDimensions();
@@ -37,6 +38,8 @@ export function EmailStep({ initialEmail, onSubmit }: EmailStepProps): ReactElem
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
+
+  const bannerMessage = expiredUser ? t('signIn.expired') : notice;
 
   const submitEmail = handleSubmit(({ email }) =>
     onSubmit(email).catch((error: unknown) => {
@@ -77,8 +80,8 @@ export function EmailStep({ initialEmail, onSubmit }: EmailStepProps): ReactElem
           {t('signIn.tagline')}
         </Text>
       </Column>
-      {expiredUser && <Banner message={t('signIn.expired')} />}
-      {!expiredUser && height / fontScale >= MIN_HEIGHT_FOR_FEATURES && (
+      {bannerMessage !== undefined && <Banner message={bannerMessage} />}
+      {bannerMessage === undefined && height / fontScale >= MIN_HEIGHT_FOR_FEATURES && (
         <Column gap="ms" style={styles.features}>
           {FEATURES.map(({ key, icon }) => (
             <Row key={key} gap="ms">

@@ -6,7 +6,8 @@ import { CodeStep } from './CodeStep';
 import { EmailStep } from './EmailStep';
 import { ProfilesLoading } from './ProfilesLoading';
 
-export function SignInScreen(): ReactElement {
+/** `notice` says why the user is asked to sign in. */
+export function SignInScreen({ notice }: { notice?: string }): ReactElement {
   const { status, expiredUser, requestCode } = useSession();
   const [email, setEmail] = useState(expiredUser?.email ?? '');
   const [challengeId, setChallengeId] = useState<string | null>(null);
@@ -18,7 +19,8 @@ export function SignInScreen(): ReactElement {
   }
 
   if (status !== 'signed_out') return <ProfilesLoading onSignOut={() => setChallengeId(null)} />;
-  if (challengeId === null) return <EmailStep initialEmail={email} onSubmit={sendCode} />;
+  if (challengeId === null)
+    return <EmailStep initialEmail={email} notice={notice} onSubmit={sendCode} />;
   return (
     <CodeStep
       key={challengeId}

@@ -1,0 +1,1 @@
+export { CareTeamScreen as default } from '@/components/careTeam/CareTeamScreen';

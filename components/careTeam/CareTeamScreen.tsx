@@ -1,0 +1,74 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SubScreen } from '@/components/navigation';
+import { Button, Card, SectionHeader, Text } from '@/components/ui';
+import { getMemberName } from '@/domain/careTeam/members';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { API_LIMITS } from '@/types/apiLimits';
+
+import { InviteList } from './InviteList';
+import { InviteSheet } from './InviteSheet';
+import { LeaveButton } from './LeaveButton';
+import { MemberRow } from './MemberRow';
+
+const MAX_MEMBER_COUNT = API_LIMITS.maxMembersPerProfile;
+
+/** Members come from the synced profile, so they show offline. Invites need the server. */
+export function CareTeamScreen(): ReactElement {
+  const { t } = useTranslation('careTeam');
+  const { displayName, role, members } = useActiveProfile();
+  const [isInviting, setIsInviting] = useState(false);
+
+  function getDisabledReason(): string | null {
+    const owner = members.find((member) => member.role === 'owner');
+    if (role !== 'owner') return t('team.ownerOnly', { name: owner && getMemberName(owner) });
+    return members.length >= MAX_MEMBER_COUNT ? t('team.full') : null;
+  }
+
+  const disabledReason = getDisabledReason();
+  const footer = (
+    <>
+      {disabledReason !== null && (
+        <Text variant="caption" weight="semibold" color="muted" align="center">
+          {disabledReason}
+        </Text>
+      )}
+      <Button
+        icon="person-add-outline"
+        label={t('invite.action')}
+        isDisabled={disabledReason !== null}
+        onPress={() => setIsInviting(true)}
+      />
+    </>
+  );
+
+  return (
+    <SubScreen title={t('team.title')} profileName={displayName} footer={footer}>
+      <SectionHeader
+        title={t('team.members')}
+        trailing={t('team.memberCount', {
+          memberCount: members.length,
+          maxCount: MAX_MEMBER_COUNT,
+        })}
+      />
+      <Card isFlush>
+        {members.map((member, index) => (
+          <MemberRow key={member.userId} member={member} hasDivider={index > 0} />
+        ))}
+      </Card>
+      <Text variant="caption" color="muted">
+        {t('team.permissions', { name: displayName })}
+      </Text>
+      {role === 'owner' ? (
+        <>
+          <SectionHeader title={t('invites.title')} />
+          <InviteList />
+        </>
+      ) : (
+        <LeaveButton />
+      )}
+      {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
+    </SubScreen>
+  );
+}

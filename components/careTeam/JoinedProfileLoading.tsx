@@ -1,0 +1,60 @@
+import { router, useNavigation } from 'expo-router';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goBack, SubScreen } from '@/components/navigation';
+import { LoadingState, OfflineState } from '@/components/ui';
+import { useProfileActions } from '@/hooks/useProfileActions';
+import { useSyncState } from '@/hooks/useSyncState';
+import { useToast } from '@/hooks/useToast';
+import type { Schemas } from '@/types/records';
+
+const ROUTES_WITHOUT_ENTRY_FORMS = ['(tabs)', 'profiles', 'join'];
+
+interface JoinedProfileLoadingProps {
+  invite: Schemas['AcceptedInvite'];
+  onBack(): void;
+}
+
+/** Opens a joined profile once its whole history has arrived: part of it gives wrong totals. */
+export function JoinedProfileLoading({ invite, onBack }: JoinedProfileLoadingProps): ReactElement {
+  const { t } = useTranslation('careTeam');
+  const navigation = useNavigation();
+  const { failure, isSyncing, syncNow } = useSyncState();
+  const { setActiveProfile } = useProfileActions();
+  const toast = useToast();
+  const [hasAttemptedSync, setHasAttemptedSync] = useState(false);
+  const isDownloaded = hasAttemptedSync && failure === null;
+  const name = invite.displayName;
+
+  const openProfile = useEffectEvent(async (): Promise<void> => {
+    toast.showSuccess(t('join.joined', { name }));
+    // A link can open this screen over a form, which would then save to the joined profile.
+    const isOverForm = navigation
+      .getState()
+      ?.routes.some((route) => !ROUTES_WITHOUT_ENTRY_FORMS.includes(route.name));
+    if (isOverForm) return goBack();
+    await setActiveProfile(invite.profileId);
+    router.dismissTo('/');
+  });
+  const downloadProfile = useEffectEvent(() => syncNow().then(() => setHasAttemptedSync(true)));
+
+  useEffect(() => void downloadProfile(), []);
+  useEffect(() => {
+    if (isDownloaded) void openProfile();
+  }, [isDownloaded]);
+
+  return (
+    <SubScreen title={t('join.title')} onBack={onBack}>
+      {failure ? (
+        <OfflineState
+          message={t('join.downloadFailed', { name })}
+          isRetrying={isSyncing}
+          onRetry={syncNow}
+        />
+      ) : (
+        <LoadingState label={t('join.downloading', { name })} />
+      )}
+    </SubScreen>
+  );
+}

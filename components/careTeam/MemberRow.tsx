@@ -1,0 +1,78 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, IconButton, ListRow, Text } from '@/components/ui';
+import { getMemberName } from '@/domain/careTeam/members';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useApi, useSession } from '@/hooks/useSession';
+import { useSyncState } from '@/hooks/useSyncState';
+import { useToast } from '@/hooks/useToast';
+import type { Member } from '@/types/sync';
+
+import { RequestDialog } from './RequestDialog';
+
+interface MemberRowProps {
+  member: Member;
+  hasDivider: boolean;
+}
+
+export function MemberRow({ member, hasDivider }: MemberRowProps): ReactElement {
+  const { t } = useTranslation(['careTeam', 'common']);
+  const api = useApi();
+  const profile = useActiveProfile();
+  const isCurrentUser = useSession().user?.id === member.userId;
+  const { syncNow } = useSyncState();
+  const toast = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const name = getMemberName(member);
+  const roleColor = member.role === 'owner' ? 'accent' : 'muted';
+
+  async function removeMember(): Promise<void> {
+    const path = { profileId: profile.id, userId: member.userId };
+    await api.DELETE('/profiles/{profileId}/members/{userId}', { params: { path } });
+    toast.showSuccess(t('remove.done', { name }));
+    await syncNow();
+  }
+
+  return (
+    <>
+      <ListRow
+        title={isCurrentUser ? t('team.you', { name }) : name}
+        subtitle={
+          <>
+            <Text variant="captionStrong" color={roleColor}>
+              {t(`roles.${member.role}`)}
+            </Text>
+            {member.displayName !== null && (
+              <Text variant="caption" color="muted">
+                {member.email}
+              </Text>
+            )}
+          </>
+        }
+        leading={<Avatar name={name} tone={isCurrentUser ? 'accent' : 'info'} />}
+        action={
+          member.role === 'caregiver' &&
+          !isCurrentUser && (
+            <IconButton
+              icon="person-remove-outline"
+              label={t('remove.action', { name })}
+              isDisabled={profile.role !== 'owner'}
+              onPress={() => setIsConfirming(true)}
+            />
+          )
+        }
+        hasDivider={hasDivider}
+      />
+      {isConfirming && (
+        <RequestDialog
+          title={t('remove.title', { name })}
+          message={t('remove.message', { profileName: profile.displayName })}
+          confirmLabel={t('common:remove')}
+          sendRequest={removeMember}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui';
+import { ConfirmDialog, type ConfirmDialogProps } from '@/components/ui/ConfirmDialog';
+import { useErrorMessage } from '@/hooks/useErrorMessage';
+
+interface RequestDialogProps extends Pick<
+  ConfirmDialogProps,
+  'title' | 'message' | 'confirmLabel' | 'cancelLabel' | 'children'
+> {
+  sendRequest(): Promise<void>;
+  onClose(): void;
+}
+
+/** Confirms a destructive request. If the request fails, the dialog stays open and says why. */
+export function RequestDialog({
+  sendRequest,
+  onClose,
+  children,
+  ...dialogProps
+}: RequestDialogProps): ReactElement {
+  const getErrorMessage = useErrorMessage();
+  const { mutate, isPending, error } = useMutation({ mutationFn: sendRequest, onSuccess: onClose });
+  return (
+    <ConfirmDialog
+      {...dialogProps}
+      isDestructive
+      isLoading={isPending}
+      onConfirm={mutate}
+      onCancel={onClose}
+    >
+      {children}
+      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,49 @@
+import type { LocalDate } from '@/types/dates';
+import type { Change } from '@/types/sync';
+
+/** What lets a user recognize a change, beyond its entity. */
+export interface ChangeSummary {
+  name?: string;
+  amount?: { value: number; unit: string };
+  date?: LocalDate;
+}
+
+/** A deletion carries no data, so its summary is empty. */
+export function summarizeChange({ entity, data }: Change): ChangeSummary {
+  if (data === null) return {};
+  switch (entity) {
+    case 'food_log':
+      return {
+        name: data.snapshot.name,
+        amount: { value: data.grams, unit: 'g' },
+        date: data.localDate,
+      };
+    case 'med_dose':
+      return {
+        name: data.medicationName,
+        amount: { value: data.amount, unit: data.unit },
+        date: data.localDate,
+      };
+    case 'prescription':
+      return { amount: { value: data.dose, unit: data.unit }, date: data.effectiveFrom };
+    case 'lab_result':
+      return { amount: { value: data.value, unit: data.unit }, date: data.collectedAt };
+    case 'mood_entry':
+    case 'symptom_entry':
+    case 'device_sample':
+      return { date: data.localDate };
+    case 'target':
+      return { date: data.effectiveFrom };
+    case 'custom_food':
+    case 'saved_meal':
+    case 'medication':
+      return { name: data.name };
+    case 'custom_serving':
+    case 'diagnosis':
+      return { name: data.label };
+    case 'profile':
+      return { name: data.displayName };
+    default:
+      return {};
+  }
+}
