@@ -29,7 +29,7 @@ function RefusalBanner({ refusalCount }: { refusalCount: number }): ReactElement
 
 /** Reports lost access and refused writes until the user dismisses them. */
 export function SyncBanners(): ReactElement {
-  const { t } = useTranslation(['careTeam', 'common']);
+  const { t } = useTranslation('careTeam');
   const { endedProfiles, dismissProfile } = useEndedProfiles();
   const { refusals } = useSyncState();
   return (
@@ -41,7 +41,7 @@ export function SyncBanners(): ReactElement {
           icon="lock-closed"
           title={t('accessEnded.title', { name: displayName })}
           message={t('accessEnded.message')}
-          action={{ label: t('common:dismiss'), onPress: () => dismissProfile(id) }}
+          action={{ label: t('accessEnded.dismiss'), onPress: () => dismissProfile(id) }}
         />
       ))}
       {refusals.length > 0 && <RefusalBanner refusalCount={refusals.length} />}
