@@ -12,6 +12,7 @@ import {
   type DiagnosisChoice,
   type DiagnosisData,
 } from '@/domain/diagnoses/diagnosisForm';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
@@ -20,7 +21,6 @@ import type { SyncedRecord } from '@/types/records';
 
 import { DiagnosisFields } from './DiagnosisFields';
 import { DiagnosisSearch } from './DiagnosisSearch';
-import { useDeleteDiagnosis } from './useDeleteDiagnosis';
 
 const EMPTY_DIAGNOSIS: DiagnosisData = { code: '', label: '', diagnosedOn: null };
 
@@ -33,7 +33,7 @@ export function DiagnosisEditor({
   const { t } = useTranslation('diagnoses');
   const { displayName } = useActiveProfile();
   const { saveRecord } = useRecordWriter();
-  const deleteDiagnosis = useDeleteDiagnosis();
+  const deleteDiagnosis = useDeleteWithUndo('diagnosis', t('deleted'));
   const toast = useToast();
   const [isSearching, setIsSearching] = useState(!diagnosis);
   const [searchText, setSearchText] = useState('');

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, ListRow, SwipeableRow } from '@/components/ui';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
 import type { SyncedRecord } from '@/types/records';
 
 import { openDiagnosisArticle, openDiagnosisForm } from './diagnosisRoutes';
-import { useDeleteDiagnosis } from './useDeleteDiagnosis';
 
 interface DiagnosisRowProps {
   diagnosis: SyncedRecord<'diagnosis'>;
@@ -16,7 +16,7 @@ interface DiagnosisRowProps {
 export function DiagnosisRow({ diagnosis, hasDivider }: DiagnosisRowProps): ReactElement {
   const { t } = useTranslation(['diagnoses', 'common']);
   const { formatDate } = useFormat();
-  const deleteDiagnosis = useDeleteDiagnosis();
+  const deleteDiagnosis = useDeleteWithUndo('diagnosis', t('deleted'));
   const { id, code, label, diagnosedOn } = diagnosis;
   const details = diagnosedOn
     ? t('list.datedCode', { code, date: formatDate(diagnosedOn, 'medium') })

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { Figure, SwipeableRow } from '@/components/ui';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { isConverted, type LabReading } from '@/domain/labs/labSeries';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
 
 import { openLabResult } from './labRoutes';
 import { LabRow } from './LabRow';
-import { useDeleteLabResult } from './useDeleteLabResult';
 import { useLabFormat } from './useLabFormat';
 
 export function LabResultRow({ reading }: { reading: LabReading }): ReactElement {
@@ -17,7 +17,7 @@ export function LabResultRow({ reading }: { reading: LabReading }): ReactElement
   const styles = useStyles();
   const { formatValue, formatMeasurement } = useLabFormat();
   const { formatDate } = useFormat();
-  const deleteResult = useDeleteLabResult();
+  const deleteResult = useDeleteWithUndo('lab_result', t('result.deleted'));
   const { result, unit, status } = reading;
   const date = formatDate(reading.date);
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { goBack, SubScreen } from '@/components/navigation';
 import { Banner, Button, Card, Column, Divider, Row, Text } from '@/components/ui';
 import { isConverted, type LabReading } from '@/domain/labs/labSeries';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile, useMemberName } from '@/hooks/useProfiles';
 
@@ -12,7 +13,6 @@ import { LabHeadline } from './LabHeadline';
 import { openLabForm } from './labRoutes';
 import { MissingLabScreen } from './MissingLabScreen';
 import { SampleIntakeDays } from './SampleIntakeDays';
-import { useDeleteLabResult } from './useDeleteLabResult';
 import { useLabFormat } from './useLabFormat';
 import { useLabSeries } from './useLabSeries';
 
@@ -65,7 +65,7 @@ export function LabResultScreen(): ReactElement {
   const { t } = useTranslation(['labs', 'common']);
   const { id } = useLocalSearchParams<{ id?: string }>();
   const { displayName } = useActiveProfile();
-  const deleteResult = useDeleteLabResult();
+  const deleteResult = useDeleteWithUndo('lab_result', t('result.deleted'));
   // Stays on screen during the exit transition, after the record is gone.
   const [deletedReading, setDeletedReading] = useState<LabReading>();
   const reading =

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge, Banner, Card, Column, IconCircle, Row, Text } from '@/components/ui';
 import type { PrescriptionStatus } from '@/domain/medications/prescriptions';
-import { useRecordWriter } from '@/hooks/useRecordWriter';
-import { useToast } from '@/hooks/useToast';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useToday } from '@/hooks/useToday';
-import type { Medication, Prescription } from '@/types/records';
+import type { Medication } from '@/types/records';
 
 import { LabelLink } from './LabelLink';
 import { useMedicationFormat } from './useMedicationFormat';
@@ -19,18 +18,10 @@ interface PrescriptionCardProps {
 export function PrescriptionCard({ medication, status }: PrescriptionCardProps): ReactElement {
   const { t } = useTranslation('medications');
   const { formatDose, formatSchedule, formatPrescription, formatDay } = useMedicationFormat();
-  const { deleteRecord, restoreRecord } = useRecordWriter();
-  const toast = useToast();
+  const cancelChange = useDeleteWithUndo('prescription', t('toast.changeCancelled'));
   const today = useToday();
   const { current, upcoming, phase } = status;
   const isStopped = phase === 'stopped';
-
-  async function cancelChange(change: Prescription): Promise<void> {
-    if ((await deleteRecord('prescription', change.id)) === null) return;
-    toast.showInfo(t('toast.changeCancelled'), {
-      onUndo: () => restoreRecord('prescription', change),
-    });
-  }
 
   return (
     <Card>

@@ -3,24 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Figure, IconButton, ListRow, SectionHeader } from '@/components/ui';
 import { sortTargetHistory } from '@/domain/profiles/targetHistory';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
-import { useRecordWriter } from '@/hooks/useRecordWriter';
-import { useToast } from '@/hooks/useToast';
 import type { Target } from '@/types/records';
 
 import { useTargetFormat } from './useTargetFormat';
 
 export function TargetHistory({ targets }: { targets: readonly Target[] }): ReactElement {
   const { t } = useTranslation('account');
-  const toast = useToast();
   const { formatDate } = useFormat();
   const { getName, getUnit, formatValue } = useTargetFormat();
-  const { deleteRecord, restoreRecord } = useRecordWriter();
-
-  async function deleteChange(target: Target): Promise<void> {
-    if ((await deleteRecord('target', target.id)) === null) return;
-    toast.showSuccess(t('targets.deleted'), { onUndo: () => restoreRecord('target', target) });
-  }
+  const deleteChange = useDeleteWithUndo('target', t('targets.deleted'));
 
   return (
     <>

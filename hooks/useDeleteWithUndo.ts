@@ -1,0 +1,22 @@
+import type { EntityName, SyncedRecord } from '@/types/records';
+
+import { useRecordWriter } from './useRecordWriter';
+import { useToast } from './useToast';
+
+/**
+ * Returns a function that deletes a record, shows `message` with Undo, and resolves to whether
+ * the delete was stored.
+ */
+export function useDeleteWithUndo<E extends Exclude<EntityName, 'profile'>>(
+  entity: E,
+  message: string,
+): (record: SyncedRecord<E>) => Promise<boolean> {
+  const { deleteRecord, restoreRecord } = useRecordWriter();
+  const toast = useToast();
+
+  return async (record) => {
+    if (!(await deleteRecord(entity, record.id))) return false;
+    toast.showInfo(message, { onUndo: () => restoreRecord(entity, record) });
+    return true;
+  };
+}
