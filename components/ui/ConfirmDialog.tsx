@@ -19,6 +19,7 @@ export interface ConfirmDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
+  isConfirmDisabled?: boolean;
   onConfirm(): unknown;
   onCancel(): void;
   children?: ReactNode;
@@ -32,6 +33,7 @@ export function ConfirmDialog({
   cancelLabel,
   isDestructive = false,
   isLoading,
+  isConfirmDisabled,
   onConfirm,
   onCancel,
   children,
@@ -59,6 +61,7 @@ export function ConfirmDialog({
               label={confirmLabel}
               tone={isDestructive ? 'danger' : 'accent'}
               isLoading={isLoading}
+              isDisabled={isConfirmDisabled}
               onPress={onConfirm}
             />
             <Button label={cancelLabel ?? t('cancel')} variant="secondary" onPress={onCancel} />
