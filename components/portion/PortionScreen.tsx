@@ -4,24 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
 import { EmptyState } from '@/components/ui';
-import { OUNCE, type PortionAmount, toPortionAmount } from '@/domain/nutrition/portionForm';
+import { getInitialAmount } from '@/domain/nutrition/portionForm';
 import { createSnapshot } from '@/domain/nutrition/portions';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useMealSlotParams } from '@/hooks/useMealSlotParams';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useRecord } from '@/hooks/useRecords';
-import type { Food } from '@/types/food';
 
 import { PortionEditor } from './PortionEditor';
-
-const DEFAULT_GRAMS = 100;
-
-/** Always a weight, so that a number typed straight away is never read as servings. */
-function getInitialAmount(food: Food, prefersOunces: boolean): PortionAmount {
-  if (prefersOunces) return toPortionAmount(1, OUNCE);
-  const labelServing = food.source === 'custom' ? food.servings[0] : undefined;
-  return toPortionAmount(labelServing?.grams ?? DEFAULT_GRAMS, null);
-}
 
 export function PortionScreen(): ReactElement {
   const { t } = useTranslation('food');

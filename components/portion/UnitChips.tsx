@@ -18,7 +18,7 @@ interface UnitChipsProps {
   servings: readonly Serving[];
   selectedUnit: PortionUnit;
   onSelect(unit: PortionUnit): void;
-  onAddServing(): void;
+  onAddServing?(): void;
 }
 
 export function UnitChips({
@@ -63,7 +63,7 @@ export function UnitChips({
           onPress={() => setIsExpanded(true)}
         />
       )}
-      <Chip icon="add" label={t('serving.add')} onPress={onAddServing} />
+      {onAddServing && <Chip icon="add" label={t('serving.add')} onPress={onAddServing} />}
     </ChipRow>
   );
 }

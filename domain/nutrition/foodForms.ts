@@ -6,11 +6,11 @@ import { createNumberSchema, type DecimalSeparator } from '@/utils/parseNumber';
 
 import { createGramsSchema } from './portionForm';
 
-const MILLIGRAMS_PER_GRAM = 1000;
+export const MILLIGRAMS_PER_GRAM = 1000;
 /** Labels round anything under 0.5 g of protein to 0. */
-const MIN_CHECKED_PROTEIN_GRAMS = 0.5;
+export const MIN_CHECKED_PROTEIN_GRAMS = 0.5;
 
-const nameSchema = z
+export const nameSchema = z
   .string()
   .trim()
   .min(1, 'food:name.required')

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { GRAMS_PER_OUNCE, MEALS } from '@/constants/nutrients';
 import type { LocalDate } from '@/types/dates';
+import type { Food } from '@/types/food';
 import type { Meal, Portion, Serving } from '@/types/records';
 import {
   createNumberSchema,
@@ -22,6 +23,7 @@ export type PortionUnit = Serving | null;
 export const OUNCE: Serving = { label: 'oz', grams: GRAMS_PER_OUNCE };
 
 const GRAMS_RANGE_MESSAGE = 'nutrition:number.gramsRange';
+const DEFAULT_GRAMS = 100;
 const GRAM_STEP = 5;
 const SERVING_STEP = 0.5;
 
@@ -44,6 +46,13 @@ export function toPortionAmount(quantity: number, unit: PortionUnit): PortionAmo
     grams: roundDecimal(quantity * unit.grams, 2),
     serving: { label: unit.label, grams: unit.grams, quantity },
   };
+}
+
+/** Always a weight, so that a number typed straight away is never read as servings. */
+export function getInitialAmount(food: Food, prefersOunces: boolean): PortionAmount {
+  if (prefersOunces) return toPortionAmount(1, OUNCE);
+  const labelServing = food.source === 'custom' ? food.servings[0] : undefined;
+  return toPortionAmount(labelServing?.grams ?? DEFAULT_GRAMS, null);
 }
 
 /** The quantity to show after choosing `unit`: the same weight in grams or ounces, else one. */

@@ -1,0 +1,98 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  FieldError,
+  IconCircle,
+  SectionHeader,
+  Text,
+} from '@/components/ui';
+import { MAX_INGREDIENT_COUNT } from '@/domain/customFoods/mixForm';
+import { useDayStatus } from '@/hooks/useDayStatus';
+import { useToday } from '@/hooks/useToday';
+import type { Portion } from '@/types/records';
+
+import { IngredientRow } from './IngredientRow';
+import { IngredientSheet } from './IngredientSheet';
+import type { IngredientActions } from './useIngredientActions';
+
+interface IngredientListProps {
+  ingredients: readonly Portion[];
+  actions: IngredientActions;
+  error: string | undefined;
+  onAdd(): void;
+}
+
+export function IngredientList({
+  ingredients,
+  actions,
+  error,
+  onAdd,
+}: IngredientListProps): ReactElement {
+  const { t } = useTranslation(['customFoods', 'nutrition']);
+  const { primaryNutrient } = useDayStatus(useToday());
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const editedIngredient = editedIndex === null ? undefined : ingredients[editedIndex];
+  const outdatedNames = ingredients.filter(actions.isOutdated).map(({ snapshot }) => snapshot.name);
+  const isEmpty = ingredients.length === 0;
+
+  return (
+    <Column>
+      <SectionHeader
+        title={t('ingredients.title')}
+        trailing={isEmpty ? undefined : t(`nutrition:nutrients.${primaryNutrient}`)}
+      />
+      {outdatedNames.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t('ingredients.outdated', { names: outdatedNames.join(', ') })}
+          action={{ label: t('ingredients.refresh'), onPress: actions.renewIngredients }}
+        />
+      )}
+      {isEmpty ? (
+        <Card>
+          <Column gap="xs" align="center">
+            <IconCircle icon="basket-outline" />
+            <Text variant="bodyStrong" align="center">
+              {t('ingredients.emptyTitle')}
+            </Text>
+            <Text variant="caption" color="muted" align="center">
+              {t('ingredients.emptyMessage')}
+            </Text>
+          </Column>
+        </Card>
+      ) : (
+        <Card isFlush>
+          {ingredients.map((ingredient, index) => (
+            <IngredientRow
+              key={`${ingredient.foodId} ${index}`}
+              ingredient={ingredient}
+              hasDivider={index > 0}
+              onEdit={() => setEditedIndex(index)}
+              onRemove={() => actions.removeIngredient(index)}
+            />
+          ))}
+        </Card>
+      )}
+      <FieldError message={error} />
+      {ingredients.length < MAX_INGREDIENT_COUNT && (
+        <Button variant="tinted" icon="add" label={t('ingredients.add')} onPress={onAdd} />
+      )}
+      {editedIndex !== null && editedIngredient && (
+        <IngredientSheet
+          ingredient={editedIngredient}
+          submitLabel={t('ingredients.confirmEdit')}
+          onClose={() => setEditedIndex(null)}
+          onSubmit={(ingredient) => {
+            actions.replaceIngredient(editedIndex, ingredient);
+            setEditedIndex(null);
+          }}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { NutrientGrid } from '@/components/nutrition/NutrientGrid';
+import { FoodNotices } from '@/components/portion/FoodNotices';
+import { QuantityStepper } from '@/components/portion/QuantityStepper';
+import { UnitChips } from '@/components/portion/UnitChips';
+import { usePortionForm } from '@/components/portion/usePortionForm';
+import { useSnapshotDraft } from '@/components/portion/useSnapshotDraft';
+import { Banner, Button, Card, Sheet } from '@/components/ui';
+import { convertQuantity, type PortionUnit } from '@/domain/nutrition/portionForm';
+import { useDayStatus } from '@/hooks/useDayStatus';
+import { useFoodLookup } from '@/hooks/useFoodLookup';
+import { useFormat } from '@/hooks/useFormat';
+import { useMealSlotParams } from '@/hooks/useMealSlotParams';
+import { useRecords } from '@/hooks/useRecords';
+import type { Portion } from '@/types/records';
+
+interface IngredientSheetProps {
+  ingredient: Portion;
+  submitLabel: string;
+  onSubmit(ingredient: Portion): void;
+  onClose(): void;
+}
+
+export function IngredientSheet({
+  ingredient,
+  submitLabel,
+  onSubmit,
+  onClose,
+}: IngredientSheetProps): ReactElement {
+  const { t } = useTranslation('customFoods');
+  const { formatInput } = useFormat();
+  const { foodId } = ingredient;
+  const lookup = useFoodLookup();
+  const ownServings = useRecords('custom_serving').filter((serving) => serving.foodId === foodId);
+  const { form, localDate, eatenAmount: amount } = usePortionForm(ingredient, useMealSlotParams());
+  const { targets } = useDayStatus(localDate);
+  const unit = useWatch({ control: form.control, name: 'unit' });
+  const draft = useSnapshotDraft(ingredient.snapshot);
+  const { snapshot } = draft;
+
+  function selectUnit(nextUnit: PortionUnit): void {
+    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+    const quantity = convertQuantity(amount?.grams ?? null, nextUnit);
+    form.setValue('unit', nextUnit && { label: nextUnit.label, grams: nextUnit.grams }, options);
+    form.setValue('quantity', formatInput(quantity), options);
+  }
+
+  const submitForm = form.handleSubmit(({ grams, serving }) =>
+    onSubmit({ foodId, grams, serving, snapshot }),
+  );
+
+  return (
+    <Sheet
+      title={snapshot.name}
+      subtitle={snapshot.description}
+      hasUnsavedChanges={form.formState.isDirty || draft.hasChanges}
+      onClose={onClose}
+      footer={
+        <Button label={submitLabel} isDisabled={form.formState.isSubmitting} onPress={submitForm} />
+      }
+    >
+      <Card>
+        <QuantityStepper form={form} autoFocus />
+        <UnitChips
+          servings={[...ownServings, ...(lookup.getFood(foodId)?.servings ?? [])]}
+          selectedUnit={unit}
+          onSelect={selectUnit}
+        />
+      </Card>
+      <FoodNotices draft={draft} targets={targets} />
+      {!lookup.isCounted(foodId) && <Banner message={t('ingredients.uncounted')} />}
+      <NutrientGrid food={snapshot} grams={amount?.grams ?? 0} />
+    </Sheet>
+  );
+}

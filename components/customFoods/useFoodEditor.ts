@@ -1,0 +1,63 @@
+import { router, useNavigation } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { goBack } from '@/components/navigation';
+import { useDiscardGuard } from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
+import type { CustomFoodData } from '@/domain/customFoods/labelForm';
+import { useMealSlotParams } from '@/hooks/useMealSlotParams';
+import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { useToast } from '@/hooks/useToast';
+import type { CustomFood } from '@/types/records';
+
+export interface FoodEditor {
+  /** The food being edited; undefined for a new one. */
+  record: CustomFood | undefined;
+  discardDialog: ReactElement;
+  isBusy: boolean;
+  /** Continues to Portion after a new food, and goes back after an edit. */
+  saveFood(data: CustomFoodData): Promise<void>;
+  deleteFood(food: CustomFood): Promise<void>;
+}
+
+export function useFoodEditor(record: CustomFood | undefined, isDirty: boolean): FoodEditor {
+  const { t } = useTranslation(['customFoods', 'food']);
+  const navigation = useNavigation();
+  const { meal, localDate } = useMealSlotParams();
+  const writer = useRecordWriter();
+  const toast = useToast();
+  const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
+  // One ID for the form's lifetime, so a second tap on Save cannot add a duplicate.
+  const [newId] = useState(useServices().createUuid);
+  const [isBusy, setIsBusy] = useState(false);
+
+  /** Stays busy after a successful write, since the screen then closes. */
+  async function awaitWrite(write: Promise<string | null>): Promise<boolean> {
+    setIsBusy(true);
+    const isStored = (await write) !== null;
+    if (isStored) allowLeaving();
+    else setIsBusy(false);
+    return isStored;
+  }
+
+  async function saveFood(data: CustomFoodData): Promise<void> {
+    if (!(await awaitWrite(writer.saveRecord('custom_food', data, record?.id ?? newId)))) return;
+    toast.showSuccess(t('saved', { name: data.name }));
+    if (record) return goBack();
+    router.replace({ pathname: '/food/portion', params: { foodId: newId, meal, date: localDate } });
+  }
+
+  async function deleteFood(food: CustomFood): Promise<void> {
+    if (!(await awaitWrite(writer.deleteRecord('custom_food', food.id)))) return;
+    toast.showInfo(t('food:toast.deleted', { name: food.name }), {
+      onUndo: () => writer.restoreRecord('custom_food', food),
+    });
+    // The deleted food's Portion screen would have nothing to show.
+    const previousParams = navigation.getState()?.routes.at(-2)?.params ?? {};
+    if ('foodId' in previousParams && previousParams.foodId === food.id) router.dismiss(2);
+    else goBack();
+  }
+
+  return { record, discardDialog, isBusy, saveFood, deleteFood };
+}

@@ -1,0 +1,127 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import { NUTRIENTS } from '@/constants/nutrients';
+import { combinePortions, sumGrams } from '@/domain/nutrition/combinePortions';
+import { nameSchema } from '@/domain/nutrition/foodForms';
+import { MAX_PORTION_GRAMS, MIN_PORTION_GRAMS } from '@/domain/nutrition/portions';
+import { API_LIMITS } from '@/types/apiLimits';
+import type { Composition, Portion, Serving } from '@/types/records';
+import {
+  createOptionalNumberSchema,
+  type DecimalSeparator,
+  formatNumberInput,
+} from '@/utils/parseNumber';
+import { roundDecimal } from '@/utils/rounding';
+
+import { listImpossibleNutrients } from './labelChecks';
+import type { CustomFoodData } from './labelForm';
+
+export const MAX_INGREDIENT_COUNT: number = API_LIMITS.maxPortionsPerRecord;
+/** Within these two bounds, the count can be recovered from a serving's rounded weight. */
+export const MAX_SERVING_COUNT = 100;
+const MIN_SERVING_GRAMS = 1;
+
+export interface MixFormInput {
+  name: string;
+  ingredients: Portion[];
+  finishedGrams: string;
+  servingCount: string;
+}
+
+export function getMixGrams(mix: Pick<CustomFoodData, 'ingredients' | 'finishedGrams'>): number {
+  return mix.finishedGrams ?? sumGrams(mix.ingredients);
+}
+
+/** One of `servingCount` equal shares, then the whole batch if one entry can hold it. */
+function listMixServings(
+  totalGrams: number,
+  servingCount: number,
+  t: TFunction<'customFoods'>,
+): Serving[] {
+  const share = {
+    label: t('mix.shareLabel', { servingCount }),
+    grams: roundDecimal(totalGrams / servingCount, 2),
+  };
+  const batch = { label: t('mix.batchLabel'), grams: totalGrams };
+  return [
+    ...(servingCount > 1 ? [share] : []),
+    ...(totalGrams <= MAX_PORTION_GRAMS ? [batch] : []),
+  ];
+}
+
+export function createMixFormSchema(
+  decimalSeparator: DecimalSeparator,
+  t: TFunction<'customFoods'>,
+): z.ZodType<CustomFoodData, MixFormInput> {
+  return z
+    .object({
+      name: nameSchema,
+      ingredients: z
+        .array(z.custom<Portion>())
+        .min(1, 'customFoods:errors.noIngredients')
+        .max(MAX_INGREDIENT_COUNT, 'customFoods:errors.tooManyIngredients'),
+      finishedGrams: createOptionalNumberSchema({
+        decimalSeparator,
+        min: MIN_PORTION_GRAMS,
+        max: MAX_INGREDIENT_COUNT * MAX_PORTION_GRAMS,
+      }),
+      servingCount: createOptionalNumberSchema({
+        decimalSeparator,
+        isInteger: true,
+        min: 1,
+        max: MAX_SERVING_COUNT,
+        rangeMessage: 'customFoods:errors.servingCountRange',
+      }),
+    })
+    .transform(({ name, ingredients, finishedGrams, servingCount }, context) => {
+      const composition = combinePortions(ingredients, finishedGrams);
+      const totalGrams = getMixGrams({ ingredients, finishedGrams });
+      if (finishedGrams !== null && listImpossibleNutrients(composition.per100g, 100).length > 0) {
+        const message = 'customFoods:errors.finishedTooLight';
+        context.addIssue({ code: 'custom', path: ['finishedGrams'], message });
+      } else if (servingCount !== null) {
+        const servingGrams = totalGrams / servingCount;
+        if (servingGrams < MIN_SERVING_GRAMS || servingGrams > MAX_PORTION_GRAMS) {
+          const message = 'customFoods:errors.servingWeightRange';
+          context.addIssue({ code: 'custom', path: ['servingCount'], message });
+        }
+      }
+      return {
+        ...composition,
+        name,
+        brand: null,
+        group: null,
+        servings: listMixServings(totalGrams, servingCount ?? 1, t),
+        label: null,
+        ingredients,
+        finishedGrams,
+      };
+    });
+}
+
+export function createBlankMixInput(name: string): MixFormInput {
+  return { name, ingredients: [], finishedGrams: '', servingCount: '' };
+}
+
+export function createMixInput(
+  mix: CustomFoodData,
+  decimalSeparator: DecimalSeparator,
+): MixFormInput {
+  const [firstServing] = mix.servings;
+  const servingCount = firstServing ? Math.round(getMixGrams(mix) / firstServing.grams) : 1;
+  return {
+    name: mix.name,
+    ingredients: mix.ingredients,
+    finishedGrams: formatNumberInput(mix.finishedGrams, decimalSeparator),
+    servingCount: servingCount > 1 ? String(servingCount) : '',
+  };
+}
+
+export function hasSameValues(left: Composition, right: Composition): boolean {
+  return (
+    NUTRIENTS.every((nutrient) => left.per100g[nutrient] === right.per100g[nutrient]) &&
+    left.formulaProtein === right.formulaProtein &&
+    left.containsAspartame === right.containsAspartame
+  );
+}
