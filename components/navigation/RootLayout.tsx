@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ReminderManager } from '@/components/reminders/ReminderManager';
 import { EndedProfilesProvider } from '@/components/syncStatus/EndedProfilesContext';
+import { ResearchContributor } from '@/components/research/ResearchContributor';
 import { AppThemeProvider } from '@/components/ui/AppThemeProvider';
 import { OverlayHost } from '@/components/ui/Overlay';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -20,6 +21,7 @@ export function RootLayout(): ReactElement {
         </OverlayHost>
         <ToastHost />
         <ReminderManager />
+        <ResearchContributor />
       </AppThemeProvider>
     </GestureHandlerRootView>
   );

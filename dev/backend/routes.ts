@@ -2,6 +2,7 @@ import { accountRoutes } from './accountRoutes';
 import { careTeamRoutes } from './careTeamRoutes';
 import { diagnosisRoutes } from './diagnosisRoutes';
 import { drugRoutes } from './drugRoutes';
+import { researchRoutes } from './researchRoutes';
 import type { Route } from './routing';
 import { syncRoutes } from './syncRoutes';
 
@@ -10,5 +11,6 @@ export const ROUTES: readonly Route[] = [
   ...careTeamRoutes,
   ...diagnosisRoutes,
   ...drugRoutes,
+  ...researchRoutes,
   ...syncRoutes,
 ];
