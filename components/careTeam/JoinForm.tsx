@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { getData } from '@/api/client';
 import { hasErrorCode } from '@/api/errors';
 import { SubScreen } from '@/components/navigation';
-import { Button, Column, IconCircle, Text, TextField } from '@/components/ui';
+import { Button, Column, IconCircle, Text, TextField, useDiscardGuard } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { joinFormSchema } from '@/domain/careTeam/forms';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -32,6 +32,7 @@ export function JoinForm({ initialCode, onAccepted, onBack }: JoinFormProps): Re
     resolver: zodResolver(joinFormSchema),
     defaultValues: { code: initialCode, displayName: defaultName },
   });
+  const { discardDialog } = useDiscardGuard(formState.isDirty);
 
   const acceptInvite = handleSubmit(async ({ code, displayName }) => {
     try {
@@ -84,6 +85,7 @@ export function JoinForm({ initialCode, onAccepted, onBack }: JoinFormProps): Re
           onSubmitEditing={() => acceptInvite()}
         />
       )}
+      {discardDialog}
     </SubScreen>
   );
 }

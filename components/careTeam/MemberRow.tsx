@@ -55,7 +55,8 @@ export function MemberRow({ member, hasDivider }: MemberRowProps): ReactElement 
           member.role === 'caregiver' &&
           !isCurrentUser && (
             <IconButton
-              icon="person-remove-outline"
+              icon="remove-circle-outline"
+              color="danger"
               label={t('remove.action', { name })}
               isDisabled={profile.role !== 'owner'}
               onPress={() => setIsConfirming(true)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Sheet } from '@/components/ui';
 import type { DayStatus } from '@/domain/nutrition/dayStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { useActiveProfile } from '@/hooks/useProfiles';
 import type { Meal, SyncedRecord } from '@/types/records';
 
 import { QuickLogRow } from './QuickLogRow';
@@ -25,7 +26,8 @@ export function SavedMealSheet({
   onDelete,
   onClose,
 }: SavedMealSheetProps): ReactElement {
-  const { t } = useTranslation(['search', 'nutrition']);
+  const { t } = useTranslation(['search', 'nutrition', 'common']);
+  const { displayName } = useActiveProfile();
   const { formatPortion } = useNutrientFormat();
   const footer = (
     <>
@@ -35,7 +37,12 @@ export function SavedMealSheet({
   );
 
   return (
-    <Sheet title={savedMeal.name} onClose={onClose} footer={footer}>
+    <Sheet
+      title={savedMeal.name}
+      subtitle={t('common:forProfile', { name: displayName })}
+      onClose={onClose}
+      footer={footer}
+    >
       <Card isFlush>
         {savedMeal.portions.map((portion, index) => (
           <QuickLogRow

@@ -20,6 +20,7 @@ import { RefusalList } from './RefusalList';
 
 const STATE_STYLES = {
   synced: { icon: 'cloud-done-outline', tone: 'success' },
+  refused: { icon: 'alert-circle-outline', tone: 'warning' },
   pending: { icon: 'cloud-upload-outline', tone: 'info' },
   offline: { icon: 'cloud-offline-outline', tone: 'neutral' },
   server: { icon: 'cloud-offline-outline', tone: 'warning' },
@@ -32,7 +33,8 @@ export function SyncDetail(): ReactElement {
   const { failure, pendingCount, lastPulledAt, refusals, syncNow } = useSyncState();
   // `isSyncing` would also disable the button during every background retry.
   const manualSync = useMutation({ mutationFn: syncNow });
-  const state = failure ?? (pendingCount > 0 ? 'pending' : 'synced');
+  const idleState = refusals.length > 0 ? 'refused' : 'synced';
+  const state = failure ?? (pendingCount > 0 ? 'pending' : idleState);
 
   return (
     <>
@@ -54,11 +56,12 @@ export function SyncDetail(): ReactElement {
         </Row>
         <Divider />
         <Row justify="space-between">
-          <Column isFlexible>
+          <Column accessible gap="none" isFlexible>
             <Text variant="caption" color="muted">
-              {lastPulledAt === null
-                ? t('sync.neverSynced')
-                : t('sync.lastSync', { time: formatInstant(lastPulledAt) })}
+              {t('sync.lastSync')}
+            </Text>
+            <Text variant="captionStrong">
+              {lastPulledAt === null ? t('sync.neverSynced') : formatInstant(lastPulledAt)}
             </Text>
           </Column>
           <Button

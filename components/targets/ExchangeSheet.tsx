@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, NumberField, Sheet } from '@/components/ui';
 import { createExchangeSchema } from '@/domain/profiles/targetForm';
 import { useFormat } from '@/hooks/useFormat';
+import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecords } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
@@ -20,6 +21,7 @@ interface ExchangeSheetProps {
 
 export function ExchangeSheet({ nutrient, onClose }: ExchangeSheetProps): ReactElement {
   const { t } = useTranslation(['account', 'common']);
+  const { displayName } = useActiveProfile();
   const toast = useToast();
   const { decimalSeparator, formatInput } = useFormat();
   const { getName, getUnit } = useTargetFormat();
@@ -46,6 +48,7 @@ export function ExchangeSheet({ nutrient, onClose }: ExchangeSheetProps): ReactE
   return (
     <Sheet
       title={t('exchanges.name', { nutrient: getName(nutrient) })}
+      subtitle={t('common:forProfile', { name: displayName })}
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
       footer={
