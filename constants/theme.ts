@@ -86,6 +86,14 @@ export function getColors(scheme: ColorScheme, accentName: AccentName): Colors {
   return { ...BASE_COLORS[scheme], accent: ACCENTS[accentName][scheme] };
 }
 
+/** The mood faces, in both color schemes. No score is red: a low mood is not a fault. */
+export const MOOD_COLORS = {
+  faces: { 1: '#BDB2F5', 2: '#9DC9F7', 3: '#97DECD', 4: '#BFE485', 5: '#FFD160' },
+  features: '#2B2A45',
+  cheeks: '#F7857F',
+  highlight: '#FFFFFF',
+} as const;
+
 /** Returns the 6-digit hex `color` with an alpha channel; `opacity` is from 0 to 1. */
 export function applyOpacity(color: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/navigation';
 import { DateBar, LoadingState } from '@/components/ui';
+import { UrgentSymptomBanner } from '@/components/wellbeing/UrgentSymptomBanner';
+import { WellbeingCard } from '@/components/wellbeing/WellbeingCard';
 import { MEALS } from '@/constants/nutrients';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useActiveProfile } from '@/hooks/useProfiles';
@@ -32,6 +34,7 @@ export function TodayScreen(): ReactElement {
       <DateBar date={date} today={today} onChange={selectDate} />
       {isLoaded ? (
         <>
+          {date === today && <UrgentSymptomBanner date={date} />}
           <DayBanners day={day} isToday={date === today} />
           <TargetsCard day={day} date={date} />
           <QuickActions date={date} />
@@ -43,6 +46,7 @@ export function TodayScreen(): ReactElement {
               day={day}
             />
           ))}
+          <WellbeingCard date={date} />
         </>
       ) : (
         <LoadingState />

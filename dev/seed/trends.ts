@@ -1,7 +1,7 @@
 import type { RecordEdit } from '@/types/records';
-import { toWallClockInstant } from '@/utils/dates';
 
 import { getDateDaysAgo } from './sampleRecords';
+import { createMoodEdit } from './wellbeing';
 
 /** Repeats for as many days as needed. Null is a day without an entry. */
 const MOOD_SCORES = [4, 4, 3, 2, 5, 4, 4, 5, 3, null, 4, 5, 4];
@@ -14,11 +14,7 @@ function getVariation(index: number): number {
 export function createMoodHistoryEdits(dayCount: number): RecordEdit[] {
   return Array.from({ length: dayCount }, (_, daysAgo): RecordEdit[] => {
     const score = MOOD_SCORES[daysAgo % MOOD_SCORES.length];
-    if (!score) return [];
-    const localDate = getDateDaysAgo(daysAgo);
-    const localTime = '07:45';
-    const at = toWallClockInstant(localDate, localTime);
-    return [{ entity: 'mood_entry', data: { score, note: '', at, localDate, localTime } }];
+    return score ? [createMoodEdit(score, { localDate: getDateDaysAgo(daysAgo) })] : [];
   }).flat();
 }
 

@@ -1,0 +1,1 @@
+export { EmergencyPlanScreen as default } from '@/components/emergencyCard/EmergencyPlanScreen';

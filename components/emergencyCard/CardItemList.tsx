@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, ListRow, SectionHeader } from '@/components/ui';
+import type { CardItem } from '@/domain/emergencyCard/emergencyCard';
+
+interface CardItemListProps {
+  title: string;
+  items: readonly CardItem[];
+}
+
+export function CardItemList({ title, items }: CardItemListProps): ReactElement {
+  const { t } = useTranslation('wellbeing');
+  return (
+    <Card isFlush>
+      <SectionHeader placement="list" title={title} />
+      {items.map((item) => (
+        <ListRow key={item.id} hasDivider title={item.title} subtitle={item.detail} />
+      ))}
+      {items.length === 0 && (
+        <ListRow hasDivider title={t('card.none')} titleVariant="body" titleColor="muted" />
+      )}
+    </Card>
+  );
+}

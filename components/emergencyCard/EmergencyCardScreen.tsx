@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SubScreen } from '@/components/navigation';
+import { Button, Card, EmptyState, IconButton, Text } from '@/components/ui';
+
+import { CardItemList } from './CardItemList';
+import { ContactList } from './ContactList';
+import { IdentityCard } from './IdentityCard';
+import { InstructionsCard } from './InstructionsCard';
+import { ShareCardButton } from './ShareCardButton';
+import { useEmergencyCard } from './useEmergencyCard';
+
+function openPlanForm(): void {
+  router.navigate('/emergency-plan');
+}
+
+export function EmergencyCardScreen(): ReactElement {
+  const { t } = useTranslation('wellbeing');
+  const card = useEmergencyCard();
+  const hasContacts = card.contacts.length > 0;
+  const hasInstructions = card.instructions !== '';
+
+  return (
+    <SubScreen
+      title={t('card.title')}
+      headerRight={
+        <IconButton
+          icon="create-outline"
+          variant="tinted"
+          label={t('card.edit')}
+          onPress={openPlanForm}
+        />
+      }
+      footer={<ShareCardButton card={card} />}
+    >
+      <IdentityCard card={card} />
+      {hasContacts && <ContactList contacts={card.contacts} />}
+      {hasInstructions && <InstructionsCard instructions={card.instructions} />}
+      {!hasContacts && !hasInstructions && (
+        <Card isFlush>
+          <EmptyState
+            icon="call-outline"
+            title={t('card.empty.title')}
+            message={t('card.empty.message')}
+            action={{ label: t('card.addContact'), onPress: openPlanForm }}
+          />
+        </Card>
+      )}
+      {hasContacts !== hasInstructions && (
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t(hasContacts ? 'card.addInstructions' : 'card.addContact')}
+          onPress={openPlanForm}
+        />
+      )}
+      <CardItemList title={t('card.medications')} items={card.medications} />
+      <CardItemList title={t('card.diagnoses')} items={card.diagnoses} />
+      <Text variant="caption" color="muted" align="center">
+        {t('card.offline')}
+      </Text>
+    </SubScreen>
+  );
+}

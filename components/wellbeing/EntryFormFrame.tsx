@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useFormContext, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SubScreen } from '@/components/navigation';
+import { Button, Column, DateField, Row, TextField, TimeField } from '@/components/ui';
+import type { EntryDetails } from '@/domain/wellbeing/entryForms';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useToday } from '@/hooks/useToday';
+
+import type { EntryEditor, EntryKind } from './useEntryEditor';
+
+interface EntryFormFrameProps {
+  kind: EntryKind;
+  editor: EntryEditor;
+  onSubmit(): unknown;
+  /** Pinned above the Save button. */
+  notice?: ReactNode;
+  children: ReactNode;
+}
+
+/** The screen around a mood's or a symptom's own fields. It needs a `FormProvider`. */
+export function EntryFormFrame({
+  kind,
+  editor: { deleteEntry, discardDialog },
+  onSubmit,
+  notice,
+  children,
+}: EntryFormFrameProps): ReactElement {
+  const { t } = useTranslation('wellbeing');
+  const { displayName } = useActiveProfile();
+  const today = useToday();
+  const { control } = useFormContext<EntryDetails>();
+  const { isSubmitting } = useFormState({ control });
+
+  return (
+    <SubScreen
+      title={t(deleteEntry ? `${kind}.editTitle` : `${kind}.title`)}
+      profileName={displayName}
+      footer={
+        <Column gap="xs">
+          {notice}
+          <Button label={t(`${kind}.save`)} isLoading={isSubmitting} onPress={onSubmit} />
+        </Column>
+      }
+    >
+      {children}
+      <Row align="flex-start" canWrap>
+        <DateField
+          control={control}
+          name="localDate"
+          label={t('entry.date')}
+          maximumDate={today}
+          style={styles.date}
+        />
+        <TimeField control={control} name="localTime" label={t('entry.time')} style={styles.time} />
+      </Row>
+      <TextField
+        control={control}
+        name="note"
+        multiline
+        label={t('entry.note')}
+        placeholder={t(`${kind}.notePlaceholder`)}
+      />
+      {deleteEntry && (
+        <Button
+          variant="text"
+          tone="danger"
+          icon="trash-outline"
+          label={t(`${kind}.delete`)}
+          onPress={deleteEntry}
+        />
+      )}
+      {discardDialog}
+    </SubScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { flexGrow: 1, flexBasis: 152 },
+  time: { flexGrow: 1, flexBasis: 124 },
+});
