@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, type IconName, ListRow, SectionHeader } from '@/components/ui';
+import { getPrescriptionEvent, type PrescriptionEvent } from '@/domain/medications/prescriptions';
 import { useFormat } from '@/hooks/useFormat';
 import type { Prescription } from '@/types/records';
 
@@ -12,16 +13,7 @@ const EVENT_ICONS = {
   changed: 'swap-horizontal-outline',
   stopped: 'pause-outline',
   resumed: 'play-outline',
-} satisfies Record<string, IconName>;
-
-function getEvent(
-  prescription: Prescription,
-  previous: Prescription | undefined,
-): keyof typeof EVENT_ICONS {
-  if (previous === undefined) return prescription.isActive ? 'started' : 'stopped';
-  if (prescription.isActive === previous.isActive) return 'changed';
-  return prescription.isActive ? 'resumed' : 'stopped';
-}
+} satisfies Record<PrescriptionEvent, IconName>;
 
 /** `prescriptions` is in order of taking effect; the card shows the latest first. */
 export function PrescriptionHistoryCard({
@@ -33,7 +25,7 @@ export function PrescriptionHistoryCard({
   const { formatDate } = useFormat();
   const { formatPrescription } = useMedicationFormat();
   const rows = prescriptions.map((prescription, index) => {
-    const event = getEvent(prescription, prescriptions[index - 1]);
+    const event = getPrescriptionEvent(prescription, prescriptions[index - 1]);
     return (
       <ListRow
         key={prescription.id}

@@ -39,6 +39,10 @@ function getDay(
   return { slots, extraCount: listExtraDoses(history.dosesByDate.get(date) ?? [], slots).length };
 }
 
+export function getAdherencePercent(takenCount: number, expectedCount: number): number | null {
+  return expectedCount === 0 ? null : Math.floor((100 * takenCount) / expectedCount);
+}
+
 /** Each day from `from` to `to` is judged by the prescriptions in force on that day. */
 export function calculateAdherence(
   history: MedicationHistory,
@@ -56,7 +60,7 @@ export function calculateAdherence(
     missedCount: countSlots(slots, 'missed'),
     extraCount: days.reduce((sum, day) => sum + day.extraCount, 0),
     doubleDoseCount: slots.filter((slot) => slot.takenDoses.length > 1).length,
-    percent: slots.length === 0 ? null : Math.floor((100 * takenCount) / slots.length),
+    percent: getAdherencePercent(takenCount, slots.length),
   };
 }
 

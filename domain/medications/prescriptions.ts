@@ -47,3 +47,14 @@ export function getPrescriptionStatus(
   if (!current.isActive) return { current, upcoming, phase: 'stopped' };
   return { current, upcoming, phase: inForce === null ? 'notStarted' : 'active' };
 }
+
+export type PrescriptionEvent = 'started' | 'changed' | 'stopped' | 'resumed';
+
+export function getPrescriptionEvent(
+  prescription: Prescription,
+  previous: Prescription | undefined,
+): PrescriptionEvent {
+  if (previous === undefined) return prescription.isActive ? 'started' : 'stopped';
+  if (prescription.isActive === previous.isActive) return 'changed';
+  return prescription.isActive ? 'resumed' : 'stopped';
+}

@@ -9,6 +9,7 @@ import { toLocalDate } from '@/utils/dates';
 
 import { DatePickerDialog } from '../DatePickerDialog';
 import {
+  type FieldDependency,
   type FieldFocusProps,
   type FieldFrameProps,
   type FormFieldProps,
@@ -69,10 +70,13 @@ export function DateField<Values extends FieldValues, Output>({
   control,
   name,
   errorValues,
+  dependentField,
   isClearable = false,
   ...boxProps
-}: FormFieldProps<Values, Output> & DateBounds & { isClearable?: boolean }): ReactElement {
-  const { field, error } = useFormField({ control, name, errorValues });
+}: FormFieldProps<Values, Output> &
+  FieldDependency<Values> &
+  DateBounds & { isClearable?: boolean }): ReactElement {
+  const { field, error } = useFormField({ control, name, errorValues, dependentField });
   return (
     <DateBox
       {...boxProps}

@@ -1,0 +1,71 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { SubScreen } from '@/components/navigation';
+import { Banner, Button, Card, ChoiceField } from '@/components/ui';
+import {
+  createReportSchema,
+  getDefaultReportValues,
+  type ReportFormValues,
+} from '@/domain/reports/reportForm';
+import { REPORT_FILE_TYPES } from '@/domain/reports/reportTypes';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useIsHistoryLoaded } from '@/hooks/useRecords';
+import { useSyncState } from '@/hooks/useSyncState';
+import { useToday } from '@/hooks/useToday';
+
+import { PeriodCard } from './PeriodCard';
+import { SavedReportList } from './SavedReportList';
+import { SectionsCard } from './SectionsCard';
+import { useCreateReport } from './useCreateReport';
+
+export function ReportsScreen(): ReactElement {
+  const { t } = useTranslation('reports');
+  const { displayName } = useActiveProfile();
+  const today = useToday();
+  const isHistoryLoaded = useIsHistoryLoaded();
+  const isStale = useSyncState().failure !== null;
+  const createReport = useCreateReport(isStale);
+  const { control, formState, handleSubmit } = useForm<ReportFormValues>({
+    defaultValues: getDefaultReportValues(today),
+    resolver: zodResolver(createReportSchema(today)),
+  });
+  const type = useWatch({ control, name: 'type' });
+
+  return (
+    <SubScreen
+      title={t('title')}
+      profileName={displayName}
+      footer={
+        <Button
+          icon="share-outline"
+          label={
+            isHistoryLoaded
+              ? t('form.create', { type: t(`form.types.${type}`) })
+              : t('form.loadingHistory')
+          }
+          isDisabled={!isHistoryLoaded}
+          isLoading={formState.isSubmitting}
+          onPress={() => handleSubmit(createReport)()}
+        />
+      }
+    >
+      {isStale && <Banner tone="warning" icon="cloud-offline-outline" message={t('form.stale')} />}
+      <PeriodCard control={control} />
+      <SectionsCard control={control} />
+      <Card>
+        <ChoiceField
+          control={control}
+          name="type"
+          variant="segments"
+          label={t('form.type')}
+          hint={t(`form.typeHints.${type}`)}
+          options={REPORT_FILE_TYPES.map((value) => ({ value, label: t(`form.types.${value}`) }))}
+        />
+      </Card>
+      <SavedReportList />
+    </SubScreen>
+  );
+}

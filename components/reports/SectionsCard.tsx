@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { type Control, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Field, IconCircle, type IconName, SwitchRow, useFormField } from '@/components/ui';
+import type { ReportFormValues } from '@/domain/reports/reportForm';
+import { REPORT_SECTIONS, type ReportSection } from '@/domain/reports/reportTypes';
+
+const SECTION_ICONS: Record<ReportSection, IconName> = {
+  diet: 'restaurant-outline',
+  labs: 'flask-outline',
+  medications: 'medical-outline',
+  wellbeing: 'happy-outline',
+  activity: 'footsteps-outline',
+};
+
+export function SectionsCard({ control }: { control: Control<ReportFormValues> }): ReactElement {
+  const { t } = useTranslation('reports');
+  const { field, error } = useFormField({ control, name: 'sections' });
+  const sections = useWatch({ control, name: 'sections' });
+
+  function setIncluded(section: ReportSection, isIncluded: boolean): void {
+    field.onChange(
+      isIncluded ? [...sections, section] : sections.filter((item) => item !== section),
+    );
+  }
+
+  return (
+    <Card>
+      <Field label={t('form.sections')} error={error} focusRef={field.ref}>
+        {REPORT_SECTIONS.map((section) => (
+          <SwitchRow
+            key={section}
+            label={t(`sections.${section}.title`)}
+            description={t(`sections.${section}.description`)}
+            leading={<IconCircle icon={SECTION_ICONS[section]} size={36} />}
+            value={sections.includes(section)}
+            onChange={(isIncluded) => setIncluded(section, isIncluded)}
+          />
+        ))}
+      </Field>
+    </Card>
+  );
+}

@@ -1,0 +1,39 @@
+import { TARGET_NUTRIENTS } from '@/constants/nutrients';
+import { getIntakeDays, type IntakeDay } from '@/domain/nutrition/intakeSeries';
+import { type ActiveTarget, getTargetsInForce } from '@/domain/nutrition/targets';
+import { getIntakeTrend, type IntakeTrend, listTrendNutrients } from '@/domain/trends/intakeTrend';
+
+import type { ReportOptions, ReportRecords } from './reportTypes';
+
+export interface DietReport {
+  days: IntakeDay[];
+  primary: IntakeTrend;
+  /** `primary` is first. Amino acids are in milligrams, whatever the profile counts in. */
+  trends: IntakeTrend[];
+  /** In force today, which may be after the span. */
+  currentTargets: ActiveTarget[];
+}
+
+/** Null when no food was logged in the span. */
+export function createDietReport(
+  { logs, targets }: ReportRecords,
+  { profile, span, today }: ReportOptions,
+): DietReport | null {
+  const days = getIntakeDays(logs, targets, span.from, span.to);
+  const currentTargets = getTargetsInForce(targets, today);
+  const hasFormula = days.some((day) => day.logs.some((log) => log.snapshot.formulaProtein > 0));
+  const nutrients = new Set([
+    ...listTrendNutrients(days, profile.disorder),
+    ...currentTargets.map((target) => target.nutrient),
+    ...(hasFormula ? (['kcal', 'formula_protein'] as const) : (['kcal'] as const)),
+  ]);
+  const [primaryNutrient] = nutrients;
+  if (!primaryNutrient || days.every((day) => day.logs.length === 0)) return null;
+
+  const trendOptions = { span, today, exchangeUnits: [] };
+  const primary = getIntakeTrend(days, primaryNutrient, trendOptions);
+  const others = TARGET_NUTRIENTS.filter(
+    (nutrient) => nutrient !== primaryNutrient && nutrients.has(nutrient),
+  ).map((nutrient) => getIntakeTrend(days, nutrient, trendOptions));
+  return { days, primary, trends: [primary, ...others], currentTargets };
+}

@@ -1,0 +1,56 @@
+import { groupLabResults, type LabReading, type LabSeries } from '@/domain/labs/labSeries';
+import {
+  getSampleIntake,
+  getSampleIntakeSpan,
+  type SampleIntake,
+} from '@/domain/labs/sampleIntake';
+import { compareKeys } from '@/domain/medications/occurrences';
+import type { LocalDate } from '@/types/dates';
+import { listDates } from '@/utils/dates';
+import { groupBy } from '@/utils/groupBy';
+
+import { isInSpan, type ReportOptions, type ReportRecords } from './reportTypes';
+
+export interface BloodSample {
+  date: LocalDate;
+  /** The result of that date that matters most for the disorder. */
+  reading: LabReading;
+  intake: SampleIntake;
+}
+
+export interface LabReport {
+  principal: LabSeries;
+  /** `principal` is first. */
+  series: LabSeries[];
+  /** Oldest first. Empty unless the diet section is chosen too, because they disclose meals. */
+  samples: BloodSample[];
+}
+
+function listSamples(
+  series: readonly LabSeries[],
+  { logs, targets }: ReportRecords,
+  { profile }: ReportOptions,
+): BloodSample[] {
+  const logsByDate = groupBy(logs, (log) => log.localDate);
+  const readings = series.flatMap((item) => item.readings);
+  return [...groupBy(readings, (reading) => reading.date)]
+    .flatMap(([date, [reading]]) => {
+      if (!reading) return [];
+      const { from, to } = getSampleIntakeSpan(date);
+      const sampleLogs = listDates(from, to).flatMap((day) => logsByDate.get(day) ?? []);
+      const records = { logs: sampleLogs, targets };
+      return { date, reading, intake: getSampleIntake(reading.result, records, profile.disorder) };
+    })
+    .sort((left, right) => compareKeys(left.date, right.date));
+}
+
+/** Null when no sample was collected in the span. */
+export function createLabReport(records: ReportRecords, options: ReportOptions): LabReport | null {
+  const { profile, span, sections, labUnit } = options;
+  const results = records.labResults.filter((result) => isInSpan(result.collectedAt, span));
+  const series = groupLabResults(results, profile.disorder, labUnit);
+  const [principal] = series;
+  if (!principal) return null;
+  const samples = sections.includes('diet') ? listSamples(series, records, options) : [];
+  return { principal, series, samples };
+}

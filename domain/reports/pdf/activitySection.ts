@@ -1,0 +1,58 @@
+import { getMean } from '@/domain/trends/dailyValues';
+import type { DeviceKind, DeviceTrend } from '@/domain/trends/deviceTrend';
+import { getWeekStart } from '@/utils/dates';
+import { groupBy } from '@/utils/groupBy';
+
+import type { ReportText } from '../reportText';
+import { renderChart } from './chartSvg';
+import { NO_VALUE, type ReportPart } from './reportPart';
+
+const CHART_HEIGHT = 95;
+
+export function formatDeviceValue(
+  kind: DeviceKind,
+  value: number | null,
+  { format }: ReportText,
+): string {
+  return value === null ? NO_VALUE : format.formatNumber(value, kind === 'sleep_min' ? 1 : 0);
+}
+
+function createWeeklyPart(trends: readonly DeviceTrend[], text: ReportText): ReportPart {
+  const { t, format } = text;
+  const series = trends.map(({ kind, chart }) => ({
+    kind,
+    weeks: groupBy(
+      chart.points.filter((point) => !point.isPartial),
+      (point) => getWeekStart(point.date),
+    ),
+  }));
+  const weekStarts = [...new Set(series.flatMap(({ weeks }) => [...weeks.keys()]))].sort();
+
+  return {
+    title: t('activity.weekly'),
+    table: {
+      columns: [
+        { label: t('columns.week'), width: 1 },
+        ...trends.map(({ kind }) => ({ label: t(`devices.${kind}`), width: 1, isNumeric: true })),
+      ],
+      rows: weekStarts.map((weekStart) => [
+        format.formatDate(weekStart, 'weekdayMedium'),
+        ...series.map(({ kind, weeks }) => {
+          const values = (weeks.get(weekStart) ?? []).map((point) => point.value);
+          return formatDeviceValue(kind, getMean(values), text);
+        }),
+      ]),
+    },
+  };
+}
+
+export function listActivityParts(trends: readonly DeviceTrend[], text: ReportText): ReportPart[] {
+  const { t, format } = text;
+  return [
+    ...trends.map(({ kind, chart }) => ({
+      title: t(`devices.${kind}`),
+      content: renderChart(chart, { height: CHART_HEIGHT, format }),
+    })),
+    createWeeklyPart(trends, text),
+  ];
+}

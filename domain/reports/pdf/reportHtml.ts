@@ -1,0 +1,71 @@
+import { type Html, html } from '@/domain/documents/html';
+import { renderPage } from '@/domain/documents/page';
+import { renderBlock, renderPagedTable } from '@/domain/documents/table';
+
+import type { Report } from '../report';
+import type { ReportText } from '../reportText';
+import type { ReportSection } from '../reportTypes';
+import { listActivityParts } from './activitySection';
+import { listDietParts } from './dietSection';
+import { listLabParts } from './labSection';
+import { listMedicationParts } from './medicationSection';
+import type { ReportPart } from './reportPart';
+import { REPORT_STYLES } from './reportStyles';
+import { renderSummary } from './summaryPage';
+import { listWellbeingParts } from './wellbeingSection';
+
+function listParts(section: ReportSection, report: Report, text: ReportText): ReportPart[] | null {
+  switch (section) {
+    case 'diet':
+      return report.diet && listDietParts(report.diet, report.today, text);
+    case 'labs':
+      return report.labs && listLabParts(report.labs, text);
+    case 'medications':
+      return report.medications && listMedicationParts(report.medications, text);
+    case 'wellbeing':
+      return report.wellbeing && listWellbeingParts(report.wellbeing, text);
+    case 'activity':
+      return report.activity && listActivityParts(report.activity, text);
+  }
+}
+
+/** `sectionHeading` goes inside the part's first block, so that no page ends on it. */
+function renderPart(part: ReportPart, sectionHeading: Html | null, { t }: ReportText): Html[] {
+  const { title, note } = part;
+  const heading = html`${sectionHeading}
+    <h3>${title}</h3>
+    ${note && html`<p class="note">${note}</p>`}`;
+  if ('content' in part) return [renderBlock([heading, part.content])];
+  return renderPagedTable(part.table, (blockIndex) =>
+    blockIndex === 0
+      ? heading
+      : html`<h3>${title} <span class="muted">${t('continued')}</span></h3>`,
+  );
+}
+
+function renderSection(section: ReportSection, report: Report, text: ReportText): Html {
+  const heading = html`<h2 class="spread">
+    <span>${text.t(`sections.${section}.title`)}</span>
+    <span class="muted">${report.profile.displayName}</span>
+  </h2>`;
+  const parts = (listParts(section, report, text) ?? []).filter(
+    (part) => 'content' in part || part.table.rows.length > 0,
+  );
+  if (parts.length === 0)
+    return renderBlock(
+      html`${heading}
+        <p>${text.t('noEntries')}</p>`,
+    );
+  return html`${parts.map((part, index) => renderPart(part, index === 0 ? heading : null, text))}`;
+}
+
+/** The document that `DocumentService.savePdf` prints. */
+export function renderReportHtml(report: Report, text: ReportText): string {
+  const sections = report.sections.map((section) => renderSection(section, report, text));
+  return renderPage({
+    title: `${report.profile.displayName} · ${text.t('documentTitle')}`,
+    styles: REPORT_STYLES,
+    body: html`${renderSummary(report, text)}
+      <main class="new-page">${sections}</main>`,
+  });
+}

@@ -1,0 +1,121 @@
+import { type Html, html } from '@/domain/documents/html';
+import { renderTable, type Table } from '@/domain/documents/table';
+import type { DeviceTrend } from '@/domain/trends/deviceTrend';
+import { groupBy } from '@/utils/groupBy';
+
+import type { LabReport } from '../labReport';
+import type { MedicationReport } from '../medicationReport';
+import type { Report, WellbeingReport } from '../report';
+import type { ReportText } from '../reportText';
+import type { ReportSection } from '../reportTypes';
+import { formatDeviceValue } from './activitySection';
+import { createResultCell } from './labSection';
+import { formatAdherence } from './medicationSection';
+import { NO_VALUE } from './reportPart';
+import { formatLoggedDays, renderIntakeTable } from './summaryIntake';
+
+/** Enough for the analytes that any one disorder monitors. The sections list the rest. */
+const MAX_ROW_COUNT = 5;
+const MAX_SYMPTOM_COUNT = 3;
+
+function renderShortTable({ columns, rows }: Table, { t }: ReportText): Html {
+  const omittedCount = rows.length - MAX_ROW_COUNT;
+  return html`${renderTable({ columns, rows: rows.slice(0, MAX_ROW_COUNT) })}
+  ${omittedCount > 0 && html`<p class="note">${t('summary.more', { count: omittedCount })}</p>`}`;
+}
+
+function renderLabs({ series }: LabReport, text: ReportText): Html {
+  const { t, format, labs } = text;
+  const columns = [
+    { label: t('columns.test'), width: 31 },
+    { label: t('columns.latestResult'), width: 31, isNumeric: true },
+    { label: t('columns.range'), width: 23, isNumeric: true },
+    { label: t('columns.date'), width: 15, isNumeric: true },
+  ];
+  const rows = series.map(({ analyte, latest }) => [
+    labs.formatAnalyte(analyte),
+    createResultCell(latest, text),
+    labs.formatRange(latest) ?? NO_VALUE,
+    format.formatDate(latest.date, 'short'),
+  ]);
+  return renderShortTable({ columns, rows }, text);
+}
+
+function renderMedications({ courses }: MedicationReport, text: ReportText): Html {
+  const { t, medications } = text;
+  const columns = [
+    { label: t('columns.medication'), width: 38 },
+    { label: t('columns.eachDose'), width: 24, isNumeric: true },
+    { label: t('columns.takenOfDue'), width: 38, isNumeric: true },
+  ];
+  const rows = [...courses]
+    .sort((left, right) => right.adherence.expectedCount - left.adherence.expectedCount)
+    .map(({ history, prescription, adherence }) => [
+      history.medication.name,
+      prescription
+        ? medications.formatDose(prescription.dose, prescription.unit)
+        : t('events.stopped'),
+      formatAdherence(adherence, text),
+    ]);
+  return renderShortTable({ columns, rows }, text);
+}
+
+function renderWellbeing({ symptoms, moodTrend }: WellbeingReport, text: ReportText): Html {
+  const { t, format } = text;
+  const { average } = moodTrend;
+  const dayCount = new Set(symptoms.map((entry) => entry.localDate)).size;
+  const names = symptoms
+    .flatMap((entry) => [...entry.symptoms.map(text.wellbeing.formatSymptom), entry.otherSymptom])
+    .filter(Boolean);
+  const frequentSymptoms = [...groupBy(names, (name) => name)]
+    .sort(([, left], [, right]) => right.length - left.length)
+    .slice(0, MAX_SYMPTOM_COUNT)
+    .map(([name, entries]) => `${name} ×${entries.length}`);
+  const sentences = [
+    average !== null && t('summary.mood', { score: format.formatNumber(average, 1) }),
+    dayCount === 0 ? t('summary.noSymptoms') : t('summary.symptomDays', { count: dayCount }),
+  ];
+  return html`<p>${sentences.filter(Boolean).join(' · ')}</p>
+    <p class="clipped muted">${frequentSymptoms.join(', ')}</p>`;
+}
+
+function renderActivity(trends: readonly DeviceTrend[], text: ReportText): Html {
+  const averages = trends.map(({ kind, average }) =>
+    text.t(`summary.devices.${kind}`, { value: formatDeviceValue(kind, average, text) }),
+  );
+  return html`<p>${averages.join(' · ')}</p>`;
+}
+
+function renderContent(section: ReportSection, report: Report, text: ReportText): Html | null {
+  switch (section) {
+    case 'diet':
+      return report.diet && renderIntakeTable(report.diet, text);
+    case 'labs':
+      return report.labs && renderLabs(report.labs, text);
+    case 'medications':
+      return report.medications && renderMedications(report.medications, text);
+    case 'wellbeing':
+      return report.wellbeing && renderWellbeing(report.wellbeing, text);
+    case 'activity':
+      return report.activity && renderActivity(report.activity, text);
+  }
+}
+
+/** The table rows that `renderPanels` stacks. Labs and medications stand side by side. */
+export function countPanelRows({ diet, labs, medications }: Report): number {
+  const longestListLength = Math.max(labs?.series.length ?? 0, medications?.courses.length ?? 0);
+  return (diet?.trends.length ?? 0) + Math.min(MAX_ROW_COUNT + 1, longestListLength);
+}
+
+export function renderPanels(report: Report, text: ReportText): Html {
+  const { t } = text;
+  const panels = report.sections.map((section) => {
+    const isDiet = section === 'diet';
+    const subtitle = isDiet && report.diet && formatLoggedDays(report.diet, text);
+    return html`<div class="${isDiet && 'wide'}">
+      <h3>${t(`sections.${section}.title`)} <span class="muted">${subtitle}</span></h3>
+      ${renderContent(section, report, text) ?? html`<p class="muted">${t('noEntries')}</p>`}
+    </div>`;
+  });
+  return html`<div class="panels">${panels}</div>`;
+}

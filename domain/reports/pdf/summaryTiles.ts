@@ -1,0 +1,92 @@
+import { type Html, html } from '@/domain/documents/html';
+import { getAdherencePercent } from '@/domain/medications/adherence';
+import type { IntakeTrend } from '@/domain/trends/intakeTrend';
+
+import type { LabReport } from '../labReport';
+import type { MedicationReport } from '../medicationReport';
+import type { Report } from '../report';
+import type { ReportText } from '../reportText';
+import { STATUS_MARKS } from './labSection';
+
+interface Tile {
+  label: string;
+  value: string;
+  unit: string;
+  caption: string;
+  isAlert?: boolean;
+}
+
+function listIntakeTiles(trend: IntakeTrend, text: ReportText): Tile[] {
+  const { t, nutrients } = text;
+  const { nutrient, summary, latestTarget, points } = trend;
+  const { average, averageTarget, overDayCount, loggedDayCount } = summary;
+  if (average === null) return [];
+
+  const limitCount = new Set(points.flatMap((point) => point.target?.dailyLimit ?? [])).size;
+  const averageTile: Tile = {
+    label: text.getIntakeName(trend),
+    value: nutrients.formatValue(nutrient, average),
+    unit: t('summary.perDay', { unit: nutrients.getUnit(nutrient) }),
+    caption:
+      latestTarget && averageTarget !== null
+        ? t(`tiles.${latestTarget.kind}.${limitCount > 1 ? 'changed' : 'constant'}`, {
+            amount: nutrients.formatAmount(nutrient, averageTarget),
+          })
+        : t('tiles.noTarget'),
+  };
+  if (latestTarget?.kind !== 'limit') return [averageTile];
+  return [
+    averageTile,
+    {
+      label: t('tiles.daysOver'),
+      value: String(overDayCount),
+      unit: t('tiles.ofLoggedDays', { count: loggedDayCount }),
+      caption: t('tiles.daysOverCaption'),
+    },
+  ];
+}
+
+function createLabTile({ principal }: LabReport, { t, format, labs }: ReportText): Tile {
+  const { latest, analyte, unit } = principal;
+  const mark = STATUS_MARKS[latest.status];
+  const status = t(`labs:status.${latest.status}`);
+  return {
+    label: t('tiles.latestLevel', { analyte: labs.formatAnalyte(analyte) }),
+    value: labs.formatValue(latest),
+    unit,
+    caption: `${mark ?? ''} ${status} · ${format.formatDate(latest.date, 'short')}`,
+    isAlert: mark !== undefined,
+  };
+}
+
+function listDoseTiles({ courses }: MedicationReport, { t }: ReportText): Tile[] {
+  const takenCount = courses.reduce((sum, { adherence }) => sum + adherence.takenCount, 0);
+  const expectedCount = courses.reduce((sum, { adherence }) => sum + adherence.expectedCount, 0);
+  const percent = getAdherencePercent(takenCount, expectedCount);
+  if (percent === null) return [];
+  return [
+    {
+      label: t('medications:adherence.title'),
+      value: t('percent', { percent }),
+      unit: '',
+      caption: t('tiles.dosesDue', { takenCount, expectedCount }),
+    },
+  ];
+}
+
+function renderTile({ label, value, unit, caption, isAlert }: Tile): Html {
+  return html`<div class="card">
+    <p class="overline clipped">${label}</p>
+    <p class="figure">${value} <span class="muted">${unit}</span></p>
+    <p class="${isAlert ? 'alert' : 'muted'}">${caption}</p>
+  </div>`;
+}
+
+export function renderTiles({ diet, labs, medications }: Report, text: ReportText): Html | null {
+  const tiles = [
+    ...(diet ? listIntakeTiles(diet.primary, text) : []),
+    ...(labs ? [createLabTile(labs, text)] : []),
+    ...(medications ? listDoseTiles(medications, text) : []),
+  ];
+  return tiles.length === 0 ? null : html`<div class="tiles">${tiles.map(renderTile)}</div>`;
+}

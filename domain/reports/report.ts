@@ -1,0 +1,60 @@
+import { DEVICE_KINDS, type DeviceTrend, getDeviceTrend } from '@/domain/trends/deviceTrend';
+import { getMoodTrend, type MoodTrend } from '@/domain/trends/moodTrend';
+
+import { createDietReport, type DietReport } from './dietReport';
+import { createLabReport, type LabReport } from './labReport';
+import { createMedicationReport, type MedicationReport } from './medicationReport';
+import {
+  isInSpan,
+  REPORT_SECTIONS,
+  type ReportOptions,
+  type ReportRecords,
+  type ReportSection,
+} from './reportTypes';
+
+export interface WellbeingReport extends Pick<ReportRecords, 'moods' | 'symptoms'> {
+  moodTrend: MoodTrend;
+}
+
+/** What the PDF and the CSV print. A section is null when it is not chosen or has no entries. */
+export interface Report extends ReportOptions {
+  diet: DietReport | null;
+  labs: LabReport | null;
+  medications: MedicationReport | null;
+  wellbeing: WellbeingReport | null;
+  /** The kinds that have a sample. */
+  activity: DeviceTrend[] | null;
+}
+
+function createWellbeingReport(
+  records: ReportRecords,
+  { span }: ReportOptions,
+): WellbeingReport | null {
+  const moods = records.moods.filter((entry) => isInSpan(entry.localDate, span));
+  const symptoms = records.symptoms.filter((entry) => isInSpan(entry.localDate, span));
+  if (moods.length === 0 && symptoms.length === 0) return null;
+  return { moods, symptoms, moodTrend: getMoodTrend(moods, span) };
+}
+
+function createActivityReport(
+  { deviceSamples }: ReportRecords,
+  { span, today }: ReportOptions,
+): DeviceTrend[] | null {
+  const trends = DEVICE_KINDS.map((kind) =>
+    getDeviceTrend(deviceSamples, kind, span, today),
+  ).filter((trend) => trend.chart.points.length > 0);
+  return trends.length === 0 ? null : trends;
+}
+
+export function createReport(records: ReportRecords, options: ReportOptions): Report {
+  const isChosen = (section: ReportSection): boolean => options.sections.includes(section);
+  return {
+    ...options,
+    sections: REPORT_SECTIONS.filter(isChosen),
+    diet: isChosen('diet') ? createDietReport(records, options) : null,
+    labs: isChosen('labs') ? createLabReport(records, options) : null,
+    medications: isChosen('medications') ? createMedicationReport(records, options) : null,
+    wellbeing: isChosen('wellbeing') ? createWellbeingReport(records, options) : null,
+    activity: isChosen('activity') ? createActivityReport(records, options) : null,
+  };
+}

@@ -1,0 +1,40 @@
+import type { DateSpan } from '@/domain/charts/chartTypes';
+import type { LocalDate } from '@/types/dates';
+import type { LabUnitPreference } from '@/types/preferences';
+import type { EntityData, LabResult, MedDose, Medication, Prescription } from '@/types/records';
+
+/** In the order of the document. */
+export const REPORT_SECTIONS = ['diet', 'labs', 'medications', 'wellbeing', 'activity'] as const;
+export type ReportSection = (typeof REPORT_SECTIONS)[number];
+
+export const REPORT_FILE_TYPES = ['pdf', 'csv'] as const;
+export type ReportFileType = (typeof REPORT_FILE_TYPES)[number];
+
+/** A profile's whole history. Dated records are oldest first. */
+export interface ReportRecords {
+  logs: readonly EntityData['food_log'][];
+  targets: readonly EntityData['target'][];
+  labResults: readonly LabResult[];
+  medications: readonly Medication[];
+  prescriptions: readonly Prescription[];
+  doses: readonly MedDose[];
+  moods: readonly EntityData['mood_entry'][];
+  symptoms: readonly EntityData['symptom_entry'][];
+  deviceSamples: readonly EntityData['device_sample'][];
+}
+
+export interface ReportOptions {
+  profile: EntityData['profile'];
+  span: DateSpan;
+  sections: readonly ReportSection[];
+  today: LocalDate;
+  /** Epoch milliseconds. */
+  now: number;
+  labUnit: LabUnitPreference;
+  /** The last sync failed, so entries from other phones may be missing. */
+  isStale: boolean;
+}
+
+export function isInSpan(date: LocalDate, span: DateSpan): boolean {
+  return date >= span.from && date <= span.to;
+}
