@@ -18,25 +18,32 @@ const RELATIONSHIP_ICONS = { self: 'person-outline', dependent: 'heart-outline' 
 
 interface PersonFieldsProps {
   control: Control<PersonFormValues, unknown, Person>;
+  /** False for a caregiver, because "Myself" means the profile's owner. */
+  asksRelationship?: boolean;
 }
 
-export function PersonFields({ control }: PersonFieldsProps): ReactElement {
+export function PersonFields({
+  control,
+  asksRelationship = true,
+}: PersonFieldsProps): ReactElement {
   const { t } = useTranslation('account');
   const today = useToday();
   return (
     <>
-      <ChoiceField
-        control={control}
-        name="relationship"
-        dependentField="birthDate"
-        variant="list"
-        label={t('setup.relationship')}
-        options={RELATIONSHIPS.map((value) => ({
-          value,
-          label: t(`setup.relationships.${value}`),
-          icon: RELATIONSHIP_ICONS[value],
-        }))}
-      />
+      {asksRelationship && (
+        <ChoiceField
+          control={control}
+          name="relationship"
+          dependentField="birthDate"
+          variant="list"
+          label={t('setup.relationship')}
+          options={RELATIONSHIPS.map((value) => ({
+            value,
+            label: t(`setup.relationships.${value}`),
+            icon: RELATIONSHIP_ICONS[value],
+          }))}
+        />
+      )}
       <TextField
         control={control}
         name="displayName"

@@ -21,6 +21,7 @@ import { playSuccessHaptic } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import type { EntityData } from '@/types/records';
 
+import { AccountFooter } from './AccountFooter';
 import { DisorderField, PersonFields } from './ProfileFields';
 import { TargetsStep, type TypedAmounts } from './TargetsStep';
 import { WizardStep } from './WizardStep';
@@ -77,6 +78,7 @@ export function SetupScreen({ isFirstProfile }: { isFirstProfile: boolean }): Re
             label={t('setup.inviteCode')}
             onPress={() => router.push('/join')}
           />
+          {isFirstProfile && <AccountFooter />}
         </WizardStep>
       )}
       {state.step === 'disorder' && (

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { NUTRIENT_UNITS } from '@/constants/nutrients';
+import type { ActiveTarget } from '@/domain/nutrition/targets';
 import { useFormat } from '@/hooks/useFormat';
 import type { TargetNutrient } from '@/types/records';
 
@@ -11,6 +12,8 @@ interface TargetFormat {
   getUnit(nutrient: TargetNutrient): string;
   formatValue(value: number): string;
   formatAmount(nutrient: TargetNutrient, value: number): string;
+  /** "Phe 300 mg · Protein 7 g". */
+  formatTargets(targets: readonly ActiveTarget[]): string;
 }
 
 /** Formats a target as it was prescribed: in its own unit, never in exchanges, and unrounded. */
@@ -19,11 +22,19 @@ export function useTargetFormat(): TargetFormat {
   const { formatNumber } = useFormat();
   const getUnit = (nutrient: TargetNutrient): string => t(`units.${NUTRIENT_UNITS[nutrient]}`);
   const formatValue = (value: number): string => formatNumber(value, MAX_DECIMAL_COUNT);
+  const formatAmount = (nutrient: TargetNutrient, value: number): string =>
+    `${formatValue(value)} ${getUnit(nutrient)}`;
+
+  function formatTarget({ nutrient, dailyLimit }: ActiveTarget): string {
+    const amount = formatAmount(nutrient, dailyLimit);
+    return nutrient === 'kcal' ? amount : `${t(`nutrientsShort.${nutrient}`)} ${amount}`;
+  }
 
   return {
     getName: (nutrient) => t(`nutrients.${nutrient}`),
     getUnit,
     formatValue,
-    formatAmount: (nutrient, value) => `${formatValue(value)} ${getUnit(nutrient)}`,
+    formatAmount,
+    formatTargets: (targets) => targets.map(formatTarget).join(' · '),
   };
 }

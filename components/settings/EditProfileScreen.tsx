@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { goBack, SubScreen } from '@/components/navigation';
+import { DisorderField, PersonFields } from '@/components/setup/ProfileFields';
+import { Button, useDiscardGuard } from '@/components/ui';
+import { createPersonSchema, disorderFormSchema } from '@/domain/profiles/profileForm';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { useToast } from '@/hooks/useToast';
+import { useToday } from '@/hooks/useToday';
+import type { EntityData } from '@/types/records';
+
+import { DisorderChangeDialog } from './DisorderChangeDialog';
+
+export function EditProfileScreen(): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const { displayName, birthDate, relationship, disorder, role } = useActiveProfile();
+  const { saveRecord } = useRecordWriter();
+  const toast = useToast();
+  const personForm = useForm({
+    resolver: zodResolver(createPersonSchema(useToday())),
+    defaultValues: { displayName, birthDate, relationship },
+  });
+  const disorderForm = useForm({
+    resolver: zodResolver(disorderFormSchema),
+    defaultValues: { disorder },
+  });
+  const [unconfirmedData, setUnconfirmedData] = useState<EntityData['profile'] | null>(null);
+  const isPersonChanged = personForm.formState.isDirty;
+  const isDisorderChanged = disorderForm.formState.isDirty;
+  const { discardDialog, allowLeaving } = useDiscardGuard(isPersonChanged || isDisorderChanged);
+
+  async function saveProfile(data: EntityData['profile'], leaveScreen: () => void): Promise<void> {
+    setUnconfirmedData(null);
+    if ((await saveRecord('profile', data)) === null) return;
+    toast.showSuccess(t('profile.saved'));
+    allowLeaving();
+    leaveScreen();
+  }
+
+  const submitForms = personForm.handleSubmit(async (person) => {
+    if (isDisorderChanged) setUnconfirmedData({ ...person, ...disorderForm.getValues() });
+    else await saveProfile({ ...person, disorder }, goBack);
+  });
+
+  return (
+    <SubScreen
+      title={t('profile.title')}
+      profileName={displayName}
+      footer={
+        <Button
+          label={t('common:save')}
+          isLoading={personForm.formState.isSubmitting}
+          onPress={submitForms}
+        />
+      }
+    >
+      <PersonFields control={personForm.control} asksRelationship={role === 'owner'} />
+      <DisorderField control={disorderForm.control} />
+      {unconfirmedData && (
+        <DisorderChangeDialog
+          disorder={unconfirmedData.disorder}
+          onConfirm={() => saveProfile(unconfirmedData, () => router.replace('/targets'))}
+          onCancel={() => setUnconfirmedData(null)}
+        />
+      )}
+      {discardDialog}
+    </SubScreen>
+  );
+}

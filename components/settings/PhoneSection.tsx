@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormat } from '@/hooks/useFormat';
+import { usePreferences } from '@/hooks/usePreferences';
+
+import { SettingsGroup, SettingsRow } from './SettingsRow';
+
+function joinSummary(...parts: (string | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function PhoneSection(): ReactElement {
+  const { t } = useTranslation('settings');
+  const { formatTime } = useFormat();
+  const preferences = usePreferences();
+  const reminderSummary = joinSummary(
+    preferences.medicationRemindersEnabled && t('menu.medicationReminders'),
+    preferences.loggingReminderEnabled &&
+      t('menu.loggingReminder', { time: formatTime(preferences.loggingReminderTime) }),
+  );
+
+  return (
+    <SettingsGroup title={t('menu.phone')}>
+      <SettingsRow
+        isFirst
+        icon="scale-outline"
+        title={t('units.title')}
+        subtitle={joinSummary(
+          t(`units.weightOptions.${preferences.weightUnit}`),
+          preferences.labUnit !== 'as_entered' && t(`units.labOptions.${preferences.labUnit}`),
+          t(`units.distanceOptions.${preferences.distanceUnit}`),
+        )}
+        onPress={() => router.push('/settings/units')}
+      />
+      <SettingsRow
+        icon="notifications-outline"
+        title={t('reminders.title')}
+        subtitle={reminderSummary || t('menu.remindersOff')}
+        onPress={() => router.push('/settings/reminders')}
+      />
+      <SettingsRow
+        icon="color-palette-outline"
+        title={t('appearance.title')}
+        subtitle={joinSummary(
+          t(`appearance.modes.${preferences.appearance}`),
+          t(`appearance.accents.${preferences.accentName}`),
+        )}
+        onPress={() => router.push('/settings/appearance')}
+      />
+      <SettingsRow
+        icon="information-circle-outline"
+        title={t('about.title')}
+        subtitle={t('menu.aboutHint')}
+        onPress={() => router.push('/settings/about')}
+      />
+    </SettingsGroup>
+  );
+}

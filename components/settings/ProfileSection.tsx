@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useTargetFormat } from '@/components/targets/useTargetFormat';
+import { Avatar, Card, Column, IconCircle, Row, Text } from '@/components/ui';
+import { getTargetsInForce } from '@/domain/nutrition/targets';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import { getAgeInYears } from '@/utils/dates';
+
+import { SettingsGroup, SettingsRow } from './SettingsRow';
+
+export function ProfileSection(): ReactElement {
+  const { t } = useTranslation(['settings', 'account', 'nutrition', 'common']);
+  const { displayName, disorder, birthDate, members } = useActiveProfile();
+  const { formatTargets } = useTargetFormat();
+  const today = useToday();
+  const targets = getTargetsInForce(useRecords('target'), today);
+
+  return (
+    <>
+      <Card
+        aria-label={t('menu.editProfile', { name: displayName })}
+        onPress={() => router.push('/settings/profile')}
+      >
+        <Row gap="ms">
+          <Avatar name={displayName} size={60} />
+          <Column gap="none" isFlexible>
+            <Text variant="title" numberOfLines={2}>
+              {displayName}
+            </Text>
+            <Text variant="label" color="muted">
+              {t('menu.profileSummary', {
+                disorder: t(`nutrition:disordersShort.${disorder}`),
+                age: t('menu.age', { count: getAgeInYears(birthDate, today) }),
+              })}
+            </Text>
+          </Column>
+          <IconCircle icon="pencil" tone="neutral" size={32} />
+        </Row>
+      </Card>
+      <SettingsGroup>
+        <SettingsRow
+          isFirst
+          icon="speedometer-outline"
+          title={t('account:targets.title')}
+          subtitle={formatTargets(targets) || t('menu.noTargets')}
+          onPress={() => router.push('/targets')}
+        />
+        <SettingsRow
+          icon="people-outline"
+          title={t('common:more.careTeam')}
+          subtitle={t('menu.careTeam', { count: members.length })}
+          onPress={() => router.push('/care-team')}
+        />
+        <SettingsRow
+          icon="download-outline"
+          title={t('export.title')}
+          subtitle={t('menu.exportHint')}
+          onPress={() => router.push('/settings/export')}
+        />
+      </SettingsGroup>
+    </>
+  );
+}

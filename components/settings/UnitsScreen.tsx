@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExchangeSection } from '@/components/targets/ExchangeSection';
+import { Card, SectionHeader, SegmentedControl, Text } from '@/components/ui';
+import type { ChoiceProps } from '@/components/ui/choice';
+import { getTargetsInForce } from '@/domain/nutrition/targets';
+import { usePreferences, useUpdatePreferences } from '@/hooks/usePreferences';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+
+import { Footnote, SettingsPage } from './SettingsPage';
+
+function UnitCard<Unit extends string>({
+  hint,
+  ...choiceProps
+}: ChoiceProps<Unit> & { hint: string }): ReactElement {
+  return (
+    <Card>
+      <SectionHeader placement="card" title={choiceProps.label} />
+      <SegmentedControl {...choiceProps} />
+      <Text variant="caption" color="muted">
+        {hint}
+      </Text>
+    </Card>
+  );
+}
+
+export function UnitsScreen(): ReactElement {
+  const { t } = useTranslation('settings');
+  const { displayName } = useActiveProfile();
+  const preferences = usePreferences();
+  const updatePreferences = useUpdatePreferences();
+  const targets = getTargetsInForce(useRecords('target'), useToday());
+
+  return (
+    <SettingsPage title={t('units.title')}>
+      <UnitCard
+        label={t('units.weight')}
+        hint={t('units.weightHint')}
+        options={(['g', 'oz'] as const).map((value) => ({
+          value,
+          label: t(`units.weightOptions.${value}`),
+        }))}
+        value={preferences.weightUnit}
+        onChange={(weightUnit) => void updatePreferences({ weightUnit })}
+      />
+      <UnitCard
+        label={t('units.lab')}
+        hint={t('units.labHint')}
+        options={(['as_entered', 'molar', 'mass'] as const).map((value) => ({
+          value,
+          label: t(`units.labOptions.${value}`),
+        }))}
+        value={preferences.labUnit}
+        onChange={(labUnit) => void updatePreferences({ labUnit })}
+      />
+      <UnitCard
+        label={t('units.distance')}
+        hint={t('units.distanceHint')}
+        options={(['km', 'mi'] as const).map((value) => ({
+          value,
+          label: t(`units.distanceOptions.${value}`),
+        }))}
+        value={preferences.distanceUnit}
+        onChange={(distanceUnit) => void updatePreferences({ distanceUnit })}
+      />
+      <ExchangeSection targets={targets} />
+      <Footnote>{t('units.note', { name: displayName })}</Footnote>
+    </SettingsPage>
+  );
+}

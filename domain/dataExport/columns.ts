@@ -1,0 +1,99 @@
+import type { i18n, TFunction } from 'i18next';
+
+import { getMemberName } from '@/domain/careTeam/members';
+import type { CsvRow } from '@/domain/documents/csv';
+import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
+import { createLabFormatter, type LabFormatter } from '@/domain/labs/labFormatter';
+import {
+  createMedicationFormatter,
+  type MedicationFormatter,
+} from '@/domain/medications/medicationFormatter';
+import {
+  createNutrientFormatter,
+  type NutrientFormatter,
+} from '@/domain/nutrition/nutrientFormatter';
+import {
+  createWellbeingFormatter,
+  type WellbeingFormatter,
+} from '@/domain/wellbeing/wellbeingFormatter';
+import type { RecordMetadata } from '@/types/records';
+import type { Formatter } from '@/utils/format';
+
+import type { ProfileData } from './profileData';
+
+export const EXPORT_NAMESPACES = ['settings', 'nutrition'] as const;
+
+export type Column<Row> = [header: string, getCell: (row: Row) => CsvRow[number]];
+
+export interface ExportContext extends ProfileData {
+  t: TFunction<typeof EXPORT_NAMESPACES>;
+  format: Formatter;
+  labFormat: LabFormatter;
+  medicationFormat: MedicationFormatter;
+  nutrientFormat: NutrientFormatter;
+  wellbeingFormat: WellbeingFormatter;
+}
+
+export function createExportContext(
+  data: ProfileData,
+  format: Formatter,
+  translations: Pick<i18n, 'getFixedT'>,
+): ExportContext {
+  return {
+    ...data,
+    t: translations.getFixedT(null, EXPORT_NAMESPACES),
+    format,
+    labFormat: createLabFormatter(format, translations.getFixedT(null, 'labs')),
+    medicationFormat: createMedicationFormatter(
+      format,
+      translations.getFixedT(null, 'medications'),
+    ),
+    nutrientFormat: createNutrientFormatter(format, translations.getFixedT(null, 'nutrition')),
+    wellbeingFormat: createWellbeingFormatter(translations.getFixedT(null, 'wellbeing')),
+  };
+}
+
+/** The header row, then one row for each of `rows`, ending with the name of its author. */
+export function createTable<Row extends RecordMetadata>(
+  { t, members }: ExportContext,
+  rows: readonly Row[],
+  columns: Column<Row>[],
+): CsvRow[] {
+  const names = new Map<string | null, string>(
+    members.map((member) => [member.userId, getMemberName(member)]),
+  );
+  const allColumns: Column<Row>[] = [
+    ...columns,
+    [t('csv.enteredBy'), (row) => names.get(row.enteredBy) ?? null],
+  ];
+  return [
+    allColumns.map(([header]) => header),
+    ...rows.map((row) => allColumns.map(([, getCell]) => getCell(row))),
+  ];
+}
+
+/** Translates once, since a history has tens of thousands of rows. */
+export function createBooleanColumn<Row>(
+  { t }: ExportContext,
+  header: string,
+  getValue: (row: Row) => boolean,
+): Column<Row> {
+  const [trueText, falseText] = [t('csv.yes'), t('csv.no')];
+  return [header, (row) => (getValue(row) ? trueText : falseText)];
+}
+
+export function joinFoodName(name: string, detail: string | null): string {
+  return detail ? `${name}, ${detail}` : name;
+}
+
+/** A food that no longer exists is named by its ID. */
+export function findFoodName({ records }: ExportContext, foodId: string): string {
+  const customFood = records.custom_food.find(({ id }) => id === foodId);
+  if (customFood) return joinFoodName(customFood.name, customFood.brand);
+  const libraryFood = getLibraryFood(foodId);
+  return libraryFood ? joinFoodName(libraryFood.name, libraryFood.description) : foodId;
+}
+
+export function sortByText<Row>(rows: readonly Row[], getText: (row: Row) => string): Row[] {
+  return [...rows].sort((left, right) => getText(left).localeCompare(getText(right)));
+}

@@ -1,0 +1,67 @@
+import { createCsv, type CsvRow } from '@/domain/documents/csv';
+import type { EntityName } from '@/types/records';
+
+import type { ExportContext } from './columns';
+import {
+  createCustomFoodTable,
+  createCustomServingTable,
+  createFoodLogTable,
+  createFoodMarkerTable,
+  createSavedMealTable,
+} from './foodTables';
+import {
+  createDeviceTable,
+  createLabTable,
+  createMoodTable,
+  createSymptomTable,
+} from './healthTables';
+import {
+  createDoseTable,
+  createMedicationTable,
+  createPrescriptionTable,
+} from './medicationTables';
+import {
+  createDiagnosisTable,
+  createEmergencyPlanTable,
+  createExchangeTable,
+  createProfileTable,
+  createTargetTable,
+} from './profileTables';
+
+/** In file order. A new entity is a type error until it has a table. */
+const TABLE_BUILDERS: Record<EntityName, (context: ExportContext) => CsvRow[]> = {
+  profile: createProfileTable,
+  target: createTargetTable,
+  exchange_unit: createExchangeTable,
+  diagnosis: createDiagnosisTable,
+  emergency_plan: createEmergencyPlanTable,
+  lab_result: createLabTable,
+  medication: createMedicationTable,
+  prescription: createPrescriptionTable,
+  med_dose: createDoseTable,
+  mood_entry: createMoodTable,
+  symptom_entry: createSymptomTable,
+  device_sample: createDeviceTable,
+  custom_food: createCustomFoodTable,
+  saved_meal: createSavedMealTable,
+  custom_serving: createCustomServingTable,
+  favorite_food: (context) => createFoodMarkerTable(context, context.records.favorite_food),
+  uncounted_food: (context) => createFoodMarkerTable(context, context.records.uncounted_food),
+  food_log: createFoodLogTable,
+};
+
+export const TABLE_ENTITIES = Object.keys(TABLE_BUILDERS) as EntityName[];
+
+/** One header row and its records, for sorting and charting. */
+export function createTableCsv(context: ExportContext, entity: EntityName): string {
+  return createCsv(TABLE_BUILDERS[entity](context), context.format.decimalSeparator);
+}
+
+/** Every table that has records, each under its title. The share sheet takes only one file. */
+export function createCompleteCsv(context: ExportContext): string {
+  const { t, records, format } = context;
+  const rows = TABLE_ENTITIES.filter((entity) => records[entity].length > 0).flatMap(
+    (entity): CsvRow[] => [[t(`export.tables.${entity}`)], ...TABLE_BUILDERS[entity](context), []],
+  );
+  return createCsv(rows, format.decimalSeparator);
+}

@@ -1,0 +1,50 @@
+import type { CsvRow } from '@/domain/documents/csv';
+
+import { createBooleanColumn, createTable, type ExportContext, sortByText } from './columns';
+
+export function createMedicationTable(context: ExportContext): CsvRow[] {
+  const { t, records } = context;
+  const medications = sortByText(records.medication, (medication) => medication.name);
+  return createTable(context, medications, [
+    [t('csv.medication'), (medication) => medication.name],
+    [t('csv.labelSetId'), (medication) => medication.labelSetId],
+    [t('csv.note'), (medication) => medication.note],
+  ]);
+}
+
+export function createPrescriptionTable(context: ExportContext): CsvRow[] {
+  const { t, records, medicationFormat } = context;
+  const names = new Map(records.medication.map(({ id, name }) => [id, name]));
+  const prescriptions = sortByText(
+    records.prescription,
+    ({ effectiveFrom, effectiveTime }) => effectiveFrom + effectiveTime,
+  );
+  return createTable(context, prescriptions, [
+    [t('csv.from'), (prescription) => prescription.effectiveFrom],
+    [t('csv.time'), (prescription) => prescription.effectiveTime],
+    [t('csv.medication'), ({ medicationId }) => names.get(medicationId) ?? medicationId],
+    [t('csv.dose'), (prescription) => prescription.dose],
+    [t('csv.unit'), (prescription) => prescription.unit],
+    [t('csv.schedule'), ({ schedule }) => medicationFormat.formatSchedule(schedule)],
+    [
+      t('csv.intervalStart'),
+      ({ schedule }) => (schedule.kind === 'interval' ? schedule.startDate : null),
+    ],
+    createBooleanColumn(context, t('csv.isActive'), (prescription) => prescription.isActive),
+  ]);
+}
+
+export function createDoseTable(context: ExportContext): CsvRow[] {
+  const { t, records } = context;
+  const statusNames = t('csv.doseStatuses', { returnObjects: true });
+  return createTable(context, records.med_dose, [
+    [t('csv.date'), (dose) => dose.localDate],
+    [t('csv.time'), (dose) => dose.localTime],
+    [t('csv.medication'), (dose) => dose.medicationName],
+    [t('csv.status'), (dose) => statusNames[dose.status]],
+    [t('csv.dose'), (dose) => dose.amount],
+    [t('csv.unit'), (dose) => dose.unit],
+    [t('csv.scheduledDate'), (dose) => dose.scheduledOccurrence?.date ?? null],
+    [t('csv.scheduledTime'), (dose) => dose.scheduledOccurrence?.time ?? null],
+  ]);
+}

@@ -1,0 +1,56 @@
+import { NUTRIENT_UNITS } from '@/constants/nutrients';
+import type { CsvRow } from '@/domain/documents/csv';
+
+import { createBooleanColumn, createTable, type ExportContext, sortByText } from './columns';
+
+export function createProfileTable(context: ExportContext): CsvRow[] {
+  const { t, records } = context;
+  return createTable(context, records.profile, [
+    [t('csv.name'), (profile) => profile.displayName],
+    [t('csv.birthDate'), (profile) => profile.birthDate],
+    [t('csv.disorder'), (profile) => t(`nutrition:disorders.${profile.disorder}`)],
+    [t('csv.managedBy'), (profile) => t(`csv.relationships.${profile.relationship}`)],
+  ]);
+}
+
+export function createTargetTable(context: ExportContext): CsvRow[] {
+  const { t, records } = context;
+  const targets = sortByText(records.target, (target) => target.effectiveFrom + target.nutrient);
+  return createTable(context, targets, [
+    [t('csv.from'), (target) => target.effectiveFrom],
+    [t('csv.nutrient'), (target) => t(`nutrition:nutrients.${target.nutrient}`)],
+    [t('csv.kind'), (target) => t(`csv.targetKinds.${target.kind}`)],
+    [t('csv.dailyAmount'), (target) => target.dailyLimit ?? t('csv.ended')],
+    [t('csv.unit'), (target) => t(`nutrition:units.${NUTRIENT_UNITS[target.nutrient]}`)],
+    createBooleanColumn(context, t('csv.includesFormula'), (target) => target.includesFormula),
+  ]);
+}
+
+export function createExchangeTable(context: ExportContext): CsvRow[] {
+  const { t, records } = context;
+  return createTable(context, records.exchange_unit, [
+    [t('csv.nutrient'), (unit) => t(`nutrition:nutrients.${unit.nutrient}`)],
+    [t('csv.exchangeSize'), (unit) => unit.milligrams],
+  ]);
+}
+
+export function createDiagnosisTable(context: ExportContext): CsvRow[] {
+  const { t, records } = context;
+  const diagnoses = sortByText(records.diagnosis, (diagnosis) => diagnosis.code);
+  return createTable(context, diagnoses, [
+    [t('csv.code'), (diagnosis) => diagnosis.code],
+    [t('csv.diagnosis'), (diagnosis) => diagnosis.label],
+    [t('csv.date'), (diagnosis) => diagnosis.diagnosedOn],
+  ]);
+}
+
+export function createEmergencyPlanTable(context: ExportContext): CsvRow[] {
+  const { t, records } = context;
+  return createTable(context, records.emergency_plan, [
+    [
+      t('csv.contacts'),
+      (plan) => plan.contacts.map(({ label, phone }) => `${label}: ${phone}`).join('; '),
+    ],
+    [t('csv.instructions'), (plan) => plan.instructions],
+  ]);
+}
