@@ -16,11 +16,6 @@ const test = base.extend({
     await family.owner.addCaregiver(family.profileId, caregiver);
     await use({ ...family, caregiver });
   },
-  secondApiUrl: async ({}, use) => {
-    const { url, childProcess } = await startApiProcess(getTestUrls().serverEnvironment);
-    await use(url);
-    await stopProcess(childProcess);
-  },
 });
 
 async function openMenuItem(page, name) {
@@ -97,18 +92,22 @@ test('an emailed link joins the profile after sign-in', async ({ createFamily, o
 
 test('an entry reaches a phone on another API process without a refresh', async ({
   sharedProfile,
-  secondApiUrl,
   openPhone,
 }) => {
-  const ownerPhone = await openPhone(sharedProfile.owner, { apiUrl: secondApiUrl });
-  await expect(ownerPhone.getByText('Log your first food')).toBeVisible();
+  const secondApi = await startApiProcess(getTestUrls().serverEnvironment);
+  try {
+    const ownerPhone = await openPhone(sharedProfile.owner, { apiUrl: secondApi.url });
+    await expect(ownerPhone.getByText('Log your first food')).toBeVisible();
 
-  const caregiverPhone = await openPhone(sharedProfile.caregiver, {
-    path: `/food/portion?foodId=${BANANA_ID}`,
-  });
-  await caregiverPhone.getByRole('button', { name: /^Add to [A-Z]/ }).click();
+    const caregiverPhone = await openPhone(sharedProfile.caregiver, {
+      path: `/food/portion?foodId=${BANANA_ID}`,
+    });
+    await caregiverPhone.getByRole('button', { name: /^Add to [A-Z]/ }).click();
 
-  await expect(ownerPhone.getByRole('button', { name: /Banana.*Dad/ })).toBeVisible();
+    await expect(ownerPhone.getByRole('button', { name: /Banana.*Dad/ })).toBeVisible();
+  } finally {
+    await stopProcess(secondApi.childProcess);
+  }
 });
 
 test('a removed caregiver’s phone drops the profile’s data', async ({

@@ -13,7 +13,7 @@ import {
   setOnline,
 } from '../support/careTeam';
 import { pressControl, typeText } from '../support/controls';
-import { createPhone, createSignedInPhone, launchApp, renderApp } from '../support/renderApp';
+import { createPhone, launchApp, renderApp } from '../support/renderApp';
 
 const INVITE_PATH = `/join?code=${INVITE_CODE}`;
 

@@ -11,6 +11,7 @@ import { useActiveProfile } from '@/hooks/useProfiles';
 import { useToast } from '@/hooks/useToast';
 import { API_LIMITS } from '@/types/apiLimits';
 
+import { DisplayNameField } from './DisplayNameField';
 import { useDisplayNamePrompt } from './useDisplayNamePrompt';
 import { useInviteActions } from './useInvites';
 
@@ -18,7 +19,7 @@ export function InviteSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation(['careTeam', 'account', 'common']);
   const profile = useActiveProfile();
   const { createInvite } = useInviteActions(profile.id);
-  const { defaultName, nameFieldProps, saveName } = useDisplayNamePrompt();
+  const { defaultName, needsName, saveName } = useDisplayNamePrompt();
   const getErrorMessage = useErrorMessage();
   const toast = useToast();
   const { control, handleSubmit, setError, formState } = useForm({
@@ -68,12 +69,11 @@ export function InviteSheet({ onClose }: { onClose(): void }): ReactElement {
         autoFocus
         onSubmitEditing={() => sendInvite()}
       />
-      {nameFieldProps && (
-        <TextField
-          {...nameFieldProps}
+      {needsName && (
+        <DisplayNameField
           control={control}
           name="displayName"
-          autoCapitalize="words"
+
           onSubmitEditing={() => sendInvite()}
         />
       )}

@@ -15,6 +15,7 @@ import { useApi } from '@/hooks/useSession';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { Schemas } from '@/types/records';
 
+import { DisplayNameField } from './DisplayNameField';
 import { useDisplayNamePrompt } from './useDisplayNamePrompt';
 
 interface JoinFormProps {
@@ -27,7 +28,7 @@ export function JoinForm({ initialCode, onAccepted, onBack }: JoinFormProps): Re
   const { t } = useTranslation('careTeam');
   const api = useApi();
   const getErrorMessage = useErrorMessage();
-  const { defaultName, nameFieldProps, saveName } = useDisplayNamePrompt();
+  const { defaultName, needsName, saveName } = useDisplayNamePrompt();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(joinFormSchema),
     defaultValues: { code: initialCode, displayName: defaultName },
@@ -76,12 +77,11 @@ export function JoinForm({ initialCode, onAccepted, onBack }: JoinFormProps): Re
         autoFocus={initialCode === ''}
         onSubmitEditing={() => acceptInvite()}
       />
-      {nameFieldProps && (
-        <TextField
-          {...nameFieldProps}
+      {needsName && (
+        <DisplayNameField
           control={control}
           name="displayName"
-          autoCapitalize="words"
+
           onSubmitEditing={() => acceptInvite()}
         />
       )}

@@ -7,7 +7,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 
 interface RequestDialogProps extends Pick<
   ConfirmDialogProps,
-  'title' | 'message' | 'confirmLabel' | 'cancelLabel' | 'children'
+  'title' | 'message' | 'confirmLabel' | 'cancelLabel' | 'isConfirmDisabled' | 'children'
 > {
   sendRequest(): Promise<void>;
   onClose(): void;
