@@ -1,16 +1,13 @@
 /** `npm run dev`: prepares the database, then runs the API, the worker, the inbox and Expo. */
 import { spawn } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { DEV_PORTS } from './ports';
-import { checkDatabaseServer, DATABASE_URL } from './stack/database';
+import { checkDatabaseServer } from './stack/database';
+import { createDevEnvironment } from './stack/devStack';
 import { startMailInbox } from './stack/mailInbox';
 import {
   checkVirtualEnvironment,
-  createServerEnvironment,
   QUIET_LOG_ARGUMENTS,
   REPOSITORY_ROOT,
   runServerCommand,
@@ -18,25 +15,10 @@ import {
   stopProcess,
 } from './stack/serverProcess';
 
-const SIGNING_KEY_PATH = path.join(REPOSITORY_ROOT, '.cache/dev-signing-key');
-
-/** The key is kept between runs so that a phone stays signed in. */
-function loadSigningKey(): string {
-  if (!existsSync(SIGNING_KEY_PATH)) {
-    mkdirSync(path.dirname(SIGNING_KEY_PATH), { recursive: true });
-    writeFileSync(SIGNING_KEY_PATH, randomBytes(32).toString('hex'), { mode: 0o600 });
-  }
-  return readFileSync(SIGNING_KEY_PATH, 'utf8');
-}
-
 async function runDevStack(): Promise<void> {
   checkVirtualEnvironment();
   await checkDatabaseServer();
-  const environment = createServerEnvironment({
-    databaseUrl: DATABASE_URL,
-    signingKey: loadSigningKey(),
-    smtpPort: DEV_PORTS.smtp,
-  });
+  const environment = createDevEnvironment();
   await runServerCommand(['prepare-database'], environment);
 
   const inbox = await startMailInbox({

@@ -1,9 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
-import { DEV_PORTS } from '../ports';
 import { checkDatabaseServer, nameThrowawayDatabase } from './database';
 import { startMailInbox } from './mailInbox';
-import { LOOPBACK_HOST } from './network';
 import {
   checkVirtualEnvironment,
   createServerEnvironment,
@@ -19,11 +17,6 @@ export interface StackUrls {
   apiUrl: string;
   inboxUrl: string;
 }
-
-export const DEV_STACK_URLS: StackUrls = {
-  apiUrl: `http://${LOOPBACK_HOST}:${DEV_PORTS.api}`,
-  inboxUrl: `http://${LOOPBACK_HOST}:${DEV_PORTS.inbox}`,
-};
 
 export interface TestStack extends StackUrls {
   databaseUrl: string;

@@ -5,9 +5,10 @@ import path from 'node:path';
 import sirv from 'sirv';
 
 import { DEV_PORTS } from '@/dev/ports';
+import { createDevEnvironment, DEV_STACK_URLS } from '@/dev/stack/devStack';
 import { listenOnLoopback, LOOPBACK_HOST } from '@/dev/stack/network';
 import { REPOSITORY_ROOT } from '@/dev/stack/serverProcess';
-import { DEV_STACK_URLS, startTestStack } from '@/dev/stack/testStack';
+import { startTestStack } from '@/dev/stack/testStack';
 
 import { publishTestUrls } from './testUrls';
 
@@ -16,7 +17,11 @@ const WEB_BUILD_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/dist');
 /** Serves the dev entry's web build against a throwaway stack, or reuses `npm run dev`. */
 export default async function setUpTests() {
   if (process.env.USE_DEV_STACK) {
-    publishTestUrls({ ...DEV_STACK_URLS, appUrl: `http://localhost:${DEV_PORTS.expo}` });
+    publishTestUrls({
+      ...DEV_STACK_URLS,
+      appUrl: `http://localhost:${DEV_PORTS.expo}`,
+      serverEnvironment: createDevEnvironment(),
+    });
     return undefined;
   }
 

@@ -3,8 +3,8 @@ import type { StackUrls } from '@/dev/stack/testStack';
 
 interface TestUrls extends StackUrls {
   appUrl: string;
-  /** Absent when the tests reuse `npm run dev`. */
-  serverEnvironment?: ServerEnvironment;
+  /** For a further API process or a CLI command on the same database. */
+  serverEnvironment: ServerEnvironment;
 }
 
 // The global setup and the test workers are separate processes.

@@ -1,0 +1,130 @@
+/** One invented profile for each disorder. None of its numbers is a recommendation. */
+import type { Disorder, EntityData, RecordEdit } from '@/types/records';
+
+import { createSampleDiagnoses } from './diagnoses';
+import { createDietHistoryEdits } from './diet';
+import { createSampleCustomFoods, SAMPLE_FOODS } from './foods';
+import { createLabHistoryEdits, createLabResultEdit } from './labs';
+import { createMedicationHistoryEdits, createSampleMedication } from './medications';
+import { createTargetEdit, getDateDaysAgo, SAMPLE_PROFILE } from './sampleRecords';
+import { createDeviceHistoryEdits, createMoodHistoryEdits } from './trends';
+import { createEmergencyPlanEdit, createSymptomHistoryEdits } from './wellbeing';
+
+export interface DemoProfile {
+  data: EntityData['profile'];
+  edits: RecordEdit[];
+}
+
+interface ProfileOutline {
+  profile: Omit<EntityData['profile'], 'disorder'>;
+  targets: RecordEdit[];
+  portionFactor: number;
+  medication: { name: string; dose: number; unit: string };
+  lab: Pick<EntityData['lab_result'], 'analyte' | 'rangeLow' | 'rangeHigh'> & { values: number[] };
+}
+
+const LAB_INTERVAL_DAYS = 14;
+
+const OUTLINES: Record<Exclude<Disorder, 'PKU'>, ProfileOutline> = {
+  HCU: {
+    profile: { displayName: 'Sam', birthDate: '1994-08-03', relationship: 'self' },
+    targets: [createTargetEdit('met', 190), createTargetEdit('kcal', 2700, { kind: 'limit' })],
+    portionFactor: 2,
+    medication: { name: 'Betaine', dose: 3, unit: 'g' },
+    lab: { analyte: 'homocysteine', rangeLow: null, rangeHigh: 100, values: [74, 88, 112, 95, 81] },
+  },
+  MSUD: {
+    profile: { displayName: 'Leo', birthDate: '2021-11-20', relationship: 'dependent' },
+    targets: [
+      createTargetEdit('leu', 450),
+      createTargetEdit('ile', 300),
+      createTargetEdit('val', 400),
+      createTargetEdit('kcal', 1200),
+    ],
+    portionFactor: 1,
+    medication: { name: 'Valine', dose: 100, unit: 'mg' },
+    lab: { analyte: 'leucine', rangeLow: 75, rangeHigh: 300, values: [180, 240, 330, 210, 160] },
+  },
+  TYR: {
+    profile: { displayName: 'Noor', birthDate: '2016-02-14', relationship: 'dependent' },
+    targets: [
+      createTargetEdit('phe', 450),
+      createTargetEdit('protein', 14),
+      createTargetEdit('kcal', 1800),
+    ],
+    portionFactor: 1.5,
+    medication: { name: 'Nitisinone', dose: 20, unit: 'mg' },
+    lab: { analyte: 'tyrosine', rangeLow: null, rangeHigh: 500, values: [410, 455, 380, 520, 430] },
+  },
+  OA: {
+    profile: { displayName: 'Theo', birthDate: '2018-06-09', relationship: 'dependent' },
+    targets: [
+      createTargetEdit('protein', 13),
+      createTargetEdit('val', 520),
+      createTargetEdit('kcal', 1600),
+    ],
+    portionFactor: 1.4,
+    medication: { name: 'Levocarnitine', dose: 10, unit: 'mL' },
+    lab: { analyte: 'free_carnitine', rangeLow: 25, rangeHigh: 55, values: [38, 31, 22, 35, 41] },
+  },
+  UCD: {
+    profile: { displayName: 'Ada', birthDate: '2012-09-27', relationship: 'dependent' },
+    targets: [
+      createTargetEdit('protein', 16, { includesFormula: true }),
+      createTargetEdit('kcal', 2000),
+    ],
+    portionFactor: 1.7,
+    medication: { name: 'Glycerol phenylbutyrate', dose: 3, unit: 'mL' },
+    lab: { analyte: 'ammonia', rangeLow: null, rangeHigh: 35, values: [28, 31, 52, 30, 26] },
+  },
+};
+
+function createPkuProfile(dayCount: number): DemoProfile {
+  const formula = { food: SAMPLE_FOODS.formulaMix, grams: 270 };
+  return {
+    data: SAMPLE_PROFILE,
+    edits: [
+      createTargetEdit('phe', 300),
+      createTargetEdit('protein', 9),
+      createTargetEdit('kcal', 1500),
+      createTargetEdit('formula_protein', 30),
+      ...createSampleCustomFoods(),
+      { entity: 'favorite_food', data: { foodId: formula.food.id } },
+      ...createDietHistoryEdits({ portionFactor: 1, formula }, dayCount),
+      ...createMedicationHistoryEdits(),
+      ...createLabHistoryEdits(),
+      ...createSampleDiagnoses(),
+      ...createMoodHistoryEdits(dayCount),
+      ...createSymptomHistoryEdits(),
+      ...createDeviceHistoryEdits(dayCount),
+      createEmergencyPlanEdit(),
+    ],
+  };
+}
+
+export function createDemoProfile(disorder: Disorder, dayCount: number): DemoProfile {
+  if (disorder === 'PKU') return createPkuProfile(dayCount);
+
+  const { profile, targets, portionFactor, medication, lab } = OUTLINES[disorder];
+  const { name, ...terms } = medication;
+  const { values, ...labFields } = lab;
+  const sampleMedication = createSampleMedication(name, {
+    ...terms,
+    effectiveFrom: getDateDaysAgo(dayCount),
+  });
+  return {
+    data: { ...profile, disorder },
+    edits: [
+      ...targets,
+      ...createDietHistoryEdits({ portionFactor }, dayCount),
+      ...sampleMedication.edits,
+      ...Array.from({ length: dayCount }, (_, index) =>
+        sampleMedication.createDoseEdit(getDateDaysAgo(index + 1), '08:00'),
+      ),
+      ...values.map((value, index) =>
+        createLabResultEdit(value, 2 + index * LAB_INTERVAL_DAYS, labFields),
+      ),
+      ...createMoodHistoryEdits(dayCount),
+    ],
+  };
+}
