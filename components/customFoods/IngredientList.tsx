@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, use, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   Banner,
@@ -11,6 +12,7 @@ import {
   SectionHeader,
   Text,
 } from '@/components/ui';
+import { ScrollToViewContext } from '@/components/ui/FormScrollView';
 import { MAX_INGREDIENT_COUNT } from '@/domain/customFoods/mixForm';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useToday } from '@/hooks/useToday';
@@ -20,10 +22,15 @@ import { IngredientRow } from './IngredientRow';
 import { IngredientSheet } from './IngredientSheet';
 import type { IngredientActions } from './useIngredientActions';
 
+/** With more rows than this, the add button is below the fold of a small phone. */
+const VISIBLE_ROW_COUNT = 3;
+
 interface IngredientListProps {
   ingredients: readonly Portion[];
   actions: IngredientActions;
   error: string | undefined;
+  /** The picker replaces the form, which therefore mounts again at the top. */
+  scrollsToEnd: boolean;
   onAdd(): void;
 }
 
@@ -31,6 +38,7 @@ export function IngredientList({
   ingredients,
   actions,
   error,
+  scrollsToEnd,
   onAdd,
 }: IngredientListProps): ReactElement {
   const { t } = useTranslation(['customFoods', 'nutrition']);
@@ -39,9 +47,18 @@ export function IngredientList({
   const editedIngredient = editedIndex === null ? undefined : ingredients[editedIndex];
   const outdatedNames = ingredients.filter(actions.isOutdated).map(({ snapshot }) => snapshot.name);
   const isEmpty = ingredients.length === 0;
+  const scrollToView = use(ScrollToViewContext);
+  const hasScrolled = useRef(false);
+  const lastRowRef = useRef<View>(null);
+
+  function scrollToLastRow(): void {
+    if (hasScrolled.current || !lastRowRef.current) return;
+    hasScrolled.current = true;
+    if (scrollsToEnd && ingredients.length > VISIBLE_ROW_COUNT) scrollToView?.(lastRowRef.current);
+  }
 
   return (
-    <Column>
+    <Column onLayout={scrollToLastRow}>
       <SectionHeader
         title={t('ingredients.title')}
         trailing={isEmpty ? undefined : t(`nutrition:nutrients.${primaryNutrient}`)}
@@ -68,13 +85,18 @@ export function IngredientList({
       ) : (
         <Card isFlush>
           {ingredients.map((ingredient, index) => (
-            <IngredientRow
+            <View
               key={`${ingredient.foodId} ${index}`}
-              ingredient={ingredient}
-              hasDivider={index > 0}
-              onEdit={() => setEditedIndex(index)}
-              onRemove={() => actions.removeIngredient(index)}
-            />
+              ref={index === ingredients.length - 1 ? lastRowRef : undefined}
+              collapsable={false}
+            >
+              <IngredientRow
+                ingredient={ingredient}
+                hasDivider={index > 0}
+                onEdit={() => setEditedIndex(index)}
+                onRemove={() => actions.removeIngredient(index)}
+              />
+            </View>
           ))}
         </Card>
       )}

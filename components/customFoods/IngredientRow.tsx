@@ -36,7 +36,7 @@ export function IngredientRow({
       subtitle={
         <Row gap="xs" canWrap>
           <Text variant="caption" color="muted" style={styles.details}>
-            {[snapshot.description, formatPortion(ingredient)].filter(Boolean).join(' · ')}
+            {[formatPortion(ingredient), snapshot.description].filter(Boolean).join(' · ')}
           </Text>
           <FoodBadges snapshot={snapshot} isEstimated={amount.isEstimated} />
         </Row>

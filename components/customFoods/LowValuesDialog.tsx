@@ -29,10 +29,11 @@ export function LowValuesDialog({
   return (
     <ConfirmDialog
       {...dialogProps}
+      isDestructive
       title={t('lowValues.title')}
       message={t('lowValues.message', {
         values: descriptions.join(', '),
-        protein: `${formatInput(values.protein)} ${t('nutrition:units.g')}`,
+        protein: `${formatInput(values.protein)}\u00a0${t('nutrition:units.g')}`,
       })}
       confirmLabel={t('lowValues.confirm')}
       cancelLabel={t('lowValues.cancel')}

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, NumberField, Text, TextField, useFormField } from '@/components/ui';
+import { Banner, Card, NumberField, Text, TextField, useFormField } from '@/components/ui';
 import {
   createBlankMixInput,
   createMixFormSchema,
@@ -47,6 +47,7 @@ export function MixEditor({ initialName, record }: MixEditorProps): ReactElement
   const actions = useIngredientActions(form);
   const editor = useFoodEditor(record, form.formState.isDirty);
   const [isPicking, setIsPicking] = useState(false);
+  const [hasPicked, setHasPicked] = useState(false);
 
   if (isPicking) {
     return (
@@ -84,7 +85,11 @@ export function MixEditor({ initialName, record }: MixEditorProps): ReactElement
         ingredients={input.ingredients}
         actions={actions}
         error={ingredientsError}
-        onAdd={() => setIsPicking(true)}
+        scrollsToEnd={hasPicked}
+        onAdd={() => {
+          setIsPicking(true);
+          setHasPicked(true);
+        }}
       />
       {input.ingredients.length > 0 && (
         <Card>
@@ -111,6 +116,7 @@ export function MixEditor({ initialName, record }: MixEditorProps): ReactElement
         </Card>
       )}
       {mix && <MixPreview mix={mix} />}
+      {!mix && input.ingredients.length > 0 && <Banner message={t('preview.needsValidAmounts')} />}
     </FoodEditorFrame>
   );
 }

@@ -6,6 +6,7 @@ import { goBack } from '@/components/navigation';
 import { useDiscardGuard } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import type { CustomFoodData } from '@/domain/customFoods/labelForm';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useMealSlotParams } from '@/hooks/useMealSlotParams';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
@@ -25,7 +26,9 @@ export function useFoodEditor(record: CustomFood | undefined, isDirty: boolean):
   const { t } = useTranslation(['customFoods', 'food']);
   const navigation = useNavigation();
   const { meal, localDate } = useMealSlotParams();
-  const writer = useRecordWriter();
+  const { saveRecord } = useRecordWriter();
+  const deletedMessage = t('food:toast.deleted', { name: record?.name ?? '' });
+  const deleteWithUndo = useDeleteWithUndo('custom_food', deletedMessage);
   const toast = useToast();
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
   // One ID for the form's lifetime, so a second tap on Save cannot add a duplicate.
@@ -33,26 +36,23 @@ export function useFoodEditor(record: CustomFood | undefined, isDirty: boolean):
   const [isBusy, setIsBusy] = useState(false);
 
   /** Stays busy after a successful write, since the screen then closes. */
-  async function awaitWrite(write: Promise<string | null>): Promise<boolean> {
+  async function awaitWrite(write: Promise<string | boolean | null>): Promise<boolean> {
     setIsBusy(true);
-    const isStored = (await write) !== null;
+    const isStored = Boolean(await write);
     if (isStored) allowLeaving();
     else setIsBusy(false);
     return isStored;
   }
 
   async function saveFood(data: CustomFoodData): Promise<void> {
-    if (!(await awaitWrite(writer.saveRecord('custom_food', data, record?.id ?? newId)))) return;
+    if (!(await awaitWrite(saveRecord('custom_food', data, record?.id ?? newId)))) return;
     toast.showSuccess(t('saved', { name: data.name }));
     if (record) return goBack();
     router.replace({ pathname: '/food/portion', params: { foodId: newId, meal, date: localDate } });
   }
 
   async function deleteFood(food: CustomFood): Promise<void> {
-    if (!(await awaitWrite(writer.deleteRecord('custom_food', food.id)))) return;
-    toast.showInfo(t('food:toast.deleted', { name: food.name }), {
-      onUndo: () => writer.restoreRecord('custom_food', food),
-    });
+    if (!(await awaitWrite(deleteWithUndo(food)))) return;
     // The deleted food's Portion screen would have nothing to show.
     const previousParams = navigation.getState()?.routes.at(-2)?.params ?? {};
     if ('foodId' in previousParams && previousParams.foodId === food.id) router.dismiss(2);
