@@ -25,6 +25,7 @@ MAX_SOCKET_MESSAGE_BYTES = 4096
 # Longer than a reverse proxy's usual 60 s, so that the proxy never reuses a closing connection.
 KEEP_ALIVE_SECONDS = 75
 SHUTDOWN_TIMEOUT_SECONDS = 10
+GC_ALLOCATION_THRESHOLD = 50_000
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.add_typer(drugs_commands, name="drugs")
@@ -64,8 +65,9 @@ def serve_api(
     settings = load_settings(ApiSettings)
     configure_logging(log_level)
     app = create_app(settings)
-    # A large batch triggers a full collection, which need not scan what start-up allocated.
+    # With the defaults, a large batch triggers many collections, some over all start-up objects.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     uvicorn.run(
         app,
         host=host,

@@ -5,11 +5,11 @@ from collections.abc import Collection, Iterable, Sequence
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, any_, delete, literal, select
+from sqlalchemy import ColumnElement, Uuid, any_, delete, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
-from aminote.bulk import bind_rows, create_row_source, upsert_rows
+from aminote.bulk import upsert_rows
 from aminote.health_records.registry import ENTITIES
 from aminote.sync.models import RecordVersion
 from aminote.sync.schemas import BaseWrite, RecordKey
@@ -33,15 +33,20 @@ class Version(NamedTuple):
 
 SELECT_VERSIONS = select(*(getattr(RecordVersion, name) for name in Version._fields))
 
-REQUESTED_KEYS = create_row_source(RecordVersion, RecordKey._fields)
-SELECT_VERSIONS_BY_KEY = SELECT_VERSIONS.join(
-    REQUESTED_KEYS,
-    and_(*(getattr(RecordVersion, name) == REQUESTED_KEYS.c[name] for name in RecordKey._fields)),
-)
+
+def match_any_id(column: InstrumentedAttribute[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Binds one array, which is much cheaper than the parameter for each ID that `IN` takes."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
-def get_versions(session: Session, keys: Iterable[RecordKey]) -> dict[RecordKey, Version]:
-    rows = session.execute(SELECT_VERSIONS_BY_KEY, bind_rows([key._asdict() for key in keys]))
+def get_versions(session: Session, keys: Collection[RecordKey]) -> dict[RecordKey, Version]:
+    """The result can also hold other records of the same profiles that share an ID."""
+    rows = session.execute(
+        SELECT_VERSIONS.where(
+            match_any_id(RecordVersion.id, (key.id for key in keys)),
+            match_any_id(RecordVersion.profile_id, {key.profile_id for key in keys}),
+        )
+    )
     return {version.key: version for version in map(Version._make, rows)}
 
 
@@ -73,7 +78,7 @@ def get_record_data(session: Session, keys: Iterable[RecordKey]) -> dict[RecordK
         model = ENTITIES[entity].model
         rows = session.execute(
             select(model.__table__).where(
-                model.profile_id == profile_id, model.id == any_(literal(record_ids, ARRAY(Uuid)))
+                model.profile_id == profile_id, match_any_id(model.id, record_ids)
             )
         )
         for row in rows:
@@ -105,5 +110,5 @@ def store_writes(
     for (profile_id, entity), record_ids in group_record_ids(deleted_keys).items():
         model = ENTITIES[entity].model
         session.execute(
-            delete(model).where(model.profile_id == profile_id, model.id.in_(record_ids))
+            delete(model).where(model.profile_id == profile_id, match_any_id(model.id, record_ids))
         )
