@@ -10,8 +10,8 @@ import { createReminderScheduler } from './reminders';
 import { openSocket } from './socket';
 import { tokenStore } from './tokenStore';
 
-/** The adapters that every build of the app can load. */
-export function createPhoneServices(apiUrl: string): Services {
+/** The adapters that every build of the app can load. The health store needs a native build. */
+export function createPhoneServices(apiUrl: string): Omit<Services, 'healthStore'> {
   return {
     apiUrl,
     fetch: (request) => fetch(request),

@@ -11,6 +11,7 @@ import type { Services } from '@/types/services';
 import { getBrowserApiUrl, getPhoneApiUrl } from './apiUrl';
 import { browserDocuments } from './standIns/browserDocuments';
 import { browserTokenStore } from './standIns/browserTokenStore';
+import { createMemoryHealthStore, getBrowserHealthStoreScenario } from './standIns/healthStore';
 import { createMemoryReminderScheduler } from './standIns/reminders';
 import { TypedDatePicker } from './standIns/TypedDatePicker';
 
@@ -19,12 +20,16 @@ function createBrowserServices(): Services {
     ...createPhoneServices(getBrowserApiUrl()),
     tokenStore: browserTokenStore,
     documents: browserDocuments,
+    healthStore: createMemoryHealthStore(getBrowserHealthStoreScenario()),
     reminders: createMemoryReminderScheduler('requestable'),
     DatePicker: TypedDatePicker,
   };
 }
 
-const services =
-  Platform.OS === 'web' ? createBrowserServices() : createPhoneServices(getPhoneApiUrl());
+function createExpoGoServices(): Services {
+  return { ...createPhoneServices(getPhoneApiUrl()), healthStore: createMemoryHealthStore() };
+}
+
+const services = Platform.OS === 'web' ? createBrowserServices() : createExpoGoServices();
 
 registerRootComponent(() => <AppRoot services={services} />);

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 
+import type { HealthStore } from './deviceSource';
 import type { DocumentService } from './documents';
 import type { ReminderScheduler } from './reminders';
 
@@ -66,5 +67,6 @@ export interface DataServices {
 export interface Services extends DataServices {
   DatePicker: ComponentType<DatePickerProps>;
   documents: DocumentService;
+  healthStore: HealthStore;
   reminders: ReminderScheduler;
 }

@@ -5,6 +5,7 @@ import { MemoryBackend } from '@/dev/backend/memoryBackend';
 import { MemoryPhone } from '@/dev/backend/memoryPhone';
 import { seedProfile, seedUser, signInPhone } from '@/dev/backend/seeding';
 import { SAMPLE_PROFILE, SAMPLE_TARGET_EDITS } from '@/dev/seed/sampleRecords';
+import { createMemoryHealthStore } from '@/dev/standIns/healthStore';
 import { createMemoryDocuments } from '@/dev/standIns/memoryDocuments';
 import { createMemoryReminderScheduler } from '@/dev/standIns/reminders';
 import { TypedDatePicker } from '@/dev/standIns/TypedDatePicker';
@@ -20,6 +21,7 @@ export function createPhone(backend = new MemoryBackend()) {
     ...phone.services,
     DatePicker: TypedDatePicker,
     documents: createMemoryDocuments((document) => sharedDocuments.push(document)),
+    healthStore: createMemoryHealthStore(),
     reminders: createMemoryReminderScheduler(),
   };
   return { backend, phone, services, sharedDocuments };

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { DeviceSyncManager } from '@/components/devices/DeviceSyncManager';
 import { ReminderManager } from '@/components/reminders/ReminderManager';
 import { EndedProfilesProvider } from '@/components/syncStatus/EndedProfilesContext';
 import { ResearchContributor } from '@/components/research/ResearchContributor';
@@ -21,6 +22,7 @@ export function RootLayout(): ReactElement {
         </OverlayHost>
         <ToastHost />
         <ReminderManager />
+        <DeviceSyncManager />
         <ResearchContributor />
       </AppThemeProvider>
     </GestureHandlerRootView>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
-import { Banner, LoadingState, OfflineState } from '@/components/ui';
+import { LoadingState, OfflineBanner, OfflineState } from '@/components/ui';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useApi } from '@/hooks/useSession';
 
@@ -12,21 +12,13 @@ import { ConsentTerms } from './ConsentTerms';
 import { getConsentQuery } from './researchApi';
 
 export function ResearchScreen(): ReactElement {
-  const { t } = useTranslation(['research', 'common']);
+  const { t } = useTranslation('research');
   const { id: profileId, displayName } = useActiveProfile();
   const { data: consent, isError, refetch } = useQuery(getConsentQuery(useApi(), profileId));
 
   return (
     <SubScreen title={t('title')} profileName={displayName}>
-      {consent && isError && (
-        <Banner
-          tone="neutral"
-          icon="cloud-offline-outline"
-          title={t('common:offline.title')}
-          message={t('offline')}
-          action={{ label: t('common:retry'), onPress: () => refetch() }}
-        />
-      )}
+      {consent && isError && <OfflineBanner message={t('offline')} onRetry={refetch} />}
       {consent && <ConsentControls key={profileId} consent={consent} />}
       {!consent && isError && <OfflineState message={t('offline')} onRetry={refetch} />}
       {!consent && !isError && <LoadingState label={t('loading')} />}

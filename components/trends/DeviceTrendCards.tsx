@@ -3,19 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChartHeader } from '@/components/charts/ChartHeader';
-import { Card, type IconName } from '@/components/ui';
+import { Card } from '@/components/ui';
 import type { ChartSelection } from '@/domain/charts/chartSelection';
-import type { DeviceKind, DeviceTrend } from '@/domain/trends/deviceTrend';
+import type { DeviceTrend } from '@/domain/trends/deviceTrend';
 import { useFormat } from '@/hooks/useFormat';
 
+import { DEVICE_KIND_STYLES } from './deviceKindStyles';
 import { type DaySelectionProps, type Headline, TrendCard } from './TrendCard';
 import { TrendPrompt } from './TrendPrompt';
-
-const KIND_STYLES: Record<DeviceKind, { icon: IconName; decimalCount: number }> = {
-  sleep_min: { icon: 'moon-outline', decimalCount: 1 },
-  rest_hr: { icon: 'heart-outline', decimalCount: 0 },
-  steps: { icon: 'footsteps-outline', decimalCount: 0 },
-};
 
 function openDevices(): void {
   router.push('/devices');
@@ -27,7 +22,7 @@ function DeviceTrendCard({
 }: DaySelectionProps & { trend: DeviceTrend }): ReactElement {
   const { t } = useTranslation('trends');
   const { formatNumber } = useFormat();
-  const { icon, decimalCount } = KIND_STYLES[kind];
+  const { icon, decimalCount } = DEVICE_KIND_STYLES[kind];
 
   function getDayHeadline({ pointIndex }: ChartSelection): Headline {
     const point = chart.points[pointIndex ?? -1];

@@ -23,6 +23,8 @@ export { IconButton } from './IconButton';
 export { Avatar, IconCircle } from './IconCircle';
 export { Input } from './Input';
 export { ListRow } from './ListRow';
+export { NoteList } from './NoteList';
+export { OfflineBanner } from './OfflineBanner';
 export { OptionList } from './OptionList';
 export { ProgressBar } from './ProgressBar';
 export { Ring } from './Ring';

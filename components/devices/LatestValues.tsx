@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DEVICE_KIND_STYLES } from '@/components/trends/deviceKindStyles';
+import { Column, Figure, Icon, Row, Text } from '@/components/ui';
+import type { ConnectionKind } from '@/domain/devices/connections';
+import { FIRST_PULL_DAY_COUNT } from '@/domain/devices/pullSchedule';
+import { DEVICE_KINDS, getDeviceTrend } from '@/domain/trends/deviceTrend';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecordsInRange } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import { addDays } from '@/utils/dates';
+
+/** The newest value of each metric from one connection. */
+export function LatestValues({ source }: { source: ConnectionKind }): ReactElement {
+  const { t } = useTranslation(['trends', 'common']);
+  const { formatNumber, formatDate } = useFormat();
+  const today = useToday();
+  const span = { from: addDays(today, -FIRST_PULL_DAY_COUNT), to: today };
+  const samples = useRecordsInRange('device_sample', span.from, span.to).filter(
+    (sample) => sample.source === source,
+  );
+
+  return (
+    <Column>
+      {DEVICE_KINDS.map((kind) => {
+        const point = getDeviceTrend(samples, kind, span, today).chart.points.at(-1);
+        const { icon, decimalCount } = DEVICE_KIND_STYLES[kind];
+        return (
+          <Row key={kind} accessible gap="ms">
+            <Icon name={icon} color="info" />
+            <Column gap="none" isFlexible>
+              <Text variant="label">{t(`devices.${kind}.title`)}</Text>
+              <Text variant="caption" color="muted">
+                {!point && t('devices.noData')}
+                {point &&
+                  (point.date === today ? t('common:today') : formatDate(point.date, 'short'))}
+              </Text>
+            </Column>
+            {point && (
+              <Figure
+                variant="heading"
+                value={formatNumber(point.value, decimalCount)}
+                unit={t(`devices.${kind}.unit`)}
+              />
+            )}
+          </Row>
+        );
+      })}
+    </Column>
+  );
+}
