@@ -5,7 +5,7 @@ const sharedSettings = {
   modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dist', '<rootDir>/.cache'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(d3-|internmap|uuid|@shopify/flash-list|'),
+    pattern.replace('(?!(', '(?!(d3-|internmap|uuid|'),
   ),
 };
 
