@@ -6,6 +6,7 @@ from pydantic_core import PydanticCustomError
 from aminote import limits
 from aminote.health_records.enums import AminoAcid, Provenance
 from aminote.health_records.schemas.composition import (
+    AMINO_ACID_NAMES,
     TOLERANCE_FACTOR,
     Composition,
     NutrientValues,
@@ -16,6 +17,8 @@ from aminote.schemas import Name, PositiveQuantity, Schema, ShortText
 
 # Labels round anything under 0.5 g of protein a serving to 0.
 ROUNDED_PROTEIN_GRAMS = 0.5
+# Pure fat has 9 kcal a gram, and labels round up.
+MAX_AMOUNTS_PER_GRAM = {"kcal": 10, "protein": 1} | dict.fromkeys(AMINO_ACID_NAMES, 1000)
 
 
 def check_amino_acid_sum(
@@ -35,6 +38,15 @@ class FoodLabel(Schema):
     basis_grams: PositiveQuantity
     values: NutrientValues
     zero_protein: Literal["none", "trace"] | None
+
+    @model_validator(mode="after")
+    def check_values_fit_weight(self) -> Self:
+        for name, max_amount in MAX_AMOUNTS_PER_GRAM.items():
+            if (getattr(self.values, name) or 0) > max_amount * self.basis_grams * TOLERANCE_FACTOR:
+                raise PydanticCustomError(
+                    "value_exceeds_weight", "A value exceeds what basisGrams of any food can hold."
+                )
+        return self
 
 
 class CustomFoodData(Composition):
