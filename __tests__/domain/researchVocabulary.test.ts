@@ -1,4 +1,5 @@
 import { ANALYTE_CODES } from '@/constants/analytes';
+import { SYMPTOMS } from '@/constants/symptoms';
 import { getUnitSymbol } from '@/domain/labs/units';
 import { COUNT_UNITS, MEASURE_UNITS } from '@/domain/medications/medicationFormatter';
 import vocabulary from '@/server/aminote/research/vocabulary.json';
@@ -7,6 +8,10 @@ import vocabulary from '@/server/aminote/research/vocabulary.json';
 describe('research vocabulary', () => {
   it('lists exactly the known analytes', () => {
     expect(new Set(vocabulary.analytes)).toEqual(new Set(ANALYTE_CODES));
+  });
+
+  it('lists exactly the known symptoms', () => {
+    expect(new Set(vocabulary.symptoms)).toEqual(new Set(SYMPTOMS));
   });
 
   it('spells lab units as the app stores them', () => {

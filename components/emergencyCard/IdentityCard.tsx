@@ -14,7 +14,7 @@ export function IdentityCard({ card }: { card: EmergencyCard }): ReactElement {
       <Row gap="ms" style={styles.band}>
         <IconCircle icon="medical" tone="danger" size={48} isOnTint />
         <Column gap="none" isFlexible>
-          <Text role="heading" variant="figure" color="onFill">
+          <Text role="heading" variant="title" color="onFill">
             {card.name}
           </Text>
           <Text variant="label" color="onFill">

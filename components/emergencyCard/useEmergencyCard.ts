@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useMedicationFormat } from '@/components/medications/useMedicationFormat';
 import { useMedicationHistories } from '@/components/medications/useMedicationHistories';
-import { useNow } from '@/components/medications/useNow';
+import { useNow } from '@/hooks/useNow';
 import { buildEmergencyCard, type EmergencyCard } from '@/domain/emergencyCard/emergencyCard';
 import { toOccurrence } from '@/domain/medications/occurrences';
 import { useFormat } from '@/hooks/useFormat';

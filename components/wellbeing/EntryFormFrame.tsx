@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SubScreen } from '@/components/navigation';
-import { Button, Column, DateField, Row, TextField, TimeField } from '@/components/ui';
+import { Button, Column, DateField, IconButton, Row, TextField, TimeField } from '@/components/ui';
 import type { EntryDetails } from '@/domain/wellbeing/entryForms';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
@@ -38,6 +38,16 @@ export function EntryFormFrame({
     <SubScreen
       title={t(deleteEntry ? `${kind}.editTitle` : `${kind}.title`)}
       profileName={displayName}
+      headerRight={
+        deleteEntry && (
+          <IconButton
+            icon="trash-outline"
+            color="danger"
+            label={t(`${kind}.delete`)}
+            onPress={deleteEntry}
+          />
+        )
+      }
       footer={
         <Column gap="xs">
           {notice}
@@ -63,15 +73,6 @@ export function EntryFormFrame({
         label={t('entry.note')}
         placeholder={t(`${kind}.notePlaceholder`)}
       />
-      {deleteEntry && (
-        <Button
-          variant="text"
-          tone="danger"
-          icon="trash-outline"
-          label={t(`${kind}.delete`)}
-          onPress={deleteEntry}
-        />
-      )}
       {discardDialog}
     </SubScreen>
   );

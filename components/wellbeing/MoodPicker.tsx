@@ -26,7 +26,7 @@ export function MoodPicker({ score, onChange }: MoodPickerProps): ReactElement {
   const { t } = useTranslation('wellbeing');
   const styles = useStyles();
   const { formatMood } = useWellbeingFormat();
-  const { displayName, relationship } = useActiveProfile();
+  const { displayName, relationship, role } = useActiveProfile();
   const faceColor = MOOD_COLORS.faces[getNearestRating(score)];
   const stepCount = score - MIDDLE_RATING;
   const faceStyle = useAnimatedStyle(
@@ -43,7 +43,7 @@ export function MoodPicker({ score, onChange }: MoodPickerProps): ReactElement {
     <Card contentStyle={styles.card}>
       <Column align="center">
         <Text role="heading" variant="heading" align="center">
-          {relationship === 'self'
+          {relationship === 'self' && role === 'owner'
             ? t('mood.questionSelf')
             : t('mood.question', { name: displayName })}
         </Text>

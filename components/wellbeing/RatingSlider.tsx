@@ -40,7 +40,7 @@ export function RatingSlider({
   return (
     <View>
       <View style={styles.track}>
-        {/* Unlike View, a native component does not map aria-* props to accessibility* props. */}
+        {/* The native slider reads only the accessibility* props; View alone maps aria-* to them. */}
         <Slider
           accessibilityLabel={label}
           accessibilityValue={{ text: valueText }}

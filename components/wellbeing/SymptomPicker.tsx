@@ -29,11 +29,7 @@ export function SymptomPicker({ codes, onChange }: SymptomPickerProps): ReactEle
         <SectionHeader placement="card" title={title} />
         <MultiChipGroup<string>
           label={title}
-          options={symptoms.map((value) => ({
-            value,
-            label: formatSymptom(value),
-            icon: codes.includes(value) ? 'checkmark' : undefined,
-          }))}
+          options={symptoms.map((value) => ({ value, label: formatSymptom(value) }))}
           values={codes}
           onChange={onChange}
         />

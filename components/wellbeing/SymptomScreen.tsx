@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { FormProvider, useController, useForm } from 'react-hook-form';
+import { FormProvider, useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/components/navigation';
-import { Button, TextField } from '@/components/ui';
+import { Button, FieldError, TextField, useFormField } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import {
   createSymptomSchema,
@@ -13,7 +13,6 @@ import {
   type SymptomFormValues,
 } from '@/domain/wellbeing/entryForms';
 import { MIDDLE_RATING } from '@/domain/wellbeing/ratings';
-import { listUrgentSymptoms } from '@/domain/wellbeing/symptoms';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { playSuccessHaptic } from '@/hooks/useToast';
 
@@ -23,12 +22,14 @@ import { SeverityPicker } from './SeverityPicker';
 import { SymptomPicker } from './SymptomPicker';
 import { UrgentSymptomSheet } from './UrgentSymptomSheet';
 import { useEntryEditor } from './useEntryEditor';
+import { useWellbeingFormat } from './useWellbeingFormat';
 
 const EMPTY_SYMPTOM = { symptoms: [], otherSymptom: '', severity: MIDDLE_RATING, note: '' };
 
 function SymptomForm({ entry, defaultTime }: EntryFormProps<'symptom'>): ReactElement {
   const { t } = useTranslation('wellbeing');
   const { getTime } = useServices();
+  const { listUrgentNames } = useWellbeingFormat();
   const { disorder } = useActiveProfile();
   const initialData: SymptomData = entry ?? { ...defaultTime, ...EMPTY_SYMPTOM };
   const form = useForm<SymptomFormValues, unknown, SymptomData>({
@@ -36,20 +37,21 @@ function SymptomForm({ entry, defaultTime }: EntryFormProps<'symptom'>): ReactEl
     resolver: zodResolver(createSymptomSchema(initialData, getTime)),
   });
   const { control } = form;
-  const { field: symptoms } = useController({
-    control,
-    name: 'symptoms',
-    rules: { deps: 'otherSymptom' },
-  });
+  const { field: symptoms, error: symptomsError } = useFormField({ control, name: 'symptoms' });
   const { field: severity } = useController({ control, name: 'severity' });
   const editor = useEntryEditor('symptom', entry, form.formState.isDirty);
   const [prompt, setPrompt] = useState<'hidden' | 'beforeSave' | 'afterSave'>('hidden');
-  const urgentCodes = listUrgentSymptoms(symptoms.value, disorder);
+  const [codes, otherSymptom] = useWatch({ control, name: ['symptoms', 'otherSymptom'] });
+  const urgentNames = listUrgentNames(
+    { symptoms: codes, otherSymptom: otherSymptom.trim() },
+    disorder,
+  );
 
   const submitForm = form.handleSubmit(async (data) => {
     if (!(await editor.saveEntry(data))) return;
     // An edit prompts again only if it adds an urgent symptom.
-    if (urgentCodes.every((code) => initialData.symptoms.includes(code))) {
+    const initialNames = listUrgentNames(initialData, disorder);
+    if (urgentNames.every((name) => initialNames.includes(name))) {
       editor.finishEditing(data.localDate);
       return;
     }
@@ -75,7 +77,7 @@ function SymptomForm({ entry, defaultTime }: EntryFormProps<'symptom'>): ReactEl
         editor={editor}
         onSubmit={submitForm}
         notice={
-          urgentCodes.length > 0 && (
+          urgentNames.length > 0 ? (
             <Button
               variant="tinted"
               tone="warning"
@@ -84,22 +86,26 @@ function SymptomForm({ entry, defaultTime }: EntryFormProps<'symptom'>): ReactEl
               label={t('urgent.hint')}
               onPress={() => setPrompt('beforeSave')}
             />
+          ) : (
+            <FieldError message={symptomsError} />
           )
         }
       >
-        <SymptomPicker codes={symptoms.value} onChange={symptoms.onChange} />
+        {/* First, so that its preselected value is never saved unseen below the chips. */}
+        <SeverityPicker severity={severity.value} onChange={severity.onChange} />
+        <SymptomPicker codes={codes} onChange={symptoms.onChange} />
         <TextField
           control={control}
           name="otherSymptom"
           label={t('symptom.otherSymptom')}
           placeholder={t('symptom.otherPlaceholder')}
           returnKeyType="done"
+          onChangeText={() => form.clearErrors('symptoms')}
         />
-        <SeverityPicker severity={severity.value} onChange={severity.onChange} />
       </EntryFormFrame>
       {prompt !== 'hidden' && (
         <UrgentSymptomSheet
-          codes={urgentCodes}
+          symptomNames={urgentNames}
           isSaved={prompt === 'afterSave'}
           onOpenCard={openEmergencyCard}
           onClose={closePrompt}

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
-import { listUrgentSymptoms } from '@/domain/wellbeing/symptoms';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecordsOnDate } from '@/hooks/useRecords';
@@ -15,11 +14,10 @@ import { useWellbeingFormat } from './useWellbeingFormat';
 export function UrgentSymptomBanner({ date }: { date: LocalDate }): ReactElement | null {
   const { t } = useTranslation('wellbeing');
   const { formatTime } = useFormat();
-  const { formatSymptoms } = useWellbeingFormat();
+  const { listUrgentNames } = useWellbeingFormat();
   const { disorder } = useActiveProfile();
   const latestEntry = useRecordsOnDate('symptom_entry', date)
-    .map((entry) => ({ ...entry, symptoms: listUrgentSymptoms(entry.symptoms, disorder) }))
-    .filter((entry) => entry.symptoms.length > 0)
+    .filter((entry) => listUrgentNames(entry, disorder).length > 0)
     .at(-1);
   if (!latestEntry) return null;
 
@@ -28,7 +26,7 @@ export function UrgentSymptomBanner({ date }: { date: LocalDate }): ReactElement
       tone="warning"
       icon="pulse"
       title={t('urgent.bannerTitle', {
-        symptoms: formatSymptoms({ symptoms: latestEntry.symptoms, otherSymptom: '' }),
+        symptoms: listUrgentNames(latestEntry, disorder).join(', '),
         time: formatTime(latestEntry.localTime),
       })}
       message={t('urgent.bannerMessage')}

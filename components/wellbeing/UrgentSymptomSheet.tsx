@@ -6,23 +6,20 @@ import { InstructionsCard } from '@/components/emergencyCard/InstructionsCard';
 import { useEmergencyPlan } from '@/components/emergencyCard/useEmergencyPlan';
 import { Banner, Button, Sheet, Text } from '@/components/ui';
 
-import { useWellbeingFormat } from './useWellbeingFormat';
-
 interface UrgentSymptomSheetProps {
-  codes: string[];
+  symptomNames: readonly string[];
   isSaved: boolean;
   onOpenCard(): void;
   onClose(): void;
 }
 
 export function UrgentSymptomSheet({
-  codes,
+  symptomNames,
   isSaved,
   onOpenCard,
   onClose,
 }: UrgentSymptomSheetProps): ReactElement {
   const { t } = useTranslation('wellbeing');
-  const { formatSymptoms } = useWellbeingFormat();
   const { contacts, instructions } = useEmergencyPlan();
 
   return (
@@ -42,7 +39,7 @@ export function UrgentSymptomSheet({
       <Banner
         tone="warning"
         icon="pulse"
-        title={formatSymptoms({ symptoms: codes, otherSymptom: '' })}
+        title={symptomNames.join(', ')}
         message={t('urgent.message')}
       />
       {contacts.length > 0 ? (

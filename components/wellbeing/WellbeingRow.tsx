@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, IconCircle, ListRow, Row, SwipeableRow, Text } from '@/components/ui';
-import { listUrgentSymptoms } from '@/domain/wellbeing/symptoms';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile, useMemberName } from '@/hooks/useProfiles';
@@ -87,10 +86,10 @@ export function MoodRow({ entry }: { entry: MoodEntry }): ReactElement {
 
 export function SymptomRow({ entry }: { entry: SymptomEntry }): ReactElement {
   const { t } = useTranslation('wellbeing');
-  const { formatSymptoms, formatSeverity } = useWellbeingFormat();
+  const { formatSymptoms, formatSeverity, listUrgentNames } = useWellbeingFormat();
   const { disorder } = useActiveProfile();
   const deleteEntry = useDeleteWithUndo('symptom_entry', t('symptom.deleted'));
-  const isUrgent = listUrgentSymptoms(entry.symptoms, disorder).length > 0;
+  const isUrgent = listUrgentNames(entry, disorder).length > 0;
   return (
     <WellbeingRow
       entry={entry}

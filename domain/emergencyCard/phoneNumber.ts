@@ -1,5 +1,5 @@
 /** Emergency numbers have 3 digits. E.164 allows 15, after an exit code of up to 4. */
-const DIALABLE_NUMBER = /^(\+?\d{3,19})(?:(?:ext|x|,)(\d{1,10}))?$/i;
+const DIALABLE_NUMBER = /^(\+?\d{3,19})(?:(?:ext|x|,)(\d{1,6}))?$/i;
 /** Includes the Unicode dashes and direction marks that a number copied from Contacts has. */
 const SEPARATORS = /[\s()./\-\u2010-\u2015\u200e\u200f\u202a-\u202e]/g;
 /** "+44 (0)20": the trunk prefix is not dialed after a country code. */

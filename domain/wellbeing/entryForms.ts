@@ -68,7 +68,7 @@ export function createSymptomSchema(
       severity: ratingSchema,
     })
     .refine(({ symptoms, otherSymptom }) => symptoms.length > 0 || otherSymptom !== '', {
-      path: ['otherSymptom'],
+      path: ['symptoms'],
       message: 'wellbeing:errors.noSymptom',
     })
     .transform(createInstantTransform(initialTime, getTime));

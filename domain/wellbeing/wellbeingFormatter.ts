@@ -1,9 +1,12 @@
 import type { TFunction } from 'i18next';
 
-import type { SymptomEntry } from '@/types/records';
+import { SYMPTOMS } from '@/constants/symptoms';
+import type { Disorder, SymptomEntry } from '@/types/records';
 
 import { getNearestRating } from './ratings';
-import { findSymptom } from './symptoms';
+import { findSymptom, listUrgentSymptoms } from './symptoms';
+
+type EntrySymptoms = Pick<SymptomEntry, 'symptoms' | 'otherSymptom'>;
 
 export interface WellbeingFormatter {
   /** "Good". `score` may be a mean. */
@@ -13,7 +16,9 @@ export interface WellbeingFormatter {
   /** A code from a newer version of the app is shown as it is stored. */
   formatSymptom(code: string): string;
   /** "Headache, Nausea", followed by the typed symptom. */
-  formatSymptoms(entry: Pick<SymptomEntry, 'symptoms' | 'otherSymptom'>): string;
+  formatSymptoms(entry: EntrySymptoms): string;
+  /** The names of the urgent symptoms, and the typed symptom if it contains such a name. */
+  listUrgentNames(entry: EntrySymptoms, disorder: Disorder): string[];
 }
 
 export function createWellbeingFormatter(t: TFunction<'wellbeing'>): WellbeingFormatter {
@@ -22,10 +27,23 @@ export function createWellbeingFormatter(t: TFunction<'wellbeing'>): WellbeingFo
     return symptom ? t(`symptoms.${symptom}`) : code;
   }
 
+  function listUrgentNames(
+    { symptoms, otherSymptom }: EntrySymptoms,
+    disorder: Disorder,
+  ): string[] {
+    const names = listUrgentSymptoms(symptoms, disorder).map(formatSymptom);
+    if (otherSymptom === '') return names;
+    const isTypedSymptomUrgent = listUrgentSymptoms(SYMPTOMS, disorder).some((code) =>
+      otherSymptom.toLowerCase().includes(formatSymptom(code).toLowerCase()),
+    );
+    return isTypedSymptomUrgent ? [...names, otherSymptom] : names;
+  }
+
   return {
     formatMood: (score) => t(`moods.${getNearestRating(score)}`),
     formatSeverity: (severity) => t(`severities.${getNearestRating(severity)}`),
     formatSymptom,
+    listUrgentNames,
     formatSymptoms: ({ symptoms, otherSymptom }) =>
       [...symptoms.map(formatSymptom), otherSymptom].filter(Boolean).join(', '),
   };
