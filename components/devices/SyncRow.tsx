@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useNow } from '@/components/medications/useNow';
 import { Button, Column, Row, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import type { ConnectionKind } from '@/domain/devices/connections';
 import { getNextPullTime } from '@/domain/devices/pullSchedule';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import { useToast } from '@/hooks/useToast';
 import { toLocalTime } from '@/utils/dates';
 
@@ -65,5 +65,5 @@ export function SyncRow({ kind, title, lastPulledAt }: SyncRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  times: { flexGrow: 1, flexBasis: 130 },
+  times: { flexGrow: 1, flexBasis: 170 },
 });

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useMedicationFormat } from '@/components/medications/useMedicationFormat';
 import { useMedicationHistories } from '@/components/medications/useMedicationHistories';
-import { useNow } from '@/hooks/useNow';
 import { buildEmergencyCard, type EmergencyCard } from '@/domain/emergencyCard/emergencyCard';
 import { toOccurrence } from '@/domain/medications/occurrences';
 import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecords } from '@/hooks/useRecords';
 

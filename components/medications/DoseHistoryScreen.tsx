@@ -6,6 +6,7 @@ import { FlatList } from 'react-native';
 import { SubScreen } from '@/components/navigation';
 import { EmptyState, LoadingState, SectionHeader } from '@/components/ui';
 import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
+import { useNow } from '@/hooks/useNow';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
 
@@ -13,7 +14,6 @@ import { DoseRecordRow } from './DoseRecordRow';
 import { MissingMedicationScreen } from './MedicationStates';
 import { useDoseActions } from './useDoseActions';
 import { findHistory, useMedicationHistories } from './useMedicationHistories';
-import { useNow } from './useNow';
 
 export function DoseHistoryScreen(): ReactElement {
   const { t } = useTranslation('medications');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
 import { Button, DateBar, LoadingState } from '@/components/ui';
+import { useNow } from '@/hooks/useNow';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
 import { useSelectedDate, useToday } from '@/hooks/useToday';
@@ -13,7 +14,6 @@ import { getDaysBetween, isLocalDate } from '@/utils/dates';
 import { DoseChecklist } from './DoseChecklist';
 import { NoMedications } from './MedicationStates';
 import { useMedicationHistories } from './useMedicationHistories';
-import { useNow } from './useNow';
 
 /** Opens on the `date` parameter, else on Today's selected date. `time` comes from a reminder. */
 export function DosesScreen(): ReactElement {

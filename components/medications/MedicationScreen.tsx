@@ -8,6 +8,7 @@ import { createDoseData } from '@/domain/medications/doseRecords';
 import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
 import { toOccurrence } from '@/domain/medications/occurrences';
 import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
+import { useNow } from '@/hooks/useNow';
 import { useActiveProfile } from '@/hooks/useProfiles';
 
 import { AdherenceCard } from './AdherenceCard';
@@ -18,7 +19,6 @@ import { PrescriptionCard } from './PrescriptionCard';
 import { PrescriptionHistoryCard } from './PrescriptionHistoryCard';
 import { useDoseActions } from './useDoseActions';
 import { findHistory, useMedicationHistories } from './useMedicationHistories';
-import { useNow } from './useNow';
 
 const RECENT_DOSE_COUNT = 4;
 

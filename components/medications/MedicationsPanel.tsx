@@ -7,6 +7,7 @@ import { AddChip, Button, Card, SectionHeader } from '@/components/ui';
 import { toOccurrence } from '@/domain/medications/occurrences';
 import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
 import type { MedicationHistory } from '@/domain/medications/types';
+import { useNow } from '@/hooks/useNow';
 import { usePreferences } from '@/hooks/usePreferences';
 import { addDays } from '@/utils/dates';
 
@@ -14,7 +15,6 @@ import { DoseChecklist } from './DoseChecklist';
 import { MedicationCard } from './MedicationCard';
 import { NoMedications } from './MedicationStates';
 import { useMedicationHistories } from './useMedicationHistories';
-import { useNow } from './useNow';
 import { YesterdayBanner } from './YesterdayBanner';
 
 export function MedicationsPanel(): ReactElement {

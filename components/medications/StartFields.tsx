@@ -8,12 +8,12 @@ import { createScheduleSchema } from '@/domain/medications/medicationForm';
 import { findOccurrenceAfter, getDaySchedule } from '@/domain/medications/schedule';
 import type { PrescriptionTiming } from '@/domain/medications/types';
 import { useFormat } from '@/hooks/useFormat';
+import { useNow } from '@/hooks/useNow';
 import { useToday } from '@/hooks/useToday';
 import type { Prescription } from '@/types/records';
 
 import type { MedicationForm } from './useMedicationForm';
 import { useMedicationFormat } from './useMedicationFormat';
-import { useNow } from './useNow';
 
 interface StartFieldsProps {
   form: MedicationForm;

@@ -1,6 +1,5 @@
 import type { DateSpan } from '@/domain/charts/chartTypes';
-import { MILLISECONDS_PER_MINUTE } from '@/domain/medications/occurrences';
-import { addDays, getDaysBetween, toLocalDate } from '@/utils/dates';
+import { addDays, getDaysBetween, MILLISECONDS_PER_MINUTE, toLocalDate } from '@/utils/dates';
 
 export const PULL_INTERVAL_MS = 60 * MILLISECONDS_PER_MINUTE;
 /** Health Connect serves no data from more than 30 days before the first grant. */

@@ -1,7 +1,6 @@
-import { MILLISECONDS_PER_MINUTE } from '@/domain/medications/occurrences';
 import type { LocalDate } from '@/types/dates';
 import type { DailyAggregate } from '@/types/deviceSource';
-import { addDays, toLocalDate } from '@/utils/dates';
+import { addDays, MILLISECONDS_PER_MINUTE, toLocalDate } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';
 
 import { getTimeRange, type TimeRange } from './timeRange';

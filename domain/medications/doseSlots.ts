@@ -1,13 +1,8 @@
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { MedDose } from '@/types/records';
-import { addDays, toDayNumber } from '@/utils/dates';
+import { addDays, MILLISECONDS_PER_MINUTE, toDayNumber } from '@/utils/dates';
 
-import {
-  getMinutesSince,
-  MILLISECONDS_PER_MINUTE,
-  pairNearestTimes,
-  toOccurrence,
-} from './occurrences';
+import { getMinutesSince, pairNearestTimes, toOccurrence } from './occurrences';
 import { findPrescriptionAt } from './prescriptions';
 import { getDaySchedule } from './schedule';
 import type { DoseSlot, DoseState, MedicationHistory, Occurrence } from './types';

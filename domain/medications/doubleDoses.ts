@@ -1,9 +1,9 @@
 import type { MedDose } from '@/types/records';
-import { addDays } from '@/utils/dates';
+import { addDays, MILLISECONDS_PER_MINUTE } from '@/utils/dates';
 
 import { getDoseDate } from './histories';
 import { listDoseSlots } from './doseSlots';
-import { MILLISECONDS_PER_MINUTE, toMinuteOfDay } from './occurrences';
+import { toMinuteOfDay } from './occurrences';
 import { getDaySchedule } from './schedule';
 import type { DoseData, MedicationHistory } from './types';
 

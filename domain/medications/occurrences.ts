@@ -1,9 +1,8 @@
 import type { LocalTime } from '@/types/dates';
-import { toLocalDate, toLocalTime, toWallClockDate } from '@/utils/dates';
+import { MILLISECONDS_PER_MINUTE, toLocalDate, toLocalTime, toWallClockDate } from '@/utils/dates';
 
 import type { Occurrence } from './types';
 
-export const MILLISECONDS_PER_MINUTE = 60_000;
 export const START_OF_DAY: LocalTime = '00:00';
 
 export function toOccurrence(time: number): Occurrence {

@@ -1,7 +1,7 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { MILLISECONDS_PER_MINUTE } from '@/domain/medications/occurrences';
+import { MILLISECONDS_PER_MINUTE } from '@/utils/dates';
 
 const POLL_INTERVAL_MS = 5000;
 
