@@ -12,7 +12,7 @@ import { DeletionDialog } from './DeletionDialog';
 /** Works without an active profile, so that setup can show it too. */
 export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation('settings');
-  const { user, deleteAccount } = useSession();
+  const { deleteAccount } = useSession();
   const { pendingCount } = useSyncState();
   const profiles = useProfiles();
   const toast = useToast();
@@ -29,7 +29,7 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactElem
   return (
     <DeletionDialog
       title={t('deleteAccount.title')}
-      message={t('deleteAccount.message', { email: user?.email, count: ownedProfiles.length })}
+      message={t('deleteAccount.message', { count: ownedProfiles.length })}
       confirmLabel={t('deleteAccount.confirm')}
       deletedProfiles={ownedProfiles}
       sendRequest={sendRequest}

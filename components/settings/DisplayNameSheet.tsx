@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { DisplayNameField } from '@/components/careTeam/DisplayNameField';
 import { Button, Sheet } from '@/components/ui';
 import { joinFormSchema } from '@/domain/careTeam/forms';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
-
-import { DisplayNameField } from './DisplayNameField';
 
 const nameFormSchema = joinFormSchema.pick({ displayName: true });
 

@@ -38,7 +38,7 @@ export function ProfileSection(): ReactElement {
               })}
             </Text>
           </Column>
-          <IconCircle icon="pencil" tone="neutral" size={32} />
+          <IconCircle icon="create-outline" tone="neutral" size={36} />
         </Row>
       </Card>
       <SettingsGroup>

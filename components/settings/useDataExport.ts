@@ -12,6 +12,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
 import { useToast } from '@/hooks/useToast';
 import { ENTITY_NAMES } from '@/storage/entities';
+import { NO_RECORDS } from '@/storage/entityIndex';
 import type { RecordIndex } from '@/storage/recordIndex';
 import type { DocumentKey } from '@/types/documents';
 import type { EntityName } from '@/types/records';
@@ -34,7 +35,7 @@ export function listProfileRecords(index: RecordIndex, profileId: string): Profi
   return Object.fromEntries<unknown>(
     ENTITY_NAMES.map((entity) => [
       entity,
-      index.getEntityIndex(profileId, entity)?.listRecords() ?? [],
+      index.getEntityIndex(profileId, entity)?.listRecords() ?? NO_RECORDS,
     ]),
   ) as ProfileRecords;
 }

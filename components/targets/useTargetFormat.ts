@@ -35,6 +35,8 @@ export function useTargetFormat(): TargetFormat {
     getUnit,
     formatValue,
     formatAmount,
-    formatTargets: (targets) => targets.map(formatTarget).join(' · '),
+    // Non-breaking spaces keep each number on one line with its name and unit.
+    formatTargets: (targets) =>
+      targets.map((target) => formatTarget(target).replace(/ /g, '\u00A0')).join(' · '),
   };
 }
