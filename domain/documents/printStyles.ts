@@ -34,4 +34,5 @@ th { border-bottom: 1px solid ${muted}; color: ${muted}; font-size: 9.5px; line-
 td { border-bottom: 1px solid ${line}; }
 th:first-child, td:first-child { padding-left: 0; }
 .numeric { text-align: right; }
+.numeric + :not(.numeric) { padding-left: 12px; }
 `;

@@ -109,7 +109,7 @@ function listSampleParts(samples: readonly BloodSample[], text: ReportText): Rep
         { label: columnLabels.meal, width: 9 },
         {
           label: t('labs.foods', { nutrient: text.getNutrientInSentence(intake.nutrient) }),
-          width: 65,
+          width: 72,
         },
         {
           label: `${columnLabels.dayTotal} (${nutrients.getUnit(intake.nutrient)})`,

@@ -11,7 +11,7 @@ h2 .muted, .clipped { overflow: hidden; white-space: nowrap; text-overflow: elli
 h2 span:first-child { flex: none; }
 .note { margin-bottom: 4px; color: ${muted}; font-size: 9.5px; line-height: 12px; }
 
-.summary > * + * { margin-top: 11px; }
+.summary > * + * { margin-top: 13px; }
 .summary header { align-items: flex-end; padding-bottom: 8px; border-bottom: 2px solid ${accent.text}; }
 .summary header .overline { color: ${accent.text}; }
 .summary header aside { flex: none; text-align: right; }
@@ -22,7 +22,7 @@ h2 span:first-child { flex: none; }
 .tiles .overline { letter-spacing: 0.4px; }
 .figure { font-size: 22px; line-height: 28px; font-weight: 700; }
 .figure .muted { font-size: 11px; line-height: 14px; }
-.panels { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 11px 20px; }
+.panels { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 14px 24px; }
 .panels .wide { grid-column: span 2; }
 .panels td:first-child { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 .panels th, .panels td { padding-right: 0; }

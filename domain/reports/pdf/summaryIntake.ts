@@ -13,8 +13,8 @@ function createRow(trend: IntakeTrend, { currentTargets }: DietReport, text: Rep
   const target = currentTargets.find((candidate) => candidate.nutrient === nutrient);
   const hasLimit = points.some((point) => point.target?.kind === 'limit');
   const overDays = String(overDayCount);
-  // Rounded up, so that 0% means that nothing is estimated.
-  const estimatedPercent = Math.ceil(100 * estimatedShare);
+  // 0% must mean that nothing is estimated.
+  const estimatedPercent = estimatedShare === 0 ? 0 : Math.max(1, Math.round(100 * estimatedShare));
 
   return [
     { text: text.getIntakeName(trend), emphasis: 'strong' },

@@ -12,9 +12,9 @@ import { renderTiles } from './summaryTiles';
 /** A longer name is set smaller, so that it is never cut and the summary stays on one page. */
 const MAX_LARGE_NAME_LENGTH = 26;
 /** In CSS pixels. The charts give up height as the tables under them gain rows. */
-const CHART_HEIGHT = { max: 150, min: 84, withoutRows: 196, perRow: 8 };
+const CHART_HEIGHT = { max: 160, min: 76, withoutRows: 220, perRow: 10 };
 
-function renderHeader({ profile, span, today, now }: Report, text: ReportText): Html {
+function renderHeader({ profile, span, today }: Report, text: ReportText): Html {
   const { t, format } = text;
   const { displayName, birthDate, disorder } = profile;
   const age = getAgeInYears(birthDate, today);
@@ -31,7 +31,7 @@ function renderHeader({ profile, span, today, now }: Report, text: ReportText): 
     </div>
     <aside>
       <p class="period strong">${text.formatSpan(span)}</p>
-      <p class="muted">${dayCount} · ${t('created', { time: format.formatInstant(now) })}</p>
+      <p class="muted">${dayCount} · ${t('created', { date: format.formatDate(today) })}</p>
     </aside>
   </header>`;
 }

@@ -1,6 +1,8 @@
 import { type Html, html } from '@/domain/documents/html';
 import { renderTable, type Table } from '@/domain/documents/table';
 import type { DeviceTrend } from '@/domain/trends/deviceTrend';
+import { listUrgentSymptoms } from '@/domain/wellbeing/symptoms';
+import type { Disorder } from '@/types/records';
 import { groupBy } from '@/utils/groupBy';
 
 import type { LabReport } from '../labReport';
@@ -16,7 +18,6 @@ import { formatLoggedDays, renderIntakeTable } from './summaryIntake';
 
 /** Enough for the analytes that any one disorder monitors. The sections list the rest. */
 const MAX_ROW_COUNT = 5;
-const MAX_SYMPTOM_COUNT = 3;
 
 function renderShortTable({ columns, rows }: Table, { t }: ReportText): Html {
   const omittedCount = rows.length - MAX_ROW_COUNT;
@@ -27,8 +28,8 @@ function renderShortTable({ columns, rows }: Table, { t }: ReportText): Html {
 function renderLabs({ series }: LabReport, text: ReportText): Html {
   const { t, format, labs } = text;
   const columns = [
-    { label: t('columns.test'), width: 31 },
-    { label: t('columns.latestResult'), width: 31, isNumeric: true },
+    { label: t('columns.test'), width: 29 },
+    { label: t('columns.latestResult'), width: 33, isNumeric: true },
     { label: t('columns.range'), width: 23, isNumeric: true },
     { label: t('columns.date'), width: 15, isNumeric: true },
   ];
@@ -60,23 +61,45 @@ function renderMedications({ courses }: MedicationReport, text: ReportText): Htm
   return renderShortTable({ columns, rows }, text);
 }
 
-function renderWellbeing({ symptoms, moodTrend }: WellbeingReport, text: ReportText): Html {
+/** "Headache ×3, Fever ×1", most frequent first. */
+function formatFrequencies(names: readonly string[]): string {
+  return [...groupBy(names, (name) => name)]
+    .sort(([, left], [, right]) => right.length - left.length)
+    .map(([name, occurrences]) => `${name} ×${occurrences.length}`)
+    .join(', ');
+}
+
+/** The symptoms that are urgent for `disorder` take the line, if there are any. */
+function renderSymptoms(
+  symptoms: WellbeingReport['symptoms'],
+  disorder: Disorder,
+  { t, wellbeing }: ReportText,
+): Html {
+  const codes = symptoms.flatMap((entry) => entry.symptoms);
+  const urgentNames = listUrgentSymptoms(codes, disorder).map(wellbeing.formatSymptom);
+  if (urgentNames.length > 0) {
+    const line = t('summary.urgentSymptoms', { symptoms: formatFrequencies(urgentNames) });
+    return html`<p class="clipped alert">${line}</p>`;
+  }
+  const typedNames = symptoms.map((entry) => entry.otherSymptom).filter(Boolean);
+  const line = formatFrequencies([...codes.map(wellbeing.formatSymptom), ...typedNames]);
+  return html`<p class="clipped muted">${line}</p>`;
+}
+
+function renderWellbeing(
+  { symptoms, moodTrend }: WellbeingReport,
+  disorder: Disorder,
+  text: ReportText,
+): Html {
   const { t, format } = text;
   const { average } = moodTrend;
   const dayCount = new Set(symptoms.map((entry) => entry.localDate)).size;
-  const names = symptoms
-    .flatMap((entry) => [...entry.symptoms.map(text.wellbeing.formatSymptom), entry.otherSymptom])
-    .filter(Boolean);
-  const frequentSymptoms = [...groupBy(names, (name) => name)]
-    .sort(([, left], [, right]) => right.length - left.length)
-    .slice(0, MAX_SYMPTOM_COUNT)
-    .map(([name, entries]) => `${name} ×${entries.length}`);
   const sentences = [
     average !== null && t('summary.mood', { score: format.formatNumber(average, 1) }),
     dayCount === 0 ? t('summary.noSymptoms') : t('summary.symptomDays', { count: dayCount }),
   ];
   return html`<p>${sentences.filter(Boolean).join(' · ')}</p>
-    <p class="clipped muted">${frequentSymptoms.join(', ')}</p>`;
+    ${renderSymptoms(symptoms, disorder, text)}`;
 }
 
 function renderActivity(trends: readonly DeviceTrend[], text: ReportText): Html {
@@ -95,7 +118,7 @@ function renderContent(section: ReportSection, report: Report, text: ReportText)
     case 'medications':
       return report.medications && renderMedications(report.medications, text);
     case 'wellbeing':
-      return report.wellbeing && renderWellbeing(report.wellbeing, text);
+      return report.wellbeing && renderWellbeing(report.wellbeing, report.profile.disorder, text);
     case 'activity':
       return report.activity && renderActivity(report.activity, text);
   }

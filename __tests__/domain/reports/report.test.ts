@@ -1,0 +1,259 @@
+import Papa from 'papaparse';
+
+import { createIntakeEdit } from '@/__tests__/support/intakeEdits';
+import { listHtmlRows, renderReport } from '@/__tests__/support/reportFixtures';
+import { createLabResultEdit } from '@/dev/seed/labs';
+import { createSampleMedication } from '@/dev/seed/medications';
+import { createClinicHistoryEdits, toReportRecords } from '@/dev/seed/reports';
+import {
+  createTargetEdit,
+  getDateDaysAgo,
+  SAMPLE_PROFILE,
+  SAMPLE_TARGET_EDITS,
+} from '@/dev/seed/sampleRecords';
+import { createMoodEdit, createSymptomEdit } from '@/dev/seed/wellbeing';
+import { getDayStatus } from '@/domain/nutrition/dayStatus';
+import { getTargetsInForce } from '@/domain/nutrition/targets';
+import { getTrends } from '@/domain/trends/trends';
+import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
+
+const { formatDate } = createFormatter(US_FORMAT_SETTINGS);
+const HISTORY = [...SAMPLE_TARGET_EDITS, ...createClinicHistoryEdits(40)];
+const FORMULA = { name: 'Formula', isFormula: true, formulaProtein: 20 };
+
+function listDayRows(html, daysAgo) {
+  const date = formatDate(getDateDaysAgo(daysAgo), 'weekdayMedium');
+  return listHtmlRows(html).flatMap(([first, ...cells]) => (first === date ? [cells] : []));
+}
+
+function listCsvRows(csv, firstCell) {
+  return Papa.parse(csv, { delimiter: ',' }).data.filter((row) => row[0] === firstCell);
+}
+
+function renderDiet(edits, options = {}) {
+  return renderReport([...SAMPLE_TARGET_EDITS, ...edits], { sections: ['diet'], ...options });
+}
+
+test('Today, Trends, the PDF and the CSV give the same totals for the same days', () => {
+  const { report, html, csv } = renderReport(HISTORY, { sections: ['diet'] });
+  const records = toReportRecords(HISTORY);
+  const trends = getTrends({ ...records, exchangeUnits: [] }, { ...report, disorder: 'PKU' });
+  const parseTotal = (cell) => Number(cell.split('/')[0].replace(/[^\d.]/g, ''));
+  const loggedDaysAgo = [...Array(30).keys()].filter((daysAgo) => daysAgo % 17 !== 9);
+
+  for (const daysAgo of loggedDaysAgo) {
+    const date = getDateDaysAgo(daysAgo);
+    const logs = records.logs.filter((log) => log.localDate === date);
+    const { statuses } = getDayStatus(logs, getTargetsInForce(records.targets, date), 'PKU');
+    const expected = statuses.map(({ consumed }) => consumed.value);
+
+    expect(expected).toHaveLength(4);
+    expect({
+      trends: trends.intake.map(({ points }) => points[29 - daysAgo].amount.value),
+      pdf: listDayRows(html, daysAgo)[0].slice(0, 4).map(parseTotal),
+      csv: listCsvRows(csv, date)
+        .slice(0, 4)
+        .map((row) => Number(row[1])),
+    }).toEqual({ trends: expected, pdf: expected, csv: expected });
+  }
+});
+
+describe('sections', () => {
+  test('an empty section prints "No entries"', () => {
+    const { html, csv } = renderReport([]);
+    expect(html.split('<main')[1].match(/No entries/g)).toHaveLength(5);
+    expect(listCsvRows(csv, 'No entries')).toHaveLength(5);
+  });
+
+  const MARKERS = {
+    diet: 'Natural protein',
+    labs: 'µmol/L',
+    medications: 'Sapropterin',
+    wellbeing: 'Headache',
+    activity: 'Sleep',
+  };
+  test.each(Object.keys(MARKERS))('a %s report discloses no other section', (section) => {
+    const { html, csv } = renderReport(HISTORY, { sections: [section] });
+    for (const document of [html, csv]) {
+      const found = Object.keys(MARKERS).filter((key) => document.includes(MARKERS[key]));
+      expect(found).toEqual([section]);
+      if (section !== 'diet') expect(document).not.toContain('Bananas');
+    }
+  });
+
+  test('entries outside the range are left out', () => {
+    const { report } = renderReport(HISTORY, {
+      span: { from: getDateDaysAgo(80), to: getDateDaysAgo(50) },
+    });
+    expect(report).toMatchObject({
+      diet: null,
+      labs: null,
+      medications: null,
+      wellbeing: null,
+      activity: null,
+    });
+  });
+
+  test('a report made without sync says so', () => {
+    const { html, csv } = renderReport([], { isStale: true });
+    expect([html, csv]).toEqual(Array(2).fill(expect.stringContaining('may be missing')));
+  });
+});
+
+describe('diet', () => {
+  test('formula protein is listed apart from natural protein', () => {
+    const { html } = renderDiet([
+      createIntakeEdit(1, { protein: 3 }),
+      createIntakeEdit(1, { protein: 20 }, FORMULA),
+    ]);
+    expect(listDayRows(html, 1)).toEqual([['0 / 300', '3 / 7', '0 / 1,500', '20', '']]);
+  });
+
+  test('a day whose protein limit includes formula says so when other days do not', () => {
+    const change = { includesFormula: true, effectiveFrom: getDateDaysAgo(1) };
+    const { html } = renderDiet([
+      createTargetEdit('protein', 30, change),
+      createIntakeEdit(1, { protein: 3 }),
+      createIntakeEdit(1, { protein: 20 }, FORMULA),
+    ]);
+    expect(listDayRows(html, 1)[0]).toEqual(
+      expect.arrayContaining(['23 / 30', 'Protein includes formula']),
+    );
+  });
+
+  test('an unknown value is never printed as 0', () => {
+    const { html, csv } = renderDiet([createIntakeEdit(1, { phe: null })]);
+    expect(listDayRows(html, 1)[0]).toEqual(expect.arrayContaining(['0+ / 300', 'Unknown value']));
+    expect(listCsvRows(csv, getDateDaysAgo(1))[0][1]).toBe('');
+  });
+
+  test('uncounted food is totalled apart', () => {
+    const uncounted = createIntakeEdit(1, { phe: 40 });
+    uncounted.data.snapshot.isCounted = false;
+    const { html } = renderDiet([createIntakeEdit(1, { phe: 100 }), uncounted]);
+    expect(listDayRows(html, 1)).toEqual([['100 / 300', '0 / 7', '0 / 1,500', '40', '']]);
+  });
+
+  test('today stays out of the average', () => {
+    const { html } = renderDiet([
+      createIntakeEdit(1, { phe: 200 }),
+      createIntakeEdit(0, { phe: 20 }),
+    ]);
+    expect(listHtmlRows(html)).toContainEqual([
+      'Phenylalanine',
+      'limit 300 mg',
+      '200 mg',
+      '300 mg',
+      '0',
+      '0',
+      '0%',
+    ]);
+  });
+});
+
+describe('labs', () => {
+  test('the foods of the three days before a sample are listed, even before the range', () => {
+    const foods = [10, 9, 7, 6].map((daysAgo) =>
+      createIntakeEdit(daysAgo, { phe: 50 }, { name: `Food ${daysAgo}` }),
+    );
+    const { html } = renderDiet([...foods, createLabResultEdit(420, 6)], {
+      dayCount: 7,
+      sections: ['diet', 'labs'],
+    });
+    expect(html.match(/Food \d+ 100 g \(50 mg\)/g)).toEqual([
+      'Food 9 100 g (50 mg)',
+      'Food 7 100 g (50 mg)',
+    ]);
+  });
+
+  test('a result prints its unit, its one-sided range and its status', () => {
+    const edit = createLabResultEdit(130, 2, {
+      analyte: 'homocysteine',
+      rangeLow: null,
+      rangeHigh: 100,
+    });
+    expect(listDayRows(renderReport([edit]).html, 2)).toEqual([
+      ['▲ 130 µmol/L', 'up to 100', 'Above range', ''],
+    ]);
+  });
+
+  test('a converted result keeps the value that the lab reported', () => {
+    const edit = createLabResultEdit(6, 2, { unit: 'mg/dL', rangeLow: 2, rangeHigh: 6 });
+    const { html } = renderReport([edit, createLabResultEdit(300, 1)]);
+    expect(listDayRows(html, 2)[0]).toEqual(
+      expect.arrayContaining(['363 µmol/L', 'Reported as 6 mg/dL.']),
+    );
+  });
+});
+
+describe('medications', () => {
+  const medication = createSampleMedication('Sapropterin', { dose: 200 });
+  const createDose = (daysAgo, overrides) =>
+    medication.createDoseEdit(getDateDaysAgo(daysAgo), '08:00', overrides);
+  const span = { from: getDateDaysAgo(8), to: getDateDaysAgo(5) };
+
+  test('doses taken are counted against those due', () => {
+    const doses = [createDose(8), createDose(7), createDose(6, { status: 'skipped' })];
+    const { html } = renderReport([...medication.edits, ...doses], { span });
+    expect(listHtmlRows(html)).toContainEqual([
+      'Sapropterin',
+      '200 mg · every day at 8:00 AM',
+      '2 of 4 (50%)',
+      '1',
+      '1',
+      '0',
+    ]);
+  });
+
+  test('a prescription change is listed and leaves earlier doses as they were', () => {
+    const change = medication.createChangeEdit({ effectiveFrom: getDateDaysAgo(6), dose: 300 });
+    const { html, csv } = renderReport([...medication.edits, change, createDose(8)], { span });
+    expect(listDayRows(html, 6)).toEqual([
+      ['Sapropterin', 'Changed', '300 mg · every day at 8:00 AM'],
+    ]);
+    expect(listCsvRows(csv, getDateDaysAgo(8))).toEqual([expect.arrayContaining(['200', 'Taken'])]);
+  });
+
+  test.each([
+    ['double', [...medication.edits, createDose(7), createDose(7)]],
+    ['otherAmount', [...medication.edits, createDose(7, { amount: 100 })]],
+    ['extra', [...medication.edits, createDose(7, { scheduledOccurrence: null })]],
+    ['deleted', [createDose(7)]],
+  ])('a dose gets the remark %s', (expected, edits) => {
+    expect(renderReport(edits, { span }).report.medications.doses[0].remark).toBe(expected);
+  });
+});
+
+test('the summary names symptoms that are urgent for the disorder', () => {
+  const { html } = renderReport([createSymptomEdit(['headache', 'vomiting'])], {
+    profile: { ...SAMPLE_PROFILE, disorder: 'MSUD' },
+  });
+  expect(html.split('<main')[0]).toContain('Urgent: Vomiting ×1');
+});
+
+describe('typed text', () => {
+  function renderWithText(text) {
+    const medication = createSampleMedication(text, { unit: text });
+    const edits = [
+      createIntakeEdit(2, { phe: 1 }, { name: text }),
+      createLabResultEdit(1, 1, { analyte: text, unit: text, note: text }),
+      ...medication.edits,
+      medication.createDoseEdit(getDateDaysAgo(1), '08:00', { status: 'skipped' }),
+      createMoodEdit(3, { note: text }),
+      createSymptomEdit([], { otherSymptom: text, note: text }),
+    ];
+    return renderReport(edits, { profile: { ...SAMPLE_PROFILE, displayName: text } });
+  }
+
+  test('markup stays text in the PDF', () => {
+    const { html } = renderWithText('<b>bold</b>');
+    expect(html).not.toContain('<b>');
+    expect(html).toContain('&lt;b&gt;bold&lt;/b&gt;');
+  });
+
+  test('no CSV cell starts a formula', () => {
+    const cells = Papa.parse(renderWithText('=1+1').csv, { delimiter: ',' }).data.flat();
+    expect(cells.filter((cell) => cell.startsWith('='))).toEqual([]);
+    expect(cells).toContain("'=1+1");
+  });
+});

@@ -1,0 +1,114 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { pressControl, typeText } from '@/__tests__/support/controls';
+import { createIntakeEdit } from '@/__tests__/support/intakeEdits';
+import { createSignedInPhone, launchApp, renderApp } from '@/__tests__/support/renderApp';
+import { getDateDaysAgo } from '@/dev/seed/sampleRecords';
+
+const SECTION_NAMES = ['Diet', 'Labs', 'Medications', 'Mood and symptoms', 'Activity'];
+const records = [createIntakeEdit(20, { phe: 280 })];
+
+async function chooseFirstDay(daysAgo) {
+  await pressControl('button', /^First day/);
+  await typeText('YYYY-MM-DD', getDateDaysAgo(daysAgo));
+  await pressControl('button', 'OK');
+}
+
+test('shares a PDF of the chosen sections', async () => {
+  const { sharedDocuments } = await renderApp('/reports', { records });
+  await pressControl('switch', 'Medications');
+  await pressControl('button', 'Share PDF report');
+
+  const [{ type, name, content }] = sharedDocuments;
+  expect([type, name]).toEqual(['pdf', `Mia-report-${getDateDaysAgo(29)}-${getDateDaysAgo(0)}`]);
+  expect(content).toContain('280 / 300');
+  expect(content).not.toContain('Medications');
+});
+
+test('shares the same data as CSV', async () => {
+  const { sharedDocuments } = await renderApp('/reports', { records });
+  await pressControl('radio', 'CSV');
+  await pressControl('button', 'Share CSV report');
+
+  expect(sharedDocuments).toEqual([
+    expect.objectContaining({
+      type: 'csv',
+      content: expect.stringContaining(`${getDateDaysAgo(20)},280,300`),
+    }),
+  ]);
+});
+
+test('shares an earlier report again', async () => {
+  const { sharedDocuments } = await renderApp('/reports', { records });
+  await pressControl('button', 'Share PDF report');
+  await pressControl('button', /^Share again/);
+
+  expect(sharedDocuments).toEqual([sharedDocuments[0], sharedDocuments[0]]);
+});
+
+test('deletes a report and its file after confirmation', async () => {
+  const { sharedDocuments, services } = await renderApp('/reports');
+  await pressControl('button', 'Share PDF report');
+  await pressControl('button', /^Delete: /);
+  await pressControl('button', 'Delete');
+
+  expect(await screen.findByText(/Reports you create stay on this phone/)).toBeOnTheScreen();
+  await expect(services.documents.shareDocument(sharedDocuments[0], '')).rejects.toThrow();
+});
+
+test('refuses a range of more than 366 days until it is shortened', async () => {
+  const { sharedDocuments } = await renderApp('/reports');
+  await pressControl('radio', 'Choose dates');
+  await chooseFirstDay(366);
+  await pressControl('button', 'Share PDF report');
+  expect(screen.getByText(/at most 366 days/)).toBeOnTheScreen();
+  expect(sharedDocuments).toEqual([]);
+
+  await chooseFirstDay(365);
+  expect(screen.queryByText(/at most 366 days/)).toBeNull();
+});
+
+test('asks for at least one section', async () => {
+  const { sharedDocuments } = await renderApp('/reports');
+  for (const name of SECTION_NAMES) await pressControl('switch', name);
+  await pressControl('button', 'Share PDF report');
+
+  expect(screen.getByText('Choose at least one section.')).toBeOnTheScreen();
+  expect(sharedDocuments).toEqual([]);
+});
+
+test('waits for the history before a report can be made', async () => {
+  const { stores } = await renderApp('/reports');
+  await screen.findByRole('button', { name: 'Share PDF report' });
+  act(() => stores.data.setState({ isHistoryLoaded: false }));
+
+  expect(screen.getByRole('button', { name: 'Loading earlier entries' })).toBeDisabled();
+});
+
+test('works offline and warns that other phones’ entries may be missing', async () => {
+  const setup = await createSignedInPhone({ records });
+  setup.phone.setOnline(false);
+  await launchApp(setup, '/reports');
+  expect(await screen.findByText(/other phones may be missing/)).toBeOnTheScreen();
+  await pressControl('button', 'Share PDF report');
+
+  expect(setup.sharedDocuments[0].content).toContain('other phones may be missing');
+});
+
+test('shows a failure to print and lists no report', async () => {
+  const { services } = await renderApp('/reports');
+  jest.spyOn(services.documents, 'savePdf').mockRejectedValue(new Error('The disk is full.'));
+  await pressControl('button', 'Share PDF report');
+
+  expect(await screen.findByText(/couldn’t be created/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Share again/ })).toBeNull();
+});
+
+test('keeps the report when the share sheet fails', async () => {
+  const { services } = await renderApp('/reports');
+  jest.spyOn(services.documents, 'shareDocument').mockRejectedValue(new Error('No share sheet.'));
+  await pressControl('button', 'Share PDF report');
+
+  expect(await screen.findByText(/couldn’t be shared/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Share again/ })).toBeOnTheScreen();
+});

@@ -1,0 +1,39 @@
+import { getDateDaysAgo } from '@/dev/seed/sampleRecords';
+
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from './captureScreen';
+
+test('reports', async ({ createFamily, openPhone }) => {
+  const page = await openPhone((await createFamily()).owner, { path: '/reports' });
+  const shareButton = page.getByRole('button', { name: /^Share (PDF|CSV) report/ });
+  await expect(shareButton).toBeVisible();
+  await captureScreen(page, 'reports-empty', { height: 1050 });
+
+  await shareButton.click();
+  await expect(page.getByRole('button', { name: /^Share again/ })).toHaveCount(1);
+  await page.getByRole('switch', { name: 'Activity' }).click();
+  await page.getByRole('radio', { name: '7 days' }).click();
+  await page.getByRole('radio', { name: 'CSV' }).click();
+  await shareButton.click();
+  await expect(page.getByRole('button', { name: /^Share again/ })).toHaveCount(2);
+  await captureScreen(page, 'reports-earlier', { height: 1300 });
+
+  await page
+    .getByRole('button', { name: /^Delete: / })
+    .first()
+    .click();
+  await captureScreen(page, 'reports-delete');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.context().setOffline(true);
+  await page.getByRole('radio', { name: 'Choose dates' }).click();
+  await page.getByRole('button', { name: /^First day/ }).click();
+  await page.getByLabel('YYYY-MM-DD').fill(getDateDaysAgo(400));
+  await page.getByRole('button', { name: 'OK' }).click();
+  for (const name of ['Diet', 'Labs', 'Medications', 'Mood and symptoms']) {
+    await page.getByRole('switch', { name }).click();
+  }
+  await shareButton.click();
+  await expect(page.getByText(/other phones may be missing/)).toBeAttached();
+  await captureScreen(page, 'reports-offline-errors', { height: 1700 });
+});
