@@ -28,7 +28,7 @@ execFileSync(
     '--output-dir',
     OUTPUT_DIRECTORY,
   ],
-  { stdio: ['ignore', 'ignore', 'inherit'] },
+  { stdio: 'inherit' },
 );
 
 for (const platform of PLATFORMS) {

@@ -27,7 +27,7 @@ export default async function setUpTests() {
 
   execFileSync('npx', ['expo', 'export', 'dev', '--platform', 'web'], {
     cwd: REPOSITORY_ROOT,
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: 'inherit',
   });
   const webServer = createServer(sirv(WEB_BUILD_DIRECTORY, { single: true }));
   const appUrl = `http://${LOOPBACK_HOST}:${await listenOnLoopback(webServer, 0)}`;
