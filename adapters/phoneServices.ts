@@ -6,6 +6,7 @@ import type { Services } from '@/types/services';
 import { DatePicker } from './DatePicker';
 import { deviceEvents } from './deviceEvents';
 import { documents } from './documents';
+import { location } from './location';
 import { createReminderScheduler } from './reminders';
 import { openSocket } from './socket';
 import { tokenStore } from './tokenStore';
@@ -23,6 +24,7 @@ export function createPhoneServices(apiUrl: string): Omit<Services, 'healthStore
     getTime: () => Date.now(),
     DatePicker,
     documents,
+    location,
     reminders: createReminderScheduler(),
   };
 }

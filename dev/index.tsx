@@ -4,6 +4,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
+import { location } from '@/adapters/location';
 import { createPhoneServices } from '@/adapters/phoneServices';
 import { AppRoot } from '@/AppRoot';
 import type { Services } from '@/types/services';
@@ -12,6 +13,7 @@ import { getBrowserApiUrl, getPhoneApiUrl } from './apiUrl';
 import { browserDocuments } from './standIns/browserDocuments';
 import { browserTokenStore } from './standIns/browserTokenStore';
 import { createMemoryHealthStore, getBrowserHealthStoreScenario } from './standIns/healthStore';
+import { showDirectionsAlert } from './standIns/location';
 import { createMemoryReminderScheduler } from './standIns/reminders';
 import { TypedDatePicker } from './standIns/TypedDatePicker';
 
@@ -21,6 +23,7 @@ function createBrowserServices(): Services {
     tokenStore: browserTokenStore,
     documents: browserDocuments,
     healthStore: createMemoryHealthStore(getBrowserHealthStoreScenario()),
+    location: { ...location, openDirections: showDirectionsAlert },
     reminders: createMemoryReminderScheduler('requestable'),
     DatePicker: TypedDatePicker,
   };

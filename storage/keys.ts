@@ -4,6 +4,9 @@ export const USERS_PREFIX = 'user/';
 export const SESSION_KEY = 'session';
 export const PREFERENCES_KEY = 'preferences';
 
+/** Outside the format version and the users' data: it is public, and can be downloaded again. */
+export const RECIPE_CACHE_PREFIX = 'recipeCache/';
+
 export const CHECKPOINT_KEY = 'checkpoint';
 export const OUTBOX_PREFIX = 'outbox/';
 export const RECORDS_PREFIX = 'records/';

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { HealthStore } from './deviceSource';
 import type { DocumentService } from './documents';
+import type { LocationService } from './location';
 import type { ReminderScheduler } from './reminders';
 
 /** The part of AsyncStorage that the app uses. */
@@ -68,5 +69,6 @@ export interface Services extends DataServices {
   DatePicker: ComponentType<DatePickerProps>;
   documents: DocumentService;
   healthStore: HealthStore;
+  location: LocationService;
   reminders: ReminderScheduler;
 }

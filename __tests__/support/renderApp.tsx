@@ -6,6 +6,7 @@ import { MemoryPhone } from '@/dev/backend/memoryPhone';
 import { seedProfile, seedUser, signInPhone } from '@/dev/backend/seeding';
 import { SAMPLE_PROFILE, SAMPLE_TARGET_EDITS } from '@/dev/seed/sampleRecords';
 import { createMemoryHealthStore } from '@/dev/standIns/healthStore';
+import { MemoryLocation } from '@/dev/standIns/location';
 import { createMemoryDocuments } from '@/dev/standIns/memoryDocuments';
 import { createMemoryReminderScheduler } from '@/dev/standIns/reminders';
 import { TypedDatePicker } from '@/dev/standIns/TypedDatePicker';
@@ -22,6 +23,7 @@ export function createPhone(backend = new MemoryBackend()) {
     DatePicker: TypedDatePicker,
     documents: createMemoryDocuments((document) => sharedDocuments.push(document)),
     healthStore: createMemoryHealthStore(),
+    location: new MemoryLocation(),
     reminders: createMemoryReminderScheduler(),
   };
   return { backend, phone, services, sharedDocuments };

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { getLastPortions } from '@/domain/foodSearch/foodHistory';
 import { sortByName } from '@/domain/foodSearch/nameLists';
+import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useRecords } from '@/hooks/useRecords';
 import type { Food } from '@/types/food';
@@ -11,9 +12,11 @@ import { useFoodHistory } from './useFoodHistory';
 
 const MAXIMUM_RECENT_COUNT = 30;
 
+type ShortcutFood = Pick<Food, 'id' | 'name' | 'description'>;
+
 export interface Shortcut {
   section: 'favorites' | 'recent';
-  food: Food;
+  food: ShortcutFood;
   /** The last amount logged, with the food's present values. A favorite may have none. */
   portion: Portion | undefined;
 }
@@ -28,9 +31,14 @@ export function useShortcuts(): Shortcut[] {
     const lastPortions = getLastPortions(logs);
     const favoriteIds = new Set(favorites.map(({ foodId }) => foodId));
     const recentIds = [...lastPortions.keys()].filter((foodId) => !favoriteIds.has(foodId));
-    const findFoods = (foodIds: string[]): Food[] =>
-      foodIds.flatMap((foodId) => lookup.getFood(foodId) ?? []);
-    const createShortcuts = (section: Shortcut['section'], foods: Food[]): Shortcut[] =>
+    // A recipe comes from its last entry, so it is listed on a phone that has never loaded recipes.
+    const findFood = (id: string): ShortcutFood | undefined => {
+      const food = isRecipeFoodId(id) ? lastPortions.get(id)?.snapshot : lookup.getFood(id);
+      return food && { id, name: food.name, description: food.description };
+    };
+    const findFoods = (foodIds: string[]): ShortcutFood[] =>
+      foodIds.flatMap((foodId) => findFood(foodId) ?? []);
+    const createShortcuts = (section: Shortcut['section'], foods: ShortcutFood[]): Shortcut[] =>
       foods.map((food) => {
         const portion = lastPortions.get(food.id);
         return { section, food, portion: portion && lookup.refreshPortion(portion) };

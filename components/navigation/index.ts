@@ -1,3 +1,4 @@
 export { goBack } from './goBack';
 export { SubScreen } from './SubScreen';
+export { TabListScreen, type TabListScreenProps } from './TabListScreen';
 export { TabScreen } from './TabScreen';

@@ -10,6 +10,7 @@ import { getAllowance } from '@/domain/nutrition/allowance';
 import { listMissingValues, needsAspartameWarning } from '@/domain/nutrition/dayStatus';
 import type { PortionFormOutput } from '@/domain/nutrition/portionForm';
 import type { MealSlot } from '@/domain/nutrition/portions';
+import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
 import { useFormat } from '@/hooks/useFormat';
@@ -24,6 +25,7 @@ import { FoodHeading } from './FoodHeading';
 import { FoodNotices } from './FoodNotices';
 import { FoodOptions } from './FoodOptions';
 import { KeyboardPreview } from './KeyboardPreview';
+import { RecipeAmountCard } from './RecipeAmountCard';
 import { usePortionForm } from './usePortionForm';
 import { useSnapshotDraft } from './useSnapshotDraft';
 
@@ -98,15 +100,19 @@ export function PortionEditor({ portion, slot, food, log }: PortionEditorProps):
     >
       <FoodHeading snapshot={snapshot} source={food?.source} log={log} />
       <FoodNotices draft={draft} targets={day.targets} />
-      <AmountCard
-        form={form}
-        foodId={foodId}
-        foodServings={food?.servings ?? []}
-        eatenGrams={eatenAmount?.grams ?? null}
-        // A warning pushes the field down, where the keyboard would cover it on a small phone.
-        autoFocus={!hasWarning}
-        allowance={getAllowance(snapshot, day.statuses, snapshot.isCounted)}
-      />
+      {isRecipeFoodId(foodId) ? (
+        <RecipeAmountCard form={form} foodId={foodId} />
+      ) : (
+        <AmountCard
+          form={form}
+          foodId={foodId}
+          foodServings={food?.servings ?? []}
+          eatenGrams={eatenAmount?.grams ?? null}
+          // A warning pushes the field down, where the keyboard would cover it on a small phone.
+          autoFocus={!hasWarning}
+          allowance={getAllowance(snapshot, day.statuses, snapshot.isCounted)}
+        />
+      )}
       <SegmentedControl
         label={t('meal')}
         options={MEALS.map((value) => ({ value, label: t(`nutrition:meals.${value}`) }))}

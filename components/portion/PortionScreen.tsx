@@ -2,10 +2,13 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFoodHistory } from '@/components/foodSearch/useFoodHistory';
 import { SubScreen } from '@/components/navigation';
 import { EmptyState } from '@/components/ui';
+import { getLastPortions } from '@/domain/foodSearch/foodHistory';
 import { getInitialAmount } from '@/domain/nutrition/portionForm';
 import { createSnapshot } from '@/domain/nutrition/portions';
+import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useMealSlotParams } from '@/hooks/useMealSlotParams';
 import { usePreferences } from '@/hooks/usePreferences';
@@ -19,6 +22,7 @@ export function PortionScreen(): ReactElement {
   const { weightUnit } = usePreferences();
   const slot = useMealSlotParams();
   const lookup = useFoodLookup();
+  const history = useFoodHistory();
   const log = useRecord('food_log', logId);
   const food = lookup.getFood(log?.foodId ?? foodId ?? '');
 
@@ -37,6 +41,13 @@ export function PortionScreen(): ReactElement {
         slot={slot}
       />
     );
+  }
+
+  const lastRecipePortion =
+    foodId && isRecipeFoodId(foodId) && getLastPortions(history).get(foodId);
+  if (lastRecipePortion) {
+    const portion = lookup.refreshPortion(lastRecipePortion);
+    return <PortionEditor key={foodId} food={undefined} portion={portion} slot={slot} />;
   }
 
   return (

@@ -28,9 +28,11 @@ const MAX_LARGE_TEXT_LENGTH = 4;
 interface QuantityStepperProps {
   form: PortionForm;
   autoFocus: boolean;
+  /** With a recipe's ID, the caption omits the weight. */
+  foodId?: string;
 }
 
-export function QuantityStepper({ form, autoFocus }: QuantityStepperProps): ReactElement {
+export function QuantityStepper({ form, autoFocus, foodId }: QuantityStepperProps): ReactElement {
   const { t } = useTranslation(['food', 'nutrition']);
   const { decimalSeparator, formatInput } = useFormat();
   const { formatPortion } = useNutrientFormat();
@@ -44,7 +46,9 @@ export function QuantityStepper({ form, autoFocus }: QuantityStepperProps): Reac
   const isServing = unit !== null && !isSameUnit(unit, OUNCE);
   const unitSymbol = isServing ? '×' : t(unit ? 'nutrition:units.oz' : 'nutrition:units.g');
   const caption =
-    unit && quantity !== null ? formatPortion(toPortionAmount(quantity, unit)) : reading;
+    unit && quantity !== null
+      ? formatPortion({ ...toPortionAmount(quantity, unit), foodId })
+      : reading;
   const variant = text.length > MAX_LARGE_TEXT_LENGTH ? 'figure' : 'hero';
   const textWidth = text.length * TYPOGRAPHY[variant].fontSize * fontScale * DIGIT_WIDTH_RATIO;
 

@@ -3,6 +3,8 @@ import { careTeamRoutes } from './careTeamRoutes';
 import { diagnosisRoutes } from './diagnosisRoutes';
 import { drugRoutes } from './drugRoutes';
 import { researchRoutes } from './researchRoutes';
+import { placeRoutes } from './placeRoutes';
+import { recipeRoutes } from './recipeRoutes';
 import type { Route } from './routing';
 import { syncRoutes } from './syncRoutes';
 
@@ -12,5 +14,7 @@ export const ROUTES: readonly Route[] = [
   ...diagnosisRoutes,
   ...drugRoutes,
   ...researchRoutes,
+  ...placeRoutes,
+  ...recipeRoutes,
   ...syncRoutes,
 ];

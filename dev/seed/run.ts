@@ -2,8 +2,9 @@
 import { DISORDERS } from '@/constants/disorders';
 
 import { Account } from '../stack/account';
-import { DEV_STACK_URLS } from '../stack/devStack';
+import { createDevEnvironment, DEV_STACK_URLS } from '../stack/devStack';
 import { createDemoProfile } from './demoProfiles';
+import { importSamplePlaces, suggestSamplePlace } from './places';
 
 const OWNER_EMAIL = 'parent@example.com';
 const CAREGIVER_EMAIL = 'caregiver@example.com';
@@ -23,6 +24,8 @@ async function seedDemoAccounts(): Promise<void> {
   const owner = await Account.signIn(DEV_STACK_URLS, OWNER_EMAIL);
   const caregiver = await Account.signIn(DEV_STACK_URLS, CAREGIVER_EMAIL);
   if (owner.stores.data.getState().profiles.length === 0) await seedFamily(owner, caregiver);
+  await importSamplePlaces(createDevEnvironment());
+  await suggestSamplePlace(owner);
   await Promise.all([owner.close(), caregiver.close()]);
   console.log(`Sign in as ${OWNER_EMAIL} or ${CAREGIVER_EMAIL}. \`npm run dev\` prints the code.`);
 }

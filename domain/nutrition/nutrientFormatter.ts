@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { NUTRIENT_UNITS } from '@/constants/nutrients';
+import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
 import type { EntityData, TargetNutrient } from '@/types/records';
 import type { Formatter } from '@/utils/format';
 import { floorDecimal } from '@/utils/rounding';
@@ -24,8 +25,8 @@ export interface NutrientFormatter {
   /** "Up to 133 g today", or null when there is nothing to say. */
   formatAllowance(allowance: Allowance, isToday: boolean): string | null;
   formatGrams(grams: number): string;
-  /** "80 g", "1 cup · 122 g" or "2 × 1 cup · 244 g". */
-  formatPortion(portion: PortionAmount): string;
+  /** "80 g", "1 cup · 122 g" or "2 × 1 cup · 244 g". A recipe's weight is nominal, and omitted. */
+  formatPortion(portion: PortionAmount & { foodId?: string }): string;
 }
 
 export function isWhollyUnknown(amount: Amount): boolean {
@@ -97,12 +98,13 @@ export function createNutrientFormatter(
     return t(`allowance.${day}.${allowance.isEstimated ? 'estimated' : 'exact'}`, { amount });
   }
 
-  function formatPortion({ grams, serving }: PortionAmount): string {
+  function formatPortion({ grams, serving, foodId }: PortionAmount & { foodId?: string }): string {
     if (serving === null) return formatGrams(grams);
     const quantity = format.formatNumber(serving.quantity, 2);
     if (isSameUnit(serving, OUNCE)) return `${quantity} ${units.oz} · ${formatGrams(grams)}`;
     const multiplier = serving.quantity === 1 ? '' : `${quantity} × `;
-    return `${multiplier}${serving.label} · ${formatGrams(grams)}`;
+    const weight = isRecipeFoodId(foodId) ? '' : ` · ${formatGrams(grams)}`;
+    return `${multiplier}${serving.label}${weight}`;
   }
 
   return {

@@ -1,0 +1,1 @@
+export { SuggestPlaceScreen as default } from '@/components/nearby/SuggestPlaceScreen';

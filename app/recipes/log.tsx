@@ -1,0 +1,1 @@
+export { LogRecipeScreen as default } from '@/components/recipes/LogRecipeScreen';

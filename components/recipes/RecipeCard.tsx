@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AmountText } from '@/components/nutrition/AmountText';
+import { FoodBadges } from '@/components/nutrition/FoodBadges';
+import { Badge, Card, Column, Row, Text } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import { getContribution } from '@/domain/nutrition/contribution';
+import type { DayStatus } from '@/domain/nutrition/dayStatus';
+import { getPrimaryAmount } from '@/domain/nutrition/portionPreview';
+import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import type { Recipe } from '@/types/recipes';
+import type { Portion } from '@/types/records';
+
+import { FitBadge } from './FitBadge';
+import { RecipeArt } from './RecipeArt';
+import { useDurationFormat } from './useDurationFormat';
+import type { RecipeServings } from './useRecipeServings';
+
+const ART_ASPECT_RATIO = 4 / 3;
+const MAX_ART_HEIGHT = 150;
+
+interface RecipeCardProps {
+  recipe: Recipe;
+  servings: RecipeServings;
+  width: number;
+}
+
+export const RecipeCard = memo(function RecipeCard({
+  recipe,
+  servings,
+  width,
+}: RecipeCardProps): ReactElement {
+  const { t } = useTranslation(['recipes', 'nutrition']);
+  const formatDuration = useDurationFormat();
+  const portion = servings.getPortion(recipe);
+
+  return (
+    <Card
+      isFlush
+      style={{ width }}
+      onPress={() => router.navigate({ pathname: '/recipes/[id]', params: { id: recipe.id } })}
+    >
+      <RecipeArt recipe={recipe} height={Math.min(MAX_ART_HEIGHT, width / ART_ASPECT_RATIO)} />
+      <Column style={styles.body}>
+        <Column gap="none">
+          <Text variant="bodyStrong" numberOfLines={3}>
+            {recipe.title}
+          </Text>
+          <Text variant="caption" color="muted">
+            {t(`nutrition:meals.${recipe.meal}`)} · {formatDuration(recipe.minutes)}
+          </Text>
+        </Column>
+        {portion ? (
+          <ServingValues portion={portion} day={servings.day} />
+        ) : (
+          <Row>
+            <Badge tone="warning" icon="help-circle" label={t('noValues.badge')} />
+          </Row>
+        )}
+      </Column>
+      {servings.hasLimits && (
+        <Row style={styles.fit}>
+          <FitBadge fit={servings.getFit(recipe)} />
+        </Row>
+      )}
+    </Card>
+  );
+});
+
+function ServingValues({ portion, day }: { portion: Portion; day: DayStatus }): ReactElement {
+  const { t } = useTranslation(['recipes', 'nutrition']);
+  const { formatAmount } = useNutrientFormat();
+  const { primaryNutrient } = day;
+  const amount = getPrimaryAmount(portion, day);
+  const secondNutrient = primaryNutrient === 'protein' ? 'kcal' : 'protein';
+  const secondAmount = getContribution(portion.snapshot, portion.grams, secondNutrient);
+  const secondText = formatAmount(secondNutrient, secondAmount);
+
+  return (
+    <Column gap="none">
+      <Row gap="xs" align="baseline" canWrap>
+        <AmountText variant="heading" nutrient={primaryNutrient} amount={amount} />
+        <Text variant="caption" weight="semibold" color="muted">
+          {t(`nutrition:nutrientsShort.${primaryNutrient}`)}
+        </Text>
+      </Row>
+      <Text variant="caption" color="muted">
+        {secondNutrient === 'protein' ? t('list.protein', { amount: secondText }) : secondText}
+      </Text>
+      <Row gap="xs" canWrap style={styles.badges}>
+        <FoodBadges snapshot={portion.snapshot} isEstimated={amount.isEstimated} />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { padding: SPACING.ms },
+  fit: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, right: SPACING.sm },
+  badges: { marginTop: SPACING.xs },
+});

@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getRecipeFit, listLimits, type RecipeFit } from '@/domain/recipes/recipeFit';
+import { createRecipePortion } from '@/domain/recipes/recipePortion';
+import { type LoggedDay, useDayStatus } from '@/hooks/useDayStatus';
+import { useFoodLookup } from '@/hooks/useFoodLookup';
+import { useToday } from '@/hooks/useToday';
+import type { Recipe } from '@/types/recipes';
+import type { Portion } from '@/types/records';
+
+export interface RecipeServings {
+  day: LoggedDay;
+  hasLimits: boolean;
+  /** One serving, or null when the food library lacks an ingredient. */
+  getPortion(recipe: Recipe): Portion | null;
+  getFit(recipe: Recipe): RecipeFit;
+}
+
+/** Servings of recipes, judged against the active profile's intake today. */
+export function useRecipeServings(): RecipeServings {
+  const { t } = useTranslation('recipes');
+  const day = useDayStatus(useToday());
+  const { isCounted } = useFoodLookup();
+
+  return useMemo(() => {
+    const limits = listLimits(day.statuses);
+    const options = {
+      servingLabel: t('entry.serving'),
+      description: t('entry.description'),
+      isCounted,
+    };
+    const getPortion = (recipe: Recipe): Portion | null => createRecipePortion(recipe, options);
+    return {
+      day,
+      hasLimits: limits.length > 0,
+      getPortion,
+      getFit: (recipe) => getRecipeFit(getPortion(recipe), limits),
+    };
+  }, [t, day, isCounted]);
+}

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { getData } from '@/api/client';
+import { useServices } from '@/context/ServicesContext';
+import { useApi } from '@/hooks/useSession';
+import { readRecipeCache, writeRecipeCache } from '@/storage/recipeCache';
+import type { Recipe } from '@/types/recipes';
+
+const REFRESH_INTERVAL_MS = 6 * 60 * 60 * 1000;
+
+interface RecipesState {
+  /** The server's list, else the cached one; undefined until either has loaded. */
+  recipes: readonly Recipe[] | undefined;
+  isOffline: boolean;
+  refreshRecipes(): Promise<unknown>;
+}
+
+export function useRecipes(): RecipesState {
+  const services = useServices();
+  const api = useApi();
+  const cacheQuery = useQuery({
+    queryKey: ['recipes', 'cache'],
+    queryFn: () => readRecipeCache(services),
+    staleTime: Infinity,
+  });
+  const serverQuery = useQuery({
+    queryKey: ['recipes', 'server'],
+    queryFn: async () => {
+      const recipes = await getData(api.GET('/recipes'));
+      // On a full phone the downloaded list is still shown, and the previous cache stays.
+      await writeRecipeCache(services, recipes).catch(() => undefined);
+      return recipes;
+    },
+    staleTime: REFRESH_INTERVAL_MS,
+  });
+
+  return {
+    recipes: serverQuery.data ?? cacheQuery.data ?? undefined,
+    isOffline: serverQuery.isError && !cacheQuery.isPending,
+    // Joining a running request keeps two cache writes from overlapping.
+    refreshRecipes: () => serverQuery.refetch({ cancelRefetch: false }),
+  };
+}
