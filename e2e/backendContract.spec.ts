@@ -256,6 +256,31 @@ for (const [backendName, connect] of Object.entries(BACKENDS)) {
       expect(results).toMatchObject([{ outcome: 'refused', code: 'not_a_member', record: null }]);
     });
 
+    function activateResearch({ api }, isConfirmed = true) {
+      const body = { status: 'active', categories: ['diet'], isConfirmed } as const;
+      return api.PUT('/research/consent', { params: { query: { profileId } }, body });
+    }
+
+    test('refuses research consent from a caregiver', async () => {
+      await expectError(activateResearch(await joinCaregiver()), 403, 'owner_required');
+    });
+
+    test('refuses research consent that is not confirmed', async () => {
+      await expectError(activateResearch(owner, false), 409, 'consent_required');
+    });
+
+    test('deleting contributed data withdraws research consent', async () => {
+      const options = { params: { query: { profileId } } };
+      await pushWrites(owner, [createLogWrite(profileId)]);
+      await activateResearch(owner);
+      const result = await getData(owner.api.POST('/research/contribute', options));
+
+      const consent = await getData(owner.api.DELETE('/research/data', options));
+
+      expect(result).toEqual({ addedCount: 1, hasMore: false });
+      expect(consent).toMatchObject({ status: 'withdrawn', contributedCount: 0 });
+    });
+
     test('sends a live update on connecting and on a new write', async () => {
       let messageCount = 0;
       const liveUpdates = new LiveUpdates(server, owner.token, () => (messageCount += 1));

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, FieldError, Sheet, Text } from '@/components/ui';
+import { Banner, Button, FieldError, SectionHeader, Sheet, Text } from '@/components/ui';
 import {
   type CategoryPreview,
   type Consent,
@@ -22,6 +22,7 @@ interface ConsentSheetProps {
   onClose(): void;
 }
 
+/** The button follows the terms instead of being pinned, so nobody agrees without passing them. */
 export function ConsentSheet({
   consent,
   initialCategories,
@@ -45,16 +46,10 @@ export function ConsentSheet({
       title={t(consent.status === 'withdrawn' ? 'consent.titleAgain' : 'consent.title')}
       subtitle={t('consent.subtitle', { name: displayName })}
       onClose={onClose}
-      footer={
-        <>
-          {isSubmitted && categories.length === 0 && (
-            <FieldError message={t('consent.chooseCategory')} />
-          )}
-          <Button label={t('consent.agree')} isLoading={isSaving} onPress={submitConsent} />
-        </>
-      }
     >
       <Text color="muted">{t('consent.intro')}</Text>
+      <ConsentTerms />
+      <SectionHeader title={t('categoriesTitle')} />
       {consent.contributedCount > 0 && <Banner message={t('consent.earlierData')} />}
       <CategorySwitches
         selectedCategories={categories}
@@ -64,7 +59,10 @@ export function ConsentSheet({
           setCategories(setCategory(categories, category, isSelected))
         }
       />
-      <ConsentTerms />
+      {isSubmitted && categories.length === 0 && (
+        <FieldError message={t('consent.chooseCategory')} />
+      )}
+      <Button label={t('consent.agree')} isLoading={isSaving} onPress={submitConsent} />
     </Sheet>
   );
 }

@@ -62,7 +62,7 @@ export function PreviewSheet({
       </Text>
       {!previews && (isFetching ? <LoadingState /> : <OfflineState onRetry={refetch} />)}
       {previews?.map(({ category, samples }) => (
-        <Column key={category}>
+        <Column key={category} tabIndex={0}>
           <SectionHeader
             title={t(`categories.${category}.title`)}
             trailing={t(

@@ -12,7 +12,7 @@ interface NoteListProps {
   notes: readonly { icon: IconName; title: string; text: string }[];
 }
 
-/** A titled card of short explanations. */
+/** A titled card of short explanations. Each takes focus, so that a keyboard can scroll to it. */
 export function NoteList({ title, notes }: NoteListProps): ReactElement {
   return (
     <Column>
@@ -20,7 +20,7 @@ export function NoteList({ title, notes }: NoteListProps): ReactElement {
       <Card>
         <Column gap="md">
           {notes.map((note) => (
-            <Row key={note.title} accessible gap="ms" align="flex-start">
+            <Row key={note.title} accessible tabIndex={0} gap="ms" align="flex-start">
               <IconCircle icon={note.icon} tone="info" size={36} />
               <Column gap="none" isFlexible>
                 <Text variant="bodyStrong">{note.title}</Text>
