@@ -1,6 +1,7 @@
 import type { i18n as I18n, TFunction } from 'i18next';
 
 import type { DateSpan } from '@/domain/charts/chartTypes';
+import { joinFoodName } from '@/domain/documents/foodName';
 import { createLabFormatter, type LabFormatter } from '@/domain/labs/labFormatter';
 import {
   createMedicationFormatter,
@@ -45,7 +46,7 @@ export function getProteinBasis({ points }: IntakeTrend): 'natural' | 'total' | 
 }
 
 export function getFoodName({ snapshot }: Portion): string {
-  return snapshot.description ? `${snapshot.name}, ${snapshot.description}` : snapshot.name;
+  return joinFoodName(snapshot.name, snapshot.description);
 }
 
 export function createReportText(format: Formatter, i18n: Pick<I18n, 'getFixedT'>): ReportText {
