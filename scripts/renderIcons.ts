@@ -2,6 +2,8 @@ import { readFile } from 'node:fs/promises';
 
 import { chromium } from '@playwright/test';
 
+import { findChromiumPath } from './chromium';
+
 const BRAND_GRADIENT = 'linear-gradient(160deg, #4CAF50, #2E6B30)';
 
 /** `logoScale` is the logo's share of the image; Android masks the outer third of an adaptive icon. */
@@ -15,7 +17,7 @@ const ICONS = [
 /** Renders assets/logo.svg to the PNG files that app.json names. */
 async function renderIcons(): Promise<void> {
   const logo = await readFile('assets/logo.svg', 'utf8');
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch({ executablePath: findChromiumPath() });
   const page = await browser.newPage();
   for (const { name, size, logoScale, background, cornerRadius } of ICONS) {
     await page.setViewportSize({ width: size, height: size });
