@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { getColors } from '@/constants/theme';
 import { seedCaregiver, seedProfile, seedUser, signInPhone } from '@/dev/backend/seeding';
@@ -29,6 +29,11 @@ async function saveEntryOffline(app) {
     await session.saveEdits(app.profileId, [createFoodLogEdit(BANANA_ID, 50)]);
     await session.syncNow();
   });
+}
+
+async function waitForExportedRecords({ sharedDocuments }) {
+  await waitFor(() => expect(sharedDocuments).toHaveLength(1));
+  return JSON.parse(sharedDocuments[0].content).records;
 }
 
 async function renderCaregiverApp() {
@@ -133,7 +138,7 @@ describe('export', () => {
     });
     await saveEntryOffline(app);
     await pressControl('button', /Data file/);
-    const { records } = JSON.parse(app.sharedDocuments[0].content);
+    const records = await waitForExportedRecords(app);
     expect(records.food_log.map(({ grams }) => grams)).toEqual([80, 50]);
   });
 
@@ -195,7 +200,7 @@ describe('deletion', () => {
     const app = await launchApp(setup, '/settings');
     await pressControl('button', 'Delete my account');
     await pressControl('button', 'Export Noah’s data as JSON');
-    expect(JSON.parse(app.sharedDocuments[0].content).records).toMatchObject({
+    expect(await waitForExportedRecords(app)).toMatchObject({
       profile: [{ displayName: 'Noah' }],
       target: [],
     });

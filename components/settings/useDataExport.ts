@@ -19,6 +19,8 @@ import type { EntityName } from '@/types/records';
 import type { AccessibleProfile } from '@/types/sync';
 import { toInstant } from '@/utils/dates';
 
+const SPINNER_DELAY_MS = 50;
+
 export const EXPORT_FORMATS = ['csv', 'json'] as const;
 
 /** The whole profile in one format, or one entity's table as CSV. */
@@ -63,6 +65,8 @@ export function useDataExport({ id, displayName, members }: AccessibleProfile): 
       name: createFileName(displayName, subject),
       type: kind === 'json' ? 'json' : 'csv',
     };
+    // A long history blocks the JavaScript thread for seconds, so the spinner is drawn first.
+    await new Promise((resolve) => setTimeout(resolve, SPINNER_DELAY_MS));
     await documents.saveText(key, createContent(kind));
     await documents.shareDocument(key, t('export.title'));
   }

@@ -3,35 +3,19 @@ import type { i18n, TFunction } from 'i18next';
 import { getMemberName } from '@/domain/careTeam/members';
 import type { CsvRow } from '@/domain/documents/csv';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
-import { createLabFormatter, type LabFormatter } from '@/domain/labs/labFormatter';
-import {
-  createMedicationFormatter,
-  type MedicationFormatter,
-} from '@/domain/medications/medicationFormatter';
-import {
-  createNutrientFormatter,
-  type NutrientFormatter,
-} from '@/domain/nutrition/nutrientFormatter';
-import {
-  createWellbeingFormatter,
-  type WellbeingFormatter,
-} from '@/domain/wellbeing/wellbeingFormatter';
+import { createReportText, type ReportText } from '@/domain/reports/reportText';
 import type { RecordMetadata } from '@/types/records';
 import type { Formatter } from '@/utils/format';
 
 import type { ProfileData } from './profileData';
 
-export const EXPORT_NAMESPACES = ['settings', 'nutrition'] as const;
+const EXPORT_NAMESPACES = ['settings', 'nutrition'] as const;
 
 export type Column<Row> = [header: string, getCell: (row: Row) => CsvRow[number]];
 
-export interface ExportContext extends ProfileData {
+/** A profile's data with the formatters that reports use. */
+export interface ExportContext extends ProfileData, Omit<ReportText, 't'> {
   t: TFunction<typeof EXPORT_NAMESPACES>;
-  format: Formatter;
-  labFormat: LabFormatter;
-  medicationFormat: MedicationFormatter;
-  nutrientFormat: NutrientFormatter;
-  wellbeingFormat: WellbeingFormatter;
 }
 
 export function createExportContext(
@@ -41,15 +25,8 @@ export function createExportContext(
 ): ExportContext {
   return {
     ...data,
+    ...createReportText(format, translations),
     t: translations.getFixedT(null, EXPORT_NAMESPACES),
-    format,
-    labFormat: createLabFormatter(format, translations.getFixedT(null, 'labs')),
-    medicationFormat: createMedicationFormatter(
-      format,
-      translations.getFixedT(null, 'medications'),
-    ),
-    nutrientFormat: createNutrientFormatter(format, translations.getFixedT(null, 'nutrition')),
-    wellbeingFormat: createWellbeingFormatter(translations.getFixedT(null, 'wellbeing')),
   };
 }
 

@@ -5,20 +5,19 @@ import { createTable, type ExportContext, findFoodName, sortByText } from './col
 import { createCompositionColumns, createPortionColumns } from './nutrientColumns';
 
 export function createFoodLogTable(context: ExportContext): CsvRow[] {
-  const { t, records } = context;
-  const mealNames = t('nutrition:meals', { returnObjects: true });
+  const { t, records, labels } = context;
   return createTable(context, records.food_log, [
     [t('csv.date'), (log) => log.localDate],
-    [t('csv.meal'), (log) => mealNames[log.meal]],
+    [t('csv.meal'), (log) => labels.meals[log.meal]],
     ...createPortionColumns(context),
     [t('csv.loggedAt'), (log) => log.loggedAt],
   ]);
 }
 
 export function createCustomFoodTable(context: ExportContext): CsvRow[] {
-  const { t, records, nutrientFormat } = context;
+  const { t, records, nutrients } = context;
   const listWeights = (items: [name: string, grams: number][]): string =>
-    items.map(([name, grams]) => `${name} (${nutrientFormat.formatGrams(grams)})`).join('; ');
+    items.map(([name, grams]) => `${name} (${nutrients.formatGrams(grams)})`).join('; ');
   const foods = sortByText(records.custom_food, (food) => food.name);
   return createTable(context, foods, [
     [t('csv.food'), (food) => food.name],

@@ -3,10 +3,10 @@ import type { CsvRow } from '@/domain/documents/csv';
 import { createTable, type ExportContext } from './columns';
 
 export function createLabTable(context: ExportContext): CsvRow[] {
-  const { t, records, labFormat } = context;
+  const { t, records, labs } = context;
   return createTable(context, records.lab_result, [
     [t('csv.date'), (result) => result.collectedAt],
-    [t('csv.analyte'), (result) => labFormat.formatAnalyte(result.analyte)],
+    [t('csv.analyte'), (result) => labs.formatAnalyte(result.analyte)],
     [t('csv.comparator'), (result) => result.comparator],
     [t('csv.value'), (result) => result.value],
     [t('csv.unit'), (result) => result.unit],
@@ -17,22 +17,22 @@ export function createLabTable(context: ExportContext): CsvRow[] {
 }
 
 export function createMoodTable(context: ExportContext): CsvRow[] {
-  const { t, records, wellbeingFormat } = context;
+  const { t, records, wellbeing } = context;
   return createTable(context, records.mood_entry, [
     [t('csv.date'), (entry) => entry.localDate],
     [t('csv.time'), (entry) => entry.localTime],
-    [t('csv.mood'), (entry) => wellbeingFormat.formatMood(entry.score)],
+    [t('csv.mood'), (entry) => wellbeing.formatMood(entry.score)],
     [t('csv.score'), (entry) => entry.score],
     [t('csv.note'), (entry) => entry.note],
   ]);
 }
 
 export function createSymptomTable(context: ExportContext): CsvRow[] {
-  const { t, records, wellbeingFormat } = context;
+  const { t, records, wellbeing } = context;
   return createTable(context, records.symptom_entry, [
     [t('csv.date'), (entry) => entry.localDate],
     [t('csv.time'), (entry) => entry.localTime],
-    [t('csv.symptoms'), (entry) => wellbeingFormat.formatSymptoms(entry)],
+    [t('csv.symptoms'), (entry) => wellbeing.formatSymptoms(entry)],
     [t('csv.severity'), (entry) => entry.severity],
     [t('csv.note'), (entry) => entry.note],
   ]);

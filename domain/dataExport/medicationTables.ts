@@ -13,7 +13,7 @@ export function createMedicationTable(context: ExportContext): CsvRow[] {
 }
 
 export function createPrescriptionTable(context: ExportContext): CsvRow[] {
-  const { t, records, medicationFormat } = context;
+  const { t, records, medications } = context;
   const names = new Map(records.medication.map(({ id, name }) => [id, name]));
   const prescriptions = sortByText(
     records.prescription,
@@ -25,7 +25,7 @@ export function createPrescriptionTable(context: ExportContext): CsvRow[] {
     [t('csv.medication'), ({ medicationId }) => names.get(medicationId) ?? medicationId],
     [t('csv.dose'), (prescription) => prescription.dose],
     [t('csv.unit'), (prescription) => prescription.unit],
-    [t('csv.schedule'), ({ schedule }) => medicationFormat.formatSchedule(schedule)],
+    [t('csv.schedule'), ({ schedule }) => medications.formatSchedule(schedule)],
     [
       t('csv.intervalStart'),
       ({ schedule }) => (schedule.kind === 'interval' ? schedule.startDate : null),

@@ -72,11 +72,11 @@ export function createCompositionColumns(context: ExportContext): Column<Composi
 }
 
 export function createPortionColumns(context: ExportContext): Column<Portion>[] {
-  const { t, nutrientFormat } = context;
+  const { t, nutrients } = context;
   return [
     [t('csv.food'), ({ snapshot }) => joinFoodName(snapshot.name, snapshot.description)],
     [t('csv.grams'), (portion) => portion.grams],
-    [t('csv.serving'), (portion) => portion.serving && nutrientFormat.formatPortion(portion)],
+    [t('csv.serving'), (portion) => portion.serving && nutrients.formatPortion(portion)],
     ...createNutrientColumns<Portion>(
       context,
       'csv.amountHeader',
