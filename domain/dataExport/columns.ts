@@ -2,6 +2,7 @@ import type { i18n, TFunction } from 'i18next';
 
 import { getMemberName } from '@/domain/careTeam/members';
 import type { CsvRow } from '@/domain/documents/csv';
+import { joinFoodName } from '@/domain/documents/foodName';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { createReportText, type ReportText } from '@/domain/reports/reportText';
 import type { RecordMetadata } from '@/types/records';
@@ -57,10 +58,6 @@ export function createBooleanColumn<Row>(
 ): Column<Row> {
   const [trueText, falseText] = [t('csv.yes'), t('csv.no')];
   return [header, (row) => (getValue(row) ? trueText : falseText)];
-}
-
-export function joinFoodName(name: string, detail: string | null): string {
-  return detail ? `${name}, ${detail}` : name;
 }
 
 /** A food that no longer exists is named by its ID. */

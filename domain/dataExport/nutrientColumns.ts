@@ -1,4 +1,5 @@
 import { AMINO_ACIDS, NUTRIENT_UNITS } from '@/constants/nutrients';
+import { joinFoodName } from '@/domain/documents/foodName';
 import {
   getContribution,
   getNaturalProteinPer100g,
@@ -6,7 +7,7 @@ import {
 } from '@/domain/nutrition/contribution';
 import type { Composition, Portion } from '@/types/records';
 
-import { type Column, createBooleanColumn, type ExportContext, joinFoodName } from './columns';
+import { type Column, createBooleanColumn, type ExportContext } from './columns';
 
 /** Protein is split, so that no column counts formula twice. */
 const COLUMN_NUTRIENTS = ['kcal', 'natural_protein', 'formula_protein', ...AMINO_ACIDS] as const;
