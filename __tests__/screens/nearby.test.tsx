@@ -75,7 +75,7 @@ describe('with a location', () => {
       phone.setOnline(false),
     );
     await screen.findByText('Offline — try later');
-    app.phone.setOnline(true);
+    await act(async () => app.phone.setOnline(true));
     await pressControl('button', 'Try again');
     expect(await screen.findByText(NEAREST_PLACE.name)).toBeOnTheScreen();
   });
@@ -120,7 +120,7 @@ describe('a suggestion', () => {
   test('stays typed when it cannot be sent', async () => {
     const { phone } = await launchNearby({ permission: 'granted' });
     await fillSuggestion();
-    phone.setOnline(false);
+    await act(async () => phone.setOnline(false));
     await pressControl('button', 'Send suggestion');
     await screen.findByText('Offline — try later');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue(SAMPLE_SUGGESTION.name);

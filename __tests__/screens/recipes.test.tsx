@@ -1,4 +1,4 @@
-import { screen, waitFor } from 'expo-router/testing-library';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { pressControl, typeText } from '@/__tests__/support/controls';
 import { createSignedInPhone, launchApp, renderApp } from '@/__tests__/support/renderApp';
@@ -67,7 +67,7 @@ describe('the list', () => {
     setup.phone.setOnline(false);
     await launchApp(setup, '/discover');
     await screen.findByText('Offline — try later');
-    setup.phone.setOnline(true);
+    await act(async () => setup.phone.setOnline(true));
     await pressControl('button', 'Try again');
     expect(await screen.findByText('Potato soup')).toBeOnTheScreen();
   });
@@ -116,7 +116,7 @@ describe('logging', () => {
   test('an entry is edited from Today in servings, never by weight', async () => {
     const app = await renderApp('/', { records: [createRecipeLogEdit(BAKED_APPLES)] });
     await screen.findByText('recipe · 1 serving');
-    await pressControl('button', /Baked apples/);
+    await pressControl('button', /^Baked apples/);
     await typeText('Amount', '2');
     expect(screen.queryByRole('radio', { name: 'Grams' })).toBeNull();
     await pressControl('button', 'Save changes');

@@ -29,10 +29,16 @@ const DRAWINGS: Record<RecipeMotif, ComponentType<DrawingProps>> = {
 interface RecipeArtProps {
   recipe: Recipe;
   height: number;
+  /** Leaves room above the dish for a badge. */
+  hasBadge?: boolean;
 }
 
 /** A decorative drawing of the dish. A frame wider than the view box shows more of the backdrop. */
-export const RecipeArt = memo(function RecipeArt({ recipe, height }: RecipeArtProps): ReactElement {
+export const RecipeArt = memo(function RecipeArt({
+  recipe,
+  height,
+  hasBadge = false,
+}: RecipeArtProps): ReactElement {
   const { isDark } = useTheme();
   const hue = getRecipeHue(recipe);
   const food = FOOD_COLORS[hue];
@@ -44,7 +50,7 @@ export const RecipeArt = memo(function RecipeArt({ recipe, height }: RecipeArtPr
       aria-hidden
       style={{ height, backgroundColor: BACKDROP_COLORS[hue][isDark ? 'dark' : 'light'] }}
     >
-      <Svg width="100%" height={height} viewBox="0 0 160 120">
+      <Svg width="100%" height={height} viewBox={hasBadge ? '0 -22 160 138' : '0 0 160 120'}>
         <G opacity={isDark ? 0.14 : 0.2}>
           <Circle cx={152} cy={4} r={52} fill={food.main} />
           <Circle cx={-2} cy={122} r={44} fill={food.main} />

@@ -19,8 +19,8 @@ import { RecipeArt } from './RecipeArt';
 import { useDurationFormat } from './useDurationFormat';
 import type { RecipeServings } from './useRecipeServings';
 
-const ART_ASPECT_RATIO = 4 / 3;
-const MAX_ART_HEIGHT = 150;
+const ART_ASPECT_RATIO = 160 / 138;
+const MAX_ART_HEIGHT = 160;
 
 interface RecipeCardProps {
   recipe: Recipe;
@@ -43,10 +43,14 @@ export const RecipeCard = memo(function RecipeCard({
       style={{ width }}
       onPress={() => router.navigate({ pathname: '/recipes/[id]', params: { id: recipe.id } })}
     >
-      <RecipeArt recipe={recipe} height={Math.min(MAX_ART_HEIGHT, width / ART_ASPECT_RATIO)} />
+      <RecipeArt
+        recipe={recipe}
+        hasBadge={servings.hasLimits}
+        height={Math.min(MAX_ART_HEIGHT, width / ART_ASPECT_RATIO)}
+      />
       <Column style={styles.body}>
         <Column gap="none">
-          <Text variant="bodyStrong" numberOfLines={3}>
+          <Text variant="bodyStrong" numberOfLines={4}>
             {recipe.title}
           </Text>
           <Text variant="caption" color="muted">

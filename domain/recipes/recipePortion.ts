@@ -13,9 +13,17 @@ function getServingGrams({ ingredients, servings }: Recipe): number {
   return Math.ceil(sumGrams(ingredients) / servings);
 }
 
+/** A collection uses the same few hundred foods in thousands of recipes. */
+const foodsById = new Map<string, Composition | undefined>();
+
+function getIngredientFood(foodId: string): Composition | undefined {
+  if (!foodsById.has(foodId)) foodsById.set(foodId, getLibraryFood(foodId));
+  return foodsById.get(foodId);
+}
+
 const combineIngredients = memoizeByIdentity((recipe: Recipe): Composition | null => {
   const portions = recipe.ingredients.flatMap(({ foodId, grams }) => {
-    const snapshot = getLibraryFood(foodId);
+    const snapshot = getIngredientFood(foodId);
     return snapshot ? [{ snapshot, grams }] : [];
   });
   if (portions.length < recipe.ingredients.length) return null;
