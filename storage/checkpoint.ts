@@ -8,6 +8,13 @@ import { isEntityName } from './entities';
 
 const MAX_REFUSAL_COUNT = 50;
 
+/** A profile whose records the phone has yet to upload to a restored server. */
+export interface PendingRestore {
+  profileId: string;
+  /** Until this server time, the profile is kept, hidden, even if the server does not list it. */
+  expiresAt: number;
+}
+
 /** The state of sync. It is stored after the records that its cursor covers. */
 export interface Checkpoint {
   cursor: string | null;
@@ -17,6 +24,7 @@ export interface Checkpoint {
   /** The server's clock minus the phone's, in milliseconds. */
   clockOffset: number;
   memberships: Membership[];
+  pendingRestores: PendingRestore[];
   refusals: Refusal[];
 }
 
@@ -26,6 +34,7 @@ export const EMPTY_CHECKPOINT: Checkpoint = {
   lastPulledAt: null,
   clockOffset: 0,
   memberships: [],
+  pendingRestores: [],
   refusals: [],
 };
 
@@ -54,6 +63,7 @@ export const checkpointSchema: z.ZodType<Checkpoint> = z.object({
   memberships: z.array(
     z.object({ id: z.string(), role: roleSchema, members: z.array(memberSchema) }),
   ),
+  pendingRestores: z.array(z.object({ profileId: z.string(), expiresAt: z.number() })),
   refusals: z.array(refusalSchema),
 });
 

@@ -7,42 +7,33 @@ import { toDayNumber } from '@/utils/dates';
 
 import { changeSchema, getRecordKey, isNewerVersion, type RecordAddress } from './changes';
 import { getRecordDate, isDatedEntity } from './entities';
-import { RECORDS_PREFIX } from './keys';
+import { DATED_RECORDS_PREFIX, UNDATED_RECORDS_PREFIX } from './keys';
 import { parseStoredJson, type StoredEntry } from './scopedStore';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
-const WEEK_MARKER = '/week/';
+/** At ten logs a day, a partition stays under 64 KB even with the longest names. */
+export const PARTITION_DAY_COUNT = 4;
+const PERIOD_DIGIT_COUNT = 6;
 const partitionSchema = z.array(changeSchema);
 
-function toWeekNumber(dayNumber: number): number {
-  return Math.floor(dayNumber / 7);
+/** The period's number is padded, so that the keys sort by date. */
+function getPeriodPrefix(dayNumber: number): string {
+  const period = String(Math.floor(dayNumber / PARTITION_DAY_COUNT));
+  return `${DATED_RECORDS_PREFIX}${period.padStart(PERIOD_DIGIT_COUNT, '0')}/`;
 }
 
-/** Dated records are partitioned by week; the others by the first hex digit of their ID. */
+/** Dated records are partitioned by period; the others by the first hex digit of their ID. */
 function getPartitionKey({ profileId, entity, id, updatedAt, data }: Change): string {
-  const entityPrefix = `${RECORDS_PREFIX}${profileId}/${entity}`;
-  if (!isDatedEntity(entity)) return `${entityPrefix}/shard/${id.charAt(0)}`;
+  const suffix = `${profileId}/${entity}`;
+  if (!isDatedEntity(entity)) return `${UNDATED_RECORDS_PREFIX}${id.charAt(0)}/${suffix}`;
   // A tombstone has no contents, so the time of the deletion stands in for its date.
   const date = data && getRecordDate<EntityName>(entity, data);
-  const dayNumber = date ? toDayNumber(date) : updatedAt / MILLISECONDS_PER_DAY;
-  return `${entityPrefix}${WEEK_MARKER}${toWeekNumber(dayNumber)}`;
+  return getPeriodPrefix(date ? toDayNumber(date) : updatedAt / MILLISECONDS_PER_DAY) + suffix;
 }
 
-/** Splits partition keys into those that can only hold dates before `date`, and the rest. */
-export function splitPartitionKeys(
-  keys: readonly string[],
-  date: LocalDate,
-): { historyKeys: string[]; recentKeys: string[] } {
-  const firstRecentWeek = toWeekNumber(toDayNumber(date));
-  const historyKeys: string[] = [];
-  const recentKeys: string[] = [];
-  for (const key of keys) {
-    const markerIndex = key.lastIndexOf(WEEK_MARKER);
-    const isHistory =
-      markerIndex >= 0 && Number(key.slice(markerIndex + WEEK_MARKER.length)) < firstRecentWeek;
-    (isHistory ? historyKeys : recentKeys).push(key);
-  }
-  return { historyKeys, recentKeys };
+/** A dated partition whose key sorts before the result holds only dates before `date`. */
+export function getKeyLowerBound(date: LocalDate): string {
+  return getPeriodPrefix(toDayNumber(date));
 }
 
 /** The latest version of each record that the server is known to hold, tombstones included. */
@@ -77,7 +68,7 @@ export class ConfirmedRecords {
 
   removeProfile(profileId: string): void {
     for (const [key, partition] of this.partitions) {
-      if (!key.startsWith(RECORDS_PREFIX + profileId)) continue;
+      if (!key.includes(profileId)) continue;
       for (const change of partition) this.changes.delete(getRecordKey(change));
       partition.clear();
       this.dirtyKeys.add(key);

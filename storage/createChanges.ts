@@ -15,11 +15,26 @@ const METADATA_FIELDS: readonly string[] = [
   'members',
 ];
 
-/** TypeScript accepts a whole record where its data is expected; the server does not. */
+/** TypeScript accepts a whole record where its data is expected. */
 function removeMetadata(data: object): object {
   return Object.fromEntries(
     Object.entries(data).filter(([field]) => !METADATA_FIELDS.includes(field)),
   );
+}
+
+/** Matches a surrogate pair first, so that only a lone surrogate reaches the second branch. */
+const PAIR_OR_INVALID_CHARACTER = /[\ud800-\udbff][\udc00-\udfff]|[\0\x85\ud800-\udfff]/g;
+
+/**
+ * Pasted text can hold characters for which the server would refuse the whole record: NUL, half
+ * of an emoji, or U+0085, which it trims and JavaScript does not. Each becomes U+FFFD.
+ */
+function replaceInvalidCharacters(data: object): object {
+  const replaceInText = (_key: string, value: unknown): unknown =>
+    typeof value === 'string'
+      ? value.replace(PAIR_OR_INVALID_CHARACTER, (match) => (match.length > 1 ? match : '\ufffd'))
+      : value;
+  return JSON.parse(JSON.stringify(data, replaceInText)) as object;
 }
 
 export interface ChangeContext extends Pick<DataServices, 'createUuid' | 'getTime'> {
@@ -45,7 +60,7 @@ export function createChanges(
       writeId: createUuid(),
       updatedAt: Math.max(serverTime, (previous?.updatedAt ?? 0) + 1),
       enteredBy: previous ? previous.enteredBy : userId,
-      data: data && removeMetadata(data),
+      data: data && replaceInvalidCharacters(removeMetadata(data)),
     } as Change;
     earlierChanges.set(getRecordKey(address), change);
     return change;

@@ -8,8 +8,10 @@ export const PREFERENCES_KEY = 'preferences';
 export const RECIPE_CACHE_PREFIX = 'recipeCache/';
 
 export const CHECKPOINT_KEY = 'checkpoint';
+/** Sorts before the prefixes below, so that one key range holds all that launch reads. */
+export const DATED_RECORDS_PREFIX = 'dated/';
 export const OUTBOX_PREFIX = 'outbox/';
-export const RECORDS_PREFIX = 'records/';
+export const UNDATED_RECORDS_PREFIX = 'undated/';
 export const LOCAL_STATE_PREFIX = 'local/';
 
 export function getVersionPrefix(formatVersion: number): string {

@@ -13,6 +13,9 @@ import { isEntityName } from './entities';
 import type { Outbox } from './outbox';
 import { RecordIndex } from './recordIndex';
 
+/** The time that an owner has to invite a caregiver again whose membership a restore undid. */
+const RESTORE_TIMEOUT_MS = 30 * 86_400_000;
+
 /** One user's data in memory, and the rules that merge the server's answers into it. */
 export class Replica {
   readonly confirmedRecords = new ConfirmedRecords();
@@ -88,11 +91,53 @@ export class Replica {
       clockOffset: serverTime - time,
       lastPulledAt: hasMore ? this.checkpoint.lastPulledAt : time,
       memberships: profiles.map(({ id, role, members }) => ({ id, role, members })),
+      pendingRestores: this.checkpoint.pendingRestores.filter(
+        ({ profileId, expiresAt }) =>
+          expiresAt > serverTime || profiles.some(({ id }) => id === profileId),
+      ),
     });
   }
 
+  /** The server was restored from a backup, so it may lack any record and any membership. */
+  beginRestore(time: number): void {
+    const { memberships, pendingRestores, clockOffset } = this.checkpoint;
+    const expiresAt = time + clockOffset + RESTORE_TIMEOUT_MS;
+    this.updateCheckpoint({
+      cursor: null,
+      epoch: null,
+      pendingRestores: [
+        ...pendingRestores.filter(({ profileId }) => !this.hasAccess(profileId)),
+        ...memberships.map(({ id }) => ({ profileId: id, expiresAt })),
+      ],
+    });
+  }
+
+  finishRestore(profileId: string): void {
+    const { pendingRestores } = this.checkpoint;
+    this.updateCheckpoint({
+      pendingRestores: pendingRestores.filter((restore) => restore.profileId !== profileId),
+    });
+  }
+
+  isRestorePending(profileId: string): boolean {
+    return this.checkpoint.pendingRestores.some((restore) => restore.profileId === profileId);
+  }
+
+  /**
+   * Whoever uploads a profile that the server lacks becomes its owner, so a caregiver waits until
+   * a pull from the restored server has listed it.
+   */
+  listRestorableProfileIds(): string[] {
+    const { memberships, cursor } = this.checkpoint;
+    return memberships
+      .filter(({ id, role }) => this.isRestorePending(id) && (role === 'owner' || cursor !== null))
+      .map(({ id }) => id);
+  }
+
   listInaccessibleProfileIds(): string[] {
-    return this.index.listProfileIds().filter((profileId) => !this.hasAccess(profileId));
+    return this.index
+      .listProfileIds()
+      .filter((profileId) => !this.hasAccess(profileId) && !this.isRestorePending(profileId));
   }
 
   removeProfile(profileId: string, time: number): void {

@@ -21,10 +21,12 @@ export class ScopedStore {
     return new ScopedStore(this.store, this.prefix + prefix);
   }
 
-  async listKeys(): Promise<string[]> {
+  /** Lists the keys, which are ASCII, that sort from `lowerBound` up to, but not including, `upperBound`. */
+  async listKeys(lowerBound = '', upperBound = '\x7f'): Promise<string[]> {
+    const [lowerKey, upperKey] = [this.prefix + lowerBound, this.prefix + upperBound];
     const keys = await this.store.getAllKeys();
     return keys
-      .filter((key) => key.startsWith(this.prefix))
+      .filter((key) => key >= lowerKey && key < upperKey)
       .map((key) => key.slice(this.prefix.length));
   }
 

@@ -24,11 +24,16 @@ export class SessionStorage {
     private readonly tokenStore: TokenStore,
   ) {}
 
-  /** The iOS keychain outlives an uninstall, so a token without a user is not a session. */
+  /** The iOS keychain outlives an uninstall, so a token without a user is deleted. */
   async readCredentials(): Promise<Credentials | null> {
     const user = parseStoredJson(await this.storage.readValue(SESSION_KEY), userSchema);
-    const token = user ? await this.tokenStore.getToken() : null;
-    return user && token ? { user, token } : null;
+    if (!user) {
+      // A keychain failure must not block sign-in, and the next launch tries again.
+      await this.tokenStore.deleteToken().catch(() => undefined);
+      return null;
+    }
+    const token = await this.tokenStore.getToken();
+    return token ? { user, token } : null;
   }
 
   /** The user is removed first and written last, so it is never paired with another's token. */

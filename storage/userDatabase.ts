@@ -4,15 +4,16 @@ import type { Change, User } from '@/types/sync';
 import { addDays, toLocalDate } from '@/utils/dates';
 
 import { addRefusal, checkpointSchema, EMPTY_CHECKPOINT } from './checkpoint';
-import { splitPartitionKeys } from './confirmedRecords';
+import { getKeyLowerBound } from './confirmedRecords';
 import { createChanges } from './createChanges';
 import { AccessEndedError } from './errors';
 import {
   CHECKPOINT_KEY,
+  DATED_RECORDS_PREFIX,
   getUserPrefix,
   LOCAL_STATE_PREFIX,
   OUTBOX_PREFIX,
-  RECORDS_PREFIX,
+  UNDATED_RECORDS_PREFIX,
 } from './keys';
 import { LocalState, type LocalStateDefinition } from './localState';
 import { Outbox } from './outbox';
@@ -23,7 +24,7 @@ import { SerialQueue } from './serialQueue';
 /** Today's week strip and overdue doses look back this far. */
 const LAUNCH_DAY_COUNT = 7;
 /** Small enough that parsing one batch does not stall an animation. */
-const HISTORY_BATCH_KEY_COUNT = 4;
+const HISTORY_BATCH_KEY_COUNT = 7;
 
 export interface DatabaseOptions {
   storage: ScopedStore;
@@ -41,26 +42,25 @@ export class UserDatabase {
 
   private readonly store: ScopedStore;
   private readonly queue = new SerialQueue();
-  private historyKeys: string[] = [];
+  /** The dated partitions that sort before this key are the history. */
+  private readonly firstRecentKey: string;
+  private historyKeys: string[] | undefined;
   private isClosed = false;
 
   constructor(private readonly options: DatabaseOptions) {
     this.store = options.storage.createScope(getUserPrefix(options.user.id));
     this.replica = new Replica(options.user, new Outbox(this.store));
     this.localState = new LocalState(this.store);
+    const today = toLocalDate(options.services.getTime());
+    this.firstRecentKey = getKeyLowerBound(addDays(today, -LAUNCH_DAY_COUNT));
   }
 
   /** Loads what the first screen needs: all but the dated records of earlier weeks. */
   async loadRecentData(): Promise<void> {
     const { replica, store } = this;
     const time = this.options.services.getTime();
-    const keys = await store.listKeys();
+    const keys = await store.listKeys(this.firstRecentKey);
     const filterKeys = (prefix: string): string[] => keys.filter((key) => key.startsWith(prefix));
-    const { historyKeys, recentKeys } = splitPartitionKeys(
-      filterKeys(RECORDS_PREFIX),
-      addDays(toLocalDate(time), -LAUNCH_DAY_COUNT),
-    );
-    this.historyKeys = historyKeys;
 
     replica.checkpoint =
       parseStoredJson(await store.readValue(CHECKPOINT_KEY), checkpointSchema) ?? EMPTY_CHECKPOINT;
@@ -75,17 +75,24 @@ export class UserDatabase {
       replica.checkpoint = addRefusal(replica.checkpoint, refusal);
     }
     await this.localState.loadEntries(filterKeys(LOCAL_STATE_PREFIX));
-    await this.loadPartitions(recentKeys);
+    await this.loadPartitions([
+      ...filterKeys(DATED_RECORDS_PREFIX),
+      ...filterKeys(UNDATED_RECORDS_PREFIX),
+    ]);
     replica.refreshIndex(replica.outbox.listPendingChanges());
   }
 
   /** Must finish before sync starts, so that a pulled change finds the version it replaces. */
   async loadHistory(): Promise<void> {
     if (this.isHistoryLoaded) return;
-    while (this.historyKeys.length > 0) {
+    const keys = (this.historyKeys ??= await this.store.listKeys(
+      DATED_RECORDS_PREFIX,
+      this.firstRecentKey,
+    ));
+    while (keys.length > 0) {
       await this.runTask(async () => {
-        await this.loadPartitions(this.historyKeys.slice(0, HISTORY_BATCH_KEY_COUNT));
-        this.historyKeys.splice(0, HISTORY_BATCH_KEY_COUNT);
+        await this.loadPartitions(keys.slice(0, HISTORY_BATCH_KEY_COUNT));
+        keys.splice(0, HISTORY_BATCH_KEY_COUNT);
       });
     }
     await this.updateReplica(() => {

@@ -109,8 +109,10 @@ export function createSessionStore(
     return runTransition(async (sessionStorage) => {
       await closeSession(null);
       events.signedOut.emit();
-      await sessionStorage.removeCredentials();
+      // After a crash in between, the user is still signed in and can sign out again. In the other
+      // order, the data would stay on a phone that looks signed out.
       await sessionStorage.removeUserData(user.id);
+      await sessionStorage.removeCredentials();
     });
   }
 

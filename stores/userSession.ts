@@ -4,6 +4,7 @@ import type { ScopedStore } from '@/storage/scopedStore';
 import type { Credentials } from '@/storage/sessionStorage';
 import { UserDatabase } from '@/storage/userDatabase';
 import { createSyncEngine, type SyncEngine } from '@/sync/engine';
+import { API_LIMITS } from '@/types/apiLimits';
 import type { EntityData, RecordEdit } from '@/types/records';
 import type { DataServices } from '@/types/services';
 
@@ -86,6 +87,13 @@ export class UserSession {
     data: EntityData['profile'],
     edits: readonly RecordEdit[] = [],
   ): Promise<string> {
+    // The server would refuse the profile later, and with it every entry logged in the meantime.
+    const ownedProfiles = this.database.replica
+      .listMemberships()
+      .filter(({ role }) => role === 'owner');
+    if (ownedProfiles.length >= API_LIMITS.maxOwnedProfiles) {
+      throw new ApiError('profile_limit_reached', 409);
+    }
     const profileId = this.options.services.createUuid();
     // The choice is stored first: it has no effect unless the profile is stored too.
     await this.setActiveProfile(profileId);

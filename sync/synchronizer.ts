@@ -7,8 +7,8 @@ import { takeBatch } from './batches';
 
 /** One round of sync: push the outbox, then pull. The scheduler decides when it runs. */
 export class Synchronizer {
-  /** What a restore still has to upload. It outlives a failed round, so a retry resumes. */
-  private restore: { backlog: Change[]; epoch: string | null } | null = null;
+  /** By profile ID, what a restore has yet to upload. It outlives a failed round. */
+  private readonly restoreBacklogs = new Map<string, Change[]>();
 
   constructor(
     private readonly database: UserDatabase,
@@ -22,26 +22,34 @@ export class Synchronizer {
       await this.exchangeChanges();
     } catch (error) {
       if (!hasErrorCode(error, 'epoch_changed')) throw error;
-      await this.restoreServer();
+      this.restoreBacklogs.clear();
+      await this.database.updateReplica((replica) => replica.beginRestore(this.getTime()));
       await this.exchangeChanges();
     }
   }
 
   /** Acknowledgements are stored with the pull that follows, so a partition is written once. */
   private async exchangeChanges(): Promise<void> {
-    const { cursor, lastPulledAt } = this.database.replica.checkpoint;
-    // After a restore, a caregiver's queued edit of a lost profile would recreate it as theirs.
-    // Pulling first purges that profile.
-    if (cursor === null && lastPulledAt !== null) await this.pullChanges();
-    await this.pushOutbox();
-    await this.pullChanges();
+    const { replica } = this.database;
+    do {
+      for (const profileId of replica.listRestorableProfileIds()) {
+        await this.restoreProfile(profileId);
+      }
+      await this.pushOutbox();
+      await this.pullChanges();
+    } while (replica.listRestorableProfileIds().length > 0);
   }
 
   private async pushOutbox(): Promise<void> {
     const { replica } = this.database;
-    while (replica.outbox.pendingCount > 0) {
-      const writes = takeBatch(replica.outbox.listPendingChanges());
-      const response = await this.sendWrites(writes, replica.checkpoint.epoch);
+    for (;;) {
+      const writes = takeBatch(
+        replica.outbox
+          .listPendingChanges()
+          .filter(({ profileId }) => !replica.isRestorePending(profileId)),
+      );
+      if (writes.length === 0) return;
+      const response = await this.sendWrites(writes);
       await this.database.updateReplica(() => replica.applyPushResponse(response, this.getTime()));
     }
   }
@@ -64,43 +72,29 @@ export class Synchronizer {
     }
   }
 
-  /**
-   * The server was restored from a backup. Every confirmed version goes back with its original
-   * stamp. The stale epoch is kept until the end, so an interrupted restore starts again.
-   */
-  private async restoreServer(): Promise<void> {
-    const restore = (this.restore ??= { backlog: this.listRestorableChanges(), epoch: null });
-    while (restore.backlog.length > 0) {
-      const writes = takeBatch(restore.backlog);
-      try {
-        restore.epoch = (await this.sendWrites(writes, restore.epoch)).epoch;
-      } catch (error) {
-        // A second restore has undone the batches that were already sent.
-        if (hasErrorCode(error, 'epoch_changed')) this.restore = null;
-        throw error;
-      }
-      restore.backlog.splice(0, writes.length);
+  /** Uploads every confirmed version with its original stamp. */
+  private async restoreProfile(profileId: string): Promise<void> {
+    const backlog = this.restoreBacklogs.get(profileId) ?? this.listConfirmedChanges(profileId);
+    this.restoreBacklogs.set(profileId, backlog);
+    while (backlog.length > 0) {
+      const writes = takeBatch(backlog);
+      const { epoch } = await this.sendWrites(writes);
+      await this.database.updateReplica((replica) => replica.updateCheckpoint({ epoch }));
+      backlog.splice(0, writes.length);
     }
-    this.restore = null;
-    await this.database.updateReplica((replica) =>
-      replica.updateCheckpoint({ cursor: null, epoch: restore.epoch }),
-    );
+    await this.database.updateReplica((replica) => replica.finishRestore(profileId));
   }
 
-  /** Profiles go first, and only from their owner: whoever creates a profile owns it. */
-  private listRestorableChanges(): Change[] {
-    const { replica } = this.database;
-    const changes = replica.confirmedRecords.listChanges();
-    const ownedIds = replica
-      .listMemberships()
-      .flatMap(({ id, role }) => (role === 'owner' ? [id] : []));
-    return [
-      ...changes.filter(({ entity, id }) => entity === 'profile' && ownedIds.includes(id)),
-      ...changes.filter(({ entity }) => entity !== 'profile'),
-    ];
+  /** The profile's own record comes first, since its write creates the profile. */
+  private listConfirmedChanges(profileId: string): Change[] {
+    return this.database.replica.confirmedRecords
+      .listChanges()
+      .filter((change) => change.profileId === profileId)
+      .sort((left, right) => Number(right.id === profileId) - Number(left.id === profileId));
   }
 
-  private async sendWrites(writes: Write[], epoch: string | null): Promise<PushResponse> {
+  private async sendWrites(writes: Write[]): Promise<PushResponse> {
+    const { epoch } = this.database.replica.checkpoint;
     const response = await getData(this.api.POST('/sync', { body: { epoch, writes } }));
     // An unanswered write would be resent in a tight loop.
     const isComplete = writes.every(

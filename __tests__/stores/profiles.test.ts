@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createLogEdit } from '@/dev/backend/sampleData';
 import { seedCaregiver, seedProfile } from '@/dev/backend/seeding';
 import { SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
+import { API_LIMITS } from '@/types/apiLimits';
 
 import {
   advanceTime,
@@ -177,4 +178,16 @@ test('deleting the active profile purges it and activates another', async () => 
 
   expect(app.data.activeProfile.id).toBe(profileId);
   expect(app.storedText).not.toContain('Zoe');
+});
+
+test('a profile above the limit is refused at once, also offline', async () => {
+  const { app } = await createFamily();
+  app.phone.setOnline(false);
+  while (app.data.profiles.length < API_LIMITS.maxOwnedProfiles) {
+    await app.session.createProfile(SAMPLE_PROFILE);
+  }
+
+  await expect(app.session.createProfile(SAMPLE_PROFILE)).rejects.toMatchObject({
+    code: 'profile_limit_reached',
+  });
 });

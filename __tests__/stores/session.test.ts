@@ -43,7 +43,27 @@ test('a token that outlived an uninstall is not a session', async () => {
   expect(app.stores.session.getState().user).toBeNull();
 });
 
+test('a token that outlived an uninstall is removed from the keychain', async () => {
+  const { app } = await createFamily();
+  app.phone.keyValueStore.entries.clear();
+
+  await app.launch();
+
+  expect(await app.phone.services.tokenStore.getToken()).toBeNull();
+});
+
 describe('sign-out', () => {
+  test('wipes the entries even if the keychain fails', async () => {
+    const { app } = await createFamily([createLogEdit(TODAY, 60)]);
+    jest
+      .spyOn(app.phone.services.tokenStore, 'deleteToken')
+      .mockRejectedValue(new Error('Locked.'));
+
+    await expect(app.stores.session.actions.signOut()).rejects.toThrow('Locked.');
+
+    expect(app.storedText).not.toContain('Potatoes');
+  });
+
   test('wipes the data and the token, also offline, and keeps the preferences', async () => {
     const { app } = await createFamily([createLogEdit(TODAY, 60)]);
     await app.stores.preferences.updatePreferences({ appearance: 'dark' });

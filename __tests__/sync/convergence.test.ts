@@ -101,6 +101,33 @@ test('a later edit wins although its phone’s clock is a day slow', async () =>
   expect(app.listGrams(profileId)).toEqual([80]);
 });
 
+test('an edit wins over one from a phone whose clock was set 70 years ahead', async () => {
+  const { app, backend, profileId } = await createFamily([createLogEdit(TODAY, 10)]);
+  let clockSkew = 0;
+  const fastApp = await startApp(backend, CAREGIVER_EMAIL, () => Date.now() + clockSkew);
+  const [{ id }] = app.listRecords(profileId);
+  clockSkew = 70 * 365 * 86_400_000;
+  await fastApp.session.saveEdits(profileId, [createLogEdit(TODAY, 20, id)]);
+  await advanceTime();
+
+  await app.session.saveEdits(profileId, [createLogEdit(TODAY, 30, id)]);
+  await advanceTime();
+
+  expect(fastApp.listGrams(profileId)).toEqual([30]);
+});
+
+test.each([
+  ['NUL', 'a\0b', 'a\ufffdb'],
+  ['half an emoji', '\ude00a\ud83d', '\ufffda\ufffd'],
+  ['a whole emoji', 'a😀', 'a😀'],
+])('text with %s is saved in a form that the server accepts', async (_name, name, expectedName) => {
+  const { app, profileId } = await createFamily();
+
+  await app.session.saveEdits(profileId, [{ entity: 'saved_meal', data: { name, portions: [] } }]);
+
+  expect(app.listRecords(profileId, 'saved_meal')).toMatchObject([{ name: expectedName }]);
+});
+
 test('an edit made during an upload stays queued', async () => {
   const { app, otherApp, profileId } = await createTwoPhones();
   const releaseResponses = app.holdResponses();

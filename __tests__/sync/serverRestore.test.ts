@@ -96,3 +96,68 @@ test('a caregiver’s queued profile edit does not recreate a lost profile as it
 
   expect(backend.state.tables.profiles[profileId]).toBeUndefined();
 });
+
+describe('a caregiver who joined after the backup', () => {
+  /** The entries of 10 g, uploaded, and 20 g, queued, are on the caregiver's phone alone. */
+  async function loseMembership() {
+    const { app: ownerApp, backend, caregiver } = await createFamily();
+    const app = await startApp(backend, CAREGIVER_EMAIL);
+    const backup = backend.createBackup();
+    const profileId = await ownerApp.session.createProfile(SAMPLE_PROFILE);
+    await advanceTime();
+    ownerApp.phone.setOnline(false);
+    seedCaregiver(backend, profileId, caregiver);
+    await app.session.syncNow();
+    await app.session.saveEdits(profileId, [createLogEdit(TODAY, 10)]);
+    await advanceTime();
+    backend.restoreBackup(backup);
+    await app.session.saveEdits(profileId, [createLogEdit(TODAY, 20)]);
+    await advanceTime();
+    return { app, ownerApp, backend, caregiver, profileId };
+  }
+
+  test('no longer sees the profile', async () => {
+    const { app, profileId } = await loseMembership();
+
+    expect(app.data.profiles.map(({ id }) => id)).not.toContain(profileId);
+  });
+
+  test('uploads the entries after a restart and a new invite', async () => {
+    const { app, ownerApp, backend, caregiver, profileId } = await loseMembership();
+    await app.launch();
+    ownerApp.phone.setOnline(true);
+    await ownerApp.session.syncNow();
+
+    seedCaregiver(backend, profileId, caregiver);
+    await app.session.syncNow();
+
+    expect(await listServerGrams(backend, profileId)).toEqual([10, 20]);
+    expect(app.data).toMatchObject({ pendingCount: 0, refusals: [] });
+  });
+
+  test('loses the phone’s copy after 30 days without an invite', async () => {
+    const { app } = await loseMembership();
+
+    jest.setSystemTime(Date.now() + 31 * 86_400_000);
+    await app.session.syncNow();
+
+    expect(app.storedText).not.toContain('Potatoes');
+    expect(app.data.refusals).toMatchObject([{ code: 'not_a_member' }]);
+  });
+});
+
+test('a caregiver’s edit of the profile returns to the server', async () => {
+  const { app: ownerApp, backend, profileId } = await createFamily();
+  await ownerApp.stores.stop();
+  const app = await startApp(backend, CAREGIVER_EMAIL);
+  const backup = backend.createBackup();
+  await app.session.saveEdits(profileId, [
+    { entity: 'profile', data: { ...SAMPLE_PROFILE, displayName: 'May' } },
+  ]);
+  await advanceTime();
+
+  backend.restoreBackup(backup);
+  await app.session.syncNow();
+
+  expect((await startApp(backend, OWNER_EMAIL)).data.activeProfile.displayName).toBe('May');
+});
