@@ -14,7 +14,7 @@ import { browserDocuments } from './standIns/browserDocuments';
 import { browserTokenStore } from './standIns/browserTokenStore';
 import { createMemoryHealthStore, getBrowserHealthStoreScenario } from './standIns/healthStore';
 import { showDirectionsAlert } from './standIns/location';
-import { createMemoryReminderScheduler } from './standIns/reminders';
+import { createMemoryReminderScheduler, getBrowserReminderPermission } from './standIns/reminders';
 import { TypedDatePicker } from './standIns/TypedDatePicker';
 
 function createBrowserServices(): Services {
@@ -24,8 +24,10 @@ function createBrowserServices(): Services {
     documents: browserDocuments,
     healthStore: createMemoryHealthStore(getBrowserHealthStoreScenario()),
     location: { ...location, openDirections: showDirectionsAlert },
-    reminders: createMemoryReminderScheduler('requestable'),
+    reminders: createMemoryReminderScheduler(getBrowserReminderPermission()),
     DatePicker: TypedDatePicker,
+    // A page has no native dialogs or system bars.
+    setNativeColorScheme: () => {},
   };
 }
 

@@ -46,6 +46,16 @@ describe('the checklist', () => {
     expect(app.listRecords('med_dose')).toEqual([]);
   });
 
+  test('Today counts the doses that are due until they are taken', async () => {
+    await openApp('/', '08:25');
+    await screen.findByText('1 due');
+    await pressControl('button', /Med taken/);
+    await pressControl('button', TAKE_BUTTON);
+    await pressControl('button', 'Back');
+    await screen.findByText('Med taken');
+    expect(screen.queryByText('1 due')).toBeNull();
+  });
+
   test('a double tap records one dose', async () => {
     const app = await openApp('/medications/doses', '08:00');
     const button = await screen.findByRole('button', { name: TAKE_BUTTON });
@@ -80,18 +90,42 @@ describe('the checklist', () => {
     expect(await screen.findByText('Possible double dose')).toBeOnTheScreen();
   });
 
-  test('the time and amount of a dose can be corrected', async () => {
+  test('the time, amount and unit of a dose can be corrected', async () => {
     const app = await openApp('/medications/doses', '12:00', [
       ...sapropterin.edits,
       sapropterin.createDoseEdit(TUESDAY, '08:00'),
     ]);
     await pressControl('button', /^8:00 AM, Sapropterin/);
     await pressControl('button', /Tue, Mar 2 · 8:02 AM/);
-    await typeText('Amount', '200');
+    await typeText('Amount', '2');
+    await typeText('Unit', 'tablet');
     await pickTime(/^Time taken/, '07:45');
     await pressControl('button', 'Save correction');
-    expect(await screen.findByText('200 mg · given by you, 7:45 AM')).toBeOnTheScreen();
+    expect(await screen.findByText('2 tablets · given by you, 7:45 AM')).toBeOnTheScreen();
     expect(app.listRecords('med_dose')).toHaveLength(1);
+  });
+
+  test('a dose taken days late still answers its own day', async () => {
+    const lateDose = {
+      takenAt: toWallClockDate(TUESDAY, '07:00').toISOString(),
+      localDate: TUESDAY,
+    };
+    const betaine = createSampleMedication('Betaine');
+    await openApp('/medications/doses?date=2027-02-20', '12:00', [
+      ...betaine.edits,
+      betaine.createDoseEdit('2027-02-20', '08:00', lateDose),
+    ]);
+    expect(await screen.findByText('1 of 1 taken')).toBeOnTheScreen();
+  });
+
+  test('left open over midnight, it moves to the new day', async () => {
+    await openApp('/medications/doses', '23:59', [
+      ...sapropterin.edits,
+      sapropterin.createDoseEdit(TUESDAY, '08:00'),
+    ]);
+    await screen.findByText('1 of 1 taken');
+    await act(() => jest.advanceTimersByTimeAsync(70_000));
+    expect(await screen.findByText('0 of 1 taken')).toBeOnTheScreen();
   });
 
   test('a skipped dose says who skipped it', async () => {
@@ -199,5 +233,22 @@ describe('a medication', () => {
     await pressControl('button', 'Delete');
     expect(app.listRecords('medication')).toEqual([]);
     expect(app.listRecords('med_dose')).toHaveLength(1);
+  });
+
+  test('that was deleted leaves its doses reachable from the empty list', async () => {
+    await openApp('/health', '12:00', [sapropterin.createDoseEdit('2026-06-01', '08:00')]);
+    await pressControl('button', 'Earlier days');
+    expect(await screen.findByRole('button', { name: /^8:02 AM, Sapropterin/ })).toBeOnTheScreen();
+  });
+
+  test('lists doses older than three months on request', async () => {
+    await openApp(`/medications/${sapropterin.id}`, '12:00', [
+      ...sapropterin.edits,
+      sapropterin.createDoseEdit('2026-06-01', '08:00'),
+    ]);
+    await pressControl('button', 'All doses');
+    await screen.findByText('No doses in the last three months');
+    await pressControl('button', 'Show earlier doses');
+    expect(await screen.findByText('Jun 1, 2026 · 8:02 AM')).toBeOnTheScreen();
   });
 });

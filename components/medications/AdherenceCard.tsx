@@ -18,7 +18,9 @@ import { useIsHistoryLoaded } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { addDays } from '@/utils/dates';
 
-const DAY_COUNTS = [7, 30, 90];
+export const MAX_ADHERENCE_DAY_COUNT = 90;
+
+const DAY_COUNTS = [7, 30, MAX_ADHERENCE_DAY_COUNT];
 
 function AdherenceFigures({ adherence }: { adherence: Adherence }): ReactElement {
   const { t } = useTranslation('medications');

@@ -1,12 +1,10 @@
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, ListRow, SectionHeader } from '@/components/ui';
-import { buildChecklist } from '@/domain/medications/checklist';
 import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
 import { compareOccurrences, getOccurrenceKey } from '@/domain/medications/occurrences';
-import type { MedicationHistory, Occurrence } from '@/domain/medications/types';
-import { useRecords } from '@/hooks/useRecords';
+import type { Occurrence } from '@/domain/medications/types';
 import { useToday } from '@/hooks/useToday';
 import type { LocalDate } from '@/types/dates';
 import type { MedDose } from '@/types/records';
@@ -15,31 +13,25 @@ import { AsNeededCard } from './AsNeededCard';
 import { ChecklistRow } from './ChecklistRow';
 import { DoseStatusIcon } from './DoseStatusIcon';
 import { DoseSlotRow } from './DoseSlotRow';
+import { useChecklist } from './useChecklist';
 import { useDoseActions } from './useDoseActions';
 import { useMedicationFormat } from './useMedicationFormat';
 import { findHistory } from './useMedicationHistories';
 
 interface DoseChecklistProps {
-  histories: readonly MedicationHistory[];
   date: LocalDate;
   now: number;
   /** A tapped reminder's occurrence. When a single dose is scheduled for it, that dose opens. */
   initialOccurrence?: Occurrence;
 }
 
-export function DoseChecklist({
-  histories,
-  date,
-  now,
-  initialOccurrence,
-}: DoseChecklistProps): ReactElement {
+export function DoseChecklist({ date, now, initialOccurrence }: DoseChecklistProps): ReactElement {
   const { t } = useTranslation('medications');
   const { formatDose, formatAuthor } = useMedicationFormat();
   const isToday = date === useToday();
-  const doses = useRecords('med_dose');
-  const { slots, extraDoses, asNeededItems, scheduledCount, takenCount } = useMemo(
-    () => buildChecklist(histories, doses, date, now),
-    [histories, doses, date, now],
+  const { histories, slots, extraDoses, asNeededItems, scheduledCount, takenCount } = useChecklist(
+    date,
+    now,
   );
   const initialSlots = slots.filter(
     (slot) => initialOccurrence && compareOccurrences(slot, initialOccurrence) === 0,
@@ -52,9 +44,14 @@ export function DoseChecklist({
   const isAsNeeded = (dose: MedDose): boolean =>
     asNeededItems.some(({ history }) => history.medication.id === dose.medicationId);
 
+  function isDoseFlagged(dose: MedDose): boolean {
+    const history = findHistory(histories, dose.medicationId);
+    return history !== undefined && isPossibleDoubleDose(history, dose, now);
+  }
+
   function renderExtraDose(dose: MedDose): ReactElement {
     const history = findHistory(histories, dose.medicationId);
-    const isFlagged = history !== undefined && isPossibleDoubleDose(history, dose, now);
+    const isFlagged = isDoseFlagged(dose);
     return (
       <ChecklistRow
         key={dose.id}
@@ -78,6 +75,7 @@ export function DoseChecklist({
         <DoseSlotRow
           key={`${slot.medication.id}/${getOccurrenceKey(slot)}`}
           slot={slot}
+          isFlagged={slot.takenDoses.some(isDoseFlagged)}
           date={date}
           now={now}
           actions={actions}

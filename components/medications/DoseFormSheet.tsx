@@ -4,7 +4,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, DateField, NumberField, Row, Sheet, Text, TimeField } from '@/components/ui';
+import {
+  Button,
+  DateField,
+  NumberField,
+  Row,
+  Sheet,
+  Text,
+  TextField,
+  TimeField,
+} from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { createDoseSchema } from '@/domain/medications/doseForm';
 import type { DoseData } from '@/domain/medications/types';
@@ -42,7 +51,12 @@ export function DoseFormSheet({
   const today = useToday();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(createDoseSchema(dose, decimalSeparator, getTime)),
-    defaultValues: { amount: formatInput(dose.amount), date: dose.localDate, time: dose.localTime },
+    defaultValues: {
+      amount: formatInput(dose.amount),
+      unit: dose.unit,
+      date: dose.localDate,
+      time: dose.localTime,
+    },
   });
   const occurrence = dose.scheduledOccurrence;
 
@@ -88,7 +102,18 @@ export function DoseFormSheet({
       onClose={onClose}
     >
       {note ? <Text color="muted">{note}</Text> : null}
-      <NumberField control={control} name="amount" label={t('dose.amount')} unit={dose.unit} />
+      <Row align="flex-start">
+        <NumberField control={control} name="amount" label={t('dose.amount')} style={styles.half} />
+        <TextField
+          control={control}
+          name="unit"
+          label={t('form.unit')}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="done"
+          style={styles.half}
+        />
+      </Row>
       <Row align="flex-start" canWrap>
         <DateField
           control={control}
@@ -103,4 +128,4 @@ export function DoseFormSheet({
   );
 }
 
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 148 } });
+const styles = StyleSheet.create({ half: { flex: 1 }, field: { flexGrow: 1, flexBasis: 148 } });

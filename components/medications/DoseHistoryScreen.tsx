@@ -1,31 +1,48 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { SubScreen } from '@/components/navigation';
-import { EmptyState, LoadingState, SectionHeader } from '@/components/ui';
+import { Button, EmptyState, LoadingState, SectionHeader } from '@/components/ui';
 import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
 import { useNow } from '@/hooks/useNow';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import { addDays } from '@/utils/dates';
 
 import { DoseRecordRow } from './DoseRecordRow';
 import { MissingMedicationScreen } from './MedicationStates';
 import { useDoseActions } from './useDoseActions';
-import { findHistory, useMedicationHistories } from './useMedicationHistories';
+import { findHistory, useDoses, useMedicationHistories } from './useMedicationHistories';
+
+/** The list opens with this many days, so that its cost does not grow with the history. */
+const INITIAL_DAY_COUNT = 90;
 
 export function DoseHistoryScreen(): ReactElement {
   const { t } = useTranslation('medications');
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const { displayName } = useActiveProfile();
+  const { displayName, birthDate } = useActiveProfile();
   const isHistoryLoaded = useIsHistoryLoaded();
-  const histories = useMedicationHistories();
+  const today = useToday();
+  const [showsAllDoses, setShowsAllDoses] = useState(false);
+  const histories = useMedicationHistories(
+    useDoses(showsAllDoses ? birthDate : addDays(today, -INITIAL_DAY_COUNT), today),
+  );
   const now = useNow();
   const actions = useDoseActions(histories, now);
   const history = findHistory(histories, id);
   const doses = useMemo(() => [...(history?.doses ?? [])].reverse(), [history]);
   if (!history) return <MissingMedicationScreen />;
+
+  const earlierButton = showsAllDoses ? null : (
+    <Button
+      label={t('history.showEarlier')}
+      variant="text"
+      onPress={() => setShowsAllDoses(true)}
+    />
+  );
 
   return (
     <SubScreen title={t('history.title')} profileName={displayName} isScrollable={false}>
@@ -45,12 +62,12 @@ export function DoseHistoryScreen(): ReactElement {
           isHistoryLoaded ? (
             <EmptyState
               icon="time-outline"
-              title={t('history.none')}
+              title={t(showsAllDoses ? 'history.none' : 'history.noneLately')}
               message={t('history.noneHint')}
             />
           ) : null
         }
-        ListFooterComponent={isHistoryLoaded ? null : <LoadingState />}
+        ListFooterComponent={isHistoryLoaded ? earlierButton : <LoadingState />}
       />
       {actions.overlays}
     </SubScreen>

@@ -14,13 +14,21 @@ import { useMedicationFormat } from './useMedicationFormat';
 
 interface DoseSlotRowProps {
   slot: DoseSlot;
+  /** Marks a possible double dose. */
+  isFlagged: boolean;
   /** The checklist's date. */
   date: LocalDate;
   now: number;
   actions: DoseActions;
 }
 
-export function DoseSlotRow({ slot, date, now, actions }: DoseSlotRowProps): ReactElement {
+export function DoseSlotRow({
+  slot,
+  isFlagged,
+  date,
+  now,
+  actions,
+}: DoseSlotRowProps): ReactElement {
   const { t } = useTranslation('medications');
   const { formatDate, formatTime } = useFormat();
   const { formatDose, formatAuthor, formatDuration } = useMedicationFormat();
@@ -35,7 +43,6 @@ export function DoseSlotRow({ slot, date, now, actions }: DoseSlotRowProps): Rea
 
   const record = takenDoses[0] ?? slot.skippedDose;
   if (record) {
-    const isFlagged = takenDoses.length > 1;
     const day = record.localDate === date ? '' : `${formatDate(record.localDate, 'weekday')} `;
     const details = t(record.status === 'taken' ? 'checklist.taken' : 'checklist.doseAndAuthor', {
       dose: formatDose(record.amount, record.unit),
@@ -45,7 +52,9 @@ export function DoseSlotRow({ slot, date, now, actions }: DoseSlotRowProps): Rea
     return (
       <ChecklistRow
         {...rowProps}
-        details={isFlagged ? t('doubleDose.count', { count: takenDoses.length }) : details}
+        details={
+          takenDoses.length > 1 ? t('doubleDose.count', { count: takenDoses.length }) : details
+        }
         alert={isFlagged ? { text: t('doubleDose.title'), tone: 'danger' } : undefined}
         statusIcon={<DoseStatusIcon status={record.status} isFlagged={isFlagged} />}
       />

@@ -13,7 +13,7 @@ import { getDaysBetween, isLocalDate } from '@/utils/dates';
 
 import { DoseChecklist } from './DoseChecklist';
 import { NoMedications } from './MedicationStates';
-import { useMedicationHistories } from './useMedicationHistories';
+import { useDoses } from './useMedicationHistories';
 
 /** Opens on the `date` parameter, else on Today's selected date. `time` comes from a reminder. */
 export function DosesScreen(): ReactElement {
@@ -23,8 +23,7 @@ export function DosesScreen(): ReactElement {
   const today = useToday();
   const now = useNow();
   const { displayName } = useActiveProfile();
-  const histories = useMedicationHistories();
-  const hasDoses = useRecords('med_dose').length > 0;
+  const hasMedications = useRecords('medication').length > 0;
   const isHistoryLoaded = useIsHistoryLoaded();
 
   const initialDate = isLocalDate(params.date) ? params.date : selectedDate;
@@ -33,11 +32,13 @@ export function DosesScreen(): ReactElement {
     initialDate < today ? initialDate : null,
   );
   const date = pinnedDate ?? today;
+  // A deleted medication's doses remain.
+  const hasDoses = useDoses(date, date).length > 0;
   const isLoading = !isHistoryLoaded && getDaysBetween(date, today) > 1;
 
   return (
     <SubScreen title={t('checklist.title')} profileName={displayName}>
-      {histories.length === 0 && !hasDoses ? (
+      {!hasMedications && !hasDoses && date === today ? (
         <NoMedications />
       ) : (
         <>
@@ -50,7 +51,6 @@ export function DosesScreen(): ReactElement {
             <LoadingState />
           ) : (
             <DoseChecklist
-              histories={histories}
               date={date}
               now={now}
               initialOccurrence={params.time ? { date: initialDate, time: params.time } : undefined}

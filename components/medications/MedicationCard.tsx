@@ -8,12 +8,13 @@ import { toOccurrence } from '@/domain/medications/occurrences';
 import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
 import type { MedicationHistory } from '@/domain/medications/types';
 import { useFormat } from '@/hooks/useFormat';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { addDays } from '@/utils/dates';
 
 import { useMedicationFormat } from './useMedicationFormat';
 import { WeekStrip } from './WeekStrip';
 
-const STRIP_DAY_COUNT = 7;
+export const STRIP_DAY_COUNT = 7;
 
 export function MedicationCard({
   history,
@@ -25,6 +26,7 @@ export function MedicationCard({
   const { t } = useTranslation('medications');
   const { formatDate } = useFormat();
   const { formatPrescription, formatDay } = useMedicationFormat();
+  const hasLargeText = useHasLargeText();
   const { id, name } = history.medication;
   const moment = toOccurrence(now);
   const status = getPrescriptionStatus(history.prescriptions, moment);
@@ -35,9 +37,8 @@ export function MedicationCard({
 
   function formatNotice(): string | null {
     if (status === null) return null;
-    const { phase, current, upcoming } = status;
-    if (phase !== 'active')
-      return t(`phase.${phase}`, { day: formatDay(current.effectiveFrom, moment.date) });
+    const { phase, phaseDate, upcoming } = status;
+    if (phase !== 'active') return t(`phase.${phase}`, { day: formatDay(phaseDate, moment.date) });
     return upcoming && t('phase.changes', { day: formatDay(upcoming.effectiveFrom, moment.date) });
   }
 
@@ -54,10 +55,12 @@ export function MedicationCard({
       onPress={() => router.push({ pathname: '/medications/[id]', params: { id } })}
     >
       <Row gap="ms">
-        <IconCircle
-          icon={isStopped ? 'pause' : 'medical'}
-          tone={isStopped ? 'neutral' : 'accent'}
-        />
+        {!hasLargeText && (
+          <IconCircle
+            icon={isStopped ? 'pause' : 'medical'}
+            tone={isStopped ? 'neutral' : 'accent'}
+          />
+        )}
         <Column gap="none" isFlexible>
           <Text variant="heading" numberOfLines={3}>
             {name}

@@ -10,15 +10,17 @@ import { toOccurrence } from '@/domain/medications/occurrences';
 import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
 import { useNow } from '@/hooks/useNow';
 import { useActiveProfile } from '@/hooks/useProfiles';
+import { useToday } from '@/hooks/useToday';
+import { addDays } from '@/utils/dates';
 
-import { AdherenceCard } from './AdherenceCard';
+import { AdherenceCard, MAX_ADHERENCE_DAY_COUNT } from './AdherenceCard';
 import { DoseRecordRow } from './DoseRecordRow';
 import { MedicationControls } from './MedicationControls';
 import { MissingMedicationScreen } from './MedicationStates';
 import { PrescriptionCard } from './PrescriptionCard';
 import { PrescriptionHistoryCard } from './PrescriptionHistoryCard';
 import { useDoseActions } from './useDoseActions';
-import { findHistory, useMedicationHistories } from './useMedicationHistories';
+import { findHistory, useDoses, useMedicationHistories } from './useMedicationHistories';
 
 const RECENT_DOSE_COUNT = 4;
 
@@ -26,7 +28,10 @@ export function MedicationScreen(): ReactElement {
   const { t } = useTranslation('medications');
   const { id } = useLocalSearchParams<{ id: string }>();
   const { displayName } = useActiveProfile();
-  const histories = useMedicationHistories();
+  const today = useToday();
+  const histories = useMedicationHistories(
+    useDoses(addDays(today, 1 - MAX_ADHERENCE_DAY_COUNT), today),
+  );
   const now = useNow();
   const actions = useDoseActions(histories, now);
   const history = findHistory(histories, id);
@@ -51,7 +56,7 @@ export function MedicationScreen(): ReactElement {
       <Card isFlush>
         <SectionHeader
           title={t('history.recent')}
-          trailing={doses.length === 0 && t('history.noneShort')}
+          trailing={doses.length === 0 && t('history.noneRecent')}
           placement="list"
         />
         {doses
@@ -66,15 +71,13 @@ export function MedicationScreen(): ReactElement {
               onPress={() => actions.openRecord(dose)}
             />
           ))}
-        {doses.length > RECENT_DOSE_COUNT && (
-          <ListRow
-            title={t('history.all')}
-            titleColor="accent"
-            hasChevron
-            hasDivider
-            onPress={() => router.push({ pathname: '/medications/history', params: { id } })}
-          />
-        )}
+        <ListRow
+          title={t('history.all')}
+          titleColor="accent"
+          hasChevron
+          hasDivider
+          onPress={() => router.push({ pathname: '/medications/history', params: { id } })}
+        />
         {status && (
           <ListRow
             title={t(

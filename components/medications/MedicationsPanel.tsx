@@ -4,33 +4,57 @@ import { useTranslation } from 'react-i18next';
 
 import { ReminderPermissionBanner } from '@/components/reminders/ReminderPermissionBanner';
 import { AddChip, Button, Card, SectionHeader } from '@/components/ui';
+import { getDoseDate } from '@/domain/medications/histories';
 import { toOccurrence } from '@/domain/medications/occurrences';
 import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
 import type { MedicationHistory } from '@/domain/medications/types';
 import { useNow } from '@/hooks/useNow';
 import { usePreferences } from '@/hooks/usePreferences';
+import { useRecords } from '@/hooks/useRecords';
+import type { LocalDate } from '@/types/dates';
 import { addDays } from '@/utils/dates';
 
 import { DoseChecklist } from './DoseChecklist';
-import { MedicationCard } from './MedicationCard';
+import { MedicationCard, STRIP_DAY_COUNT } from './MedicationCard';
 import { NoMedications } from './MedicationStates';
-import { useMedicationHistories } from './useMedicationHistories';
+import { useDoses, useMedicationHistories } from './useMedicationHistories';
 import { YesterdayBanner } from './YesterdayBanner';
+
+function EarlierDosesButton({ date }: { date: LocalDate }): ReactElement {
+  const { t } = useTranslation('medications');
+  return (
+    <Button
+      label={t('list.earlierDoses')}
+      icon="calendar-outline"
+      variant="text"
+      onPress={() => router.push({ pathname: '/medications/doses', params: { date } })}
+    />
+  );
+}
+
+/** Keeps the doses of deleted medications reachable. */
+function EmptyPanel(): ReactElement {
+  const lastDose = useRecords('med_dose').at(-1);
+  return (
+    <>
+      <Card>
+        <NoMedications />
+      </Card>
+      {lastDose && <EarlierDosesButton date={getDoseDate(lastDose)} />}
+    </>
+  );
+}
 
 export function MedicationsPanel(): ReactElement {
   const { t } = useTranslation('medications');
   const { medicationRemindersEnabled } = usePreferences();
-  const histories = useMedicationHistories();
   const now = useNow();
-  if (histories.length === 0) {
-    return (
-      <Card>
-        <NoMedications />
-      </Card>
-    );
-  }
-
   const moment = toOccurrence(now);
+  const histories = useMedicationHistories(
+    useDoses(addDays(moment.date, 1 - STRIP_DAY_COUNT), moment.date),
+  );
+  if (histories.length === 0) return <EmptyPanel />;
+
   const stopped = histories.filter(
     ({ prescriptions }) => getPrescriptionStatus(prescriptions, moment)?.phase === 'stopped',
   );
@@ -45,7 +69,7 @@ export function MedicationsPanel(): ReactElement {
 
   return (
     <>
-      <DoseChecklist histories={histories} date={moment.date} now={now} />
+      <DoseChecklist date={moment.date} now={now} />
       <YesterdayBanner histories={current} now={now} />
       {medicationRemindersEnabled && scheduled.length > 0 && <ReminderPermissionBanner />}
       <SectionHeader
@@ -61,17 +85,7 @@ export function MedicationsPanel(): ReactElement {
       {[...scheduled, ...asNeeded].map(renderCard)}
       {stopped.length > 0 && <SectionHeader title={t('list.stopped')} />}
       {stopped.map(renderCard)}
-      <Button
-        label={t('list.earlierDoses')}
-        icon="calendar-outline"
-        variant="text"
-        onPress={() =>
-          router.push({
-            pathname: '/medications/doses',
-            params: { date: addDays(moment.date, -1) },
-          })
-        }
-      />
+      <EarlierDosesButton date={addDays(moment.date, -1)} />
     </>
   );
 }

@@ -20,7 +20,7 @@ export function PrescriptionCard({ medication, status }: PrescriptionCardProps):
   const { formatDose, formatSchedule, formatPrescription, formatDay } = useMedicationFormat();
   const cancelChange = useDeleteWithUndo('prescription', t('toast.changeCancelled'));
   const today = useToday();
-  const { current, upcoming, phase } = status;
+  const { current, upcoming, phase, phaseDate } = status;
   const isStopped = phase === 'stopped';
 
   return (
@@ -45,7 +45,7 @@ export function PrescriptionCard({ medication, status }: PrescriptionCardProps):
         <Row>
           <Badge
             tone={isStopped ? 'neutral' : 'info'}
-            label={t(`phase.${phase}`, { day: formatDay(current.effectiveFrom, today) })}
+            label={t(`phase.${phase}`, { day: formatDay(phaseDate, today) })}
           />
         </Row>
       )}

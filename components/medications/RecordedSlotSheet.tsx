@@ -11,6 +11,8 @@ import { useMedicationFormat } from './useMedicationFormat';
 
 interface RecordedSlotSheetProps {
   slot: DoseSlot;
+  /** Marks a possible double dose. */
+  isFlagged: boolean;
   onSelectDose(dose: MedDose): void;
   /** Records a second dose, or gives a skipped one after all. */
   onTake(): void;
@@ -19,6 +21,7 @@ interface RecordedSlotSheetProps {
 
 export function RecordedSlotSheet({
   slot,
+  isFlagged,
   onSelectDose,
   onTake,
   onClose,
@@ -26,7 +29,6 @@ export function RecordedSlotSheet({
   const { t } = useTranslation('medications');
   const { formatMoment } = useMedicationFormat();
   const { displayName: name } = useActiveProfile();
-  const isDoubleDose = slot.takenDoses.length > 1;
   const doses = slot.takenDoses.concat(slot.skippedDose ?? []);
 
   return (
@@ -42,7 +44,7 @@ export function RecordedSlotSheet({
       }
       onClose={onClose}
     >
-      {isDoubleDose && (
+      {isFlagged && (
         <Banner tone="danger" title={t('doubleDose.title')} message={t('doubleDose.message')} />
       )}
       <Card isFlush>
@@ -50,7 +52,7 @@ export function RecordedSlotSheet({
           <DoseRecordRow
             key={dose.id}
             dose={dose}
-            isFlagged={isDoubleDose && dose.status === 'taken'}
+            isFlagged={isFlagged && dose.status === 'taken'}
             hasDivider={index > 0}
             onPress={() => onSelectDose(dose)}
           />

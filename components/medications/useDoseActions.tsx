@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import { createSlotDoseData } from '@/domain/medications/doseRecords';
 import { listDoseSlots } from '@/domain/medications/doseSlots';
+import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
 import type { DoseData, DoseSlot, MedicationHistory } from '@/domain/medications/types';
 import type { MedDose } from '@/types/records';
 
@@ -67,6 +68,7 @@ export function useDoseActions(
     return (
       <RecordedSlotSheet
         slot={slot}
+        isFlagged={slot.takenDoses.some((dose) => isPossibleDoubleDose(history, dose, now))}
         onSelectDose={openRecord}
         onTake={() => void takeSlot(slot).then((isSaved) => isSaved && closeSheet())}
         onClose={closeSheet}

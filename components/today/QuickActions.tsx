@@ -1,30 +1,21 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
-import { Card, Icon, type IconName, Row, Text, Touchable } from '@/components/ui';
+import { Card, Icon, Row, Text, Touchable } from '@/components/ui';
 import { MoodFace } from '@/components/wellbeing/MoodFace';
 import { openMoodForm, openSymptomForm } from '@/components/wellbeing/wellbeingRoutes';
-import { COMPACT_MAX_FONT_SCALE, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useRecordsOnDate } from '@/hooks/useRecords';
 import type { LocalDate } from '@/types/dates';
 
 import { useOpenFoodSearch } from './foodRoutes';
+import { MedicationActionIcon } from './MedicationActionIcon';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const ICON_SIZE = 24;
-
-const HEALTH_ACTIONS = [
-  { name: 'mood', icon: 'happy-outline', open: (date) => openMoodForm({ date }) },
-  { name: 'symptom', icon: 'pulse-outline', open: (date) => openSymptomForm({ date }) },
-  {
-    name: 'medication',
-    icon: 'medical-outline',
-    open: () => router.navigate('/medications/doses'),
-  },
-] as const satisfies readonly { name: string; icon: IconName; open(date: LocalDate): void }[];
 
 export function QuickActions({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation('today');
@@ -32,8 +23,30 @@ export function QuickActions({ date }: { date: LocalDate }): ReactElement {
   const openFoodSearch = useOpenFoodSearch(date);
   const latestMood = useRecordsOnDate('mood_entry', date).at(-1);
   const isNarrow = useIsNarrowWindow();
-  const hasLargeText = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const tileStyle = hasLargeText ? styles.halfWidth : styles.quarterWidth;
+
+  const healthActions = [
+    {
+      name: 'mood',
+      icon: latestMood ? (
+        <MoodFace score={latestMood.score} size={ICON_SIZE} />
+      ) : (
+        <Icon name="happy-outline" size={ICON_SIZE} color="accent" />
+      ),
+      onPress: () => openMoodForm({ date }),
+    },
+    {
+      name: 'symptom',
+      icon: <Icon name="pulse-outline" size={ICON_SIZE} color="accent" />,
+      onPress: () => openSymptomForm({ date }),
+    },
+    {
+      name: 'medication',
+      icon: <MedicationActionIcon date={date} size={ICON_SIZE} />,
+      onPress: () => router.navigate('/medications/doses'),
+    },
+  ] as const;
 
   return (
     <Row gap={isNarrow ? 'xs' : 'sm'} align="stretch" canWrap>
@@ -46,19 +59,9 @@ export function QuickActions({ date }: { date: LocalDate }): ReactElement {
           {t('actions.food')}
         </Text>
       </Touchable>
-      {HEALTH_ACTIONS.map(({ name, icon, open }) => (
-        <Card
-          key={name}
-          isFlush
-          style={tileStyle}
-          contentStyle={styles.content}
-          onPress={() => open(date)}
-        >
-          {name === 'mood' && latestMood ? (
-            <MoodFace score={latestMood.score} size={ICON_SIZE} />
-          ) : (
-            <Icon name={icon} size={ICON_SIZE} color="accent" />
-          )}
+      {healthActions.map(({ name, icon, onPress }) => (
+        <Card key={name} isFlush style={tileStyle} contentStyle={styles.content} onPress={onPress}>
+          {icon}
           <Text variant="small" align="center">
             {t(`actions.${name}`)}
           </Text>

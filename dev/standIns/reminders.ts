@@ -59,3 +59,10 @@ export function createMemoryReminderScheduler(
   };
   return scheduler;
 }
+
+/** In the browser, this localStorage key can hold a `ReminderPermission`. */
+export const REMINDER_PERMISSION_KEY = 'aminote.dev.reminderPermission';
+
+export function getBrowserReminderPermission(): ReminderPermission {
+  return (localStorage.getItem(REMINDER_PERMISSION_KEY) ?? 'requestable') as ReminderPermission;
+}

@@ -5,14 +5,14 @@ import { addDays, toLocalDate } from '@/utils/dates';
 import { isSlotOpen, listDoseSlots, listExtraDoses } from './doseSlots';
 import { getDoseDate, sortDoses } from './histories';
 import { compareOccurrences, toOccurrence } from './occurrences';
-import { findPrescriptionAt } from './prescriptions';
+import { findCurrentPrescription } from './prescriptions';
 import { getDaySchedule } from './schedule';
 import type { DoseSlot, MedicationHistory } from './types';
 
 export interface AsNeededItem {
   history: MedicationHistory;
   prescription: Prescription;
-  /** The latest taken dose up to the end of the checklist's date. */
+  /** The latest taken dose up to the end of the checklist's date, or up to now for today. */
   lastDose: MedDose | null;
 }
 
@@ -43,18 +43,19 @@ function listAsNeededItems(
   date: LocalDate,
   now: number,
 ): AsNeededItem[] {
-  const prescription =
-    date === toLocalDate(now)
-      ? findPrescriptionAt(history.prescriptions, toOccurrence(now))
-      : getDaySchedule(history.prescriptions, date)?.prescription;
+  const isToday = date === toLocalDate(now);
+  const prescription = isToday
+    ? findCurrentPrescription(history.prescriptions, toOccurrence(now))
+    : getDaySchedule(history.prescriptions, date)?.prescription;
   if (!prescription?.isActive || prescription.schedule.kind !== 'as_needed') return [];
+  // A caregiver in a time zone ahead records today's dose under tomorrow's date.
   const takenDoses = history.doses.filter(
-    (dose) => dose.status === 'taken' && dose.localDate <= date,
+    (dose) => dose.status === 'taken' && (isToday || dose.localDate <= date),
   );
   return [{ history, prescription, lastDose: takenDoses.at(-1) ?? null }];
 }
 
-/** `doses` is all of the profile's doses: those of a deleted medication are in no history. */
+/** `doses` includes those of deleted medications, which are in no history. */
 export function buildChecklist(
   histories: readonly MedicationHistory[],
   doses: readonly MedDose[],

@@ -5,11 +5,13 @@ import { getDaysBetween, toWallClockDate } from '@/utils/dates';
 import type { DecimalSeparator } from '@/utils/parseNumber';
 
 import { getDoseTimeFields } from './doseRecords';
-import { createAmountSchema } from './medicationForm';
+import { MAX_LATE_DAY_COUNT } from './histories';
+import { createAmountSchema, unitSchema } from './medicationForm';
 import type { DoseData } from './types';
 
 export interface DoseFormValues {
   amount: string;
+  unit: string;
   date: LocalDate;
   time: LocalTime;
 }
@@ -21,20 +23,24 @@ export function createDoseSchema(
   getTime: () => number,
 ): z.ZodType<DoseData, DoseFormValues> {
   const occurrence = dose.scheduledOccurrence;
+  // An unedited date is always valid, because it may be from another time zone.
+  const getLateDayCount = (date: LocalDate): number =>
+    occurrence && date !== dose.localDate ? getDaysBetween(occurrence.date, date) : 0;
   return z
     .object({
       amount: createAmountSchema(decimalSeparator),
+      unit: unitSchema,
       date: z
         .string()
+        .refine((date) => getLateDayCount(date) >= -1, 'medications:errors.beforeScheduledDay')
         .refine(
-          (date) =>
-            date === dose.localDate || !occurrence || getDaysBetween(occurrence.date, date) >= -1,
-          'medications:errors.beforeScheduledDay',
+          (date) => getLateDayCount(date) <= MAX_LATE_DAY_COUNT,
+          'medications:errors.afterScheduledDay',
         ),
       time: z.string(),
     })
-    .transform(({ amount, date, time }, context): DoseData => {
-      const takenDose = { ...dose, status: 'taken', amount } as const;
+    .transform(({ amount, unit, date, time }, context): DoseData => {
+      const takenDose = { ...dose, status: 'taken', amount, unit } as const;
       // The instant of an unedited time stays, because it may be from another time zone.
       if (date === dose.localDate && time === dose.localTime) return takenDose;
       const takenTime = toWallClockDate(date, time).getTime();

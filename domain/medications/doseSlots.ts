@@ -3,7 +3,7 @@ import type { MedDose } from '@/types/records';
 import { addDays, MILLISECONDS_PER_MINUTE, toDayNumber } from '@/utils/dates';
 
 import { getMinutesSince, pairNearestTimes, toOccurrence } from './occurrences';
-import { findPrescriptionAt } from './prescriptions';
+import { applyRemoteStop, findCurrentPrescription } from './prescriptions';
 import { getDaySchedule } from './schedule';
 import type { DoseSlot, DoseState, MedicationHistory, Occurrence } from './types';
 
@@ -18,6 +18,11 @@ export function isSlotOpen(slot: DoseSlot): boolean {
   return slot.state === 'upcoming' || slot.state === 'due' || slot.state === 'overdue';
 }
 
+/** Local time conversion is slow on Hermes, and no UTC offset changes a distant date's doses. */
+function isDistantDate(date: LocalDate, now: number): boolean {
+  return Math.abs(toDayNumber(date) - now / MILLISECONDS_PER_DAY) > DISTANT_DAY_COUNT;
+}
+
 function hasLaterDoseComeDue(history: MedicationHistory, slot: Occurrence, now: number): boolean {
   return [slot.date, addDays(slot.date, 1)].some((date) =>
     getDaySchedule(history.prescriptions, date)?.times.some(
@@ -30,16 +35,17 @@ function hasLaterDoseComeDue(history: MedicationHistory, slot: Occurrence, now: 
 
 /** A dose stops being overdue once the next is due, so the app never prompts for two at once. */
 function getUnrecordedState(history: MedicationHistory, slot: Occurrence, now: number): DoseState {
-  // Local time conversion is slow on Hermes, and no UTC offset changes a distant date's state.
-  const dayDistance = toDayNumber(slot.date) - now / MILLISECONDS_PER_DAY;
-  if (Math.abs(dayDistance) > DISTANT_DAY_COUNT) return dayDistance > 0 ? 'upcoming' : 'missed';
+  if (isDistantDate(slot.date, now)) {
+    return toDayNumber(slot.date) > now / MILLISECONDS_PER_DAY ? 'upcoming' : 'missed';
+  }
 
   const lateMinutes = getMinutesSince(slot, now);
   if (lateMinutes < -DUE_LEAD_MINUTES) return 'upcoming';
   if (lateMinutes <= 0) return 'due';
   const moment = toOccurrence(now);
   const isExpired = slot.date < moment.date && lateMinutes > CARRY_OVER_MINUTES;
-  if (isExpired || !findPrescriptionAt(history.prescriptions, moment)?.isActive) return 'missed';
+  if (isExpired || !findCurrentPrescription(history.prescriptions, moment)?.isActive)
+    return 'missed';
   if (lateMinutes < OVERDUE_AFTER_MINUTES) return 'due';
   return hasLaterDoseComeDue(history, slot, now) ? 'missed' : 'overdue';
 }
@@ -59,7 +65,10 @@ export function listDoseSlots(
   date: LocalDate,
   now: number,
 ): DoseSlot[] {
-  const daySchedule = getDaySchedule(history.prescriptions, date);
+  const prescriptions = isDistantDate(date, now)
+    ? history.prescriptions
+    : applyRemoteStop(history.prescriptions, toOccurrence(now));
+  const daySchedule = getDaySchedule(prescriptions, date);
   if (daySchedule === null) return [];
   const doses = history.dosesByDate.get(date) ?? [];
   const movedTimes = mapMovedTimes(doses, daySchedule.times);

@@ -9,7 +9,7 @@ import type { DoseData, MedicationHistory } from './types';
 
 const MINUTES_PER_DAY = 24 * 60;
 const MAX_RECENT_MINUTES = 4 * 60;
-/** An unscheduled dose this near to another dose is flagged as a possible double dose. */
+/** A dose this near to another dose is flagged as a possible double dose. */
 const DOUBLE_DOSE_MINUTES = 30;
 
 export interface DoseConflict {
@@ -57,7 +57,10 @@ export function findDoseConflict(
   return recentDose ? { reason: 'recent', dose: recentDose } : null;
 }
 
-/** True when `dose` shares its occurrence with another, or is unscheduled and right beside one. */
+/**
+ * True when `dose` shares its occurrence with another, or was taken minutes from one. Phones in
+ * different time zones can file one dose under two occurrences.
+ */
 export function isPossibleDoubleDose(
   history: MedicationHistory,
   dose: MedDose,
@@ -67,8 +70,9 @@ export function isPossibleDoubleDose(
   const slot = listDoseSlots(history, getDoseDate(dose), now).find(({ takenDoses }) =>
     takenDoses.some(({ id }) => id === dose.id),
   );
-  if (slot) return slot.takenDoses.length > 1;
+  if (slot && slot.takenDoses.length > 1) return true;
+  const maxMinutes = Math.min(DOUBLE_DOSE_MINUTES, getRecentMinutes(history, dose));
   return listTakenDosesNear(history, dose).some(
-    (other) => other.id !== dose.id && getMinutesApart(other, dose) <= DOUBLE_DOSE_MINUTES,
+    (other) => other.id !== dose.id && getMinutesApart(other, dose) <= maxMinutes,
   );
 }

@@ -1,10 +1,23 @@
+import type { DateSpan } from '@/domain/charts/chartTypes';
 import type { LocalDate } from '@/types/dates';
 import type { MedDose, Medication, Prescription } from '@/types/records';
+import { addDays } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';
 
 import { compareKeys } from './occurrences';
 import { sortPrescriptions } from './prescriptions';
 import type { MedicationHistory } from './types';
+
+/** How many days after its occurrence a scheduled dose can be dated. */
+export const MAX_LATE_DAY_COUNT = 14;
+
+/** Covers a dose taken the day before, and one recorded in a time zone that is a day behind. */
+const MAX_EARLY_DAY_COUNT = 2;
+
+/** The `localDate` range of the doses that can answer, or conflict with, a dose within `span`. */
+export function getDoseSpan({ from, to }: DateSpan): DateSpan {
+  return { from: addDays(from, -MAX_EARLY_DAY_COUNT), to: addDays(to, MAX_LATE_DAY_COUNT) };
+}
 
 /** The day that a dose belongs to: Monday's 23:00 dose is Monday's even if taken on Tuesday. */
 export function getDoseDate(dose: MedDose): LocalDate {

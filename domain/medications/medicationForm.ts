@@ -43,6 +43,12 @@ const timesSchema = z
   .refine((times) => new Set(times).size === times.length, 'medications:errors.duplicateTime')
   .transform((times) => [...times].sort());
 
+export const unitSchema = z
+  .string()
+  .trim()
+  .min(1, 'medications:errors.noUnit')
+  .max(API_LIMITS.maxNameLength, 'errors:tooLong');
+
 export function createAmountSchema(decimalSeparator: DecimalSeparator): z.ZodType<number, string> {
   return createNumberSchema({ decimalSeparator, isPositive: true, max: API_LIMITS.maxQuantity });
 }
@@ -96,7 +102,7 @@ export function createMedicationSchema(
     labelSetId: z.string().nullable(),
     note: text.max(API_LIMITS.maxNoteLength, 'errors:tooLong'),
     dose: createAmountSchema(decimalSeparator),
-    unit: text.min(1, 'medications:errors.noUnit').max(API_LIMITS.maxNameLength, 'errors:tooLong'),
+    unit: unitSchema,
     schedule: createScheduleSchema(decimalSeparator),
     effectiveFrom: z.string(),
     includesEarlierDoses: z.boolean(),

@@ -15,7 +15,7 @@ export interface Occurrence {
   time: LocalTime;
 }
 
-/** A medication with everything recorded about it. */
+/** A medication with all of its prescriptions, and its doses of the period being calculated. */
 export interface MedicationHistory {
   medication: Medication;
   /** In order of taking effect. */

@@ -4,6 +4,7 @@ import {
   createSampleMedication,
 } from '@/dev/seed/medications';
 import { getDateDaysAgo } from '@/dev/seed/sampleRecords';
+import { REMINDER_PERMISSION_KEY } from '@/dev/standIns/reminders';
 import { toWallClockDate } from '@/utils/dates';
 
 import { expect, test } from '../support/fixtures';
@@ -105,4 +106,39 @@ test('medications: after midnight, with long text', async ({ createFamily, openP
   await captureScreen(page, 'medications-planned-change');
   await getButton(page, 'Edit').click();
   await captureScreen(page, 'medications-form-edit', { height: 1300 });
+});
+
+test('medications: due on Today, blocked reminders and deletion', async ({
+  createFamily,
+  openPhone,
+}) => {
+  const sapropterin = createSampleMedication('Sapropterin', { effectiveFrom: getDateDaysAgo(1) });
+  const { owner } = await createFamily({
+    records: [...sapropterin.edits, sapropterin.createDoseEdit(getDateDaysAgo(1), '08:00')],
+  });
+  const page = await openPhone(owner, {
+    async prepare(page) {
+      await setClock('08:25')(page);
+      await page.addInitScript(
+        (key) => localStorage.setItem(key, 'blocked'),
+        REMINDER_PERMISSION_KEY,
+      );
+    },
+  });
+  await expect(page.getByText('1 due')).toBeVisible();
+  await captureScreen(page, 'medications-due-today');
+
+  await page.getByRole('tab', { name: 'Health' }).click();
+  await expect(getButton(page, 'Open settings')).toBeVisible();
+  await captureScreen(page, 'medications-permission-blocked');
+
+  await getButton(page, /^Sapropterin\. /).click();
+  await getButton(page, 'Delete this medication').click();
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('No medications yet')).toBeVisible();
+  await captureScreen(page, 'medications-last-deleted');
+
+  await page.goto(`/medications/${sapropterin.id}`);
+  await expect(page.getByText('This medication was deleted')).toBeVisible();
+  await captureScreen(page, 'medications-missing');
 });

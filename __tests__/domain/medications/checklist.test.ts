@@ -60,3 +60,13 @@ test('the doses of a deleted medication stay on their day', () => {
   const doses = [createDose(MONDAY, '08:00')];
   expect(buildChecklist([], doses, MONDAY, getTime(TUESDAY, '08:00')).extraDoses).toEqual(doses);
 });
+
+test('an as-needed dose dated tomorrow by a time zone ahead is the last dose', () => {
+  const dose = createDose(MONDAY, null, getTime(MONDAY, '20:00'), { localDate: TUESDAY });
+  const history = createHistory(
+    [createPrescription([], { schedule: { kind: 'as_needed' } })],
+    [dose],
+  );
+  const { asNeededItems } = buildChecklist([history], [dose], MONDAY, getTime(MONDAY, '21:00'));
+  expect(asNeededItems[0].lastDose).toBe(dose);
+});

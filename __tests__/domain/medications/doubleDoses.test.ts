@@ -73,3 +73,17 @@ test('as-needed doses minutes apart are flagged, and one hours later is not', ()
   const doses = ['08:00', '08:10', '14:00'].map((time) => createMondayDose(null, time));
   expect(getFlags(asNeeded, doses)).toEqual([true, true, false]);
 });
+
+test('one dose that two time zones filed under different occurrences is flagged', () => {
+  const takenAt = getTime(MONDAY, '20:05');
+  const doses = [
+    createMondayDose('20:00', '20:00'),
+    createDose(TUESDAY, '08:00', takenAt, { localDate: TUESDAY, localTime: '08:05' }),
+  ];
+  expect(getFlags(twiceDaily, doses)).toEqual([true, true]);
+});
+
+test('on-time doses of a half-hourly schedule are not flagged', () => {
+  const doses = ['08:00', '08:30'].map((time) => createMondayDose(time, time));
+  expect(getFlags([createPrescription(['08:00', '08:30'])], doses)).toEqual([false, false]);
+});

@@ -63,7 +63,7 @@ describe('the medication form', () => {
 
 describe('the dose form', () => {
   const dose = createDose(MONDAY, '23:00');
-  const values = { amount: '200', date: MONDAY, time: '23:00' };
+  const values = { amount: '200', unit: 'mg', date: MONDAY, time: '23:00' };
 
   function parseDose(overrides, initialDose = dose) {
     return createDoseSchema(initialDose, '.', () => getTime(TUESDAY, '09:00')).safeParse({
@@ -84,6 +84,15 @@ describe('the dose form', () => {
   test('correcting the amount keeps an instant from another time zone', () => {
     const takenAt = '2027-03-02T07:17:00.000Z';
     expect(parseDose({ amount: '100' }, { ...dose, takenAt }).data.takenAt).toBe(takenAt);
+  });
+
+  test('a blank unit is refused', () => {
+    expect(getErrorPaths(parseDose({ unit: ' ' }))).toEqual(['unit']);
+  });
+
+  test('a date more than two weeks after the occurrence is refused', () => {
+    const earlierDose = createDose('2027-02-14', '23:00');
+    expect(getErrorPaths(parseDose({ date: MONDAY }, earlierDose))).toEqual(['date']);
   });
 
   test('a future time is refused', () => {
