@@ -147,6 +147,19 @@ describe('symptoms', () => {
     expect(await screen.findByText(URGENT_MESSAGE)).toBeOnTheScreen();
   });
 
+  test('an urgent symptom stays on Today after midnight, for 24 hours', async () => {
+    jest.useFakeTimers({ now: new Date(2027, 2, 2, 0, 10) });
+    const records = [
+      createSymptomEdit(['vomiting'], { localDate: '2027-03-01', localTime: '23:50' }),
+    ];
+    await renderApp('/', { ...MSUD_FAMILY, records });
+    expect(await screen.findByText(/^Vomiting yesterday at/)).toBeOnTheScreen();
+
+    jest.setSystemTime(new Date(2027, 2, 2, 23, 51));
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+    expect(screen.queryByText(/^Vomiting yesterday at/)).toBeNull();
+  });
+
   test('Today shows another caregiver’s urgent symptom, with their name', async () => {
     const setup = await createSignedInPhone(MSUD_FAMILY);
     const caregiver = seedUser(setup.backend, 'dad@example.com', 'Dad');

@@ -34,7 +34,7 @@ export function TodayScreen(): ReactElement {
       <DateBar date={date} today={today} onChange={selectDate} />
       {isLoaded ? (
         <>
-          {date === today && <UrgentSymptomBanner date={date} />}
+          {date === today && <UrgentSymptomBanner />}
           <DayBanners day={day} isToday={date === today} />
           <TargetsCard day={day} date={date} />
           <QuickActions date={date} />

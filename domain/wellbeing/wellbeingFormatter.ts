@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { SYMPTOMS } from '@/constants/symptoms';
 import type { Disorder, SymptomEntry } from '@/types/records';
 
+import { containsPhrase } from './phrases';
 import { getNearestRating } from './ratings';
 import { findSymptom, listUrgentSymptoms } from './symptoms';
 
@@ -17,7 +18,7 @@ export interface WellbeingFormatter {
   formatSymptom(code: string): string;
   /** "Headache, Nausea", followed by the typed symptom. */
   formatSymptoms(entry: EntrySymptoms): string;
-  /** The names of the urgent symptoms, and the typed symptom if it contains such a name. */
+  /** The names of the urgent symptoms, and the typed symptom if it describes one. */
   listUrgentNames(entry: EntrySymptoms, disorder: Disorder): string[];
 }
 
@@ -33,8 +34,11 @@ export function createWellbeingFormatter(t: TFunction<'wellbeing'>): WellbeingFo
   ): string[] {
     const names = listUrgentSymptoms(symptoms, disorder).map(formatSymptom);
     if (otherSymptom === '') return names;
-    const isTypedSymptomUrgent = listUrgentSymptoms(SYMPTOMS, disorder).some((code) =>
-      otherSymptom.toLowerCase().includes(formatSymptom(code).toLowerCase()),
+    const phrasesByCode: Partial<Record<string, string>> = t('urgentPhrases', {
+      returnObjects: true,
+    });
+    const isTypedSymptomUrgent = ['anyDisorder', ...listUrgentSymptoms(SYMPTOMS, disorder)].some(
+      (code) => containsPhrase(otherSymptom, phrasesByCode[code] ?? ''),
     );
     return isTypedSymptomUrgent ? [...names, otherSymptom] : names;
   }

@@ -55,3 +55,35 @@ test.each([
   const { listUrgentNames } = await createFormatter();
   expect(listUrgentNames({ symptoms: [], otherSymptom }, disorder)).toEqual(expectedNames);
 });
+
+test.each(DISORDERS)('in %s, typing the name of any urgent chip prompts', async (disorder) => {
+  const { listUrgentNames, formatSymptom } = await createFormatter();
+  const names = listUrgentSymptoms(SYMPTOMS, disorder).map(formatSymptom);
+  expect(
+    names.flatMap((otherSymptom) => listUrgentNames({ symptoms: [], otherSymptom }, disorder)),
+  ).toEqual(names);
+});
+
+test.each([
+  ['threw up', 'MSUD', true],
+  ['Threw it all up again', 'OA', true],
+  ['keeps throwing up', 'UCD', true],
+  ['being sick', 'MSUD', true],
+  ['can’t keep anything down', 'UCD', true],
+  ["won't wake", 'UCD', true],
+  ['wont wake up', 'PKU', true],
+  ['very floppy', 'OA', true],
+  ['high temp', 'MSUD', true],
+  ['diarrhoea', 'MSUD', true],
+  ['had a fit', 'PKU', true],
+  ['pain in her chest', 'HCU', true],
+  ['left calf is swollen', 'HCU', true],
+  ['eyes look yellowish', 'TYR', true],
+  ['threw up', 'PKU', false],
+  ['temper tantrum', 'MSUD', false],
+  ['woke up early', 'UCD', false],
+  ['drinking more fluids', 'MSUD', false],
+])('typed "%s" in %s is urgent: %s', async (otherSymptom, disorder, isUrgent) => {
+  const { listUrgentNames } = await createFormatter();
+  expect(listUrgentNames({ symptoms: [], otherSymptom }, disorder).length > 0).toBe(isUrgent);
+});
