@@ -13,8 +13,8 @@ test('data from the health store reaches the server and shows in Trends', async 
   await page.getByRole('button', { name: 'Connect', exact: true }).click();
   await upload;
   await page.getByRole('button', { name: 'See it in Trends' }).click();
-  await expect(page.getByText(/h a night/).first()).toBeVisible();
+  await expect(page.getByRole('tab', { name: /^Sleep, .* h a night/ })).toBeVisible();
 
   const otherPhone = await openPhone(owner, { path: '/trends' });
-  await expect(otherPhone.getByText(/bpm on average/).first()).toBeVisible();
+  await expect(otherPhone.getByRole('tab', { name: /bpm on average/ })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { createLabResultEdit } from '@/dev/seed/labs';
 import { createTargetEdit, getDateDaysAgo, SAMPLE_TARGET_EDITS } from '@/dev/seed/sampleRecords';
-import { createMoodHistoryEdits } from '@/dev/seed/trends';
+import { createDeviceHistoryEdits, createMoodHistoryEdits } from '@/dev/seed/trends';
 
 import { findChart, stepChart } from '../support/charts';
 import { createIntakeEdit } from '../support/intakeEdits';
@@ -72,6 +72,17 @@ test('steps from two sources are not added together', async () => {
   stepChart(chart, 'decrement');
 
   expect(chart).toHaveAccessibilityValue({ text: /9,000 steps$/ });
+});
+
+test('a device tab shows its chart on the day that is already selected', async () => {
+  await renderApp('/trends', {
+    records: [createStepsEdit(90_000, 2, 'tracker'), ...createDeviceHistoryEdits(3)],
+  });
+  stepChart(await findChart('Sleep chart'), 'increment');
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Steps, 90,000 steps' }));
+
+  expect(await findChart('Steps chart')).toHaveAccessibilityValue({ text: /90,000 steps$/ });
 });
 
 test('a day selected on one chart is read on the others', async () => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chart } from '@/components/charts/Chart';
 import { ChartHeader } from '@/components/charts/ChartHeader';
-import { Card, Column, Figure, type IconName } from '@/components/ui';
+import { Card, Column, Figure } from '@/components/ui';
 import { type ChartSelection, selectDate } from '@/domain/charts/chartSelection';
 import type { ChartData } from '@/domain/charts/chartTypes';
 import { hasEnoughPoints } from '@/domain/trends/trends';
@@ -12,7 +12,7 @@ import type { LocalDate } from '@/types/dates';
 
 import { TrendPrompt, type TrendPromptProps } from './TrendPrompt';
 
-const CHART_HEIGHTS = { large: 176, regular: 124 };
+export const CHART_HEIGHTS = { large: 176, regular: 124 };
 
 /** The day that is selected on every chart at once. */
 export interface DaySelectionProps {
@@ -32,7 +32,6 @@ export interface Headline {
 
 interface TrendCardProps extends DaySelectionProps {
   title: string;
-  icon?: IconName;
   chart: ChartData;
   size?: keyof typeof CHART_HEIGHTS;
   /** The figure of the whole period; null without any data. */
@@ -66,7 +65,7 @@ export function TrendCard(props: TrendCardProps): ReactElement {
   return (
     <Card aria-label={title}>
       <Column gap="none">
-        <ChartHeader title={title} icon={props.icon} trailing={headline?.trailing} />
+        <ChartHeader title={title} trailing={headline?.trailing} />
         {headline && (
           <Figure
             variant="figure"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { hasEnoughPoints, type Trends } from '@/domain/trends/trends';
 
-import { DeviceTrendCards } from './DeviceTrendCards';
+import { DeviceTrendCard } from './DeviceTrendCard';
 import { IntakeTrendCard } from './IntakeTrendCard';
 import { LabTrendCard } from './LabTrendCard';
 import { MoodTrendCard } from './MoodTrendCard';
@@ -36,7 +36,7 @@ export function TrendCards({
       <MoodTrendCard trend={mood} {...selectionProps} />
       {otherIntakeCards}
       {labCards.slice(leadingLabCount)}
-      <DeviceTrendCards trends={devices} {...selectionProps} />
+      <DeviceTrendCard trends={devices} {...selectionProps} />
     </>
   );
 }

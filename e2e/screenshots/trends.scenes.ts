@@ -62,6 +62,10 @@ test('trends with history', async ({ createFamily, openPhone }) => {
   await page.getByRole('tab', { name: '90 days' }).click();
   await chart.click({ position: { x: 255, y: 90 } });
   await captureScreen(page, 'trends-90-days-selected');
+
+  await page.getByRole('tab', { name: /^Steps/ }).click();
+  await page.getByRole('slider', { name: 'Steps chart' }).click();
+  await captureScreen(page, 'trends-devices-selected', { height: 2100 });
 });
 
 test('trends in exchanges, with little data', async ({ createFamily, openPhone }) => {
