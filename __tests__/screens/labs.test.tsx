@@ -1,7 +1,7 @@
-import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 
 import { createLabResultEdit } from '@/dev/seed/labs';
-import { getDateDaysAgo } from '@/dev/seed/sampleRecords';
+import { createTargetEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 
 import { findChart, stepChart } from '../support/charts';
 import { createIntakeEdit } from '../support/intakeEdits';
@@ -29,6 +29,18 @@ function getFieldValues(...labels) {
 }
 
 describe('panel', () => {
+  test('a limit that changed in the days before a sample is called an average', async () => {
+    await renderApp(LABS_URL, {
+      records: [
+        createLabResultEdit(420, 1),
+        createTargetEdit('phe', 250, { effectiveFrom: getDateDaysAgo(2) }),
+        createIntakeEdit(2, { phe: 240 }),
+        createIntakeEdit(3, { phe: 280 }),
+      ],
+    });
+    expect(await screen.findByText(/^260 mg Phe a day · average limit 275 mg/)).toBeOnTheScreen();
+  });
+
   test('selecting an earlier sample shows the intake before that sample', async () => {
     await renderApp(LABS_URL, {
       records: [
@@ -68,7 +80,7 @@ describe('panel', () => {
 describe('form', () => {
   test('saves "<5" for an analyte of the user\'s own while offline', async () => {
     const app = await openForm();
-    app.phone.setOnline(false);
+    await act(async () => app.phone.setOnline(false));
     fillField('Test', 'CRP');
     fillField('Result', '<5');
     fillField('Unit', 'mg/l');

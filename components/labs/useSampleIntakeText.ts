@@ -12,6 +12,9 @@ export function useSampleIntakeText({ nutrient, points, summary }: SampleIntake)
   if (average === null) return t('intake.nothingLogged');
 
   const targetKind = points.flatMap((point) => point.target?.kind ?? []).at(-1);
+  const loggedLimits = points.flatMap(({ amount, target }) => (amount && target?.dailyLimit) ?? []);
+  // The mean of two limits is a number that the clinic never prescribed, so the text says so.
+  const targetStyle = new Set(loggedLimits).size > 1 ? 'averageTarget' : 'target';
   const nameStyle = isAminoAcid(nutrient) ? 'nutrientsShort' : 'nutrientsInSentence';
   return [
     t('intake.average', {
@@ -20,7 +23,7 @@ export function useSampleIntakeText({ nutrient, points, summary }: SampleIntake)
     }),
     targetKind &&
       averageTarget !== null &&
-      t(`intake.${targetKind}`, { amount: formatAmount(nutrient, averageTarget) }),
+      t(`intake.${targetStyle}.${targetKind}`, { amount: formatAmount(nutrient, averageTarget) }),
     loggedDayCount < dayCount && t('intake.loggedDays', { loggedDayCount, dayCount }),
     incompleteDayCount > 0 && t('intake.incompleteDays', { incompleteDayCount }),
   ]

@@ -8,7 +8,7 @@ function normalizeName(name: string): string {
 }
 
 // Urine is absent on purpose: a urine result must not join the blood series.
-const BLOOD_SPECIMEN_WORDS = /\b(blood spot|blood|plasma|serum|level)\b/g;
+const BLOOD_SPECIMEN_WORDS = /\b(dried|blood ?spot|dbs|blood|plasma|serum|levels?)\b/g;
 
 const CODES_BY_NAME = new Map(
   ANALYTE_CODES.flatMap((code) =>

@@ -11,11 +11,11 @@ interface UnitDefinition {
 }
 
 const UNITS: readonly UnitDefinition[] = [
-  { symbol: 'mmol/L', dimension: 'molar', scale: 1e3, otherSpellings: ['mm'] },
+  { symbol: 'mmol/L', dimension: 'molar', scale: 1e3 },
   { symbol: 'µmol/dL', dimension: 'molar', scale: 10 },
-  { symbol: 'µmol/L', dimension: 'molar', scale: 1, otherSpellings: ['um', 'nmol/ml'] },
-  { symbol: 'nmol/L', dimension: 'molar', scale: 1e-3, otherSpellings: ['nm'] },
-  { symbol: 'pmol/L', dimension: 'molar', scale: 1e-6, otherSpellings: ['pm'] },
+  { symbol: 'µmol/L', dimension: 'molar', scale: 1, otherSpellings: ['nmol/ml'] },
+  { symbol: 'nmol/L', dimension: 'molar', scale: 1e-3 },
+  { symbol: 'pmol/L', dimension: 'molar', scale: 1e-6 },
   { symbol: 'g/dL', dimension: 'mass', scale: 1e7 },
   { symbol: 'g/L', dimension: 'mass', scale: 1e6 },
   { symbol: 'mg/dL', dimension: 'mass', scale: 1e4, otherSpellings: ['mg%', 'mg/100ml'] },
@@ -28,9 +28,14 @@ const UNITS: readonly UnitDefinition[] = [
   { symbol: 'pg/mL', dimension: 'mass', scale: 1e-3 },
 ];
 
-/** Keyboards produce both the micro sign (U+00B5) and the Greek mu (U+03BC). */
+/**
+ * Keyboards produce both the micro sign (U+00B5) and the Greek mu (U+03BC). Only a capital M means
+ * molar: "mM" is mmol/L, and "mm" is a length.
+ */
 function normalizeSpelling(unit: string): string {
   return unit
+    .trim()
+    .replace(/^(.)M$/, '$1mol/L')
     .toLowerCase()
     .replace(/\sper\s/, '/')
     .replace(/\s/g, '')

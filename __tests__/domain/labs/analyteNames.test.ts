@@ -7,6 +7,8 @@ test.each([
   [' PHENYLALANINE ', 'phenylalanine'],
   ['Phenylalanine (plasma)', 'phenylalanine'],
   ['blood phe level', 'phenylalanine'],
+  ['Phe (dried blood spot)', 'phenylalanine'],
+  ['DBS phe levels', 'phenylalanine'],
   ['tHcy', 'homocysteine'],
   ['Homocysteine, total', 'homocysteine'],
   ['NH3', 'ammonia'],

@@ -19,6 +19,7 @@ test.each([
   ['nmol/mL', 'µmol/L'],
   [' umol / L ', 'µmol/L'],
   ['mM', 'mmol/L'],
+  ['mm', 'mm'],
   ['MMOL/L', 'mmol/L'],
   ['mg/dl', 'mg/dL'],
   ['mg%', 'mg/dL'],
