@@ -3,6 +3,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 
 import { pressControl, typeText } from '@/__tests__/support/controls';
 import { createSignedInPhone, launchApp, renderApp } from '@/__tests__/support/renderApp';
+import { seedCaregiver, seedRecords, seedUser } from '@/dev/backend/seeding';
 import { createDiagnosisEdit } from '@/dev/seed/diagnoses';
 import { SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
 
@@ -67,6 +68,15 @@ describe('adding a diagnosis', () => {
 });
 
 describe('a saved diagnosis', () => {
+  test('names the caregiver who added it', async () => {
+    const setup = await createSignedInPhone();
+    const dad = seedUser(setup.backend, 'dad@example.com', 'Dad');
+    seedCaregiver(setup.backend, setup.profileId, dad);
+    seedRecords(setup.backend, dad, setup.profileId, records);
+    await launchApp(setup, PANEL_ROUTE);
+    expect(await screen.findByText(/^J45.909.* · added by Dad$/)).toBeOnTheScreen();
+  });
+
   test('an edit changes the same record', async () => {
     const app = await renderApp(PANEL_ROUTE, { records });
     await pressControl('button', /^Edit Asthma/);

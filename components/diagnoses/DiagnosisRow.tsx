@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow, SwipeableRow } from '@/components/ui';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
+import { useMemberName } from '@/hooks/useProfiles';
 import type { SyncedRecord } from '@/types/records';
 
 import { openDiagnosisArticle, openDiagnosisForm } from './diagnosisRoutes';
@@ -18,9 +19,14 @@ export function DiagnosisRow({ diagnosis, hasDivider }: DiagnosisRowProps): Reac
   const { formatDate } = useFormat();
   const deleteDiagnosis = useDeleteWithUndo('diagnosis', t('deleted'));
   const { id, code, label, diagnosedOn } = diagnosis;
-  const details = diagnosedOn
-    ? t('list.datedCode', { code, date: formatDate(diagnosedOn, 'medium') })
-    : code;
+  const author = useMemberName()(diagnosis.enteredBy);
+  const details = [
+    code,
+    diagnosedOn && t('list.since', { date: formatDate(diagnosedOn, 'medium') }),
+    author && !author.isCurrentUser && t('list.addedBy', { name: author.name }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <SwipeableRow actionLabel={t('common:delete')} onAction={() => deleteDiagnosis(diagnosis)}>
