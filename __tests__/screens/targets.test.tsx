@@ -85,6 +85,15 @@ test('an exchange size is shown after it is saved', async () => {
   expect(await screen.findByText('1 exchange = 15 mg')).toBeOnTheScreen();
 });
 
+test('a limit is explained in the profile’s exchanges while it is typed', async () => {
+  await renderApp('/targets', {
+    records: [{ entity: 'exchange_unit', data: { nutrient: 'phe', milligrams: 50 } }],
+  });
+  await pressControl('button', PHE_CARD);
+  await typeText('Daily amount', '6');
+  expect(screen.getByText(/This is 0.12 × your 50 mg exchange/)).toBeOnTheScreen();
+});
+
 test('closing an edited sheet asks first', async () => {
   await renderApp('/targets');
   await pressControl('button', PHE_CARD);

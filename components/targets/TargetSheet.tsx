@@ -12,6 +12,7 @@ import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import type { TargetNutrient } from '@/types/records';
+import { parseNumber } from '@/utils/parseNumber';
 
 import { IncludesFormulaField, KindField } from './TargetOptionFields';
 import { useSaveTarget } from './useSaveTarget';
@@ -24,11 +25,12 @@ interface TargetSheetProps {
 
 export function TargetSheet({ nutrient, onClose }: TargetSheetProps): ReactElement {
   const { t } = useTranslation(['account', 'common']);
-  const { decimalSeparator, formatDate } = useFormat();
-  const { getName, getUnit } = useTargetFormat();
+  const { decimalSeparator, formatDate, formatNumber } = useFormat();
+  const { getName, getUnit, formatAmount } = useTargetFormat();
   const today = useToday();
   const patient = useActiveProfile();
   const targets = useRecords('target');
+  const exchangeUnit = useRecords('exchange_unit').find((unit) => unit.nutrient === nutrient);
   const saveTarget = useSaveTarget();
   const currentTarget = getTargetsInForce(targets, today).find(
     (target) => target.nutrient === nutrient,
@@ -43,8 +45,20 @@ export function TargetSheet({ nutrient, onClose }: TargetSheetProps): ReactEleme
       decimalSeparator,
     }),
   });
-  const effectiveFrom = useWatch({ control, name: 'effectiveFrom' });
+  const [amountText, effectiveFrom] = useWatch({ control, name: ['amount', 'effectiveFrom'] });
   const nextChange = findNextChange(targets, nutrient, effectiveFrom);
+
+  /** A family that counts in exchanges could type 6 for a limit of 300 mg. */
+  function getAmountHint(): string | undefined {
+    if (nutrient === 'formula_protein') return t('targets.formulaHint');
+    if (!exchangeUnit) return undefined;
+    const { milligrams } = exchangeUnit;
+    const amount = parseNumber(amountText, { decimalSeparator }) ?? 0;
+    return t('targets.exchangeHint', {
+      exchanges: formatNumber(amount / milligrams, 2),
+      size: formatAmount(nutrient, milligrams),
+    });
+  }
 
   async function saveAndClose(target: TargetData): Promise<void> {
     if (await saveTarget(target)) onClose();
@@ -69,7 +83,7 @@ export function TargetSheet({ nutrient, onClose }: TargetSheetProps): ReactEleme
         name="amount"
         label={t('targets.amount')}
         unit={getUnit(nutrient)}
-        hint={nutrient === 'formula_protein' ? t('targets.formulaHint') : undefined}
+        hint={getAmountHint()}
         variant="heading"
       />
       {nutrient !== 'formula_protein' && (
