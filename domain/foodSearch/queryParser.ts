@@ -19,7 +19,12 @@ const MINIMUM_COMPOUND_PART_LENGTH = 3;
 const SPLIT_WORD_QUALITY = 0.8;
 /** Words that USDA often leaves out: its apples are not "green", nor its pasta "white". */
 const OPTIONAL_MODIFIER =
-  /^(plain|regular|normal|natural|homemade|ripe|sea|white|red|green|yellow|baked|boiled|roasted|sliced|chopped|diced|grated|mashed)$/;
+  /^(plain|regular|normal|natural|homemade|ripe|sea|white|red|green|yellow|whole|big|medium|mini|kids|my|sliced|chopped|diced|grated|mashed|\d+)$/;
+/** USDA lists few methods for each food, and any cooked form is closer than the raw or dry one. */
+const COOKING_METHOD =
+  /^(baked|boiled|roast|roasted|grilled|fried|sauteed|poached|stewed|microwaved)$/;
+/** Low enough that the typed method outranks the most common other one. */
+const OTHER_METHOD_QUALITY = 0.2;
 /** A reading that leaves out a word ranks below good matches of every word. */
 const OMISSION_QUALITY = 0.5;
 /** A food that lacks one of these words may be unsafe in place of the one that was asked for. */
@@ -112,6 +117,10 @@ function listReadings(words: QueryWord[], lexicon: Lexicon): Reading[] {
     readings.push({ wordCount: 1, interpretation: createInterpretation(parts, quality) });
   }
   readings.push(...readSynonyms(words, lexicon));
+  if (COOKING_METHOD.test(word.text)) {
+    const interpretation = createInterpretation(['cooked'], OTHER_METHOD_QUALITY);
+    readings.push({ wordCount: 1, interpretation });
+  }
   if (nextWord && OPTIONAL_MODIFIER.test(word.text)) {
     readings.push({
       wordCount: 2,

@@ -5,6 +5,7 @@ const MAXIMUM_WORD_LENGTH = 30;
 /** An amount or a quality before the food, which USDA's names do not have. */
 const LEADING_FILLER =
   /^(?:(?:\d+ )*(?:half|one|two|g|oz|ml|tbsp|tsp|cups?|bowl|glass|slices?|pieces?|large|small|organic|some) )+/;
+const LEADING_FRACTION = /^[\d ]*\d\/\d+ (?=\S)/;
 const LOW_PROTEIN_PHRASE = /\blow ?pro(?:t|te|tei|tein|tien)?\b/;
 
 export interface QueryWords {
@@ -14,7 +15,9 @@ export interface QueryWords {
 }
 
 export function splitQuery(query: string): QueryWords {
-  const text = splitWords(query).join(' ').replace(LEADING_FILLER, '');
+  const text = splitWords(query.replace(LEADING_FRACTION, ''))
+    .join(' ')
+    .replace(LEADING_FILLER, '');
   const words = splitWords(text.replace(LOW_PROTEIN_PHRASE, ''))
     .slice(0, MAXIMUM_WORD_COUNT)
     .map((word) => word.slice(0, MAXIMUM_WORD_LENGTH));

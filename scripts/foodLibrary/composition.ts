@@ -17,8 +17,7 @@ export function completeComposition(
   estimators: Record<AminoAcid, RatioEstimator>,
 ): Composition {
   const containsAspartame = mayContainAspartame(food);
-  const hasTraceProtein =
-    food.protein === 0 && !('phe' in food.aminoAcids) && !isProteinFree(food.usdaName);
+  const hasTraceProtein = food.protein === 0 && !isProteinFree(food.usdaName);
   const protein = hasTraceProtein ? TRACE_PROTEIN_GRAMS : food.protein;
 
   const provenance = mapAminoAcids((aminoAcid): Provenance => {

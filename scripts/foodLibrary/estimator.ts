@@ -10,6 +10,9 @@ const MINIMUM_SAMPLE_COUNT = 2;
 const MINIMUM_TRAINING_PROTEIN = 0.1;
 const LEADING_WORD_COUNTS = [3, 2, 1, 0];
 const LIBRARY_KEY = '';
+const DAIRY_GROUP = '0100';
+/** Most of their protein is milk's, which has twice the phenylalanine and leucine of coffee's. */
+const MILK_COFFEE = /^Beverages, coffee.*(milk based|whitener|mocha)/;
 
 type FoodIdentity = Pick<SourceFood, 'group' | 'usdaName'>;
 
@@ -30,6 +33,7 @@ export function getQuantile(samples: readonly number[], fraction: number): numbe
 
 /** From the most specific (group and three leading words) to the whole library. */
 function getSimilarityKeys({ group, usdaName }: FoodIdentity): string[] {
+  if (MILK_COFFEE.test(usdaName)) return [DAIRY_GROUP, LIBRARY_KEY];
   const tokens = getNameTokens(usdaName);
   const keys = LEADING_WORD_COUNTS.map((count) => [group, ...tokens.slice(0, count)].join(' '));
   return [...new Set([...keys, LIBRARY_KEY])];

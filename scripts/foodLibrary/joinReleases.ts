@@ -1,5 +1,6 @@
 import { selectReportedAminoAcids } from './reportedAminoAcids';
 import { getNameTokens, type SourceFood } from './sourceFood';
+import { isProteinMissing } from './zeroProtein';
 
 /** Chicken in SR24 and goose in SR28. */
 const REASSIGNED_IDS = new Set(['05111']);
@@ -10,8 +11,6 @@ const EXCLUDED_IDS = new Set([
   // Protein fell to 0 between the releases, so one of them is wrong.
   '14309',
   '14315',
-  // Twenty Pepperidge Farm breads with 0.01 g of protein per 100 g. Bread has about 9 g.
-  ...Array.from({ length: 20 }, (_, index) => String(28377 + index)),
 ]);
 /** One retired food, a drink mix, has an NDB prefix that SR28 does not use. */
 const FALLBACK_GROUP = '1400';
@@ -48,7 +47,7 @@ export function joinReleases(sr28Foods: SourceFood[], sr24Foods: SourceFood[]): 
     if (!sr24Food) return food;
     return {
       ...food,
-      aminoAcids: selectReportedAminoAcids(sr24Food, food.protein),
+      aminoAcids: selectReportedAminoAcids({ ...sr24Food, group: food.group }, food.protein),
       servings: [...food.servings, ...sr24Food.servings],
     };
   });
@@ -57,13 +56,10 @@ export function joinReleases(sr28Foods: SourceFood[], sr24Foods: SourceFood[]): 
   const inferGroup = createGroupInference(sr28Foods);
   const retiredFoods = sr24Foods
     .filter(({ id }) => !currentIds.has(id))
-    .map((food) => ({
-      ...food,
-      group: inferGroup(food),
-      aminoAcids: selectReportedAminoAcids(food, food.protein),
-    }));
+    .map((food) => ({ ...food, group: inferGroup(food) }))
+    .map((food) => ({ ...food, aminoAcids: selectReportedAminoAcids(food, food.protein) }));
 
   return [...currentFoods, ...retiredFoods]
-    .filter(({ id }) => !EXCLUDED_IDS.has(id))
+    .filter((food) => !EXCLUDED_IDS.has(food.id) && !isProteinMissing(food))
     .map((food) => ({ ...food, usdaName: food.usdaName.replace(/\s+/g, ' ').trim() }));
 }

@@ -107,6 +107,32 @@ export const REWRITES: [RegExp, string][] = [
   [/^Sweeteners, tabletop/, 'Sweetener, tabletop'],
   [/^Melons?, (cantaloupe)/, '$1, melon'],
   [/^Babyfood, cereal, with/, 'Babyfood, cereal with'],
+  // "Raw" beans would read as fresh ones, which have a third of the protein or less.
+  [/\bmature seeds, raw$/, 'mature seeds, dry, uncooked'],
+  [/^(Mung bean|Soybean|Lentil|Pea)s,( mature seeds,)? sprouted/, '$1 sprouts'],
+  [/^Beans, (kidney|navy|pinto|mung),.* sprouted/, '$1 bean sprouts'],
+  [/^Peas, green, split/, 'Peas, split, green'],
+  // In these families a flavor, an ingredient or the maker would otherwise become the name.
+  [/^(ARCHWAY Home Style Cookies, [^,]+?)( Cookies?)?(?=,|$)/, '$1 Cookies'],
+  [/^SILK (.*), soymilk/, 'SILK $1 soymilk'],
+  [/^Cereals, MALT-O-MEAL, (original|chocolate)/i, 'MALT-O-MEAL, $1 hot wheat cereal'],
+  [/^(Cereals ready-to-eat), wheat, puffed/, '$1, puffed wheat'],
+  [/^(Cookies|Crackers), gluten-free, ([^,]+)/, '$1, $2, gluten-free'],
+  [/^SCHAR, Gluten-Free, (Wheat-Free, )?/i, 'SCHAR, Gluten-Free '],
+  [/^Babyfood, GERBER, (\w+ Foods), (\w+), (.*)/, 'Babyfood, GERBER, $2 with $3, $1'],
+  [/^Babyfood, dinner, (\w+), (\w+),? (and \w+)/, 'Babyfood, dinner, $1 with $2 $3'],
+  [/^Babyfood, (vegetables|dices),? (squash|corn|peas)/, 'Babyfood, $2, $1'],
+  [/^Fast foods, (biscuit|croissant|english muffin|bagel), with/i, 'Fast foods, $1 sandwich, with'],
+  [/^Fast foods, (grilled|crispy) chicken, (.*) sandwich/, 'Fast foods, $1 chicken sandwich, $2'],
+  [/^Fast foods, potato, mashed/, 'Fast foods, mashed potatoes'],
+  [/^Beverages, COCA-COLA, (?=POWERADE)/, 'Beverages, '],
+  [/^(Beverages, carbonated), reduced sugar, cola/, '$1, cola, reduced sugar'],
+  [/^Beverages, AMBER, hard cider/, 'Hard cider, amber, alcoholic'],
+  [/^Alcoholic beverage, rice \(sake\)/, 'Sake, alcoholic, rice'],
+  [/^Vegetable oil, palm kernel/, 'Oil, palm kernel'],
+  [/^Bread, chapati or roti/, 'Chapati, roti, bread'],
+  [/^Snacks, peas, roasted/, 'Snacks, roasted peas'],
+  [/^GARDENBURGER Original/, 'GARDENBURGER Original veggie burger'],
 ];
 
 /** Leading segments that classify a food without naming it, each with the note kept in its place. */

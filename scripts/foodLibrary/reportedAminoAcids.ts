@@ -3,15 +3,30 @@ import { AMINO_ACIDS } from '@/constants/nutrients';
 import type { ReportedAminoAcids, SourceFood } from './sourceFood';
 import { isSweetenerIncluded } from './sweeteners';
 
-/** No real protein has less; lower values are unit or transcription errors. */
-const MINIMUM_PHE_MG_PER_GRAM = 15;
+/** In mg per g of protein. Lower values are unit, transcription or laboratory errors. */
+const MINIMUM_RATIOS = { phe: 15, leu: 10, val: 10, met: 0, ile: 0, lys: 0 };
+/** Animal, grain and legume proteins vary less than those of produce and gelatin. */
+const MINIMUM_STAPLE_RATIOS = { ...MINIMUM_RATIOS, phe: 30, met: 5 };
+/** Dairy, meats, fish, cereals, legumes, baked goods, grains, meals and snacks. */
+const STAPLE_GROUPS = new Set(
+  '0100 0500 0700 0800 1000 1300 1500 1600 1700 1800 2000 2200 2500'.split(' '),
+);
+/** Per 100 g. Refined starches such as tapioca have less. */
+const MINIMUM_STAPLE_PROTEIN_GRAMS = 1;
 /** The six amino acids make up about a third of a protein. */
 const MAXIMUM_TOTAL_MG_PER_GRAM = 600;
 
-function isPlausible({ id, protein, aminoAcids }: SourceFood): boolean {
+function getMinimumRatios({ group, protein }: SourceFood): typeof MINIMUM_RATIOS {
+  const isStaple = STAPLE_GROUPS.has(group) && protein >= MINIMUM_STAPLE_PROTEIN_GRAMS;
+  return isStaple ? MINIMUM_STAPLE_RATIOS : MINIMUM_RATIOS;
+}
+
+/** An analysis with too little phenylalanine is usually too low in the other five as well. */
+function isPlausible(food: SourceFood): boolean {
+  const { id, protein, aminoAcids } = food;
   if (isSweetenerIncluded(id)) return true;
   const total = Object.values(aminoAcids).reduce((sum, milligrams) => sum + milligrams, 0);
-  const isPheTooLow = (aminoAcids.phe ?? Infinity) < MINIMUM_PHE_MG_PER_GRAM * protein;
+  const isPheTooLow = (aminoAcids.phe ?? Infinity) < getMinimumRatios(food).phe * protein;
   return !isPheTooLow && total <= MAXIMUM_TOTAL_MG_PER_GRAM * protein;
 }
 
@@ -20,14 +35,16 @@ export function selectReportedAminoAcids(
   sr24Food: SourceFood,
   protein: number,
 ): ReportedAminoAcids {
-  if (sr24Food.protein === 0 && protein === 0) return sr24Food.aminoAcids;
   if (sr24Food.protein === 0 || protein === 0 || !isPlausible(sr24Food)) return {};
 
+  const minimumRatios = getMinimumRatios(sr24Food);
   const scaledValues: ReportedAminoAcids = {};
   for (const aminoAcid of AMINO_ACIDS) {
     const milligrams = sr24Food.aminoAcids[aminoAcid];
     // In a food with protein, 0 stands for a missing value.
-    if (milligrams) scaledValues[aminoAcid] = (milligrams * protein) / sr24Food.protein;
+    if (milligrams && milligrams >= minimumRatios[aminoAcid] * sr24Food.protein) {
+      scaledValues[aminoAcid] = (milligrams * protein) / sr24Food.protein;
+    }
   }
   return scaledValues;
 }

@@ -12,6 +12,8 @@ const POINTS = {
   branded: -10,
   perDescriptionTerm: -0.7,
   unusualForm: -8,
+  /** The diet version of a drink should not be picked by mistake. */
+  aspartame: -18,
   /** Below every current food. */
   retired: -500,
 };
@@ -58,6 +60,7 @@ export function getPlainnessPoints(food: Food, isInDietarySurvey: boolean): numb
     (PRODUCE_GROUPS.has(group) && /\braw\b/.test(food.description) ? POINTS.rawProduce : 0) +
     (food.brand ? POINTS.branded : 0) +
     (UNUSUAL_FORM.test(food.usdaName ?? '') ? POINTS.unusualForm : 0) +
+    (food.containsAspartame ? POINTS.aspartame : 0) +
     (food.isRetired ? POINTS.retired : 0)
   );
 }

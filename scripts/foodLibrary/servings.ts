@@ -21,6 +21,23 @@ const FRACTIONS: Record<string, string> = {
 /** The portion screen offers plain weights itself, and nobody serves a purchasing yield. */
 const UNUSABLE_LABEL = /^[\d.]+ (oz|ounces?|lb|g|grams?)$|yield from 1 lb|yields$|recipe yield/i;
 const LONG_LABEL_LENGTH = 24;
+/** The least and the most that one measure of any food weighs. Ounces allow for bone and cooking loss. */
+const MEASURE_GRAMS: Record<string, [minimum: number, maximum: number]> = {
+  tsp: [0, 9],
+  tbsp: [0, 25],
+  'fl oz': [15, 42],
+  oz: [15, 33],
+};
+
+/** False when the weight contradicts the label's measure, as in "5 fl oz" of 30 g. */
+function matchesMeasure(label: string, grams: number): boolean {
+  const [, numerator, denominator = '1', measure = ''] =
+    /^([\d.]+)(?:\/(\d+))? (tsp|tbsp|fl oz|oz)\b/.exec(label) ?? [];
+  const range = MEASURE_GRAMS[measure];
+  if (!range) return true;
+  const measureGrams = (grams * Number(denominator)) / Number(numerator);
+  return measureGrams >= range[0] && measureGrams <= range[1];
+}
 
 function formatLabel(usdaLabel: string): string {
   const label = usdaLabel
@@ -29,6 +46,7 @@ function formatLabel(usdaLabel: string): string {
     .replace(/,? (without|excluding) refuse/, '')
     .replace(/^[\d.]+/, (quantity) => FRACTIONS[Number(quantity)] ?? String(Number(quantity)))
     .replace(/^1 serving,? (?=\d)/, '')
+    .replace(/\b([a-z]+),? \1\b/, '$1')
     .replace(/,? \(?1 serving\)?$/, '')
     .replace(/\btablespoons?\b/i, 'tbsp')
     .replace(/\bteaspoons?\b/i, 'tsp')
@@ -47,6 +65,7 @@ export function cleanServings(usdaServings: Serving[]): Serving[] {
     const isUsable =
       grams >= 0.1 &&
       grams <= MAXIMUM_SERVING_GRAMS &&
+      matchesMeasure(label, grams) &&
       /^[1-9].*[a-z]|^0\.\d.*[a-z]/i.test(label) &&
       ![trimmedLabel, label].some((text) => UNUSABLE_LABEL.test(text));
     const isRepeated = servings.some(

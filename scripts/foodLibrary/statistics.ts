@@ -1,6 +1,7 @@
 import { FOOD_GROUP_CODES } from '@/constants/foodGroups';
 import { mapAminoAcids } from '@/constants/nutrients';
 import type { AminoAcidRatios, Food } from '@/types/food';
+import { groupBy } from '@/utils/groupBy';
 
 import {
   fitEstimator,
@@ -33,9 +34,7 @@ export function createRatioTable(foods: SourceFood[]): object {
 }
 
 function countBy<Item>(items: Item[], getKey: (item: Item) => string): Record<string, number> {
-  const counts: Record<string, number> = {};
-  for (const key of items.map(getKey)) counts[key] = (counts[key] ?? 0) + 1;
-  return counts;
+  return Object.fromEntries([...groupBy(items, getKey)].map(([key, group]) => [key, group.length]));
 }
 
 /** The content of buildReport.json: counts, and the estimator's error beside two baselines. */

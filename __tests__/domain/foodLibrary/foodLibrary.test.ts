@@ -61,6 +61,15 @@ test('no bread passes for a low-protein food', () => {
   expect(listOffenders(isFalselyLow)).toEqual([]);
 });
 
+test.each([
+  ['whole-wheat bread', '18075'],
+  ['coffee with milk', '14179'],
+])('%s has at least 40 mg of phenylalanine per g of protein', (_, foodId) => {
+  const { phe, protein } = getLibraryFood(foodId).per100g;
+
+  expect(phe / protein).toBeGreaterThanOrEqual(40);
+});
+
 test('only Equal has both aspartame and a phenylalanine value', () => {
   const foodIds = foods
     .filter((food) => food.containsAspartame && food.per100g.phe !== null)

@@ -39,9 +39,25 @@ test.each([
   ['a compound typed as two words', 'water melon', 'Watermelon'],
   ['two words typed as one', 'peanutbutter', 'Peanut butter'],
   ['a leading amount', '1 cup rice', 'White rice'],
+  ['a leading fraction', '1/2 banana', 'Bananas'],
+  ['a leading count', '2 bananas', 'Bananas'],
+  ['a size', 'whole banana', 'Bananas'],
   ['a modifier that USDA leaves out', 'green apple', 'Apples'],
 ])('handles %s', (_, query, expectedName) => {
   expect(listNames(query)[0]).toBe(expectedName);
+});
+
+test.each([
+  ['boiled pasta', /^Pasta, cooked/],
+  ['roasted cauliflower', /^Cauliflower, cooked/],
+  ['fried onions', /^Onions, .*(cooked|sauteed)/],
+  ['poached egg', /poached/],
+])('"%s" leads with the typed method, or else another cooked form', (query, namePattern) => {
+  expect(searchFoods(query).foods[0].usdaName).toMatch(namePattern);
+});
+
+test('a diet drink does not lead a query that does not ask for one', () => {
+  expect(searchFoods('iced tea').foods[0].containsAspartame).toBe(false);
 });
 
 test('an unaccented query finds an accented custom food', () => {

@@ -22,6 +22,9 @@ test.each([
   'Beverages, water, tap, drinking',
   'Alcoholic beverage, distilled, rum, 80 proof',
   'Beverages, carbonated, ginger ale',
+  'Beverages, tea, herb, brewed, chamomile',
+  'Beverages, Gatorade, ready-to-drink',
+  'Fluid replacement, electrolyte solution',
 ])('0 g of protein is a true 0 in "%s"', (usdaName) => {
   expect(getComposition({ usdaName, protein: 0 })).toMatchObject({
     per100g: { protein: 0, phe: 0 },
@@ -44,6 +47,9 @@ test.each([
   ['Beverages, tea, instant, lemon, diet', '1400'],
   ['Beverages, POWERADE, Zero, Mixed Berry', '1400'],
   ['Chewing gum, sugarless', '1900'],
+  ['Chewing gum', '1900'],
+  ['Ice creams, regular, low carbohydrate, vanilla', '1900'],
+  ['Ginger root, pickled, with artificial sweetener', '1100'],
   ['Yogurt, fruit, lowfat, with low calorie sweetener', '0100'],
 ])('phenylalanine is unknown in "%s", whatever USDA reports', (usdaName, group) => {
   expect(getComposition({ usdaName, group, aminoAcids: { phe: 50 } })).toMatchObject({
@@ -60,4 +66,13 @@ test.each([
   ['Salad dressing, italian dressing, reduced calorie', '0400'],
 ])('"%s" carries no aspartame warning', (usdaName, group) => {
   expect(getComposition({ usdaName, group }).containsAspartame).toBe(false);
+});
+
+test.each([
+  [10, true],
+  [47, false],
+])('a fruit punch with %d kcal carries the aspartame warning: %s', (kcal, expected) => {
+  const punch = { usdaName: 'Beverages, Tropical Punch', group: '1400', kcal };
+
+  expect(getComposition(punch).containsAspartame).toBe(expected);
 });

@@ -22,6 +22,11 @@ test.each([
   ],
   ['SUNSHINE, CHEEZ-IT, Original Crackers', 'Cheez-It Original Crackers', 'Sunshine', 'Sunshine'],
   ['Candies, KIT KAT Wafer Bar', 'Kit Kat Wafer Bar', 'candy', 'Kit Kat'],
+  ['Beans, black, mature seeds, raw', 'Black beans', 'dry, uncooked', null],
+  ['Mung beans, mature seeds, sprouted, raw', 'Mung bean sprouts', 'raw', null],
+  ['Fast foods, biscuit, with egg', 'Biscuit sandwich', 'fast food, with egg', null],
+  ['SILK Coffee, soymilk', 'Coffee soymilk', 'Silk', 'Silk'],
+  ['Alcoholic beverage, rice (sake)', 'Sake', 'alcoholic, rice', null],
   ['Infant formula, with DHA and ARA', 'Infant formula', 'with DHA and ARA', null],
 ])('"%s" reads "%s"', (usdaName, name, description, brand) => {
   expect(createDisplayName(usdaName)).toMatchObject({ name, description, brand });
