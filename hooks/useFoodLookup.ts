@@ -2,7 +2,8 @@ import { useMemo } from 'react';
 
 import { convertCustomFood } from '@/domain/foodLibrary/customFood';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
-import { renewSnapshot, toPortion } from '@/domain/nutrition/portions';
+import { renewAmount } from '@/domain/nutrition/portionForm';
+import { renewSnapshot } from '@/domain/nutrition/portions';
 import type { Food } from '@/types/food';
 import type { Portion } from '@/types/records';
 
@@ -19,6 +20,7 @@ export interface FoodLookup {
 
 export function useFoodLookup(): FoodLookup {
   const customFoods = useRecords('custom_food');
+  const customServings = useRecords('custom_serving');
   const uncountedFoods = useRecords('uncounted_food');
 
   return useMemo(() => {
@@ -27,15 +29,17 @@ export function useFoodLookup(): FoodLookup {
     const lookup: FoodLookup = {
       getFood: (foodId) => customFoodsById.get(foodId) ?? getLibraryFood(foodId),
       isCounted: (foodId) => !uncountedFoodIds.has(foodId),
-      refreshPortion: (portion) => ({
-        ...toPortion(portion),
-        snapshot: renewSnapshot(
-          portion.snapshot,
-          lookup.getFood(portion.foodId),
-          lookup.isCounted(portion.foodId),
-        ),
-      }),
+      refreshPortion: (portion) => {
+        const { foodId, snapshot } = portion;
+        const food = lookup.getFood(foodId);
+        const ownServings = customServings.filter((serving) => serving.foodId === foodId);
+        return {
+          ...renewAmount(portion, [...ownServings, ...(food?.servings ?? [])]),
+          foodId,
+          snapshot: renewSnapshot(snapshot, food, lookup.isCounted(foodId)),
+        };
+      },
     };
     return lookup;
-  }, [customFoods, uncountedFoods]);
+  }, [customFoods, customServings, uncountedFoods]);
 }

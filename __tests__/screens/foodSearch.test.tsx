@@ -114,6 +114,12 @@ test('one tap logs a recent food’s last amount, and Undo removes it', async ()
   await waitFor(() => expect(listDinnerLogs(app)).toEqual([]));
 });
 
+test('a recent diet cola warns about aspartame beside its one-tap button', async () => {
+  await renderApp('/food/search?meal=lunch', { records: [createFoodLogEdit('14416', 330)] });
+
+  expect(await screen.findByText('Contains aspartame')).toBeOnTheScreen();
+});
+
 test('recent foods keep their order after one is logged', async () => {
   const records = [
     createFoodLogEdit(BANANA, 60, 'breakfast', yesterday),

@@ -8,6 +8,8 @@ import {
 } from '@/__tests__/support/nutritionFixtures';
 import { renderApp } from '@/__tests__/support/renderApp';
 import { createFoodLogEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
+import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
+import { applyTypedValues, createSnapshot } from '@/domain/nutrition/portions';
 
 /** 87 mg of phenylalanine per 100 g. */
 const POTATO = '11363';
@@ -141,6 +143,32 @@ test('aspartame warns, and an unknown value offers no "All that fits"', async ()
 
   expect(screen.getByText('Contains aspartame')).toBeOnTheScreen();
   expect(screen.queryByText(/All that fits/)).toBeNull();
+});
+
+describe('a value typed for an unknown amino acid', () => {
+  const logId = '5e2a7c91-4d3b-4a68-b0f5-8c1d9e6a3b72';
+  const cola = getLibraryFood(DIET_COLA);
+  const typedCola = { ...cola, ...applyTypedValues(createSnapshot(cola, true), { phe: 300 }) };
+
+  test('is offered for the next entry of that food', async () => {
+    await openPortion(DIET_COLA, [createFoodLogEdit(typedCola, 10)]);
+
+    expect(screen.getByText(/300 mg per 100 g, as you entered it/)).toBeOnTheScreen();
+  });
+
+  test('can be corrected in the saved entry', async () => {
+    const records = [{ ...createFoodLogEdit(typedCola, 100), id: logId }];
+    const app = await renderApp(`/food/portion?logId=${logId}`, { records });
+
+    await pressControl('Change');
+    fireEvent.changeText(await screen.findByLabelText('Phenylalanine per 100 g'), '30');
+    await pressControl('Use this value');
+    await screen.findByText('30 of 300 mg today');
+
+    expect(await savePortion(app, 'Save changes')).toMatchObject([
+      { snapshot: { per100g: { phe: 30 } } },
+    ]);
+  });
 });
 
 test('an edit rescales the snapshot and can move the entry', async () => {

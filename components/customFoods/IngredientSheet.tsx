@@ -38,7 +38,7 @@ export function IngredientSheet({
   const { form, localDate, eatenAmount: amount } = usePortionForm(ingredient, useMealSlotParams());
   const { targets } = useDayStatus(localDate);
   const unit = useWatch({ control: form.control, name: 'unit' });
-  const draft = useSnapshotDraft(ingredient.snapshot);
+  const draft = useSnapshotDraft(ingredient.snapshot, lookup.getFood(foodId));
   const { snapshot } = draft;
 
   function selectUnit(nextUnit: PortionUnit): void {

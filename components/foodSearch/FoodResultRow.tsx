@@ -6,6 +6,7 @@ import { FoodBadges } from '@/components/nutrition/FoodBadges';
 import { Badge, Column, ListRow, Row, Text } from '@/components/ui';
 import { getAllowance } from '@/domain/nutrition/allowance';
 import { getContribution } from '@/domain/nutrition/contribution';
+import { needsAspartameWarning } from '@/domain/nutrition/dayStatus';
 import { createSnapshot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
@@ -34,14 +35,12 @@ export function FoodResultRow({
   const { t } = useTranslation(['search', 'nutrition']);
   const { formatAllowance, formatAmount } = useNutrientFormat();
   const today = useToday();
-  const { primaryNutrient, statuses } = useDayStatus(date ?? today);
+  const { primaryNutrient, statuses, targets } = useDayStatus(date ?? today);
   const isCounted = useFoodLookup().isCounted(food.id);
 
   const amount = getContribution(food, 100, primaryNutrient);
   const allowance =
     date && formatAllowance(getAllowance(food, statuses, isCounted), date === today);
-  const isPheLimited =
-    primaryNutrient === 'phe' || statuses.some(({ target }) => target.nutrient === 'phe');
   const source = showsSource && food.source === 'custom' ? t('results.myFood') : '';
   const description = [food.description, source].filter(Boolean).join(' · ');
   const secondaryAmount =
@@ -67,7 +66,7 @@ export function FoodResultRow({
             </Text>
           ) : null}
           <FoodBadges snapshot={createSnapshot(food, isCounted)} isEstimated={amount.isEstimated} />
-          {food.containsAspartame && isPheLimited && (
+          {needsAspartameWarning(food, targets) && (
             <Badge tone="danger" label={t('nutrition:labels.aspartame')} />
           )}
           {food.isRetired && <Badge label={t('results.retired')} />}

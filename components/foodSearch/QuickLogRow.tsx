@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AmountText } from '@/components/nutrition/AmountText';
 import { FoodBadges } from '@/components/nutrition/FoodBadges';
-import { IconButton, ListRow, Row, Text } from '@/components/ui';
+import { Badge, IconButton, ListRow, Row, Text } from '@/components/ui';
 import { getCountedTotal } from '@/domain/nutrition/contribution';
-import type { DayStatus } from '@/domain/nutrition/dayStatus';
+import { type DayStatus, needsAspartameWarning } from '@/domain/nutrition/dayStatus';
 import { getPrimaryAmount } from '@/domain/nutrition/portionPreview';
 import type { Portion } from '@/types/records';
 
@@ -30,6 +31,8 @@ export function QuickLogRow({
   onPress,
   hasDivider = true,
 }: QuickLogRowProps): ReactElement {
+  const { t } = useTranslation('nutrition');
+  const targets = day.statuses.map(({ target }) => target);
   const onlyPortion = portions.length === 1 ? portions[0] : undefined;
   const amount = onlyPortion
     ? getPrimaryAmount(onlyPortion, day)
@@ -45,6 +48,9 @@ export function QuickLogRow({
           </Text>
           {onlyPortion && (
             <FoodBadges snapshot={onlyPortion.snapshot} isEstimated={amount.isEstimated} />
+          )}
+          {portions.some(({ snapshot }) => needsAspartameWarning(snapshot, targets)) && (
+            <Badge tone="danger" label={t('labels.aspartame')} />
           )}
         </Row>
       }

@@ -6,11 +6,10 @@ import { Divider, EmptyState, SectionHeader } from '@/components/ui';
 import { matchesQuery, sortByName } from '@/domain/foodSearch/nameLists';
 import type { MealSlot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useRecords } from '@/hooks/useRecords';
-import { useRecordWriter } from '@/hooks/useRecordWriter';
-import { useToast } from '@/hooks/useToast';
 import type { SyncedRecord } from '@/types/records';
 
 import { QuickLogRow } from './QuickLogRow';
@@ -35,8 +34,6 @@ export function SavedMealList({ query, slot, onSearchFoods }: SavedMealListProps
   const day = useDayStatus(slot.localDate);
   const { refreshPortion } = useFoodLookup();
   const { logPortions } = useFoodLogger();
-  const { deleteRecord, restoreRecord } = useRecordWriter();
-  const toast = useToast();
   const [openMealId, setOpenMealId] = useState<string | null>(null);
 
   const savedMeals = useMemo(
@@ -48,6 +45,8 @@ export function SavedMealList({ query, slot, onSearchFoods }: SavedMealListProps
   );
   const openMeal = savedMeals.find(({ id }) => id === openMealId);
   const hasRows = savedMeals.length > 0;
+  const deletedMessage = t('meals.deleted', { name: openMeal?.name ?? '' });
+  const deleteWithUndo = useDeleteWithUndo('saved_meal', deletedMessage);
 
   function showMeal({ id }: SavedMeal): void {
     Keyboard.dismiss();
@@ -59,11 +58,7 @@ export function SavedMealList({ query, slot, onSearchFoods }: SavedMealListProps
   }
 
   async function deleteMeal(meal: SavedMeal): Promise<void> {
-    if ((await deleteRecord('saved_meal', meal.id)) === null) return;
-    setOpenMealId(null);
-    toast.showSuccess(t('meals.deleted', { name: meal.name }), {
-      onUndo: () => restoreRecord('saved_meal', meal),
-    });
+    if (await deleteWithUndo(meal)) setOpenMealId(null);
   }
 
   return (

@@ -46,7 +46,7 @@ export function PortionEditor({ portion, slot, food, log }: PortionEditorProps):
   const [, selectDate] = useSelectedDate();
   const logger = useFoodLogger();
   const { form, meal, localDate, eatenAmount } = usePortionForm(portion, slot);
-  const draft = useSnapshotDraft(portion.snapshot);
+  const draft = useSnapshotDraft(portion.snapshot, food);
   const day = useDayStatus(localDate, log?.id);
   const [isSaved, setIsSaved] = useState(false);
   const { isDirty, isSubmitting } = form.formState;

@@ -18,15 +18,18 @@ import { PortionEditor } from './PortionEditor';
 
 export function PortionScreen(): ReactElement {
   const { t } = useTranslation('food');
-  const { foodId, logId } = useLocalSearchParams<{ foodId?: string; logId?: string }>();
+  const { foodId = '', logId } = useLocalSearchParams<{ foodId?: string; logId?: string }>();
   const { weightUnit } = usePreferences();
   const slot = useMealSlotParams();
   const lookup = useFoodLookup();
   const history = useFoodHistory();
   const log = useRecord('food_log', logId);
-  const food = lookup.getFood(log?.foodId ?? foodId ?? '');
+  const food = lookup.getFood(log?.foodId ?? foodId);
 
   if (log) return <PortionEditor key={log.id} portion={log} slot={log} food={food} log={log} />;
+
+  const lastPortion = getLastPortions(history).get(foodId);
+  const renewedPortion = lastPortion && lookup.refreshPortion(lastPortion);
 
   if (food) {
     return (
@@ -36,18 +39,16 @@ export function PortionScreen(): ReactElement {
         portion={{
           ...getInitialAmount(food, weightUnit === 'oz'),
           foodId: food.id,
-          snapshot: createSnapshot(food, lookup.isCounted(food.id)),
+          // The last entry carries the values that were typed for unknown amino acids.
+          snapshot: renewedPortion?.snapshot ?? createSnapshot(food, lookup.isCounted(food.id)),
         }}
         slot={slot}
       />
     );
   }
 
-  const lastRecipePortion =
-    foodId && isRecipeFoodId(foodId) && getLastPortions(history).get(foodId);
-  if (lastRecipePortion) {
-    const portion = lookup.refreshPortion(lastRecipePortion);
-    return <PortionEditor key={foodId} food={undefined} portion={portion} slot={slot} />;
+  if (renewedPortion && isRecipeFoodId(foodId)) {
+    return <PortionEditor key={foodId} food={undefined} portion={renewedPortion} slot={slot} />;
   }
 
   return (

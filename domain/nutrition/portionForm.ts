@@ -31,6 +31,10 @@ export function isSameUnit(left: PortionUnit, right: PortionUnit): boolean {
   return left?.label === right?.label && left?.grams === right?.grams;
 }
 
+function isPortionWeight(grams: number): boolean {
+  return grams >= MIN_PORTION_GRAMS && grams <= MAX_PORTION_GRAMS;
+}
+
 export function createGramsSchema(decimalSeparator: DecimalSeparator): z.ZodType<number, string> {
   return createNumberSchema({
     decimalSeparator,
@@ -46,6 +50,23 @@ export function toPortionAmount(quantity: number, unit: PortionUnit): PortionAmo
     grams: roundDecimal(quantity * unit.grams, 2),
     serving: { label: unit.label, grams: unit.grams, quantity },
   };
+}
+
+/**
+ * The same quantity of a serving at its present weight, so that "Whole batch" is still the whole
+ * batch after its recipe changed. `servings` are all that the food has now.
+ */
+export function renewAmount(
+  { grams, serving }: PortionAmount,
+  servings: readonly Serving[],
+): PortionAmount {
+  const sameLabelServings = servings.filter(({ label }) => label === serving?.label);
+  const [unit] = sameLabelServings;
+  if (!serving || !unit || sameLabelServings.some((other) => isSameUnit(other, serving))) {
+    return { grams, serving };
+  }
+  const amount = toPortionAmount(serving.quantity, unit);
+  return isPortionWeight(amount.grams) ? amount : { grams, serving };
 }
 
 /** Always a weight, so that a number typed straight away is never read as servings. */
@@ -67,8 +88,7 @@ export function stepQuantity(quantity: number, unit: PortionUnit, direction: 1 |
   const step = unit === null ? GRAM_STEP : SERVING_STEP;
   const stepCount = direction === 1 ? Math.floor(quantity / step) : Math.ceil(quantity / step);
   const nextQuantity = (stepCount + direction) * step;
-  const { grams } = toPortionAmount(nextQuantity, unit);
-  return grams >= MIN_PORTION_GRAMS && grams <= MAX_PORTION_GRAMS ? nextQuantity : quantity;
+  return isPortionWeight(toPortionAmount(nextQuantity, unit).grams) ? nextQuantity : quantity;
 }
 
 export interface PortionFormInput {
@@ -98,7 +118,7 @@ export function createPortionFormSchema(
       const eaten = leftoverGrams
         ? toPortionAmount(subtractExactly(served.grams, leftoverGrams), null)
         : served;
-      if (served.grams < MIN_PORTION_GRAMS || served.grams > MAX_PORTION_GRAMS) {
+      if (!isPortionWeight(served.grams)) {
         context.addIssue({ code: 'custom', path: ['quantity'], message: GRAMS_RANGE_MESSAGE });
       } else if (eaten.grams < MIN_PORTION_GRAMS) {
         const message = 'food:leftovers.tooLarge';

@@ -1,4 +1,4 @@
-import { AMINO_ACIDS } from '@/constants/nutrients';
+import { AMINO_ACIDS, mapAminoAcids } from '@/constants/nutrients';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { Instant, LocalDate, LocalTime } from '@/types/dates';
 import type {
@@ -49,17 +49,33 @@ export function createFoodLog(
   return { ...toPortion(portion), meal, localDate, loggedAt };
 }
 
-/** Replaces an unknown value with one that the user typed. */
-export function setSnapshotValue(
-  snapshot: FoodSnapshot,
-  aminoAcid: AminoAcid,
-  milligramsPer100g: number,
-): FoodSnapshot {
+/** Milligrams per 100 g, typed for amino acids that a food lacks. */
+export type TypedValues = Partial<Record<AminoAcid, number>>;
+
+export function applyTypedValues(snapshot: FoodSnapshot, typedValues: TypedValues): FoodSnapshot {
   return {
     ...snapshot,
-    per100g: { ...snapshot.per100g, [aminoAcid]: milligramsPer100g },
-    provenance: { ...snapshot.provenance, [aminoAcid]: 'reported' },
+    per100g: { ...snapshot.per100g, ...typedValues },
+    provenance: {
+      ...snapshot.provenance,
+      ...mapAminoAcids((key) => (key in typedValues ? 'reported' : snapshot.provenance[key])),
+    },
   };
+}
+
+/**
+ * The values that `snapshot` has and `food` lacks. There are none once `food` has been corrected:
+ * a cola's 0 mg from before it was marked as containing aspartame is not a typed value.
+ */
+export function getTypedValues(snapshot: Composition, food: Composition): TypedValues {
+  const isCorrected =
+    snapshot.containsAspartame !== food.containsAspartame ||
+    snapshot.isFormula !== food.isFormula ||
+    snapshot.per100g.protein !== food.per100g.protein;
+  const typedAminoAcids = AMINO_ACIDS.filter(
+    (key) => !isCorrected && food.per100g[key] === null && snapshot.provenance[key] === 'reported',
+  );
+  return Object.fromEntries(typedAminoAcids.map((key) => [key, snapshot.per100g[key]]));
 }
 
 const MEAL_HOURS: readonly { meal: Meal; from: LocalTime; until: LocalTime }[] = [
@@ -78,14 +94,6 @@ export function renewSnapshot(
   currentFood: NamedComposition | undefined,
   isCounted: boolean,
 ): FoodSnapshot {
-  return AMINO_ACIDS.reduce(
-    (snapshot, aminoAcid) => {
-      const typedValue =
-        previous.provenance[aminoAcid] === 'reported' ? previous.per100g[aminoAcid] : null;
-      return snapshot.per100g[aminoAcid] === null && typedValue !== null
-        ? setSnapshotValue(snapshot, aminoAcid, typedValue)
-        : snapshot;
-    },
-    createSnapshot(currentFood ?? previous, isCounted),
-  );
+  const food = currentFood ?? previous;
+  return applyTypedValues(createSnapshot(food, isCounted), getTypedValues(previous, food));
 }

@@ -7,10 +7,10 @@ import {
   getUncountedTotal,
 } from '@/domain/nutrition/contribution';
 import {
+  applyTypedValues,
   createSnapshot,
   getDefaultMeal,
   renewSnapshot,
-  setSnapshotValue,
 } from '@/domain/nutrition/portions';
 
 const LIMIT = { kind: 'limit', includesFormula: false };
@@ -138,7 +138,7 @@ test('after a food is edited, an earlier entry rescales from its snapshot', () =
 });
 
 test('a typed value replaces an unknown one', () => {
-  const snapshot = setSnapshotValue(createSnapshot(createFood({ phe: null }), true), 'phe', 30);
+  const snapshot = applyTypedValues(createSnapshot(createFood({ phe: null }), true), { phe: 30 });
   expect([snapshot.per100g.phe, snapshot.provenance.phe]).toEqual([30, 'reported']);
 });
 
@@ -157,6 +157,12 @@ test.each([
   ['takes the current value', createFood({ phe: 90 }), 90],
   ['keeps a typed value that the food still lacks', createFood({ phe: null }), 30],
   ['keeps the values of a deleted food', undefined, 30],
+  [
+    'drops a value from before aspartame was marked',
+    createFood({ phe: null }, { containsAspartame: true }),
+    null,
+  ],
+  ['drops a value from before the protein changed', createFood({ phe: null, protein: 2 }), null],
 ])('a renewed snapshot %s', (_, currentFood, expected) => {
   const previous = createSnapshot(createFood({ phe: 30 }), true);
   expect(renewSnapshot(previous, currentFood, true).per100g.phe).toBe(expected);

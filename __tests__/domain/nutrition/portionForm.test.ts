@@ -2,6 +2,7 @@ import {
   convertQuantity,
   createPortionFormSchema,
   OUNCE,
+  renewAmount,
   stepQuantity,
 } from '@/domain/nutrition/portionForm';
 
@@ -54,4 +55,22 @@ test.each([
   [100, CUP, 1],
 ])('%d g in the unit %j starts at %d', (grams, unit, expected) => {
   expect(convertQuantity(grams, unit)).toBe(expected);
+});
+
+describe('half of a 600 g batch, logged again,', () => {
+  const batch = { label: 'Whole batch', grams: 600 };
+  const amount = { grams: 300, serving: { ...batch, quantity: 0.5 } };
+
+  test.each([
+    ['follows the batch’s new weight', [{ ...batch, grams: 700 }], 350],
+    ['keeps its weight when the serving is gone', [{ label: '1 cup', grams: 240 }], 300],
+    [
+      'keeps its weight beside another serving of that name',
+      [{ ...batch, grams: 700 }, batch],
+      300,
+    ],
+    ['keeps its weight when the new one is out of range', [{ ...batch, grams: 0.1 }], 300],
+  ])('%s', (_, servings, expectedGrams) => {
+    expect(renewAmount(amount, servings).grams).toBe(expectedGrams);
+  });
 });
