@@ -64,9 +64,9 @@ module.exports = defineConfig([
     },
   },
   {
-    // Playwright names its fixture callback `use`, which is not the React hook.
+    // Playwright's fixtures call a `use` that is not React's, and must destructure their argument.
     files: ['e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
   {
     files: ['**/*.js'],
