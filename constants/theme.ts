@@ -143,5 +143,10 @@ export const SHADOWS = {
 
 export const MIN_TOUCH_SIZE = 44;
 
+export const MAX_FONT_SCALE = 2;
+
+/** Text above `heading` size grows less, as it does in the system's own text styles. */
+export const HEADLINE_MAX_FONT_SCALE = 1.5;
+
 /** Caps the text scale of controls whose width is fixed, such as tab labels. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

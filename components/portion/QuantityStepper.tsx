@@ -6,6 +6,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   Column,
   FieldError,
+  getNumberKeyboardType,
   IconButton,
   Input,
   Row,
@@ -80,8 +81,7 @@ export function QuantityStepper({ form, autoFocus, foodId }: QuantityStepperProp
             autoFocus={autoFocus}
             selectTextOnFocus
             autoCorrect={false}
-            // The decimal pad has no slash or space for "1 1/2".
-            keyboardType={isServing ? 'numbers-and-punctuation' : 'decimal-pad'}
+            keyboardType={getNumberKeyboardType(isServing)}
             returnKeyType="done"
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={[styles.input, { width: Math.max(MIN_TOUCH_SIZE, textWidth) }]}

@@ -2,7 +2,7 @@ import { router, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOverlayStore } from '@/components/ui/overlayStore';
+import { useHasOverlay } from '@/components/ui/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { getLastFiring } from '@/domain/reminders/reminderTriggers';
 import { useProfileActions } from '@/hooks/useProfileActions';
@@ -22,7 +22,7 @@ export function useReminderTaps(): void {
   const profiles = useProfiles();
   const toast = useToast();
   const isOnTab = useSegments()[0] === '(tabs)';
-  const hasOverlay = useOverlayStore((state) => state.overlayCount > 0);
+  const hasOverlay = useHasOverlay();
   const pendingTap = useRef<ReminderPayload | null>(null);
 
   /** Returns false when the pending tap has to wait. */

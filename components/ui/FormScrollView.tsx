@@ -1,7 +1,20 @@
 import { createContext, type ReactElement, type ReactNode, useCallback, useRef } from 'react';
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+
+import { useKeyboardHeight } from './useKeyboardHeight';
+
+/** Room for a field's label above its input and for its error below. */
+const FIELD_MARGIN = SPACING.xl;
 
 /** Scrolls a descendant of the nearest `FormScrollView` to the top. Null outside one. */
 export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
@@ -21,18 +34,36 @@ export function FormScrollView({
 }: FormScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const scrollOffset = useRef(0);
+  const isKeyboardOpen = useKeyboardHeight() > 0;
 
   const scrollToView = useCallback((view: View) => {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_left, top) =>
-      scrollRef.current?.scrollTo({ y: Math.max(0, top - SPACING.xl) }),
+      scrollRef.current?.scrollTo({ y: Math.max(0, top - FIELD_MARGIN) }),
     );
   }, []);
+
+  /** The keyboard shortens the viewport after the input has taken the focus. */
+  function revealFocusedInput({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!isKeyboardOpen || !contentRef.current) return;
+    // The callback does not run for an input outside the content, such as one in the footer.
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      contentRef.current,
+      (_left, top, _width, height) => {
+        const y = Math.min(top, top + height + FIELD_MARGIN - layout.height);
+        if (y > scrollOffset.current) scrollRef.current?.scrollTo({ y });
+      },
+    );
+  }
 
   return (
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
+      onLayout={revealFocusedInput}
+      onScroll={(event) => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
+      scrollEventThrottle={16}
       contentContainerStyle={[styles.filled, { paddingBottom: bottomInset }]}
     >
       <View ref={contentRef} collapsable={false} style={[styles.filled, contentStyle]}>

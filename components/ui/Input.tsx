@@ -1,7 +1,13 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  type KeyboardTypeOptions,
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from 'react-native';
 
-import { MIN_TOUCH_SIZE, TYPOGRAPHY } from '@/constants/theme';
+import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, TYPOGRAPHY } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
 import type { TextVariant } from './Text';
@@ -11,6 +17,14 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+/**
+ * The decimal pad has no slash or space for "1 1/2". Only iOS has a number keyboard with both:
+ * for that type Android opens the letter keyboard.
+ */
+export function getNumberKeyboardType(allowsFraction: boolean): KeyboardTypeOptions {
+  return allowsFraction && Platform.OS !== 'android' ? 'numbers-and-punctuation' : 'decimal-pad';
+}
+
 /** A themed text input without a frame. */
 export function Input({ variant = 'body', style, ...inputProps }: InputProps): ReactElement {
   const { colors, isDark } = useTheme();
@@ -18,9 +32,12 @@ export function Input({ variant = 'body', style, ...inputProps }: InputProps): R
   const { fontFamily, fontSize } = TYPOGRAPHY[variant];
   return (
     <TextInput
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent.fill}
+      selectionHandleColor={colors.accent.fill}
+      // iOS colors the caret with it; Android would paint an opaque highlight.
+      selectionColor={Platform.select({ ios: colors.accent.fill })}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       {...inputProps}
       style={[styles.input, { fontFamily, fontSize, color: colors.text }, style]}

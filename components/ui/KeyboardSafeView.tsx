@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, type ViewProps } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View, type ViewProps } from 'react-native';
 
-/** A full-height view that ends at the keyboard. Its content adds the bottom inset itself. */
+import { useKeyboardHeight } from './useKeyboardHeight';
+
+/**
+ * A full-height view that ends at the keyboard, which resizes neither an iOS window nor an
+ * edge-to-edge Android one. Its content adds the bottom inset itself. `KeyboardAvoidingView`
+ * would miss a keyboard that opened before it mounted.
+ */
 export function KeyboardSafeView({ style, ...viewProps }: ViewProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  return (
-    <KeyboardAvoidingView
-      {...viewProps}
-      // An edge-to-edge Android window is not resized by the keyboard, so both platforms pad.
-      behavior="padding"
-      // The keyboard covers the bottom inset.
-      keyboardVerticalOffset={-insets.bottom}
-      style={[{ flex: 1 }, style]}
-    />
-  );
+  const paddingBottom = useKeyboardHeight();
+  return <View {...viewProps} style={[{ flex: 1, paddingBottom }, style]} />;
 }

@@ -57,7 +57,7 @@ function ToastCard(props: MessageComponentProps): ReactElement {
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const clearance = useOverlayStore((state) =>
-    state.overlayCount > 0 ? SHEET_FOOTER_HEIGHT : state.toastClearance,
+    state.overlayIds.length > 0 ? SHEET_FOOTER_HEIGHT : state.toastClearance,
   );
 
   return (

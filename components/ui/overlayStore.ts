@@ -3,18 +3,25 @@ import { useCallback } from 'react';
 import { create } from 'zustand';
 
 interface OverlayState {
-  /** The number of open sheets, dialogs and menus. */
-  overlayCount: number;
+  /** The open sheets, dialogs and menus, topmost last. */
+  overlayIds: readonly string[];
   /** The height of the focused screen's bottom controls, above the safe area. */
   toastClearance: number;
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({ overlayCount: 0, toastClearance: 0 }));
+export const useOverlayStore = create<OverlayState>(() => ({ overlayIds: [], toastClearance: 0 }));
 
 /** Counts an overlay as open until the returned function is called. */
-export function registerOverlay(): () => void {
-  useOverlayStore.setState((state) => ({ overlayCount: state.overlayCount + 1 }));
-  return () => useOverlayStore.setState((state) => ({ overlayCount: state.overlayCount - 1 }));
+export function registerOverlay(id: string): () => void {
+  useOverlayStore.setState(({ overlayIds }) => ({ overlayIds: [...overlayIds, id] }));
+  return () =>
+    useOverlayStore.setState(({ overlayIds }) => ({
+      overlayIds: overlayIds.filter((other) => other !== id),
+    }));
+}
+
+export function useHasOverlay(): boolean {
+  return useOverlayStore((state) => state.overlayIds.length > 0);
 }
 
 /** Keeps toasts `height` points above the safe area while the calling screen is focused. */

@@ -3,6 +3,7 @@ import {
   type ReactNode,
   type Ref,
   use,
+  useEffect,
   useImperativeHandle,
   useRef,
 } from 'react';
@@ -14,7 +15,7 @@ import {
   type UseControllerReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
@@ -67,9 +68,14 @@ export function useFormField<Values extends FieldValues, Output>({
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
-    <Row role="alert" aria-live="polite" accessible gap="xs" align="flex-start">
+    <Row role="alert" accessible gap="xs" align="flex-start">
       <Icon name="alert-circle" size={16} color="danger" />
       <Text variant="caption" weight="semibold" color="danger" style={styles.message}>
         {message}

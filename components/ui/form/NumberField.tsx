@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { isAmbiguousNumber, parseNumber } from '@/utils/parseNumber';
 
+import { getNumberKeyboardType } from '../Input';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** States how `text` was parsed when it has two readings, as `1,200` has, or is a fraction. */
@@ -31,8 +32,7 @@ export function NumberField<Values extends FieldValues, Output>({
 
   return (
     <TextField
-      // The decimal pad has no slash or space.
-      keyboardType={allowsFraction ? 'numbers-and-punctuation' : 'decimal-pad'}
+      keyboardType={getNumberKeyboardType(allowsFraction)}
       autoCorrect={false}
       returnKeyType="done"
       {...fieldProps}
