@@ -1,22 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName, Row, Text } from '@/components/ui';
-import { COMPACT_MAX_FONT_SCALE, SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { Row, Text } from '@/components/ui';
+import { SPACING, TYPOGRAPHY } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 interface ChartHeaderProps {
   title: string;
-  icon?: IconName;
   /** A string is shown as a muted caption. */
   trailing?: ReactNode;
 }
 
 /** Reserves two lines, so a changing `trailing` does not move the chart under a dragging finger. */
-export function ChartHeader({ title, icon, trailing }: ChartHeaderProps): ReactElement {
-  const hasLargeText = useWindowDimensions().fontScale > COMPACT_MAX_FONT_SCALE;
+export function ChartHeader({ title, trailing }: ChartHeaderProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Row canWrap={hasLargeText} style={styles.header}>
-      {icon && <Icon name={icon} size={18} color="accent" />}
       <Text role="heading" variant="overline" style={styles.title}>
         {title}
       </Text>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column, IconButton, Row, Text } from '@/components/ui';
+import { MaxFontScaleContext } from '@/components/ui/Text';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 
@@ -43,12 +44,7 @@ export function SubScreen({
           onPress={onBack}
         />
         <Column gap="none" isFlexible style={styles.titles}>
-          <Text
-            role="heading"
-            variant="title"
-            numberOfLines={2}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
+          <Text role="heading" variant="title" numberOfLines={2}>
             {title}
           </Text>
           {profileName ? (
@@ -63,7 +59,12 @@ export function SubScreen({
     </View>
   );
 
-  return <ScreenFrame {...frameProps} header={header} />;
+  return (
+    <ScreenFrame
+      {...frameProps}
+      header={<MaxFontScaleContext value={COMPACT_MAX_FONT_SCALE}>{header}</MaxFontScaleContext>}
+    />
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({

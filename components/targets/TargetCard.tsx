@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Card, Column, Figure, Icon, Row, Text } from '@/components/ui';
 import type { ActiveTarget, TargetData } from '@/domain/nutrition/targets';
 import { useFormat } from '@/hooks/useFormat';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { useTargetFormat } from './useTargetFormat';
 
@@ -17,6 +18,7 @@ export function TargetCard({ target, nextChange, onPress }: TargetCardProps): Re
   const { t } = useTranslation('account');
   const { formatDate } = useFormat();
   const { getName, getUnit, formatValue, formatAmount } = useTargetFormat();
+  const hasLargeText = useHasLargeText();
   const { nutrient, dailyLimit, kind, includesFormula, effectiveFrom } = target;
 
   function describeChange(change: TargetData): string {
@@ -27,8 +29,8 @@ export function TargetCard({ target, nextChange, onPress }: TargetCardProps): Re
 
   return (
     <Card onPress={onPress}>
-      <Row>
-        <Column gap="none" isFlexible>
+      <Row canWrap={hasLargeText}>
+        <Column gap="none" isFlexible={!hasLargeText} style={hasLargeText && { width: '100%' }}>
           <Text variant="overline">{getName(nutrient)}</Text>
           <Figure
             variant="figure"

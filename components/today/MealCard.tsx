@@ -8,6 +8,7 @@ import { createThemedStyles } from '@/context/ThemeContext';
 import { getCountedTotal } from '@/domain/nutrition/contribution';
 import type { MealSlot } from '@/domain/nutrition/portions';
 import type { LoggedDay } from '@/hooks/useDayStatus';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 
 import { EntryRow } from './EntryRow';
@@ -25,6 +26,7 @@ export function MealCard({ slot, day }: MealCardProps): ReactElement {
   const styles = useStyles();
   const { formatAmount } = useNutrientFormat();
   const openFoodSearch = useOpenFoodSearch(slot.localDate);
+  const hasLargeText = useHasLargeText();
   const mealCopy = useMealCopy(slot);
   const [toggledEntryCount, setToggledEntryCount] = useState<number | null>(null);
   const [isSaving, setIsSaving] = useState(false);
@@ -40,11 +42,11 @@ export function MealCard({ slot, day }: MealCardProps): ReactElement {
 
   return (
     <Card isFlush aria-label={mealName}>
-      <Row gap="none" style={styles.header}>
+      <Row gap="none" justify="flex-end" canWrap={hasLargeText} style={styles.header}>
         <Touchable
           aria-expanded={isExpanded}
           onPress={() => setToggledEntryCount(isToggled ? null : logs.length)}
-          style={styles.toggle}
+          style={[styles.toggle, hasLargeText ? styles.fullWidth : styles.flexible]}
         >
           <Icon name={isExpanded ? 'chevron-down' : 'chevron-forward'} size={18} />
           <Row align="baseline" canWrap isFlexible style={styles.title}>
@@ -100,8 +102,9 @@ export function MealCard({ slot, day }: MealCardProps): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   header: { paddingVertical: SPACING.xs, paddingRight: SPACING.ms },
+  flexible: { flex: 1 },
+  fullWidth: { width: '100%' },
   toggle: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,

@@ -1,13 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Icon } from './Icon';
-import { Column } from './Stack';
+import { Column, Row } from './Stack';
 import { type ForegroundColor, Text, type TextVariant } from './Text';
 import { Touchable } from './Touchable';
+
+/** With large text, `trailing` and `action` wrap below a title narrower than this at scale 1. */
+const MIN_TITLE_WIDTH = 96;
 
 export interface ListRowProps {
   /** A string or nested `Text`. */
@@ -47,29 +51,44 @@ export function ListRow({
   'aria-label': label,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
-  const bodyStyle = [styles.body, action ? styles.bodyBeforeAction : null];
+  const canWrap = useHasLargeText();
+  const titleWidth = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
+  const bodyStyle = [
+    styles.body,
+    action ? styles.bodyBeforeAction : null,
+    canWrap && { flexBasis: titleWidth + 2 * SPACING.md },
+  ];
   const body = (
     <>
       {leading}
-      <Column gap="none" isFlexible>
-        <Text variant={titleVariant} color={titleColor}>
-          {title}
-        </Text>
-        {typeof subtitle === 'string'
-          ? subtitle !== '' && (
-              <Text variant="caption" color="muted">
-                {subtitle}
-              </Text>
-            )
-          : subtitle}
-      </Column>
-      {trailing}
-      {hasChevron && <Icon name="chevron-forward" size={18} />}
+      <Row gap="ms" justify="flex-end" canWrap={canWrap} isFlexible style={styles.texts}>
+        <Column gap="none" style={[styles.title, canWrap && { flexBasis: titleWidth }]}>
+          <Text variant={titleVariant} color={titleColor}>
+            {title}
+          </Text>
+          {typeof subtitle === 'string'
+            ? subtitle !== '' && (
+                <Text variant="caption" color="muted">
+                  {subtitle}
+                </Text>
+              )
+            : subtitle}
+        </Column>
+        {trailing}
+      </Row>
+      {hasChevron && !canWrap && <Icon name="chevron-forward" size={18} />}
     </>
   );
 
   return (
-    <View style={[styles.row, !isTransparent && styles.filled, hasDivider && styles.divided]}>
+    <View
+      style={[
+        styles.row,
+        canWrap && styles.wrapping,
+        !isTransparent && styles.filled,
+        hasDivider && styles.divided,
+      ]}
+    >
       {onPress ? (
         <Touchable
           aria-label={label}
@@ -89,12 +108,15 @@ export function ListRow({
   );
 }
 
+const FLEXIBLE = { flexGrow: 1, flexShrink: 1, flexBasis: 0 };
+
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   filled: { backgroundColor: colors.surface },
   divided: { borderTopWidth: 1, borderTopColor: colors.line },
   body: {
-    flex: 1,
+    ...FLEXIBLE,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -102,6 +124,13 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: 9,
     paddingHorizontal: SPACING.md,
   },
+  texts: { rowGap: 0 },
+  title: FLEXIBLE,
   bodyBeforeAction: { paddingRight: SPACING.sm },
-  action: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.ms },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.xs,
+    paddingRight: SPACING.ms,
+  },
 }));

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import type { ChoiceProps, ChoiceValue } from './choice';
 import { Text } from './Text';
@@ -26,9 +27,14 @@ export function SegmentedControl<Value extends ChoiceValue>({
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const hasEqualWidths = width / fontScale / options.length >= MIN_EQUAL_SEGMENT_WIDTH;
+  const hasLargeText = useHasLargeText();
   const isTabList = role === 'tab';
   return (
-    <View role={isTabList ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+    <View
+      role={isTabList ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, hasLargeText && styles.wrapping]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -67,6 +73,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.surface,
   },
+  wrapping: { flexWrap: 'wrap' },
   equalWidth: { flexBasis: 0 },
   target: { flexGrow: 1, flexShrink: 1, padding: SEGMENT_INSET },
   segment: {

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -13,6 +14,7 @@ export interface SwitchRowProps {
   description?: string;
   value: boolean;
   onChange(value: boolean): unknown;
+  /** Decorative: large text takes its space. */
   leading?: ReactNode;
   isDisabled?: boolean;
 }
@@ -27,6 +29,7 @@ export function SwitchRow({
   isDisabled,
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       role="switch"
@@ -37,7 +40,7 @@ export function SwitchRow({
       onPress={() => onChange(!value)}
       style={styles.row}
     >
-      {leading}
+      {!hasLargeText && leading}
       <Column gap="none" isFlexible>
         <Text weight="semibold">{label}</Text>
         {description !== undefined && (

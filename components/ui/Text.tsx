@@ -1,8 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
-import { type Colors, FONTS, type Tone, TYPOGRAPHY } from '@/constants/theme';
+import {
+  type Colors,
+  FONTS,
+  HEADLINE_MAX_FONT_SCALE,
+  MAX_FONT_SCALE,
+  type Tone,
+  TYPOGRAPHY,
+} from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
@@ -15,6 +22,9 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
   children: ReactNode;
 }
+
+/** Caps the scale of all text in a region that must stay short, such as a pinned header. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 export function getForegroundColor(colors: Colors, name: ForegroundColor): string {
   const color = colors[name];
@@ -30,9 +40,11 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const isHeadline = TYPOGRAPHY[variant].fontSize > TYPOGRAPHY.heading.fontSize;
+  const variantMaxScale = isHeadline ? HEADLINE_MAX_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <PaperText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={Math.min(variantMaxScale, use(MaxFontScaleContext))}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

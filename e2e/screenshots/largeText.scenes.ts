@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+
+import { createDemoProfile } from '@/dev/seed/demoProfiles';
+
+import { expect, test } from '../support/fixtures';
+import { emulateFontScale } from '../support/largeText';
+import { captureScreen } from './captureScreen';
+
+const prepare = (page: Page) => emulateFontScale(page, 2);
+const { data: profile, edits: records } = createDemoProfile('PKU', 30);
+const TALL = { height: 1500 };
+
+test('the tabs with text at 200%', async ({ createFamily, openPhone }) => {
+  const { owner } = await createFamily({ profile, targets: [], records });
+  const page = await openPhone(owner, { prepare });
+  await expect(page.getByText('Bananas').first()).toBeVisible();
+  await captureScreen(page, 'large-text-today', { height: 2200 });
+
+  await page.getByRole('tab', { name: 'Trends' }).click();
+  await captureScreen(page, 'large-text-trends', TALL);
+
+  await page.getByRole('tab', { name: 'Health' }).click();
+  await captureScreen(page, 'large-text-medications', TALL);
+
+  await page.getByRole('tab', { name: 'Labs' }).click();
+  await captureScreen(page, 'large-text-labs', TALL);
+
+  await page.getByRole('tab', { name: 'Discover' }).click();
+  await captureScreen(page, 'large-text-discover', TALL);
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await captureScreen(page, 'large-text-menu');
+
+  await page.getByRole('menuitem', { name: 'Settings' }).click();
+  await captureScreen(page, 'large-text-settings', TALL);
+});
+
+test('logging a food with text at 200%', async ({ createFamily, openPhone }) => {
+  const { owner } = await createFamily();
+  const page = await openPhone(owner, { path: '/food/search', prepare });
+  await page.getByRole('searchbox').fill('banana');
+  await captureScreen(page, 'large-text-search');
+
+  await page.getByText('Bananas').first().click();
+  await captureScreen(page, 'large-text-portion', TALL);
+});
+
+const PATHS = [
+  '/labs/edit',
+  '/medications/edit',
+  '/symptom',
+  '/food/custom',
+  '/targets',
+  '/care-team',
+  '/emergency-card',
+  '/reports',
+];
+
+for (const path of PATHS) {
+  test(`${path} with text at 200%`, async ({ createFamily, openPhone }) => {
+    const { owner } = await createFamily();
+    const page = await openPhone(owner, { path, prepare });
+    await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+    await captureScreen(page, `large-text${path.replaceAll('/', '-')}`, TALL);
+  });
+}
+
+test('signing in with text at 200%', async ({ openPhone }) => {
+  const page = await openPhone(null, { prepare });
+  await expect(page.getByRole('textbox')).toBeVisible();
+  await captureScreen(page, 'large-text-sign-in');
+});
