@@ -1,7 +1,13 @@
 const expoPreset = require('jest-expo/jest-preset');
 
 const sharedSettings = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // Metro's entries. In the CommonJS build, Babel cannot turn gesture callbacks into worklets.
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dist', '<rootDir>/.cache'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>

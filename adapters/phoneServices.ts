@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { Appearance } from 'react-native';
 
 import type { Services } from '@/types/services';
 
@@ -26,5 +27,6 @@ export function createPhoneServices(apiUrl: string): Omit<Services, 'healthStore
     documents,
     location,
     reminders: createReminderScheduler(),
+    setNativeColorScheme: (scheme) => Appearance.setColorScheme(scheme),
   };
 }

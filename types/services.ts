@@ -71,4 +71,6 @@ export interface Services extends DataServices {
   healthStore: HealthStore;
   location: LocationService;
   reminders: ReminderScheduler;
+  /** Overrides the color scheme of native dialogs and system bars; `unspecified` follows the phone. */
+  setNativeColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
 }

@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { reloadAppAsync } from 'expo';
 import { router } from 'expo-router';
 import { act, fireEvent, render, screen } from 'expo-router/testing-library';
@@ -8,6 +9,9 @@ import { pressControl, typeText } from '../support/controls';
 import { renderApp } from '../support/renderApp';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+
+// The app loads the icon font before its first render.
+beforeAll(() => Ionicons.loadFont());
 
 async function leaveEditedForm() {
   await renderApp('/');

@@ -25,6 +25,7 @@ export function createPhone(backend = new MemoryBackend()) {
     healthStore: createMemoryHealthStore(),
     location: new MemoryLocation(),
     reminders: createMemoryReminderScheduler(),
+    setNativeColorScheme: jest.fn(),
   };
   return { backend, phone, services, sharedDocuments };
 }

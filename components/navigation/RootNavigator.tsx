@@ -15,6 +15,9 @@ const ROUTE_STATUSES: Record<string, readonly SessionStatus[]> = {
   join: ['signed_out', 'loading_profiles', 'needs_profile', 'ready'],
 };
 
+// iOS 26 goes back on a swipe from anywhere, which competes with sliders and charts.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** The names of the routes in app/, which spares listing each one. */
 function useRouteNames(): string[] {
   const routes = useSitemap()?.children ?? [];
@@ -39,7 +42,7 @@ export function RootNavigator(): ReactElement {
   const hasLostActiveProfile = useHasLostActiveProfile();
 
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={SCREEN_OPTIONS}>
       {listedRoutes.map(([name, statuses]) => (
         <Stack.Protected key={name} guard={statuses.includes(status)}>
           <Stack.Screen name={name} />

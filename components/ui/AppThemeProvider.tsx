@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import {
   configureFonts,
@@ -12,6 +13,7 @@ import {
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { FONTS, getColors } from '@/constants/theme';
+import { useServices } from '@/context/ServicesContext';
 import { type Theme, ThemeContext } from '@/context/ThemeContext';
 import { usePreferences } from '@/hooks/usePreferences';
 
@@ -45,9 +47,10 @@ function createNavigationTheme({ colors, isDark }: Theme): typeof DefaultTheme {
   return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
 }
 
-/** Applies the user's appearance and accent to the app, Paper, the navigator and the status bar. */
+/** Applies the user's appearance and accent to the app, Paper, the navigator and native views. */
 export function AppThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const { appearance, accentName } = usePreferences();
+  const { setNativeColorScheme } = useServices();
   const systemScheme = useColorScheme();
   const isMotionReduced = useReducedMotion();
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
@@ -60,6 +63,13 @@ export function AppThemeProvider({ children }: { children: ReactNode }): ReactEl
       navigationTheme: createNavigationTheme(appTheme),
     };
   }, [isDark, accentName, isMotionReduced]);
+
+  useEffect(() => {
+    setNativeColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance, setNativeColorScheme]);
+
+  // The window's background shows during screen transitions and behind the keyboard's corners.
+  useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme]);
 
   return (
     <ThemeContext value={theme}>
