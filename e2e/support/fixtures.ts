@@ -8,12 +8,11 @@ import {
   type Page,
 } from '@playwright/test';
 
-import { API_URL_STORAGE_KEY } from '@/dev/ports';
 import { SAMPLE_PROFILE, SAMPLE_TARGET_EDITS } from '@/dev/seed/sampleRecords';
 import { Account } from '@/dev/stack/account';
-import { BROWSER_TOKEN_KEY } from '@/dev/standIns/browserTokenStore';
 import type { EntityData, RecordEdit } from '@/types/records';
 
+import { createStorageState, type PhoneSession } from './storageState';
 import { getTestUrls } from './testUrls';
 
 const LAUNCH_TIMEOUT_MS = 120_000;
@@ -45,13 +44,12 @@ export function createEmailAddress() {
   return `parent.${randomUUID().slice(0, 8)}@example.com`;
 }
 
-/** Signs in once more, so that each phone has its own session, and returns that phone's storage. */
-async function createSignedInStorage({ email }: Account) {
+/** Signs in once more, so that each phone has its own session. */
+async function createPhoneSession({ email }: Account): Promise<PhoneSession> {
   const account = await Account.signIn(getTestUrls(), email);
   await account.close();
-  const { keyValueStore, tokenStore } = account.phone.services;
-  const entries = await keyValueStore.multiGet(await keyValueStore.getAllKeys());
-  return [...entries, [BROWSER_TOKEN_KEY, await tokenStore.getToken()]];
+  const { keyValueStore, services } = account.phone;
+  return { token: await services.tokenStore.getToken(), entries: keyValueStore.entries };
 }
 
 export const test = base.extend<Fixtures>({
@@ -82,13 +80,10 @@ export const test = base.extend<Fixtures>({
     const pageErrors: Error[] = [];
     await use(async (account, { path = '/', apiUrl, prepare, ...contextOptions } = {}) => {
       const urls = getTestUrls();
-      const localStorage = [
-        [API_URL_STORAGE_KEY, apiUrl ?? urls.apiUrl],
-        ...(account ? await createSignedInStorage(account) : []),
-      ].map(([name, value]) => ({ name: name!, value: value! }));
+      const session = account ? await createPhoneSession(account) : { token: null };
       const context = await browser.newContext({
         baseURL: urls.appUrl,
-        storageState: { cookies: [], origins: [{ origin: urls.appUrl, localStorage }] },
+        storageState: createStorageState({ ...urls, apiUrl: apiUrl ?? urls.apiUrl }, session),
         ...contextOptions,
       });
       contexts.push(context);
