@@ -11,6 +11,7 @@ import type { Services } from '@/types/services';
 
 import { getBrowserApiUrl, getPhoneApiUrl } from './apiUrl';
 import { browserDocuments } from './standIns/browserDocuments';
+import { getBrowserKeyValueStore } from './standIns/browserKeyValueStore';
 import { browserTokenStore } from './standIns/browserTokenStore';
 import { createMemoryHealthStore, getBrowserHealthStoreScenario } from './standIns/healthStore';
 import { showDirectionsAlert } from './standIns/location';
@@ -20,6 +21,7 @@ import { TypedDatePicker } from './standIns/TypedDatePicker';
 function createBrowserServices(): Services {
   return {
     ...createPhoneServices(getBrowserApiUrl()),
+    keyValueStore: getBrowserKeyValueStore(),
     tokenStore: browserTokenStore,
     documents: browserDocuments,
     healthStore: createMemoryHealthStore(getBrowserHealthStoreScenario()),
