@@ -8,7 +8,8 @@ import { listenOnLoopback, LOOPBACK_HOST } from '@/dev/stack/network';
 import { REPOSITORY_ROOT } from '@/dev/stack/serverProcess';
 import { startTestStack, type TestStack } from '@/dev/stack/testStack';
 
-const WEB_BUILD_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/dist');
+const DEV_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev');
+const WEB_BUILD_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
 
 export interface WebStack extends TestStack {
   appUrl: string;
@@ -16,8 +17,8 @@ export interface WebStack extends TestStack {
 
 /** Exports the dev entry's production web build and serves it beside a throwaway stack. */
 export async function startWebStack(): Promise<WebStack> {
-  execFileSync('npx', ['expo', 'export', '--platform', 'web', 'dev'], {
-    cwd: REPOSITORY_ROOT,
+  execFileSync('npx', ['expo', 'export', '--platform', 'web'], {
+    cwd: DEV_DIRECTORY,
     // Standard output is kept for the benchmark table.
     stdio: ['ignore', process.stderr, process.stderr],
   });
