@@ -8,6 +8,7 @@ export default defineConfig({
   outputDir: process.env.TEST_RESULTS_DIRECTORY ?? 'test-results',
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
+  workers: process.env.CI ? '100%' : undefined,
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,
