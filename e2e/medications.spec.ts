@@ -89,3 +89,28 @@ test('dose times stay on the wall clock across a daylight-saving change', async 
     page.getByRole('button', { name: '8:00 AM, Betaine, 400 mg, due now' }),
   ).toBeVisible();
 });
+
+test('a caregiver nine hours ahead sees a dose, and a stop applies at home at once', async ({
+  createAccount,
+  createFamily,
+  openPhone,
+}) => {
+  const betaine = createSampleMedication('Betaine', {
+    schedule: createDailySchedule('08:00', '12:00'),
+  });
+  const { owner, profileId } = await createFamily({ records: betaine.edits });
+  const caregiver = await createAccount('Dad');
+  await owner.addCaregiver(profileId, caregiver);
+  const options = { path: '/health', prepare: setClock(new Date('2025-06-02T08:05:00-07:00')) };
+  const home = await openPhone(owner, { ...options, timezoneId: 'America/Los_Angeles' });
+  const abroad = await openPhone(caregiver, { ...options, timezoneId: 'Europe/Berlin' });
+
+  await home.getByRole('button', { name: 'Taken: Betaine, 8:00 AM' }).click();
+  await expect(abroad.getByText('400 mg · given by Mom, 8:05 AM')).toBeVisible();
+
+  await abroad.getByRole('button', { name: /^Betaine\. / }).click();
+  await abroad.getByRole('button', { name: 'Stop this medication' }).click();
+  await abroad.getByRole('button', { name: 'Stop', exact: true }).click();
+  await expect(home.getByText('Stopped today')).toBeVisible();
+  await expect(home.getByText('1 of 1 taken')).toBeVisible();
+});

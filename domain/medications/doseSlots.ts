@@ -4,7 +4,7 @@ import { addDays, MILLISECONDS_PER_MINUTE, toDayNumber } from '@/utils/dates';
 
 import { getMinutesSince, pairNearestTimes, toOccurrence } from './occurrences';
 import { applyRemoteStop, findCurrentPrescription } from './prescriptions';
-import { getDaySchedule } from './schedule';
+import { getDaySchedule, listTimesPrescribedWith } from './schedule';
 import type { DoseSlot, DoseState, MedicationHistory, Occurrence } from './types';
 
 const DUE_LEAD_MINUTES = 30;
@@ -52,11 +52,25 @@ function getUnrecordedState(history: MedicationHistory, slot: Occurrence, now: n
 
 /**
  * Maps recorded times that are no longer scheduled to the nearest scheduled ones. They arise when
- * a dose is recorded early, or on an offline phone, and its time is then moved.
+ * a dose is recorded early, or on an offline phone, and its time is then moved. A time that was
+ * prescribed alongside the recorded one is a different dose, so it is never the target.
  */
-function mapMovedTimes(doses: readonly MedDose[], times: LocalTime[]): Map<LocalTime, LocalTime> {
-  const recordedTimes = new Set(doses.flatMap((dose) => dose.scheduledOccurrence?.time ?? []));
-  return pairNearestTimes([...recordedTimes].filter((time) => !times.includes(time)).sort(), times);
+function mapMovedTimes(
+  history: MedicationHistory,
+  date: LocalDate,
+  times: LocalTime[],
+): Map<LocalTime, LocalTime> {
+  const recordedTimes = new Set(
+    history.dosesByDate.get(date)?.flatMap((dose) => dose.scheduledOccurrence?.time ?? []),
+  );
+  const movedTimes = [...recordedTimes].filter((time) => !times.includes(time)).sort();
+  const otherDoseTimes = movedTimes.flatMap((time) =>
+    listTimesPrescribedWith(history.prescriptions, { date, time }),
+  );
+  return pairNearestTimes(
+    movedTimes,
+    times.filter((time) => !otherDoseTimes.includes(time)),
+  );
 }
 
 /** The scheduled doses of `date`, in time order. `now` is in epoch milliseconds. */
@@ -71,7 +85,7 @@ export function listDoseSlots(
   const daySchedule = getDaySchedule(prescriptions, date);
   if (daySchedule === null) return [];
   const doses = history.dosesByDate.get(date) ?? [];
-  const movedTimes = mapMovedTimes(doses, daySchedule.times);
+  const movedTimes = mapMovedTimes(history, date, daySchedule.times);
 
   return daySchedule.times.map((time) => {
     const slotDoses = doses.filter(

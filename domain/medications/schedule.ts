@@ -62,6 +62,20 @@ export function getDaySchedule<Timing extends PrescriptionTiming>(
   return { times: changes.reduce(applyChange, getPrescribedTimes(initial, date)), prescription };
 }
 
+/** The day's times in the latest prescription that scheduled `occurrence`. */
+export function listTimesPrescribedWith(
+  prescriptions: readonly PrescriptionTiming[],
+  { date, time }: Occurrence,
+): LocalTime[] {
+  return (
+    prescriptions
+      .filter((item) => item.effectiveFrom <= date)
+      .map((item) => getPrescribedTimes(item, date))
+      .filter((times) => times.includes(time))
+      .at(-1) ?? []
+  );
+}
+
 /** The first scheduled dose within a year after `date`. `prescriptions` is sorted. */
 export function findOccurrenceAfter(
   prescriptions: readonly PrescriptionTiming[],

@@ -87,3 +87,12 @@ test('on-time doses of a half-hourly schedule are not flagged', () => {
   const doses = ['08:00', '08:30'].map((time) => createMondayDose(time, time));
   expect(getFlags([createPrescription(['08:00', '08:30'])], doses)).toEqual([false, false]);
 });
+
+test.each([
+  ['the medication is stopped', createPrescription(['08:00', '20:00'], { isActive: false })],
+  ['that time is removed', createPrescription(['08:00'])],
+])('an early evening dose is not a second morning dose once %s', (_, change) => {
+  const prescriptions = [...twiceDaily, { ...change, effectiveTime: '19:45' }];
+  const doses = [createMondayDose('08:00', '08:00'), createMondayDose('20:00', '19:40')];
+  expect(getFlags(prescriptions, doses)).toEqual([false, false]);
+});
