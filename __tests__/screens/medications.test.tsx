@@ -49,7 +49,7 @@ describe('the checklist', () => {
   test('Today counts the doses that are due until they are taken', async () => {
     await openApp('/', '08:25');
     await screen.findByText('1 due');
-    await pressControl('button', /Med taken/);
+    await pressControl('button', /Meds/);
     await pressControl('button', TAKE_BUTTON);
     await pressControl('button', 'Back');
     await screen.findByText('Med taken');

@@ -58,10 +58,14 @@ export function ChecklistRow({
         <Row gap="none" canWrap>
           <Text variant="caption" color="muted">
             {!hasTimeColumn && <Text variant="captionStrong">{`${timeText} · `}</Text>}
-            {alert ? `${details} · ` : details}
+            {alert && hasTimeColumn ? `${details} · ` : details}
           </Text>
           {alert && (
-            <Text variant="captionStrong" color={alert.tone}>
+            <Text
+              variant="captionStrong"
+              color={alert.tone}
+              style={!hasTimeColumn && { width: '100%' }}
+            >
               {alert.text}
             </Text>
           )}

@@ -9,6 +9,7 @@ import type { Occurrence } from '@/domain/medications/types';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile, useMemberName } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
+import type { LocalTime } from '@/types/dates';
 import type { MedDose } from '@/types/records';
 
 export interface MedicationFormat extends MedicationFormatter {
@@ -26,13 +27,15 @@ export function useMedicationFormat(): MedicationFormat {
   const { relationship } = useActiveProfile();
 
   return useMemo(() => {
-    const formatter = createMedicationFormatter(format, t);
+    // A line must not break between "5:30" and "PM".
+    const formatTime = (time: LocalTime): string => format.formatTime(time).replace(' ', '\u00a0');
+    const formatter = createMedicationFormatter({ ...format, formatTime }, t);
     return {
       ...formatter,
       formatMoment: ({ date, time }) =>
         t('format.dayAndTime', {
           day: formatter.formatDay(date, today),
-          time: format.formatTime(time),
+          time: formatTime(time),
         }),
       formatAuthor(dose) {
         const member = getMemberName(dose.enteredBy);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, Row, Text, Touchable } from '@/components/ui';
+import { Badge, Card, Icon, Row, Text, Touchable } from '@/components/ui';
 import { MoodFace } from '@/components/wellbeing/MoodFace';
 import { openMoodForm, openSymptomForm } from '@/components/wellbeing/wellbeingRoutes';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
@@ -12,7 +12,7 @@ import { useRecordsOnDate } from '@/hooks/useRecords';
 import type { LocalDate } from '@/types/dates';
 
 import { useOpenFoodSearch } from './foodRoutes';
-import { MedicationActionIcon } from './MedicationActionIcon';
+import { useDueDoses } from './useDueDoses';
 import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const ICON_SIZE = 24;
@@ -22,6 +22,7 @@ export function QuickActions({ date }: { date: LocalDate }): ReactElement {
   const styles = useStyles();
   const openFoodSearch = useOpenFoodSearch(date);
   const latestMood = useRecordsOnDate('mood_entry', date).at(-1);
+  const dueDoses = useDueDoses(date);
   const isNarrow = useIsNarrowWindow();
   const hasLargeText = useHasLargeText();
   const tileStyle = hasLargeText ? styles.halfWidth : styles.quarterWidth;
@@ -42,8 +43,18 @@ export function QuickActions({ date }: { date: LocalDate }): ReactElement {
       onPress: () => openSymptomForm({ date }),
     },
     {
-      name: 'medication',
-      icon: <MedicationActionIcon date={date} size={ICON_SIZE} />,
+      // While a dose is due, "Med taken" would read as if it had been given.
+      name: dueDoses.length > 0 ? 'dueMedication' : 'medication',
+      icon:
+        dueDoses.length > 0 ? (
+          <Badge
+            tone={dueDoses.some(({ state }) => state === 'overdue') ? 'warning' : 'accent'}
+            label={t('actions.dueDoses', { count: dueDoses.length })}
+            style={{ minHeight: ICON_SIZE }}
+          />
+        ) : (
+          <Icon name="medical-outline" size={ICON_SIZE} color="accent" />
+        ),
       onPress: () => router.navigate('/medications/doses'),
     },
   ] as const;
