@@ -2,10 +2,11 @@ import { BlurView } from 'expo-blur';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { applyOpacity, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/context/ThemeContext';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { MoreMenu } from './MoreMenu';
 import { TAB_PILL_HEIGHT, TAB_PILL_MARGIN } from './tabBarMetrics';
@@ -20,15 +21,13 @@ const TABS = [
 
 /** Android's blur needs a target view and is costly, so its pill is opaque. */
 const HAS_BLUR = Platform.OS === 'ios';
-const NARROW_WINDOW_WIDTH = 360;
 
 export function TabPill({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const styles = useStyles();
-  const { width } = useWindowDimensions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const sideMargin = width < NARROW_WINDOW_WIDTH ? SPACING.md : SPACING.xl;
+  const sideMargin = useIsNarrowWindow() ? SPACING.md : SPACING.xl;
 
   function selectTab(routeName: string): void {
     // The event lets the focused tab scroll to its top.

@@ -8,12 +8,12 @@ import { openMoodForm, openSymptomForm } from '@/components/wellbeing/wellbeingR
 import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useRecordsOnDate } from '@/hooks/useRecords';
 import type { LocalDate } from '@/types/dates';
 
 import { useOpenFoodSearch } from './foodRoutes';
 import { useDueDoses } from './useDueDoses';
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 const ICON_SIZE = 24;
 

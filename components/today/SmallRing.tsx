@@ -6,9 +6,9 @@ import { getStatusStyle } from '@/components/nutrition/bandStyles';
 import { Column, Ring, Text, Touchable } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { TargetStatus } from '@/domain/nutrition/targetStatus';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 
-import { useIsNarrowWindow } from './useIsNarrowWindow';
 import { useRingLabel } from './useRingLabel';
 
 interface SmallRingProps {
