@@ -11,7 +11,7 @@ from aminote.diagnoses.models import DiagnosisCode
 from aminote.importing.import_file import ProgressCallback, open_text
 from aminote.importing.loading import claim_bundled_load, mark_as_imported, store_rows
 from aminote.word_search.vocabulary import refresh_search_index
-from aminote.word_search.words import build_search_vector
+from aminote.word_search.words import RELATED_WORDS_PATH, build_search_vector
 
 DATASET_NAME = "diagnosis_codes"
 DATA_DIRECTORY = Path(__file__).parent / "data"
@@ -19,10 +19,16 @@ BUNDLED_CODES_PATH = DATA_DIRECTORY / "icd10cm_codes_2022.txt.gz"
 SYNONYMS_PATH = DATA_DIRECTORY / "synonyms.toml"
 # About half of all codes repeat an injury for a later visit.
 FOLLOW_UP_PATTERN = re.compile(r", (sequela|subsequent encounter)")
+# Marks the usual case, so it must not make a label rank as longer.
+IMPLIED_TEXT_PATTERN = re.compile(r"unspecified|, initial encounter( for closed fracture)?$")
+# These chapters describe how an injury happened, such as "Pecked by chicken".
+EXTERNAL_CAUSE_PREFIXES = ("V", "W", "X", "Y")
 
 
 def load_bundled_codes(session: Session) -> None:
-    if claim_bundled_load(session, DATASET_NAME, [BUNDLED_CODES_PATH, SYNONYMS_PATH]):
+    if claim_bundled_load(
+        session, DATASET_NAME, [BUNDLED_CODES_PATH, SYNONYMS_PATH, RELATED_WORDS_PATH]
+    ):
         replace_codes(session, BUNDLED_CODES_PATH)
 
 
@@ -50,7 +56,7 @@ def replace_codes(session: Session, path: Path, on_progress: ProgressCallback | 
                 "synonyms": synonyms.get(code, []),
                 "search_vector": build_search_vector([label, *synonyms.get(code, [])]),
                 "search_rank": curated_ranks.get(code) or get_label_rank(label),
-                "is_secondary": FOLLOW_UP_PATTERN.search(label) is not None,
+                "is_secondary": is_secondary_code(code, label),
             }
             for code, label in read_codes(text)
         )
@@ -59,6 +65,10 @@ def replace_codes(session: Session, path: Path, on_progress: ProgressCallback | 
     return code_count
 
 
+def is_secondary_code(code: str, label: str) -> bool:
+    return code.startswith(EXTERNAL_CAUSE_PREFIXES) or FOLLOW_UP_PATTERN.search(label) is not None
+
+
 def get_label_rank(label: str) -> int:
     """A short label is usually the general diagnosis."""
-    return len(label.lower().replace("unspecified", ""))
+    return len(IMPLIED_TEXT_PATTERN.sub("", label.lower()))

@@ -11,13 +11,13 @@ from aminote.drugs.schemas import DrugEntry
 from aminote.importing.import_file import ProgressCallback, open_text
 from aminote.importing.loading import claim_bundled_load, store_rows
 from aminote.word_search.vocabulary import refresh_search_index
-from aminote.word_search.words import build_search_vector
+from aminote.word_search.words import RELATED_WORDS_PATH, build_search_vector
 
 STARTER_LIST_PATH = Path(__file__).parent / "data" / "starter_drugs.toml"
 
 
 def load_starter_drugs(session: Session) -> None:
-    if not claim_bundled_load(session, "starter_drugs", [STARTER_LIST_PATH]):
+    if not claim_bundled_load(session, "starter_drugs", [STARTER_LIST_PATH, RELATED_WORDS_PATH]):
         return
     entries = tomllib.loads(STARTER_LIST_PATH.read_text(encoding="utf-8"))["drugs"]
     replace_drugs(session, map(DrugEntry.model_validate, entries), is_starter=True)

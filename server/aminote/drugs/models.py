@@ -1,3 +1,4 @@
+from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
@@ -14,3 +15,7 @@ class Drug(SearchableRow):
     generic_name: Mapped[str | None]
     label_set_id: Mapped[UUID | None]
     is_starter: Mapped[bool]
+
+    def is_named_in(self, words: Collection[str]) -> bool:
+        """A drug's name starts with its ingredient or brand, and the strength and form follow."""
+        return any(name and name[0] in words for name in self.split_names())

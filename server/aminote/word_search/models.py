@@ -1,8 +1,11 @@
+from collections.abc import Collection
+
 from sqlalchemy import Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aminote.database import Base
+from aminote.word_search.words import split_words
 
 SUFFIX_LENGTH = 4
 TIER_CONDITIONS = {"primary": "NOT is_secondary", "secondary": "is_secondary"}
@@ -23,6 +26,13 @@ class SearchableRow(Base):
     """
     is_secondary: Mapped[bool]
     """A variant of another row. It is searched only when no primary row matches."""
+
+    def split_names(self) -> list[list[str]]:
+        return [split_words(name) for name in (self.name, *self.synonyms)]
+
+    def is_named_in(self, words: Collection[str]) -> bool:
+        """Return whether `words` identify the row, although some of them do not match it."""
+        return any(name and set(name).issubset(words) for name in self.split_names())
 
 
 class SearchWord(Base):

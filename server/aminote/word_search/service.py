@@ -17,7 +17,7 @@ MAX_CANDIDATE_COUNT = 50
 MAX_WORD_COUNT = 12
 MIN_QUERY_LENGTH = 2
 # A word in more rows than this says too little to be searched on its own.
-MAX_SPECIFIC_ROW_COUNT = 200
+MAX_SPECIFIC_ROW_COUNT = 1000
 
 SearchQuery = Annotated[str, Query(max_length=MAX_NAME_LENGTH, pattern=NO_NUL_PATTERN)]
 RowType = TypeVar("RowType", bound=SearchableRow)
@@ -42,17 +42,21 @@ def find_approximate_matches(
     is_corrected = len(known_words) == len(words) and known_words != words
     if is_corrected and (rows := find_matches(session, model, known_words)):
         return rows
-    if len(words) == 1:
-        return []
+    return find_named_rows(session, model, known_words) if len(words) > 1 else []
 
-    # "Kuvan pills" or "bad eczema": no row has every word, so use the most specific one.
-    row_counts = {
-        word: count_prefix_matches(session, model, word)
-        for word in known_words
-        if word.isalpha() and len(word) > MIN_QUERY_LENGTH
-    }
-    specific_words = [word for word in row_counts if row_counts[word] <= MAX_SPECIFIC_ROW_COUNT]
-    return find_matches(session, model, [max(specific_words, key=len)]) if specific_words else []
+
+def find_named_rows(session: Session, model: type[RowType], words: Sequence[str]) -> list[RowType]:
+    """For "Kuvan syrup" or "bad eczema", where no row has every word.
+
+    One shared word is not enough: "heart attack" must not find "panic attack".
+    """
+    long_words = [word for word in words if word.isalpha() and len(word) > MIN_QUERY_LENGTH]
+    for word in sorted(long_words, key=len, reverse=True):
+        if count_prefix_matches(session, model, word) <= MAX_SPECIFIC_ROW_COUNT:
+            rows = [row for row in find_matches(session, model, [word]) if row.is_named_in(words)]
+            if rows:
+                return rows
+    return []
 
 
 def find_matches(session: Session, model: type[RowType], words: Sequence[str]) -> list[RowType]:
@@ -78,12 +82,13 @@ def build_text_query(words: Sequence[str]) -> str:
 
 
 def get_sort_key(row: SearchableRow, words: Sequence[str]) -> tuple[int | str, ...]:
-    """Exact names first, then curated names that start with the query, then whole words."""
-    names = [split_words(name) for name in (row.name, *row.synonyms)]
+    """Exact names first, then curated rows, then whole words."""
+    names = row.split_names()
     starts_with_query = any(name and name[0].startswith(words[0]) for name in names)
     return (
         list(words) not in names,
         not (starts_with_query and row.search_rank < 0),
+        row.search_rank >= 0,
         -max(sum(word in name for word in words) for name in names),
         not starts_with_query,
         row.search_rank,

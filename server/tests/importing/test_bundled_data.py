@@ -65,6 +65,15 @@ def test_every_synonym_belongs_to_a_bundled_code(prepared_session):
         ("asma", "J45.909"),
         ("diarrhoea", "R19.7"),
         ("migraine headaches", "G43.909"),
+        ("broken arm", "S42.309A"),
+        ("broken wrist", "S62.90XA"),
+        ("sprained ankle", "S93.409A"),
+        ("allergic to penicillin", "Z88.0"),
+        ("diabetis", "E10.9"),
+        ("sugar diabetes", "E10.9"),
+        ("my son has asthma", "J45.909"),
+        ("low b12", "E53.8"),
+        ("pecked by chicken", "W61.33XA"),
     ],
 )
 def test_diagnosis_query_ranks_the_expected_code_first(prepared_session, query, expected_code):
@@ -73,6 +82,11 @@ def test_diagnosis_query_ranks_the_expected_code_first(prepared_session, query, 
 
 @pytest.mark.parametrize("query", ["", "e", "zzzz", "zzzz syndrome", "%", "' & !:*", "\0", "哮喘"])
 def test_meaningless_diagnosis_query_matches_nothing(prepared_session, query):
+    assert search_codes(prepared_session, query) == []
+
+
+@pytest.mark.parametrize("query", ["premature puppy", "metabolic crisis"])
+def test_one_shared_word_does_not_suggest_another_diagnosis(prepared_session, query):
     assert search_codes(prepared_session, query) == []
 
 
@@ -92,6 +106,8 @@ def test_meaningless_diagnosis_query_matches_nothing(prepared_session, query):
         ("b6", "Pyridoxine (vitamin B6)"),
         ("vit d", "Vitamin D"),
         ("sodium phenyl", "Sodium phenylbutyrate"),
+        ("palynzik injection", "Palynziq"),
+        ("adrenaline", "Epinephrine auto-injector"),
         ("valine", "Valine"),
     ],
 )
