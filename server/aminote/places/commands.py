@@ -1,4 +1,5 @@
 import json
+import math
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import Annotated
@@ -38,6 +39,13 @@ def check_encoding(encoding: str) -> str:
     except LookupError:
         raise typer.BadParameter(f"unknown text encoding {encoding!r}") from None
     return encoding
+
+
+def check_coordinate(degrees: float) -> float:
+    """NaN passes the option's range check, since every comparison with it is false."""
+    if math.isnan(degrees):
+        raise typer.BadParameter("nan is not a number of degrees")
+    return degrees
 
 
 @commands.command("import")
@@ -92,8 +100,8 @@ def list_pending_suggestions() -> None:
 @commands.command("approve")
 def approve_suggestion(
     suggestion_id: UUID,
-    latitude: Annotated[float, typer.Option(min=-90, max=90)],
-    longitude: Annotated[float, typer.Option(min=-180, max=180)],
+    latitude: Annotated[float, typer.Option(min=-90, max=90, callback=check_coordinate)],
+    longitude: Annotated[float, typer.Option(min=-180, max=180, callback=check_coordinate)],
 ) -> None:
     """Publish a suggestion at the coordinates of its address."""
     with open_moderation_session() as session:

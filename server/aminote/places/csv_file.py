@@ -19,6 +19,7 @@ FIELDS_BY_HEADING = {
     "longitude": "longitude",
     "lng": "longitude",
     "lon": "longitude",
+    "long": "longitude",
     "city": "city",
     "address": "address",
     "notes": "notes",

@@ -82,6 +82,10 @@ def test_invalid_csv_is_named_and_nothing_changes(import_file, session, content,
     assert list_places(session) == []
 
 
+def test_abbreviated_headings_are_read(import_file):
+    assert import_file("Name,Type,Lat,Long\nShop,store,47.8,13\n").exit_code == 0
+
+
 def test_repeated_import_updates_a_place(import_file, session):
     import_file(HEADER + ROW + ROW)
     import_file(HEADER + ROW.replace("Pasta, bread", "Pizza"))

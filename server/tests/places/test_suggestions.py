@@ -56,6 +56,13 @@ def test_approval_publishes_the_place_for_everyone(user, stranger):
     assert list_suggestions(user) == []
 
 
+@pytest.mark.parametrize(("latitude", "longitude"), [("nan", "0"), ("0", "nan"), ("inf", "0")])
+def test_approval_with_invalid_coordinates_keeps_the_suggestion(user, latitude, longitude):
+    coordinates = ("--latitude", latitude, "--longitude", longitude)
+    result = run_command("places", "approve", suggest_place(user)["id"], *coordinates)
+    assert (result.exit_code, len(list_suggestions(user))) == (2, 1)
+
+
 def test_rejected_suggestion_cannot_be_approved(user):
     suggestion_id = suggest_place(user)["id"]
     run_command("places", "reject", suggestion_id)
