@@ -3,14 +3,13 @@ import { z } from 'zod';
 import type { LocalDate } from '@/types/dates';
 import type { EntityName } from '@/types/records';
 import type { Change } from '@/types/sync';
-import { toDayNumber } from '@/utils/dates';
+import { MILLISECONDS_PER_DAY, toDayNumber } from '@/utils/dates';
 
 import { changeSchema, getRecordKey, isNewerVersion, type RecordAddress } from './changes';
 import { getRecordDate, isDatedEntity } from './entities';
 import { DATED_RECORDS_PREFIX, UNDATED_RECORDS_PREFIX } from './keys';
 import { parseStoredJson, type StoredEntry } from './scopedStore';
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 /** At ten logs a day, a partition stays under 64 KB even with the longest names. */
 export const PARTITION_DAY_COUNT = 4;
 const PERIOD_DIGIT_COUNT = 6;

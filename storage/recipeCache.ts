@@ -11,7 +11,7 @@ import { parseStoredJson, ScopedStore, type StoredEntry } from './scopedStore';
 const MAX_PAGE_LENGTH = 250_000;
 const MANIFEST_KEY = 'manifest';
 
-const manifestSchema = z.array(z.string());
+const manifestSchema = z.object({ pageKeys: z.array(z.string()), downloadedAt: z.number() });
 const pageSchema: z.ZodType<Recipe[]> = z.array(
   z.object({
     id: z.string(),
@@ -28,7 +28,13 @@ const pageSchema: z.ZodType<Recipe[]> = z.array(
   }),
 );
 
-type CacheServices = Pick<DataServices, 'keyValueStore' | 'createUuid'>;
+type CacheServices = Pick<DataServices, 'keyValueStore' | 'createUuid' | 'getTime'>;
+
+export interface RecipeCache {
+  recipes: Recipe[];
+  /** Epoch milliseconds. */
+  downloadedAt: number;
+}
 
 function serializePages(recipes: readonly Recipe[]): string[] {
   const pages: string[][] = [];
@@ -46,22 +52,24 @@ function serializePages(recipes: readonly Recipe[]): string[] {
 }
 
 /** Null when nothing is cached or any page is missing or damaged. */
-export async function readRecipeCache({ keyValueStore }: CacheServices): Promise<Recipe[] | null> {
+export async function readRecipeCache({
+  keyValueStore,
+}: CacheServices): Promise<RecipeCache | null> {
   const store = new ScopedStore(keyValueStore, RECIPE_CACHE_PREFIX);
-  const pageKeys = parseStoredJson(await store.readValue(MANIFEST_KEY), manifestSchema);
-  if (pageKeys === undefined) return null;
+  const manifest = parseStoredJson(await store.readValue(MANIFEST_KEY), manifestSchema);
+  if (manifest === undefined) return null;
   const pages: Recipe[][] = [];
-  for (const key of pageKeys) {
+  for (const key of manifest.pageKeys) {
     const page = parseStoredJson(await store.readValue(key), pageSchema);
     if (page === undefined) return null;
     pages.push(page);
   }
-  return pages.flat();
+  return { recipes: pages.flat(), downloadedAt: manifest.downloadedAt };
 }
 
 /** Pages get new keys and the manifest is written last, so a failure keeps the previous copy. */
 export async function writeRecipeCache(
-  { keyValueStore, createUuid }: CacheServices,
+  { keyValueStore, createUuid, getTime }: CacheServices,
   recipes: readonly Recipe[],
 ): Promise<void> {
   const store = new ScopedStore(keyValueStore, RECIPE_CACHE_PREFIX);
@@ -70,7 +78,7 @@ export async function writeRecipeCache(
   const pageKeys = entries.map(([key]) => key);
   try {
     await store.writeEntries(entries);
-    await store.writeJson(MANIFEST_KEY, pageKeys);
+    await store.writeJson(MANIFEST_KEY, { pageKeys, downloadedAt: getTime() });
   } catch (error) {
     await store.removeKeys(pageKeys);
     throw error;

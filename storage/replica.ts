@@ -1,4 +1,5 @@
 import type { Change, Membership, PullResponse, PushResponse, User } from '@/types/sync';
+import { MILLISECONDS_PER_DAY } from '@/utils/dates';
 
 import { isNewerVersion, type RecordAddress } from './changes';
 import {
@@ -14,7 +15,7 @@ import type { Outbox } from './outbox';
 import { RecordIndex } from './recordIndex';
 
 /** The time that an owner has to invite a caregiver again whose membership a restore undid. */
-const RESTORE_TIMEOUT_MS = 30 * 86_400_000;
+const RESTORE_TIMEOUT_MS = 30 * MILLISECONDS_PER_DAY;
 
 /** One user's data in memory, and the rules that merge the server's answers into it. */
 export class Replica {
@@ -23,7 +24,7 @@ export class Replica {
   checkpoint: Checkpoint = EMPTY_CHECKPOINT;
 
   constructor(
-    private readonly user: User,
+    readonly user: User,
     readonly outbox: Outbox,
   ) {}
 
@@ -83,7 +84,7 @@ export class Replica {
     const { epoch, cursor, hasMore, changes, profiles, serverTime } = response;
     // A newer server may send entities that this release does not know.
     const knownChanges = changes.filter(({ entity }) => isEntityName(entity));
-    for (const change of knownChanges) this.confirmedRecords.applyChange(change);
+    for (const change of knownChanges) this.confirmedRecords.applyChange(this.keepAuthor(change));
     this.refreshIndex(knownChanges);
     this.updateCheckpoint({
       epoch,
@@ -149,5 +150,11 @@ export class Replica {
     this.checkpoint = redactRefusals(this.checkpoint, profileId);
     this.confirmedRecords.removeProfile(profileId);
     this.index.removeProfile(profileId);
+  }
+
+  /** A restored server may lack a record's author, which this phone has yet to report. */
+  private keepAuthor(change: Change): Change {
+    if (change.enteredBy !== null || !this.isRestorePending(change.profileId)) return change;
+    return { ...change, enteredBy: this.confirmedRecords.getChange(change)?.enteredBy ?? null };
   }
 }

@@ -76,9 +76,13 @@ export class Synchronizer {
   private async restoreProfile(profileId: string): Promise<void> {
     const backlog = this.restoreBacklogs.get(profileId) ?? this.listConfirmedChanges(profileId);
     this.restoreBacklogs.set(profileId, backlog);
+    const userId = this.database.replica.user.id;
     while (backlog.length > 0) {
       const writes = takeBatch(backlog);
-      const { epoch } = await this.sendWrites(writes);
+      const authoredWriteIds = backlog
+        .slice(0, writes.length)
+        .flatMap(({ writeId, enteredBy }) => (enteredBy === userId ? [writeId] : []));
+      const { epoch } = await this.sendWrites(writes, authoredWriteIds);
       await this.database.updateReplica((replica) => replica.updateCheckpoint({ epoch }));
       backlog.splice(0, writes.length);
     }
@@ -93,9 +97,11 @@ export class Synchronizer {
       .sort((left, right) => Number(right.id === profileId) - Number(left.id === profileId));
   }
 
-  private async sendWrites(writes: Write[]): Promise<PushResponse> {
+  private async sendWrites(writes: Write[], authoredWriteIds?: string[]): Promise<PushResponse> {
     const { epoch } = this.database.replica.checkpoint;
-    const response = await getData(this.api.POST('/sync', { body: { epoch, writes } }));
+    const response = await getData(
+      this.api.POST('/sync', { body: { epoch, writes, authoredWriteIds } }),
+    );
     // An unanswered write would be resent in a tight loop.
     const isComplete = writes.every(
       ({ writeId }, index) => response.results[index]?.writeId === writeId,

@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import type { Instant, LocalDate, LocalTime } from '@/types/dates';
 
 export const MILLISECONDS_PER_MINUTE = 60_000;
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 const DAYS_PER_WEEK = 7;
 /** 1970-01-01 was a Thursday. */
 const EPOCH_WEEKDAY = 4;

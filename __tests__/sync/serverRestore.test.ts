@@ -161,3 +161,25 @@ test('a caregiver’s edit of the profile returns to the server', async () => {
 
   expect((await startApp(backend, OWNER_EMAIL)).data.activeProfile.displayName).toBe('May');
 });
+
+test.each([
+  ['owner', 0],
+  ['caregiver', 1],
+])('entries keep their authors when the %s’s phone syncs first', async (_role, firstIndex) => {
+  const { app, backend, owner, caregiver, profileId } = await createFamily();
+  const apps = [app, await startApp(backend, CAREGIVER_EMAIL)];
+  const backup = backend.createBackup();
+  await apps[0].session.saveEdits(profileId, [createLogEdit('2027-03-01', 10)]);
+  await apps[1].session.saveEdits(profileId, [createLogEdit('2027-03-02', 20)]);
+  await advanceTime();
+  for (const { stores } of apps) await stores.stop();
+
+  backend.restoreBackup(backup);
+  for (const index of [firstIndex, 1 - firstIndex]) {
+    await apps[index].launch();
+    await advanceTime();
+  }
+
+  const records = (await startApp(backend, OWNER_EMAIL)).listRecords(profileId);
+  expect(records.map(({ enteredBy }) => enteredBy)).toEqual([owner.id, caregiver.id]);
+});

@@ -54,30 +54,41 @@ function createProfileIfNew(state: BackendState, user: User, id: string): void {
   };
 }
 
-function storeWrite(
-  state: BackendState,
-  profile: StoredProfile,
-  user: User,
-  write: Write,
-): WriteResult {
-  const { writeId } = write;
-  const current = profile.records[getRecordKey(write)]?.change;
-  if (current && isNewerVersion(current, write))
-    return { outcome: 'superseded', writeId, record: current };
-  if (current?.writeId !== writeId) {
-    profile.sequenceNumber += 1;
-    const change = { ...write, enteredBy: current ? current.enteredBy : user.id } as Change;
-    profile.records[getRecordKey(write)] = { sequenceNumber: profile.sequenceNumber, change };
-    state.notifyMembers(profile);
-  }
-  return { outcome: 'applied', writeId };
+function storeChange(state: BackendState, profile: StoredProfile, change: Change): void {
+  profile.sequenceNumber += 1;
+  profile.records[getRecordKey(change)] = { sequenceNumber: profile.sequenceNumber, change };
+  state.notifyMembers(profile);
 }
 
-export function applyWrite(state: BackendState, user: User, write: Write): WriteResult {
+function storeWrite(
+  state: BackendState,
+  user: User,
+  write: Write,
+  authoredWriteIds?: readonly string[] | null,
+): WriteResult {
+  const { writeId } = write;
+  const profile = state.requireProfile(write.profileId, user);
+  const current = profile.records[getRecordKey(write)]?.change;
+  const isAuthor = authoredWriteIds ? authoredWriteIds.includes(writeId) : !current;
+  const enteredBy = current?.enteredBy ?? (isAuthor ? user.id : null);
+  const winner = current && !isNewerVersion(write, current) ? current : write;
+  const record = { ...winner, enteredBy } as Change;
+  if (winner !== current || enteredBy !== current.enteredBy) storeChange(state, profile, record);
+  return record.writeId === writeId
+    ? { outcome: 'applied', writeId }
+    : { outcome: 'superseded', writeId, record };
+}
+
+export function applyWrite(
+  state: BackendState,
+  user: User,
+  write: Write,
+  authoredWriteIds?: readonly string[] | null,
+): WriteResult {
   try {
     assertValidWrite(state, write);
     if (write.entity === 'profile') createProfileIfNew(state, user, write.profileId);
-    return storeWrite(state, state.requireProfile(write.profileId, user), user, write);
+    return storeWrite(state, user, write, authoredWriteIds);
   } catch (error) {
     if (!(error instanceof BackendError)) throw error;
     const profile = state.tables.profiles[write.profileId];
@@ -97,7 +108,9 @@ export function applyWrite(state: BackendState, user: User, write: Write): Write
 export const syncRoutes = [
   defineRoute('post', '/sync', ({ state, user, body }) => {
     assertEpoch(state, body.epoch);
-    const results = body.writes.map((write) => applyWrite(state, user, write));
+    const results = body.writes.map((write) =>
+      applyWrite(state, user, write, body.authoredWriteIds),
+    );
     return { epoch: state.epoch, serverTime: state.getTime(), results };
   }),
 

@@ -31,7 +31,7 @@ const stepArbitrary = fc.record({
   phoneIndex: fc.nat(PHONE_COUNT - 1),
   /** Selects the record to edit or delete. */
   recordIndex: fc.nat(1000),
-  /** Spans several weekly partitions, on both sides of the launch window. */
+  /** Spans several partitions, on both sides of the launch window. */
   dayOffset: fc.nat(30),
   amount: fc.integer({ min: 1, max: 5000 }),
   clockSkew: fc.integer({ min: -2 * DAY_MS, max: 2 * DAY_MS }),

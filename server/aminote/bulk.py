@@ -7,8 +7,7 @@ from collections.abc import Mapping, Sequence
 from functools import cache
 from typing import Any
 
-from pydantic_core import to_json
-from sqlalchemy import Text, bindparam, cast, column, func, select
+from sqlalchemy import bindparam, column, func, select
 from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
 from sqlalchemy.orm import Session
 
@@ -19,7 +18,7 @@ from aminote.database import Base
 def create_upsert(model: type[Base]) -> Insert:
     table = Base.metadata.tables[model.__tablename__]
     rows = (
-        func.jsonb_to_recordset(cast(bindparam("rows", type_=Text), JSONB))
+        func.jsonb_to_recordset(bindparam("rows", type_=JSONB))
         .table_valued(*(column(name, source.type) for name, source in table.columns.items()))
         .render_derived(with_types=True)
     )
@@ -37,4 +36,4 @@ def create_upsert(model: type[Base]) -> Insert:
 def upsert_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
     """Each row has a value for every column, and no two rows have the same primary key."""
     if rows:
-        session.execute(create_upsert(model), {"rows": to_json(rows, by_alias=False).decode()})
+        session.execute(create_upsert(model), {"rows": rows})

@@ -4,12 +4,14 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
+from functools import partial
 from typing import Annotated, Any, ClassVar
 
 import anyio
 from fastapi import Depends
 from fastapi.concurrency import contextmanager_in_threadpool
 from fastapi.requests import HTTPConnection
+from pydantic_core import to_json
 from sqlalchemy import DateTime, Double, Engine, Enum, MetaData, Text, create_engine, make_url
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
@@ -51,6 +53,8 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
+        # Unlike `json.dumps`, it takes the schemas, UUIDs and dates that `upsert_rows` passes.
+        json_serializer=partial(to_json, by_alias=False),
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
 

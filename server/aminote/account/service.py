@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select, union
+from sqlalchemy import delete, select, union, update
 from sqlalchemy.orm import Session
 
 from aminote.auth.errors import UnauthenticatedError
@@ -44,6 +44,9 @@ def delete_account(session: Session, user_id: UUID) -> None:
     for profile_id, role in get_roles(session, user_id).items():
         if role is Role.OWNER:
             delete_profile(session, profile_id)
+    session.execute(
+        update(RecordVersion).where(RecordVersion.entered_by == user_id).values(entered_by=None)
+    )
     session.execute(delete(Invite).where(Invite.email == user.email))
     session.execute(delete(SignInChallenge).where(SignInChallenge.email == user.email))
     session.execute(delete(User).where(User.id == user_id))

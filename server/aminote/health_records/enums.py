@@ -1,4 +1,7 @@
 from enum import StrEnum, auto
+from typing import Literal
+
+from typing_extensions import TypeAliasType
 
 
 class Disorder(StrEnum):
@@ -41,10 +44,8 @@ class TargetKind(StrEnum):
     GOAL = auto()
 
 
-class Provenance(StrEnum):
-    REPORTED = auto()
-    ESTIMATED = auto()
-    UNKNOWN = auto()
+# Not an enum: a log has seven of these, and Pydantic serializes a literal several times faster.
+Provenance = TypeAliasType("Provenance", Literal["reported", "estimated", "unknown"])
 
 
 class Meal(StrEnum):

@@ -12,7 +12,7 @@ from pathlib import Path
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from aminote.health_records.enums import Disorder, Provenance
+from aminote.health_records.enums import Disorder
 from aminote.profiles.age_rules import get_age_in_years
 from aminote.research.models import ResearchCategory
 from aminote.research.schemas import FieldValue, ResearchField
@@ -62,7 +62,7 @@ def select_food_fields(log: Record, _subject: Subject) -> Fields:
         ResearchField.ESTIMATED_NUTRIENTS: " ".join(
             nutrient
             for nutrient, provenance in snapshot["provenance"].items()
-            if provenance == Provenance.ESTIMATED
+            if provenance == "estimated"
         ),
     }
 

@@ -32,7 +32,7 @@ def admit_writes(
     profile_writes = {
         index: write
         for index, write in enumerate(writes)
-        if isinstance(write, BaseWrite) and write.entity == PROFILE_ENTITY
+        if not isinstance(write, InvalidWrite) and write.entity == PROFILE_ENTITY
     }
     if profile_writes:
         lock_user(session, user_id)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
+from sqlalchemy import BigInteger, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aminote.database import Base
@@ -23,6 +23,5 @@ class RecordVersion(Base):
     updated_at: Mapped[int] = mapped_column(BigInteger)
     """The phone's stamp, in epoch milliseconds."""
     write_id: Mapped[UUID]
-    entered_by: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
-    )
+    entered_by: Mapped[UUID | None] = mapped_column(index=True)
+    """No foreign key, whose check locks the user's row once a write. `delete_account` clears it."""

@@ -9,13 +9,12 @@ from sqlalchemy.orm import Session
 from aminote.clock import get_epoch_milliseconds
 from aminote.errors import AminoteError
 from aminote.installation import get_epoch
-from aminote.profiles.models import Profile
 from aminote.research.contributions import propagate_writes
-from aminote.sync.admission import admit_writes
+from aminote.sync.admission import Admission, admit_writes
 from aminote.sync.errors import EpochChangedError
 from aminote.sync.notifications import notify_profiles_changed
 from aminote.sync.records import Version, get_changes, get_versions, store_writes
-from aminote.sync.schemas import BaseWrite, PushRequest, PushResponse, RecordKey
+from aminote.sync.schemas import BaseWrite, InvalidWrite, PushRequest, PushResponse, RecordKey
 
 
 def push_writes(session: Session, user_id: UUID, request: PushRequest) -> PushResponse:
@@ -26,28 +25,33 @@ def push_writes(session: Session, user_id: UUID, request: PushRequest) -> PushRe
     admission = admit_writes(session, user_id, request.writes)
     keys = [write.key for write in request.writes]
     versions = get_versions(
-        session, {key for key in keys if key and key.profile_id in admission.profiles}
+        session, [key for key in keys if key and key.profile_id in admission.profiles]
     )
 
+    # The records of a restore get their author from `restore_authorship`.
+    creator_id = user_id if request.authored_write_ids is None else None
     winning_writes: dict[RecordKey, BaseWrite] = {}
     rejected_keys: dict[int, RecordKey | None] = {}
-    for index, write in enumerate(request.writes):
-        if not isinstance(write, BaseWrite) or index in admission.refusals:
-            rejected_keys[index] = keys[index]
+    for index, (key, write) in enumerate(zip(keys, request.writes, strict=True)):
+        if key is None or isinstance(write, InvalidWrite) or index in admission.refusals:
+            rejected_keys[index] = key
             continue
-        key = write.key
         current = versions.get(key)
         stamp = (write.updated_at, write.write_id)
         if current is None or stamp > (current.updated_at, current.write_id):
-            author_id = current.entered_by if current else user_id
-            versions[key] = create_version(write, admission.profiles[key.profile_id], author_id)
+            author_id = current.entered_by if current else creator_id
+            profile = admission.profiles[key.profile_id]
+            profile.sequence = sequence = profile.sequence + 1
+            versions[key] = Version(*key, sequence, *stamp, author_id)
             winning_writes[key] = write
         elif stamp < (current.updated_at, current.write_id):
             rejected_keys[index] = key
 
     store_writes(session, winning_writes.values(), (versions[key] for key in winning_writes))
     propagate_writes(session, winning_writes.values())
-    notify_profiles_changed(session, {key.profile_id for key in winning_writes})
+    attributed_keys = restore_authorship(session, user_id, request, admission, versions)
+    changed_keys = [*winning_writes, *attributed_keys]
+    notify_profiles_changed(session, {key.profile_id for key in changed_keys})
 
     records = get_current_records(session, versions, rejected_keys.values())
     results = [{"write_id": write.write_id, "outcome": "applied"} for write in request.writes]
@@ -57,9 +61,26 @@ def push_writes(session: Session, user_id: UUID, request: PushRequest) -> PushRe
     return PushResponse(epoch=epoch, server_time=get_epoch_milliseconds(), results=results)
 
 
-def create_version(write: BaseWrite, profile: Profile, author_id: UUID | None) -> Version:
-    profile.sequence += 1
-    return Version(*write.key, profile.sequence, write.updated_at, write.write_id, author_id)
+def restore_authorship(
+    session: Session,
+    user_id: UUID,
+    request: PushRequest,
+    admission: Admission,
+    versions: dict[RecordKey, Version],
+) -> list[RecordKey]:
+    """Credits the caller with the listed records that have no author. Returns their keys."""
+    if not request.authored_write_ids:
+        return []
+    write_ids = set(request.authored_write_ids)
+    attributed_keys = []
+    for key in (write.key for write in request.writes if write.write_id in write_ids):
+        if key in versions and versions[key].entered_by is None:
+            profile = admission.profiles[key.profile_id]
+            profile.sequence += 1
+            versions[key] = versions[key]._replace(sequence=profile.sequence, entered_by=user_id)
+            attributed_keys.append(key)
+    store_writes(session, [], (versions[key] for key in attributed_keys))
+    return attributed_keys
 
 
 def get_current_records(

@@ -40,14 +40,12 @@ def match_any_id(column: InstrumentedAttribute[UUID], ids: Iterable[UUID]) -> Co
 
 
 def get_versions(session: Session, keys: Collection[RecordKey]) -> dict[RecordKey, Version]:
-    """The result can also hold other records of the same profiles that share an ID."""
+    # With a condition on the profile, stale statistics make PostgreSQL scan its whole history.
     rows = session.execute(
-        SELECT_VERSIONS.where(
-            match_any_id(RecordVersion.id, (key.id for key in keys)),
-            match_any_id(RecordVersion.profile_id, {key.profile_id for key in keys}),
-        )
+        SELECT_VERSIONS.where(match_any_id(RecordVersion.id, (key.id for key in keys)))
     )
-    return {version.key: version for version in map(Version._make, rows)}
+    versions = {version.key: version for version in map(Version._make, rows)}
+    return {key: versions[key] for key in versions.keys() & keys}
 
 
 def list_versions_after(

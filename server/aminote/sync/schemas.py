@@ -101,10 +101,17 @@ Write = Annotated[
 
 
 class PushRequest(Schema):
-    """`epoch` is the last one that the phone received, or null if it has none."""
+    """`epoch` is the last one that the phone received, or null if it has none.
+
+    After a restore, a phone also uploads other members' records. `authoredWriteIds` then lists the
+    writes to the caller's own; the others have no author until their author uploads them.
+    """
 
     epoch: UUID | None = None
     writes: Annotated[list[Write], Field(max_length=limits.MAX_WRITES_PER_BATCH)]
+    authored_write_ids: (
+        Annotated[list[UUID], Field(max_length=limits.MAX_WRITES_PER_BATCH)] | None
+    ) = None
 
 
 class AppliedWrite(WriteIdentity):

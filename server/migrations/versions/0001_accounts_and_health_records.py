@@ -492,12 +492,6 @@ def upgrade() -> None:
         sa.Column("write_id", sa.Uuid(), nullable=False),
         sa.Column("entered_by", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
-            ["entered_by"],
-            ["users.id"],
-            name=op.f("record_versions_entered_by_fkey"),
-            ondelete="SET NULL",
-        ),
-        sa.ForeignKeyConstraint(
             ["profile_id"],
             ["profiles.id"],
             name=op.f("record_versions_profile_id_fkey"),

@@ -46,3 +46,37 @@ def test_user_missing_from_the_backup_gets_the_same_id_again(user, make_user, se
     session.commit()
 
     assert make_user(user.email).id == user.id
+
+
+def restore_write(member, write, *, is_author):
+    body = {"writes": [write], "authoredWriteIds": [write["writeId"]] if is_author else []}
+    member.post("/sync", json=body).raise_for_status()
+
+
+def test_restored_entry_has_no_author_until_its_author_uploads_it(user, caregiver, profile_id):
+    write = create_write("med_dose", profile_id)
+    restore_write(caregiver, write, is_author=False)
+    page = caregiver.pull()
+
+    restore_write(user, write, is_author=True)
+
+    assert page["changes"][-1] == write | {"enteredBy": None}
+    assert caregiver.pull(page["cursor"])["changes"] == [write | {"enteredBy": user.id}]
+
+
+def test_restore_cannot_replace_an_author(user, caregiver, profile_id):
+    write = create_write("med_dose", profile_id)
+    user.save(write)
+
+    restore_write(caregiver, write, is_author=True)
+
+    assert user.pull_entity("med_dose")[0]["enteredBy"] == user.id
+
+
+def test_stranger_cannot_become_an_author(user, stranger, profile_id):
+    write = create_write("med_dose", profile_id)
+    restore_write(user, write, is_author=False)
+
+    restore_write(stranger, write, is_author=True)
+
+    assert user.pull_entity("med_dose")[0]["enteredBy"] is None

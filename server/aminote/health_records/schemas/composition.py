@@ -48,14 +48,14 @@ class Composition(Schema):
 
     @model_validator(mode="after")
     def check_consistency(self) -> Self:
-        values, provenance, unknown = self.per100g, self.provenance, Provenance.UNKNOWN
+        values, provenance = vars(self.per100g), vars(self.provenance)
         for name in AMINO_ACID_NAMES:
-            if (getattr(values, name) is None) != (getattr(provenance, name) is unknown):
+            if (values[name] is None) != (provenance[name] == "unknown"):
                 raise PydanticCustomError(
                     "provenance_mismatch",
                     "An amino acid must be null exactly when its provenance is unknown.",
                 )
-        if self.formula_protein > values.protein * TOLERANCE_FACTOR:
+        if self.formula_protein > self.per100g.protein * TOLERANCE_FACTOR:
             raise PydanticCustomError(
                 "formula_protein_exceeds_protein", "formulaProtein must not exceed protein."
             )

@@ -77,14 +77,14 @@ class CustomFoodData(Composition):
             label_protein = self.label.values.protein or ROUNDED_PROTEIN_GRAMS
             check_amino_acid_sum(self.label.values, checked_amino_acids, label_protein)
             protein_per_100g = label_protein * 100 / self.label.basis_grams
-        reported_amino_acids = checked_amino_acids & self._get_amino_acids(Provenance.REPORTED)
+        reported_amino_acids = checked_amino_acids & self._get_amino_acids("reported")
         check_amino_acid_sum(self.per100g, reported_amino_acids, protein_per_100g)
 
     def _get_amino_acids(self, provenance: Provenance) -> set[AminoAcid]:
-        return {name for name in AminoAcid if getattr(self.provenance, name) is provenance}
+        return {name for name in AminoAcid if getattr(self.provenance, name) == provenance}
 
     def _check_estimates(self) -> None:
-        estimated_amino_acids = self._get_amino_acids(Provenance.ESTIMATED)
+        estimated_amino_acids = self._get_amino_acids("estimated")
         if self.is_formula and estimated_amino_acids:
             raise PydanticCustomError(
                 "formula_estimated", "A medical formula must have no estimated amino acid."
