@@ -4,6 +4,10 @@ import { useServices } from '@/context/ServicesContext';
 import type { LocalDate } from '@/types/dates';
 import { toLocalDate, toWallClockDate } from '@/utils/dates';
 
+/** Android's range. iOS has none, and the server refuses a record dated centuries away. */
+const EARLIEST_DATE: LocalDate = '1900-01-01';
+const LATEST_DATE: LocalDate = '2100-12-31';
+
 interface DatePickerDialogProps {
   title: string;
   value: LocalDate;
@@ -18,8 +22,8 @@ interface DatePickerDialogProps {
 export function DatePickerDialog({
   title,
   value,
-  minimumDate,
-  maximumDate,
+  minimumDate = EARLIEST_DATE,
+  maximumDate = LATEST_DATE,
   onChange,
   onClose,
 }: DatePickerDialogProps): ReactElement {
@@ -29,8 +33,8 @@ export function DatePickerDialog({
       mode="date"
       title={title}
       value={toWallClockDate(value)}
-      minimumDate={minimumDate ? toWallClockDate(minimumDate, '00:00') : undefined}
-      maximumDate={maximumDate ? toWallClockDate(maximumDate, '23:59') : undefined}
+      minimumDate={toWallClockDate(minimumDate, '00:00')}
+      maximumDate={toWallClockDate(maximumDate, '23:59')}
       onCancel={onClose}
       onConfirm={(date) => {
         onClose();
