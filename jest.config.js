@@ -28,6 +28,8 @@ function createPhoneProject(platform) {
 module.exports = {
   // The first render of the router compiles every screen.
   testTimeout: 120_000,
+  maxWorkers: process.env.CI ? '100%' : '50%',
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       ...sharedSettings,
