@@ -42,6 +42,20 @@ export function listProfileRecords(index: RecordIndex, profileId: string): Profi
   ) as ProfileRecords;
 }
 
+function sleep(durationMs: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, durationMs));
+}
+
+/** A long history takes seconds, so touches and renders get a turn after each chunk. */
+async function joinChunks(chunks: Iterable<string>): Promise<string> {
+  let text = '';
+  for (const chunk of chunks) {
+    text += chunk;
+    await sleep(0);
+  }
+  return text;
+}
+
 export function useDataExport({ id, displayName, members }: AccessibleProfile): DataExport {
   const { t, i18n } = useTranslation('settings');
   const { documents, getTime } = useServices();
@@ -49,9 +63,9 @@ export function useDataExport({ id, displayName, members }: AccessibleProfile): 
   const format = useFormat();
   const toast = useToast();
 
-  function createContent(kind: ExportKind): string {
+  function createChunks(kind: ExportKind): Iterable<string> {
     const data = { members, records: listProfileRecords(stores.data.getState().index, id) };
-    if (kind === 'json') return createJsonExport(data, toInstant(getTime()));
+    if (kind === 'json') return [createJsonExport(data, toInstant(getTime()))];
     const context = createExportContext(data, format, i18n);
     return kind === 'csv' ? createCompleteCsv(context) : createTableCsv(context, kind);
   }
@@ -65,9 +79,9 @@ export function useDataExport({ id, displayName, members }: AccessibleProfile): 
       name: createFileName(displayName, subject),
       type: kind === 'json' ? 'json' : 'csv',
     };
-    // A long history blocks the JavaScript thread for seconds, so the spinner is drawn first.
-    await new Promise((resolve) => setTimeout(resolve, SPINNER_DELAY_MS));
-    await documents.saveText(key, createContent(kind));
+    // JSON is serialized in one blocking call, so the spinner is drawn first.
+    await sleep(SPINNER_DELAY_MS);
+    await documents.saveText(key, await joinChunks(createChunks(kind)));
     await documents.shareDocument(key, t('export.title'));
   }
 

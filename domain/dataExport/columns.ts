@@ -32,11 +32,11 @@ export function createExportContext(
 }
 
 /** The header row, then one row for each of `rows`, ending with the name of its author. */
-export function createTable<Row extends RecordMetadata>(
+export function* createTable<Row extends RecordMetadata>(
   { t, members }: ExportContext,
   rows: readonly Row[],
   columns: Column<Row>[],
-): CsvRow[] {
+): Iterable<CsvRow> {
   const names = new Map<string | null, string>(
     members.map((member) => [member.userId, getMemberName(member)]),
   );
@@ -44,10 +44,9 @@ export function createTable<Row extends RecordMetadata>(
     ...columns,
     [t('csv.enteredBy'), (row) => names.get(row.enteredBy) ?? null],
   ];
-  return [
-    allColumns.map(([header]) => header),
-    ...rows.map((row) => allColumns.map(([, getCell]) => getCell(row))),
-  ];
+  const cellGetters = allColumns.map(([, getCell]) => getCell);
+  yield allColumns.map(([header]) => header);
+  for (const row of rows) yield cellGetters.map((getCell) => getCell(row));
 }
 
 /** Translates once, since a history has tens of thousands of rows. */

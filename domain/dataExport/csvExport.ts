@@ -1,4 +1,4 @@
-import { createCsv, type CsvRow } from '@/domain/documents/csv';
+import { createCsvChunks, type CsvRow } from '@/domain/documents/csv';
 import type { EntityName } from '@/types/records';
 
 import type { ExportContext } from './columns';
@@ -29,7 +29,7 @@ import {
 } from './profileTables';
 
 /** In file order. A new entity is a type error until it has a table. */
-const TABLE_BUILDERS: Record<EntityName, (context: ExportContext) => CsvRow[]> = {
+const TABLE_BUILDERS: Record<EntityName, (context: ExportContext) => Iterable<CsvRow>> = {
   profile: createProfileTable,
   target: createTargetTable,
   exchange_unit: createExchangeTable,
@@ -53,15 +53,20 @@ const TABLE_BUILDERS: Record<EntityName, (context: ExportContext) => CsvRow[]> =
 export const TABLE_ENTITIES = Object.keys(TABLE_BUILDERS) as EntityName[];
 
 /** One header row and its records, for sorting and charting. */
-export function createTableCsv(context: ExportContext, entity: EntityName): string {
-  return createCsv(TABLE_BUILDERS[entity](context), context.format.decimalSeparator);
+export function createTableCsv(context: ExportContext, entity: EntityName): Iterable<string> {
+  return createCsvChunks(TABLE_BUILDERS[entity](context), context.format.decimalSeparator);
+}
+
+function* createTitledTables(context: ExportContext): Iterable<CsvRow> {
+  for (const entity of TABLE_ENTITIES) {
+    if (context.records[entity].length === 0) continue;
+    yield [context.t(`export.tables.${entity}`)];
+    yield* TABLE_BUILDERS[entity](context);
+    yield [];
+  }
 }
 
 /** Every table that has records, each under its title. The share sheet takes only one file. */
-export function createCompleteCsv(context: ExportContext): string {
-  const { t, records, format } = context;
-  const rows = TABLE_ENTITIES.filter((entity) => records[entity].length > 0).flatMap(
-    (entity): CsvRow[] => [[t(`export.tables.${entity}`)], ...TABLE_BUILDERS[entity](context), []],
-  );
-  return createCsv(rows, format.decimalSeparator);
+export function createCompleteCsv(context: ExportContext): Iterable<string> {
+  return createCsvChunks(createTitledTables(context), context.format.decimalSeparator);
 }

@@ -4,7 +4,7 @@ import type { FavoriteFood, UncountedFood } from '@/types/records';
 import { createTable, type ExportContext, findFoodName, sortByText } from './columns';
 import { createCompositionColumns, createPortionColumns } from './nutrientColumns';
 
-export function createFoodLogTable(context: ExportContext): CsvRow[] {
+export function createFoodLogTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records, labels } = context;
   return createTable(context, records.food_log, [
     [t('csv.date'), (log) => log.localDate],
@@ -14,7 +14,7 @@ export function createFoodLogTable(context: ExportContext): CsvRow[] {
   ]);
 }
 
-export function createCustomFoodTable(context: ExportContext): CsvRow[] {
+export function createCustomFoodTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records, nutrients } = context;
   const listWeights = (items: [name: string, grams: number][]): string =>
     items.map(([name, grams]) => `${name} (${nutrients.formatGrams(grams)})`).join('; ');
@@ -37,7 +37,7 @@ export function createCustomFoodTable(context: ExportContext): CsvRow[] {
 }
 
 /** One row for each portion. */
-export function createSavedMealTable(context: ExportContext): CsvRow[] {
+export function createSavedMealTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records } = context;
   const portions = sortByText(records.saved_meal, (meal) => meal.name).flatMap((meal) =>
     meal.portions.map((portion) => ({ ...meal, ...portion })),
@@ -48,7 +48,7 @@ export function createSavedMealTable(context: ExportContext): CsvRow[] {
   ]);
 }
 
-export function createCustomServingTable(context: ExportContext): CsvRow[] {
+export function createCustomServingTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records } = context;
   return createTable(context, records.custom_serving, [
     [t('csv.food'), (serving) => findFoodName(context, serving.foodId)],
@@ -60,7 +60,7 @@ export function createCustomServingTable(context: ExportContext): CsvRow[] {
 export function createFoodMarkerTable(
   context: ExportContext,
   markers: readonly (FavoriteFood | UncountedFood)[],
-): CsvRow[] {
+): Iterable<CsvRow> {
   return createTable(context, markers, [
     [context.t('csv.food'), (marker) => findFoodName(context, marker.foodId)],
   ]);

@@ -2,7 +2,7 @@ import type { CsvRow } from '@/domain/documents/csv';
 
 import { createTable, type ExportContext } from './columns';
 
-export function createLabTable(context: ExportContext): CsvRow[] {
+export function createLabTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records, labs } = context;
   return createTable(context, records.lab_result, [
     [t('csv.date'), (result) => result.collectedAt],
@@ -16,7 +16,7 @@ export function createLabTable(context: ExportContext): CsvRow[] {
   ]);
 }
 
-export function createMoodTable(context: ExportContext): CsvRow[] {
+export function createMoodTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records, wellbeing } = context;
   return createTable(context, records.mood_entry, [
     [t('csv.date'), (entry) => entry.localDate],
@@ -27,7 +27,7 @@ export function createMoodTable(context: ExportContext): CsvRow[] {
   ]);
 }
 
-export function createSymptomTable(context: ExportContext): CsvRow[] {
+export function createSymptomTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records, wellbeing } = context;
   return createTable(context, records.symptom_entry, [
     [t('csv.date'), (entry) => entry.localDate],
@@ -38,7 +38,7 @@ export function createSymptomTable(context: ExportContext): CsvRow[] {
   ]);
 }
 
-export function createDeviceTable(context: ExportContext): CsvRow[] {
+export function createDeviceTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records } = context;
   const kinds = t('csv.deviceKinds', { returnObjects: true });
   const sourceNames = t('csv.deviceSources', { returnObjects: true });

@@ -2,7 +2,7 @@ import type { CsvRow } from '@/domain/documents/csv';
 
 import { createBooleanColumn, createTable, type ExportContext, sortByText } from './columns';
 
-export function createMedicationTable(context: ExportContext): CsvRow[] {
+export function createMedicationTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records } = context;
   const medications = sortByText(records.medication, (medication) => medication.name);
   return createTable(context, medications, [
@@ -12,7 +12,7 @@ export function createMedicationTable(context: ExportContext): CsvRow[] {
   ]);
 }
 
-export function createPrescriptionTable(context: ExportContext): CsvRow[] {
+export function createPrescriptionTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records, medications } = context;
   const names = new Map(records.medication.map(({ id, name }) => [id, name]));
   const prescriptions = sortByText(
@@ -34,7 +34,7 @@ export function createPrescriptionTable(context: ExportContext): CsvRow[] {
   ]);
 }
 
-export function createDoseTable(context: ExportContext): CsvRow[] {
+export function createDoseTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records } = context;
   const statusNames = t('csv.doseStatuses', { returnObjects: true });
   return createTable(context, records.med_dose, [

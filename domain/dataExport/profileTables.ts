@@ -3,7 +3,7 @@ import type { CsvRow } from '@/domain/documents/csv';
 
 import { createBooleanColumn, createTable, type ExportContext, sortByText } from './columns';
 
-export function createProfileTable(context: ExportContext): CsvRow[] {
+export function createProfileTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records } = context;
   return createTable(context, records.profile, [
     [t('csv.name'), (profile) => profile.displayName],
@@ -13,7 +13,7 @@ export function createProfileTable(context: ExportContext): CsvRow[] {
   ]);
 }
 
-export function createTargetTable(context: ExportContext): CsvRow[] {
+export function createTargetTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records } = context;
   const targets = sortByText(records.target, (target) => target.effectiveFrom + target.nutrient);
   return createTable(context, targets, [
@@ -26,7 +26,7 @@ export function createTargetTable(context: ExportContext): CsvRow[] {
   ]);
 }
 
-export function createExchangeTable(context: ExportContext): CsvRow[] {
+export function createExchangeTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records } = context;
   return createTable(context, records.exchange_unit, [
     [t('csv.nutrient'), (unit) => t(`nutrition:nutrients.${unit.nutrient}`)],
@@ -34,7 +34,7 @@ export function createExchangeTable(context: ExportContext): CsvRow[] {
   ]);
 }
 
-export function createDiagnosisTable(context: ExportContext): CsvRow[] {
+export function createDiagnosisTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records } = context;
   const diagnoses = sortByText(records.diagnosis, (diagnosis) => diagnosis.code);
   return createTable(context, diagnoses, [
@@ -44,7 +44,7 @@ export function createDiagnosisTable(context: ExportContext): CsvRow[] {
   ]);
 }
 
-export function createEmergencyPlanTable(context: ExportContext): CsvRow[] {
+export function createEmergencyPlanTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records } = context;
   return createTable(context, records.emergency_plan, [
     [

@@ -9,15 +9,14 @@ export type CsvRow = readonly (string | number | null)[];
 const BYTE_ORDER_MARK = '\uFEFF';
 /** Papa Parse's default pattern misses text that contains a line break. */
 const FORMULA_START = /^[=+\-@\t\r]/;
+const NEWLINE = '\r\n';
+export const CHUNK_ROW_COUNT = 500;
 
 /**
  * Text that a spreadsheet would run as a formula gets a leading apostrophe. With a decimal comma
  * the delimiter is a semicolon, as spreadsheets in those regions expect.
  */
-export function createCsv(
-  rows: readonly CsvRow[],
-  decimalSeparator: DecimalSeparator = '.',
-): string {
+function formatRows(rows: readonly CsvRow[], decimalSeparator: DecimalSeparator): string {
   const localizedRows = rows.map((row) =>
     row.map((cell) =>
       typeof cell === 'number' && decimalSeparator === ',' && !Number.isInteger(cell)
@@ -26,7 +25,33 @@ export function createCsv(
     ),
   );
   const delimiter = decimalSeparator === ',' ? ';' : ',';
-  return (
-    BYTE_ORDER_MARK + Papa.unparse(localizedRows, { delimiter, escapeFormulae: FORMULA_START })
-  );
+  return Papa.unparse(localizedRows, {
+    delimiter,
+    newline: NEWLINE,
+    escapeFormulae: FORMULA_START,
+  });
+}
+
+/** Consecutive parts of one file. Each is computed on demand, so a caller can pause between them. */
+export function* createCsvChunks(
+  rows: Iterable<CsvRow>,
+  decimalSeparator: DecimalSeparator,
+): Iterable<string> {
+  let pendingRows: CsvRow[] = [];
+  yield BYTE_ORDER_MARK;
+  for (const row of rows) {
+    if (pendingRows.length === CHUNK_ROW_COUNT) {
+      yield formatRows(pendingRows, decimalSeparator) + NEWLINE;
+      pendingRows = [];
+    }
+    pendingRows.push(row);
+  }
+  yield formatRows(pendingRows, decimalSeparator);
+}
+
+export function createCsv(
+  rows: readonly CsvRow[],
+  decimalSeparator: DecimalSeparator = '.',
+): string {
+  return [...createCsvChunks(rows, decimalSeparator)].join('');
 }

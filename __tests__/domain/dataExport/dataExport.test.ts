@@ -48,8 +48,16 @@ function createContext(data, settings = US_FORMAT_SETTINGS) {
   return createExportContext(data, createFormatter(settings), i18n);
 }
 
+function exportTable(context, entity) {
+  return [...createTableCsv(context, entity)].join('');
+}
+
+function exportAll(context) {
+  return [...createCompleteCsv(context)].join('');
+}
+
 function exportRows(entity, edits, enteredBy) {
-  const csv = createTableCsv(createContext(createData(edits, enteredBy)), entity);
+  const csv = exportTable(createContext(createData(edits, enteredBy)), entity);
   return Papa.parse(csv, { header: true, delimiter: ',' }).data;
 }
 
@@ -58,15 +66,15 @@ describe('CSV', () => {
 
   test.each(ENTITY_NAMES)('the complete file holds the table of %s under its title', (entity) => {
     const context = createContext(createData(ALL_EDITS));
-    const table = createTableCsv(context, entity).slice(1);
+    const table = exportTable(context, entity).slice(1);
     expect(table.split('\r\n').length).toBeGreaterThan(1);
-    expect(createCompleteCsv(context)).toContain(
+    expect(exportAll(context)).toContain(
       `${i18n.t(`settings:export.tables.${entity}`)}\r\n${table}`,
     );
   });
 
   test('no cell is a translation key or a stringified object', () => {
-    expect(createCompleteCsv(createContext(createData(ALL_EDITS)))).not.toMatch(
+    expect(exportAll(createContext(createData(ALL_EDITS)))).not.toMatch(
       /csv\.|export\.|undefined|\[object|NaN/,
     );
   });
@@ -135,7 +143,7 @@ describe('CSV', () => {
   test('a decimal comma goes with a semicolon delimiter', () => {
     const settings = { ...US_FORMAT_SETTINGS, decimalSeparator: ',', groupingSeparator: '.' };
     const context = createContext(createData([createLabResultEdit(6.5, 1)]), settings);
-    expect(createTableCsv(context, 'lab_result')).toContain(';6,5;');
+    expect(exportTable(context, 'lab_result')).toContain(';6,5;');
   });
 });
 

@@ -1,4 +1,4 @@
-import { createCsv } from '@/domain/documents/csv';
+import { CHUNK_ROW_COUNT, createCsv } from '@/domain/documents/csv';
 import { createFileName } from '@/domain/documents/fileName';
 import { html } from '@/domain/documents/html';
 import { renderPage } from '@/domain/documents/page';
@@ -44,6 +44,11 @@ describe('renderPagedTable', () => {
 });
 
 describe('createCsv', () => {
+  test.each([-1, 0, 1])('keeps one line a row at %i rows past two chunks', (offset) => {
+    const values = Array.from({ length: 2 * CHUNK_ROW_COUNT + offset }, (_, index) => index);
+    expect(createCsv(values.map((value) => [value]))).toBe(`\uFEFF${values.join('\r\n')}`);
+  });
+
   test('starts with a byte order mark and quotes delimiters', () => {
     expect(createCsv([['a,b', 1.5, null]])).toBe('\uFEFF"a,b",1.5,');
   });
