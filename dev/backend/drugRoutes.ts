@@ -10,7 +10,7 @@ export const SAMPLE_DRUGS: Schemas['DrugMatch'][] = [
 
 export const drugRoutes = [
   defineRoute('get', '/drugs', ({ query }) => {
-    const text = query.query.toLowerCase();
+    const text = (query.query ?? '').toLowerCase();
     return SAMPLE_DRUGS.filter((drug) => drug.name.toLowerCase().includes(text));
   }),
 ];
