@@ -109,3 +109,18 @@ test('disconnecting keeps the saved days', async () => {
   await waitFor(() => expect(getStoreSwitch()).not.toBeChecked());
   expect(app.listRecords('device_sample')).toHaveLength(90);
 });
+
+test('the readings of a disconnected source can be deleted, and the other source keeps its own', async () => {
+  const app = await renderConnectedApp();
+  await pressControl('switch', 'Fitness tracker');
+  await pressControl('button', new RegExp(SAMPLE_TRACKER.name));
+  await screen.findByText(`Connected to ${SAMPLE_TRACKER.name}`);
+  await pressControl('switch', STORE_NAME);
+  await pressControl('button', `Delete saved readings, ${STORE_NAME}`);
+  expect(screen.getByText('Delete 30 days of readings?')).toBeOnTheScreen();
+  await pressControl('button', 'Delete');
+
+  await screen.findByText('Readings deleted');
+  const sources = new Set(app.listRecords('device_sample').map(({ source }) => source));
+  expect([...sources]).toEqual(['tracker']);
+});

@@ -55,6 +55,45 @@ test('the store is not read again within the hour, even after a restart', async 
   expect(healthStore.pullCount).toBe(1);
 });
 
+describe('turning a connection off and on', () => {
+  beforeEach(async () => {
+    await connectStore();
+    await deviceSync.disconnect();
+  });
+
+  test('within the hour does not read the store again', async () => {
+    const { lastPulledAt } = deviceSync.getState().endedConnection;
+    skipHours(0.5);
+    expect(await connectStore()).toBe(true);
+    expect(healthStore.pullCount).toBe(1);
+    expect(deviceSync.getState().connection).toMatchObject({ profileId, lastPulledAt });
+  });
+
+  test('after the hour reads the store', async () => {
+    skipHours(1);
+    await connectStore();
+    expect(healthStore.pullCount).toBe(2);
+  });
+
+  test('still needs the permission', async () => {
+    healthStore.scenario = 'denied';
+    expect(await connectStore()).toBe(false);
+  });
+
+  test('for another profile reads the store at once', async () => {
+    const otherProfileId = await app.session.createProfile(SAMPLE_PROFILE);
+    await deviceSync.connect({ profileId: otherProfileId, tracker: null });
+    expect(listSamples(otherProfileId)).toHaveLength(1);
+  });
+
+  test('restores samples that were deleted', async () => {
+    const [{ id }] = listSamples();
+    await app.session.saveEdits(profileId, [{ entity: 'device_sample', data: null, id }]);
+    await connectStore();
+    expect(listDailySteps()).toEqual([4000]);
+  });
+});
+
 test('an unchanged value is not written again', async () => {
   await connectStore();
   const [{ updatedAt }] = listSamples();

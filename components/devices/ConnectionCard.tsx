@@ -6,6 +6,7 @@ import type { ConnectionKind } from '@/domain/devices/connections';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import type { Tracker } from '@/types/deviceSource';
 
+import { DeleteSamplesButton } from './DeleteSamplesButton';
 import { LatestValues } from './LatestValues';
 import { ProblemBanner } from './ProblemBanner';
 import { SyncRow } from './SyncRow';
@@ -53,13 +54,15 @@ export function ConnectionCard({ kind }: { kind: ConnectionKind }): ReactElement
         onChange={handleToggle}
       />
       {problem && !isConnecting && <ProblemBanner problem={problem} />}
-      {connection && (
+      {connection ? (
         <>
           <Divider />
           <LatestValues source={kind} />
           <Divider />
           <SyncRow kind={kind} title={title} lastPulledAt={connection.lastPulledAt} />
         </>
+      ) : (
+        <DeleteSamplesButton source={kind} title={title} />
       )}
       <ConfirmDialog
         isVisible={isConfirming}

@@ -1,5 +1,6 @@
 import { ApiError, OFFLINE_CODE } from '@/api/errors';
 import {
+  type Connection,
   type ConnectionKind,
   type ConnectionProblem,
   type ConnectionState,
@@ -14,6 +15,7 @@ import { createSampleEdits, normalizeAggregates } from '@/domain/devices/sampleE
 import type { LocalStateDefinition } from '@/storage/localState';
 import type { UserSession } from '@/stores/userSession';
 import type { DailyAggregate, HealthStore, Tracker } from '@/types/deviceSource';
+import type { SyncedRecord } from '@/types/records';
 
 export const CONNECTION_STATES: Record<ConnectionKind, LocalStateDefinition<ConnectionState>> = {
   health_store: defineConnectionState('healthStoreConnection'),
@@ -54,12 +56,19 @@ export class DeviceSync {
     );
   }
 
-  /** Asks for access and makes the first pull. Resolves to whether it connected. */
+  /** Asks for access and makes the first pull, if one is due. Resolves to whether it connected. */
   async connect(target: ConnectionTarget): Promise<boolean> {
     await this.syncRecords();
     const now = this.getTime();
-    const { from, to } = getPullSpan(null, now);
     const source = this.healthStore.createSource(target.tracker?.id);
+    const recentConnection = this.findRecentConnection(target, now);
+    if (recentConnection) {
+      if ((await this.readStore(() => source.connect())) === null) return false;
+      await this.updateState(() => ({ connection: recentConnection, problem: null }));
+      return true;
+    }
+
+    const { from, to } = getPullSpan(null, now);
     const aggregates = await this.readStore(async () => {
       await source.connect();
       return normalizeAggregates(await source.pullDaily(from, to));
@@ -99,8 +108,24 @@ export class DeviceSync {
   /** Keeps the samples that were saved. */
   async disconnect(): Promise<void> {
     const { connection } = this.getState();
-    await this.updateState(() => DISCONNECTED);
+    await this.updateState(() => ({ ...DISCONNECTED, endedConnection: connection ?? undefined }));
     await this.healthStore.createSource(connection?.tracker?.id).disconnect();
+  }
+
+  /** The ended connection to `target`, if its next pull is not due and its samples still exist. */
+  private findRecentConnection(target: ConnectionTarget, now: number): Connection | null {
+    const { endedConnection } = this.getState();
+    const isRecent =
+      endedConnection?.profileId === target.profileId &&
+      endedConnection.tracker?.id === target.tracker?.id &&
+      getNextPullTime(endedConnection.lastPulledAt, now) !== null &&
+      this.listSamples(target.profileId).some(({ source }) => source === this.kind);
+    return isRecent ? endedConnection : null;
+  }
+
+  private listSamples(profileId: string): readonly SyncedRecord<'device_sample'>[] {
+    const { index } = this.session.database.replica;
+    return index.getEntityIndex(profileId, 'device_sample')?.listRecords() ?? [];
   }
 
   /** Loads the saved samples, and ends a connection whose profile the user can no longer access. */
@@ -128,13 +153,12 @@ export class DeviceSync {
   }
 
   private async saveSamples(profileId: string, aggregates: DailyAggregate[]): Promise<void> {
-    const { index } = this.session.database.replica;
-    const savedSamples = index.getEntityIndex(profileId, 'device_sample')?.listRecords() ?? [];
-    await this.session.saveEdits(profileId, createSampleEdits(aggregates, this.kind, savedSamples));
+    const edits = createSampleEdits(aggregates, this.kind, this.listSamples(profileId));
+    await this.session.saveEdits(profileId, edits);
   }
 
   private setProblem(problem: ConnectionProblem | null): Promise<void> {
-    return this.updateState(({ connection }) => ({ connection, problem }));
+    return this.updateState((state) => ({ ...state, problem }));
   }
 
   private updateState(update: (state: ConnectionState) => ConnectionState): Promise<void> {

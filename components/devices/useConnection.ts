@@ -39,7 +39,7 @@ export function useConnection(kind: ConnectionKind): ConnectionControls {
   const activation = useMutation({
     mutationFn: (tracker: Tracker | null) => deviceSync.connect({ profileId, tracker }),
     onSuccess: (isConnected) => {
-      if (isConnected) toast.showSuccess(t('synced'));
+      if (isConnected) toast.showSuccess(t('connected'));
     },
     onError: showError,
   });

@@ -19,6 +19,8 @@ const connectionSchema = z.object({
 
 export const connectionStateSchema = z.object({
   connection: connectionSchema.nullable(),
+  /** The connection that the user turned off. Turning it on again keeps its pull schedule. */
+  endedConnection: connectionSchema.optional(),
   /** Why the last attempt to connect or pull gave no data. */
   problem: z.enum(['denied', 'unavailable', 'empty', 'failed']).nullable(),
 });

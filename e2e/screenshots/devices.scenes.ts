@@ -27,6 +27,14 @@ test('connecting both sources', async ({ createFamily, openPhone }) => {
   await page.getByRole('button', { name: 'Sync now, Apple Health' }).click();
   await expect(page.getByText('Offline — try later')).toBeVisible();
   await captureScreen(page, 'devices-offline-not-due');
+
+  await page.context().setOffline(false);
+  await page.getByRole('switch', { name: 'Apple Health' }).click();
+  const deleteButton = page.getByRole('button', { name: /^Delete saved readings/ });
+  await expect(deleteButton).toBeVisible();
+  await captureScreen(page, 'devices-disconnected');
+  await deleteButton.click();
+  await captureScreen(page, 'devices-delete');
 });
 
 test('problems with the health store', async ({ createFamily, openPhone }) => {
