@@ -10,6 +10,7 @@ import { usePortionForm } from '@/components/portion/usePortionForm';
 import { useSnapshotDraft } from '@/components/portion/useSnapshotDraft';
 import { Banner, Button, Card, Sheet } from '@/components/ui';
 import { convertQuantity, type PortionUnit } from '@/domain/nutrition/portionForm';
+import { getValueBasis } from '@/domain/nutrition/valueBasis';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useFormat } from '@/hooks/useFormat';
@@ -70,7 +71,7 @@ export function IngredientSheet({
           onSelect={selectUnit}
         />
       </Card>
-      <FoodNotices draft={draft} targets={targets} />
+      <FoodNotices basis={getValueBasis(ingredient)} draft={draft} targets={targets} />
       {!lookup.isCounted(foodId) && <Banner message={t('ingredients.uncounted')} />}
       <NutrientGrid food={snapshot} grams={amount?.grams ?? 0} />
     </Sheet>

@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui';
 import { AMINO_ACIDS } from '@/constants/nutrients';
 import { listMissingValues, needsAspartameWarning } from '@/domain/nutrition/dayStatus';
 import type { ActiveTarget } from '@/domain/nutrition/targets';
+import { scaleToBasis, type ValueBasis } from '@/domain/nutrition/valueBasis';
 import { useFormat } from '@/hooks/useFormat';
 import type { AminoAcid } from '@/types/records';
 
@@ -12,12 +13,13 @@ import { MissingValueSheet } from './MissingValueSheet';
 import type { SnapshotDraft } from './useSnapshotDraft';
 
 interface FoodNoticesProps {
+  basis: ValueBasis;
   draft: SnapshotDraft;
   targets: readonly ActiveTarget[];
 }
 
 /** The aspartame warning, and a prompt for each unknown value that a target needs. */
-export function FoodNotices({ draft, targets }: FoodNoticesProps): ReactElement {
+export function FoodNotices({ basis, draft, targets }: FoodNoticesProps): ReactElement {
   const { t } = useTranslation(['food', 'nutrition']);
   const { formatNumber } = useFormat();
   const [editedAminoAcid, setEditedAminoAcid] = useState<AminoAcid | null>(null);
@@ -45,9 +47,9 @@ export function FoodNotices({ draft, targets }: FoodNoticesProps): ReactElement 
         return (
           <Banner
             key={aminoAcid}
-            message={t('missingValue.typed', {
+            message={t(`missingValue.typed.${basis.kind}`, {
               nutrient: t(`nutrition:nutrients.${aminoAcid}`),
-              amount: `${formatNumber(typedValue)} ${t('nutrition:units.mg')}`,
+              amount: `${formatNumber(scaleToBasis(typedValue, basis))} ${t('nutrition:units.mg')}`,
             })}
             action={{
               label: t('missingValue.change'),
@@ -59,6 +61,7 @@ export function FoodNotices({ draft, targets }: FoodNoticesProps): ReactElement 
       {editedAminoAcid && (
         <MissingValueSheet
           aminoAcid={editedAminoAcid}
+          basis={basis}
           draft={draft}
           onClose={() => setEditedAminoAcid(null)}
         />

@@ -10,6 +10,7 @@ import { getAllowance } from '@/domain/nutrition/allowance';
 import { listMissingValues, needsAspartameWarning } from '@/domain/nutrition/dayStatus';
 import type { PortionFormOutput } from '@/domain/nutrition/portionForm';
 import type { MealSlot } from '@/domain/nutrition/portions';
+import { getValueBasis } from '@/domain/nutrition/valueBasis';
 import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
@@ -99,7 +100,7 @@ export function PortionEditor({ portion, slot, food, log }: PortionEditorProps):
       }
     >
       <FoodHeading snapshot={snapshot} source={food?.source} log={log} />
-      <FoodNotices draft={draft} targets={day.targets} />
+      <FoodNotices basis={getValueBasis(portion)} draft={draft} targets={day.targets} />
       {isRecipeFoodId(foodId) ? (
         <RecipeAmountCard form={form} foodId={foodId} />
       ) : (

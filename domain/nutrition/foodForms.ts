@@ -24,15 +24,21 @@ export function createServingSchema(
   return z.object({ label: nameSchema, grams: createGramsSchema(decimalSeparator) });
 }
 
-/** For a value per 100 g that `food` lacks. Aspartame adds phenylalanine without any protein. */
+/**
+ * For a value that `food` lacks, typed per `basisGrams` and parsed to per 100 g. Aspartame adds
+ * phenylalanine without any protein.
+ */
 export function createMissingValueSchema(
   decimalSeparator: DecimalSeparator,
   food: Composition,
   aminoAcid: AminoAcid,
+  basisGrams = 100,
 ): z.ZodType<{ milligrams: number }, { milligrams: string }> {
   const isExempt = food.containsAspartame && aminoAcid === 'phe';
   const maxGrams = isExempt ? 100 : Math.max(food.per100g.protein, MIN_CHECKED_PROTEIN_GRAMS);
+  const scale = basisGrams / 100;
+  const max = Math.floor(maxGrams * MILLIGRAMS_PER_GRAM * scale);
   return z.object({
-    milligrams: createNumberSchema({ decimalSeparator, max: maxGrams * MILLIGRAMS_PER_GRAM }),
+    milligrams: createNumberSchema({ decimalSeparator, max }).transform((value) => value / scale),
   });
 }
