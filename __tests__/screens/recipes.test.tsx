@@ -26,6 +26,11 @@ async function launchWithRecipes(recipes, route) {
   return launchApp(setup, route);
 }
 
+function writeCache({ services }, ageHours) {
+  const getTime = () => Date.now() - ageHours * 3_600_000;
+  return writeRecipeCache({ ...services, getTime }, [POTATO_SOUP]);
+}
+
 const findCard = (title) => screen.findByRole('button', { name: new RegExp(title) });
 
 describe('the list', () => {
@@ -55,11 +60,23 @@ describe('the list', () => {
 
   test('offline, the cached recipes are listed', async () => {
     const setup = await createSignedInPhone();
-    await writeRecipeCache(setup.services, [POTATO_SOUP]);
+    await writeCache(setup, 7);
     setup.phone.setOnline(false);
     await launchApp(setup, '/discover');
     await screen.findByText('Offline — try later');
     expect(screen.getByText('Potato soup')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [5, '1 recipe'],
+    [7, '2 recipes'],
+    [-7, '2 recipes'],
+  ])('a launch with a cache aged %d hours lists %s', async (ageHours, expectedText) => {
+    const setup = await createSignedInPhone();
+    await writeCache(setup, ageHours);
+    await launchApp(setup, '/discover');
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   test('offline without a cache, a retry loads it', async () => {
@@ -112,6 +129,26 @@ describe('logging', () => {
       expect(screen.queryByRole('button', { name: /Log a serving|Add to/ })).toBeNull();
     },
   );
+
+  test('a missing value is typed for one serving, since the cooked weight is unknown', async () => {
+    const edit = createRecipeLogEdit(BAKED_APPLES);
+    const { per100g, provenance } = edit.data.snapshot;
+    edit.data.snapshot = {
+      ...edit.data.snapshot,
+      per100g: { ...per100g, phe: null },
+      provenance: { ...provenance, phe: 'unknown' },
+    };
+    const app = await renderApp('/', { records: [edit] });
+    await pressControl('button', /^Baked apples/);
+    await pressControl('button', 'Enter a value');
+    await typeText('Phenylalanine per serving', '40');
+    await pressControl('button', 'Use this value');
+    await screen.findByText('Phenylalanine: 40 mg per serving, as you entered it.');
+    await pressControl('button', 'Save changes');
+
+    // One serving weighs 250 g raw.
+    await waitFor(() => expect(app.listRecords('food_log')[0].snapshot.per100g.phe).toBe(16));
+  });
 
   test('an entry is edited from Today in servings, never by weight', async () => {
     const app = await renderApp('/', { records: [createRecipeLogEdit(BAKED_APPLES)] });

@@ -23,6 +23,10 @@ export function useRecipes(): RecipesState {
     queryFn: () => readRecipeCache(services),
     staleTime: Infinity,
   });
+  const cache = cacheQuery.data;
+  // The absolute value expires a cache that was written while the clock was ahead.
+  const isCacheExpired = (): boolean =>
+    !cache || Math.abs(services.getTime() - cache.downloadedAt) >= REFRESH_INTERVAL_MS;
   const serverQuery = useQuery({
     queryKey: ['recipes', 'server'],
     queryFn: async () => {
@@ -31,12 +35,13 @@ export function useRecipes(): RecipesState {
       await writeRecipeCache(services, recipes).catch(() => undefined);
       return recipes;
     },
+    enabled: () => !cacheQuery.isPending && isCacheExpired(),
     staleTime: REFRESH_INTERVAL_MS,
   });
 
   return {
-    recipes: serverQuery.data ?? cacheQuery.data ?? undefined,
-    isOffline: serverQuery.isError && !cacheQuery.isPending,
+    recipes: serverQuery.data ?? cache?.recipes,
+    isOffline: serverQuery.isError,
     // Joining a running request keeps two cache writes from overlapping.
     refreshRecipes: () => serverQuery.refetch({ cancelRefetch: false }),
   };
