@@ -11,6 +11,7 @@ import {
   SAMPLE_PROFILE,
   SAMPLE_TARGET_EDITS,
 } from '@/dev/seed/sampleRecords';
+import { createDeviceHistoryEdits } from '@/dev/seed/trends';
 import { createMoodEdit, createSymptomEdit } from '@/dev/seed/wellbeing';
 import { getDayStatus } from '@/domain/nutrition/dayStatus';
 import { getTargetsInForce } from '@/domain/nutrition/targets';
@@ -256,4 +257,29 @@ describe('typed text', () => {
     expect(cells.filter((cell) => cell.startsWith('='))).toEqual([]);
     expect(cells).toContain("'=1+1");
   });
+});
+
+test('the first tile says that its figure is an average intake, not a blood level', () => {
+  const { html } = renderDiet([createIntakeEdit(1, { phe: 280 })]);
+
+  expect(html).toMatch(/Average intake<\/p>\s*<p[^>]*>280 .*\s*<p[^>]*>Phenylalanine · limit 300/);
+});
+
+test('a recipe before a blood sample is printed in servings, not by its raw weight', () => {
+  const { data } = createIntakeEdit(2, { phe: 60 }, { name: 'Soup' });
+  const serving = { label: '1 serving', grams: 50, quantity: 2 };
+  const { html } = renderReport([
+    ...SAMPLE_TARGET_EDITS,
+    { entity: 'food_log', data: { ...data, foodId: 'recipe:soup', serving } },
+    createLabResultEdit(420, 1),
+  ]);
+
+  expect(html).toContain('Soup 2 × 1 serving (60 mg)');
+});
+
+test.each([10, 11])('the first week of activity in a %d-day report starts with it', (dayCount) => {
+  const { html } = renderReport(createDeviceHistoryEdits(30), { dayCount, sections: ['activity'] });
+  const [, [firstDate]] = listHtmlRows(html);
+
+  expect(firstDate).toBe(formatDate(getDateDaysAgo(dayCount - 1), 'weekdayMedium'));
 });

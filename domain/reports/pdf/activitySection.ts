@@ -23,7 +23,8 @@ function createWeeklyPart(trends: readonly DeviceTrend[], text: ReportText): Rep
     kind,
     weeks: groupBy(
       chart.points.filter((point) => !point.isPartial),
-      (point) => getWeekStart(point.date),
+      // The first week starts with the report, so that no row is dated before it.
+      ({ date }) => (getWeekStart(date) < chart.from ? chart.from : getWeekStart(date)),
     ),
   }));
   const weekStarts = [...new Set(series.flatMap(({ weeks }) => [...weeks.keys()]))].sort();

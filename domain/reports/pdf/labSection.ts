@@ -8,6 +8,7 @@ import type { SampleIntake } from '@/domain/labs/sampleIntake';
 import type { LabStatus } from '@/domain/labs/labStatus';
 import { getCountedTotal, isCountedToward } from '@/domain/nutrition/contribution';
 import type { IntakePoint } from '@/domain/nutrition/intakeSeries';
+import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
 import type { Portion } from '@/types/records';
 
 import type { BloodSample, LabReport } from '../labReport';
@@ -73,7 +74,11 @@ function listMealRows({ nutrient, days, points }: SampleIntake, text: ReportText
     const amount = isCountedToward(portion, nutrient, target)
       ? nutrients.formatAmount(nutrient, getCountedTotal([portion], nutrient, target))
       : labels.uncounted;
-    return `${getFoodName(portion)} ${nutrients.formatGrams(portion.grams)} (${amount})`;
+    // A recipe's grams are its raw weight, which is not what was eaten.
+    const size = isRecipeFoodId(portion.foodId)
+      ? nutrients.formatPortion(portion)
+      : nutrients.formatGrams(portion.grams);
+    return `${getFoodName(portion)} ${size} (${amount})`;
   }
 
   return points.flatMap((point, dayIndex): TableRow[] => {

@@ -8,10 +8,11 @@ export const REPORT_STYLES = `
 h2.spread { margin-top: 6px; }
 h2 .muted, h3 .muted { font-size: 10px; }
 h2 .muted, .clipped { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
+.clamped { display: -webkit-box; overflow: hidden; -webkit-box-orient: vertical; -webkit-line-clamp: 2; }
 h2 span:first-child { flex: none; }
 .note { margin-bottom: 4px; color: ${muted}; font-size: 9.5px; line-height: 12px; }
 
-.summary > * + * { margin-top: 13px; }
+.summary > * + * { margin-top: 11px; }
 .summary header { align-items: flex-end; padding-bottom: 8px; border-bottom: 2px solid ${accent.text}; }
 .summary header .overline { color: ${accent.text}; }
 .summary header aside { flex: none; text-align: right; }
@@ -22,7 +23,7 @@ h2 span:first-child { flex: none; }
 .tiles .overline { letter-spacing: 0.4px; }
 .figure { font-size: 22px; line-height: 28px; font-weight: 700; }
 .figure .muted { font-size: 11px; line-height: 14px; }
-.panels { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 14px 24px; }
+.panels { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 11px 24px; }
 .panels .wide { grid-column: span 2; }
 .panels td:first-child { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 .panels th, .panels td { padding-right: 0; }
@@ -33,7 +34,7 @@ h2 span:first-child { flex: none; }
 
 .chart { display: block; width: 100%; overflow: visible; }
 .chart text { fill: ${muted}; }
-.chart .point { fill: ${text}; font-weight: 700; }
+.chart .point { fill: ${text}; font-weight: 700; stroke: ${surface}; stroke-width: 3; stroke-linejoin: round; paint-order: stroke; }
 .legend { margin-left: 10px; color: ${muted}; font-size: 9px; white-space: nowrap; }
 .legend svg { width: 16px; height: 10px; margin-right: 3px; vertical-align: -1px; }
 .grid { stroke: ${line}; stroke-width: 0.7; }

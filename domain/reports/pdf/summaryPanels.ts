@@ -79,11 +79,11 @@ function renderSymptoms(
   const urgentNames = listUrgentSymptoms(codes, disorder).map(wellbeing.formatSymptom);
   if (urgentNames.length > 0) {
     const line = t('summary.urgentSymptoms', { symptoms: formatFrequencies(urgentNames) });
-    return html`<p class="clipped alert">${line}</p>`;
+    return html`<p class="clamped alert">${line}</p>`;
   }
   const typedNames = symptoms.map((entry) => entry.otherSymptom).filter(Boolean);
   const line = formatFrequencies([...codes.map(wellbeing.formatSymptom), ...typedNames]);
-  return html`<p class="clipped muted">${line}</p>`;
+  return html`<p class="clamped muted">${line}</p>`;
 }
 
 function renderWellbeing(

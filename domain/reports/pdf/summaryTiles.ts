@@ -23,16 +23,18 @@ function listIntakeTiles(trend: IntakeTrend, text: ReportText): Tile[] {
   if (average === null) return [];
 
   const limitCount = new Set(points.flatMap((point) => point.target?.dailyLimit ?? [])).size;
+  const name = text.getIntakeName(trend);
   const averageTile: Tile = {
-    label: text.getIntakeName(trend),
+    label: t('columns.averageIntake'),
     value: nutrients.formatValue(nutrient, average),
     unit: t('summary.perDay', { unit: nutrients.getUnit(nutrient) }),
     caption:
       latestTarget && averageTarget !== null
         ? t(`tiles.${latestTarget.kind}.${limitCount > 1 ? 'changed' : 'constant'}`, {
+            name,
             amount: nutrients.formatAmount(nutrient, averageTarget),
           })
-        : t('tiles.noTarget'),
+        : t('tiles.noTarget', { name }),
   };
   if (latestTarget?.kind !== 'limit') return [averageTile];
   return [
