@@ -14,7 +14,7 @@ import { browserDocuments } from './standIns/browserDocuments';
 import { getBrowserKeyValueStore } from './standIns/browserKeyValueStore';
 import { browserTokenStore } from './standIns/browserTokenStore';
 import { createMemoryHealthStore, getBrowserHealthStoreScenario } from './standIns/healthStore';
-import { showDirectionsAlert } from './standIns/location';
+import { createBrowserLocation } from './standIns/location';
 import { createMemoryReminderScheduler, getBrowserReminderPermission } from './standIns/reminders';
 import { TypedDatePicker } from './standIns/TypedDatePicker';
 
@@ -25,7 +25,7 @@ function createBrowserServices(): Services {
     tokenStore: browserTokenStore,
     documents: browserDocuments,
     healthStore: createMemoryHealthStore(getBrowserHealthStoreScenario()),
-    location: { ...location, openDirections: showDirectionsAlert },
+    location: createBrowserLocation(location),
     reminders: createMemoryReminderScheduler(getBrowserReminderPermission()),
     DatePicker: TypedDatePicker,
     // A page has no native dialogs or system bars.

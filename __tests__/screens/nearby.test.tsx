@@ -98,7 +98,7 @@ describe('without a location', () => {
 
   test('a permission granted in Settings applies on return', async () => {
     const { services, phone } = await launchNearby({ permission: 'blocked' });
-    await pressControl('button', 'Open Settings');
+    await pressControl('button', 'Open settings');
     expect(services.location.settingsOpenCount).toBe(1);
     services.location.permission = 'granted';
     await act(async () => phone.enterForeground());

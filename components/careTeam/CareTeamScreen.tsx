@@ -57,9 +57,6 @@ export function CareTeamScreen(): ReactElement {
           <MemberRow key={member.userId} member={member} hasDivider={index > 0} />
         ))}
       </Card>
-      <Text variant="caption" color="muted">
-        {t('team.permissions', { name: displayName })}
-      </Text>
       {role === 'owner' ? (
         <>
           <SectionHeader title={t('invites.title')} />
@@ -68,6 +65,9 @@ export function CareTeamScreen(): ReactElement {
       ) : (
         <LeaveButton />
       )}
+      <Text variant="caption" color="muted">
+        {t('team.permissions', { name: displayName })}
+      </Text>
       {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
     </SubScreen>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode, OFFLINE_CODE } from '@/api/errors';
-import { EmptyState, ErrorState, LoadingState, OfflineState } from '@/components/ui';
+import { Banner, Card, IconCircle, ListRow, LoadingState, OfflineBanner } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useActiveProfile } from '@/hooks/useProfiles';
 
@@ -11,7 +11,7 @@ import { useInvites } from './useInvites';
 
 /** Only for the profile's owner. Invites that were loaded stay on screen when a refetch fails. */
 export function InviteList(): ReactElement {
-  const { t } = useTranslation('careTeam');
+  const { t } = useTranslation(['careTeam', 'common']);
   const profile = useActiveProfile();
   const { data: invites, error, refetch } = useInvites(profile.id);
   const getErrorMessage = useErrorMessage();
@@ -19,18 +19,25 @@ export function InviteList(): ReactElement {
   if (invites === undefined) {
     if (error === null) return <LoadingState label={t('invites.loading')} />;
     return hasErrorCode(error, OFFLINE_CODE) ? (
-      <OfflineState message={t('invites.offline')} onRetry={refetch} />
+      <OfflineBanner message={t('invites.offline')} onRetry={refetch} />
     ) : (
-      <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+      <Banner
+        tone="warning"
+        title={t('common:failure.title')}
+        message={getErrorMessage(error)}
+        action={{ label: t('common:retry'), onPress: () => refetch() }}
+      />
     );
   }
   if (invites.length === 0) {
     return (
-      <EmptyState
-        icon="mail-open-outline"
-        title={t('invites.emptyTitle')}
-        message={t('invites.emptyMessage', { name: profile.displayName })}
-      />
+      <Card isFlush>
+        <ListRow
+          title={t('invites.emptyTitle')}
+          subtitle={t('invites.emptyMessage', { name: profile.displayName })}
+          leading={<IconCircle icon="mail-open-outline" tone="neutral" />}
+        />
+      </Card>
     );
   }
   return (

@@ -31,7 +31,7 @@ export function RequestDialog({
       onCancel={onClose}
     >
       {children}
-      {error && <Banner tone="danger" message={getErrorMessage(error)} />}
+      {error && <Banner tone="warning" message={getErrorMessage(error)} />}
     </ConfirmDialog>
   );
 }

@@ -2,8 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiscoverList } from '@/components/discover/DiscoverList';
-import { OfflineBanner } from '@/components/discover/OfflineBanner';
-import { AddChip, ChipGroup, SectionHeader } from '@/components/ui';
+import { AddChip, ChipGroup, OfflineBanner, SectionHeader } from '@/components/ui';
 import { PLACE_TYPES, type PlaceType } from '@/domain/places/places';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { API_LIMITS } from '@/types/apiLimits';

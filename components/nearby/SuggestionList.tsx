@@ -1,18 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Badge,
-  Button,
-  Card,
-  Column,
-  ConfirmDialog,
-  IconButton,
-  Row,
-  SectionHeader,
-} from '@/components/ui';
+import { RequestDialog } from '@/components/careTeam/RequestDialog';
+import { Badge, Button, Card, Column, IconButton, Row, SectionHeader } from '@/components/ui';
 import type { PlaceSuggestion } from '@/domain/places/places';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useToast } from '@/hooks/useToast';
 
 import { PlaceSummary } from './PlaceSummary';
@@ -24,7 +15,6 @@ const COLLAPSED_COUNT = 1;
 export function SuggestionList(): ReactElement | null {
   const { t } = useTranslation('nearby');
   const toast = useToast();
-  const getErrorMessage = useErrorMessage();
   const suggestions = useSuggestions();
   const withdrawal = useWithdrawSuggestion();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -32,12 +22,9 @@ export function SuggestionList(): ReactElement | null {
   if (suggestions.length === 0) return null;
   const visibleSuggestions = isExpanded ? suggestions : suggestions.slice(0, COLLAPSED_COUNT);
 
-  function withdrawSuggestion({ id }: PlaceSuggestion): void {
-    withdrawal.mutate(id, {
-      onSuccess: () => toast.showSuccess(t('suggestions.withdrawn')),
-      onError: (error) => toast.showError(getErrorMessage(error)),
-      onSettled: () => setSelectedSuggestion(null),
-    });
+  async function withdrawSuggestion({ id }: PlaceSuggestion): Promise<void> {
+    await withdrawal.mutateAsync(id);
+    toast.showSuccess(t('suggestions.withdrawn'));
   }
 
   return (
@@ -72,14 +59,12 @@ export function SuggestionList(): ReactElement | null {
         </Card>
       ))}
       {selectedSuggestion && (
-        <ConfirmDialog
+        <RequestDialog
           title={t('suggestions.confirmTitle')}
           message={t('suggestions.confirmMessage', { name: selectedSuggestion.name })}
           confirmLabel={t('suggestions.confirm')}
-          isDestructive
-          isLoading={withdrawal.isPending}
-          onConfirm={() => withdrawSuggestion(selectedSuggestion)}
-          onCancel={() => setSelectedSuggestion(null)}
+          sendRequest={() => withdrawSuggestion(selectedSuggestion)}
+          onClose={() => setSelectedSuggestion(null)}
         />
       )}
     </Column>

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { DiscoverList } from '@/components/discover/DiscoverList';
-import { OfflineBanner } from '@/components/discover/OfflineBanner';
 import {
   EmptyState,
   LoadingState,
+  OfflineBanner,
   OfflineState,
   SearchField,
   SectionHeader,

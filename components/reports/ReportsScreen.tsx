@@ -4,7 +4,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
-import { Banner, Button, Card, ChoiceField } from '@/components/ui';
+import { StaleDataBanner } from '@/components/syncStatus/StaleDataBanner';
+import { Button, Card, ChoiceField } from '@/components/ui';
 import {
   createReportSchema,
   getDefaultReportValues,
@@ -13,7 +14,6 @@ import {
 import { REPORT_FILE_TYPES } from '@/domain/reports/reportTypes';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
-import { useSyncState } from '@/hooks/useSyncState';
 import { useToday } from '@/hooks/useToday';
 
 import { PeriodCard } from './PeriodCard';
@@ -26,8 +26,7 @@ export function ReportsScreen(): ReactElement {
   const { displayName } = useActiveProfile();
   const today = useToday();
   const isHistoryLoaded = useIsHistoryLoaded();
-  const isStale = useSyncState().failure !== null;
-  const createReport = useCreateReport(isStale);
+  const createReport = useCreateReport();
   const { control, formState, handleSubmit } = useForm<ReportFormValues>({
     defaultValues: getDefaultReportValues(today),
     resolver: zodResolver(createReportSchema(today)),
@@ -52,7 +51,7 @@ export function ReportsScreen(): ReactElement {
         />
       }
     >
-      {isStale && <Banner tone="warning" icon="cloud-offline-outline" message={t('form.stale')} />}
+      <StaleDataBanner />
       <PeriodCard control={control} />
       <SectionsCard control={control} />
       <Card>

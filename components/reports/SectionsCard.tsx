@@ -2,17 +2,11 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Field, IconCircle, type IconName, SwitchRow, useFormField } from '@/components/ui';
+import { Card, Field, IconCircle, SwitchRow, useFormField } from '@/components/ui';
 import type { ReportFormValues } from '@/domain/reports/reportForm';
 import { REPORT_SECTIONS, type ReportSection } from '@/domain/reports/reportTypes';
 
-const SECTION_ICONS: Record<ReportSection, IconName> = {
-  diet: 'restaurant-outline',
-  labs: 'flask-outline',
-  medications: 'medical-outline',
-  wellbeing: 'happy-outline',
-  activity: 'footsteps-outline',
-};
+import { SECTION_ICONS } from './sectionIcons';
 
 export function SectionsCard({ control }: { control: Control<ReportFormValues> }): ReactElement {
   const { t } = useTranslation('reports');

@@ -6,6 +6,7 @@ import { getReportSpan, type ReportFormValues } from '@/domain/reports/reportFor
 import { createReportName, type SavedReport } from '@/domain/reports/savedReports';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useActiveProfile } from '@/hooks/useProfiles';
+import { useSyncState } from '@/hooks/useSyncState';
 import { playSuccessHaptic } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 
@@ -16,11 +17,12 @@ import { useSavedReports } from './useSavedReports';
 const RENDERERS = { pdf: renderReportHtml, csv: renderReportCsv };
 
 /** Returns a function that writes a report's file, lists it, and opens the share sheet. */
-export function useCreateReport(isStale: boolean): (values: ReportFormValues) => Promise<void> {
+export function useCreateReport(): (values: ReportFormValues) => Promise<void> {
   const { getTime } = useServices();
   const profile = useActiveProfile();
   const today = useToday();
   const { labUnit } = usePreferences();
+  const isStale = useSyncState().failure !== null;
   const records = useReportRecords();
   const text = useReportText();
   const { reports, saveReport, shareReport } = useSavedReports();

@@ -1,21 +1,14 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider, IconCircle, type IconName, SwitchRow } from '@/components/ui';
+import { SECTION_ICONS } from '@/components/reports/sectionIcons';
+import { Card, Divider, IconCircle, SwitchRow } from '@/components/ui';
 import {
   type CategoryPreview,
   RESEARCH_CATEGORIES,
   type ResearchCategory,
 } from '@/domain/research/consent';
 import { useFormat } from '@/hooks/useFormat';
-
-const CATEGORY_ICONS: Record<ResearchCategory, IconName> = {
-  diet: 'restaurant-outline',
-  wellbeing: 'happy-outline',
-  medications: 'medkit-outline',
-  labs: 'flask-outline',
-  activity: 'footsteps-outline',
-};
 
 interface CategorySwitchesProps {
   selectedCategories: readonly ResearchCategory[];
@@ -53,7 +46,7 @@ export function CategorySwitches({
           <SwitchRow
             label={t(`categories.${category}.title`)}
             description={getDescription(category)}
-            leading={<IconCircle icon={CATEGORY_ICONS[category]} size={36} />}
+            leading={<IconCircle icon={SECTION_ICONS[category]} size={36} />}
             value={selectedCategories.includes(category)}
             isDisabled={isDisabled}
             onChange={(isSelected) => onChange(category, isSelected)}

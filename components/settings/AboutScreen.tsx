@@ -13,7 +13,7 @@ import { SettingsGroup } from './SettingsRow';
 
 const DATA_CREDITS = [
   { name: 'usda', url: 'https://fdc.nal.usda.gov/' },
-  { name: 'cdc', url: 'https://www.cdc.gov/nchs/icd/icd-10-cm/' },
+  { name: 'cdc', url: 'https://www.cdc.gov/nchs/icd/icd-10-cm/files.html' },
   { name: 'dailyMed', url: 'https://dailymed.nlm.nih.gov/' },
   { name: 'medlinePlus', url: 'https://medlineplus.gov/' },
   { name: 'medQuad', url: 'https://github.com/abachaa/MedQuAD' },
@@ -21,7 +21,7 @@ const DATA_CREDITS = [
 ] as const;
 
 const DESIGN_CREDITS = [
-  { name: 'quicksand', url: 'https://fonts.google.com/specimen/Quicksand' },
+  { name: 'quicksand', url: 'https://github.com/andrew-paglinawan/QuicksandFamily' },
   { name: 'ionicons', url: 'https://ionic.io/ionicons' },
 ] as const;
 

@@ -4,14 +4,14 @@ import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { Banner, Icon, ListRow, LoadingState, Text } from '@/components/ui';
+import { StaleDataBanner } from '@/components/syncStatus/StaleDataBanner';
+import { Icon, ListRow, LoadingState, Text } from '@/components/ui';
 import type { ListRowProps } from '@/components/ui/ListRow';
 import { useStores } from '@/context/StoresContext';
 import { useTheme } from '@/context/ThemeContext';
 import { TABLE_ENTITIES } from '@/domain/dataExport/csvExport';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useSyncState } from '@/hooks/useSyncState';
 
 import { SettingsPage } from './SettingsPage';
 import { SettingsGroup, SettingsRow } from './SettingsRow';
@@ -28,7 +28,6 @@ export function ExportScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const { colors } = useTheme();
   const { formatNumber } = useFormat();
-  const { failure } = useSyncState();
   const profile = useActiveProfile();
   const { isReady, runningExport, shareExport } = useDataExport(profile);
   const records = useStore(
@@ -55,7 +54,7 @@ export function ExportScreen(): ReactElement {
 
   return (
     <SettingsPage title={t('export.title')} profileName={profile.displayName}>
-      {failure && <Banner tone="warning" icon="cloud-offline" message={t('export.stale')} />}
+      <StaleDataBanner />
       {isReady ? (
         <>
           <Text color="muted">{t('export.message')}</Text>

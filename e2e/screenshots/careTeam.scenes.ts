@@ -101,6 +101,26 @@ test('joining by link', async ({ openPhone }) => {
   await captureScreen(page, 'join-refused');
 });
 
+test('downloading a joined profile', async ({ createFamily, createAccount, openPhone }) => {
+  const { owner, profileId } = await createFamily();
+  const caregiver = await createAccount('Dad');
+  const { data: invite } = await owner.api.POST('/profiles/{profileId}/invites', {
+    params: { path: { profileId } },
+    body: { email: caregiver.email },
+  });
+  const page = await openPhone(caregiver, {
+    path: `/join?code=${invite?.code}`,
+    prepare: (newPage) =>
+      newPage.route(
+        (url) => url.pathname === '/sync',
+        () => {},
+      ),
+  });
+  await pressButton(page, 'Join');
+  await expect(page.getByText(/^Getting Mia’s records/)).toBeVisible();
+  await captureScreen(page, 'join-loading');
+});
+
 test('profiles and sync', async ({ createFamily, createAccount, openPhone }) => {
   const { owner } = await createFamily();
   const neighbor = await createAccount('Ana');

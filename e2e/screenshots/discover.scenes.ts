@@ -2,12 +2,15 @@ import { BAKED_APPLES } from '@/dev/backend/recipeRoutes';
 import { importSamplePlaces } from '@/dev/seed/places';
 import { SAMPLE_POSITION, SAMPLE_SUGGESTION } from '@/dev/seed/samplePlaces';
 import { createFoodLogEdit } from '@/dev/seed/sampleRecords';
+import { LOCATION_PERMISSION_KEY } from '@/dev/standIns/location';
 
 import { expect, test } from '../support/fixtures';
 import { getTestUrls } from '../support/testUrls';
 import { captureScreen } from './captureScreen';
 
 const NEARBY_PATH = '/discover?section=nearby';
+const EXPIRED_CACHE_AGE_MS = 7 * 3_600_000;
+const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 const isRecipesUrl = (url: URL) => url.pathname === '/recipes';
 
 test.beforeAll(() => importSamplePlaces(getTestUrls().serverEnvironment));
@@ -50,11 +53,13 @@ test('recipes without a connection or without values', async ({ createFamily, op
     title: 'Slow-baked orchard fruit with cinnamon, vanilla and a low-protein crumble topping',
     ingredients: [...BAKED_APPLES.ingredients, { foodId: 'new', grams: 50, text: 'Crumble mix' }],
   };
-  const headers = { 'Access-Control-Allow-Origin': '*' };
   const json = [BAKED_APPLES, unknownRecipe];
-  await page.route(isRecipesUrl, (route) => route.fulfill({ json, headers }), { times: 1 });
+  await page.route(isRecipesUrl, (route) => route.fulfill({ json, headers: CORS_HEADERS }), {
+    times: 1,
+  });
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('2 recipes')).toBeVisible();
+  await page.clock.setFixedTime(Date.now() + EXPIRED_CACHE_AGE_MS);
   await page.reload();
   await expect(page.getByText('saved on this phone')).toBeVisible();
   await captureScreen(page, 'recipes-cached');
@@ -106,4 +111,36 @@ test('places by city', async ({ createFamily, openPhone }) => {
   await page.getByRole('searchbox').fill('Lyon');
   await expect(page.getByText('Offline — try later')).toBeVisible();
   await captureScreen(page, 'nearby-offline');
+});
+
+test('loading recipes, and a server without any', async ({ createFamily, openPhone }) => {
+  const page = await openPhone((await createFamily()).owner, {
+    path: '/discover',
+    prepare: (newPage) => newPage.route(isRecipesUrl, () => {}),
+  });
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'recipes-loading');
+
+  await page.route(isRecipesUrl, (route) => route.fulfill({ json: [], headers: CORS_HEADERS }));
+  await page.reload();
+  await expect(page.getByText(/^No recipes/)).toBeVisible();
+  await captureScreen(page, 'recipes-empty');
+});
+
+test('a blocked location, and loading places', async ({ createFamily, openPhone }) => {
+  const page = await openPhone((await createFamily()).owner, {
+    path: NEARBY_PATH,
+    prepare: (newPage) =>
+      newPage.addInitScript((key) => localStorage.setItem(key, 'blocked'), LOCATION_PERMISSION_KEY),
+  });
+  await expect(page.getByRole('button', { name: /settings/i })).toBeVisible();
+  await captureScreen(page, 'nearby-blocked');
+
+  await page.route(
+    (url) => url.pathname === '/places',
+    () => {},
+  );
+  await page.getByRole('searchbox').fill('Lyon');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'nearby-loading');
 });

@@ -1,7 +1,44 @@
-import { getDateDaysAgo } from '@/dev/seed/sampleRecords';
+import type { Page } from '@playwright/test';
+
+import { createFoodLogEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
+
+/** Reading the stored value that holds `date` never completes. */
+function stallHistoryLoading(page: Page, date: string) {
+  return page.addInitScript((stalledDate) => {
+    window.injectedKeyValueStore = {
+      getAllKeys: async () => Object.keys(localStorage),
+      getItem: async (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      removeItem: async (key) => localStorage.removeItem(key),
+      multiSet: async (entries) => entries.forEach((entry) => localStorage.setItem(...entry)),
+      multiRemove: async (keys) => keys.forEach((key) => localStorage.removeItem(key)),
+      multiGet: async (keys) =>
+        keys.some((key) => localStorage.getItem(key)?.includes(stalledDate))
+          ? new Promise(() => {})
+          : keys.map((key) => [key, localStorage.getItem(key)] as const),
+    };
+  }, date);
+}
+
+test('reports and export while the history loads', async ({ createFamily, openPhone }) => {
+  const date = getDateDaysAgo(60);
+  const { owner } = await createFamily({
+    records: [createFoodLogEdit('09040', 100, 'lunch', date)],
+  });
+  const page = await openPhone(owner, {
+    path: '/reports',
+    prepare: (newPage) => stallHistoryLoading(newPage, date),
+  });
+  await expect(page.getByText('Loading earlier entries')).toBeVisible();
+  await captureScreen(page, 'reports-loading');
+
+  await page.goto('/settings/export');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'settings-export-loading');
+});
 
 test('reports', async ({ createFamily, openPhone }) => {
   const page = await openPhone((await createFamily()).owner, { path: '/reports' });
