@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, test } from './support/fixtures';
+import { readSharedDocument } from './support/pdf';
 
 function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
@@ -69,10 +68,8 @@ test('an urgent symptom logged offline leads to the card that another phone fill
   await getButton(page, 'Save symptom').click();
   await expect(page.getByText('Your entry is saved.')).toBeVisible();
   await getButton(page, 'Open emergency card').click();
-  const download = page.waitForEvent('download');
-  await getButton(page, 'Share as PDF').click();
 
-  await page.setContent(await readFile(await (await download).path(), 'utf8'));
+  await page.setContent(await readSharedDocument(getButton(page, 'Share as PDF')));
   await expect(page.getByText('Urea cycle disorder (UCD)')).toBeVisible();
   await expect(page.getByText('Bring the <b>letter</b>.')).toBeVisible();
 });

@@ -139,6 +139,31 @@ describe('the switcher', () => {
   });
 });
 
+describe('losing access to the active one of two profiles', () => {
+  test('closes an edited form without saving it to the other profile', async () => {
+    const { backend, profile, user, listRecords } = await switchToSharedProfile();
+    await act(async () => router.push('/settings/profile'));
+    await typeText('Name', 'Leonardo');
+    await act(async () => backend.state.removeMember(profile, user.id));
+
+    expect(await findCapsule('Mia')).toBeOnTheScreen();
+    expect(screen).toHavePathname('/');
+    expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+    expect(listRecords('profile')).toMatchObject([{ displayName: 'Mia' }]);
+  });
+
+  test('closes a dialog that would act on the other profile', async () => {
+    const { backend, profile, user } = await switchToSharedProfile();
+    await act(async () => router.push('/devices'));
+    await pressControl('switch', 'Apple Health');
+    await screen.findByText('Is this Leo’s data?');
+    await act(async () => backend.state.removeMember(profile, user.id));
+
+    expect(await findCapsule('Mia')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Connect' })).toBeNull();
+  });
+});
+
 describe('banners', () => {
   test('a refused write is listed with its reason until it is cleared', async () => {
     const app = await renderApp('/');
