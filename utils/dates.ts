@@ -4,7 +4,9 @@ import type { Instant, LocalDate, LocalTime } from '@/types/dates';
 
 export const MILLISECONDS_PER_MINUTE = 60_000;
 export const MILLISECONDS_PER_DAY = 86_400_000;
-const DAYS_PER_WEEK = 7;
+export const MINUTES_PER_HOUR = 60;
+export const MINUTES_PER_DAY = 1440;
+export const DAYS_PER_WEEK = 7;
 /** 1970-01-01 was a Thursday. */
 const EPOCH_WEEKDAY = 4;
 
@@ -43,6 +45,10 @@ export function listDates(from: LocalDate, to: LocalDate): LocalDate[] {
   const firstDayNumber = toDayNumber(from);
   const length = Math.max(0, getDaysBetween(from, to) + 1);
   return Array.from({ length }, (_, index) => fromDayNumber(firstDayNumber + index));
+}
+
+export function isSameYear(left: LocalDate, right: LocalDate): boolean {
+  return left.slice(0, 4) === right.slice(0, 4);
 }
 
 /** 0 is Sunday. */

@@ -4,6 +4,7 @@ import { act } from 'expo-router/testing-library';
 
 import { seedProfile, seedUser } from '@/dev/backend/seeding';
 import { SAMPLE_PROFILE, SAMPLE_TARGET_EDITS } from '@/dev/seed/sampleRecords';
+import { MILLISECONDS_PER_DAY } from '@/utils/dates';
 
 export const INVITE_CODE = 'K7MPQ2XW';
 
@@ -21,7 +22,7 @@ export function seedInvite(profile, overrides = {}) {
     code: INVITE_CODE,
     status: 'pending',
     emailStatus: 'sent',
-    expiresAt: new Date(Date.now() + 86_400_000).toISOString(),
+    expiresAt: new Date(Date.now() + MILLISECONDS_PER_DAY).toISOString(),
     ...overrides,
   };
   profile.invites.push(invite);

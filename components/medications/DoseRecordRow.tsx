@@ -5,6 +5,7 @@ import { Column, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import type { MedDose } from '@/types/records';
+import { isSameYear } from '@/utils/dates';
 
 import { DoseStatusIcon } from './DoseStatusIcon';
 import { useMedicationFormat } from './useMedicationFormat';
@@ -26,7 +27,7 @@ export function DoseRecordRow({
   const { t } = useTranslation('medications');
   const { formatDate, formatTime } = useFormat();
   const { formatDose, formatAuthor } = useMedicationFormat();
-  const isCurrentYear = dose.localDate.slice(0, 4) === useToday().slice(0, 4);
+  const isCurrentYear = isSameYear(dose.localDate, useToday());
   const isTaken = dose.status === 'taken';
   const { date, time } = (!isTaken && dose.scheduledOccurrence) || {
     date: dose.localDate,

@@ -9,12 +9,12 @@ import { useNow } from '@/hooks/useNow';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecordsInRange } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
-import { addDays, MILLISECONDS_PER_MINUTE } from '@/utils/dates';
+import { addDays, MILLISECONDS_PER_DAY } from '@/utils/dates';
 
 import { useWellbeingFormat } from './useWellbeingFormat';
 
 /** Elapsed time, so that neither midnight nor a caregiver's time zone hides a recent symptom. */
-const DISPLAY_DURATION_MS = 24 * 60 * MILLISECONDS_PER_MINUTE;
+const DISPLAY_DURATION_MS = MILLISECONDS_PER_DAY;
 
 /** Shows the latest urgent symptom to every caregiver, whoever logged it. */
 export function UrgentSymptomBanner(): ReactElement | null {

@@ -5,11 +5,16 @@ import { WEEKDAYS } from '@/domain/medications/medicationFormatter';
 import type { DoseData } from '@/domain/medications/types';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { EntityData, RecordEdit, Schedule } from '@/types/records';
-import { addDays, listDates, toLocalDate, toWallClockDate } from '@/utils/dates';
+import {
+  addDays,
+  listDates,
+  MILLISECONDS_PER_MINUTE,
+  toLocalDate,
+  toWallClockDate,
+} from '@/utils/dates';
 
 type PrescriptionData = EntityData['prescription'];
 
-const MINUTE_MS = 60_000;
 const HISTORY_DAY_COUNT = 90;
 
 export interface SampleMedication {
@@ -61,7 +66,7 @@ export function createSampleMedication(
         amount: prescription.dose,
         unit: prescription.unit,
         scheduledOccurrence: { date, time },
-        ...getDoseTimeFields(toWallClockDate(date, time).getTime() + 2 * MINUTE_MS),
+        ...getDoseTimeFields(toWallClockDate(date, time).getTime() + 2 * MILLISECONDS_PER_MINUTE),
         ...overrides,
       },
     }),

@@ -1,11 +1,10 @@
 import { scaleLinear } from 'd3-scale';
 
 import type { LocalDate } from '@/types/dates';
-import { fromDayNumber, toDayNumber } from '@/utils/dates';
+import { DAYS_PER_WEEK, fromDayNumber, toDayNumber } from '@/utils/dates';
 
 import type { ChartData, ChartFrame, ChartGeometry, Rectangle } from './chartTypes';
 
-const DAYS_PER_WEEK = 7;
 const DAYS_PER_YEAR = 365;
 const MAX_DATE_TICK_COUNT = 6;
 /** The widths of the longest label of each style, as multiples of the label size. */

@@ -1,6 +1,6 @@
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { MedDose } from '@/types/records';
-import { addDays, MILLISECONDS_PER_MINUTE, toDayNumber } from '@/utils/dates';
+import { addDays, MILLISECONDS_PER_DAY, MINUTES_PER_HOUR, toDayNumber } from '@/utils/dates';
 
 import { getMinutesSince, pairNearestTimes, toOccurrence } from './occurrences';
 import { applyRemoteStop, findCurrentPrescription } from './prescriptions';
@@ -10,9 +10,8 @@ import type { DoseSlot, DoseState, MedicationHistory, Occurrence } from './types
 const DUE_LEAD_MINUTES = 30;
 const OVERDUE_AFTER_MINUTES = 10;
 /** How long after its time yesterday's last dose stays overdue. */
-const CARRY_OVER_MINUTES = 8 * 60;
+const CARRY_OVER_MINUTES = 8 * MINUTES_PER_HOUR;
 const DISTANT_DAY_COUNT = 3;
-const MILLISECONDS_PER_DAY = 24 * 60 * MILLISECONDS_PER_MINUTE;
 
 export function isSlotOpen(slot: DoseSlot): boolean {
   return slot.state === 'upcoming' || slot.state === 'due' || slot.state === 'overdue';

@@ -1,5 +1,5 @@
 import type { MedDose } from '@/types/records';
-import { addDays, MILLISECONDS_PER_MINUTE } from '@/utils/dates';
+import { addDays, MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/utils/dates';
 
 import { getDoseDate } from './histories';
 import { listDoseSlots } from './doseSlots';
@@ -7,8 +7,7 @@ import { toMinuteOfDay } from './occurrences';
 import { getDaySchedule } from './schedule';
 import type { DoseData, MedicationHistory } from './types';
 
-const MINUTES_PER_DAY = 24 * 60;
-const MAX_RECENT_MINUTES = 4 * 60;
+const MAX_RECENT_MINUTES = 4 * MINUTES_PER_HOUR;
 /** A dose this near to another dose is flagged as a possible double dose. */
 const DOUBLE_DOSE_MINUTES = 30;
 

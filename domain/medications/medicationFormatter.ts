@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { LocalDate } from '@/types/dates';
 import type { Prescription, Schedule } from '@/types/records';
-import { addDays, getDaysBetween } from '@/utils/dates';
+import { addDays, getDaysBetween, isSameYear, MINUTES_PER_HOUR } from '@/utils/dates';
 import type { Formatter } from '@/utils/format';
 
 export const MEASURE_UNITS = ['mg', 'g', 'mcg', 'mL', 'IU'] as const;
@@ -68,14 +68,12 @@ export function createMedicationFormatter(
     const dayCount = getDaysBetween(today, date);
     if (dayCount === 0) return t('format.today');
     if (Math.abs(dayCount) === 1) return t(dayCount === 1 ? 'format.tomorrow' : 'format.yesterday');
-    return format.formatDate(
-      date,
-      date.slice(0, 4) === today.slice(0, 4) ? 'weekdayShort' : 'medium',
-    );
+    return format.formatDate(date, isSameYear(date, today) ? 'weekdayShort' : 'medium');
   }
 
   function formatDuration(minuteCount: number): string {
-    const [hours, minutes] = [Math.floor(minuteCount / 60), minuteCount % 60];
+    const hours = Math.floor(minuteCount / MINUTES_PER_HOUR);
+    const minutes = minuteCount % MINUTES_PER_HOUR;
     if (hours === 0) return t('format.minutes', { minutes });
     return t(minutes === 0 ? 'format.hours' : 'format.hoursAndMinutes', { hours, minutes });
   }

@@ -1,5 +1,11 @@
 import type { LocalTime } from '@/types/dates';
-import { MILLISECONDS_PER_MINUTE, toLocalDate, toLocalTime, toWallClockDate } from '@/utils/dates';
+import {
+  MILLISECONDS_PER_MINUTE,
+  MINUTES_PER_HOUR,
+  toLocalDate,
+  toLocalTime,
+  toWallClockDate,
+} from '@/utils/dates';
 
 import type { Occurrence } from './types';
 
@@ -29,7 +35,7 @@ export function getMinutesSince({ date, time }: Occurrence, now: number): number
 }
 
 export function toMinuteOfDay(time: LocalTime): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+  return Number(time.slice(0, 2)) * MINUTES_PER_HOUR + Number(time.slice(3));
 }
 
 /** Maps each source to the nearest target that no earlier source took, until targets run out. */

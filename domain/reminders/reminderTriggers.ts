@@ -1,9 +1,7 @@
 import { toOccurrence } from '@/domain/medications/occurrences';
 import type { Occurrence } from '@/domain/medications/types';
 import type { ReminderTrigger } from '@/types/reminders';
-import { addDays, getWeekday } from '@/utils/dates';
-
-const DAYS_PER_WEEK = 7;
+import { addDays, DAYS_PER_WEEK, getWeekday } from '@/utils/dates';
 
 export function getTriggerKey(trigger: ReminderTrigger): string {
   switch (trigger.kind) {

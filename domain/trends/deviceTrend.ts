@@ -1,6 +1,7 @@
 import type { ChartData, DateSpan } from '@/domain/charts/chartTypes';
 import type { LocalDate } from '@/types/dates';
 import type { EntityData } from '@/types/records';
+import { MINUTES_PER_HOUR } from '@/utils/dates';
 
 import { type DailyValue, getMean, sortByDate } from './dailyValues';
 
@@ -13,8 +14,6 @@ export const DEVICE_KINDS = [
   'rest_hr',
   'steps',
 ] as const satisfies readonly DeviceKind[];
-
-const MINUTES_PER_HOUR = 60;
 
 export interface DeviceTrend {
   kind: DeviceKind;
