@@ -9,6 +9,7 @@ import { createThemedStyles } from '@/context/ThemeContext';
 import { getContribution } from '@/domain/nutrition/contribution';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import type { Composition, TargetNutrient } from '@/types/records';
+import { clamp } from '@/utils/math';
 
 /** The widths that "Methionine" and "Phenylalanine" need at the default text size. */
 const MIN_CELL_WIDTH = 76;
@@ -37,7 +38,7 @@ export function NutrientGrid({ food, grams, omittedNutrient }: NutrientGridProps
   const minCellWidth =
     omittedNutrient === 'phe' ? MIN_CELL_WIDTH : MIN_CELL_WIDTH_WITH_PHENYLALANINE;
   const fittingColumnCount = Math.floor(gridWidth / (minCellWidth * fontScale));
-  const columnCount = Math.max(1, Math.min(MAX_COLUMN_COUNT, fittingColumnCount));
+  const columnCount = clamp(fittingColumnCount, 1, MAX_COLUMN_COUNT);
 
   return (
     <View style={styles.grid} onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)}>

@@ -1,6 +1,7 @@
 import { line } from 'd3-shape';
 
 import { getDaysBetween, listDates } from '@/utils/dates';
+import { clamp } from '@/utils/math';
 
 import type {
   ChartData,
@@ -42,7 +43,7 @@ function getPlot({ width, height, labelSize }: ChartFrame): Rectangle {
 
 function getMarkRadius({ data, plot, dayWidth }: Layout): number {
   const spacing = data.kind === 'samples' ? plot.width / data.points.length : dayWidth;
-  return Math.min(MAX_MARK_RADIUS, Math.max(MIN_MARK_RADIUS, spacing * 0.3));
+  return clamp(spacing * 0.3, MIN_MARK_RADIUS, MAX_MARK_RADIUS);
 }
 
 function plotPoint(point: ChartPoint, layout: Layout): PlottedPoint {

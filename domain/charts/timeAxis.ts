@@ -2,6 +2,7 @@ import { scaleLinear } from 'd3-scale';
 
 import type { LocalDate } from '@/types/dates';
 import { DAYS_PER_WEEK, fromDayNumber, toDayNumber } from '@/utils/dates';
+import { clamp } from '@/utils/math';
 
 import type { ChartData, ChartFrame, ChartGeometry, Rectangle } from './chartTypes';
 
@@ -46,7 +47,7 @@ export function createTimeAxis(data: ChartData, frame: ChartFrame, plot: Rectang
   }
 
   function getDateAt(x: number): LocalDate {
-    return fromDayNumber(Math.min(lastDay, Math.max(firstDay, Math.round(scale.invert(x)))));
+    return fromDayNumber(clamp(Math.round(scale.invert(x)), firstDay, lastDay));
   }
 
   return {

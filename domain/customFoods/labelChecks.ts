@@ -4,6 +4,7 @@ import { subtractExactly } from '@/domain/nutrition/amounts';
 import { MILLIGRAMS_PER_GRAM, MIN_CHECKED_PROTEIN_GRAMS } from '@/domain/nutrition/foodForms';
 import type { ActiveTarget } from '@/domain/nutrition/targets';
 import type { AminoAcid, Disorder, Nutrient, NutrientValues } from '@/types/records';
+import { sumBy } from '@/utils/math';
 
 import { canEstimate, type LabelEntry, needsZeroProteinAnswer } from './labelComposition';
 
@@ -50,7 +51,7 @@ function findExcessiveAminoAcid({ values, containsAspartame }: LabelEntry): Amin
   const amounts = AMINO_ACIDS.filter((key) => !(containsAspartame && key === 'phe'))
     .map((aminoAcid) => ({ aminoAcid, milligrams: values[aminoAcid] ?? 0 }))
     .sort((left, right) => right.milligrams - left.milligrams);
-  const sum = amounts.reduce((total, { milligrams }) => total + milligrams, 0);
+  const sum = sumBy(amounts, ({ milligrams }) => milligrams);
   const maxSum = (values.protein || MIN_CHECKED_PROTEIN_GRAMS) * MILLIGRAMS_PER_GRAM;
   return subtractExactly(sum, maxSum) > 0 ? amounts[0]?.aminoAcid : undefined;
 }

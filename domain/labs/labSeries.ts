@@ -2,6 +2,7 @@ import { ANALYTES, type AnalyteCode, DISORDER_ANALYTES } from '@/constants/analy
 import type { LocalDate } from '@/types/dates';
 import type { LabUnitPreference } from '@/types/preferences';
 import type { Disorder, LabResult } from '@/types/records';
+import { groupBy } from '@/utils/groupBy';
 
 import { findAnalyteCode, getAnalyteKey } from './analyteNames';
 import { getLabStatus, type LabStatus } from './labStatus';
@@ -109,13 +110,7 @@ export function groupLabResults(
   disorder: Disorder,
   preference: LabUnitPreference,
 ): LabSeries[] {
-  const groups = new Map<string, LabResult[]>();
-  for (const result of [...results].sort(compareLabResults)) {
-    const key = getSeriesKey(result);
-    const group = groups.get(key) ?? [];
-    group.push(result);
-    groups.set(key, group);
-  }
+  const groups = groupBy([...results].sort(compareLabResults), getSeriesKey);
 
   const monitoredCodes: readonly string[] = DISORDER_ANALYTES[disorder];
   const getRank = ({ analyte }: LabSeries): number =>

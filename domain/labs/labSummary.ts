@@ -1,4 +1,5 @@
 import { EXACT_DECIMAL_COUNT } from '@/domain/nutrition/amounts';
+import { getMean } from '@/utils/math';
 import { roundDecimal } from '@/utils/rounding';
 
 import type { LabReading } from './labSeries';
@@ -17,7 +18,7 @@ export interface LabSummary {
 /** `readings` are oldest first. */
 export function summarizeReadings(readings: readonly LabReading[]): LabSummary {
   const exactReadings = readings.filter((reading) => reading.comparator === null);
-  const total = exactReadings.reduce((sum, reading) => sum + reading.value, 0);
+  const average = getMean(exactReadings.map((reading) => reading.value));
   const last = readings.at(-1);
   const previous = readings.at(-2);
 
@@ -25,7 +26,7 @@ export function summarizeReadings(readings: readonly LabReading[]): LabSummary {
     inRangeCount: readings.filter(({ status }) => status === 'in_range').length,
     judgedCount: readings.filter(({ status }) => !['no_range', 'indeterminate'].includes(status))
       .length,
-    average: exactReadings.length === 0 ? null : roundLabValue(total / exactReadings.length),
+    average: average === null ? null : roundLabValue(average),
     change:
       last?.comparator === null && previous?.comparator === null
         ? roundDecimal(last.value - previous.value, EXACT_DECIMAL_COUNT)

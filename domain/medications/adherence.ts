@@ -1,5 +1,6 @@
 import type { LocalDate } from '@/types/dates';
 import { listDates } from '@/utils/dates';
+import { sumBy } from '@/utils/math';
 
 import { isSlotOpen, listDoseSlots, listExtraDoses } from './doseSlots';
 import type { DoseSlot, DoseState, MedicationHistory } from './types';
@@ -58,7 +59,7 @@ export function calculateAdherence(
     takenCount,
     skippedCount: countSlots(slots, 'skipped'),
     missedCount: countSlots(slots, 'missed'),
-    extraCount: days.reduce((sum, day) => sum + day.extraCount, 0),
+    extraCount: sumBy(days, (day) => day.extraCount),
     doubleDoseCount: slots.filter((slot) => slot.takenDoses.length > 1).length,
     percent: getAdherencePercent(takenCount, slots.length),
   };

@@ -1,5 +1,6 @@
 import { mapAminoAcids } from '@/constants/nutrients';
 import type { AminoAcid, Composition, Portion, Provenance } from '@/types/records';
+import { sumBy } from '@/utils/math';
 import { roundDecimal } from '@/utils/rounding';
 
 import { getNaturalProteinPer100g } from './contribution';
@@ -10,7 +11,7 @@ type Ingredient = Pick<Portion, 'grams'> & { snapshot: Composition };
 const COMBINED_DECIMAL_COUNT = 4;
 
 export function sumGrams(ingredients: readonly Pick<Portion, 'grams'>[]): number {
-  const grams = ingredients.reduce((sum, ingredient) => sum + ingredient.grams, 0);
+  const grams = sumBy(ingredients, (ingredient) => ingredient.grams);
   return roundDecimal(grams, COMBINED_DECIMAL_COUNT);
 }
 
@@ -27,10 +28,7 @@ export function combinePortions(
   const foods = ingredients.map((ingredient) => ingredient.snapshot);
 
   function combineValue(getPer100g: (food: Composition) => number): number {
-    const sum = ingredients.reduce(
-      (total, { snapshot, grams }) => total + getPer100g(snapshot) * grams,
-      0,
-    );
+    const sum = sumBy(ingredients, ({ snapshot, grams }) => getPer100g(snapshot) * grams);
     return roundDecimal(sum / totalGrams, COMBINED_DECIMAL_COUNT);
   }
 

@@ -1,6 +1,7 @@
 import type { LocalDate } from '@/types/dates';
 import type { EntityData, TargetNutrient } from '@/types/records';
 import { listDates } from '@/utils/dates';
+import { getSum } from '@/utils/math';
 import { roundDecimal } from '@/utils/rounding';
 
 import { type Amount, getDecimalCount, sumAmounts } from './amounts';
@@ -89,8 +90,7 @@ export function summarizeIntake(
   const amounts = points.flatMap((point) => point.amount ?? []);
   const limits = points.flatMap(({ amount, target }) => (amount && target?.dailyLimit) ?? []);
   const total = sumAmounts(amounts);
-  const limitTotal = limits.reduce((sum, limit) => sum + limit, 0);
-  const getMean = (sum: number, count: number): number =>
+  const getRoundedMean = (sum: number, count: number): number =>
     roundDecimal(sum / count, getDecimalCount(nutrient));
 
   return {
@@ -103,10 +103,10 @@ export function summarizeIntake(
         ? null
         : {
             ...total,
-            value: getMean(total.value, amounts.length),
-            estimatedValue: getMean(total.estimatedValue, amounts.length),
+            value: getRoundedMean(total.value, amounts.length),
+            estimatedValue: getRoundedMean(total.estimatedValue, amounts.length),
           },
-    averageTarget: limits.length === 0 ? null : getMean(limitTotal, limits.length),
+    averageTarget: limits.length === 0 ? null : getRoundedMean(getSum(limits), limits.length),
     estimatedShare: total.value === 0 ? 0 : total.estimatedValue / total.value,
   };
 }

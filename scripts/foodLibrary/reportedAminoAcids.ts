@@ -1,4 +1,5 @@
 import { AMINO_ACIDS } from '@/constants/nutrients';
+import { getSum } from '@/utils/math';
 
 import type { ReportedAminoAcids, SourceFood } from './sourceFood';
 import { isSweetenerIncluded } from './sweeteners';
@@ -25,7 +26,7 @@ function getMinimumRatios({ group, protein }: SourceFood): typeof MINIMUM_RATIOS
 function isPlausible(food: SourceFood): boolean {
   const { id, protein, aminoAcids } = food;
   if (isSweetenerIncluded(id)) return true;
-  const total = Object.values(aminoAcids).reduce((sum, milligrams) => sum + milligrams, 0);
+  const total = getSum(Object.values(aminoAcids));
   const isPheTooLow = (aminoAcids.phe ?? Infinity) < getMinimumRatios(food).phe * protein;
   return !isPheTooLow && total <= MAXIMUM_TOTAL_MG_PER_GRAM * protein;
 }
