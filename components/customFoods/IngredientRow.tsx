@@ -10,6 +10,7 @@ import { useDayStatus } from '@/hooks/useDayStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useToday } from '@/hooks/useToday';
 import type { Portion } from '@/types/records';
+import { joinDetails } from '@/utils/text';
 
 interface IngredientRowProps {
   ingredient: Portion;
@@ -36,7 +37,7 @@ export function IngredientRow({
       subtitle={
         <Row gap="xs" canWrap>
           <Text variant="caption" color="muted" style={styles.details}>
-            {[formatPortion(ingredient), snapshot.description].filter(Boolean).join(' · ')}
+            {joinDetails([formatPortion(ingredient), snapshot.description])}
           </Text>
           <FoodBadges snapshot={snapshot} isEstimated={amount.isEstimated} />
         </Row>

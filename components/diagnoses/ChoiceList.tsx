@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Card, Column, ListRow, SectionHeader } from '@/components/ui';
 import type { DiagnosisChoice } from '@/domain/diagnoses/diagnosisForm';
 import { useRecords } from '@/hooks/useRecords';
+import { joinDetails } from '@/utils/text';
 
 const MAX_COMMON_NAME_COUNT = 3;
 
@@ -24,7 +25,7 @@ export function ChoiceList({ title, choices, onSelect }: ChoiceListProps): React
           <ListRow
             key={`${code} ${label}`}
             title={label}
-            subtitle={[code, ...commonNames.slice(0, MAX_COMMON_NAME_COUNT)].join(' · ')}
+            subtitle={joinDetails([code, ...commonNames.slice(0, MAX_COMMON_NAME_COUNT)])}
             trailing={addedCodes.has(code) && <Badge label={t('search.added')} tone="accent" />}
             hasChevron={!addedCodes.has(code)}
             hasDivider={index > 0}

@@ -6,6 +6,7 @@ import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberName } from '@/hooks/useProfiles';
 import type { SyncedRecord } from '@/types/records';
+import { joinDetails } from '@/utils/text';
 
 import { openDiagnosisArticle, openDiagnosisForm } from './diagnosisRoutes';
 
@@ -20,13 +21,11 @@ export function DiagnosisRow({ diagnosis, hasDivider }: DiagnosisRowProps): Reac
   const deleteDiagnosis = useDeleteWithUndo('diagnosis', t('deleted'));
   const { id, code, label, diagnosedOn } = diagnosis;
   const author = useMemberName()(diagnosis.enteredBy);
-  const details = [
+  const details = joinDetails([
     code,
     diagnosedOn && t('list.since', { date: formatDate(diagnosedOn, 'medium') }),
     author && !author.isCurrentUser && t('list.addedBy', { name: author.name }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 
   return (
     <SwipeableRow actionLabel={t('common:delete')} onAction={() => deleteDiagnosis(diagnosis)}>

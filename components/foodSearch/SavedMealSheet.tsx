@@ -6,6 +6,7 @@ import type { DayStatus } from '@/domain/nutrition/dayStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import type { Meal, SyncedRecord } from '@/types/records';
+import { joinDetails } from '@/utils/text';
 
 import { QuickLogRow } from './QuickLogRow';
 
@@ -48,9 +49,7 @@ export function SavedMealSheet({
           <QuickLogRow
             key={index}
             title={portion.snapshot.name}
-            subtitle={[portion.snapshot.description, formatPortion(portion)]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinDetails([portion.snapshot.description, formatPortion(portion)])}
             portions={[portion]}
             day={day}
             hasDivider={index > 0}

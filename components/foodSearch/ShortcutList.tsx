@@ -6,6 +6,7 @@ import type { MealSlot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { joinDetails } from '@/utils/text';
 
 import { openPortion } from './foodSearchRoutes';
 import { QuickLogRow } from './QuickLogRow';
@@ -29,7 +30,7 @@ export function ShortcutList({ slot, onBrowseLowProtein }: ShortcutListProps): R
     const amountText = portion ? formatPortion(portion) : t('shortcuts.chooseAmount');
     const rowProps = {
       title: food.name,
-      subtitle: [food.description, amountText].filter(Boolean).join(' · '),
+      subtitle: joinDetails([food.description, amountText]),
       onPress: () => openPortion(food.id, slot),
     };
     if (!portion) return <ListRow {...rowProps} hasDivider hasChevron />;

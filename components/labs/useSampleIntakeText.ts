@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isAminoAcid } from '@/constants/nutrients';
 import type { SampleIntake } from '@/domain/labs/sampleIntake';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { joinDetails } from '@/utils/text';
 
 /** "271 mg Phe a day · limit 300 mg", with how many of the days are logged when not all are. */
 export function useSampleIntakeText({ nutrient, points, summary }: SampleIntake): string {
@@ -16,7 +17,7 @@ export function useSampleIntakeText({ nutrient, points, summary }: SampleIntake)
   // The mean of two limits is a number that the clinic never prescribed, so the text says so.
   const targetStyle = new Set(loggedLimits).size > 1 ? 'averageTarget' : 'target';
   const nameStyle = isAminoAcid(nutrient) ? 'nutrientsShort' : 'nutrientsInSentence';
-  return [
+  return joinDetails([
     t('intake.average', {
       amount: formatAmount(nutrient, average),
       nutrient: t(`nutrition:${nameStyle}.${nutrient}`),
@@ -26,7 +27,5 @@ export function useSampleIntakeText({ nutrient, points, summary }: SampleIntake)
       t(`intake.${targetStyle}.${targetKind}`, { amount: formatAmount(nutrient, averageTarget) }),
     loggedDayCount < dayCount && t('intake.loggedDays', { loggedDayCount, dayCount }),
     incompleteDayCount > 0 && t('intake.incompleteDays', { incompleteDayCount }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

@@ -11,6 +11,7 @@ import { useActiveProfile, useMemberName } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
 import type { LocalTime } from '@/types/dates';
 import type { MedDose } from '@/types/records';
+import { toNonBreaking } from '@/utils/text';
 
 export interface MedicationFormat extends MedicationFormatter {
   /** "today at 8:02 AM". */
@@ -28,7 +29,7 @@ export function useMedicationFormat(): MedicationFormat {
 
   return useMemo(() => {
     // A line must not break between "5:30" and "PM".
-    const formatTime = (time: LocalTime): string => format.formatTime(time).replace(' ', '\u00a0');
+    const formatTime = (time: LocalTime): string => toNonBreaking(format.formatTime(time));
     const formatter = createMedicationFormatter({ ...format, formatTime }, t);
     return {
       ...formatter,

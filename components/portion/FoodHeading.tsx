@@ -6,6 +6,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMemberName } from '@/hooks/useProfiles';
 import type { Food } from '@/types/food';
 import type { FoodLog, FoodSnapshot } from '@/types/records';
+import { joinDetails } from '@/utils/text';
 
 interface FoodHeadingProps {
   snapshot: FoodSnapshot;
@@ -17,9 +18,7 @@ export function FoodHeading({ snapshot, source, log }: FoodHeadingProps): ReactE
   const { t } = useTranslation('food');
   const { formatInstant } = useFormat();
   const getMemberName = useMemberName();
-  const details = [snapshot.description, source && t(`source.${source}`)]
-    .filter(Boolean)
-    .join(' · ');
+  const details = joinDetails([snapshot.description, source && t(`source.${source}`)]);
 
   function describeAuthor({ enteredBy, loggedAt }: FoodLog): string {
     const author = getMemberName(enteredBy);

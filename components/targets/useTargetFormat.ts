@@ -4,6 +4,7 @@ import { NUTRIENT_UNITS } from '@/constants/nutrients';
 import type { ActiveTarget } from '@/domain/nutrition/targets';
 import { useFormat } from '@/hooks/useFormat';
 import type { TargetNutrient } from '@/types/records';
+import { joinDetails, toNonBreaking } from '@/utils/text';
 
 const MAX_DECIMAL_COUNT = 3;
 
@@ -35,8 +36,6 @@ export function useTargetFormat(): TargetFormat {
     getUnit,
     formatValue,
     formatAmount,
-    // Non-breaking spaces keep each number on one line with its name and unit.
-    formatTargets: (targets) =>
-      targets.map((target) => formatTarget(target).replace(/ /g, '\u00A0')).join(' · '),
+    formatTargets: (targets) => joinDetails(targets.map(formatTarget).map(toNonBreaking)),
   };
 }

@@ -8,6 +8,7 @@ import { SPACING } from '@/constants/theme';
 import type { TargetStatus } from '@/domain/nutrition/targetStatus';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { toNonBreaking } from '@/utils/text';
 
 import { useRingLabel } from './useRingLabel';
 
@@ -45,7 +46,7 @@ export function SmallRing({ status, onPress, style }: SmallRingProps): ReactElem
         <Text variant="label" weight="bold">
           {formatValue(nutrient, status.consumed)}
           <Text variant="caption" weight="semibold" color="muted">
-            {` / ${target.replace(' ', '\u00a0')}`}
+            {` / ${toNonBreaking(target)}`}
           </Text>
         </Text>
         {tone !== 'success' && (

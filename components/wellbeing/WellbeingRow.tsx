@@ -6,6 +6,7 @@ import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile, useMemberName } from '@/hooks/useProfiles';
 import type { MoodEntry, SymptomEntry } from '@/types/records';
+import { joinDetails } from '@/utils/text';
 
 import { MoodFace } from './MoodFace';
 import { useWellbeingFormat } from './useWellbeingFormat';
@@ -50,7 +51,7 @@ function WellbeingRow({
           <>
             <Row gap="xs" canWrap>
               <Text variant="caption" color="muted" style={{ flexShrink: 1 }}>
-                {details.filter(Boolean).join(' · ')}
+                {joinDetails(details)}
               </Text>
               {badge}
             </Row>

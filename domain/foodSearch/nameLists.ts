@@ -1,10 +1,12 @@
+import { compareText } from '@/utils/text';
+
 import { splitWords, stemWord } from './terms';
 
-/** Alphabetical without case or accents. `localeCompare` is slow on Hermes. */
+/** Alphabetical without case or accents.  */
 export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
   return items
     .map((item) => ({ item, key: splitWords(item.name).join(' ') }))
-    .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
+    .sort((left, right) => compareText(left.key, right.key))
     .map(({ item }) => item);
 }
 
