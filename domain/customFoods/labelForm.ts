@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { mapAminoAcids } from '@/constants/nutrients';
 import { createServingSchema, nameSchema } from '@/domain/nutrition/foodForms';
 import { createGramsSchema } from '@/domain/nutrition/portionForm';
+import { shortTextSchema } from '@/domain/textSchemas';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { AminoAcid, EntityData, Nutrient, Serving } from '@/types/records';
 import {
@@ -77,13 +78,11 @@ export function readLabelEntry(
   };
 }
 
-const optionalTextSchema = z.string().trim().max(API_LIMITS.maxNameLength, 'errors:tooLong');
-
 /** The serving fields are hidden, and so unchecked, for values per 100 g. */
 function createFieldsSchema(decimalSeparator: DecimalSeparator): z.ZodType<LabelFormFields> {
   const commonSchema = z.object({
     name: nameSchema,
-    brand: optionalTextSchema,
+    brand: shortTextSchema,
     protein: createNumberSchema({ decimalSeparator }),
     kcal: createNumberSchema({ decimalSeparator }),
     ...mapAminoAcids(() => createOptionalNumberSchema({ decimalSeparator })),
@@ -94,7 +93,7 @@ function createFieldsSchema(decimalSeparator: DecimalSeparator): z.ZodType<Label
     commonSchema.extend({
       basis: z.literal('serving'),
       servingGrams: createGramsSchema(decimalSeparator),
-      servingLabel: optionalTextSchema,
+      servingLabel: shortTextSchema,
     }),
   ]);
 }

@@ -1,14 +1,12 @@
 import { z } from 'zod';
 
-import { API_LIMITS } from '@/types/apiLimits';
+import { noteSchema, shortTextSchema } from '@/domain/textSchemas';
 import type { EntityData } from '@/types/records';
 
 import { getDialUrl } from './phoneNumber';
 
 export type EmergencyPlanData = EntityData['emergency_plan'];
 export type EmergencyContact = EmergencyPlanData['contacts'][number];
-
-const shortTextSchema = z.string().trim().max(API_LIMITS.maxNameLength, 'errors:tooLong');
 
 function isBlank({ label, phone }: EmergencyContact): boolean {
   return label === '' && phone === '';
@@ -26,5 +24,5 @@ export const planSchema: z.ZodType<EmergencyPlanData, EmergencyPlanData> = z.obj
   contacts: z
     .array(contactSchema)
     .transform((contacts) => contacts.filter((contact) => !isBlank(contact))),
-  instructions: z.string().trim().max(API_LIMITS.maxNoteLength, 'errors:tooLong'),
+  instructions: noteSchema,
 });

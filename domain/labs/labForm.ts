@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createRequiredTextSchema, noteSchema } from '@/domain/textSchemas';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { LocalDate } from '@/types/dates';
 import type { EntityData } from '@/types/records';
@@ -77,24 +78,16 @@ export function createLabFormSchema({
   const numberRules = { decimalSeparator, max: API_LIMITS.maxQuantity };
   return z
     .object({
-      analyte: z
-        .string()
-        .trim()
-        .min(1, 'labs:errors.analyteRequired')
-        .max(API_LIMITS.maxNameLength, 'errors:tooLong')
-        .transform((name) => findAnalyteCode(name) ?? name),
+      analyte: createRequiredTextSchema('labs:errors.analyteRequired').transform(
+        (name) => findAnalyteCode(name) ?? name,
+      ),
       comparator: z.enum(['exact', '<', '>']).transform((sign) => (sign === 'exact' ? null : sign)),
       value: createNumberSchema(numberRules),
-      unit: z
-        .string()
-        .trim()
-        .min(1, 'labs:errors.unitRequired')
-        .max(API_LIMITS.maxNameLength, 'errors:tooLong')
-        .transform(getUnitSymbol),
+      unit: createRequiredTextSchema('labs:errors.unitRequired').transform(getUnitSymbol),
       collectedAt: z.string().refine((date) => date <= today, 'labs:errors.futureDate'),
       rangeLow: createOptionalNumberSchema(numberRules),
       rangeHigh: createOptionalNumberSchema(numberRules),
-      note: z.string().trim().max(API_LIMITS.maxNoteLength, 'errors:tooLong'),
+      note: noteSchema,
     })
     .refine(isRangeOrdered, {
       path: ['rangeHigh'],

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createRequiredTextSchema, noteSchema } from '@/domain/textSchemas';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { Medication, Prescription, Schedule } from '@/types/records';
@@ -43,11 +44,7 @@ const timesSchema = z
   .refine((times) => new Set(times).size === times.length, 'medications:errors.duplicateTime')
   .transform((times) => [...times].sort());
 
-export const unitSchema = z
-  .string()
-  .trim()
-  .min(1, 'medications:errors.noUnit')
-  .max(API_LIMITS.maxNameLength, 'errors:tooLong');
+export const unitSchema = createRequiredTextSchema('medications:errors.noUnit');
 
 export function createAmountSchema(decimalSeparator: DecimalSeparator): z.ZodType<number, string> {
   return createNumberSchema({ decimalSeparator, isPositive: true, max: API_LIMITS.maxQuantity });
@@ -96,11 +93,10 @@ export function createScheduleSchema(
 export function createMedicationSchema(
   decimalSeparator: DecimalSeparator,
 ): z.ZodType<MedicationInput, MedicationFormValues> {
-  const text = z.string().trim();
   return z.object({
-    name: text.min(1, 'medications:errors.noName').max(API_LIMITS.maxNameLength, 'errors:tooLong'),
+    name: createRequiredTextSchema('medications:errors.noName'),
     labelSetId: z.string().nullable(),
-    note: text.max(API_LIMITS.maxNoteLength, 'errors:tooLong'),
+    note: noteSchema,
     dose: createAmountSchema(decimalSeparator),
     unit: unitSchema,
     schedule: createScheduleSchema(decimalSeparator),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { API_LIMITS } from '@/types/apiLimits';
+import { noteSchema, shortTextSchema } from '@/domain/textSchemas';
 import type { EntityData } from '@/types/records';
 import { toLocalDate, toWallClockInstant } from '@/utils/dates';
 
@@ -19,7 +19,7 @@ const ratingSchema = z.number().int().min(MIN_RATING).max(MAX_RATING);
 const detailsSchema = z.object({
   localDate: z.string(),
   localTime: z.string(),
-  note: z.string().trim().max(API_LIMITS.maxNoteLength, 'errors:tooLong'),
+  note: noteSchema,
 });
 
 /** Returns a transform that adds `at`, and rejects an edited time after `getTime()`. */
@@ -64,7 +64,7 @@ export function createSymptomSchema(
   return detailsSchema
     .extend({
       symptoms: z.array(z.string()),
-      otherSymptom: z.string().trim().max(API_LIMITS.maxNameLength, 'errors:tooLong'),
+      otherSymptom: shortTextSchema,
       severity: ratingSchema,
     })
     .refine(({ symptoms, otherSymptom }) => symptoms.length > 0 || otherSymptom !== '', {
