@@ -3,10 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { NewFoodKind } from '@/components/foodSearch/foodSearchRoutes';
-import { goBack, SubScreen } from '@/components/navigation';
-import { EmptyState } from '@/components/ui';
+import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
-import { useRecord } from '@/hooks/useRecords';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 
 import { LabelEditor } from './LabelEditor';
 import { MixEditor } from './MixEditor';
@@ -19,21 +18,17 @@ export function FoodEditorScreen({ newFoodKind }: { newFoodKind: NewFoodKind }):
     copyFrom,
     name = '',
   } = useLocalSearchParams<{ id?: string; copyFrom?: string; name?: string }>();
-  // Read once: the form survives a deletion by another caregiver, and saving restores the food.
-  const [record] = useState(useRecord('custom_food', id));
+  const record = useEditedRecord('custom_food', id);
   const [copiedFood] = useState(() => (copyFrom ? getLibraryFood(copyFrom) : undefined));
 
   if ((id && !record) || (copyFrom && !copiedFood)) {
     return (
-      <SubScreen title={t('titles.edit')}>
-        <EmptyState
-          icon="restaurant-outline"
-          tone="neutral"
-          title={t('food:missing.food')}
-          message={t('food:missing.message')}
-          action={{ label: t('goBack'), variant: 'tinted', onPress: goBack }}
-        />
-      </SubScreen>
+      <MissingRecordScreen
+        screenTitle={t('titles.edit')}
+        icon="restaurant-outline"
+        title={t('food:missing.food')}
+        message={t('food:missing.message')}
+      />
     );
   }
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/components/navigation';
 import { useDiscardGuard } from '@/components/ui';
-import { useServices } from '@/context/ServicesContext';
 import type { CustomFoodData } from '@/domain/customFoods/labelForm';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useMealSlotParams } from '@/hooks/useMealSlotParams';
+import { useRecordId } from '@/hooks/useRecordId';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import type { CustomFood } from '@/types/records';
@@ -31,8 +31,7 @@ export function useFoodEditor(record: CustomFood | undefined, isDirty: boolean):
   const deleteWithUndo = useDeleteWithUndo('custom_food', deletedMessage);
   const toast = useToast();
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
-  // One ID for the form's lifetime, so a second tap on Save cannot add a duplicate.
-  const [newId] = useState(useServices().createUuid);
+  const recordId = useRecordId(record?.id);
   const [isBusy, setIsBusy] = useState(false);
 
   /** Stays busy after a successful write, since the screen then closes. */
@@ -45,10 +44,13 @@ export function useFoodEditor(record: CustomFood | undefined, isDirty: boolean):
   }
 
   async function saveFood(data: CustomFoodData): Promise<void> {
-    if (!(await awaitWrite(saveRecord('custom_food', data, record?.id ?? newId)))) return;
+    if (!(await awaitWrite(saveRecord('custom_food', data, recordId)))) return;
     toast.showSuccess(t('saved', { name: data.name }));
     if (record) return goBack();
-    router.replace({ pathname: '/food/portion', params: { foodId: newId, meal, date: localDate } });
+    router.replace({
+      pathname: '/food/portion',
+      params: { foodId: recordId, meal, date: localDate },
+    });
   }
 
   async function deleteFood(food: CustomFood): Promise<void> {

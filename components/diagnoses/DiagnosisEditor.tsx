@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack, SubScreen } from '@/components/navigation';
 import { Button, useDiscardGuard } from '@/components/ui';
-import { useServices } from '@/context/ServicesContext';
 import {
   convertQueryToChoice,
   createDiagnosisSchema,
@@ -14,6 +13,7 @@ import {
 } from '@/domain/diagnoses/diagnosisForm';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useActiveProfile } from '@/hooks/useProfiles';
+import { useRecordId } from '@/hooks/useRecordId';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
@@ -37,8 +37,7 @@ export function DiagnosisEditor({
   const toast = useToast();
   const [isSearching, setIsSearching] = useState(!diagnosis);
   const [searchText, setSearchText] = useState('');
-  // One ID for the form's lifetime, so a second tap on Save cannot add a duplicate.
-  const [newId] = useState(useServices().createUuid);
+  const recordId = useRecordId(diagnosis?.id);
   const { control, formState, handleSubmit, setValue, clearErrors } = useForm<DiagnosisData>({
     defaultValues: diagnosis ?? EMPTY_DIAGNOSIS,
     resolver: zodResolver(createDiagnosisSchema(useToday())),
@@ -64,7 +63,7 @@ export function DiagnosisEditor({
   }
 
   const submitForm = handleSubmit(async (data) => {
-    if (!(await saveRecord('diagnosis', data, diagnosis?.id ?? newId))) return;
+    if (!(await saveRecord('diagnosis', data, recordId))) return;
     toast.showSuccess(t('saved'));
     leaveEditor();
   });

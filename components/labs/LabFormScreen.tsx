@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { goBack, SubScreen } from '@/components/navigation';
 import { Button, DateField, TextField, useDiscardGuard } from '@/components/ui';
 import { DISORDER_ANALYTES } from '@/constants/analytes';
-import { useServices } from '@/context/ServicesContext';
 import type { LabResultData } from '@/domain/labs/labForm';
 import { getNextAnalyte } from '@/domain/labs/labSuggestions';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useIsHistoryLoaded, useRecord } from '@/hooks/useRecords';
+import { useRecordId } from '@/hooks/useRecordId';
+import { useIsHistoryLoaded } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
@@ -34,12 +35,11 @@ function LabForm({ start, onAddAnother }: LabFormProps): ReactElement {
   const { control, formState, handleSubmit } = labForm.form;
   const { discardDialog, allowLeaving } = useDiscardGuard(formState.isDirty);
   const editedId = 'result' in start ? start.result.id : undefined;
-  // One ID for the form's lifetime, so a second tap on Save cannot add a duplicate.
-  const [newId] = useState(useServices().createUuid);
+  const recordId = useRecordId(editedId);
 
   function submitForm(onSaved: (data: LabResultData) => void): Promise<void> {
     return handleSubmit(async (data) => {
-      if (!(await saveRecord('lab_result', data, editedId ?? newId))) return;
+      if (!(await saveRecord('lab_result', data, recordId))) return;
       toast.showSuccess(t('result.saved'));
       onSaved(data);
     })();
@@ -93,8 +93,7 @@ function LabForm({ start, onAddAnother }: LabFormProps): ReactElement {
 function LabFormSequence(): ReactElement {
   const { id, analyte } = useLocalSearchParams<{ id?: string; analyte?: string }>();
   const { disorder } = useActiveProfile();
-  // Read once: the form survives a deletion by another caregiver, and saving restores the result.
-  const [result] = useState(useRecord('lab_result', id));
+  const result = useEditedRecord('lab_result', id);
   const [savedResults, setSavedResults] = useState<LabResultData[]>([]);
   if (id && !result) return <MissingLabScreen subject="result" />;
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SubScreen } from '@/components/navigation';
+import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
 import { EmptyState } from '@/components/ui';
 
 export function NoMedications(): ReactElement {
@@ -25,14 +25,12 @@ export function NoMedications(): ReactElement {
 export function MissingMedicationScreen(): ReactElement {
   const { t } = useTranslation('medications');
   return (
-    <SubScreen title={t('detail.title')}>
-      <EmptyState
-        icon="medical-outline"
-        tone="neutral"
-        title={t('missing.title')}
-        message={t('missing.message')}
-        action={{ label: t('missing.action'), onPress: () => router.dismissTo('/health') }}
-      />
-    </SubScreen>
+    <MissingRecordScreen
+      screenTitle={t('detail.title')}
+      icon="medical-outline"
+      title={t('missing.title')}
+      message={t('missing.message')}
+      action={{ label: t('missing.action'), onPress: () => router.dismissTo('/health') }}
+    />
   );
 }

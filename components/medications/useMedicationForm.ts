@@ -17,6 +17,7 @@ import {
 import type { MedicationHistory } from '@/domain/medications/types';
 import { useFormat } from '@/hooks/useFormat';
 import { usePreferences } from '@/hooks/usePreferences';
+import { useRecordId } from '@/hooks/useRecordId';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
@@ -33,14 +34,14 @@ interface MedicationEditor {
 /** Adds a medication when `history` is absent. */
 export function useMedicationForm(history: MedicationHistory | undefined): MedicationEditor {
   const { t } = useTranslation('medications');
-  const { createUuid, getTime } = useServices();
+  const { getTime } = useServices();
   const { saveRecords } = useRecordWriter();
   const { medicationRemindersEnabled } = usePreferences();
   const { requestPermission } = useReminderPermission();
   const format = useFormat();
   const today = useToday();
   const toast = useToast();
-  const [medicationId] = useState(() => history?.medication.id ?? createUuid());
+  const medicationId = useRecordId(history?.medication.id);
   const [basis] = useState(history?.prescriptions.at(-1));
   const form = useForm({
     resolver: zodResolver(createMedicationSchema(format.decimalSeparator)),

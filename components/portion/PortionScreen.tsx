@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFoodHistory } from '@/components/foodSearch/useFoodHistory';
-import { SubScreen } from '@/components/navigation';
-import { EmptyState } from '@/components/ui';
+import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
 import { getLastPortions } from '@/domain/foodSearch/foodHistory';
 import { getInitialAmount } from '@/domain/nutrition/portionForm';
 import { createSnapshot } from '@/domain/nutrition/portions';
@@ -52,14 +51,12 @@ export function PortionScreen(): ReactElement {
   }
 
   return (
-    <SubScreen title={t(logId ? 'editTitle' : 'title')}>
-      <EmptyState
-        icon="restaurant-outline"
-        tone="neutral"
-        title={t(logId ? 'missing.entry' : 'missing.food')}
-        message={t('missing.message')}
-        action={{ label: t('missing.action'), onPress: () => router.dismissTo('/') }}
-      />
-    </SubScreen>
+    <MissingRecordScreen
+      screenTitle={t(logId ? 'editTitle' : 'title')}
+      icon="restaurant-outline"
+      title={t(logId ? 'missing.entry' : 'missing.food')}
+      message={t('missing.message')}
+      action={{ label: t('missing.action'), onPress: () => router.dismissTo('/') }}
+    />
   );
 }

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack, SubScreen } from '@/components/navigation';
-import { EmptyState, LoadingState } from '@/components/ui';
+import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
 import { useServices } from '@/context/ServicesContext';
 import { type EntryTime, getDefaultEntryTime } from '@/domain/wellbeing/entryTime';
-import { useIsHistoryLoaded, useRecord } from '@/hooks/useRecords';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
+import { useIsHistoryLoaded } from '@/hooks/useRecords';
 import type { SyncedRecord } from '@/types/records';
 
 import { ENTRY_ENTITIES, type EntryKind } from './useEntryEditor';
@@ -33,24 +33,15 @@ export function EntryLoader<Kind extends EntryKind>({
   const { getTime } = useServices();
   const isHistoryLoaded = useIsHistoryLoaded();
   const [defaultTime] = useState(() => getDefaultEntryTime(getTime(), date));
-  const record = useRecord(ENTRY_ENTITIES[kind], id);
-  // Read once: the form survives a deletion by another caregiver, and saving restores the entry.
-  const [entry, setEntry] = useState(record);
-  if (record && !entry) setEntry(record);
+  const entry = useEditedRecord(ENTRY_ENTITIES[kind], id);
 
   if (!id || entry) return <Form entry={entry} defaultTime={defaultTime} />;
   return (
-    <SubScreen title={t(kind === 'mood' ? 'mood.title' : 'symptom.title')}>
-      {isHistoryLoaded ? (
-        <EmptyState
-          icon="trash-outline"
-          tone="neutral"
-          title={t('entry.missing')}
-          action={{ label: t('entry.goBack'), variant: 'tinted', onPress: goBack }}
-        />
-      ) : (
-        <LoadingState />
-      )}
-    </SubScreen>
+    <MissingRecordScreen
+      screenTitle={t(kind === 'mood' ? 'mood.title' : 'symptom.title')}
+      icon="trash-outline"
+      title={t('entry.missing')}
+      isLoading={!isHistoryLoaded}
+    />
   );
 }

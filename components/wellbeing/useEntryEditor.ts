@@ -1,11 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/components/navigation';
 import { useDiscardGuard } from '@/components/ui';
-import { useServices } from '@/context/ServicesContext';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
+import { useRecordId } from '@/hooks/useRecordId';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import { useSelectedDate } from '@/hooks/useToday';
@@ -39,13 +39,12 @@ export function useEntryEditor(
   const { saveRecord } = useRecordWriter();
   const deleteWithUndo = useDeleteWithUndo(ENTRY_ENTITIES[kind], t(`${kind}.deleted`));
   const { discardDialog, allowLeaving } = useDiscardGuard(hasUnsavedChanges);
-  // One ID for the form's lifetime, so a second tap on Save cannot add a duplicate.
-  const [newId] = useState(useServices().createUuid);
+  const recordId = useRecordId(entry?.id);
 
   return {
     discardDialog,
     async saveEntry(data) {
-      if (!(await saveRecord(ENTRY_ENTITIES[kind], data, entry?.id ?? newId))) return false;
+      if (!(await saveRecord(ENTRY_ENTITIES[kind], data, recordId))) return false;
       allowLeaving();
       return true;
     },
