@@ -3,16 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  Card,
-  IconButton,
-  ListRow,
-  NumberField,
-  SectionHeader,
-  Sheet,
-  TextField,
-} from '@/components/ui';
+import { Card, IconButton, ListRow, NumberField, SectionHeader, TextField } from '@/components/ui';
+import { FormSheet } from '@/components/ui/form/FormSheet';
 import { createServingSchema } from '@/domain/nutrition/foodForms';
 import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
@@ -60,17 +52,12 @@ export function ServingSheet({
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('serving.title')}
-      hasUnsavedChanges={formState.isDirty}
+      formState={formState}
+      submitLabel={t('serving.save')}
+      onSubmit={handleSubmit(saveServing)}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('serving.save')}
-          isDisabled={formState.isSubmitting}
-          onPress={handleSubmit(saveServing)}
-        />
-      }
     >
       <TextField
         control={control}
@@ -106,6 +93,6 @@ export function ServingSheet({
           </Card>
         </>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, NumberField, Sheet } from '@/components/ui';
+import { NumberField } from '@/components/ui';
+import { FormSheet } from '@/components/ui/form/FormSheet';
 import { createExchangeSchema } from '@/domain/profiles/targetForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
@@ -46,14 +47,13 @@ export function ExchangeSheet({ nutrient, onClose }: ExchangeSheetProps): ReactE
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('exchanges.name', { nutrient: getName(nutrient) })}
       subtitle={t('common:forProfile', { name: displayName })}
-      hasUnsavedChanges={formState.isDirty}
+      formState={formState}
+      submitLabel={t('common:save')}
+      onSubmit={submitSize}
       onClose={onClose}
-      footer={
-        <Button label={t('common:save')} isLoading={formState.isSubmitting} onPress={submitSize} />
-      }
     >
       <NumberField
         control={control}
@@ -63,6 +63,6 @@ export function ExchangeSheet({ nutrient, onClose }: ExchangeSheetProps): ReactE
         hint={t('exchanges.hint')}
         variant="heading"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, DateField, NumberField, Sheet } from '@/components/ui';
+import { Banner, Button, DateField, NumberField } from '@/components/ui';
+import { FormSheet } from '@/components/ui/form/FormSheet';
 import { getTargetsInForce, type TargetData } from '@/domain/nutrition/targets';
 import { createTargetFormValues, createTargetSchema } from '@/domain/profiles/targetForm';
 import { findNextChange } from '@/domain/profiles/targetHistory';
@@ -65,18 +66,13 @@ export function TargetSheet({ nutrient, onClose }: TargetSheetProps): ReactEleme
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={getName(nutrient)}
       subtitle={t('common:forProfile', { name: patient.displayName })}
-      hasUnsavedChanges={formState.isDirty}
+      formState={formState}
+      submitLabel={t('common:save')}
+      onSubmit={handleSubmit(saveAndClose)}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('common:save')}
-          isLoading={formState.isSubmitting}
-          onPress={handleSubmit(saveAndClose)}
-        />
-      }
     >
       <NumberField
         control={control}
@@ -113,6 +109,6 @@ export function TargetSheet({ nutrient, onClose }: TargetSheetProps): ReactEleme
           }}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ListRow, Sheet, TextField } from '@/components/ui';
+import { Card, ListRow, TextField } from '@/components/ui';
+import { FormSheet } from '@/components/ui/form/FormSheet';
 import { savedMealSchema } from '@/domain/nutrition/foodForms';
 import { toPortion } from '@/domain/nutrition/portions';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
@@ -37,18 +38,13 @@ export function SaveMealSheet({ logs, onClose }: SaveMealSheetProps): ReactEleme
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('meal.save')}
       subtitle={t('saveMeal.hint')}
-      hasUnsavedChanges={formState.isDirty}
+      formState={formState}
+      submitLabel={t('saveMeal.confirm')}
+      onSubmit={handleSubmit(saveMeal)}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('saveMeal.confirm')}
-          isDisabled={formState.isSubmitting}
-          onPress={handleSubmit(saveMeal)}
-        />
-      }
     >
       <TextField
         control={control}
@@ -67,6 +63,6 @@ export function SaveMealSheet({ logs, onClose }: SaveMealSheetProps): ReactEleme
           />
         ))}
       </Card>
-    </Sheet>
+    </FormSheet>
   );
 }
