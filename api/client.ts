@@ -27,9 +27,16 @@ async function fetchWithTimeout(fetch: DataServices['fetch'], request: Request):
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   request.signal?.addEventListener('abort', () => controller.abort());
-  try {
+  // On Android, expo/fetch never settles `text()` after an abort or a dropped connection.
+  const abortion = new Promise<never>((_resolve, reject) => {
+    controller.signal.addEventListener('abort', reject);
+  });
+  async function readResponse(): Promise<Response> {
     const response = await fetch(new Request(request, { signal: controller.signal }));
     return new Response((await response.text()) || null, { status: response.status });
+  }
+  try {
+    return await Promise.race([readResponse(), abortion]);
   } catch {
     throw new ApiError(OFFLINE_CODE, 0);
   } finally {

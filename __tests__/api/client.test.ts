@@ -45,6 +45,15 @@ test('a request without an answer is aborted after 30 seconds, as offline', asyn
   expect(await failure).toMatchObject({ code: 'offline' });
 });
 
+test('a body that stalls after the headers times out too', async () => {
+  const api = createClient(async () => ({ status: 200, text: () => new Promise(() => {}) }));
+  const failure = api.GET('/account').catch((error) => error);
+
+  await advanceTime(30_000);
+
+  expect(await failure).toMatchObject({ code: 'offline' });
+});
+
 test('a 401 that is not the API’s, such as a captive portal’s, does not end the session', async () => {
   const onUnauthorized = jest.fn();
   const api = createClient(async () => new Response('Log in to Wi-Fi', { status: 401 }), {

@@ -12,7 +12,7 @@ from aminote import limits
 from aminote.database import SessionPool
 from aminote.error_handlers import add_error_handlers
 from aminote.errors import ErrorResponse
-from aminote.middleware import AccessLogMiddleware, BodyLimitMiddleware
+from aminote.middleware import AccessLogMiddleware, BodyLimitMiddleware, NoStoreMiddleware
 from aminote.routers import ROUTERS
 from aminote.settings import ApiSettings
 from aminote.sync.broker import ChangeBroker
@@ -53,6 +53,7 @@ def create_app(settings: ApiSettings) -> FastAPI:
     app.state.settings = settings
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.add_middleware(
         CORSMiddleware,

@@ -1,6 +1,6 @@
 import time
 
-from starlette.datastructures import Headers
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
@@ -31,6 +31,21 @@ class BodyLimitMiddleware:
             return message
 
         await self.app(scope, receive_within_limit if scope["type"] == "http" else receive, send)
+
+
+class NoStoreMiddleware:
+    """Keeps responses out of a phone's HTTP cache, which sign-out does not wipe."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_with_header(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message)["Cache-Control"] = "no-store"
+            await send(message)
+
+        await self.app(scope, receive, send_with_header)
 
 
 class AccessLogMiddleware:

@@ -23,6 +23,10 @@ def read_logs():
     logging.basicConfig(handlers=[logging.NullHandler()], force=True)
 
 
+def test_response_forbids_caching(user):
+    assert user.get("/sync").headers["Cache-Control"] == "no-store"
+
+
 def test_unknown_route_and_method_have_codes(client):
     assert get_error(client.get("/unknown")) == (404, "not_found")
     assert get_error(client.put("/health")) == (405, "method_not_allowed")
