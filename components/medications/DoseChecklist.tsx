@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, ListRow, SectionHeader } from '@/components/ui';
 import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
+import { findHistory } from '@/domain/medications/histories';
 import { compareOccurrences, getOccurrenceKey } from '@/domain/medications/occurrences';
 import type { Occurrence } from '@/domain/medications/types';
 import { useToday } from '@/hooks/useToday';
@@ -16,7 +17,6 @@ import { DoseSlotRow } from './DoseSlotRow';
 import { useChecklist } from './useChecklist';
 import { useDoseActions } from './useDoseActions';
 import { useMedicationFormat } from './useMedicationFormat';
-import { findHistory } from './useMedicationHistories';
 
 interface DoseChecklistProps {
   date: LocalDate;

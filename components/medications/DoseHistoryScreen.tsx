@@ -6,6 +6,7 @@ import { FlatList } from 'react-native';
 import { SubScreen } from '@/components/navigation';
 import { Button, EmptyState, LoadingState, SectionHeader } from '@/components/ui';
 import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
+import { findHistory } from '@/domain/medications/histories';
 import { useNow } from '@/hooks/useNow';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
@@ -15,7 +16,7 @@ import { addDays } from '@/utils/dates';
 import { DoseRecordRow } from './DoseRecordRow';
 import { MissingMedicationScreen } from './MedicationStates';
 import { useDoseActions } from './useDoseActions';
-import { findHistory, useDoses, useMedicationHistories } from './useMedicationHistories';
+import { useDoses, useMedicationHistories } from './useMedicationHistories';
 
 /** The list opens with this many days, so that its cost does not grow with the history. */
 const INITIAL_DAY_COUNT = 90;

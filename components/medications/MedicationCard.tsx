@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { addDays } from '@/utils/dates';
 
+import { openMedication } from './medicationRoutes';
 import { useMedicationFormat } from './useMedicationFormat';
 import { WeekStrip } from './WeekStrip';
 
@@ -52,7 +52,7 @@ export function MedicationCard({
   return (
     <Card
       aria-label={[name, summary, notice, dayLabels.join(', ')].filter(Boolean).join('. ')}
-      onPress={() => router.push({ pathname: '/medications/[id]', params: { id } })}
+      onPress={() => openMedication(id)}
     >
       <Row gap="ms">
         {!hasLargeText && (

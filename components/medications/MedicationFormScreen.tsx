@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
 import { Banner, Button, SectionHeader, TextField } from '@/components/ui';
+import { findHistory } from '@/domain/medications/histories';
 import type { MedicationHistory } from '@/domain/medications/types';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
@@ -15,7 +16,7 @@ import { ScheduleFields } from './ScheduleFields';
 import { StartFields } from './StartFields';
 import { useMedicationForm } from './useMedicationForm';
 import { useMedicationFormat } from './useMedicationFormat';
-import { findHistory, useMedicationHistories } from './useMedicationHistories';
+import { useMedicationHistories } from './useMedicationHistories';
 
 function MedicationEditor({ history }: { history: MedicationHistory | undefined }): ReactElement {
   const { t } = useTranslation('medications');

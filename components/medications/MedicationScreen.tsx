@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import { SubScreen } from '@/components/navigation';
 import { Button, Card, ListRow, SectionHeader } from '@/components/ui';
 import { createDoseData } from '@/domain/medications/doseRecords';
 import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
+import { findHistory } from '@/domain/medications/histories';
 import { toOccurrence } from '@/domain/medications/occurrences';
 import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
 import { useNow } from '@/hooks/useNow';
@@ -16,11 +17,12 @@ import { addDays } from '@/utils/dates';
 import { AdherenceCard, MAX_ADHERENCE_DAY_COUNT } from './AdherenceCard';
 import { DoseRecordRow } from './DoseRecordRow';
 import { MedicationControls } from './MedicationControls';
+import { openDoseHistory, openMedicationForm } from './medicationRoutes';
 import { MissingMedicationScreen } from './MedicationStates';
 import { PrescriptionCard } from './PrescriptionCard';
 import { PrescriptionHistoryCard } from './PrescriptionHistoryCard';
 import { useDoseActions } from './useDoseActions';
-import { findHistory, useDoses, useMedicationHistories } from './useMedicationHistories';
+import { useDoses, useMedicationHistories } from './useMedicationHistories';
 
 const RECENT_DOSE_COUNT = 4;
 
@@ -45,7 +47,7 @@ export function MedicationScreen(): ReactElement {
       icon="pencil"
       variant="tinted"
       size="small"
-      onPress={() => router.push({ pathname: '/medications/edit', params: { id } })}
+      onPress={() => openMedicationForm({ id })}
     />
   );
 
@@ -76,7 +78,7 @@ export function MedicationScreen(): ReactElement {
           titleColor="accent"
           hasChevron
           hasDivider
-          onPress={() => router.push({ pathname: '/medications/history', params: { id } })}
+          onPress={() => openDoseHistory(id)}
         />
         {status && (
           <ListRow

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
 import { EmptyState } from '@/components/ui';
 
+import { openMedicationForm } from './medicationRoutes';
+
 export function NoMedications(): ReactElement {
   const { t } = useTranslation('medications');
   return (
@@ -15,7 +17,7 @@ export function NoMedications(): ReactElement {
       action={{
         label: t('list.addLabel'),
         icon: 'add',
-        onPress: () => router.push('/medications/edit'),
+        onPress: () => openMedicationForm(),
       }}
     />
   );

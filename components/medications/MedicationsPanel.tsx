@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +15,7 @@ import { addDays } from '@/utils/dates';
 
 import { DoseChecklist } from './DoseChecklist';
 import { MedicationCard, STRIP_DAY_COUNT } from './MedicationCard';
+import { openDoses, openMedicationForm } from './medicationRoutes';
 import { NoMedications } from './MedicationStates';
 import { useDoses, useMedicationHistories } from './useMedicationHistories';
 import { YesterdayBanner } from './YesterdayBanner';
@@ -27,7 +27,7 @@ function EarlierDosesButton({ date }: { date: LocalDate }): ReactElement {
       label={t('list.earlierDoses')}
       icon="calendar-outline"
       variant="text"
-      onPress={() => router.push({ pathname: '/medications/doses', params: { date } })}
+      onPress={() => openDoses({ date })}
     />
   );
 }
@@ -78,7 +78,7 @@ export function MedicationsPanel(): ReactElement {
           <AddChip
             label={t('list.add')}
             aria-label={t('list.addLabel')}
-            onPress={() => router.push('/medications/edit')}
+            onPress={() => openMedicationForm()}
           />
         }
       />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,8 @@ import { Banner } from '@/components/ui';
 import { listDoseSlots } from '@/domain/medications/doseSlots';
 import type { MedicationHistory } from '@/domain/medications/types';
 import { addDays, toLocalDate } from '@/utils/dates';
+
+import { openDoses } from './medicationRoutes';
 
 interface YesterdayBannerProps {
   histories: readonly MedicationHistory[];
@@ -28,7 +29,7 @@ export function YesterdayBanner({ histories, now }: YesterdayBannerProps): React
       message={t('list.yesterdayMissed', { count: missedSlots.length })}
       action={{
         label: t('list.reviewYesterday'),
-        onPress: () => router.push({ pathname: '/medications/doses', params: { date } }),
+        onPress: () => openDoses({ date }),
       }}
     />
   );

@@ -4,6 +4,7 @@ import { useServices } from '@/context/ServicesContext';
 import { createSlotDoseData } from '@/domain/medications/doseRecords';
 import { listDoseSlots } from '@/domain/medications/doseSlots';
 import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
+import { findHistory } from '@/domain/medications/histories';
 import type { DoseData, DoseSlot, MedicationHistory } from '@/domain/medications/types';
 import type { MedDose } from '@/types/records';
 
@@ -11,7 +12,6 @@ import { DoseFormSheet } from './DoseFormSheet';
 import { RecordedSlotSheet } from './RecordedSlotSheet';
 import { SecondDoseDialog } from './SecondDoseDialog';
 import { useDoseWriter } from './useDoseWriter';
-import { findHistory } from './useMedicationHistories';
 
 type Selection = { slot: DoseSlot } | { dose: DoseData; record?: MedDose };
 

@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
 import { type DoseConflict, findDoseConflict } from '@/domain/medications/doubleDoses';
+import { findHistory } from '@/domain/medications/histories';
 import type { DoseData, MedicationHistory } from '@/domain/medications/types';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import type { MedDose } from '@/types/records';
-
-import { findHistory } from './useMedicationHistories';
 
 export interface PendingConfirmation {
   conflict: DoseConflict;

@@ -23,10 +23,3 @@ export function useMedicationHistories(doses = NO_DOSES): MedicationHistory[] {
     [medications, prescriptions, doses],
   );
 }
-
-export function findHistory(
-  histories: readonly MedicationHistory[],
-  medicationId: string | undefined,
-): MedicationHistory | undefined {
-  return histories.find((history) => history.medication.id === medicationId);
-}

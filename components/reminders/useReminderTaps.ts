@@ -2,6 +2,7 @@ import { router, useSegments } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openDoses } from '@/components/medications/medicationRoutes';
 import { useHasOverlay } from '@/components/ui/overlayStore';
 import { useServices } from '@/context/ServicesContext';
 import { getLastFiring } from '@/domain/reminders/reminderTriggers';
@@ -36,10 +37,8 @@ export function useReminderTaps(): void {
     else if (!profiles.some(({ id }) => id === profileId))
       toast.showInfo(t('reminders.lostProfile'));
     else {
-      const params = { ...getLastFiring(trigger, getTime()) };
-      void setActiveProfile(profileId).then(() =>
-        router.push({ pathname: '/medications/doses', params }),
-      );
+      const occurrence = getLastFiring(trigger, getTime());
+      void setActiveProfile(profileId).then(() => openDoses(occurrence));
     }
     return true;
   });

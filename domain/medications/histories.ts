@@ -48,3 +48,10 @@ export function buildMedicationHistories(
       };
     });
 }
+
+export function findHistory(
+  histories: readonly MedicationHistory[],
+  medicationId: string | undefined,
+): MedicationHistory | undefined {
+  return histories.find((history) => history.medication.id === medicationId);
+}
