@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { NewFoodKind } from '@/components/foodSearch/foodSearchRoutes';
+import type { NewFoodKind } from '@/components/foodSearch/foodRoutes';
 import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { useEditedRecord } from '@/hooks/useEditedRecord';

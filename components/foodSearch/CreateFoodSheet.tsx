@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, IconCircle, ListRow, Sheet } from '@/components/ui';
 
-import type { NewFoodKind } from './foodSearchRoutes';
+import type { NewFoodKind } from './foodRoutes';
 
 const KINDS = [
   { kind: 'custom', icon: 'pricetag-outline' },

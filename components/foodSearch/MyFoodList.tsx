@@ -10,7 +10,7 @@ import type { MealSlot } from '@/domain/nutrition/portions';
 import { useRecords } from '@/hooks/useRecords';
 
 import { FoodResultRow } from './FoodResultRow';
-import { openFoodEditor, openPortion } from './foodSearchRoutes';
+import { openFoodEditor, openPortion } from './foodRoutes';
 import { ResultsHeader } from './ResultsHeader';
 import { SearchList } from './SearchList';
 

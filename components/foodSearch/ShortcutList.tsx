@@ -8,7 +8,7 @@ import { useFoodLogger } from '@/hooks/useFoodLogger';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { joinDetails } from '@/utils/text';
 
-import { openPortion } from './foodSearchRoutes';
+import { openPortion } from './foodRoutes';
 import { QuickLogRow } from './QuickLogRow';
 import { SearchList } from './SearchList';
 import { type Shortcut, useShortcuts } from './useShortcuts';

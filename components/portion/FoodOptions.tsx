@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { openFoodEditor } from '@/components/foodSearch/foodSearchRoutes';
+import { openFoodCopy, openFoodEditor } from '@/components/foodSearch/foodRoutes';
 import { Card, Icon, ListRow, SwitchRow } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { MealSlot } from '@/domain/nutrition/portions';
@@ -31,11 +30,6 @@ export function FoodOptions({ foodId, canCopy, draft, slot }: FoodOptionsProps):
     if (await setIsUncounted(isUncounted)) draft.setIsCounted(!isUncounted);
   }
 
-  function openCopyForm(): void {
-    const params = { copyFrom: foodId, meal: slot.meal, date: slot.localDate };
-    router.navigate({ pathname: '/food/custom', params });
-  }
-
   return (
     <Card isFlush>
       <View style={styles.switch}>
@@ -60,7 +54,7 @@ export function FoodOptions({ foodId, canCopy, draft, slot }: FoodOptionsProps):
           {...LINK_ROW_PROPS}
           title={t('options.copy')}
           leading={<Icon name="copy-outline" color="accent" />}
-          onPress={openCopyForm}
+          onPress={() => openFoodCopy(foodId, slot)}
         />
       )}
     </Card>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openEntry } from '@/components/foodSearch/foodRoutes';
 import { AmountText } from '@/components/nutrition/AmountText';
 import { getStatusStyle } from '@/components/nutrition/bandStyles';
 import { RemainingBadge } from '@/components/nutrition/RemainingBadge';
@@ -23,8 +24,6 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import type { LocalDate } from '@/types/dates';
 import type { FoodLog } from '@/types/records';
-
-import { openEntry } from './foodRoutes';
 
 interface ContributorsSheetProps {
   status: TargetStatus;

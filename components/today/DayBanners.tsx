@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openEntry } from '@/components/foodSearch/foodRoutes';
 import { Banner } from '@/components/ui';
 import { listMissingValues } from '@/domain/nutrition/dayStatus';
 import type { LoggedDay } from '@/hooks/useDayStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
-
-import { openEntry } from './foodRoutes';
 
 interface DayBannersProps {
   day: LoggedDay;

@@ -1,31 +1,35 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openEntry } from '@/components/foodSearch/foodRoutes';
 import { AmountText } from '@/components/nutrition/AmountText';
 import { FoodBadges } from '@/components/nutrition/FoodBadges';
 import { Badge, ListRow, Row, SwipeableRow, Text } from '@/components/ui';
 import { listMissingValues } from '@/domain/nutrition/dayStatus';
-import { getPrimaryAmount } from '@/domain/nutrition/portionPreview';
+import { getPortionAmount } from '@/domain/nutrition/portionPreview';
 import type { LoggedDay } from '@/hooks/useDayStatus';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useMemberName } from '@/hooks/useProfiles';
 import type { FoodLog } from '@/types/records';
 
-import { openEntry } from './foodRoutes';
-
-interface EntryRowProps {
+/** It takes no totals, so that a new entry does not render the day's other rows again. */
+interface EntryRowProps extends Pick<LoggedDay, 'primaryNutrient' | 'targets'> {
   log: FoodLog;
-  day: LoggedDay;
 }
 
-export function EntryRow({ log, day }: EntryRowProps): ReactElement {
+export const EntryRow = memo(function EntryRow({
+  log,
+  primaryNutrient,
+  targets,
+}: EntryRowProps): ReactElement {
   const { t } = useTranslation(['today', 'food']);
   const { formatPortion } = useNutrientFormat();
   const { deleteLog } = useFoodLogger();
   const author = useMemberName()(log.enteredBy);
   const { snapshot } = log;
-  const amount = getPrimaryAmount(log, day);
+  const primaryTarget = targets.find(({ nutrient }) => nutrient === primaryNutrient);
+  const amount = getPortionAmount(log, primaryNutrient, primaryTarget);
   const details = [
     snapshot.description,
     formatPortion(log),
@@ -45,14 +49,14 @@ export function EntryRow({ log, day }: EntryRowProps): ReactElement {
               {details.filter(Boolean).join(' · ')}
             </Text>
             <FoodBadges snapshot={snapshot} isEstimated={amount.isEstimated} />
-            {listMissingValues(log, day.targets).length > 0 && (
+            {listMissingValues(log, targets).length > 0 && (
               <Badge tone="warning" icon="help-circle" label={t('food:missingValue.action')} />
             )}
           </Row>
         }
         trailing={
           <AmountText
-            nutrient={day.primaryNutrient}
+            nutrient={primaryNutrient}
             amount={amount}
             color={snapshot.isCounted ? 'text' : 'muted'}
           />
@@ -62,4 +66,4 @@ export function EntryRow({ log, day }: EntryRowProps): ReactElement {
       />
     </SwipeableRow>
   );
-}
+});

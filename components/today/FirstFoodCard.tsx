@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, Icon, IconCircle, Row, Text } from '@/components/ui';
 import type { LocalDate } from '@/types/dates';
 
-import { useOpenFoodSearch } from './foodRoutes';
+import { useOpenFoodSearch } from './useOpenFoodSearch';
 
 interface FirstFoodCardProps {
   date: LocalDate;

@@ -12,9 +12,9 @@ import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 
 import { EntryRow } from './EntryRow';
-import { useOpenFoodSearch } from './foodRoutes';
 import { SaveMealSheet } from './SaveMealSheet';
 import { useMealCopy } from './useMealCopy';
+import { useOpenFoodSearch } from './useOpenFoodSearch';
 
 interface MealCardProps {
   slot: MealSlot;
@@ -73,7 +73,12 @@ export function MealCard({ slot, day }: MealCardProps): ReactElement {
       {isExpanded && (
         <>
           {logs.map((log) => (
-            <EntryRow key={log.id} log={log} day={day} />
+            <EntryRow
+              key={log.id}
+              log={log}
+              primaryNutrient={day.primaryNutrient}
+              targets={day.targets}
+            />
           ))}
           <View style={styles.footer}>
             {hasEntries ? (

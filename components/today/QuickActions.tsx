@@ -12,8 +12,8 @@ import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useRecordsOnDate } from '@/hooks/useRecords';
 import type { LocalDate } from '@/types/dates';
 
-import { useOpenFoodSearch } from './foodRoutes';
 import { useDueDoses } from './useDueDoses';
+import { useOpenFoodSearch } from './useOpenFoodSearch';
 
 const ICON_SIZE = 24;
 

@@ -1,9 +1,15 @@
 import { router } from 'expo-router';
 
 import type { MealSlot } from '@/domain/nutrition/portions';
-import type { SyncedRecord } from '@/types/records';
+import type { FoodLog, SyncedRecord } from '@/types/records';
 
 export type NewFoodKind = 'custom' | 'mix';
+
+// `navigate`, unlike `push`, opens one screen for a double tap.
+
+export function openEntry(log: FoodLog): void {
+  router.navigate({ pathname: '/food/portion', params: { logId: log.id } });
+}
 
 export function openPortion(foodId: string, { meal, localDate }: MealSlot): void {
   router.navigate({ pathname: '/food/portion', params: { foodId, meal, date: localDate } });
@@ -21,5 +27,13 @@ export function openFoodEditor({ id, ingredients }: SyncedRecord<'custom_food'>)
   router.navigate({
     pathname: ingredients.length > 0 ? '/food/mix' : '/food/custom',
     params: { id },
+  });
+}
+
+/** Opens the form for a corrected copy of the library food `foodId`. */
+export function openFoodCopy(foodId: string, { meal, localDate }: MealSlot): void {
+  router.navigate({
+    pathname: '/food/custom',
+    params: { copyFrom: foodId, meal, date: localDate },
   });
 }
