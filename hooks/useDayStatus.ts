@@ -19,10 +19,10 @@ export function useDayStatus(date: LocalDate, excludedLogId?: string): LoggedDay
   const { disorder } = useActiveProfile();
   const targetHistory = useRecords('target');
   const allLogs = useRecordsOnDate('food_log', date);
+  const targets = useMemo(() => getTargetsInForce(targetHistory, date), [targetHistory, date]);
 
   return useMemo(() => {
     const logs = allLogs.filter((log) => log.id !== excludedLogId);
-    const targets = getTargetsInForce(targetHistory, date);
     return { ...getDayStatus(logs, targets, disorder), logs, targets };
-  }, [allLogs, excludedLogId, targetHistory, date, disorder]);
+  }, [allLogs, excludedLogId, targets, disorder]);
 }

@@ -5,7 +5,8 @@ import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { renewAmount } from '@/domain/nutrition/portionForm';
 import { renewSnapshot } from '@/domain/nutrition/portions';
 import type { Food } from '@/types/food';
-import type { Portion } from '@/types/records';
+import type { CustomFood, Portion } from '@/types/records';
+import { memoizeByIdentity } from '@/utils/memoizeByIdentity';
 
 import { useRecords } from './useRecords';
 
@@ -18,13 +19,19 @@ export interface FoodLookup {
   refreshPortion(portion: Portion): Portion;
 }
 
+/** Shared by all callers, since every row of a list has its own lookup. */
+const indexCustomFoods = memoizeByIdentity(
+  (foods: readonly CustomFood[]) =>
+    new Map(foods.map((food) => [food.id, convertCustomFood(food)])),
+);
+
 export function useFoodLookup(): FoodLookup {
   const customFoods = useRecords('custom_food');
   const customServings = useRecords('custom_serving');
   const uncountedFoods = useRecords('uncounted_food');
 
   return useMemo(() => {
-    const customFoodsById = new Map(customFoods.map((food) => [food.id, convertCustomFood(food)]));
+    const customFoodsById = indexCustomFoods(customFoods);
     const uncountedFoodIds = new Set(uncountedFoods.map((marker) => marker.foodId));
     const lookup: FoodLookup = {
       getFood: (foodId) => customFoodsById.get(foodId) ?? getLibraryFood(foodId),

@@ -1,23 +1,9 @@
-import { useCalendars, useLocales } from 'expo-localization';
-import { useMemo } from 'react';
+import { use } from 'react';
 
-import { createFormatter, type Formatter } from '@/utils/format';
-
-const MONTH_FIRST_REGIONS = ['US', 'CA', 'PH'];
+import { FormatContext } from '@/context/FormatContext';
+import type { Formatter } from '@/utils/format';
 
 /** Formats numbers, dates and times by the phone's regional settings. */
 export function useFormat(): Formatter {
-  const [{ decimalSeparator, digitGroupingSeparator, regionCode }] = useLocales();
-  const [{ uses24hourClock }] = useCalendars();
-
-  return useMemo(() => {
-    const usesDecimalComma = decimalSeparator === ',';
-    const isMonthFirst = MONTH_FIRST_REGIONS.includes(regionCode ?? 'US');
-    return createFormatter({
-      decimalSeparator: usesDecimalComma ? ',' : '.',
-      groupingSeparator: digitGroupingSeparator ?? (usesDecimalComma ? '.' : ','),
-      isMonthFirst,
-      uses24HourClock: uses24hourClock ?? !isMonthFirst,
-    });
-  }, [decimalSeparator, digitGroupingSeparator, regionCode, uses24hourClock]);
+  return use(FormatContext);
 }

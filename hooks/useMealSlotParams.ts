@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
 
 import { isMeal } from '@/constants/nutrients';
 import { useServices } from '@/context/ServicesContext';
@@ -9,12 +10,11 @@ import { useSelectedDate, useToday } from './useToday';
 
 /** The route's `meal` and `date`. A missing or invalid one falls back to the hour and the selected date. */
 export function useMealSlotParams(): MealSlot {
-  const { meal, date } = useLocalSearchParams<{ meal?: string; date?: string }>();
+  const params = useLocalSearchParams<{ meal?: string; date?: string }>();
   const { getTime } = useServices();
   const today = useToday();
   const [selectedDate] = useSelectedDate();
-  return {
-    meal: isMeal(meal) ? meal : getDefaultMeal(toLocalTime(getTime())),
-    localDate: isLocalDate(date) && date <= today ? date : selectedDate,
-  };
+  const meal = isMeal(params.meal) ? params.meal : getDefaultMeal(toLocalTime(getTime()));
+  const localDate = isLocalDate(params.date) && params.date <= today ? params.date : selectedDate;
+  return useMemo(() => ({ meal, localDate }), [meal, localDate]);
 }

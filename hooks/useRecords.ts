@@ -7,6 +7,9 @@ import { type EntityIndex, NO_RECORDS } from '@/storage/entityIndex';
 import type { DataState } from '@/stores/dataStore';
 import type { LocalDate } from '@/types/dates';
 import type { DatedEntityName, EntityName, SyncedRecord } from '@/types/records';
+import { getDaysBetween } from '@/utils/dates';
+
+import { useToday } from './useToday';
 
 /** A list keeps its identity until a record in it changes, so it is a safe memo dependency. */
 type RecordList<E extends EntityName> = readonly SyncedRecord<E>[];
@@ -81,4 +84,13 @@ export function useRecordsOfAllProfiles<E extends EntityName>(
 /** Until this is true, dated records more than a week old may be missing. */
 export function useIsHistoryLoaded(): boolean {
   return useStore(useStores().data, (state) => state.isHistoryLoaded);
+}
+
+/** Storage loads this many days before the first paint, and the rest after it. */
+const PRELOADED_DAY_COUNT = 7;
+
+/** For a recent date it is true from the start, so the end of the history load renders nothing. */
+export function useIsDateLoaded(date: LocalDate): boolean {
+  const isPreloaded = getDaysBetween(date, useToday()) < PRELOADED_DAY_COUNT;
+  return useStore(useStores().data, (state) => isPreloaded || state.isHistoryLoaded);
 }

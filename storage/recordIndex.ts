@@ -1,5 +1,6 @@
 import type { EntityData, EntityName } from '@/types/records';
 import type { Change } from '@/types/sync';
+import { isJsonEqual } from '@/utils/isJsonEqual';
 
 import type { RecordAddress } from './changes';
 import { EntityIndex } from './entityIndex';
@@ -28,7 +29,9 @@ export class RecordIndex {
     const index = (indexes[entity] ??= new EntityIndex(entity));
     if (!change?.data) return index.deleteRecord(id);
     const { updatedAt, enteredBy } = change;
-    index.setRecord({ ...(change.data as EntityData[E]), id, profileId, updatedAt, enteredBy });
+    const record = { ...(change.data as EntityData[E]), id, profileId, updatedAt, enteredBy };
+    // A write arrives three times: saved, acknowledged and pulled. Only the first should render.
+    if (!isJsonEqual(record, index.getRecord(id))) index.setRecord(record);
   }
 
   removeProfile(profileId: string): void {

@@ -65,6 +65,21 @@ test('Undo restores a deleted entry with its ID and its author', async () => {
   ]);
 });
 
+test('a list keeps its identity while its new entry is acknowledged and pulled', async () => {
+  const { app } = await createFamily();
+  const lists = new Set();
+  const result = renderDataHook(app, () => {
+    const hook = useTodayLogs();
+    if (hook.logs.length > 0) lists.add(hook.logs);
+    return hook;
+  });
+
+  await act(() => result.current.writer.saveRecord('food_log', createSampleLog(TODAY, 40)));
+  await runAction(() => app.session.syncNow());
+
+  expect(lists.size).toBe(1);
+});
+
 test('a save that began before a profile switch goes to the earlier profile', async () => {
   const { app, profileId } = await createFamily();
   const result = renderDataHook(app, useTodayLogs);

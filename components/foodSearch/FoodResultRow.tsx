@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountText } from '@/components/nutrition/AmountText';
@@ -25,7 +25,7 @@ export interface FoodResultRowProps {
   action?: ReactNode;
 }
 
-export function FoodResultRow({
+export const FoodResultRow = memo(function FoodResultRow({
   food,
   date,
   onSelect,
@@ -85,4 +85,4 @@ export function FoodResultRow({
       onPress={() => onSelect(food)}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -24,7 +24,8 @@ interface FoodResultsProps extends Pick<FoodResultRowProps, 'date' | 'onSelect'>
 export function FoodResults(props: FoodResultsProps): ReactElement {
   const { searchFoods, filters, date, onSelect, onClearFilters, onCreate } = props;
   const { t } = useTranslation('search');
-  const query = props.query.trim();
+  // The field shows each letter at once, and the next letter interrupts the rows of this one.
+  const query = useDeferredValue(props.query.trim());
   const { foods, isApproximate } = useMemo(
     () => searchFoods(query, { filters }),
     [searchFoods, query, filters],

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -12,10 +12,11 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMealSlotParams } from '@/hooks/useMealSlotParams';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
+import type { Food } from '@/types/food';
 
 import { CreateFoodSheet } from './CreateFoodSheet';
 import { FoodResults } from './FoodResults';
-import { type NewFoodKind, openNewFood, openPortion } from './foodSearchRoutes';
+import { type NewFoodKind, openNewFood, openPortion } from './foodRoutes';
 import { MyFoodList } from './MyFoodList';
 import { SavedMealList } from './SavedMealList';
 import { PILL_BUTTON_SIZE, SearchPill } from './SearchPill';
@@ -36,6 +37,7 @@ export function FoodSearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isCreating, setIsCreating] = useState(false);
+  const selectFood = useCallback(({ id }: Food) => openPortion(id, slot), [slot]);
 
   function openCreateSheet(): void {
     Keyboard.dismiss();
@@ -74,7 +76,7 @@ export function FoodSearchScreen(): ReactElement {
       <FoodResults
         {...searchProps}
         date={slot.localDate}
-        onSelect={({ id }) => openPortion(id, slot)}
+        onSelect={selectFood}
         onClearFilters={() => setFilters(NO_FILTERS)}
         onCreate={() => createFood('custom')}
       />

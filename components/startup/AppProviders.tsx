@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
 import { createQueryClient } from '@/api/queryClient';
+import { FormatContext } from '@/context/FormatContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import { StoresContext } from '@/context/StoresContext';
 import { i18n } from '@/locales/i18n';
@@ -11,6 +12,7 @@ import type { Services } from '@/types/services';
 
 import { StartupFailure } from './StartupFailure';
 import { useDataCleanup } from './useDataCleanup';
+import { useDeviceFormatter } from './useDeviceFormatter';
 import { useStartup } from './useStartup';
 
 interface AppProvidersProps {
@@ -24,13 +26,14 @@ export function AppProviders({ services, stores, children }: AppProvidersProps):
   const [queryClient] = useState(createQueryClient);
   useDataCleanup(stores, queryClient, services.documents);
   const status = useStartup(stores);
+  const formatter = useDeviceFormatter();
 
   return (
     <ServicesContext value={services}>
       <StoresContext value={stores}>
         <QueryClientProvider client={queryClient}>
           <I18nextProvider i18n={i18n}>
-            {status === 'ready' && children}
+            <FormatContext value={formatter}>{status === 'ready' && children}</FormatContext>
             {status === 'failed' && <StartupFailure />}
           </I18nextProvider>
         </QueryClientProvider>

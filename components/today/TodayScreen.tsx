@@ -8,9 +8,8 @@ import { WellbeingCard } from '@/components/wellbeing/WellbeingCard';
 import { MEALS } from '@/constants/nutrients';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useIsHistoryLoaded } from '@/hooks/useRecords';
+import { useIsDateLoaded } from '@/hooks/useRecords';
 import { useSelectedDate, useToday } from '@/hooks/useToday';
-import { getDaysBetween } from '@/utils/dates';
 
 import { DayBanners } from './DayBanners';
 import { FirstFoodCard } from './FirstFoodCard';
@@ -18,16 +17,13 @@ import { MealCard } from './MealCard';
 import { QuickActions } from './QuickActions';
 import { TargetsCard } from './TargetsCard';
 
-/** Storage loads this many days before the first paint, and the rest after it. */
-const PRELOADED_DAY_COUNT = 7;
-
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const profile = useActiveProfile();
   const today = useToday();
   const [date, selectDate] = useSelectedDate();
   const day = useDayStatus(date);
-  const isLoaded = useIsHistoryLoaded() || getDaysBetween(date, today) < PRELOADED_DAY_COUNT;
+  const isLoaded = useIsDateLoaded(date);
 
   return (
     <TabScreen title={t('today')}>

@@ -1,6 +1,7 @@
 import { findLibraryIndex, loadLibraryRows } from '@/domain/foodLibrary/foodLibrary';
 import { decodeFood, type LibraryRow, ROW_COLUMNS } from '@/domain/foodLibrary/libraryRow';
 import type { Food } from '@/types/food';
+import { memoizeByIdentity } from '@/utils/memoizeByIdentity';
 
 import { type FoodFilters, hasActiveFilter, matchesFilters, NO_FILTERS } from './foodFilters';
 import { loadLibrarySearchData } from './librarySearchData';
@@ -34,6 +35,9 @@ export interface SearchResult {
   /** No food matched every word, so `foods` match all words but one. */
   isApproximate: boolean;
 }
+
+/** A food keeps its identity between queries, so that its row is not rendered again. */
+const decodeSharedFood = memoizeByIdentity(decodeFood);
 
 /** With an empty query, lists the plainest foods that pass the filters. */
 export type FoodSearch = (query: string, options?: SearchOptions) => SearchResult;
@@ -84,7 +88,7 @@ export function createFoodSearch({ customFoods, useCounts }: SearchProfile): Foo
   // A result's key is its row index, and custom foods are numbered after the last row.
   function getFood(key: number): Food | undefined {
     const row = rows[key];
-    return row ? decodeFood(row) : customFoods[key - rows.length];
+    return row ? decodeSharedFood(row) : customFoods[key - rows.length];
   }
 
   function findFoods(interpretations: Interpretation[], scope: SearchScope): Food[] {

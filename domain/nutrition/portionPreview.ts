@@ -1,7 +1,7 @@
-import type { Portion } from '@/types/records';
+import type { Portion, TargetNutrient } from '@/types/records';
 
 import type { Amount } from './amounts';
-import { getContribution, getCountedNutrient } from './contribution';
+import { type CountingRule, getContribution, getCountedNutrient } from './contribution';
 import type { DayStatus } from './dayStatus';
 import { getTargetStatus, type TargetStatus } from './targetStatus';
 
@@ -14,10 +14,18 @@ export interface PortionPreview {
   passedLimits: TargetStatus[];
 }
 
+/** The amount of `nutrient` in `portion`, as a target with `rule` counts it. */
+export function getPortionAmount(
+  portion: Portion,
+  nutrient: TargetNutrient,
+  rule?: CountingRule,
+): Amount {
+  return getContribution(portion.snapshot, portion.grams, getCountedNutrient(nutrient, rule));
+}
+
 /** What a row shows for `portion`: its primary nutrient, as that day's target counts it. */
 export function getPrimaryAmount(portion: Portion, day: DayStatus): Amount {
-  const nutrient = getCountedNutrient(day.primaryNutrient, day.primaryStatus?.target);
-  return getContribution(portion.snapshot, portion.grams, nutrient);
+  return getPortionAmount(portion, day.primaryNutrient, day.primaryStatus?.target);
 }
 
 export function previewPortion(
