@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { NewFoodKind } from '@/components/foodSearch/foodRoutes';
-import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
+import { MissingRecordScreen } from '@/components/navigation';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
 

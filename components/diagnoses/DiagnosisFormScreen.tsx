@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
+import { MissingRecordScreen } from '@/components/navigation';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
 
 import { DiagnosisEditor } from './DiagnosisEditor';

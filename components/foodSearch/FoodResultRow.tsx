@@ -14,6 +14,7 @@ import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useToday } from '@/hooks/useToday';
 import type { LocalDate } from '@/types/dates';
 import type { Food } from '@/types/food';
+import { joinDetails } from '@/utils/text';
 
 export interface FoodResultRowProps {
   food: Food;
@@ -42,7 +43,7 @@ export const FoodResultRow = memo(function FoodResultRow({
   const allowance =
     date && formatAllowance(getAllowance(food, statuses, isCounted), date === today);
   const source = showsSource && food.source === 'custom' ? t('results.myFood') : '';
-  const description = [food.description, source].filter(Boolean).join(' · ');
+  const description = joinDetails([food.description, source]);
   const secondaryAmount =
     primaryNutrient === 'protein'
       ? formatAmount('kcal', getContribution(food, 100, 'kcal'))

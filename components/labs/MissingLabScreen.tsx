@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
+import { MissingRecordScreen } from '@/components/navigation';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
 
 /** For a route whose record is still loading, or was deleted here or by another caregiver. */

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
+import { MissingRecordScreen } from '@/components/navigation';
 import { EmptyState } from '@/components/ui';
 
 import { openMedicationForm } from './medicationRoutes';

@@ -1,4 +1,5 @@
 export { goBack } from './goBack';
+export { MissingRecordScreen } from './MissingRecordScreen';
 export { SubScreen } from './SubScreen';
 export { TabListScreen, type TabListScreenProps } from './TabListScreen';
 export { TabScreen } from './TabScreen';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, NumberField, Sheet } from '@/components/ui';
+import { FormSheet, NumberField } from '@/components/ui';
 import { createMissingValueSchema } from '@/domain/nutrition/foodForms';
 import { scaleToBasis, type ValueBasis } from '@/domain/nutrition/valueBasis';
 import { useFormat } from '@/hooks/useFormat';
@@ -40,12 +40,13 @@ export function MissingValueSheet({
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('missingValue.action')}
       subtitle={snapshot.name}
-      hasUnsavedChanges={formState.isDirty}
+      formState={formState}
+      submitLabel={t('missingValue.save')}
+      onSubmit={submitValue}
       onClose={onClose}
-      footer={<Button label={t('missingValue.save')} onPress={submitValue} />}
     >
       <NumberField
         control={control}
@@ -56,6 +57,6 @@ export function MissingValueSheet({
         hint={t('missingValue.hint')}
         unit={t('nutrition:units.mg')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

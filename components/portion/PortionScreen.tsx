@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFoodHistory } from '@/components/foodSearch/useFoodHistory';
-import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
+import { MissingRecordScreen } from '@/components/navigation';
 import { getLastPortions } from '@/domain/foodSearch/foodHistory';
 import { getInitialAmount } from '@/domain/nutrition/portionForm';
 import { createSnapshot } from '@/domain/nutrition/portions';

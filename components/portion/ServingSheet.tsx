@@ -3,8 +3,15 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, IconButton, ListRow, NumberField, SectionHeader, TextField } from '@/components/ui';
-import { FormSheet } from '@/components/ui/form/FormSheet';
+import {
+  Card,
+  FormSheet,
+  IconButton,
+  ListRow,
+  NumberField,
+  SectionHeader,
+  TextField,
+} from '@/components/ui';
 import { createServingSchema } from '@/domain/nutrition/foodForms';
 import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { NumberField } from '@/components/ui';
-import { FormSheet } from '@/components/ui/form/FormSheet';
+import { FormSheet, NumberField } from '@/components/ui';
 import { createExchangeSchema } from '@/domain/profiles/targetForm';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';

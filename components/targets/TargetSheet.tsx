@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, DateField, NumberField } from '@/components/ui';
-import { FormSheet } from '@/components/ui/form/FormSheet';
+import { Banner, Button, DateField, FormSheet, NumberField } from '@/components/ui';
 import { getTargetsInForce, type TargetData } from '@/domain/nutrition/targets';
 import { createTargetFormValues, createTargetSchema } from '@/domain/profiles/targetForm';
 import { findNextChange } from '@/domain/profiles/targetHistory';

@@ -12,6 +12,7 @@ import { useFoodLogger } from '@/hooks/useFoodLogger';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useMemberName } from '@/hooks/useProfiles';
 import type { FoodLog } from '@/types/records';
+import { joinDetails } from '@/utils/text';
 
 /** It takes no totals, so that a new entry does not render the day's other rows again. */
 interface EntryRowProps extends Pick<LoggedDay, 'primaryNutrient' | 'targets'> {
@@ -46,7 +47,7 @@ export const EntryRow = memo(function EntryRow({
         subtitle={
           <Row gap="xs" canWrap>
             <Text variant="caption" color="muted" style={{ flexShrink: 1 }}>
-              {details.filter(Boolean).join(' · ')}
+              {joinDetails(details)}
             </Text>
             <FoodBadges snapshot={snapshot} isEstimated={amount.isEstimated} />
             {listMissingValues(log, targets).length > 0 && (

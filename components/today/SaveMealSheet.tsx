@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ListRow, TextField } from '@/components/ui';
-import { FormSheet } from '@/components/ui/form/FormSheet';
+import { Card, FormSheet, ListRow, TextField } from '@/components/ui';
 import { savedMealSchema } from '@/domain/nutrition/foodForms';
 import { toPortion } from '@/domain/nutrition/portions';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';

@@ -14,6 +14,7 @@ export { Figure, Stat } from './Figure';
 export { ChoiceField, MultiChoiceField, SwitchField } from './form/ChoiceField';
 export { DateBox, DateField } from './form/DateField';
 export { Field, FieldError, useFormField } from './form/Field';
+export { FormSheet } from './form/FormSheet';
 export { NumberField, useNumberReading } from './form/NumberField';
 export { PickerBox } from './form/PickerBox';
 export { TextBox, TextField } from './form/TextField';

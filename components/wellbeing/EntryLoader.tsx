@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MissingRecordScreen } from '@/components/navigation/MissingRecordScreen';
+import { MissingRecordScreen } from '@/components/navigation';
 import { useServices } from '@/context/ServicesContext';
 import { type EntryTime, getDefaultEntryTime } from '@/domain/wellbeing/entryTime';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
