@@ -9,14 +9,15 @@ import { useToast } from './useToast';
  */
 export function useDeleteWithUndo<E extends Exclude<EntityName, 'profile'>>(
   entity: E,
-  message: string,
+  message: string | ((record: SyncedRecord<E>) => string),
 ): (record: SyncedRecord<E>) => Promise<boolean> {
   const { deleteRecord, restoreRecord } = useRecordWriter();
   const toast = useToast();
 
   return async (record) => {
     if (!(await deleteRecord(entity, record.id))) return false;
-    toast.showInfo(message, { onUndo: () => restoreRecord(entity, record) });
+    const text = typeof message === 'string' ? message : message(record);
+    toast.showInfo(text, { onUndo: () => restoreRecord(entity, record) });
     return true;
   };
 }

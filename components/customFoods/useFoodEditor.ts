@@ -27,8 +27,9 @@ export function useFoodEditor(record: CustomFood | undefined, isDirty: boolean):
   const navigation = useNavigation();
   const { meal, localDate } = useMealSlotParams();
   const { saveRecord } = useRecordWriter();
-  const deletedMessage = t('food:toast.deleted', { name: record?.name ?? '' });
-  const deleteWithUndo = useDeleteWithUndo('custom_food', deletedMessage);
+  const deleteWithUndo = useDeleteWithUndo('custom_food', ({ name }) =>
+    t('food:toast.deleted', { name }),
+  );
   const toast = useToast();
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
   const recordId = useRecordId(record?.id);

@@ -45,8 +45,9 @@ export function SavedMealList({ query, slot, onSearchFoods }: SavedMealListProps
   );
   const openMeal = savedMeals.find(({ id }) => id === openMealId);
   const hasRows = savedMeals.length > 0;
-  const deletedMessage = t('meals.deleted', { name: openMeal?.name ?? '' });
-  const deleteWithUndo = useDeleteWithUndo('saved_meal', deletedMessage);
+  const deleteWithUndo = useDeleteWithUndo('saved_meal', ({ name }) =>
+    t('meals.deleted', { name }),
+  );
 
   function showMeal({ id }: SavedMeal): void {
     Keyboard.dismiss();

@@ -5,6 +5,7 @@ import { useServices } from '@/context/ServicesContext';
 import { type DoseConflict, findDoseConflict } from '@/domain/medications/doubleDoses';
 import { findHistory } from '@/domain/medications/histories';
 import type { DoseData, MedicationHistory } from '@/domain/medications/types';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import type { MedDose } from '@/types/records';
@@ -26,6 +27,7 @@ export function useDoseWriter(histories: readonly MedicationHistory[]): DoseWrit
   const { t } = useTranslation('medications');
   const { getTime } = useServices();
   const { saveRecord, deleteRecord, restoreRecord } = useRecordWriter();
+  const deleteDose = useDeleteWithUndo('med_dose', t('toast.doseRemoved'));
   const toast = useToast();
   const [pendingConfirmation, setPendingConfirmation] = useState<PendingConfirmation | null>(null);
   // The second tap of a double tap arrives before the first dose is in `histories`.
@@ -65,10 +67,6 @@ export function useDoseWriter(histories: readonly MedicationHistory[]): DoseWrit
         savingMedicationIds.current.delete(data.medicationId),
       );
     },
-    async deleteDose(record) {
-      if ((await deleteRecord('med_dose', record.id)) === null) return false;
-      toast.showInfo(t('toast.doseRemoved'), { onUndo: () => restoreRecord('med_dose', record) });
-      return true;
-    },
+    deleteDose,
   };
 }

@@ -13,10 +13,11 @@ import {
   TextField,
 } from '@/components/ui';
 import { createServingSchema } from '@/domain/nutrition/foodForms';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
-import { playSuccessHaptic, useToast } from '@/hooks/useToast';
+import { playSuccessHaptic } from '@/hooks/useToast';
 import type { CustomServing, Serving } from '@/types/records';
 
 interface ServingSheetProps {
@@ -37,25 +38,20 @@ export function ServingSheet({
   const { t } = useTranslation(['food', 'nutrition']);
   const { decimalSeparator, formatInput } = useFormat();
   const { formatGrams } = useNutrientFormat();
-  const writer = useRecordWriter();
-  const toast = useToast();
+  const { saveRecord } = useRecordWriter();
+  const deleteServing = useDeleteWithUndo('custom_serving', ({ label }) =>
+    t('toast.deleted', { name: label }),
+  );
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createServingSchema(decimalSeparator)),
     defaultValues: { label: '', grams: formatInput(initialGrams) },
   });
 
   async function saveServing(serving: Serving): Promise<void> {
-    if (!(await writer.saveRecord('custom_serving', { ...serving, foodId }))) return;
+    if (!(await saveRecord('custom_serving', { ...serving, foodId }))) return;
     playSuccessHaptic();
     onSaved(serving);
     onClose();
-  }
-
-  async function deleteServing(serving: CustomServing): Promise<void> {
-    if (!(await writer.deleteRecord('custom_serving', serving.id))) return;
-    toast.showSuccess(t('toast.deleted', { name: serving.label }), {
-      onUndo: () => writer.restoreRecord('custom_serving', serving),
-    });
   }
 
   return (
