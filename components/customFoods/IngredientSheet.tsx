@@ -6,6 +6,8 @@ import { NutrientGrid } from '@/components/nutrition/NutrientGrid';
 import { FoodNotices } from '@/components/portion/FoodNotices';
 import { QuantityStepper } from '@/components/portion/QuantityStepper';
 import { UnitChips } from '@/components/portion/UnitChips';
+import { useAmountSetter } from '@/components/portion/useAmountSetter';
+import { useCustomServings } from '@/components/portion/useCustomServings';
 import { usePortionForm } from '@/components/portion/usePortionForm';
 import { useSnapshotDraft } from '@/components/portion/useSnapshotDraft';
 import { Banner, Button, Card, Sheet } from '@/components/ui';
@@ -13,9 +15,7 @@ import { convertQuantity, type PortionUnit } from '@/domain/nutrition/portionFor
 import { getValueBasis } from '@/domain/nutrition/valueBasis';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
-import { useFormat } from '@/hooks/useFormat';
 import { useMealSlotParams } from '@/hooks/useMealSlotParams';
-import { useRecords } from '@/hooks/useRecords';
 import type { Portion } from '@/types/records';
 
 interface IngredientSheetProps {
@@ -32,21 +32,18 @@ export function IngredientSheet({
   onClose,
 }: IngredientSheetProps): ReactElement {
   const { t } = useTranslation('customFoods');
-  const { formatInput } = useFormat();
   const { foodId } = ingredient;
   const lookup = useFoodLookup();
-  const ownServings = useRecords('custom_serving').filter((serving) => serving.foodId === foodId);
+  const ownServings = useCustomServings(foodId);
   const { form, localDate, eatenAmount: amount } = usePortionForm(ingredient, useMealSlotParams());
+  const setAmount = useAmountSetter(form);
   const { targets } = useDayStatus(localDate);
   const unit = useWatch({ control: form.control, name: 'unit' });
   const draft = useSnapshotDraft(ingredient.snapshot, lookup.getFood(foodId));
   const { snapshot } = draft;
 
   function selectUnit(nextUnit: PortionUnit): void {
-    const options = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
-    const quantity = convertQuantity(amount?.grams ?? null, nextUnit);
-    form.setValue('unit', nextUnit && { label: nextUnit.label, grams: nextUnit.grams }, options);
-    form.setValue('quantity', formatInput(quantity), options);
+    setAmount(convertQuantity(amount?.grams ?? null, nextUnit), nextUnit);
   }
 
   const submitForm = form.handleSubmit(({ grams, serving }) =>

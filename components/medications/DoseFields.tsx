@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { ChipGroup, NumberField, Row, TextField } from '@/components/ui';
+import { ChipGroup } from '@/components/ui';
 import { COUNT_UNITS, MEASURE_UNITS } from '@/domain/medications/medicationFormatter';
 
+import { AmountFields } from './AmountFields';
 import type { MedicationForm } from './useMedicationForm';
 
 export function DoseFields({ form }: { form: MedicationForm }): ReactElement {
@@ -19,18 +19,12 @@ export function DoseFields({ form }: { form: MedicationForm }): ReactElement {
 
   return (
     <>
-      <Row align="flex-start">
-        <NumberField control={control} name="dose" label={t('form.dose')} style={styles.field} />
-        <TextField
-          control={control}
-          name="unit"
-          label={t('form.unit')}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="done"
-          style={styles.field}
-        />
-      </Row>
+      <AmountFields
+        control={control}
+        amountName="dose"
+        unitName="unit"
+        amountLabel={t('form.dose')}
+      />
       <ChipGroup<string>
         label={t('form.commonUnits')}
         options={unitOptions}
@@ -40,5 +34,3 @@ export function DoseFields({ form }: { form: MedicationForm }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ field: { flex: 1 } });

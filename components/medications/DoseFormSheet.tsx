@@ -4,16 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  DateField,
-  NumberField,
-  Row,
-  Sheet,
-  Text,
-  TextField,
-  TimeField,
-} from '@/components/ui';
+import { Button, DateField, Row, Sheet, Text, TimeField } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { createDoseSchema } from '@/domain/medications/doseForm';
 import type { DoseData } from '@/domain/medications/types';
@@ -22,6 +13,7 @@ import { useActiveProfile } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
 import type { MedDose } from '@/types/records';
 
+import { AmountFields } from './AmountFields';
 import type { DoseWriter } from './useDoseWriter';
 import { useMedicationFormat } from './useMedicationFormat';
 
@@ -102,18 +94,12 @@ export function DoseFormSheet({
       onClose={onClose}
     >
       {note ? <Text color="muted">{note}</Text> : null}
-      <Row align="flex-start">
-        <NumberField control={control} name="amount" label={t('dose.amount')} style={styles.half} />
-        <TextField
-          control={control}
-          name="unit"
-          label={t('form.unit')}
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="done"
-          style={styles.half}
-        />
-      </Row>
+      <AmountFields
+        control={control}
+        amountName="amount"
+        unitName="unit"
+        amountLabel={t('dose.amount')}
+      />
       <Row align="flex-start" canWrap>
         <DateField
           control={control}
@@ -128,4 +114,4 @@ export function DoseFormSheet({
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 }, field: { flexGrow: 1, flexBasis: 148 } });
+const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 148 } });

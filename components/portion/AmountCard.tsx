@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Card, Chip, ChipRow, Column, NumberField } from '@/components/ui';
 import type { Allowance } from '@/domain/nutrition/allowance';
 import { convertQuantity, type PortionUnit } from '@/domain/nutrition/portionForm';
-import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
-import { useRecords } from '@/hooks/useRecords';
 import type { Serving } from '@/types/records';
 
 import { QuantityStepper } from './QuantityStepper';
 import { ServingSheet } from './ServingSheet';
 import { UnitChips } from './UnitChips';
+import { useAmountSetter } from './useAmountSetter';
+import { useCustomServings } from './useCustomServings';
 import type { PortionForm } from './usePortionForm';
 
 interface AmountCardProps {
@@ -33,28 +33,25 @@ export function AmountCard({
   autoFocus,
 }: AmountCardProps): ReactElement {
   const { t } = useTranslation(['food', 'nutrition']);
-  const { formatInput } = useFormat();
   const { formatGrams } = useNutrientFormat();
-  const ownServings = useRecords('custom_serving').filter((serving) => serving.foodId === foodId);
+  const ownServings = useCustomServings(foodId);
   const [unit, leftoverText] = useWatch({ control: form.control, name: ['unit', 'leftoverGrams'] });
   const [hasLeftovers, setHasLeftovers] = useState(false);
   const [isAddingServing, setIsAddingServing] = useState(false);
-  const changeOptions = { shouldDirty: true, shouldValidate: form.formState.isSubmitted };
+  const setAmount = useAmountSetter(form);
 
   function showLeftovers(isShown: boolean): void {
     setHasLeftovers(isShown);
-    form.setValue('leftoverGrams', '', changeOptions);
+    form.setValue('leftoverGrams', '', {
+      shouldDirty: true,
+      shouldValidate: form.formState.isSubmitted,
+    });
   }
 
   /** A new amount replaces what was eaten, so leftovers no longer apply. */
-  function setAmount(quantity: number | null, nextUnit: PortionUnit): void {
+  function replaceAmount(quantity: number | null, nextUnit: PortionUnit): void {
     showLeftovers(false);
-    form.setValue(
-      'unit',
-      nextUnit && { label: nextUnit.label, grams: nextUnit.grams },
-      changeOptions,
-    );
-    form.setValue('quantity', formatInput(quantity), changeOptions);
+    setAmount(quantity, nextUnit);
   }
 
   return (
@@ -64,7 +61,7 @@ export function AmountCard({
         <UnitChips
           servings={[...ownServings, ...foodServings]}
           selectedUnit={unit}
-          onSelect={(nextUnit) => setAmount(convertQuantity(eatenGrams, nextUnit), nextUnit)}
+          onSelect={(nextUnit) => replaceAmount(convertQuantity(eatenGrams, nextUnit), nextUnit)}
           onAddServing={() => setIsAddingServing(true)}
         />
         <ChipRow>
@@ -75,7 +72,7 @@ export function AmountCard({
                 allowance.isEstimated ? 'amount.allThatFitsEstimated' : 'amount.allThatFits',
                 { amount: formatGrams(allowance.grams) },
               )}
-              onPress={() => setAmount(allowance.grams, null)}
+              onPress={() => replaceAmount(allowance.grams, null)}
             />
           )}
           <Chip
@@ -105,7 +102,7 @@ export function AmountCard({
           foodId={foodId}
           initialGrams={eatenGrams}
           ownServings={ownServings}
-          onSaved={(serving) => setAmount(1, serving)}
+          onSaved={(serving) => replaceAmount(1, serving)}
           onClose={() => setIsAddingServing(false)}
         />
       )}
