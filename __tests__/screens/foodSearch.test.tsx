@@ -9,6 +9,8 @@ import { renderApp } from '@/__tests__/support/renderApp';
 import { createFoodLogEdit, createTargetEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 import { toPortion } from '@/domain/nutrition/portions';
 
+import { pressControl } from '../support/controls';
+
 const [BANANA, CUCUMBER] = ['09040', '11205'];
 const BREAD = createFood({ protein: 1, phe: 30 }, { name: 'Rice loaf' });
 const yesterday = getDateDaysAgo(1);
@@ -28,10 +30,6 @@ async function openSearch(options = {}, parameters = 'meal=dinner') {
 
 function typeQuery(query) {
   fireEvent.changeText(screen.getByLabelText(/^Search/), query);
-}
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
 
 function listDinnerLogs(app) {
@@ -74,7 +72,7 @@ test('a result opens Portion for the same meal and day', async () => {
   await openSearch({}, `meal=lunch&date=${yesterday}`);
 
   typeQuery('banana');
-  await pressControl(/^Bananas\s+raw/);
+  await pressControl('button', /^Bananas\s+raw/);
 
   expect(screen).toHavePathname('/food/portion');
   expect(screen).toHaveSearchParams({ foodId: BANANA, meal: 'lunch', date: yesterday });
@@ -84,7 +82,7 @@ test('a food that is not found can be created under the typed name', async () =>
   await openSearch();
 
   typeQuery('Loprofin');
-  await pressControl('Create “Loprofin”');
+  await pressControl('button', 'Create “Loprofin”');
 
   expect(screen).toHavePathname('/food/custom');
   expect(await screen.findByDisplayValue('Loprofin')).toBeOnTheScreen();
@@ -92,10 +90,10 @@ test('a food that is not found can be created under the typed name', async () =>
 
 test('filters that hide every match can be cleared', async () => {
   await openSearch();
-  await pressControl('Browse low-protein foods');
+  await pressControl('button', 'Browse low-protein foods');
   typeQuery('gruyere');
 
-  await pressControl('Clear filters');
+  await pressControl('button', 'Clear filters');
 
   expect(await screen.findByRole('button', { name: /^Gruyere cheese/ })).toBeOnTheScreen();
 });
@@ -107,9 +105,9 @@ test('one tap logs a recent food’s last amount, and Undo removes it', async ()
   ];
   const app = await openSearch({ records });
 
-  await pressControl('Add Bananas, 80 g');
+  await pressControl('button', 'Add Bananas, 80 g');
   await waitFor(() => expect(listDinnerLogs(app)).toMatchObject([{ foodId: BANANA, grams: 80 }]));
-  await pressControl('Undo');
+  await pressControl('button', 'Undo');
 
   await waitFor(() => expect(listDinnerLogs(app)).toEqual([]));
 });
@@ -127,7 +125,7 @@ test('recent foods keep their order after one is logged', async () => {
   ];
   await openSearch({ records });
 
-  await pressControl('Add Bananas, 60 g');
+  await pressControl('button', 'Add Bananas, 60 g');
   await screen.findByRole('button', { name: 'Undo' });
 
   const [firstButton] = screen.getAllByRole('button', { name: /^Add .* g$/ });
@@ -142,7 +140,7 @@ test('a recent custom food is logged with its present values', async () => {
   ];
   const app = await openSearch({ records });
 
-  await pressControl('Add Rice loaf, 40 g');
+  await pressControl('button', 'Add Rice loaf, 40 g');
 
   await waitFor(() => expect(listDinnerLogs(app)[0]?.snapshot.per100g.phe).toBe(30));
 });
@@ -150,7 +148,7 @@ test('a recent custom food is logged with its present values', async () => {
 test('a favorite that was never logged asks for an amount', async () => {
   await openSearch({ records: [{ entity: 'favorite_food', data: { foodId: BANANA } }] });
 
-  await pressControl(/Choose an amount/);
+  await pressControl('button', /Choose an amount/);
 
   expect(screen).toHavePathname('/food/portion');
 });
@@ -159,7 +157,7 @@ test('My foods searches only the profile’s own foods', async () => {
   await openSearch({ records: [createCustomFoodEdit(BREAD)] });
   typeQuery('rice');
 
-  await pressControl('My foods', 'tab');
+  await pressControl('tab', 'My foods');
 
   expect(await screen.findByRole('button', { name: 'Edit Rice loaf' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^White rice/ })).toBeNull();
@@ -167,9 +165,9 @@ test('My foods searches only the profile’s own foods', async () => {
 
 test('one tap logs every food of a saved meal', async () => {
   const app = await openSearch({ records: [SNACK_EDIT] });
-  await pressControl('Meals', 'tab');
+  await pressControl('tab', 'Meals');
 
-  await pressControl('Add Park snack');
+  await pressControl('button', 'Add Park snack');
 
   await waitFor(() =>
     expect(listDinnerLogs(app).map(({ foodId }) => foodId)).toEqual([BANANA, CUCUMBER]),
@@ -178,12 +176,12 @@ test('one tap logs every food of a saved meal', async () => {
 
 test('a deleted meal returns with Undo', async () => {
   await openSearch({ records: [SNACK_EDIT] });
-  await pressControl('Meals', 'tab');
-  await pressControl(/^Park snack/);
-  await pressControl('Delete this meal');
+  await pressControl('tab', 'Meals');
+  await pressControl('button', /^Park snack/);
+  await pressControl('button', 'Delete this meal');
   await screen.findByText('No saved meals yet');
 
-  await pressControl('Undo');
+  await pressControl('button', 'Undo');
 
   expect(await screen.findByRole('button', { name: 'Add Park snack' })).toBeOnTheScreen();
 });

@@ -4,24 +4,17 @@ import { createLabResultEdit } from '@/dev/seed/labs';
 import { createTargetEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 
 import { findChart, stepChart } from '../support/charts';
+import { pressControl, typeText } from '../support/controls';
 import { createIntakeEdit } from '../support/intakeEdits';
 import { renderApp } from '../support/renderApp';
 
 const LABS_URL = '/health?section=labs';
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openForm(family) {
   const app = await renderApp(LABS_URL, family);
-  await pressButton('Add result');
+  await pressControl('button', 'Add result');
   await screen.findByLabelText('Result');
   return app;
-}
-
-function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 function getFieldValues(...labels) {
@@ -81,11 +74,11 @@ describe('form', () => {
   test('saves "<5" for an analyte of the user\'s own while offline', async () => {
     const app = await openForm();
     await act(async () => app.phone.setOnline(false));
-    fillField('Test', 'CRP');
-    fillField('Result', '<5');
-    fillField('Unit', 'mg/l');
+    await typeText('Test', 'CRP');
+    await typeText('Result', '<5');
+    await typeText('Unit', 'mg/l');
 
-    await pressButton('Save result');
+    await pressControl('button', 'Save result');
 
     await findChart('CRP chart, 1 result');
     expect(app.listRecords('lab_result')).toMatchObject([
@@ -112,7 +105,7 @@ describe('form', () => {
 
   test('keeps a typed range when the unit changes', async () => {
     await openForm();
-    fillField('Highest', '6');
+    await typeText('Highest', '6');
 
     fireEvent.press(screen.getByRole('radio', { name: 'mg/dL' }));
 
@@ -123,30 +116,30 @@ describe('form', () => {
     await openForm();
     expect(getFieldValues('Lowest', 'Highest')).toEqual(['', '']);
 
-    await pressButton('Use 120–360 µmol/L, US guideline');
+    await pressControl('button', 'Use 120–360 µmol/L, US guideline');
 
     expect(getFieldValues('Lowest', 'Highest')).toEqual(['120', '360']);
   });
 
   test('refuses an inverted range until either bound is corrected', async () => {
     const app = await openForm();
-    fillField('Result', '420');
-    fillField('Lowest', '400');
-    fillField('Highest', '360');
+    await typeText('Result', '420');
+    await typeText('Lowest', '400');
+    await typeText('Highest', '360');
 
-    await pressButton('Save result');
+    await pressControl('button', 'Save result');
 
     const error = await screen.findByText('The highest value can’t be below the lowest.');
     expect(app.listRecords('lab_result')).toEqual([]);
-    fillField('Lowest', '120');
+    await typeText('Lowest', '120');
     await waitFor(() => expect(error).not.toBeOnTheScreen());
   });
 
   test('asks before discarding what was typed', async () => {
     await openForm();
-    fillField('Result', '420');
+    await typeText('Result', '420');
 
-    await pressButton('Back');
+    await pressControl('button', 'Back');
 
     expect(await screen.findByRole('button', { name: /^Discard/ })).toBeOnTheScreen();
   });
@@ -154,9 +147,9 @@ describe('form', () => {
   test('keeps what was typed when the phone cannot store it', async () => {
     const app = await openForm();
     app.phone.keyValueStore.isFull = true;
-    fillField('Result', '420');
+    await typeText('Result', '420');
 
-    await pressButton('Save result');
+    await pressControl('button', 'Save result');
 
     expect(await screen.findByText(/storage/i)).toBeOnTheScreen();
     expect(getFieldValues('Result')).toEqual(['420']);
@@ -164,15 +157,15 @@ describe('form', () => {
 
   test('"Save and add another" moves on to the next analyte with the same date', async () => {
     const app = await openForm();
-    fillField('Result', '420');
-    await pressButton(/^Collection date/);
-    fillField('YYYY-MM-DD', getDateDaysAgo(3));
-    await pressButton('OK');
+    await typeText('Result', '420');
+    await pressControl('button', /^Collection date/);
+    await typeText('YYYY-MM-DD', getDateDaysAgo(3));
+    await pressControl('button', 'OK');
 
-    await pressButton('Save and add another');
+    await pressControl('button', 'Save and add another');
     await screen.findByDisplayValue('Tyrosine');
-    fillField('Result', '58');
-    await pressButton('Save result');
+    await typeText('Result', '58');
+    await pressControl('button', 'Save result');
 
     await waitFor(() => expect(app.listRecords('lab_result')).toHaveLength(2));
     expect(app.listRecords('lab_result')).toContainEqual(
@@ -186,14 +179,14 @@ describe('result', () => {
     const app = await renderApp(LABS_URL, {
       records: [createLabResultEdit(420, 1), createIntakeEdit(3, { phe: 340 }, { name: 'Pasta' })],
     });
-    await pressButton(/^3 days before this sample/);
+    await pressControl('button', /^3 days before this sample/);
     return app;
   }
 
   test('a day before the sample opens on Today', async () => {
     await openResult();
 
-    await pressButton(/Pasta/);
+    await pressControl('button', /Pasta/);
 
     await waitFor(() => expect(screen).toHavePathname('/'));
     expect(screen.getByText(/^Pasta/)).toBeOnTheScreen();
@@ -201,20 +194,20 @@ describe('result', () => {
 
   test('an edit replaces the result', async () => {
     const app = await openResult();
-    await pressButton('Edit result');
+    await pressControl('button', 'Edit result');
     fireEvent.changeText(await screen.findByLabelText('Result'), '240');
 
-    await pressButton('Save result');
+    await pressControl('button', 'Save result');
 
     await waitFor(() => expect(app.listRecords('lab_result')).toMatchObject([{ value: 240 }]));
   });
 
   test('Undo restores a deleted result', async () => {
     await openResult();
-    await pressButton('Delete result');
+    await pressControl('button', 'Delete result');
     await screen.findByText('No lab results yet');
 
-    await pressButton('Undo');
+    await pressControl('button', 'Undo');
 
     expect(await findChart('Phenylalanine chart, 1 result')).toBeOnTheScreen();
   });
@@ -224,9 +217,9 @@ test("a row's delete action removes only that result from the series", async () 
   const app = await renderApp(LABS_URL, {
     records: [createLabResultEdit(420, 1), createLabResultEdit(240, 8)],
   });
-  await pressButton('All 2 results');
+  await pressControl('button', 'All 2 results');
 
-  await pressButton(/^Delete 420 µmol\/L/);
+  await pressControl('button', /^Delete 420 µmol\/L/);
 
   expect(await screen.findByText('1 result')).toBeOnTheScreen();
   expect(app.listRecords('lab_result')).toMatchObject([{ value: 240 }]);

@@ -5,7 +5,7 @@ import { seedCaregiver, seedRecords, seedUser } from '@/dev/backend/seeding';
 import { createDailySchedule, createSampleMedication } from '@/dev/seed/medications';
 import { toWallClockDate } from '@/utils/dates';
 
-import { pressControl, typeText } from '../support/controls';
+import { pickTime, pressControl, typeText } from '../support/controls';
 import { createSignedInPhone, launchApp } from '../support/renderApp';
 
 jest.mock('expo-localization', () => ({
@@ -27,12 +27,6 @@ async function openApp(url, time, records = sapropterin.edits) {
   const saveAsDad = (edit) =>
     act(async () => seedRecords(setup.backend, dad, setup.profileId, [edit]));
   return { ...(await launchApp(setup, url)), saveAsDad };
-}
-
-async function pickTime(label, time) {
-  await pressControl('button', label);
-  await typeText('HH:mm', time);
-  await pressControl('button', 'OK');
 }
 
 describe('the checklist', () => {

@@ -4,7 +4,7 @@ import { BackendError, definePublicRoute, defineRoute } from '@/dev/backend/rout
 import { seedProfile, seedUser, signInPhone } from '@/dev/backend/seeding';
 import { getDateDaysAgo, SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
 
-import { pressControl, typeText } from '../support/controls';
+import { pickDate, pressControl, typeText } from '../support/controls';
 import { createPhone, launchApp, OWNER_EMAIL, renderApp } from '../support/renderApp';
 
 async function submitEmail(email = OWNER_EMAIL) {
@@ -20,9 +20,7 @@ async function submitCode(code) {
 async function submitPerson(relationship) {
   await pressControl('radio', relationship);
   await typeText('Name', 'Leo');
-  await pressControl('button', /^Birth date/);
-  await typeText('YYYY-MM-DD', getDateDaysAgo(3000));
-  await pressControl('button', 'OK');
+  await pickDate(/^Birth date/, getDateDaysAgo(3000));
   await pressControl('button', 'Continue');
 }
 

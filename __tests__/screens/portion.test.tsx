@@ -11,6 +11,8 @@ import { createFoodLogEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { applyTypedValues, createSnapshot } from '@/domain/nutrition/portions';
 
+import { pressControl } from '../support/controls';
+
 /** 87 mg of phenylalanine per 100 g. */
 const POTATO = '11363';
 const DIET_COLA = '14416';
@@ -25,12 +27,8 @@ function typeAmount(text) {
   fireEvent.changeText(screen.getByLabelText('Amount'), text);
 }
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
 async function savePortion(app, buttonName = 'Add to Dinner') {
-  await pressControl(buttonName);
+  await pressControl('button', buttonName);
   await screen.findByRole('button', { name: 'Undo' });
   return app.listRecords('food_log');
 }
@@ -47,7 +45,7 @@ test('an invalid amount gets a message and stays in the field', async () => {
   const app = await openPortion();
 
   typeAmount('12abc');
-  await pressControl('Add to Dinner');
+  await pressControl('button', 'Add to Dinner');
 
   expect(await screen.findByText(/^Enter a number/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('12abc');
@@ -68,7 +66,7 @@ test('a double tap logs one entry', async () => {
 test('"All that fits" uses up the limit without passing it', async () => {
   await openPortion();
 
-  await pressControl('All that fits · 344 g');
+  await pressControl('button', 'All that fits · 344 g');
 
   expect(await screen.findByText('299 of 300 mg today')).toBeOnTheScreen();
 });
@@ -99,8 +97,8 @@ test('the preview stays in sight above the keyboard', async () => {
 test('leftovers are subtracted from a serving', async () => {
   const app = await openPortion();
 
-  await pressControl('1 potato · 156 g', 'radio');
-  await pressControl('Subtract leftovers', 'checkbox');
+  await pressControl('radio', '1 potato · 156 g');
+  await pressControl('checkbox', 'Subtract leftovers');
   fireEvent.changeText(screen.getByLabelText('Leftovers'), '56');
 
   expect(await savePortion(app)).toMatchObject([{ grams: 100, serving: null }]);
@@ -109,10 +107,10 @@ test('leftovers are subtracted from a serving', async () => {
 test('an own serving is saved and selected', async () => {
   const app = await openPortion();
 
-  await pressControl('My serving');
+  await pressControl('button', 'My serving');
   fireEvent.changeText(await screen.findByLabelText('Serving name'), 'Blue bowl');
   fireEvent.changeText(screen.getByLabelText('Weight'), '45');
-  await pressControl('Save serving');
+  await pressControl('button', 'Save serving');
 
   expect(
     await screen.findByRole('radio', { name: 'Blue bowl · 45 g', checked: true }),
@@ -123,7 +121,7 @@ test('an own serving is saved and selected', async () => {
 test('an uncounted food stays out of the limit', async () => {
   const app = await openPortion();
 
-  await pressControl('My clinic doesn’t count this', 'switch');
+  await pressControl('switch', 'My clinic doesn’t count this');
   await screen.findByText('0 of 300 mg today');
 
   expect(await savePortion(app)).toMatchObject([{ snapshot: { isCounted: false } }]);
@@ -133,7 +131,7 @@ test('an uncounted food stays out of the limit', async () => {
 test('the star marks a favorite', async () => {
   const app = await openPortion();
 
-  await pressControl('Add to favorites');
+  await pressControl('button', 'Add to favorites');
 
   await waitFor(() => expect(app.listRecords('favorite_food')).toMatchObject([{ foodId: POTATO }]));
 });
@@ -160,9 +158,9 @@ describe('a value typed for an unknown amino acid', () => {
     const records = [{ ...createFoodLogEdit(typedCola, 100), id: logId }];
     const app = await renderApp(`/food/portion?logId=${logId}`, { records });
 
-    await pressControl('Change');
+    await pressControl('button', 'Change');
     fireEvent.changeText(await screen.findByLabelText('Phenylalanine per 100 g'), '30');
-    await pressControl('Use this value');
+    await pressControl('button', 'Use this value');
     await screen.findByText('30 of 300 mg today');
 
     expect(await savePortion(app, 'Save changes')).toMatchObject([
@@ -183,10 +181,10 @@ test('an edit rescales the snapshot and can move the entry', async () => {
 
   fireEvent.changeText(await screen.findByLabelText('Amount'), '50');
   await screen.findByText('30 of 300 mg today');
-  await pressControl('Snack', 'radio');
-  await pressControl(/^Date, /);
+  await pressControl('radio', 'Snack');
+  await pressControl('button', /^Date, /);
   fireEvent.changeText(await screen.findByLabelText('YYYY-MM-DD'), getDateDaysAgo(1));
-  await pressControl('OK');
+  await pressControl('button', 'OK');
 
   expect(await savePortion(app, 'Save changes')).toMatchObject([
     { id: logId, grams: 50, meal: 'snack', localDate: getDateDaysAgo(1) },

@@ -20,7 +20,7 @@ const sapropterin = createSampleMedication('Sapropterin', {
   schedule: createDailySchedule('08:00', '20:00'),
 });
 
-function createPhone() {
+function createPhoneWithMedication() {
   jest.useFakeTimers({ now: toWallClockDate(TODAY, '08:10') });
   return createSignedInPhone({ records: sapropterin.edits });
 }
@@ -33,7 +33,7 @@ async function expectTitles({ services }, titles) {
 
 /** Mia's profile stays the active one. */
 async function launchWithSibling(url) {
-  const app = await launchApp(await createPhone(), url);
+  const app = await launchApp(await createPhoneWithMedication(), url);
   const { edits } = createSampleMedication('Betaine');
   const siblingId = await act(async () =>
     seedProfile(app.backend, app.user, { ...SAMPLE_PROFILE, displayName: 'Leo' }, edits),
@@ -43,13 +43,13 @@ async function launchWithSibling(url) {
 }
 
 test('after a restart the unanswered dose is overdue and the evening reminder is pending', async () => {
-  const app = await launchApp(await createPhone(), '/health');
+  const app = await launchApp(await createPhoneWithMedication(), '/health');
   expect(await screen.findByText('10 min overdue')).toBeOnTheScreen();
   await expectTitles(app, MIA_TITLES);
 });
 
 test('a time that another phone moves leaves exactly one reminder, at the new time', async () => {
-  const app = await launchApp(await createPhone());
+  const app = await launchApp(await createPhoneWithMedication());
   await expectTitles(app, MIA_TITLES);
   const change = sapropterin.createChangeEdit({
     effectiveFrom: TODAY,
@@ -61,7 +61,7 @@ test('a time that another phone moves leaves exactly one reminder, at the new ti
 });
 
 test('a tap that launches the app opens its dose', async () => {
-  const setup = await createPhone();
+  const setup = await createPhoneWithMedication();
   setup.services.reminders.tapReminder({ profileId: setup.profileId, trigger: MORNING_TRIGGER });
   await launchApp(setup);
   expect(await screen.findByText('For Mia · scheduled today at 8:00 AM')).toBeOnTheScreen();
@@ -98,7 +98,7 @@ test('losing a profile cancels and dismisses its reminders', async () => {
 });
 
 test('the preferences switch each kind of reminder, and signing out cancels all', async () => {
-  const app = await launchApp(await createPhone());
+  const app = await launchApp(await createPhoneWithMedication());
   await act(() =>
     app.stores.preferences.updatePreferences({
       medicationRemindersEnabled: false,
@@ -112,7 +112,7 @@ test('the preferences switch each kind of reminder, and signing out cancels all'
 });
 
 test('a denied permission links to settings, and a grant there schedules on return', async () => {
-  const setup = await createPhone();
+  const setup = await createPhoneWithMedication();
   const { reminders } = setup.services;
   reminders.permission = 'blocked';
   const app = await launchApp(setup, '/health');

@@ -1,17 +1,16 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { pressControl, typeText } from '@/__tests__/support/controls';
 import { createIntakeEdit } from '@/__tests__/support/intakeEdits';
 import { createSignedInPhone, launchApp, renderApp } from '@/__tests__/support/renderApp';
 import { getDateDaysAgo } from '@/dev/seed/sampleRecords';
+
+import { pickDate, pressControl } from '../support/controls';
 
 const SECTION_NAMES = ['Diet', 'Labs', 'Medications', 'Mood and symptoms', 'Activity'];
 const records = [createIntakeEdit(20, { phe: 280 })];
 
 async function chooseFirstDay(daysAgo) {
-  await pressControl('button', /^First day/);
-  await typeText('YYYY-MM-DD', getDateDaysAgo(daysAgo));
-  await pressControl('button', 'OK');
+  await pickDate(/^First day/, getDateDaysAgo(daysAgo));
 }
 
 test('shares a PDF of the chosen sections', async () => {

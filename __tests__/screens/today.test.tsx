@@ -9,15 +9,13 @@ import {
 import { renderApp } from '@/__tests__/support/renderApp';
 import { createFoodLogEdit, createTargetEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 
+import { pressControl } from '../support/controls';
+
 const BANANA = '09040';
 const DIET_COLA = '14416';
 
-function logFood(food, meal = 'lunch', daysAgo = 0) {
+function createEntryEdit(food, meal = 'lunch', daysAgo = 0) {
   return createFoodLogEdit({ ...food, id: CUSTOM_FOOD_ID }, 100, meal, getDateDaysAgo(daysAgo));
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 function findRing(label) {
@@ -32,7 +30,7 @@ test('a day without entries shows empty rings and invites the first food', async
 });
 
 test('passing a limit raises the banner, and passing a goal does not', async () => {
-  await renderApp('/', { records: [logFood(createFood({ phe: 310, kcal: 1600 }))] });
+  await renderApp('/', { records: [createEntryEdit(createFood({ phe: 310, kcal: 1600 }))] });
 
   expect(
     await screen.findByText('Phenylalanine is 10 mg over today’s limit. You can keep logging.'),
@@ -44,7 +42,7 @@ test('formula fills its own goal and leaves the protein limit alone', async () =
   await renderApp('/', {
     profile: { disorder: 'UCD' },
     targets: [createTargetEdit('protein', 7), createTargetEdit('formula_protein', 30)],
-    records: [logFood(createFormula({ protein: 20 }))],
+    records: [createEntryEdit(createFormula({ protein: 20 }))],
   });
 
   expect(await findRing('Protein: 0 of 7 g, 7 g left')).toBeOnTheScreen();
@@ -57,10 +55,10 @@ test('a past day keeps the limit that it had', async () => {
       createTargetEdit('phe', 300),
       createTargetEdit('phe', 250, { effectiveFrom: getDateDaysAgo(0) }),
     ],
-    records: [logFood(createFood({ phe: 280 }), 'lunch', 1)],
+    records: [createEntryEdit(createFood({ phe: 280 }), 'lunch', 1)],
   });
 
-  await pressButton('Previous day');
+  await pressControl('button', 'Previous day');
 
   expect(
     await findRing('Phenylalanine: 280 of 300 mg, 20 mg left, close to the limit'),
@@ -69,16 +67,16 @@ test('a past day keeps the limit that it had', async () => {
 
 test('an unknown value flags the total until a value is entered', async () => {
   await renderApp('/', {
-    records: [logFood(createFood({ phe: 184 })), createFoodLogEdit(DIET_COLA, 355)],
+    records: [createEntryEdit(createFood({ phe: 184 })), createFoodLogEdit(DIET_COLA, 355)],
   });
   expect(await findRing('Phenylalanine: 184+ of 300 mg, Enter a value')).toBeOnTheScreen();
 
-  await pressButton(/^Diet cola/);
-  await pressButton('Enter a value');
+  await pressControl('button', /^Diet cola/);
+  await pressControl('button', 'Enter a value');
   fireEvent.changeText(await screen.findByLabelText('Phenylalanine per 100 g'), '30');
-  await pressButton('Use this value');
+  await pressControl('button', 'Use this value');
   await screen.findByText('9 mg left after this');
-  await pressButton('Save changes');
+  await pressControl('button', 'Save changes');
 
   expect(await findRing(/^Phenylalanine: 291 of 300 mg/)).toBeOnTheScreen();
 });
@@ -86,9 +84,9 @@ test('an unknown value flags the total until a value is entered', async () => {
 test('Undo restores a deleted entry', async () => {
   await renderApp('/', { records: [createFoodLogEdit(BANANA, 100)] });
 
-  await pressButton('Delete Bananas');
+  await pressControl('button', 'Delete Bananas');
   await findRing(/^Phenylalanine: 0 of/);
-  await pressButton('Undo');
+  await pressControl('button', 'Undo');
 
   expect(await findRing(/^Phenylalanine: 49 of/)).toBeOnTheScreen();
 });
@@ -97,13 +95,13 @@ test('a copied meal uses the food as it is now, and Undo removes the copy', asyn
   const app = await renderApp('/', {
     records: [
       createCustomFoodEdit(createFood({ phe: 90, protein: 2 })),
-      logFood(createFood({ phe: 60 }), 'dinner', 1),
+      createEntryEdit(createFood({ phe: 60 }), 'dinner', 1),
     ],
   });
 
-  await pressButton('Copy yesterday’s Dinner');
+  await pressControl('button', 'Copy yesterday’s Dinner');
   await findRing(/^Phenylalanine: 90 of/);
-  await pressButton('Undo');
+  await pressControl('button', 'Undo');
 
   await findRing(/^Phenylalanine: 0 of/);
   expect(app.listRecords('food_log').map((log) => log.snapshot.per100g.phe)).toEqual([60]);
@@ -112,9 +110,9 @@ test('a copied meal uses the food as it is now, and Undo removes the copy', asyn
 test('a meal is saved under a name', async () => {
   const app = await renderApp('/', { records: [createFoodLogEdit(BANANA, 101)] });
 
-  await pressButton('Save as a meal');
+  await pressControl('button', 'Save as a meal');
   fireEvent.changeText(await screen.findByLabelText('Meal name'), 'School lunch');
-  await pressButton('Save meal');
+  await pressControl('button', 'Save meal');
 
   await waitFor(() =>
     expect(app.listRecords('saved_meal')).toMatchObject([
@@ -125,10 +123,13 @@ test('a meal is saved under a name', async () => {
 
 test('a ring lists its foods, largest first', async () => {
   await renderApp('/', {
-    records: [logFood(createFood({ phe: 25 })), logFood(createFood({ phe: 75 }), 'dinner')],
+    records: [
+      createEntryEdit(createFood({ phe: 25 })),
+      createEntryEdit(createFood({ phe: 75 }), 'dinner'),
+    ],
   });
 
-  await pressButton(/^Phenylalanine:/);
+  await pressControl('button', /^Phenylalanine:/);
 
   const shares = within(await screen.findByLabelText('Phenylalanine')).getAllByText(/%$/);
   expect(shares.map((share) => share.props.children)).toEqual(['75%', '25%']);
