@@ -4,13 +4,13 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { pressControl, typeText } from '@/__tests__/support/controls';
 import { renderApp } from '@/__tests__/support/renderApp';
 import {
-  createIngredient,
   createLabelFood,
   createMixFood,
   createSampleFoodEdit,
   SAMPLE_FOODS,
 } from '@/dev/seed/foods';
-import { createFoodLogEdit } from '@/dev/seed/sampleRecords';
+import { createFoodLogEdit, createSamplePortion } from '@/dev/seed/sampleRecords';
+import type { Portion } from '@/types/records';
 
 const { crackers, soup } = SAMPLE_FOODS;
 const POTATO = '11363';
@@ -144,7 +144,7 @@ describe('from ingredients', () => {
   });
 
   test('an ingredient takes a new amount and a value that was unknown', async () => {
-    const ingredients = [createIngredient(DIET_COLA, 100)];
+    const ingredients = [createSamplePortion(DIET_COLA, 100)];
     const records = [createSampleFoodEdit(createMixFood(soup.id, { name: 'Float', ingredients }))];
     const app = await renderApp(`/food/mix?id=${soup.id}`, { records });
     await pressControl('button', /^Diet cola/);
@@ -163,7 +163,7 @@ describe('from ingredients', () => {
   test('an ingredient that was edited since can be updated', async () => {
     const mix = createMixFood(soup.id, {
       name: 'Crumbs',
-      ingredients: [createIngredient(crackers, 28)],
+      ingredients: [createSamplePortion(crackers, 28)],
     });
     const corrected = createLabelFood(crackers.id, {
       name: crackers.name,
@@ -188,7 +188,7 @@ describe('from ingredients', () => {
     });
     const stew = createMixFood(soup.id, {
       name: 'Stew',
-      ingredients: [createIngredient(base, 300)],
+      ingredients: [createSamplePortion(base, 300)],
     });
     const records = [createSampleFoodEdit(stew), createFoodLogEdit(stew, 100)];
     const app = await renderApp(`/food/mix?id=${stew.id}`, { records });

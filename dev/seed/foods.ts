@@ -12,10 +12,10 @@ import {
   createMixFormSchema,
   type MixFormInput,
 } from '@/domain/customFoods/mixForm';
-import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
-import { createSnapshot } from '@/domain/nutrition/portions';
 import customFoods from '@/locales/en/customFoods.json';
-import type { Portion, RecordEdit } from '@/types/records';
+import type { RecordEdit } from '@/types/records';
+
+import { createSamplePortion } from './sampleRecords';
 
 /** Accepted by `createFoodLogEdit`. */
 export type SampleFood = CustomFoodData & { id: string; description: string };
@@ -47,13 +47,6 @@ export function createMixFood(id: string, input: Partial<MixFormInput>): SampleF
   return { ...data, id, description: '' };
 }
 
-/** `food` is a library food's ID or a sample food. */
-export function createIngredient(food: string | SampleFood, grams: number): Portion {
-  const source = typeof food === 'string' ? getLibraryFood(food) : food;
-  if (source === undefined) throw new Error(`The library has no food with ID ${food}.`);
-  return { foodId: source.id, grams, serving: null, snapshot: createSnapshot(source, true) };
-}
-
 export function createSampleFoodEdit(food: SampleFood): RecordEdit {
   const { id, description: _description, ...data } = food;
   return { entity: 'custom_food', id, data };
@@ -79,9 +72,9 @@ export const SAMPLE_FOODS = {
   formulaMix: createMixFood('3c1f7e52-6a0b-4d38-9e21-0b5a8c4d7f02', {
     name: 'Day’s formula',
     ingredients: [
-      createIngredient(formulaPowder, 75),
-      createIngredient(LIBRARY_IDS.sugar, 15),
-      createIngredient(LIBRARY_IDS.water, 450),
+      createSamplePortion(formulaPowder, 75),
+      createSamplePortion(LIBRARY_IDS.sugar, 15),
+      createSamplePortion(LIBRARY_IDS.water, 450),
     ],
     servingCount: '3',
   }),
@@ -105,11 +98,11 @@ export const SAMPLE_FOODS = {
   soup: createMixFood('3c1f7e52-6a0b-4d38-9e21-0b5a8c4d7f05', {
     name: 'Vegetable soup',
     ingredients: [
-      createIngredient(LIBRARY_IDS.carrot, 200),
-      createIngredient(LIBRARY_IDS.onion, 110),
-      createIngredient(LIBRARY_IDS.tomato, 250),
-      createIngredient(LIBRARY_IDS.oil, 14),
-      createIngredient(LIBRARY_IDS.water, 500),
+      createSamplePortion(LIBRARY_IDS.carrot, 200),
+      createSamplePortion(LIBRARY_IDS.onion, 110),
+      createSamplePortion(LIBRARY_IDS.tomato, 250),
+      createSamplePortion(LIBRARY_IDS.oil, 14),
+      createSamplePortion(LIBRARY_IDS.water, 500),
     ],
     finishedGrams: '880',
     servingCount: '4',

@@ -3,7 +3,9 @@ import type { EntityData, RecordEdit } from '@/types/records';
 import { getDateDaysAgo } from './sampleRecords';
 
 /** Newest first, one a week. */
-const PHENYLALANINE_LEVELS = [420, 335, 240, 310, 180, 265, 210, 104, 190, 285, 372, 298, 255];
+export const PHENYLALANINE_LEVELS = [
+  420, 335, 240, 310, 180, 265, 210, 104, 190, 285, 372, 298, 255,
+];
 const TYROSINE_LEVELS = [58, 64, 49, 71];
 
 /** A phenylalanine result with the usual PKU range, unless `overrides` say otherwise. */

@@ -2,7 +2,7 @@ import type { ReportRecords } from '@/domain/reports/reportTypes';
 import type { EntityName, Meal, RecordEdit, SyncedRecord } from '@/types/records';
 
 import { SAMPLE_FOODS, type SampleFood } from './foods';
-import { createLabResultEdit } from './labs';
+import { createLabResultEdit, PHENYLALANINE_LEVELS } from './labs';
 import { createDailySchedule, createSampleMedication } from './medications';
 import { createFoodLogEdit, createTargetEdit, getDateDaysAgo } from './sampleRecords';
 import { createDeviceHistoryEdits, createMoodHistoryEdits } from './trends';
@@ -23,9 +23,8 @@ const MENU: [food: string | SampleFood, grams: number, meal: Meal][] = [
   ['09003', 150, 'snack'],
   ['09316', 80, 'snack'],
 ];
-/** Both repeat. */
+/** Repeats for as many days as needed. */
 const PORTION_FACTORS = [1, 1.1, 1.35, 1.25, 0.95, 1, 0.85, 1.05, 0.9, 1.1, 0.8, 1, 0.95];
-const PHENYLALANINE_LEVELS = [420, 335, 240, 310, 180, 265, 210, 104, 190, 285, 372, 298, 255];
 
 /** Every 17th day is unlogged, and every 40th is a sick day with formula only. */
 function createDayLogs(daysAgo: number): RecordEdit[] {

@@ -2,7 +2,7 @@
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { createFoodLog, createSnapshot, type NamedComposition } from '@/domain/nutrition/portions';
 import type { LocalDate } from '@/types/dates';
-import type { EntityData, Meal, RecordEdit, TargetNutrient } from '@/types/records';
+import type { EntityData, Meal, Portion, RecordEdit, TargetNutrient } from '@/types/records';
 import { addDays, toLocalDate, toWallClockInstant } from '@/utils/dates';
 
 const MEAL_TIMES = { breakfast: '07:30', lunch: '12:15', snack: '15:30', dinner: '18:00' };
@@ -43,21 +43,22 @@ export const SAMPLE_TARGET_EDITS = [
   createTargetEdit('kcal', 1500),
 ];
 
-/** `food` is a library food's ID, or any food with its own. */
+/** A library food's ID, or any food with its own. */
+type FoodReference = string | (NamedComposition & { id: string });
+
+export function createSamplePortion(food: FoodReference, grams: number): Portion {
+  const source = typeof food === 'string' ? getLibraryFood(food) : food;
+  if (source === undefined) throw new Error(`The library has no food with ID ${food}.`);
+  return { foodId: source.id, grams, serving: null, snapshot: createSnapshot(source, true) };
+}
+
 export function createFoodLogEdit(
-  food: string | (NamedComposition & { id: string }),
+  food: FoodReference,
   grams: number,
   meal: Meal = 'lunch',
   localDate: LocalDate = getDateDaysAgo(0),
 ): RecordEdit {
-  const loggedFood = typeof food === 'string' ? getLibraryFood(food) : food;
-  if (loggedFood === undefined) throw new Error(`The library has no food with ID ${food}.`);
-  const portion = {
-    foodId: loggedFood.id,
-    grams,
-    serving: null,
-    snapshot: createSnapshot(loggedFood, true),
-  };
+  const portion = createSamplePortion(food, grams);
   const loggedAt = toWallClockInstant(localDate, MEAL_TIMES[meal]);
   return { entity: 'food_log', data: createFoodLog(portion, { meal, localDate }, loggedAt) };
 }

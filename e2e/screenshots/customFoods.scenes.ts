@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import {
-  createIngredient,
   createMixFood,
   createSampleCustomFoods,
   createSampleFoodEdit,
   SAMPLE_FOODS,
 } from '@/dev/seed/foods';
+import { createSamplePortion } from '@/dev/seed/sampleRecords';
 
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
@@ -110,7 +110,7 @@ test('a mix with an unknown value and an edited ingredient', async ({
   const earlierCrackers = { ...crackers, per100g: { ...crackers.per100g, kcal: 400 } };
   const mix = createMixFood(soup.id, {
     name: 'Grandma’s birthday cola cake with the crunchy cracker base',
-    ingredients: [createIngredient(DIET_COLA, 200), createIngredient(earlierCrackers, 56)],
+    ingredients: [createSamplePortion(DIET_COLA, 200), createSamplePortion(earlierCrackers, 56)],
   });
   const family = await createFamily({ records: [mix, crackers].map(createSampleFoodEdit) });
   const page = await openPhone(family.owner, { path: `/food/mix?id=${mix.id}` });

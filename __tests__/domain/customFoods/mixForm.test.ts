@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { createFood, createPortion } from '@/__tests__/support/nutritionFixtures';
-import { createIngredient, createMixFood, SAMPLE_FOODS } from '@/dev/seed/foods';
+import { createMixFood, SAMPLE_FOODS } from '@/dev/seed/foods';
+import { createSamplePortion } from '@/dev/seed/sampleRecords';
 import { createMixFormSchema, createMixInput } from '@/domain/customFoods/mixForm';
 import { getContribution } from '@/domain/nutrition/contribution';
 
@@ -41,8 +42,8 @@ test('a batch too heavy for one entry is not offered as a serving', () => {
 test('a bottle of formula and milk keeps the two kinds of protein apart', () => {
   const bottle = parseMix({
     ingredients: [
-      createIngredient(SAMPLE_FOODS.formulaPowder, 25),
-      createIngredient(WHOLE_MILK, 100),
+      createSamplePortion(SAMPLE_FOODS.formulaPowder, 25),
+      createSamplePortion(WHOLE_MILK, 100),
     ],
   });
 

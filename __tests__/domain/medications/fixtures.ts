@@ -1,3 +1,4 @@
+import { createDailySchedule } from '@/dev/seed/medications';
 import { createDoseData } from '@/domain/medications/doseRecords';
 import { listDoseSlots } from '@/domain/medications/doseSlots';
 import { buildMedicationHistories } from '@/domain/medications/histories';
@@ -17,10 +18,6 @@ export const medication = { ...createMetadata(), name: 'Sapropterin', labelSetId
 
 export function getTime(date, time) {
   return toWallClockDate(date, time).getTime();
-}
-
-export function createDailySchedule(...times) {
-  return { kind: 'weekly', weekdays: [0, 1, 2, 3, 4, 5, 6], times };
 }
 
 export function createPrescription(times, overrides = {}) {

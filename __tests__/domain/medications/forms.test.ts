@@ -1,3 +1,4 @@
+import { createDailySchedule } from '@/dev/seed/medications';
 import { createDoseSchema } from '@/domain/medications/doseForm';
 import {
   createMedicationSchema,
@@ -5,15 +6,7 @@ import {
 } from '@/domain/medications/medicationForm';
 import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
 
-import {
-  createDailySchedule,
-  createDose,
-  createPrescription,
-  getTime,
-  medication,
-  MONDAY,
-  TUESDAY,
-} from './fixtures';
+import { createDose, createPrescription, getTime, medication, MONDAY, TUESDAY } from './fixtures';
 
 const format = createFormatter(US_FORMAT_SETTINGS);
 

@@ -1,3 +1,4 @@
+import { createDailySchedule } from '@/dev/seed/medications';
 import {
   createActivationEdits,
   createDeletionEdits,
@@ -5,7 +6,6 @@ import {
 } from '@/domain/medications/medicationEdits';
 
 import {
-  createDailySchedule,
   createDose,
   createHistory,
   createPrescription,

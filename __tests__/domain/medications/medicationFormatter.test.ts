@@ -1,8 +1,9 @@
+import { createDailySchedule } from '@/dev/seed/medications';
 import { createMedicationFormatter } from '@/domain/medications/medicationFormatter';
 import { i18n } from '@/locales/i18n';
 import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
 
-import { createDailySchedule, MONDAY } from './fixtures';
+import { MONDAY } from './fixtures';
 
 const formatter = createMedicationFormatter(
   createFormatter(US_FORMAT_SETTINGS),
