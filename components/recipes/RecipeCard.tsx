@@ -7,12 +7,11 @@ import { AmountText } from '@/components/nutrition/AmountText';
 import { FoodBadges } from '@/components/nutrition/FoodBadges';
 import { Badge, Card, Column, Row, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { getContribution } from '@/domain/nutrition/contribution';
-import type { DayStatus } from '@/domain/nutrition/dayStatus';
-import { getPrimaryAmount } from '@/domain/nutrition/portionPreview';
+import { type CountingRule, getContribution } from '@/domain/nutrition/contribution';
+import { getPortionAmount } from '@/domain/nutrition/portionPreview';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import type { Recipe } from '@/types/recipes';
-import type { Portion } from '@/types/records';
+import type { Portion, TargetNutrient } from '@/types/records';
 
 import { FitBadge } from './FitBadge';
 import { RecipeArt } from './RecipeArt';
@@ -28,14 +27,21 @@ interface RecipeCardProps {
   width: number;
 }
 
+interface PrimaryNutrient {
+  nutrient: TargetNutrient;
+  rule: CountingRule | undefined;
+}
+
+interface RecipeSummaryProps extends PrimaryNutrient, Pick<RecipeServings, 'getPortion'> {
+  recipe: Recipe;
+}
+
 export const RecipeCard = memo(function RecipeCard({
   recipe,
   servings,
   width,
 }: RecipeCardProps): ReactElement {
-  const { t } = useTranslation(['recipes', 'nutrition']);
-  const formatDuration = useDurationFormat();
-  const portion = servings.getPortion(recipe);
+  const { day } = servings;
 
   return (
     <Card
@@ -48,23 +54,12 @@ export const RecipeCard = memo(function RecipeCard({
         hasBadge={servings.hasLimits}
         height={Math.min(MAX_ART_HEIGHT, width / ART_ASPECT_RATIO)}
       />
-      <Column style={styles.body}>
-        <Column gap="none">
-          <Text variant="bodyStrong" numberOfLines={4}>
-            {recipe.title}
-          </Text>
-          <Text variant="caption" color="muted">
-            {t(`nutrition:meals.${recipe.meal}`)} · {formatDuration(recipe.minutes)}
-          </Text>
-        </Column>
-        {portion ? (
-          <ServingValues portion={portion} day={servings.day} />
-        ) : (
-          <Row>
-            <Badge tone="warning" icon="help-circle" label={t('noValues.badge')} />
-          </Row>
-        )}
-      </Column>
+      <RecipeSummary
+        recipe={recipe}
+        getPortion={servings.getPortion}
+        nutrient={day.primaryNutrient}
+        rule={day.primaryStatus?.target}
+      />
       {servings.hasLimits && (
         <Row style={styles.fit}>
           <FitBadge fit={servings.getFit(recipe)} />
@@ -74,21 +69,55 @@ export const RecipeCard = memo(function RecipeCard({
   );
 });
 
-function ServingValues({ portion, day }: { portion: Portion; day: DayStatus }): ReactElement {
+/** It takes no totals, so that logging a food renders only each card's badge again. */
+const RecipeSummary = memo(function RecipeSummary({
+  recipe,
+  getPortion,
+  ...primary
+}: RecipeSummaryProps): ReactElement {
+  const { t } = useTranslation(['recipes', 'nutrition']);
+  const formatDuration = useDurationFormat();
+  const portion = getPortion(recipe);
+
+  return (
+    <Column style={styles.body}>
+      <Column gap="none">
+        <Text variant="bodyStrong" numberOfLines={4}>
+          {recipe.title}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t(`nutrition:meals.${recipe.meal}`)} · {formatDuration(recipe.minutes)}
+        </Text>
+      </Column>
+      {portion ? (
+        <ServingValues portion={portion} {...primary} />
+      ) : (
+        <Row>
+          <Badge tone="warning" icon="help-circle" label={t('noValues.badge')} />
+        </Row>
+      )}
+    </Column>
+  );
+});
+
+function ServingValues({
+  portion,
+  nutrient,
+  rule,
+}: PrimaryNutrient & { portion: Portion }): ReactElement {
   const { t } = useTranslation(['recipes', 'nutrition']);
   const { formatAmount } = useNutrientFormat();
-  const { primaryNutrient } = day;
-  const amount = getPrimaryAmount(portion, day);
-  const secondNutrient = primaryNutrient === 'protein' ? 'kcal' : 'protein';
+  const amount = getPortionAmount(portion, nutrient, rule);
+  const secondNutrient = nutrient === 'protein' ? 'kcal' : 'protein';
   const secondAmount = getContribution(portion.snapshot, portion.grams, secondNutrient);
   const secondText = formatAmount(secondNutrient, secondAmount);
 
   return (
     <Column gap="none">
       <Row gap="xs" align="baseline" canWrap>
-        <AmountText variant="heading" nutrient={primaryNutrient} amount={amount} />
+        <AmountText variant="heading" nutrient={nutrient} amount={amount} />
         <Text variant="caption" weight="semibold" color="muted">
-          {t(`nutrition:nutrientsShort.${primaryNutrient}`)}
+          {t(`nutrition:nutrientsShort.${nutrient}`)}
         </Text>
       </Row>
       <Text variant="caption" color="muted">

@@ -23,19 +23,23 @@ export function useRecipeServings(): RecipeServings {
   const day = useDayStatus(useToday());
   const { isCounted } = useFoodLookup();
 
-  return useMemo(() => {
-    const limits = listLimits(day.statuses);
+  // It does not depend on the day, so it keeps its identity when a food is logged.
+  const getPortion = useMemo(() => {
     const options = {
       servingLabel: t('entry.serving'),
       description: t('entry.description'),
       isCounted,
     };
-    const getPortion = (recipe: Recipe): Portion | null => createRecipePortion(recipe, options);
+    return (recipe: Recipe): Portion | null => createRecipePortion(recipe, options);
+  }, [t, isCounted]);
+
+  return useMemo(() => {
+    const limits = listLimits(day.statuses);
     return {
       day,
       hasLimits: limits.length > 0,
       getPortion,
       getFit: (recipe) => getRecipeFit(getPortion(recipe), limits),
     };
-  }, [t, day, isCounted]);
+  }, [day, getPortion]);
 }

@@ -2,6 +2,10 @@ const STOP_WORDS = new Set(['a', 'an', 'and', 'in', 'n', 'of', 'on', 'or', 'the'
 /** Their singular is an adjective that is in hundreds of names. */
 const PLURAL_ONLY_NOUNS = new Set(['sweets', 'greens']);
 
+export function isStopWord(word: string): boolean {
+  return STOP_WORDS.has(word);
+}
+
 /** Lowercase words without accents or punctuation. Stop words are dropped unless nothing else is left. */
 export function splitWords(text: string): string[] {
   const words = text
@@ -9,7 +13,7 @@ export function splitWords(text: string): string[] {
     .toLowerCase()
     .replace(/[\u0300-\u036f'’]/g, '')
     .match(/\d+(?:\.\d+)?|[a-z\u00df-\u1fff\u3040-\ud7ff]+/g);
-  const contentWords = words?.filter((word) => !STOP_WORDS.has(word)) ?? [];
+  const contentWords = words?.filter((word) => !isStopWord(word)) ?? [];
   return contentWords.length > 0 ? contentWords : (words ?? []);
 }
 

@@ -1,10 +1,23 @@
-import { splitWords, stemWord } from '@/domain/foodSearch/terms';
+import { isStopWord, splitWords, stemWord } from '@/domain/foodSearch/terms';
 import type { Recipe } from '@/types/recipes';
 import { memoizeByIdentity } from '@/utils/memoizeByIdentity';
 
+/** Recipes share a small vocabulary, and `splitWords` is slow on Hermes. */
+const searchTextsByToken = new Map<string, string>();
+
 /** A space precedes each word, so that `includes` can test for a word's prefix. */
+function getTokenText(token: string): string {
+  let searchText = searchTextsByToken.get(token);
+  if (searchText === undefined) {
+    const words = splitWords(token).filter((word) => !isStopWord(word));
+    searchText = words.map((word) => ` ${word}`).join('');
+    searchTextsByToken.set(token, searchText);
+  }
+  return searchText;
+}
+
 function toSearchText(text: string): string {
-  return ` ${splitWords(text).join(' ')}`;
+  return text.split(' ').map(getTokenText).join('');
 }
 
 const getTitleText = memoizeByIdentity((recipe: Recipe) => toSearchText(recipe.title));
