@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // Without it, a launch evaluates every Paper component.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
+};

@@ -5,8 +5,7 @@ import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as DefaultPaperTheme,
   type MD3Theme,
   ThemeProvider as PaperThemeProvider,
 } from 'react-native-paper';
@@ -21,14 +20,18 @@ const PAPER_FONTS = configureFonts({
   config: { fontFamily: FONTS.medium, fontWeight: 'normal', letterSpacing: 0 },
 });
 
+/**
+ * Sets every color that the Paper components in use read. Importing `MD3DarkTheme` instead would
+ * load all of Paper at launch, because its Babel plugin has no mapping for that name.
+ */
 function createPaperTheme({ colors, isDark }: Theme, isMotionReduced: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultPaperTheme,
+    dark: isDark,
     fonts: PAPER_FONTS,
     animation: { scale: isMotionReduced ? 0 : 1 },
     colors: {
-      ...baseTheme.colors,
+      ...DefaultPaperTheme.colors,
       primary: colors.accent.fill,
       onPrimary: colors.onFill,
       background: colors.page,
