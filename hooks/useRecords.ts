@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useStores } from '@/context/StoresContext';
 import { type EntityIndex, NO_RECORDS } from '@/storage/entityIndex';
 import type { DataState } from '@/stores/dataStore';
-import type { LocalDate } from '@/types/dates';
+import type { DateSpan, LocalDate } from '@/types/dates';
 import type { DatedEntityName, EntityName, SyncedRecord } from '@/types/records';
 import { getDaysBetween } from '@/utils/dates';
 
@@ -64,7 +64,7 @@ export function useRecordsInRange<E extends DatedEntityName>(
 /** The records of every profile that the user can access. `range` applies to dated entities. */
 export function useRecordsOfAllProfiles<E extends EntityName>(
   entity: E,
-  range?: { from: LocalDate; to: LocalDate },
+  range?: DateSpan,
 ): RecordList<E> {
   const lists = useStore(
     useStores().data,

@@ -6,3 +6,9 @@ export type LocalTime = string;
 
 /** A point in time as ISO 8601 in UTC. */
 export type Instant = string;
+
+/** Both dates are included. */
+export interface DateSpan {
+  from: LocalDate;
+  to: LocalDate;
+}

@@ -1,8 +1,9 @@
 import dayjs from 'dayjs';
 
-import type { Instant, LocalDate, LocalTime } from '@/types/dates';
+import type { DateSpan, Instant, LocalDate, LocalTime } from '@/types/dates';
 
 export const MILLISECONDS_PER_MINUTE = 60_000;
+export const MILLISECONDS_PER_HOUR = 3_600_000;
 export const MILLISECONDS_PER_DAY = 86_400_000;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
@@ -45,6 +46,10 @@ export function listDates(from: LocalDate, to: LocalDate): LocalDate[] {
   const firstDayNumber = toDayNumber(from);
   const length = Math.max(0, getDaysBetween(from, to) + 1);
   return Array.from({ length }, (_, index) => fromDayNumber(firstDayNumber + index));
+}
+
+export function isInSpan(date: LocalDate, span: DateSpan): boolean {
+  return date >= span.from && date <= span.to;
 }
 
 export function isSameYear(left: LocalDate, right: LocalDate): boolean {

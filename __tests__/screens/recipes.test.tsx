@@ -8,6 +8,7 @@ import { createFoodLogEdit, createTargetEdit } from '@/dev/seed/sampleRecords';
 import { createFoodLog } from '@/domain/nutrition/portions';
 import { createRecipePortion } from '@/domain/recipes/recipePortion';
 import { writeRecipeCache } from '@/storage/recipeCache';
+import { MILLISECONDS_PER_HOUR } from '@/utils/dates';
 
 // 200 g of apple at 6 mg and 50 g of banana at 49 mg per 100 g.
 const APPLES_SERVING_PHE = '37 mg';
@@ -27,7 +28,7 @@ async function launchWithRecipes(recipes, route) {
 }
 
 function writeCache({ services }, ageHours) {
-  const getTime = () => Date.now() - ageHours * 3_600_000;
+  const getTime = () => Date.now() - ageHours * MILLISECONDS_PER_HOUR;
   return writeRecipeCache({ ...services, getTime }, [POTATO_SOUP]);
 }
 

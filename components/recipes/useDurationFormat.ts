@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-const MINUTES_PER_HOUR = 60;
+import { MINUTES_PER_HOUR } from '@/utils/dates';
 
 /** Returns a function that gives "45 min", "2 h" or "2 h 10 min". */
 export function useDurationFormat(): (totalMinutes: number) => string {

@@ -5,8 +5,9 @@ import { useServices } from '@/context/ServicesContext';
 import { useApi } from '@/hooks/useSession';
 import { readRecipeCache, writeRecipeCache } from '@/storage/recipeCache';
 import type { Recipe } from '@/types/recipes';
+import { MILLISECONDS_PER_HOUR } from '@/utils/dates';
 
-const REFRESH_INTERVAL_MS = 6 * 60 * 60 * 1000;
+const REFRESH_INTERVAL_MS = 6 * MILLISECONDS_PER_HOUR;
 
 interface RecipesState {
   /** The server's list, else the cached one; undefined until either has loaded. */

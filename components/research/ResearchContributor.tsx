@@ -5,13 +5,14 @@ import { hasErrorCode } from '@/api/errors';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useApi, useSession } from '@/hooks/useSession';
 import { useSyncState } from '@/hooks/useSyncState';
+import { MILLISECONDS_PER_MINUTE } from '@/utils/dates';
 
 import { contributeEntries, getConsentQuery, getResearchKey } from './researchApi';
 
 /** Merges a burst of syncs into one contribution. */
 export const CONTRIBUTION_DELAY_MS = 1000;
 /** Spares most syncs a request. The server checks consent again before it stores anything. */
-const CONSENT_STALE_TIME_MS = 5 * 60_000;
+const CONSENT_STALE_TIME_MS = 5 * MILLISECONDS_PER_MINUTE;
 
 function ProfileContributor({ profileId }: { profileId: string }): null {
   const api = useApi();

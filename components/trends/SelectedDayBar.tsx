@@ -6,10 +6,9 @@ import { TAB_BAR_HEIGHT } from '@/components/navigation/tabBarMetrics';
 import { Column, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
-import type { DateSpan } from '@/domain/charts/chartTypes';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDay } from '@/hooks/useOpenDay';
-import type { LocalDate } from '@/types/dates';
+import type { DateSpan, LocalDate } from '@/types/dates';
 import { addDays } from '@/utils/dates';
 
 export const SELECTED_DAY_BAR_HEIGHT = 54;

@@ -1,5 +1,6 @@
 import { line } from 'd3-shape';
 
+import type { DateSpan } from '@/types/dates';
 import { getDaysBetween, listDates } from '@/utils/dates';
 import { clamp } from '@/utils/math';
 
@@ -8,7 +9,6 @@ import type {
   ChartFrame,
   ChartGeometry,
   ChartPoint,
-  DateSpan,
   PlottedPoint,
   Rectangle,
 } from './chartTypes';

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@/types/dates';
+import type { DateSpan, LocalDate } from '@/types/dates';
 
 /** How a value relates to its limit or range. `neutral` has none, or has a goal. */
 export type ChartTone = 'neutral' | 'within' | 'near' | 'above' | 'below';
@@ -9,12 +9,6 @@ export interface ChartPoint {
   tone: ChartTone;
   /** The value is a bound, not a total: an unfinished day, an unknown value, or "<5". */
   isPartial: boolean;
-}
-
-/** Both dates are included. */
-export interface DateSpan {
-  from: LocalDate;
-  to: LocalDate;
 }
 
 export interface TargetSpan extends DateSpan {

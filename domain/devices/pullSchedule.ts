@@ -1,7 +1,7 @@
-import type { DateSpan } from '@/domain/charts/chartTypes';
-import { addDays, getDaysBetween, MILLISECONDS_PER_MINUTE, toLocalDate } from '@/utils/dates';
+import type { DateSpan } from '@/types/dates';
+import { addDays, getDaysBetween, MILLISECONDS_PER_HOUR, toLocalDate } from '@/utils/dates';
 
-export const PULL_INTERVAL_MS = 60 * MILLISECONDS_PER_MINUTE;
+export const PULL_INTERVAL_MS = MILLISECONDS_PER_HOUR;
 /** Health Connect serves no data from more than 30 days before the first grant. */
 export const FIRST_PULL_DAY_COUNT = 30;
 /** Trackers upload late, so each pull reads this many days up to the last pull again. */

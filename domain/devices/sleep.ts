@@ -1,6 +1,6 @@
 import type { LocalDate } from '@/types/dates';
 import type { DailyAggregate } from '@/types/deviceSource';
-import { addDays, MILLISECONDS_PER_MINUTE, toLocalDate } from '@/utils/dates';
+import { addDays, isInSpan, MILLISECONDS_PER_MINUTE, toLocalDate } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';
 
 import { getTimeRange, type TimeRange } from './timeRange';
@@ -46,7 +46,7 @@ export function getDailySleep(
   to: LocalDate,
 ): DailyAggregate[] {
   return [...groupBy(mergeIntervals(intervals), ({ end }) => toLocalDate(end))]
-    .filter(([localDate]) => localDate >= from && localDate <= to)
+    .filter(([localDate]) => isInSpan(localDate, { from, to }))
     .map(([localDate, sessions]) => ({
       kind: 'sleep_min',
       localDate,

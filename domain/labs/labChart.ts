@@ -1,5 +1,6 @@
-import type { ChartData, ChartTone, DateSpan, RangeSpan } from '@/domain/charts/chartTypes';
-import { addDays, getDaysBetween } from '@/utils/dates';
+import type { ChartData, ChartTone, RangeSpan } from '@/domain/charts/chartTypes';
+import type { DateSpan } from '@/types/dates';
+import { addDays, getDaysBetween, isInSpan } from '@/utils/dates';
 
 import type { LabReading } from './labSeries';
 import type { LabStatus } from './labStatus';
@@ -29,7 +30,7 @@ function getRangeSpans(readings: readonly LabReading[], span: DateSpan): RangeSp
 }
 
 export function getReadingsInSpan(readings: readonly LabReading[], span: DateSpan): LabReading[] {
-  return readings.filter(({ date }) => date >= span.from && date <= span.to);
+  return readings.filter(({ date }) => isInSpan(date, span));
 }
 
 /** One point for each of `readings`, which are oldest first and lie within `span`. */

@@ -1,4 +1,3 @@
-import type { DateSpan } from '@/domain/charts/chartTypes';
 import {
   getIntakeDays,
   getIntakeSeries,
@@ -8,7 +7,7 @@ import {
   summarizeIntake,
 } from '@/domain/nutrition/intakeSeries';
 import { getPrimaryNutrient, type TargetData } from '@/domain/nutrition/targets';
-import type { LocalDate } from '@/types/dates';
+import type { DateSpan, LocalDate } from '@/types/dates';
 import type { AminoAcid, Disorder, EntityData, LabResult, TargetNutrient } from '@/types/records';
 import { addDays } from '@/utils/dates';
 

@@ -1,5 +1,4 @@
-import type { DateSpan } from '@/domain/charts/chartTypes';
-import type { LocalDate } from '@/types/dates';
+import type { DateSpan, LocalDate } from '@/types/dates';
 import type { MedDose, Medication, Prescription } from '@/types/records';
 import { addDays } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';

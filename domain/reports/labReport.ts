@@ -6,10 +6,10 @@ import {
 } from '@/domain/labs/sampleIntake';
 import { compareKeys } from '@/domain/medications/occurrences';
 import type { LocalDate } from '@/types/dates';
-import { listDates } from '@/utils/dates';
+import { isInSpan, listDates } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';
 
-import { isInSpan, type ReportOptions, type ReportRecords } from './reportTypes';
+import type { ReportOptions, ReportRecords } from './reportTypes';
 
 export interface BloodSample {
   date: LocalDate;

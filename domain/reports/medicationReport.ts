@@ -12,9 +12,9 @@ import {
 import type { DoseSlot, MedicationHistory } from '@/domain/medications/types';
 import type { LocalDate } from '@/types/dates';
 import type { MedDose, Prescription } from '@/types/records';
-import { listDates } from '@/utils/dates';
+import { isInSpan, listDates } from '@/utils/dates';
 
-import { isInSpan, type ReportOptions, type ReportRecords } from './reportTypes';
+import type { ReportOptions, ReportRecords } from './reportTypes';
 
 /** Why a record is not simply a dose taken as prescribed. `deleted`: its medication is. */
 export type DoseRemark = 'skipped' | 'double' | 'extra' | 'otherAmount' | 'deleted';

@@ -1,11 +1,11 @@
 import { DEVICE_KINDS, type DeviceTrend, getDeviceTrend } from '@/domain/trends/deviceTrend';
 import { getMoodTrend, type MoodTrend } from '@/domain/trends/moodTrend';
+import { isInSpan } from '@/utils/dates';
 
 import { createDietReport, type DietReport } from './dietReport';
 import { createLabReport, type LabReport } from './labReport';
 import { createMedicationReport, type MedicationReport } from './medicationReport';
 import {
-  isInSpan,
   REPORT_SECTIONS,
   type ReportOptions,
   type ReportRecords,

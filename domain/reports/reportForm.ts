@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import type { DateSpan } from '@/domain/charts/chartTypes';
-import type { LocalDate } from '@/types/dates';
+import type { DateSpan, LocalDate } from '@/types/dates';
 import { addDays, getDaysBetween } from '@/utils/dates';
 
 import {

@@ -1,6 +1,5 @@
 import type { i18n as I18n, TFunction } from 'i18next';
 
-import type { DateSpan } from '@/domain/charts/chartTypes';
 import { joinFoodName } from '@/domain/documents/foodName';
 import { createLabFormatter, type LabFormatter } from '@/domain/labs/labFormatter';
 import {
@@ -16,7 +15,9 @@ import {
   createWellbeingFormatter,
   type WellbeingFormatter,
 } from '@/domain/wellbeing/wellbeingFormatter';
+import type { DateSpan } from '@/types/dates';
 import type { Meal, Portion, TargetNutrient } from '@/types/records';
+import { isSameYear } from '@/utils/dates';
 import type { Formatter } from '@/utils/format';
 
 const NAMESPACES = ['reports', 'common', 'nutrition', 'labs', 'medications', 'trends'] as const;
@@ -65,7 +66,7 @@ export function createReportText(format: Formatter, i18n: Pick<I18n, 'getFixedT'
     },
     formatSpan: ({ from, to }) =>
       t('span', {
-        from: format.formatDate(from, from.slice(0, 4) === to.slice(0, 4) ? 'short' : 'medium'),
+        from: format.formatDate(from, isSameYear(from, to) ? 'short' : 'medium'),
         to: format.formatDate(to),
       }),
     getIntakeName: (trend) =>

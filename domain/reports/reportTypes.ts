@@ -1,5 +1,4 @@
-import type { DateSpan } from '@/domain/charts/chartTypes';
-import type { LocalDate } from '@/types/dates';
+import type { DateSpan, LocalDate } from '@/types/dates';
 import type { LabUnitPreference } from '@/types/preferences';
 import type { EntityData, LabResult, MedDose, Medication, Prescription } from '@/types/records';
 
@@ -33,8 +32,4 @@ export interface ReportOptions {
   labUnit: LabUnitPreference;
   /** The last sync failed, so entries from other phones may be missing. */
   isStale: boolean;
-}
-
-export function isInSpan(date: LocalDate, span: DateSpan): boolean {
-  return date >= span.from && date <= span.to;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { DateSpan } from '@/domain/charts/chartTypes';
 import { createFileName } from '@/domain/documents/fileName';
+import type { DateSpan } from '@/types/dates';
 
 import { REPORT_FILE_TYPES, REPORT_SECTIONS } from './reportTypes';
 

@@ -1,7 +1,7 @@
-import type { ChartData, DateSpan } from '@/domain/charts/chartTypes';
-import type { LocalDate } from '@/types/dates';
+import type { ChartData } from '@/domain/charts/chartTypes';
+import type { DateSpan, LocalDate } from '@/types/dates';
 import type { EntityData } from '@/types/records';
-import { MINUTES_PER_HOUR } from '@/utils/dates';
+import { isInSpan, MINUTES_PER_HOUR } from '@/utils/dates';
 
 import { type DailyValue, getMean, sortByDate } from './dailyValues';
 
@@ -36,8 +36,7 @@ export function getDailyDeviceValues(
 ): DailyValue[] {
   const samplesByDate = new Map<LocalDate, DeviceSampleData>();
   for (const sample of samples) {
-    if (sample.kind !== kind || sample.localDate < span.from || sample.localDate > span.to)
-      continue;
+    if (sample.kind !== kind || !isInSpan(sample.localDate, span)) continue;
     const other = samplesByDate.get(sample.localDate);
     if (!other || isPreferred(sample, other)) samplesByDate.set(sample.localDate, sample);
   }

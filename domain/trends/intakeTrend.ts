@@ -1,5 +1,5 @@
 import { TARGET_NUTRIENTS } from '@/constants/nutrients';
-import type { ChartData, ChartTone, DateSpan, TargetSpan } from '@/domain/charts/chartTypes';
+import type { ChartData, ChartTone, TargetSpan } from '@/domain/charts/chartTypes';
 import {
   getIntakeSeries,
   type IntakeDay,
@@ -9,7 +9,7 @@ import {
 } from '@/domain/nutrition/intakeSeries';
 import { type ActiveTarget, getPrimaryNutrient } from '@/domain/nutrition/targets';
 import type { Band } from '@/domain/nutrition/targetStatus';
-import type { LocalDate } from '@/types/dates';
+import type { DateSpan, LocalDate } from '@/types/dates';
 import type { Disorder, EntityData, TargetNutrient } from '@/types/records';
 
 const BAND_TONES: Record<Band, ChartTone> = {

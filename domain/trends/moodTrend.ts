@@ -1,7 +1,10 @@
-import type { ChartData, DateSpan } from '@/domain/charts/chartTypes';
+import type { ChartData } from '@/domain/charts/chartTypes';
 import { MAX_RATING, MIN_RATING } from '@/domain/wellbeing/ratings';
-import type { LocalDate } from '@/types/dates';
+import type { DateSpan } from '@/types/dates';
 import type { EntityData } from '@/types/records';
+import { isInSpan } from '@/utils/dates';
+import { groupBy } from '@/utils/groupBy';
+import { sumBy } from '@/utils/math';
 
 import { type DailyValue, getMean, sortByDate } from './dailyValues';
 
@@ -15,13 +18,16 @@ export interface MoodTrend {
 
 /** The mean score of each date that has an entry, oldest first. */
 export function getDailyMoods(entries: readonly MoodEntryData[], span: DateSpan): DailyValue[] {
-  const totals = new Map<LocalDate, { sum: number; count: number }>();
-  for (const { localDate, score } of entries) {
-    if (localDate < span.from || localDate > span.to) continue;
-    const { sum, count } = totals.get(localDate) ?? { sum: 0, count: 0 };
-    totals.set(localDate, { sum: sum + score, count: count + 1 });
-  }
-  return sortByDate([...totals].map(([date, { sum, count }]) => ({ date, value: sum / count })));
+  const entriesByDate = groupBy(
+    entries.filter((entry) => isInSpan(entry.localDate, span)),
+    (entry) => entry.localDate,
+  );
+  return sortByDate(
+    [...entriesByDate].map(([date, dayEntries]) => ({
+      date,
+      value: sumBy(dayEntries, (entry) => entry.score) / dayEntries.length,
+    })),
+  );
 }
 
 export function getMoodTrend(entries: readonly MoodEntryData[], span: DateSpan): MoodTrend {

@@ -1,9 +1,9 @@
 import { DISORDER_ANALYTES } from '@/constants/analytes';
-import type { ChartData, DateSpan } from '@/domain/charts/chartTypes';
+import type { ChartData } from '@/domain/charts/chartTypes';
 import { createLabChart, getReadingsInSpan } from '@/domain/labs/labChart';
 import { groupLabResults, type LabReading } from '@/domain/labs/labSeries';
 import { getIntakeDays } from '@/domain/nutrition/intakeSeries';
-import type { LocalDate } from '@/types/dates';
+import type { DateSpan, LocalDate } from '@/types/dates';
 import type { LabUnitPreference } from '@/types/preferences';
 import type { Disorder, EntityData, LabResult } from '@/types/records';
 import { addDays } from '@/utils/dates';

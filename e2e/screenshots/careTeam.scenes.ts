@@ -1,8 +1,5 @@
-import { createFoodLogEdit, SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
-
-import { getCapsule, submitInvite, submitInviteCode } from '../support/careTeam';
-import { createEmailAddress, expect, test } from '../support/fixtures';
-import { requestSignInCode, submitSignInCode } from '../support/onboarding';
+import { getCapsule } from '../support/careTeam';
+import { expect } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
 
 const INVITES_URL = '**/profiles/*/invites';
@@ -12,7 +9,7 @@ const pressButton = (page, name) => page.getByRole('button', { name, exact: true
 
 function createInvite(email, status, emailStatus) {
   const dayCount = status === 'expired' ? -2 : 5;
-  const expiresAt = new Date(Date.now() + dayCount * 86_400_000).toISOString();
+  const expiresAt = new Date(Date.now() + dayCount * MILLISECONDS_PER_DAY).toISOString();
   return { id: email, email, code: 'W7MWQ2XM', status, emailStatus, expiresAt };
 }
 

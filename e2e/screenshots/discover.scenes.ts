@@ -3,13 +3,14 @@ import { importSamplePlaces } from '@/dev/seed/places';
 import { SAMPLE_POSITION, SAMPLE_SUGGESTION } from '@/dev/seed/samplePlaces';
 import { createFoodLogEdit } from '@/dev/seed/sampleRecords';
 import { LOCATION_PERMISSION_KEY } from '@/dev/standIns/location';
+import { MILLISECONDS_PER_HOUR } from '@/utils/dates';
 
 import { expect, test } from '../support/fixtures';
 import { getTestUrls } from '../support/testUrls';
 import { captureScreen } from './captureScreen';
 
 const NEARBY_PATH = '/discover?section=nearby';
-const EXPIRED_CACHE_AGE_MS = 7 * 3_600_000;
+const EXPIRED_CACHE_AGE_MS = 7 * MILLISECONDS_PER_HOUR;
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 const isRecipesUrl = (url: URL) => url.pathname === '/recipes';
 

@@ -1,5 +1,4 @@
 import { MEALS } from '@/constants/nutrients';
-import type { DateSpan } from '@/domain/charts/chartTypes';
 import type { Html } from '@/domain/documents/html';
 import type { TableCell, TableRow } from '@/domain/documents/table';
 import { createLabChart } from '@/domain/labs/labChart';
@@ -9,6 +8,7 @@ import type { LabStatus } from '@/domain/labs/labStatus';
 import { getCountedTotal, isCountedToward } from '@/domain/nutrition/contribution';
 import type { IntakePoint } from '@/domain/nutrition/intakeSeries';
 import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
+import type { DateSpan } from '@/types/dates';
 import type { Portion } from '@/types/records';
 
 import type { BloodSample, LabReport } from '../labReport';
