@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DEVICE_KIND_STYLES } from '@/components/trends/deviceKindStyles';
+import { DEVICE_ICONS } from '@/components/trends/deviceIcons';
 import { Column, Figure, Icon, Row, Text } from '@/components/ui';
 import type { ConnectionKind } from '@/domain/devices/connections';
 import { FIRST_PULL_DAY_COUNT } from '@/domain/devices/pullSchedule';
-import { DEVICE_KINDS, getDeviceTrend } from '@/domain/trends/deviceTrend';
+import { DEVICE_DECIMAL_COUNTS, DEVICE_KINDS, getDeviceTrend } from '@/domain/trends/deviceTrend';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordsInRange } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
@@ -25,10 +25,10 @@ export function LatestValues({ source }: { source: ConnectionKind }): ReactEleme
     <Column>
       {DEVICE_KINDS.map((kind) => {
         const point = getDeviceTrend(samples, kind, span, today).chart.points.at(-1);
-        const { icon, decimalCount } = DEVICE_KIND_STYLES[kind];
+
         return (
           <Row key={kind} accessible gap="ms">
-            <Icon name={icon} color="info" />
+            <Icon name={DEVICE_ICONS[kind]} color="info" />
             <Column gap="none" isFlexible>
               <Text variant="label">{t(`devices.${kind}.title`)}</Text>
               <Text variant="caption" color="muted">
@@ -40,7 +40,7 @@ export function LatestValues({ source }: { source: ConnectionKind }): ReactEleme
             {point && (
               <Figure
                 variant="heading"
-                value={formatNumber(point.value, decimalCount)}
+                value={formatNumber(point.value, DEVICE_DECIMAL_COUNTS[kind])}
                 unit={t(`devices.${kind}.unit`)}
               />
             )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, IconCircle, type IconName, Row, Text } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import type { PlaceSuggestion, PlaceType } from '@/domain/places/places';
+import { joinDetails } from '@/utils/text';
 
 const TYPE_STYLES: Record<PlaceType, { icon: IconName; tone: Tone }> = {
   store: { icon: 'basket-outline', tone: 'accent' },
@@ -26,7 +27,7 @@ export function PlaceSummary({ place, children }: PlaceSummaryProps): ReactEleme
         <Column gap="none">
           <Text variant="bodyStrong">{place.name}</Text>
           <Text variant="caption" color="muted">
-            {[t(`types.${place.type}`), address].filter(Boolean).join(' · ')}
+            {joinDetails([t(`types.${place.type}`), address])}
           </Text>
         </Column>
         {children}

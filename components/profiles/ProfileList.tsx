@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Card, Icon, ListRow, SectionHeader } from '@/components/ui';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import type { AccessibleProfile } from '@/types/sync';
+import { joinDetails } from '@/utils/text';
 
 interface ProfileListProps {
   title: string;
@@ -32,7 +33,7 @@ export function ProfileList({ title, profiles, onSelect }: ProfileListProps): Re
               aria-label={t(labelKey, { name, role, disorder })}
               title={name}
               titleVariant="heading"
-              subtitle={[disorder, role, memberCount].join(' · ')}
+              subtitle={joinDetails([disorder, role, memberCount])}
               leading={<Avatar name={name} tone={isActive ? 'accent' : 'neutral'} />}
               trailing={isActive && <Icon name="checkmark-circle" size={26} color="accent" />}
               hasDivider={index > 0}

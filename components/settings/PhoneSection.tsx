@@ -4,22 +4,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormat } from '@/hooks/useFormat';
 import { usePreferences } from '@/hooks/usePreferences';
+import { joinDetails } from '@/utils/text';
 
 import { SettingsGroup, SettingsRow } from './SettingsRow';
-
-function joinSummary(...parts: (string | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 export function PhoneSection(): ReactElement {
   const { t } = useTranslation('settings');
   const { formatTime } = useFormat();
   const preferences = usePreferences();
-  const reminderSummary = joinSummary(
+  const reminderSummary = joinDetails([
     preferences.medicationRemindersEnabled && t('menu.medicationReminders'),
     preferences.loggingReminderEnabled &&
       t('menu.loggingReminder', { time: formatTime(preferences.loggingReminderTime) }),
-  );
+  ]);
 
   return (
     <SettingsGroup title={t('menu.phone')}>
@@ -27,11 +24,11 @@ export function PhoneSection(): ReactElement {
         isFirst
         icon="scale-outline"
         title={t('units.title')}
-        subtitle={joinSummary(
+        subtitle={joinDetails([
           t(`units.weightOptions.${preferences.weightUnit}`),
           preferences.labUnit !== 'as_entered' && t(`units.labOptions.${preferences.labUnit}`),
           t(`units.distanceOptions.${preferences.distanceUnit}`),
-        )}
+        ])}
         onPress={() => router.push('/settings/units')}
       />
       <SettingsRow
@@ -43,10 +40,10 @@ export function PhoneSection(): ReactElement {
       <SettingsRow
         icon="color-palette-outline"
         title={t('appearance.title')}
-        subtitle={joinSummary(
+        subtitle={joinDetails([
           t(`appearance.modes.${preferences.appearance}`),
           t(`appearance.accents.${preferences.accentName}`),
-        )}
+        ])}
         onPress={() => router.push('/settings/appearance')}
       />
       <SettingsRow

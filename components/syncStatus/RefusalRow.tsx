@@ -7,6 +7,7 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormat } from '@/hooks/useFormat';
 import { useProfiles } from '@/hooks/useProfiles';
 import type { Refusal } from '@/types/sync';
+import { joinDetails } from '@/utils/text';
 
 interface RefusalRowProps {
   refusal: Refusal;
@@ -27,11 +28,11 @@ export function RefusalRow({ refusal, hasDivider }: RefusalRowProps): ReactEleme
     return summary?.name ? t('refusals.named', { kind, name: summary.name }) : kind;
   }
 
-  const details = [
+  const details = joinDetails([
     profile && t('common:forProfile', { name: profile.displayName }),
     summary?.amount && `${formatNumber(summary.amount.value)} ${summary.amount.unit}`,
     summary?.date && formatDate(summary.date),
-  ].filter(Boolean);
+  ]);
 
   return (
     <ListRow
@@ -39,9 +40,9 @@ export function RefusalRow({ refusal, hasDivider }: RefusalRowProps): ReactEleme
       hasDivider={hasDivider}
       subtitle={
         <>
-          {details.length > 0 && (
+          {details !== '' && (
             <Text variant="caption" color="muted">
-              {details.join(' · ')}
+              {details}
             </Text>
           )}
           <Text variant="caption" weight="semibold" color="warning">

@@ -6,7 +6,7 @@ import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { DeviceKind } from '@/domain/trends/deviceTrend';
 
-import { DEVICE_KIND_STYLES } from './deviceKindStyles';
+import { DEVICE_ICONS } from './deviceIcons';
 
 export interface DeviceTab {
   kind: DeviceKind;
@@ -40,7 +40,7 @@ export function DeviceTabs({ tabs, selectedKind, onSelect }: DeviceTabsProps): R
             onPress={() => onSelect(kind)}
             style={[styles.tab, isSelected && styles.selected]}
           >
-            <Icon name={DEVICE_KIND_STYLES[kind].icon} color={isSelected ? 'info' : 'muted'} />
+            <Icon name={DEVICE_ICONS[kind]} color={isSelected ? 'info' : 'muted'} />
             <Text {...textProps} variant="title" numberOfLines={1} adjustsFontSizeToFit>
               {value ?? '–'}
             </Text>

@@ -6,12 +6,16 @@ import { Chart } from '@/components/charts/Chart';
 import { ChartHeader } from '@/components/charts/ChartHeader';
 import { Card } from '@/components/ui';
 import { selectDate } from '@/domain/charts/chartSelection';
-import type { DeviceKind, DeviceTrend } from '@/domain/trends/deviceTrend';
+import {
+  DEVICE_DECIMAL_COUNTS,
+  type DeviceKind,
+  type DeviceTrend,
+} from '@/domain/trends/deviceTrend';
 import { hasEnoughPoints } from '@/domain/trends/trends';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 
-import { DEVICE_KIND_STYLES } from './deviceKindStyles';
+import { DEVICE_ICONS } from './deviceIcons';
 import { type DeviceTab, DeviceTabs } from './DeviceTabs';
 import { CHART_HEIGHTS, type DaySelectionProps } from './TrendCard';
 import { TrendPrompt } from './TrendPrompt';
@@ -44,10 +48,7 @@ export function DeviceTrendCard({
       : average;
     return {
       kind,
-      value:
-        typeof value === 'number'
-          ? formatNumber(value, DEVICE_KIND_STYLES[kind].decimalCount)
-          : null,
+      value: typeof value === 'number' ? formatNumber(value, DEVICE_DECIMAL_COUNTS[kind]) : null,
       unit: t(`devices.${kind}.${selectedDate ? 'unit' : 'average'}`),
     };
   }
@@ -80,7 +81,7 @@ export function DeviceTrendCard({
         />
       ) : (
         <TrendPrompt
-          icon={DEVICE_KIND_STYLES[kind].icon}
+          icon={DEVICE_ICONS[kind]}
           message={t(`devices.${kind}.prompt`)}
           action={action}
         />

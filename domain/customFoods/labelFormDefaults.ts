@@ -1,4 +1,5 @@
 import { mapAminoAcids } from '@/constants/nutrients';
+import { joinFoodName } from '@/domain/documents/foodName';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { Food } from '@/types/food';
 import type { Composition } from '@/types/records';
@@ -66,7 +67,7 @@ export function createLabelInput(
 
 /** Starts a corrected copy of a library food. */
 export function createCopyInput(food: Food, decimalSeparator: DecimalSeparator): LabelFormInput {
-  const name = [food.name, food.description].filter(Boolean).join(', ');
+  const name = joinFoodName(food.name, food.description);
   return createLabelInput(
     { ...food, name: name.slice(0, API_LIMITS.maxNameLength), label: null },
     decimalSeparator,

@@ -2,6 +2,7 @@ import type { LocalDate } from '@/types/dates';
 import type { DailyAggregate } from '@/types/deviceSource';
 import { addDays, isInSpan, MILLISECONDS_PER_MINUTE, toLocalDate } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';
+import { sumBy } from '@/utils/math';
 
 import { getTimeRange, type TimeRange } from './timeRange';
 
@@ -50,6 +51,6 @@ export function getDailySleep(
     .map(([localDate, sessions]) => ({
       kind: 'sleep_min',
       localDate,
-      value: sessions.reduce((sum, { asleepMs }) => sum + asleepMs, 0) / MILLISECONDS_PER_MINUTE,
+      value: sumBy(sessions, ({ asleepMs }) => asleepMs) / MILLISECONDS_PER_MINUTE,
     }));
 }

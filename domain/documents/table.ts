@@ -1,3 +1,5 @@
+import { getSum, sumBy } from '@/utils/math';
+
 import { type Html, html, type HtmlValue } from './html';
 
 export interface TableColumn {
@@ -23,7 +25,7 @@ const MAX_BLOCK_LINE_COUNT = 22;
 const PAGE_CHARACTER_COUNT = 120;
 
 function getWidthFractions(columns: readonly TableColumn[]): number[] {
-  const totalWidth = columns.reduce((sum, column) => sum + column.width, 0);
+  const totalWidth = sumBy(columns, (column) => column.width);
   return columns.map((column) => column.width / totalWidth);
 }
 
@@ -70,7 +72,7 @@ function estimateLineCount(row: TableRow, fractions: readonly number[]): number 
 function splitRows({ columns, rows }: Table): TableRow[][] {
   const fractions = getWidthFractions(columns);
   const lineCounts = rows.map((row) => estimateLineCount(row, fractions));
-  if (lineCounts.reduce((sum, count) => sum + count, 0) <= MAX_WHOLE_LINE_COUNT) return [[...rows]];
+  if (getSum(lineCounts) <= MAX_WHOLE_LINE_COUNT) return [[...rows]];
 
   const blocks: TableRow[][] = [];
   let blockLineCount = Infinity;

@@ -3,6 +3,7 @@ import type { LocalDate } from '@/types/dates';
 import type { LabUnitPreference } from '@/types/preferences';
 import type { Disorder, LabResult } from '@/types/records';
 import { groupBy } from '@/utils/groupBy';
+import { compareText } from '@/utils/text';
 
 import { findAnalyteCode, getAnalyteKey } from './analyteNames';
 import { getLabStatus, type LabStatus } from './labStatus';
@@ -40,8 +41,7 @@ export interface LabSeries {
 
 /** Oldest first. Results of one date keep the order in which they were last saved. */
 export function compareLabResults(left: LabResult, right: LabResult): number {
-  if (left.collectedAt === right.collectedAt) return left.updatedAt - right.updatedAt;
-  return left.collectedAt < right.collectedAt ? -1 : 1;
+  return compareText(left.collectedAt, right.collectedAt) || left.updatedAt - right.updatedAt;
 }
 
 export function isConverted({ result, unit }: LabReading): boolean {

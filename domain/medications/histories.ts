@@ -2,8 +2,8 @@ import type { DateSpan, LocalDate } from '@/types/dates';
 import type { MedDose, Medication, Prescription } from '@/types/records';
 import { addDays } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';
+import { compareText } from '@/utils/text';
 
-import { compareKeys } from './occurrences';
 import { sortPrescriptions } from './prescriptions';
 import type { MedicationHistory } from './types';
 
@@ -24,7 +24,7 @@ export function getDoseDate(dose: MedDose): LocalDate {
 }
 
 export function sortDoses(doses: readonly MedDose[]): MedDose[] {
-  return [...doses].sort((a, b) => compareKeys(a.takenAt, b.takenAt) || compareKeys(a.id, b.id));
+  return [...doses].sort((a, b) => compareText(a.takenAt, b.takenAt) || compareText(a.id, b.id));
 }
 
 /** One history per medication, ordered by name. The input of every other calculation here. */
@@ -36,7 +36,7 @@ export function buildMedicationHistories(
   const prescriptionGroups = groupBy(prescriptions, (item) => item.medicationId);
   const doseGroups = groupBy(doses, (dose) => dose.medicationId);
   return [...medications]
-    .sort((a, b) => compareKeys(a.name.toLowerCase(), b.name.toLowerCase()))
+    .sort((a, b) => compareText(a.name.toLowerCase(), b.name.toLowerCase()))
     .map((medication) => {
       const ownDoses = sortDoses(doseGroups.get(medication.id) ?? []);
       return {

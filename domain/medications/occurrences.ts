@@ -6,6 +6,7 @@ import {
   toLocalTime,
   toWallClockDate,
 } from '@/utils/dates';
+import { compareText } from '@/utils/text';
 
 import type { Occurrence } from './types';
 
@@ -20,13 +21,8 @@ export function getOccurrenceKey({ date, time }: Occurrence): string {
   return `${date}T${time}`;
 }
 
-/** Code point order, which for dates, times and IDs is the same on every phone. */
-export function compareKeys(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
-
 export function compareOccurrences(left: Occurrence, right: Occurrence): number {
-  return compareKeys(getOccurrenceKey(left), getOccurrenceKey(right));
+  return compareText(getOccurrenceKey(left), getOccurrenceKey(right));
 }
 
 /** Elapsed minutes, so a daylight-saving change counts correctly. Negative before `occurrence`. */

@@ -1,7 +1,8 @@
 import type { LocalDate } from '@/types/dates';
 import type { Prescription } from '@/types/records';
+import { compareText } from '@/utils/text';
 
-import { compareKeys, compareOccurrences, START_OF_DAY } from './occurrences';
+import { compareOccurrences, START_OF_DAY } from './occurrences';
 import type { Occurrence, PrescriptionTiming } from './types';
 
 export function getStart(prescription: PrescriptionTiming): Occurrence {
@@ -14,7 +15,7 @@ export function sortPrescriptions(prescriptions: readonly Prescription[]): Presc
     (a, b) =>
       compareOccurrences(getStart(a), getStart(b)) ||
       a.updatedAt - b.updatedAt ||
-      compareKeys(a.id, b.id),
+      compareText(a.id, b.id),
   );
 }
 

@@ -4,10 +4,10 @@ import {
   getSampleIntakeSpan,
   type SampleIntake,
 } from '@/domain/labs/sampleIntake';
-import { compareKeys } from '@/domain/medications/occurrences';
 import type { LocalDate } from '@/types/dates';
 import { isInSpan, listDates } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';
+import { compareText } from '@/utils/text';
 
 import type { ReportOptions, ReportRecords } from './reportTypes';
 
@@ -41,7 +41,7 @@ function listSamples(
       const records = { logs: sampleLogs, targets };
       return { date, reading, intake: getSampleIntake(reading.result, records, profile.disorder) };
     })
-    .sort((left, right) => compareKeys(left.date, right.date));
+    .sort((left, right) => compareText(left.date, right.date));
 }
 
 /** Null when no sample was collected in the span. */

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@/types/dates';
+import { compareText } from '@/utils/text';
 
 export interface DailyValue {
   date: LocalDate;
@@ -7,9 +8,5 @@ export interface DailyValue {
 
 /** Oldest first. */
 export function sortByDate(values: readonly DailyValue[]): DailyValue[] {
-  return [...values].sort((left, right) => (left.date < right.date ? -1 : 1));
-}
-
-export function getMean(values: readonly number[]): number | null {
-  return values.length === 0 ? null : values.reduce((sum, value) => sum + value, 0) / values.length;
+  return [...values].sort((left, right) => compareText(left.date, right.date));
 }

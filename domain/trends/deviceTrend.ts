@@ -2,8 +2,9 @@ import type { ChartData } from '@/domain/charts/chartTypes';
 import type { DateSpan, LocalDate } from '@/types/dates';
 import type { EntityData } from '@/types/records';
 import { isInSpan, MINUTES_PER_HOUR } from '@/utils/dates';
+import { getMean } from '@/utils/math';
 
-import { type DailyValue, getMean, sortByDate } from './dailyValues';
+import { type DailyValue, sortByDate } from './dailyValues';
 
 type DeviceSampleData = EntityData['device_sample'];
 
@@ -14,6 +15,13 @@ export const DEVICE_KINDS = [
   'rest_hr',
   'steps',
 ] as const satisfies readonly DeviceKind[];
+
+/** For a value in the chart's unit. */
+export const DEVICE_DECIMAL_COUNTS: Record<DeviceKind, number> = {
+  sleep_min: 1,
+  rest_hr: 0,
+  steps: 0,
+};
 
 export interface DeviceTrend {
   kind: DeviceKind;

@@ -4,9 +4,9 @@ import type { DateSpan } from '@/types/dates';
 import type { EntityData } from '@/types/records';
 import { isInSpan } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';
-import { sumBy } from '@/utils/math';
+import { getMean, sumBy } from '@/utils/math';
 
-import { type DailyValue, getMean, sortByDate } from './dailyValues';
+import { type DailyValue, sortByDate } from './dailyValues';
 
 type MoodEntryData = Pick<EntityData['mood_entry'], 'score' | 'localDate'>;
 

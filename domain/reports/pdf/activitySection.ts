@@ -1,7 +1,11 @@
-import { getMean } from '@/domain/trends/dailyValues';
-import type { DeviceKind, DeviceTrend } from '@/domain/trends/deviceTrend';
+import {
+  DEVICE_DECIMAL_COUNTS,
+  type DeviceKind,
+  type DeviceTrend,
+} from '@/domain/trends/deviceTrend';
 import { getWeekStart } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';
+import { getMean } from '@/utils/math';
 
 import type { ReportText } from '../reportText';
 import { renderChart } from './chartSvg';
@@ -14,7 +18,7 @@ export function formatDeviceValue(
   value: number | null,
   { format }: ReportText,
 ): string {
-  return value === null ? NO_VALUE : format.formatNumber(value, kind === 'sleep_min' ? 1 : 0);
+  return value === null ? NO_VALUE : format.formatNumber(value, DEVICE_DECIMAL_COUNTS[kind]);
 }
 
 function createWeeklyPart(trends: readonly DeviceTrend[], text: ReportText): ReportPart {

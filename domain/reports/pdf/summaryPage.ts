@@ -1,5 +1,6 @@
 import { type Html, html } from '@/domain/documents/html';
 import { getAgeInYears } from '@/utils/dates';
+import { clamp } from '@/utils/math';
 
 import type { Report } from '../report';
 import { getSpanDayCount } from '../reportForm';
@@ -50,7 +51,7 @@ function renderCharts(report: Report, text: ReportText): Html {
   const { t, format } = text;
   const { diet, labs, span } = report;
   const { max, min, withoutRows, perRow } = CHART_HEIGHT;
-  const height = Math.min(max, Math.max(min, withoutRows - perRow * countPanelRows(report)));
+  const height = clamp(withoutRows - perRow * countPanelRows(report), min, max);
 
   const targetKind = diet?.primary.latestTarget?.kind;
   const intakeChart =

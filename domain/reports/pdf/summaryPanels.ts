@@ -4,6 +4,7 @@ import type { DeviceTrend } from '@/domain/trends/deviceTrend';
 import { listUrgentSymptoms } from '@/domain/wellbeing/symptoms';
 import type { Disorder } from '@/types/records';
 import { groupBy } from '@/utils/groupBy';
+import { joinDetails } from '@/utils/text';
 
 import type { LabReport } from '../labReport';
 import type { MedicationReport } from '../medicationReport';
@@ -98,7 +99,7 @@ function renderWellbeing(
     average !== null && t('summary.mood', { score: format.formatNumber(average, 1) }),
     dayCount === 0 ? t('summary.noSymptoms') : t('summary.symptomDays', { count: dayCount }),
   ];
-  return html`<p>${sentences.filter(Boolean).join(' · ')}</p>
+  return html`<p>${joinDetails(sentences)}</p>
     ${renderSymptoms(symptoms, disorder, text)}`;
 }
 
@@ -106,7 +107,7 @@ function renderActivity(trends: readonly DeviceTrend[], text: ReportText): Html 
   const averages = trends.map(({ kind, average }) =>
     text.t(`summary.devices.${kind}`, { value: formatDeviceValue(kind, average, text) }),
   );
-  return html`<p>${averages.join(' · ')}</p>`;
+  return html`<p>${joinDetails(averages)}</p>`;
 }
 
 function renderContent(section: ReportSection, report: Report, text: ReportText): Html | null {

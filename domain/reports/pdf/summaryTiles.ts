@@ -1,6 +1,7 @@
 import { type Html, html } from '@/domain/documents/html';
 import { getAdherencePercent } from '@/domain/medications/adherence';
 import type { IntakeTrend } from '@/domain/trends/intakeTrend';
+import { sumBy } from '@/utils/math';
 
 import type { LabReport } from '../labReport';
 import type { MedicationReport } from '../medicationReport';
@@ -62,8 +63,8 @@ function createLabTile({ principal }: LabReport, { t, format, labs }: ReportText
 }
 
 function listDoseTiles({ courses }: MedicationReport, { t }: ReportText): Tile[] {
-  const takenCount = courses.reduce((sum, { adherence }) => sum + adherence.takenCount, 0);
-  const expectedCount = courses.reduce((sum, { adherence }) => sum + adherence.expectedCount, 0);
+  const takenCount = sumBy(courses, ({ adherence }) => adherence.takenCount);
+  const expectedCount = sumBy(courses, ({ adherence }) => adherence.expectedCount);
   const percent = getAdherencePercent(takenCount, expectedCount);
   if (percent === null) return [];
   return [
