@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/errors';
-import { Button, Sheet, TextField } from '@/components/ui';
+import { FormSheet, TextField } from '@/components/ui';
 import { inviteFormSchema } from '@/domain/careTeam/forms';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useActiveProfile } from '@/hooks/useProfiles';
@@ -43,18 +43,13 @@ export function InviteSheet({ onClose }: { onClose(): void }): ReactElement {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('invite.action')}
       subtitle={t('common:forProfile', { name: profile.displayName })}
-      hasUnsavedChanges={formState.isDirty}
+      formState={formState}
+      submitLabel={t('invite.submit')}
+      onSubmit={sendInvite}
       onClose={onClose}
-      footer={
-        <Button
-          label={t('invite.submit')}
-          isLoading={formState.isSubmitting}
-          onPress={sendInvite}
-        />
-      }
     >
       <TextField
         control={control}
@@ -77,6 +72,6 @@ export function InviteSheet({ onClose }: { onClose(): void }): ReactElement {
           onSubmitEditing={() => sendInvite()}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -4,13 +4,11 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DisplayNameField } from '@/components/careTeam/DisplayNameField';
-import { Button, Sheet } from '@/components/ui';
-import { joinFormSchema } from '@/domain/careTeam/forms';
+import { FormSheet } from '@/components/ui';
+import { displayNameFormSchema } from '@/domain/careTeam/forms';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
-
-const nameFormSchema = joinFormSchema.pick({ displayName: true });
 
 export function DisplayNameSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -18,7 +16,7 @@ export function DisplayNameSheet({ onClose }: { onClose(): void }): ReactElement
   const getErrorMessage = useErrorMessage();
   const toast = useToast();
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(nameFormSchema),
+    resolver: zodResolver(displayNameFormSchema),
     defaultValues: { displayName: user?.displayName ?? '' },
   });
 
@@ -33,13 +31,12 @@ export function DisplayNameSheet({ onClose }: { onClose(): void }): ReactElement
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('name.title')}
-      hasUnsavedChanges={formState.isDirty}
+      formState={formState}
+      submitLabel={t('common:save')}
+      onSubmit={saveName}
       onClose={onClose}
-      footer={
-        <Button label={t('common:save')} isLoading={formState.isSubmitting} onPress={saveName} />
-      }
     >
       <DisplayNameField
         control={control}
@@ -47,6 +44,6 @@ export function DisplayNameSheet({ onClose }: { onClose(): void }): ReactElement
         autoFocus
         onSubmitEditing={() => saveName()}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

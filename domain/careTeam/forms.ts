@@ -1,16 +1,15 @@
 import { z } from 'zod';
 
 import { emailFormSchema } from '@/domain/profiles/signInForm';
+import { createRequiredTextSchema } from '@/domain/textSchemas';
 import { API_LIMITS } from '@/types/apiLimits';
 
 import { normalizeInviteCode } from './inviteCode';
 
 /** The name that the care team sees. */
-export const displayNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'careTeam:name.required')
-  .max(API_LIMITS.maxNameLength, 'errors:tooLong');
+const displayNameSchema = createRequiredTextSchema('careTeam:name.required');
+
+export const displayNameFormSchema = z.object({ displayName: displayNameSchema });
 
 export const inviteFormSchema = emailFormSchema.extend({ displayName: displayNameSchema });
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { DISORDERS } from '@/constants/disorders';
+import { createRequiredTextSchema } from '@/domain/textSchemas';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { LocalDate } from '@/types/dates';
 import type { EntityData, Relationship } from '@/types/records';
@@ -31,11 +32,7 @@ export function createPersonSchema(today: LocalDate): z.ZodType<Person, PersonFo
   return z
     .object({
       relationship: z.enum(RELATIONSHIPS, 'errors:chooseOne'),
-      displayName: z
-        .string()
-        .trim()
-        .min(1, 'account:setup.nameRequired')
-        .max(API_LIMITS.maxNameLength, 'errors:tooLong'),
+      displayName: createRequiredTextSchema('account:setup.nameRequired'),
       birthDate: z
         .string('account:setup.birthDateRequired')
         .refine((date) => date <= today, 'errors:futureDate')
