@@ -4,14 +4,13 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Share } from 'react-native';
 
-import { Button, IconButton, Row } from '@/components/ui';
+import { Button, IconButton, RequestDialog, Row } from '@/components/ui';
 import { formatInviteCode } from '@/domain/careTeam/inviteCode';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useToast } from '@/hooks/useToast';
 
-import { RequestDialog } from './RequestDialog';
 import { type Invite, useInviteActions } from './useInvites';
 
 export function InviteButtons({ invite }: { invite: Invite }): ReactElement {

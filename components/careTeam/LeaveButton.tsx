@@ -1,12 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button } from '@/components/ui';
+import { Banner, Button, RequestDialog } from '@/components/ui';
 import { useProfileActions } from '@/hooks/useProfileActions';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useSyncState } from '@/hooks/useSyncState';
-
-import { RequestDialog } from './RequestDialog';
 
 /** The route guard closes the screen once the profile is gone. */
 export function LeaveButton(): ReactElement {

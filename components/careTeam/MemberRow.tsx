@@ -1,15 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, IconButton, ListRow, Text } from '@/components/ui';
+import { Avatar, IconButton, ListRow, RequestDialog, Text } from '@/components/ui';
 import { getMemberName } from '@/domain/careTeam/members';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useApi, useSession } from '@/hooks/useSession';
 import { useSyncState } from '@/hooks/useSyncState';
 import { useToast } from '@/hooks/useToast';
 import type { Member } from '@/types/sync';
-
-import { RequestDialog } from './RequestDialog';
 
 interface MemberRowProps {
   member: Member;

@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
@@ -15,29 +16,26 @@ export function ShareCardButton({ card }: { card: EmergencyCard }): ReactElement
   const { documents } = useServices();
   const profileId = useActiveProfile().id;
   const toast = useToast();
-  const [isSharing, setIsSharing] = useState(false);
 
   async function shareCard(): Promise<void> {
     const title = t('card.title');
     const key: DocumentKey = { profileId, name: createFileName(card.name, title), type: 'pdf' };
-    setIsSharing(true);
-    try {
-      await documents.savePdf(key, renderCardDocument(card, t));
-      await documents.shareDocument(key, title);
-    } catch {
-      toast.showError(t('card.shareFailed'));
-    } finally {
-      setIsSharing(false);
-    }
+    await documents.savePdf(key, renderCardDocument(card, t));
+    await documents.shareDocument(key, title);
   }
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: shareCard,
+    onError: () => toast.showError(t('card.shareFailed')),
+  });
 
   return (
     <Button
       variant="tinted"
       icon="share-outline"
       label={t('card.share')}
-      isLoading={isSharing}
-      onPress={shareCard}
+      isLoading={isPending}
+      onPress={mutate}
     />
   );
 }

@@ -1,8 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestDialog } from '@/components/careTeam/RequestDialog';
-import { Badge, Button, Card, Column, IconButton, Row, SectionHeader } from '@/components/ui';
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  IconButton,
+  RequestDialog,
+  Row,
+  SectionHeader,
+} from '@/components/ui';
 import type { PlaceSuggestion } from '@/domain/places/places';
 import { useToast } from '@/hooks/useToast';
 

@@ -1,8 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RequestDialog } from '@/components/careTeam/RequestDialog';
-import { Banner, SwitchRow } from '@/components/ui';
+import { Banner, RequestDialog, SwitchRow } from '@/components/ui';
 import { useSyncState } from '@/hooks/useSyncState';
 import type { AccessibleProfile } from '@/types/sync';
 

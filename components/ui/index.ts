@@ -28,6 +28,7 @@ export { NoteList } from './NoteList';
 export { OfflineBanner } from './OfflineBanner';
 export { OptionList } from './OptionList';
 export { ProgressBar } from './ProgressBar';
+export { RequestDialog } from './RequestDialog';
 export { Ring } from './Ring';
 export { SearchField } from './SearchField';
 export { SectionHeader } from './SectionHeader';

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { Banner } from '@/components/ui';
-import { ConfirmDialog, type ConfirmDialogProps } from '@/components/ui/ConfirmDialog';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
+
+import { Banner } from './Banner';
+import { ConfirmDialog, type ConfirmDialogProps } from './ConfirmDialog';
 
 interface RequestDialogProps extends Pick<
   ConfirmDialogProps,
