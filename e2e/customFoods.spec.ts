@@ -3,17 +3,10 @@ import type { Page } from '@playwright/test';
 import { createSampleFoodEdit, SAMPLE_FOODS } from '@/dev/seed/foods';
 import { createFoodLogEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 
+import { getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 const { crackers, formulaPowder } = SAMPLE_FOODS;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 async function addIngredient(page: Page, query: string, result: RegExp, grams: string) {
   await getButton(page, 'Add an ingredient').click();

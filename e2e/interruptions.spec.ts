@@ -2,11 +2,10 @@ import { SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
 import { BROWSER_TOKEN_KEY } from '@/dev/standIns/browserTokenStore';
 
 import { getCapsule } from './support/careTeam';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { requestSignInCode, submitSignInCode } from './support/onboarding';
 import { getTestUrls } from './support/testUrls';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Ends the phone's session on the server without the phone's knowledge. */
 async function expireSession(page) {

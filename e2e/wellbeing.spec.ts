@@ -1,9 +1,6 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { readSharedDocument } from './support/pdf';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function pickValue(page, fieldName, format, value) {
   await getButton(page, fieldName).click();

@@ -2,14 +2,11 @@ import { createSampleDiagnoses } from '@/dev/seed/diagnoses';
 import { createMedicationHistoryEdits } from '@/dev/seed/medications';
 import { createEmergencyPlanEdit, createMoodEdit, createSymptomEdit } from '@/dev/seed/wellbeing';
 
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausen-Bergerdorff';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('mood', async ({ createFamily, openPhone }) => {
   const { owner } = await createFamily({
