@@ -235,3 +235,11 @@ describe('deletion', () => {
     expect(screen.getByRole('button', { name: 'Delete account' })).toBeDisabled();
   });
 });
+
+test('About opens a statement of where data is stored and who can read it', async () => {
+  await renderApp('/settings/about');
+  await pressControl('button', /^Your data/);
+
+  expect(await screen.findByText('No ads or analytics')).toBeOnTheScreen();
+  expect(screen.getByText(/runs the server can read them/)).toBeOnTheScreen();
+});

@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { SPACING } from '@/constants/theme';
 import { useToast } from '@/hooks/useToast';
 
 import { Footnote, SettingsPage } from './SettingsPage';
-import { SettingsGroup } from './SettingsRow';
+import { SettingsGroup, SettingsRow } from './SettingsRow';
 
 const DATA_CREDITS = [
   { name: 'usda', url: 'https://fdc.nal.usda.gov/' },
@@ -53,6 +54,15 @@ export function AboutScreen(): ReactElement {
         <Text variant="largeTitle">{t('common:appName')}</Text>
         {version !== undefined && <Text color="muted">{t('about.version', { version })}</Text>}
       </Column>
+      <SettingsGroup>
+        <SettingsRow
+          isFirst
+          icon="lock-closed-outline"
+          title={t('yourData.title')}
+          subtitle={t('yourData.hint')}
+          onPress={() => router.push('/settings/your-data')}
+        />
+      </SettingsGroup>
       <Banner title={t('about.adviceTitle')} message={t('about.advice')} />
       <SettingsGroup title={t('about.data')}>{DATA_CREDITS.map(renderCredit)}</SettingsGroup>
       <SettingsGroup title={t('about.design')}>{DESIGN_CREDITS.map(renderCredit)}</SettingsGroup>

@@ -31,7 +31,11 @@ test('settings screens', async ({ createFamily, openPhone }) => {
   await captureScreen(page, 'settings', { height: 1120 });
   await captureSubScreen(page, /^Units/, 'settings-units');
   await captureSubScreen(page, /^Export data/, 'settings-export');
-  await captureSubScreen(page, /^About/, 'settings-about', { height: 1400 });
+
+  await pressButton(page, /^About/);
+  await captureScreen(page, 'settings-about', { height: 1500 });
+  await captureSubScreen(page, /^Your data/, 'settings-your-data', { height: 1100 });
+  await pressButton(page, 'Back');
 
   await pressButton(page, /^Reminders/);
   await page.getByRole('switch', { name: 'Daily logging reminder' }).click();
