@@ -2,6 +2,8 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { createIntakeEdit } from '@/__tests__/support/intakeEdits';
 import { createSignedInPhone, launchApp, renderApp } from '@/__tests__/support/renderApp';
+import { createLabResultEdit } from '@/dev/seed/labs';
+import { createSampleMedication } from '@/dev/seed/medications';
 import { getDateDaysAgo } from '@/dev/seed/sampleRecords';
 
 import { pickDate, pressControl } from '../support/controls';
@@ -35,6 +37,28 @@ test('shares the same data as CSV', async () => {
       content: expect.stringContaining(`${getDateDaysAgo(20)},280,300`),
     }),
   ]);
+});
+
+test('includes the meals before the period that precede a sample in it', async () => {
+  const { sharedDocuments } = await renderApp('/reports', {
+    records: [createIntakeEdit(9, { phe: 50 }, { name: 'Soup' }), createLabResultEdit(420, 6)],
+  });
+  await pressControl('radio', '7 days');
+  await pressControl('button', 'Share PDF report');
+
+  expect(sharedDocuments[0].content).toContain('Soup 100 g (50 mg)');
+});
+
+test('includes a dose of the period that was taken after its last day', async () => {
+  const { edits, createDoseEdit } = createSampleMedication('Sapropterin');
+  const lateDose = createDoseEdit(getDateDaysAgo(4), '08:00', { localDate: getDateDaysAgo(3) });
+  const { sharedDocuments } = await renderApp('/reports', { records: [...edits, lateDose] });
+  await pressControl('radio', 'Choose dates');
+  await chooseFirstDay(5);
+  await pickDate(/^Last day/, getDateDaysAgo(4));
+  await pressControl('button', 'Share PDF report');
+
+  expect(sharedDocuments[0].content).toContain('1 of 2 (50%)');
 });
 
 test('shares an earlier report again', async () => {

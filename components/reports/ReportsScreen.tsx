@@ -9,6 +9,7 @@ import { Button, Card, ChoiceField } from '@/components/ui';
 import {
   createReportSchema,
   getDefaultReportValues,
+  getReportSpan,
   type ReportFormValues,
 } from '@/domain/reports/reportForm';
 import { REPORT_FILE_TYPES } from '@/domain/reports/reportTypes';
@@ -26,12 +27,12 @@ export function ReportsScreen(): ReactElement {
   const { displayName } = useActiveProfile();
   const today = useToday();
   const isHistoryLoaded = useIsHistoryLoaded();
-  const createReport = useCreateReport();
   const { control, formState, handleSubmit } = useForm<ReportFormValues>({
     defaultValues: getDefaultReportValues(today),
     resolver: zodResolver(createReportSchema(today)),
   });
-  const type = useWatch({ control, name: 'type' });
+  const [type, period, from, to] = useWatch({ control, name: ['type', 'period', 'from', 'to'] });
+  const createReport = useCreateReport(getReportSpan({ period, from, to }, today));
 
   return (
     <SubScreen

@@ -1,16 +1,22 @@
+import { getSampleIntakeSpan } from '@/domain/labs/sampleIntake';
+import { getDoseSpan } from '@/domain/medications/histories';
 import type { ReportRecords } from '@/domain/reports/reportTypes';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecords, useRecordsInRange } from '@/hooks/useRecords';
+import type { DateSpan } from '@/types/dates';
 
-export function useReportRecords(): ReportRecords {
+/** Includes the meals before a sample on `span.from`, and the doses recorded early or late. */
+export function useReportRecords(span: DateSpan): ReportRecords {
+  const { from, to } = span;
+  const doseSpan = getDoseSpan(span);
   return {
-    logs: useRecords('food_log'),
+    logs: useRecordsInRange('food_log', getSampleIntakeSpan(from).from, to),
     targets: useRecords('target'),
     labResults: useRecords('lab_result'),
     medications: useRecords('medication'),
     prescriptions: useRecords('prescription'),
-    doses: useRecords('med_dose'),
-    moods: useRecords('mood_entry'),
-    symptoms: useRecords('symptom_entry'),
-    deviceSamples: useRecords('device_sample'),
+    doses: useRecordsInRange('med_dose', doseSpan.from, doseSpan.to),
+    moods: useRecordsInRange('mood_entry', from, to),
+    symptoms: useRecordsInRange('symptom_entry', from, to),
+    deviceSamples: useRecordsInRange('device_sample', from, to),
   };
 }

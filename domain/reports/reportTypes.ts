@@ -9,7 +9,7 @@ export type ReportSection = (typeof REPORT_SECTIONS)[number];
 export const REPORT_FILE_TYPES = ['pdf', 'csv'] as const;
 export type ReportFileType = (typeof REPORT_FILE_TYPES)[number];
 
-/** A profile's whole history. Dated records are oldest first. */
+/** Dated records are oldest first, and may reach beyond the report's span. */
 export interface ReportRecords {
   logs: readonly EntityData['food_log'][];
   targets: readonly EntityData['target'][];
