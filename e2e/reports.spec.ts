@@ -107,3 +107,11 @@ test('a 366-day report has every day, and a header on every page without relying
   for (const text of pages)
     expect(text).toMatch(/^\s*(Diet Mia\s+)?Daily intake.*Date Phenylalanine/s);
 });
+
+test('every page of a report names the patient', async ({ page }) => {
+  const edits = [...SAMPLE_TARGET_EDITS, ...createClinicHistoryEdits(90)];
+  const pages = await printPages(page, renderReport(edits, { dayCount: 90 }).html);
+
+  expect(pages.length).toBeGreaterThan(5);
+  expect(pages.filter((text) => !text.includes('Mia'))).toEqual([]);
+});

@@ -35,6 +35,8 @@ export interface IntakeSummary {
   loggedDayCount: number;
   incompleteDayCount: number;
   overDayCount: number;
+  /** The logged days that ended below a goal. */
+  underGoalDayCount: number;
   /** Over the logged days, incomplete ones included. Null when none is logged. */
   average: Amount | null;
   /** The mean target of the logged days that have one. */
@@ -98,6 +100,7 @@ export function summarizeIntake(
     loggedDayCount: amounts.length,
     incompleteDayCount: points.filter((point) => point.isIncomplete).length,
     overDayCount: points.filter((point) => point.band === 'over').length,
+    underGoalDayCount: points.filter((point) => point.band === 'toGo').length,
     average:
       amounts.length === 0
         ? null

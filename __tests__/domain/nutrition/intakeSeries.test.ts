@@ -35,6 +35,7 @@ describe('a sick day with only formula, then an unlogged day', () => {
       dayCount: 3,
       incompleteDayCount: 1,
       overDayCount: 1,
+      underGoalDayCount: 0,
     });
   });
 });

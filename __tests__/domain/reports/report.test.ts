@@ -283,3 +283,21 @@ test.each([10, 11])('the first week of activity in a %d-day report starts with i
 
   expect(firstDate).toBe(formatDate(getDateDaysAgo(dayCount - 1), 'weekdayMedium'));
 });
+
+describe('days under the calorie goal', () => {
+  const edits = [
+    createIntakeEdit(4, { kcal: 1500 }),
+    createIntakeEdit(2, { kcal: 1499 }),
+    createIntakeEdit(0, { kcal: 200 }),
+  ];
+  const renderHtml = (disorder) =>
+    renderDiet(edits, { profile: { ...SAMPLE_PROFILE, disorder } }).html;
+
+  test.each(['MSUD', 'OA', 'UCD'])('for %s, finished logged days are counted', (disorder) => {
+    expect(renderHtml(disorder)).toMatch(/Low-calorie days<\/p>\s*<p[^>]*>1 <[^>]*>of 2 logged/);
+  });
+
+  test('for PKU, the summary has no count', () => {
+    expect(renderHtml('PKU')).not.toContain('Low-calorie days');
+  });
+});

@@ -29,24 +29,40 @@ function listParts(section: ReportSection, report: Report, text: ReportText): Re
   }
 }
 
-/** `sectionHeading` goes inside the part's first block, so that no page ends on it. */
-function renderPart(part: ReportPart, sectionHeading: Html | null, { t }: ReportText): Html[] {
+/**
+ * `sectionHeading` goes inside the part's first block, so that no page ends on it. Any block can
+ * start a page and WebKit prints no running header, so each block names the patient.
+ */
+function renderPart(
+  part: ReportPart,
+  sectionHeading: Html | null,
+  patientLabel: Html,
+  { t }: ReportText,
+): Html[] {
   const { title, note } = part;
   const heading = html`${sectionHeading}
-    <h3>${title}</h3>
+    <div class="spread">
+      <h3>${title}</h3>
+      ${!sectionHeading && patientLabel}
+    </div>
     ${note && html`<p class="note">${note}</p>`}`;
   if ('content' in part) return [renderBlock([heading, part.content])];
+  const continuedHeading = html`<div class="spread">
+    <h3>${title} <span class="muted">${t('continued')}</span></h3>
+    ${patientLabel}
+  </div>`;
   return renderPagedTable(part.table, (blockIndex) =>
-    blockIndex === 0
-      ? heading
-      : html`<h3>${title} <span class="muted">${t('continued')}</span></h3>`,
+    blockIndex === 0 ? heading : continuedHeading,
   );
 }
 
 function renderSection(section: ReportSection, report: Report, text: ReportText): Html {
+  const patientLabel = html`<span class="patient muted clipped"
+    >${report.profile.displayName}</span
+  >`;
   const heading = html`<h2 class="spread">
     <span>${text.t(`sections.${section}.title`)}</span>
-    <span class="muted">${report.profile.displayName}</span>
+    ${patientLabel}
   </h2>`;
   const parts = (listParts(section, report, text) ?? []).filter(
     (part) => 'content' in part || part.table.rows.length > 0,
@@ -56,7 +72,7 @@ function renderSection(section: ReportSection, report: Report, text: ReportText)
       html`${heading}
         <p>${text.t('noEntries')}</p>`,
     );
-  return html`${parts.map((part, index) => renderPart(part, index === 0 ? heading : null, text))}`;
+  return html`${parts.map((part, index) => renderPart(part, index === 0 ? heading : null, patientLabel, text))}`;
 }
 
 /** The document that `DocumentService.savePdf` prints. */

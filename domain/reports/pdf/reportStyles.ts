@@ -6,8 +6,9 @@ export const REPORT_STYLES = `
 @page { @bottom-right { content: counter(page) ' / ' counter(pages); color: ${muted}; font: 9px Arial, sans-serif; } }
 .spread { display: flex; justify-content: space-between; align-items: baseline; gap: 16px; }
 h2.spread { margin-top: 6px; }
-h2 .muted, h3 .muted { font-size: 10px; }
-h2 .muted, .clipped { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
+.patient, h3 .muted { font-size: 10px; }
+.patient { flex: none; max-width: 35%; }
+.clipped { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 .clamped { display: -webkit-box; overflow: hidden; -webkit-box-orient: vertical; -webkit-line-clamp: 2; }
 h2 span:first-child { flex: none; }
 .note { margin-bottom: 4px; color: ${muted}; font-size: 9.5px; line-height: 12px; }

@@ -1,8 +1,10 @@
+import { DISORDER_RULES } from '@/constants/disorders';
 import { type Html, html } from '@/domain/documents/html';
 import { getAdherencePercent } from '@/domain/medications/adherence';
 import type { IntakeTrend } from '@/domain/trends/intakeTrend';
 import { sumBy } from '@/utils/math';
 
+import type { DietReport } from '../dietReport';
 import type { LabReport } from '../labReport';
 import type { MedicationReport } from '../medicationReport';
 import type { Report } from '../report';
@@ -49,6 +51,19 @@ function listIntakeTiles(trend: IntakeTrend, text: ReportText): Tile[] {
   ];
 }
 
+function listCalorieTiles({ trends }: DietReport, { t }: ReportText): Tile[] {
+  const trend = trends.find(({ nutrient }) => nutrient === 'kcal');
+  if (trend?.latestTarget?.kind !== 'goal' || trend.summary.loggedDayCount === 0) return [];
+  return [
+    {
+      label: t('tiles.daysUnder'),
+      value: String(trend.summary.underGoalDayCount),
+      unit: t('tiles.ofLoggedDays', { count: trend.summary.loggedDayCount }),
+      caption: t('tiles.daysUnderCaption'),
+    },
+  ];
+}
+
 function createLabTile({ principal }: LabReport, { t, format, labs }: ReportText): Tile {
   const { latest, analyte, unit } = principal;
   const mark = STATUS_MARKS[latest.status];
@@ -85,9 +100,12 @@ function renderTile({ label, value, unit, caption, isAlert }: Tile): Html {
   </div>`;
 }
 
-export function renderTiles({ diet, labs, medications }: Report, text: ReportText): Html | null {
+export function renderTiles(report: Report, text: ReportText): Html | null {
+  const { diet, labs, medications, profile } = report;
+  const { hasCalorieGoal } = DISORDER_RULES[profile.disorder];
   const tiles = [
     ...(diet ? listIntakeTiles(diet.primary, text) : []),
+    ...(diet && hasCalorieGoal ? listCalorieTiles(diet, text) : []),
     ...(labs ? [createLabTile(labs, text)] : []),
     ...(medications ? listDoseTiles(medications, text) : []),
   ];
