@@ -56,7 +56,6 @@ export type Prescription = SyncedRecord<'prescription'>;
 export type MedDose = SyncedRecord<'med_dose'>;
 export type LabResult = SyncedRecord<'lab_result'>;
 export type Diagnosis = SyncedRecord<'diagnosis'>;
-export type EmergencyPlan = SyncedRecord<'emergency_plan'>;
 export type DeviceSample = SyncedRecord<'device_sample'>;
 
 export type Portion = Pick<EntityData['food_log'], 'foodId' | 'grams' | 'serving' | 'snapshot'>;
@@ -70,12 +69,10 @@ export type AminoAcid = ExchangeUnit['nutrient'];
 export type TargetNutrient = Target['nutrient'];
 export type TargetKind = Target['kind'];
 export type Serving = CustomFood['servings'][number];
-export type ServingAmount = NonNullable<Portion['serving']>;
 export type Meal = FoodLog['meal'];
 export type Disorder = Profile['disorder'];
 export type Relationship = Profile['relationship'];
 export type Schedule = Prescription['schedule'];
-export type ScheduledOccurrence = NonNullable<MedDose['scheduledOccurrence']>;
 
 /** What a screen asks to save. `data: null` deletes the record with that `id`. */
 export type RecordEdit = {

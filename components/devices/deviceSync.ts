@@ -15,7 +15,7 @@ import { createSampleEdits, normalizeAggregates } from '@/domain/devices/sampleE
 import type { LocalStateDefinition } from '@/storage/localState';
 import type { UserSession } from '@/stores/userSession';
 import type { DailyAggregate, HealthStore, Tracker } from '@/types/deviceSource';
-import type { SyncedRecord } from '@/types/records';
+import type { DeviceSample } from '@/types/records';
 
 export const CONNECTION_STATES: Record<ConnectionKind, LocalStateDefinition<ConnectionState>> = {
   health_store: defineConnectionState('healthStoreConnection'),
@@ -123,7 +123,7 @@ export class DeviceSync {
     return isRecent ? endedConnection : null;
   }
 
-  private listSamples(profileId: string): readonly SyncedRecord<'device_sample'>[] {
+  private listSamples(profileId: string): readonly DeviceSample[] {
     const { index } = this.session.database.replica;
     return index.getEntityIndex(profileId, 'device_sample')?.listRecords() ?? [];
   }

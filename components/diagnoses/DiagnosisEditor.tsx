@@ -17,7 +17,7 @@ import { useRecordId } from '@/hooks/useRecordId';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
-import type { SyncedRecord } from '@/types/records';
+import type { Diagnosis } from '@/types/records';
 
 import { DiagnosisFields } from './DiagnosisFields';
 import { DiagnosisSearch } from './DiagnosisSearch';
@@ -25,11 +25,7 @@ import { DiagnosisSearch } from './DiagnosisSearch';
 const EMPTY_DIAGNOSIS: DiagnosisData = { code: '', label: '', diagnosedOn: null };
 
 /** Two views of one form: the search that fills it, and its fields. A new one starts searching. */
-export function DiagnosisEditor({
-  diagnosis,
-}: {
-  diagnosis?: SyncedRecord<'diagnosis'>;
-}): ReactElement {
+export function DiagnosisEditor({ diagnosis }: { diagnosis?: Diagnosis }): ReactElement {
   const { t } = useTranslation('diagnoses');
   const { displayName } = useActiveProfile();
   const { saveRecord } = useRecordWriter();

@@ -5,13 +5,13 @@ import { IconButton, ListRow, SwipeableRow } from '@/components/ui';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberName } from '@/hooks/useProfiles';
-import type { SyncedRecord } from '@/types/records';
+import type { Diagnosis } from '@/types/records';
 import { joinDetails } from '@/utils/text';
 
 import { openDiagnosisArticle, openDiagnosisForm } from './diagnosisRoutes';
 
 interface DiagnosisRowProps {
-  diagnosis: SyncedRecord<'diagnosis'>;
+  diagnosis: Diagnosis;
   hasDivider: boolean;
 }
 

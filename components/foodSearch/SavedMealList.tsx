@@ -10,13 +10,11 @@ import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useRecords } from '@/hooks/useRecords';
-import type { SyncedRecord } from '@/types/records';
+import type { SavedMeal } from '@/types/records';
 
 import { QuickLogRow } from './QuickLogRow';
 import { SavedMealSheet } from './SavedMealSheet';
 import { SearchList } from './SearchList';
-
-type SavedMeal = SyncedRecord<'saved_meal'>;
 
 interface SavedMealListProps {
   query: string;

@@ -5,13 +5,13 @@ import { Button, Card, Sheet } from '@/components/ui';
 import type { DayStatus } from '@/domain/nutrition/dayStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import type { Meal, SyncedRecord } from '@/types/records';
+import type { Meal, SavedMeal } from '@/types/records';
 import { joinDetails } from '@/utils/text';
 
 import { QuickLogRow } from './QuickLogRow';
 
 interface SavedMealSheetProps {
-  savedMeal: SyncedRecord<'saved_meal'>;
+  savedMeal: SavedMeal;
   day: DayStatus;
   meal: Meal;
   onLog(): void;

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import type { MealSlot } from '@/domain/nutrition/portions';
-import type { FoodLog, SyncedRecord } from '@/types/records';
+import type { CustomFood, FoodLog } from '@/types/records';
 
 export type NewFoodKind = 'custom' | 'mix';
 
@@ -23,7 +23,7 @@ export function openNewFood(kind: NewFoodKind, name: string, { meal, localDate }
   });
 }
 
-export function openFoodEditor({ id, ingredients }: SyncedRecord<'custom_food'>): void {
+export function openFoodEditor({ id, ingredients }: CustomFood): void {
   router.navigate({
     pathname: ingredients.length > 0 ? '/food/mix' : '/food/custom',
     params: { id },

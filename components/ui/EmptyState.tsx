@@ -66,7 +66,7 @@ export function LoadingState({ label }: { label?: string }): ReactElement {
   );
 }
 
-interface FailureStateProps {
+interface OfflineStateProps {
   message?: string;
   onRetry(): unknown;
   isRetrying?: boolean;
@@ -78,7 +78,7 @@ export function OfflineState({
   onRetry,
   isRetrying,
   children,
-}: FailureStateProps): ReactElement {
+}: OfflineStateProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -90,19 +90,6 @@ export function OfflineState({
     >
       {children}
     </EmptyState>
-  );
-}
-
-export function ErrorState({ message, onRetry, isRetrying }: FailureStateProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="warning"
-      title={t('failure.title')}
-      message={message}
-      action={{ label: t('retry'), variant: 'tinted', isLoading: isRetrying, onPress: onRetry }}
-    />
   );
 }
 

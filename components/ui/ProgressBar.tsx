@@ -10,16 +10,10 @@ interface ProgressBarProps {
   /** A lighter segment after `fraction`, for an amount that is not saved yet. */
   addedFraction?: number;
   tone: Tone;
-  /** The accessible name. Omit it when adjacent text states the same values. */
-  label?: string;
 }
 
-export function ProgressBar({
-  fraction,
-  addedFraction = 0,
-  tone,
-  label,
-}: ProgressBarProps): ReactElement {
+/** Has no accessible name: adjacent text must state the same values. */
+export function ProgressBar({ fraction, addedFraction = 0, tone }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const styles = useStyles();
   const backgroundColor = colors[tone].fill;
@@ -27,12 +21,7 @@ export function ProgressBar({
   const addedShare = Math.min(addedFraction, 1 - filledShare);
 
   return (
-    <View
-      accessible={label !== undefined}
-      role={label === undefined ? undefined : 'img'}
-      aria-label={label}
-      style={styles.track}
-    >
+    <View style={styles.track}>
       {filledShare > 0 && <View style={{ width: `${filledShare * 100}%`, backgroundColor }} />}
       {addedShare > 0 && (
         <View style={[styles.added, { width: `${addedShare * 100}%`, backgroundColor }]} />

@@ -15,17 +15,15 @@ interface RingProps {
   tone: Tone;
   size?: number;
   strokeWidth?: number;
-  /** The accessible name. Omit it when adjacent text states the same values. */
-  label?: string;
   children?: ReactNode;
 }
 
+/** Has no accessible name: adjacent text must state the same values. */
 export function Ring({
   fraction,
   tone,
   size = 160,
   strokeWidth = Math.max(6, size / 10),
-  label,
   children,
 }: RingProps): ReactElement {
   const { colors } = useTheme();
@@ -40,12 +38,7 @@ export function Ring({
   const arcProps = useAnimatedProps(() => ({ strokeDashoffset: dashOffset.get() }));
 
   return (
-    <View
-      accessible={label !== undefined}
-      role={label === undefined ? undefined : 'img'}
-      aria-label={label}
-      style={[styles.ring, { width: size, height: size, padding: strokeWidth }]}
-    >
+    <View style={[styles.ring, { width: size, height: size, padding: strokeWidth }]}>
       <View aria-hidden style={styles.arcs}>
         <Svg width={size} height={size}>
           <Circle {...circleProps} stroke={colors.track} />

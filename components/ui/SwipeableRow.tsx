@@ -4,7 +4,7 @@ import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useTheme } from '@/context/ThemeContext';
 
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 import { AccessibilityActionContext, type AccessibilityActionProps, Touchable } from './Touchable';
 
 const ACTION_NAME = 'swipeAction';
@@ -13,19 +13,11 @@ interface SwipeableRowProps {
   /** Names the action and its object, such as "Delete Bananas". */
   actionLabel: string;
   onAction(): unknown;
-  icon?: IconName;
-  tone?: 'danger' | 'info' | 'accent';
   /** An opaque row. Its controls offer the action to screen readers. */
   children: ReactNode;
 }
 
-export function SwipeableRow({
-  actionLabel,
-  onAction,
-  icon = 'trash-outline',
-  tone = 'danger',
-  children,
-}: SwipeableRowProps): ReactElement {
+export function SwipeableRow({ actionLabel, onAction, children }: SwipeableRowProps): ReactElement {
   const { colors } = useTheme();
   const actionProps: AccessibilityActionProps = {
     accessibilityActions: [{ name: ACTION_NAME, label: actionLabel }],
@@ -44,9 +36,9 @@ export function SwipeableRow({
             swipeable.close();
             onAction();
           }}
-          style={[styles.action, { backgroundColor: colors[tone].fill }]}
+          style={[styles.action, { backgroundColor: colors.danger.fill }]}
         >
-          <Icon name={icon} size={22} color="onFill" />
+          <Icon name="trash-outline" size={22} color="onFill" />
         </Touchable>
       )}
     >

@@ -65,7 +65,7 @@ export async function startMailInbox(options: MailInboxOptions = {}): Promise<Ma
   };
 }
 
-export async function listEmails(inboxUrl: string, recipient: string): Promise<Email[]> {
+async function listEmails(inboxUrl: string, recipient: string): Promise<Email[]> {
   const response = await fetch(`${inboxUrl}/?${new URLSearchParams({ recipient })}`);
   return (await response.json()) as Email[];
 }

@@ -7,7 +7,7 @@ import { findFreePort, LOOPBACK_HOST, waitForValue } from './network';
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, 'server');
-export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
 /** At its default level the server logs every request. */
 export const QUIET_LOG_ARGUMENTS = ['--log-level', 'warning'];

@@ -5,7 +5,7 @@ const MAX_BAR_RADIUS = 5;
 const TRIANGLE_SCALE = 1.7;
 
 /** Two decimals are finer than a pixel, and keep path data short. */
-export function roundCoordinate(coordinate: number): number {
+function roundCoordinate(coordinate: number): number {
   return Math.round(coordinate * 100) / 100;
 }
 

@@ -1,7 +1,7 @@
 import type { Food } from '@/types/food';
-import type { SyncedRecord } from '@/types/records';
+import type { CustomFood } from '@/types/records';
 
-export function convertCustomFood(record: SyncedRecord<'custom_food'>): Food {
+export function convertCustomFood(record: CustomFood): Food {
   return {
     id: record.id,
     name: record.name,

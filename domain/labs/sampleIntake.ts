@@ -13,7 +13,7 @@ import { addDays } from '@/utils/dates';
 
 import { findAnalyteCode } from './analyteNames';
 
-export const SAMPLE_INTAKE_DAY_COUNT = 3;
+const SAMPLE_INTAKE_DAY_COUNT = 3;
 
 const DIETARY_SOURCES: Partial<Record<string, AminoAcid>> = {
   phenylalanine: 'phe',

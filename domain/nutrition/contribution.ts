@@ -51,7 +51,7 @@ export function getContribution(
 }
 
 /** The sum of the rounded contributions of all `portions`, counted or not. */
-export function sumContributions(portions: readonly Portion[], nutrient: IntakeNutrient): Amount {
+function sumContributions(portions: readonly Portion[], nutrient: IntakeNutrient): Amount {
   return sumAmounts(
     portions.map(({ snapshot, grams }) => getContribution(snapshot, grams, nutrient)),
   );

@@ -24,7 +24,7 @@ export const EMPTY_PERSON_FORM: PersonFormValues = {
   birthDate: null,
 };
 
-export function requiresGuardian(birthDate: LocalDate, today: LocalDate): boolean {
+function requiresGuardian(birthDate: LocalDate, today: LocalDate): boolean {
   return getAgeInYears(birthDate, today) < API_LIMITS.minSelfManagedAge;
 }
 

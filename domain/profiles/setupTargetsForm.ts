@@ -24,7 +24,7 @@ export function createSetupTargetsValues(patient: Patient, today: LocalDate): Se
   };
 }
 
-export function listSetupAminoAcids(disorder: Disorder): AminoAcid[] {
+function listSetupAminoAcids(disorder: Disorder): AminoAcid[] {
   const { requiredAminoAcids, optionalAminoAcids } = DISORDER_RULES[disorder];
   return [...requiredAminoAcids, ...optionalAminoAcids];
 }

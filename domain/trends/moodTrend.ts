@@ -17,7 +17,7 @@ export interface MoodTrend {
 }
 
 /** The mean score of each date that has an entry, oldest first. */
-export function getDailyMoods(entries: readonly MoodEntryData[], span: DateSpan): DailyValue[] {
+function getDailyMoods(entries: readonly MoodEntryData[], span: DateSpan): DailyValue[] {
   const entriesByDate = groupBy(
     entries.filter((entry) => isInSpan(entry.localDate, span)),
     (entry) => entry.localDate,

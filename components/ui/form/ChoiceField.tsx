@@ -1,18 +1,13 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { ChipGroup, MultiChipGroup } from '../ChipGroup';
-import type { ChoiceOption, ChoiceValue } from '../choice';
+import { ChipGroup } from '../ChipGroup';
 import { OptionList } from '../OptionList';
 import { SegmentedControl } from '../SegmentedControl';
 import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 import { Field, type FieldDependency, type FormFieldProps, useFormField } from './Field';
 
 const CONTROLS = { chips: ChipGroup, segments: SegmentedControl, list: OptionList };
-
-type ChoiceFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output> & {
-  options: readonly ChoiceOption<ChoiceValue>[];
-};
 
 export function ChoiceField<Values extends FieldValues, Output>({
   control,
@@ -24,6 +19,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
   ...frameProps
 }: ChoiceFieldProps<Values, Output> & {
   variant?: keyof typeof CONTROLS;
+  isLabelHidden?: boolean;
 } & FieldDependency<Values>): ReactElement {
   const { field, error } = useFormField({ control, name, errorValues, dependentField });
   const Control = CONTROLS[variant];
@@ -33,26 +29,6 @@ export function ChoiceField<Values extends FieldValues, Output>({
         label={frameProps.label}
         options={options}
         value={field.value}
-        onChange={field.onChange}
-      />
-    </Field>
-  );
-}
-
-export function MultiChoiceField<Values extends FieldValues, Output>({
-  control,
-  name,
-  errorValues,
-  options,
-  ...frameProps
-}: ChoiceFieldProps<Values, Output>): ReactElement {
-  const { field, error } = useFormField({ control, name, errorValues });
-  return (
-    <Field {...frameProps} error={error} focusRef={field.ref}>
-      <MultiChipGroup
-        label={frameProps.label}
-        options={options}
-        values={field.value}
         onChange={field.onChange}
       />
     </Field>

@@ -30,7 +30,7 @@ interface DateBoxProps extends FieldFrameProps, FieldFocusProps, DateBounds {
 }
 
 /** A labelled date that is not bound to a form. */
-export function DateBox({
+function DateBox({
   value,
   onChange,
   minimumDate,

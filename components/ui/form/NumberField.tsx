@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
 import { isAmbiguousNumber, parseNumber } from '@/utils/parseNumber';
 
-import { getNumberKeyboardType } from '../Input';
 import { TextField, type TextFieldProps } from './TextField';
 
 /** States how `text` was parsed when it has two readings, as `1,200` has, or is a fraction. */
@@ -22,17 +21,16 @@ export function useNumberReading(
 
 /** The form holds the typed text; `createNumberSchema` parses it. */
 export function NumberField<Values extends FieldValues, Output>({
-  allowsFraction = false,
   hint,
   ...fieldProps
-}: TextFieldProps<Values, Output> & { allowsFraction?: boolean }): ReactElement {
+}: TextFieldProps<Values, Output>): ReactElement {
   const { control, name, unit } = fieldProps;
   const text: string = useWatch({ control, name }) ?? '';
-  const reading = useNumberReading(text, { unit, allowsFraction });
+  const reading = useNumberReading(text, { unit });
 
   return (
     <TextField
-      keyboardType={getNumberKeyboardType(allowsFraction)}
+      keyboardType="decimal-pad"
       autoCorrect={false}
       returnKeyType="done"
       {...fieldProps}

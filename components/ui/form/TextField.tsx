@@ -21,7 +21,7 @@ export interface TextBoxProps extends FieldFrameProps, Omit<InputProps, 'style'>
 }
 
 /** A labelled text input that is not bound to a form. */
-export function TextBox({
+function TextBox({
   label,
   hint,
   error,

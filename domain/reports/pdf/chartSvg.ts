@@ -6,7 +6,7 @@ import type { Formatter } from '@/utils/format';
 import { groupBy } from '@/utils/groupBy';
 
 /** The narrowest printable width. Charts share it, and so share one time axis. */
-export const CHART_WIDTH = 675;
+const CHART_WIDTH = 675;
 const LABEL_SIZE = 9;
 const LABEL_GAP = 5;
 /** Keeps the first and last marks, and their labels, inside the plot. */
