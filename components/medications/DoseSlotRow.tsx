@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui';
 import { getMinutesSince } from '@/domain/medications/occurrences';
 import type { DoseSlot } from '@/domain/medications/types';
+import { useDurationFormat } from '@/hooks/useDurationFormat';
 import { useFormat } from '@/hooks/useFormat';
 import type { LocalDate } from '@/types/dates';
 
@@ -31,7 +32,8 @@ export function DoseSlotRow({
 }: DoseSlotRowProps): ReactElement {
   const { t } = useTranslation('medications');
   const { formatDate, formatTime } = useFormat();
-  const { formatDose, formatAuthor, formatDuration } = useMedicationFormat();
+  const { formatDose, formatAuthor } = useMedicationFormat();
+  const formatDuration = useDurationFormat();
   const { medication, prescription, state, takenDoses } = slot;
   const isCarriedOver = slot.date !== date;
   const rowProps = {

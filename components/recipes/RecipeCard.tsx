@@ -9,13 +9,13 @@ import { Badge, Card, Column, Row, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { type CountingRule, getContribution } from '@/domain/nutrition/contribution';
 import { getPortionAmount } from '@/domain/nutrition/portionPreview';
+import { useDurationFormat } from '@/hooks/useDurationFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import type { Recipe } from '@/types/recipes';
 import type { Portion, TargetNutrient } from '@/types/records';
 
 import { FitBadge } from './FitBadge';
 import { RecipeArt } from './RecipeArt';
-import { useDurationFormat } from './useDurationFormat';
 import type { RecipeServings } from './useRecipeServings';
 
 const ART_ASPECT_RATIO = 160 / 138;

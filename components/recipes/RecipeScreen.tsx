@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { SubScreen } from '@/components/navigation';
 import { Badge, Banner, Button, Card, Column, Row, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
+import { useDurationFormat } from '@/hooks/useDurationFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
 import type { Recipe } from '@/types/recipes';
@@ -15,7 +16,6 @@ import { RecipeArt } from './RecipeArt';
 import { RecipeLoader } from './RecipeLoader';
 import { ServingCard } from './ServingCard';
 import { StepsCard } from './StepsCard';
-import { useDurationFormat } from './useDurationFormat';
 import { useRecipeServings } from './useRecipeServings';
 
 const ART_HEIGHT = 176;

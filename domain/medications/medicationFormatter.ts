@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { LocalDate } from '@/types/dates';
 import type { Prescription, Schedule } from '@/types/records';
-import { addDays, getDaysBetween, isSameYear, MINUTES_PER_HOUR } from '@/utils/dates';
+import { addDays, getDaysBetween, isSameYear } from '@/utils/dates';
 import type { Formatter } from '@/utils/format';
 
 export const MEASURE_UNITS = ['mg', 'g', 'mcg', 'mL', 'IU'] as const;
@@ -26,8 +26,6 @@ export interface MedicationFormatter {
   formatWeekday(weekday: number): string;
   /** "today", "yesterday", "tomorrow", "Mon, Mar 1" or, in another year, "Mar 1, 2027". */
   formatDay(date: LocalDate, today: LocalDate): string;
-  /** "25 min", "2 h 5 min". */
-  formatDuration(minuteCount: number): string;
   /** "A, B and C". */
   formatList(items: readonly string[]): string;
 }
@@ -71,13 +69,6 @@ export function createMedicationFormatter(
     return format.formatDate(date, isSameYear(date, today) ? 'weekdayShort' : 'medium');
   }
 
-  function formatDuration(minuteCount: number): string {
-    const hours = Math.floor(minuteCount / MINUTES_PER_HOUR);
-    const minutes = minuteCount % MINUTES_PER_HOUR;
-    if (hours === 0) return t('format.minutes', { minutes });
-    return t(minutes === 0 ? 'format.hours' : 'format.hoursAndMinutes', { hours, minutes });
-  }
-
   return {
     formatDose,
     formatSchedule,
@@ -88,7 +79,6 @@ export function createMedicationFormatter(
       }),
     formatWeekday,
     formatDay,
-    formatDuration,
     formatList,
   };
 }

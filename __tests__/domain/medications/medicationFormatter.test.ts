@@ -32,14 +32,6 @@ test.each([
 });
 
 test.each([
-  [25, '25 min'],
-  [120, '2 h'],
-  [125, '2 h 5 min'],
-])('%d minutes reads "%s"', (minuteCount, expected) => {
-  expect(formatter.formatDuration(minuteCount)).toBe(expected);
-});
-
-test.each([
   ['2027-02-28', 'yesterday'],
   ['2027-03-02', 'tomorrow'],
   ['2027-03-05', 'Fri, Mar 5'],
