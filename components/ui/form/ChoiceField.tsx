@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { ChipGroup } from '../ChipGroup';
+import type { ChoiceOption, ChoiceValue } from '../choice';
 import { OptionList } from '../OptionList';
 import { SegmentedControl } from '../SegmentedControl';
 import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
@@ -17,7 +18,8 @@ export function ChoiceField<Values extends FieldValues, Output>({
   variant = 'chips',
   dependentField,
   ...frameProps
-}: ChoiceFieldProps<Values, Output> & {
+}: FormFieldProps<Values, Output> & {
+  options: readonly ChoiceOption<ChoiceValue>[];
   variant?: keyof typeof CONTROLS;
   isLabelHidden?: boolean;
 } & FieldDependency<Values>): ReactElement {
