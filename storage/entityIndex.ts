@@ -1,15 +1,13 @@
-import type { LocalDate } from '@/types/dates';
+import type { DateSpan, LocalDate } from '@/types/dates';
 import type { EntityName, SyncedRecord } from '@/types/records';
+import { isInSpan } from '@/utils/dates';
+import { compareText } from '@/utils/text';
 
 import { getRecordDate, getRecordInstant, isDatedEntity } from './entities';
 
 export const NO_RECORDS: readonly never[] = [];
 
 const MAX_CACHED_RANGE_COUNT = 100;
-
-function compareText(left: string, right: string): number {
-  return Number(left > right) - Number(left < right);
-}
 
 /** The index of the first element of `sortedDates` that is not before `date`. */
 function findLowerBound(sortedDates: readonly LocalDate[], date: LocalDate): number {
@@ -33,7 +31,7 @@ export class EntityIndex<E extends EntityName> {
   private readonly sortedDates: LocalDate[] = [];
   private readonly cachedRanges = new Map<
     string,
-    { from: LocalDate; to: LocalDate; records: readonly SyncedRecord<E>[] }
+    DateSpan & { records: readonly SyncedRecord<E>[] }
   >();
   private cachedRecords: readonly SyncedRecord<E>[] | undefined;
 
@@ -100,8 +98,8 @@ export class EntityIndex<E extends EntityName> {
       this.sortedDates.splice(findLowerBound(this.sortedDates, date), 0, date);
     }
     this.recordsByDate.set(date, update(this.listRecordsOnDate(date)));
-    for (const [rangeKey, { from, to }] of this.cachedRanges) {
-      if (from <= date && date <= to) this.cachedRanges.delete(rangeKey);
+    for (const [rangeKey, range] of this.cachedRanges) {
+      if (isInSpan(date, range)) this.cachedRanges.delete(rangeKey);
     }
   }
 }

@@ -2,9 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LocalDate } from '@/types/dates';
 import type { DataServices } from '@/types/services';
-import { toLocalDate } from '@/utils/dates';
-
-const MINUTE_MS = 60_000;
+import { MILLISECONDS_PER_MINUTE, toLocalDate } from '@/utils/dates';
 
 export interface CalendarState {
   today: LocalDate;
@@ -31,7 +29,10 @@ export function createCalendarStore({ getTime, deviceEvents }: DataServices): Ca
     const today = toLocalDate(getTime());
     // A new day starts on that day, so that breakfast is not logged under a day left selected.
     if (today !== store.getState().today) store.setState({ today, pinnedDate: null });
-    timer = setTimeout(refreshToday, MINUTE_MS - (getTime() % MINUTE_MS));
+    timer = setTimeout(
+      refreshToday,
+      MILLISECONDS_PER_MINUTE - (getTime() % MILLISECONDS_PER_MINUTE),
+    );
   }
 
   return {

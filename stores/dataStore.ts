@@ -7,6 +7,7 @@ import type { Replica } from '@/storage/replica';
 import type { UserDatabase } from '@/storage/userDatabase';
 import type { SyncActivity } from '@/sync/engine';
 import type { AccessibleProfile, Refusal } from '@/types/sync';
+import { isJsonEqual } from '@/utils/isJsonEqual';
 
 export const ACTIVE_PROFILE_ID: LocalStateDefinition<string | null> = {
   name: 'activeProfileId',
@@ -48,9 +49,7 @@ export function createDataStore(): DataStore {
 
 /** Every pull rebuilds the memberships; an equal value keeps its identity, to spare renders. */
 function reuseIfEqual<T>(value: T, previous: T | undefined): T {
-  return previous !== undefined && JSON.stringify(value) === JSON.stringify(previous)
-    ? previous
-    : value;
+  return previous !== undefined && isJsonEqual(value, previous) ? previous : value;
 }
 
 function listProfiles(

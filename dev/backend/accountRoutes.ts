@@ -5,11 +5,12 @@ import { z } from 'zod';
 
 import { API_LIMITS } from '@/types/apiLimits';
 import type { Schemas } from '@/types/records';
+import { MILLISECONDS_PER_MINUTE } from '@/utils/dates';
 
 import { BackendError, definePublicRoute, defineRoute } from './routing';
 import type { BackendState } from './state';
 
-const CODE_LIFETIME_MS = API_LIMITS.signInCodeMinutes * 60_000;
+const CODE_LIFETIME_MS = API_LIMITS.signInCodeMinutes * MILLISECONDS_PER_MINUTE;
 
 export function parseEmail(text: string): string {
   const { data: email } = z.email().safeParse(text.trim().toLowerCase());

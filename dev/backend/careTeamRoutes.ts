@@ -2,12 +2,13 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { API_LIMITS } from '@/types/apiLimits';
 import type { Schemas } from '@/types/records';
+import { MILLISECONDS_PER_DAY } from '@/utils/dates';
 
 import { parseEmail } from './accountRoutes';
 import { BackendError, defineRoute } from './routing';
 import type { BackendState, StoredProfile } from './state';
 
-const INVITE_LIFETIME_MS = API_LIMITS.inviteDays * 86_400_000;
+const INVITE_LIFETIME_MS = API_LIMITS.inviteDays * MILLISECONDS_PER_DAY;
 const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
 function createInviteCode(): string {

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
-export const PHONE_COUNT = 3;
+import { MILLISECONDS_PER_DAY } from '@/utils/dates';
+
+const PHONE_COUNT = 3;
 const STEP_COUNT = 80;
-const DAY_MS = 86_400_000;
 
 const actionArbitrary = fc.oneof(
   { weight: 5, arbitrary: fc.constant('create') },
@@ -34,7 +35,7 @@ const stepArbitrary = fc.record({
   /** Spans several partitions, on both sides of the launch window. */
   dayOffset: fc.nat(30),
   amount: fc.integer({ min: 1, max: 5000 }),
-  clockSkew: fc.integer({ min: -2 * DAY_MS, max: 2 * DAY_MS }),
+  clockSkew: fc.integer({ min: -2 * MILLISECONDS_PER_DAY, max: 2 * MILLISECONDS_PER_DAY }),
   /** One for each of the step's requests, in order. */
   faults: fc.array(faultArbitrary, { maxLength: 3 }),
   /** The phone crashes after this many storage writes of the step. */

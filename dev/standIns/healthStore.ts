@@ -1,5 +1,6 @@
 import { HealthAccessError } from '@/domain/devices/errors';
 import type { DailyAggregate, HealthStore, Tracker } from '@/types/deviceSource';
+import { isInSpan } from '@/utils/dates';
 
 import { createDeviceHistoryEdits } from '../seed/trends';
 
@@ -58,7 +59,7 @@ export function createMemoryHealthStore(
         if (store.scenario === 'empty') return [];
         return store
           .listAggregates(trackerId)
-          .filter(({ localDate }) => localDate >= from && localDate <= to);
+          .filter(({ localDate }) => isInSpan(localDate, { from, to }));
       },
       disconnect: () => Promise.resolve(),
     }),

@@ -2,7 +2,7 @@ import { compareText } from '@/utils/text';
 
 import { splitWords, stemWord } from './terms';
 
-/** Alphabetical without case or accents.  */
+/** Alphabetical without case or accents. */
 export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
   return items
     .map((item) => ({ item, key: splitWords(item.name).join(' ') }))

@@ -60,7 +60,7 @@ export function getIntakeDays<Log extends FoodLogData>(
   return [...days.values()];
 }
 
-export function getIntakePoint(day: IntakeDay, nutrient: TargetNutrient): IntakePoint {
+function getIntakePoint(day: IntakeDay, nutrient: TargetNutrient): IntakePoint {
   const { date, logs } = day;
   const target = day.targets.find((candidate) => candidate.nutrient === nutrient) ?? null;
   const amount = logs.length === 0 ? null : getCountedTotal(logs, nutrient, target);
