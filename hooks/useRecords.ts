@@ -4,6 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useStores } from '@/context/StoresContext';
 import { type EntityIndex, NO_RECORDS } from '@/storage/entityIndex';
+import { LAUNCH_DAY_COUNT } from '@/storage/userDatabase';
 import type { DataState } from '@/stores/dataStore';
 import type { DateSpan, LocalDate } from '@/types/dates';
 import type { DatedEntityName, EntityName, SyncedRecord } from '@/types/records';
@@ -86,11 +87,8 @@ export function useIsHistoryLoaded(): boolean {
   return useStore(useStores().data, (state) => state.isHistoryLoaded);
 }
 
-/** Storage loads this many days before the first paint, and the rest after it. */
-const PRELOADED_DAY_COUNT = 7;
-
 /** For a recent date it is true from the start, so the end of the history load renders nothing. */
 export function useIsDateLoaded(date: LocalDate): boolean {
-  const isPreloaded = getDaysBetween(date, useToday()) < PRELOADED_DAY_COUNT;
+  const isPreloaded = getDaysBetween(date, useToday()) < LAUNCH_DAY_COUNT;
   return useStore(useStores().data, (state) => isPreloaded || state.isHistoryLoaded);
 }

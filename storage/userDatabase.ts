@@ -21,8 +21,8 @@ import { Replica } from './replica';
 import { parseStoredJson, type ScopedStore } from './scopedStore';
 import { SerialQueue } from './serialQueue';
 
-/** Today's week strip and overdue doses look back this far. */
-const LAUNCH_DAY_COUNT = 7;
+/** The days before today whose records load before the first paint. The rest is the history. */
+export const LAUNCH_DAY_COUNT = 7;
 /** Small enough that parsing one batch does not stall an animation. */
 const HISTORY_BATCH_KEY_COUNT = 7;
 
