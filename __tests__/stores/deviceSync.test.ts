@@ -4,11 +4,11 @@ import {
   installFakeClock,
   TODAY,
 } from '@/__tests__/support/syncHarness';
-import { DeviceSync } from '@/components/devices/deviceSync';
 import { SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
 import { createMemoryHealthStore, SAMPLE_TRACKER } from '@/dev/standIns/healthStore';
 import { PULL_INTERVAL_MS } from '@/domain/devices/pullSchedule';
 import { getDailyDeviceValues } from '@/domain/trends/deviceTrend';
+import { DeviceSync } from '@/stores/deviceSync';
 
 installFakeClock();
 

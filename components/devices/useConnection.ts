@@ -6,9 +6,9 @@ import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useLocalState } from '@/hooks/useLocalState';
 import { useActiveProfile, useProfiles } from '@/hooks/useProfiles';
 import { useToast } from '@/hooks/useToast';
+import { CONNECTION_STATES } from '@/stores/deviceSync';
 import type { Tracker } from '@/types/deviceSource';
 
-import { CONNECTION_STATES } from './deviceSync';
 import { useDeviceSync } from './useDeviceSync';
 
 export interface ConnectionControls extends ConnectionState {

@@ -4,8 +4,7 @@ import { useMemo } from 'react';
 import { useServices } from '@/context/ServicesContext';
 import type { ConnectionKind } from '@/domain/devices/connections';
 import { useUserSession } from '@/hooks/useSession';
-
-import { DeviceSync } from './deviceSync';
+import { DeviceSync } from '@/stores/deviceSync';
 
 export function useDeviceSync(kind: ConnectionKind): DeviceSync {
   const session = useUserSession();

@@ -13,9 +13,11 @@ import { HealthAccessError } from '@/domain/devices/errors';
 import { getNextPullTime, getPullSpan } from '@/domain/devices/pullSchedule';
 import { createSampleEdits, normalizeAggregates } from '@/domain/devices/sampleEdits';
 import type { LocalStateDefinition } from '@/storage/localState';
-import type { UserSession } from '@/stores/userSession';
 import type { DailyAggregate, HealthStore, Tracker } from '@/types/deviceSource';
 import type { DeviceSample } from '@/types/records';
+
+import { DeviceSync } from './deviceSync';
+import type { UserSession } from './userSession';
 
 export const CONNECTION_STATES: Record<ConnectionKind, LocalStateDefinition<ConnectionState>> = {
   health_store: defineConnectionState('healthStoreConnection'),
