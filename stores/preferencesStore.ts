@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { DISTANCE_UNITS, LAB_UNIT_PREFERENCES, WEIGHT_UNITS } from '@/constants/preferences';
 import { ACCENT_NAMES, type AccentName, type Appearance, APPEARANCES } from '@/constants/theme';
 import { PREFERENCES_KEY } from '@/storage/keys';
 import { parseStoredJson, type ScopedStore } from '@/storage/scopedStore';
@@ -24,9 +25,9 @@ export interface Preferences {
 const preferencesSchema: z.ZodType<Preferences> = z.object({
   appearance: z.enum(APPEARANCES).catch('system'),
   accentName: z.enum(ACCENT_NAMES).catch('green'),
-  weightUnit: z.enum(['g', 'oz']).catch('g'),
-  labUnit: z.enum(['as_entered', 'molar', 'mass']).catch('as_entered'),
-  distanceUnit: z.enum(['km', 'mi']).catch('km'),
+  weightUnit: z.enum(WEIGHT_UNITS).catch('g'),
+  labUnit: z.enum(LAB_UNIT_PREFERENCES).catch('as_entered'),
+  distanceUnit: z.enum(DISTANCE_UNITS).catch('km'),
   medicationRemindersEnabled: z.boolean().catch(true),
   loggingReminderEnabled: z.boolean().catch(false),
   loggingReminderTime: z.iso.time({ precision: -1 }).catch('20:00'),

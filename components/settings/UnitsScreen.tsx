@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ExchangeSection } from '@/components/targets/ExchangeSection';
 import { Card, SectionHeader, SegmentedControl, Text } from '@/components/ui';
 import type { ChoiceProps } from '@/components/ui/choice';
+import { DISTANCE_UNITS, LAB_UNIT_PREFERENCES, WEIGHT_UNITS } from '@/constants/preferences';
 import { getTargetsInForce } from '@/domain/nutrition/targets';
 import { usePreferences, useUpdatePreferences } from '@/hooks/usePreferences';
 import { useActiveProfile } from '@/hooks/useProfiles';
@@ -39,7 +40,7 @@ export function UnitsScreen(): ReactElement {
       <UnitCard
         label={t('units.weight')}
         hint={t('units.weightHint')}
-        options={(['g', 'oz'] as const).map((value) => ({
+        options={WEIGHT_UNITS.map((value) => ({
           value,
           label: t(`units.weightOptions.${value}`),
         }))}
@@ -49,7 +50,7 @@ export function UnitsScreen(): ReactElement {
       <UnitCard
         label={t('units.lab')}
         hint={t('units.labHint')}
-        options={(['as_entered', 'molar', 'mass'] as const).map((value) => ({
+        options={LAB_UNIT_PREFERENCES.map((value) => ({
           value,
           label: t(`units.labOptions.${value}`),
         }))}
@@ -59,7 +60,7 @@ export function UnitsScreen(): ReactElement {
       <UnitCard
         label={t('units.distance')}
         hint={t('units.distanceHint')}
-        options={(['km', 'mi'] as const).map((value) => ({
+        options={DISTANCE_UNITS.map((value) => ({
           value,
           label: t(`units.distanceOptions.${value}`),
         }))}
