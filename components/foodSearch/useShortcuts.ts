@@ -10,7 +10,7 @@ import type { Portion } from '@/types/records';
 
 import { useFoodHistory } from './useFoodHistory';
 
-const MAXIMUM_RECENT_COUNT = 30;
+const MAX_RECENT_COUNT = 30;
 
 type ShortcutFood = Pick<Food, 'id' | 'name' | 'description'>;
 
@@ -46,7 +46,7 @@ export function useShortcuts(): Shortcut[] {
 
     return [
       ...createShortcuts('favorites', sortByName(findFoods([...favoriteIds]))),
-      ...createShortcuts('recent', findFoods(recentIds.slice(0, MAXIMUM_RECENT_COUNT))),
+      ...createShortcuts('recent', findFoods(recentIds.slice(0, MAX_RECENT_COUNT))),
     ];
   }, [favorites, logs, lookup]);
 }

@@ -16,7 +16,7 @@ export const MAXIMUM_RESULT_COUNT = 60;
 /** Exceeds every other score, the penalty for a retired food included. */
 const PERSONAL_POINTS = 2000;
 const POINTS_PER_USE = 4;
-const MAXIMUM_USE_POINTS = 40;
+const MAX_USE_POINTS = 40;
 const FREQUENT_USE_COUNT = 2;
 
 export interface SearchProfile {
@@ -56,9 +56,7 @@ function matchesRow(filters: FoodFilters, row: LibraryRow | undefined): boolean 
 
 function getUsePoints(useCount: number, isCustom: boolean): number {
   const isPersonal = isCustom || useCount >= FREQUENT_USE_COUNT;
-  return (
-    (isPersonal ? PERSONAL_POINTS : 0) + Math.min(useCount * POINTS_PER_USE, MAXIMUM_USE_POINTS)
-  );
+  return (isPersonal ? PERSONAL_POINTS : 0) + Math.min(useCount * POINTS_PER_USE, MAX_USE_POINTS);
 }
 
 /** Loads the library if needed, and indexes the profile's own foods beside it. */

@@ -8,13 +8,13 @@ import {
   type Vocabulary,
 } from './vocabulary';
 
-const MAXIMUM_INTERPRETATION_COUNT = 8;
+const MAX_INTERPRETATION_COUNT = 8;
 
 /** Fewer letters begin too many synonyms. */
-const MINIMUM_SYNONYM_PREFIX_LENGTH = 4;
+const MIN_SYNONYM_PREFIX_LENGTH = 4;
 /** A word starts a synonym only through one of its best matches. */
-const MINIMUM_RELATIVE_QUALITY = 0.8;
-const MINIMUM_COMPOUND_PART_LENGTH = 3;
+const MIN_RELATIVE_QUALITY = 0.8;
+const MIN_COMPOUND_PART_LENGTH = 3;
 /** "pineapple" is a word of its own, so "pine apple" is the weaker reading. */
 const SPLIT_WORD_QUALITY = 0.8;
 /** Words that USDA often leaves out: its apples are not "green", nor its pasta "white". */
@@ -71,8 +71,8 @@ function scaleQuality(interpretation: Interpretation, factor: number): Interpret
 
 /** Splits "icecream" into "ice" and "cream". */
 function splitCompound(word: string, { vocabularies }: Lexicon): string[] | undefined {
-  const lastIndex = word.length - MINIMUM_COMPOUND_PART_LENGTH;
-  for (let index = MINIMUM_COMPOUND_PART_LENGTH; index <= lastIndex; index += 1) {
+  const lastIndex = word.length - MIN_COMPOUND_PART_LENGTH;
+  for (let index = MIN_COMPOUND_PART_LENGTH; index <= lastIndex; index += 1) {
     const parts = [word.slice(0, index), word.slice(index)];
     if (parts.every((part) => hasWord(vocabularies, part))) return parts.map(stemWord);
   }
@@ -83,9 +83,9 @@ function readSynonyms(words: QueryWord[], lexicon: Lexicon): Reading[] {
   const [firstWord] = words;
   if (!firstWord) return [];
   const minimumQuality =
-    firstWord.text.length < MINIMUM_SYNONYM_PREFIX_LENGTH
+    firstWord.text.length < MIN_SYNONYM_PREFIX_LENGTH
       ? EXACT_QUALITY
-      : Math.max(...firstWord.matches.values()) * MINIMUM_RELATIVE_QUALITY;
+      : Math.max(...firstWord.matches.values()) * MIN_RELATIVE_QUALITY;
 
   const readings: Reading[] = [];
   firstWord.matches.forEach((firstQuality, firstTerm) => {
@@ -139,7 +139,7 @@ function combineReadings(words: QueryWord[], lexicon: Lexicon): Interpretation[]
       .flatMap(({ wordCount, interpretation }) =>
         (interpretationsFrom[index + wordCount] ?? []).map((rest) => [...interpretation, ...rest]),
       )
-      .slice(0, MAXIMUM_INTERPRETATION_COUNT);
+      .slice(0, MAX_INTERPRETATION_COUNT);
   }
   return interpretationsFrom[0] ?? [];
 }

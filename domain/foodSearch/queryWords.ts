@@ -1,7 +1,7 @@
 import { splitWords } from './terms';
 
-const MAXIMUM_WORD_COUNT = 8;
-const MAXIMUM_WORD_LENGTH = 30;
+const MAX_WORD_COUNT = 8;
+const MAX_WORD_LENGTH = 30;
 /** An amount or a quality before the food, which USDA's names do not have. */
 const LEADING_FILLER =
   /^(?:(?:\d+ )*(?:half|one|two|g|oz|ml|tbsp|tsp|cups?|bowl|glass|slices?|pieces?|large|small|organic|some) )+/;
@@ -19,7 +19,7 @@ export function splitQuery(query: string): QueryWords {
     .join(' ')
     .replace(LEADING_FILLER, '');
   const words = splitWords(text.replace(LOW_PROTEIN_PHRASE, ''))
-    .slice(0, MAXIMUM_WORD_COUNT)
-    .map((word) => word.slice(0, MAXIMUM_WORD_LENGTH));
+    .slice(0, MAX_WORD_COUNT)
+    .map((word) => word.slice(0, MAX_WORD_LENGTH));
   return { words, isLowProtein: LOW_PROTEIN_PHRASE.test(text) };
 }

@@ -20,10 +20,10 @@ const ONE_EDIT_QUALITY = 0.8;
 const TWO_EDIT_QUALITY = 0.5;
 /** Typists rarely miss the first letter. */
 const FIRST_LETTER_PENALTY = 0.3;
-const ONE_EDIT_MINIMUM_LENGTH = 4;
-const TWO_EDIT_MINIMUM_LENGTH = 6;
+const ONE_EDIT_MIN_LENGTH = 4;
+const TWO_EDIT_MIN_LENGTH = 6;
 /** Shorter terms are mostly abbreviations, which should not hide completions. */
-const MINIMUM_WORD_LENGTH = 3;
+const MIN_WORD_LENGTH = 3;
 
 export function createVocabulary(terms: Iterable<string>): Vocabulary {
   const termSet = new Set(terms);
@@ -53,7 +53,7 @@ export function matchPrefix(vocabularies: readonly Vocabulary[], word: string): 
   const isWholeWord = hasWord(vocabularies, word);
   const isNumber = /^\d/.test(word);
   const quality =
-    isWholeWord && word.length >= MINIMUM_WORD_LENGTH ? WORD_PREFIX_QUALITY : PREFIX_QUALITY;
+    isWholeWord && word.length >= MIN_WORD_LENGTH ? WORD_PREFIX_QUALITY : PREFIX_QUALITY;
   const matches: TermMatches = new Map();
   for (const vocabulary of isWholeWord && isNumber ? [] : vocabularies) {
     for (const term of vocabulary.listCompletions(word)) matches.set(term, quality);
@@ -77,10 +77,10 @@ function collapseDoubleLetters(term: string): string {
 /** Matches the terms within one or two edits of `word`. Swapping neighbors counts as one edit. */
 export function matchMisspelling(vocabularies: readonly Vocabulary[], word: string): TermMatches {
   const matches: TermMatches = new Map();
-  if (word.length < ONE_EDIT_MINIMUM_LENGTH) return matches;
+  if (word.length < ONE_EDIT_MIN_LENGTH) return matches;
 
   const typedTerm = stemWord(word);
-  const maximumDistance = word.length >= TWO_EDIT_MINIMUM_LENGTH ? 2 : 1;
+  const maximumDistance = word.length >= TWO_EDIT_MIN_LENGTH ? 2 : 1;
   const addMatch = (term: string, distance: number): void => {
     const isDoublingError = collapseDoubleLetters(term) === collapseDoubleLetters(typedTerm);
     const quality = distance <= 1 ? ONE_EDIT_QUALITY : TWO_EDIT_QUALITY;

@@ -13,7 +13,7 @@ import {
   UNCOUNTED_HEAD,
 } from './namingRules';
 
-const MAXIMUM_KIND_WORD_COUNT = 4;
+const MAX_KIND_WORD_COUNT = 4;
 
 export interface DisplayName {
   name: string;
@@ -57,7 +57,7 @@ function findMeatCut(details: string[]): string | undefined {
 function findKind([firstDetail = '']: string[]): string | undefined {
   const kind = removeParentheses(firstDetail);
   const isKind =
-    kind !== '' && !STATE_SEGMENT.test(kind) && kind.split(' ').length <= MAXIMUM_KIND_WORD_COUNT;
+    kind !== '' && !STATE_SEGMENT.test(kind) && kind.split(' ').length <= MAX_KIND_WORD_COUNT;
   return isKind ? firstDetail : undefined;
 }
 

@@ -6,7 +6,7 @@ const IGNORED_TOKENS = new Set(
     ' ',
   ),
 );
-const MINIMUM_NAME_SIMILARITY = 0.6;
+const MIN_NAME_SIMILARITY = 0.6;
 
 function getJaccardSimilarity(left: Set<string>, right: Set<string>): number {
   const sharedCount = [...left].filter((token) => right.has(token)).length;
@@ -42,9 +42,7 @@ export function removeDuplicates(foods: SourceFood[]): SourceFood[] {
       food.release === 'SR28'
         ? seenNames.has(orderedName)
         : seenNames.has(unorderedName) ||
-          tokenSets.some(
-            (other) => getJaccardSimilarity(tokenSet, other) >= MINIMUM_NAME_SIMILARITY,
-          );
+          tokenSets.some((other) => getJaccardSimilarity(tokenSet, other) >= MIN_NAME_SIMILARITY);
     if (isDuplicate) return false;
 
     seenNames.add(orderedName).add(unorderedName);

@@ -5,9 +5,9 @@ import { mayContainAspartame } from './sweeteners';
 
 /** Running over a limit harms more than staying under it, so estimates lean high. */
 export const UPPER_QUARTILE = 0.75;
-const MINIMUM_SAMPLE_COUNT = 2;
+const MIN_SAMPLE_COUNT = 2;
 /** Below this, rounding dominates a food's ratio. */
-const MINIMUM_TRAINING_PROTEIN = 0.1;
+const MIN_TRAINING_PROTEIN = 0.1;
 const LEADING_WORD_COUNTS = [3, 2, 1, 0];
 const LIBRARY_KEY = '';
 const DAIRY_GROUP = '0100';
@@ -43,7 +43,7 @@ export function selectTrainingFoods(foods: SourceFood[], aminoAcid: AminoAcid): 
   return foods.filter(
     (food) =>
       aminoAcid in food.aminoAcids &&
-      food.protein >= MINIMUM_TRAINING_PROTEIN &&
+      food.protein >= MIN_TRAINING_PROTEIN &&
       !mayContainAspartame(food),
   );
 }
@@ -69,7 +69,7 @@ export function fitEstimator(
   return (food) => {
     const samples = getSimilarityKeys(food)
       .map((key) => samplesByKey.get(key) ?? [])
-      .find(({ length }) => length >= MINIMUM_SAMPLE_COUNT);
+      .find(({ length }) => length >= MIN_SAMPLE_COUNT);
     return getQuantile(samples ?? [], fraction);
   };
 }

@@ -5,21 +5,21 @@ import type { ReportedAminoAcids, SourceFood } from './sourceFood';
 import { isSweetenerIncluded } from './sweeteners';
 
 /** In mg per g of protein. Lower values are unit, transcription or laboratory errors. */
-const MINIMUM_RATIOS = { phe: 15, leu: 10, val: 10, met: 0, ile: 0, lys: 0 };
+const MIN_RATIOS = { phe: 15, leu: 10, val: 10, met: 0, ile: 0, lys: 0 };
 /** Animal, grain and legume proteins vary less than those of produce and gelatin. */
-const MINIMUM_STAPLE_RATIOS = { ...MINIMUM_RATIOS, phe: 30, met: 5 };
+const MIN_STAPLE_RATIOS = { ...MIN_RATIOS, phe: 30, met: 5 };
 /** Dairy, meats, fish, cereals, legumes, baked goods, grains, meals and snacks. */
 const STAPLE_GROUPS = new Set(
   '0100 0500 0700 0800 1000 1300 1500 1600 1700 1800 2000 2200 2500'.split(' '),
 );
 /** Per 100 g. Refined starches such as tapioca have less. */
-const MINIMUM_STAPLE_PROTEIN_GRAMS = 1;
+const MIN_STAPLE_PROTEIN_GRAMS = 1;
 /** The six amino acids make up about a third of a protein. */
-const MAXIMUM_TOTAL_MG_PER_GRAM = 600;
+const MAX_TOTAL_MG_PER_GRAM = 600;
 
-function getMinimumRatios({ group, protein }: SourceFood): typeof MINIMUM_RATIOS {
-  const isStaple = STAPLE_GROUPS.has(group) && protein >= MINIMUM_STAPLE_PROTEIN_GRAMS;
-  return isStaple ? MINIMUM_STAPLE_RATIOS : MINIMUM_RATIOS;
+function getMinimumRatios({ group, protein }: SourceFood): typeof MIN_RATIOS {
+  const isStaple = STAPLE_GROUPS.has(group) && protein >= MIN_STAPLE_PROTEIN_GRAMS;
+  return isStaple ? MIN_STAPLE_RATIOS : MIN_RATIOS;
 }
 
 /** An analysis with too little phenylalanine is usually too low in the other five as well. */
@@ -28,7 +28,7 @@ function isPlausible(food: SourceFood): boolean {
   if (isSweetenerIncluded(id)) return true;
   const total = getSum(Object.values(aminoAcids));
   const isPheTooLow = (aminoAcids.phe ?? Infinity) < getMinimumRatios(food).phe * protein;
-  return !isPheTooLow && total <= MAXIMUM_TOTAL_MG_PER_GRAM * protein;
+  return !isPheTooLow && total <= MAX_TOTAL_MG_PER_GRAM * protein;
 }
 
 /** Returns the usable amino acids of `sr24Food`, scaled to `protein` grams per 100 g. */

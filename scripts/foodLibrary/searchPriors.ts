@@ -17,7 +17,7 @@ const POINTS = {
   /** Below every current food. */
   retired: -500,
 };
-const MAXIMUM_DESCRIPTION_TERM_COUNT = 14;
+const MAX_DESCRIPTION_TERM_COUNT = 14;
 const PRODUCE_GROUPS = new Set(['0900', '1100']);
 /** Baby foods, fast food, prepared meals, regional foods and restaurant dishes. */
 const POINTS_BY_GROUP: Record<string, number> = {
@@ -52,7 +52,7 @@ export function selectCommonFoods(foods: Food[]): Map<string, number> {
 /** Scores how plain a food is, whatever the query. */
 export function getPlainnessPoints(food: Food, isInDietarySurvey: boolean): number {
   const group = food.group ?? '';
-  const termCount = Math.min(extractTerms(food.description).length, MAXIMUM_DESCRIPTION_TERM_COUNT);
+  const termCount = Math.min(extractTerms(food.description).length, MAX_DESCRIPTION_TERM_COUNT);
   return (
     (POINTS_BY_GROUP[group] ?? 0) +
     termCount * POINTS.perDescriptionTerm +

@@ -1,7 +1,7 @@
 import type { Serving } from '@/types/records';
 
-const MAXIMUM_SERVING_COUNT = 6;
-const MAXIMUM_SERVING_GRAMS = 1000;
+const MAX_SERVING_COUNT = 6;
+const MAX_SERVING_GRAMS = 1000;
 const FRACTIONS: Record<string, string> = {
   '0.12': '1/8',
   '0.125': '1/8',
@@ -64,7 +64,7 @@ export function cleanServings(usdaServings: Serving[]): Serving[] {
     const label = formatLabel(trimmedLabel);
     const isUsable =
       grams >= 0.1 &&
-      grams <= MAXIMUM_SERVING_GRAMS &&
+      grams <= MAX_SERVING_GRAMS &&
       matchesMeasure(label, grams) &&
       /^[1-9].*[a-z]|^0\.\d.*[a-z]/i.test(label) &&
       ![trimmedLabel, label].some((text) => UNUSABLE_LABEL.test(text));
@@ -73,5 +73,5 @@ export function cleanServings(usdaServings: Serving[]): Serving[] {
     );
     if (isUsable && !isRepeated) servings.push({ label, grams: Math.round(grams * 10) / 10 });
   }
-  return servings.slice(0, MAXIMUM_SERVING_COUNT);
+  return servings.slice(0, MAX_SERVING_COUNT);
 }

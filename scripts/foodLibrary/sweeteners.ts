@@ -15,7 +15,7 @@ const REDUCED_CALORIE = /(low|reduced).calorie|\bdiet\b|low carb/i;
 const LIGHT_DRINK = /\b(zero|light|lite|reduced sugar|calorie.free)\b/i;
 const SWEET_DRINK = /punch|juice drink/i;
 /** Per 100 g. A drink that is sweet from sugar alone has 25 kcal or more. */
-const MAXIMUM_DIET_DRINK_KCAL = 15;
+const MAX_DIET_DRINK_KCAL = 15;
 
 /** USDA's phenylalanine value for Equal packets is the only one that includes the sweetener. */
 export function isSweetenerIncluded(foodId: string): boolean {
@@ -31,7 +31,5 @@ export function mayContainAspartame({ usdaName, group, kcal }: SourceFood): bool
   // Reduced-calorie bread replaces flour with fiber and has no sweetener.
   if (REDUCED_CALORIE.test(usdaName)) return !/^(Bread|Rolls|Bagels)/.test(usdaName);
   if (group !== DRINK_GROUP) return false;
-  return (
-    LIGHT_DRINK.test(usdaName) || (SWEET_DRINK.test(usdaName) && kcal <= MAXIMUM_DIET_DRINK_KCAL)
-  );
+  return LIGHT_DRINK.test(usdaName) || (SWEET_DRINK.test(usdaName) && kcal <= MAX_DIET_DRINK_KCAL);
 }

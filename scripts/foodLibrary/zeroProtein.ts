@@ -18,8 +18,8 @@ const PROTEIN_FREE_NAMES = [
 const PROTEIN_INGREDIENT =
   /bread|\bbuns?\b|bagel|hoagie|muffin|whole grain|chocolate|yogurt|taco seasoning/i;
 /** Per 100 g. A food with less energy is mostly water, where a trace of protein is plausible. */
-const MINIMUM_DENSE_FOOD_KCAL = 150;
-const MAXIMUM_MISSING_PROTEIN_GRAMS = 0.05;
+const MIN_DENSE_FOOD_KCAL = 150;
+const MAX_MISSING_PROTEIN_GRAMS = 0.05;
 
 /** Tells a true 0 g of protein (oil, sugar, salt, water, spirits, soft drinks, tea) from label rounding. */
 export function isProteinFree(usdaName: string): boolean {
@@ -32,8 +32,8 @@ export function isProteinFree(usdaName: string): boolean {
  */
 export function isProteinMissing({ usdaName, kcal, protein }: SourceFood): boolean {
   return (
-    protein <= MAXIMUM_MISSING_PROTEIN_GRAMS &&
-    kcal >= MINIMUM_DENSE_FOOD_KCAL &&
+    protein <= MAX_MISSING_PROTEIN_GRAMS &&
+    kcal >= MIN_DENSE_FOOD_KCAL &&
     PROTEIN_INGREDIENT.test(usdaName) &&
     !isProteinFree(usdaName)
   );
