@@ -9,10 +9,7 @@ interface SearchListProps<Item> extends FlatListProps<Item> {
   scrollResetKey?: string;
 }
 
-/**
- * A virtualized list whose rows take the first tap while the keyboard is open. It is not a
- * FlashList, whose version 2.0.2 throws when a row reports its layout after the data has shrunk.
- */
+/** A virtualized list whose rows take the first tap while the keyboard is open. */
 export function SearchList<Item>({
   scrollResetKey,
   ...listProps
