@@ -107,9 +107,24 @@ test('a copied meal uses the food as it is now, and Undo removes the copy', asyn
   expect(app.listRecords('food_log').map((log) => log.snapshot.per100g.phe)).toEqual([60]);
 });
 
-test('a meal is saved under a name', async () => {
-  const app = await renderApp('/', { records: [createFoodLogEdit(BANANA, 101)] });
+test('a meal with entries is copied from its options', async () => {
+  await renderApp('/', {
+    records: [
+      createFoodLogEdit(BANANA, 100, 'dinner'),
+      createEntryEdit(createFood({ phe: 60 }), 'dinner', 1),
+    ],
+  });
 
+  await pressControl('button', 'Save or copy Dinner');
+  await pressControl('button', 'Copy yesterday’s Dinner');
+
+  expect(await findRing(/^Phenylalanine: 109 of/)).toBeOnTheScreen();
+});
+
+test('a meal is saved under a name', async () => {
+  const app = await renderApp('/', { records: [createFoodLogEdit(BANANA, 101, 'lunch')] });
+
+  await pressControl('button', 'Save or copy Lunch');
   await pressControl('button', 'Save as a meal');
   fireEvent.changeText(await screen.findByLabelText('Meal name'), 'School lunch');
   await pressControl('button', 'Save meal');

@@ -1,19 +1,18 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AddChip, Button, Card, Icon, IconButton, Row, Text, Touchable } from '@/components/ui';
+import { AddChip, Card, Icon, Row, Text, Touchable } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { getCountedTotal } from '@/domain/nutrition/contribution';
 import type { MealSlot } from '@/domain/nutrition/portions';
 import type { LoggedDay } from '@/hooks/useDayStatus';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 
 import { EntryRow } from './EntryRow';
-import { SaveMealSheet } from './SaveMealSheet';
-import { useMealCopy } from './useMealCopy';
+import { MealOptions } from './MealOptions';
 import { useOpenFoodSearch } from './useOpenFoodSearch';
 
 interface MealCardProps {
@@ -27,9 +26,8 @@ export function MealCard({ slot, day }: MealCardProps): ReactElement {
   const { formatAmount } = useNutrientFormat();
   const openFoodSearch = useOpenFoodSearch(slot.localDate);
   const hasLargeText = useHasLargeText();
-  const mealCopy = useMealCopy(slot);
+  const isNarrow = useIsNarrowWindow();
   const [toggledEntryCount, setToggledEntryCount] = useState<number | null>(null);
-  const [isSaving, setIsSaving] = useState(false);
 
   const logs = day.logs.filter((log) => log.meal === slot.meal);
   const hasEntries = logs.length > 0;
@@ -49,7 +47,12 @@ export function MealCard({ slot, day }: MealCardProps): ReactElement {
           style={[styles.toggle, hasLargeText ? styles.fullWidth : styles.flexible]}
         >
           <Icon name={isExpanded ? 'chevron-down' : 'chevron-forward'} size={18} />
-          <Row align="baseline" canWrap isFlexible style={styles.title}>
+          <Row
+            align="baseline"
+            canWrap
+            isFlexible
+            style={[styles.title, isNarrow && styles.stacked]}
+          >
             <Text variant="heading">{mealName}</Text>
             {hasEntries && (
               <Text variant="caption" weight="semibold" color="muted">
@@ -58,49 +61,30 @@ export function MealCard({ slot, day }: MealCardProps): ReactElement {
             )}
           </Row>
         </Touchable>
-        <IconButton
-          icon="copy-outline"
-          iconSize={20}
-          label={mealCopy.label}
-          onPress={mealCopy.copyMeal}
-        />
+        <MealOptions slot={slot} logs={logs} />
         <AddChip
           label={t('common:add')}
           aria-label={t('meal.add', { meal: mealName })}
           onPress={() => openFoodSearch(slot.meal)}
         />
       </Row>
-      {isExpanded && (
-        <>
-          {logs.map((log) => (
-            <EntryRow
-              key={log.id}
-              log={log}
-              primaryNutrient={day.primaryNutrient}
-              targets={day.targets}
-            />
-          ))}
-          <View style={styles.footer}>
-            {hasEntries ? (
-              <Button
-                variant="text"
-                size="small"
-                icon="bookmark-outline"
-                label={t('meal.save')}
-                onPress={() => setIsSaving(true)}
-              />
-            ) : (
-              <Row style={styles.empty}>
-                <Icon name="restaurant-outline" size={18} />
-                <Text variant="caption" color="muted">
-                  {t('meal.empty')}
-                </Text>
-              </Row>
-            )}
-          </View>
-        </>
+      {isExpanded &&
+        logs.map((log) => (
+          <EntryRow
+            key={log.id}
+            log={log}
+            primaryNutrient={day.primaryNutrient}
+            targets={day.targets}
+          />
+        ))}
+      {isExpanded && !hasEntries && (
+        <Row justify="center" style={styles.empty}>
+          <Icon name="restaurant-outline" size={18} />
+          <Text variant="caption" color="muted">
+            {t('meal.empty')}
+          </Text>
+        </Row>
       )}
-      {isSaving && hasEntries && <SaveMealSheet logs={logs} onClose={() => setIsSaving(false)} />}
     </Card>
   );
 }
@@ -116,11 +100,11 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: SPACING.ms,
   },
   title: { rowGap: 0 },
-  footer: {
-    alignItems: 'center',
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-start' },
+  empty: {
+    padding: SPACING.md,
     borderTopWidth: 1,
     borderTopColor: colors.line,
     backgroundColor: colors.surface,
   },
-  empty: { padding: SPACING.md },
 }));

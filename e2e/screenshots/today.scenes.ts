@@ -43,7 +43,10 @@ test('today with entries', async ({ createFamily, openPhone }) => {
   await captureScreen(page, 'today-contributors');
   await page.getByRole('button', { name: 'Close' }).click();
 
-  await page.getByRole('button', { name: 'Save as a meal' }).first().click();
+  await page.getByRole('button', { name: 'Save or copy Breakfast' }).click();
+  await captureScreen(page, 'today-meal-options');
+
+  await page.getByRole('button', { name: 'Save as a meal' }).click();
   await captureScreen(page, 'today-save-meal');
 });
 
