@@ -37,7 +37,7 @@ export function IngredientRow({
       subtitle={
         <Row gap="xs" canWrap>
           <Text variant="caption" color="muted" style={styles.details}>
-            {joinDetails([formatPortion(ingredient), snapshot.description])}
+            {joinDetails([snapshot.description, formatPortion(ingredient)])}
           </Text>
           <FoodBadges snapshot={snapshot} isEstimated={amount.isEstimated} />
         </Row>

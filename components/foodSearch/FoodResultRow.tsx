@@ -14,7 +14,7 @@ import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useToday } from '@/hooks/useToday';
 import type { LocalDate } from '@/types/dates';
 import type { Food } from '@/types/food';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, toNonBreaking } from '@/utils/text';
 
 export interface FoodResultRowProps {
   food: Food;
@@ -42,7 +42,7 @@ export const FoodResultRow = memo(function FoodResultRow({
   const amount = getContribution(food, 100, primaryNutrient);
   const allowance =
     date && formatAllowance(getAllowance(food, statuses, isCounted), date === today);
-  const source = showsSource && food.source === 'custom' ? t('results.myFood') : '';
+  const source = showsSource && food.source === 'custom' ? toNonBreaking(t('results.myFood')) : '';
   const description = joinDetails([food.description, source]);
   const secondaryAmount =
     primaryNutrient === 'protein'

@@ -39,6 +39,7 @@ export function ScreenFrame({
       {isScrollable ? (
         <FormScrollView
           bottomInset={isContentAtBottom ? insets.bottom : 0}
+          hasFooter={Boolean(footer)}
           contentStyle={[styles.content, contentStyle]}
         >
           {children}

@@ -77,5 +77,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
-  titles: { paddingRight: SPACING.sm },
+  titles: { paddingVertical: 2, paddingRight: SPACING.sm },
 }));

@@ -20,11 +20,13 @@ interface PersonFieldsProps {
   control: Control<PersonFormValues, unknown, Person>;
   /** False for a caregiver, because "Myself" means the profile's owner. */
   asksRelationship?: boolean;
+  isRelationshipLabelHidden?: boolean;
 }
 
 export function PersonFields({
   control,
   asksRelationship = true,
+  isRelationshipLabelHidden,
 }: PersonFieldsProps): ReactElement {
   const { t } = useTranslation('account');
   const today = useToday();
@@ -37,6 +39,7 @@ export function PersonFields({
           dependentField="birthDate"
           variant="list"
           label={t('setup.relationship')}
+          isLabelHidden={isRelationshipLabelHidden}
           options={RELATIONSHIPS.map((value) => ({
             value,
             label: t(`setup.relationships.${value}`),
@@ -66,8 +69,10 @@ export function PersonFields({
 
 export function DisorderField({
   control,
+  isLabelHidden,
 }: {
   control: Control<{ disorder: Disorder }>;
+  isLabelHidden?: boolean;
 }): ReactElement {
   const { t } = useTranslation(['account', 'nutrition']);
   return (
@@ -76,6 +81,7 @@ export function DisorderField({
       name="disorder"
       variant="list"
       label={t('setup.disorder.label')}
+      isLabelHidden={isLabelHidden}
       options={DISORDERS.map((value) => ({ value, label: t(`nutrition:disorders.${value}`) }))}
     />
   );

@@ -71,7 +71,7 @@ export function SetupScreen({ isFirstProfile }: { isFirstProfile: boolean }): Re
           }
         >
           {isFirstProfile && <SyncBanners />}
-          <PersonFields control={personForm.control} />
+          <PersonFields control={personForm.control} isRelationshipLabelHidden />
           <Button
             variant="text"
             icon="ticket-outline"
@@ -94,7 +94,7 @@ export function SetupScreen({ isFirstProfile }: { isFirstProfile: boolean }): Re
             />
           }
         >
-          <DisorderField control={disorderForm.control} />
+          <DisorderField control={disorderForm.control} isLabelHidden />
         </WizardStep>
       )}
       {state.step === 'targets' && (

@@ -36,7 +36,10 @@ export function Banner({
   const { colors } = useTheme();
   const isAlert = tone === 'danger' || tone === 'warning';
   return (
-    <Row style={[styles.banner, { backgroundColor: colors[tone].tint }]}>
+    <Row
+      align={action || title ? 'flex-start' : 'center'}
+      style={[styles.banner, { backgroundColor: colors[tone].tint }]}
+    >
       <Icon name={icon} color={tone} />
       <Column gap="xs" align="flex-start" isFlexible>
         <Column accessible role={isAlert ? 'alert' : undefined} gap="none" style={styles.text}>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { LocalDate } from '@/types/dates';
 import { addDays } from '@/utils/dates';
@@ -27,8 +28,9 @@ export function DateBar({ date, today, onChange }: DateBarProps): ReactElement {
   const [isPicking, setIsPicking] = useState(false);
   const isPast = date < today;
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
-  // On a past day, the button back to today takes part of the width.
-  const currentYearStyle = useIsNarrowWindow() && isPast ? 'weekdayShort' : 'long';
+  const isNarrow = useIsNarrowWindow();
+  const hasLargeText = useHasLargeText();
+  const currentYearStyle = isNarrow || hasLargeText ? 'weekdayShort' : 'long';
   const dateText = formatDate(date, isCurrentYear ? currentYearStyle : 'medium');
 
   return (

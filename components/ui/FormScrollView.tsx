@@ -1,15 +1,22 @@
-import { createContext, type ReactElement, type ReactNode, useCallback, useRef } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useRef,
+  useState,
+} from 'react';
 import {
   type LayoutChangeEvent,
   ScrollView,
   type StyleProp,
-  StyleSheet,
   TextInput,
   View,
   type ViewStyle,
 } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
 
 import { useKeyboardHeight } from './useKeyboardHeight';
 
@@ -22,6 +29,8 @@ export const ScrollToViewContext = createContext<((view: View) => void) | null>(
 interface FormScrollViewProps {
   /** Added below the content, for a view that reaches the bottom of the screen. */
   bottomInset?: number;
+  /** Draws a line above a pinned footer while the content overflows behind it. */
+  hasFooter?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -29,9 +38,14 @@ interface FormScrollViewProps {
 /** A scroll view whose controls work with the keyboard open and whose fields can scroll it. */
 export function FormScrollView({
   bottomInset = 0,
+  hasFooter = false,
   contentStyle,
   children,
 }: FormScrollViewProps): ReactElement {
+  const styles = useStyles();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight) > Math.round(viewportHeight);
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffset = useRef(0);
@@ -61,7 +75,12 @@ export function FormScrollView({
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedInput}
+      style={hasFooter && [styles.edge, isOverflowing && styles.visibleEdge]}
+      onLayout={(event) => {
+        setViewportHeight(event.nativeEvent.layout.height);
+        revealFocusedInput(event);
+      }}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
       onScroll={(event) => (scrollOffset.current = event.nativeEvent.contentOffset.y)}
       scrollEventThrottle={16}
       contentContainerStyle={[styles.filled, { paddingBottom: bottomInset }]}
@@ -73,6 +92,8 @@ export function FormScrollView({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   filled: { flexGrow: 1 },
-});
+  edge: { borderBottomWidth: 1, borderBottomColor: 'transparent' },
+  visibleEdge: { borderBottomColor: colors.line },
+}));

@@ -66,7 +66,9 @@ export function Sheet({
             </Column>
             <IconButton icon="close" label={t('close')} variant="frosted" onPress={requestClose} />
           </Row>
-          <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
+          <FormScrollView hasFooter={Boolean(footer)} contentStyle={styles.content}>
+            {children}
+          </FormScrollView>
           {footer ? <Column style={styles.footer}>{footer}</Column> : null}
         </Animated.View>
       </Overlay>

@@ -84,15 +84,23 @@ export function FieldError({ message }: { message: string | undefined }): ReactE
   );
 }
 
+interface FieldProps extends FieldFrameProps, FieldFocusProps {
+  /** For a field under a heading that already names it. Screen readers still get `label`. */
+  isLabelHidden?: boolean;
+  error?: string;
+  children: ReactNode;
+}
+
 /** A label above a control, and its error or hint below. The control names itself. */
 export function Field({
   label,
+  isLabelHidden = false,
   hint,
   error,
   style,
   focusRef,
   children,
-}: FieldFrameProps & FieldFocusProps & { error?: string; children: ReactNode }): ReactElement {
+}: FieldProps): ReactElement {
   const viewRef = useRef<View>(null);
   const scrollToView = use(ScrollToViewContext);
   useImperativeHandle(
@@ -107,9 +115,11 @@ export function Field({
 
   return (
     <View ref={viewRef} collapsable={false} style={[styles.field, style]}>
-      <Text aria-hidden variant="label" color="muted">
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text aria-hidden variant="label" color="muted">
+          {label}
+        </Text>
+      )}
       {children}
       <FieldError message={error} />
       {hint && !error ? (
