@@ -19,11 +19,11 @@ h2 span:first-child { flex: none; }
 .summary header aside { flex: none; text-align: right; }
 .summary h1.long { font-size: 14px; line-height: 17px; }
 .period { font-size: 13px; line-height: 18px; }
-.tiles { display: flex; gap: 8px; }
-.tiles .card { flex: 1; min-width: 0; padding: 8px 10px; }
+.tiles { display: grid; grid-auto-flow: column; grid-auto-columns: minmax(0, auto); gap: 8px; }
+.tiles .card { padding: 8px 10px; }
 .tiles .overline { letter-spacing: 0.4px; }
 .figure { font-size: 22px; line-height: 28px; font-weight: 700; }
-.figure .muted { font-size: 11px; line-height: 14px; }
+.figure .muted { display: inline-block; font-size: 11px; line-height: 14px; }
 .panels { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 11px 24px; }
 .panels .wide { grid-column: span 2; }
 .panels td:first-child { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
