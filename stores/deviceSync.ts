@@ -16,7 +16,6 @@ import type { LocalStateDefinition } from '@/storage/localState';
 import type { DailyAggregate, HealthStore, Tracker } from '@/types/deviceSource';
 import type { DeviceSample } from '@/types/records';
 
-import { DeviceSync } from './deviceSync';
 import type { UserSession } from './userSession';
 
 export const CONNECTION_STATES: Record<ConnectionKind, LocalStateDefinition<ConnectionState>> = {
