@@ -10,7 +10,6 @@ import {
   SAMPLE_FOODS,
 } from '@/dev/seed/foods';
 import { createFoodLogEdit, createSamplePortion } from '@/dev/seed/sampleRecords';
-import type { Portion } from '@/types/records';
 
 const { crackers, soup } = SAMPLE_FOODS;
 const POTATO = '11363';
