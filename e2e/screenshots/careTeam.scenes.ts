@@ -1,5 +1,9 @@
-import { getCapsule } from '../support/careTeam';
-import { expect } from '../support/fixtures';
+import { createFoodLogEdit, SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
+import { MILLISECONDS_PER_DAY } from '@/utils/dates';
+
+import { getCapsule, submitInvite, submitInviteCode } from '../support/careTeam';
+import { createEmailAddress, expect, test } from '../support/fixtures';
+import { requestSignInCode, submitSignInCode } from '../support/onboarding';
 import { captureScreen } from './captureScreen';
 
 const INVITES_URL = '**/profiles/*/invites';
