@@ -19,7 +19,7 @@ async function requestConnection() {
 async function renderConnectedApp() {
   const app = await renderApp('/devices');
   await requestConnection();
-  await screen.findByText(/Last synced/);
+  await screen.findByText(/^Synced \w+ \d/);
   return app;
 }
 
@@ -83,7 +83,7 @@ test('a launch pulls a connection that is due', async () => {
   const setup = await createSignedInPhone();
   const { stores } = await launchApp(setup, '/devices');
   await requestConnection();
-  await screen.findByText(/Last synced/);
+  await screen.findByText(/^Synced \w+ \d/);
   screen.unmount();
   await stores.stop();
   const nextHour = Date.now() + PULL_INTERVAL_MS;

@@ -3,13 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
-import { Button, NoteList, OfflineBanner, Text } from '@/components/ui';
+import { Button, NoteList, OfflineBanner } from '@/components/ui';
 import { CONNECTION_KINDS } from '@/domain/devices/connections';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecords } from '@/hooks/useRecords';
 import { useSyncState } from '@/hooks/useSyncState';
 
 import { ConnectionCard } from './ConnectionCard';
+import { DevicesIntro } from './DevicesIntro';
 import { useStoreName } from './useStoreName';
 
 const NOTES = [
@@ -33,7 +34,7 @@ export function DevicesScreen(): ReactElement {
   return (
     <SubScreen title={t('title')} profileName={displayName}>
       {status === 'offline' && <OfflineBanner message={t('offline')} onRetry={syncNow} />}
-      {!hasSamples && <Text color="muted">{t('intro')}</Text>}
+      {!hasSamples && <DevicesIntro />}
       {CONNECTION_KINDS.map((kind) => (
         <ConnectionCard key={kind} kind={kind} />
       ))}

@@ -65,5 +65,5 @@ export function SyncRow({ kind, title, lastPulledAt }: SyncRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  times: { flexGrow: 1, flexBasis: 170 },
+  times: { flexGrow: 1, flexBasis: 140 },
 });

@@ -13,7 +13,7 @@ test('connecting both sources', async ({ createFamily, openPhone }) => {
   await page.getByRole('switch', { name: 'Apple Health' }).click();
   await captureScreen(page, 'devices-confirm');
   await page.getByRole('button', { name: 'Connect', exact: true }).click();
-  await expect(page.getByText(/Last synced/)).toBeVisible();
+  await expect(page.getByText(/^Synced \w+ \d/)).toBeVisible();
 
   await page.getByRole('switch', { name: 'Fitness tracker' }).click();
   await expect(page.getByText('Choose a tracker')).toBeVisible();
