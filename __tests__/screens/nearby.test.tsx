@@ -28,7 +28,7 @@ async function fillSuggestion() {
 describe('with a location', () => {
   test('the explanation comes before the system prompt', async () => {
     const { services } = await launchNearby();
-    await screen.findByText('Low-protein food near you');
+    await screen.findByText('Low-protein food nearby');
     expect(services.location.permission).toBe('undetermined');
     await pressControl('button', /Use my location/);
     expect(await screen.findByText(NEAREST_PLACE.name)).toBeOnTheScreen();
@@ -85,7 +85,7 @@ describe('without a location', () => {
   test('refusing the prompt shows the city search', async () => {
     await launchNearby({ promptAnswer: 'denied' });
     await pressControl('button', /Use my location/);
-    await screen.findByText(/Location is off for Aminote/);
+    await screen.findByText(/Location is off/);
     await typeText('City', 'santa cruz');
     expect(await screen.findByText('Harbor Light Grocer')).toBeOnTheScreen();
   });

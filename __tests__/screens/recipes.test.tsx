@@ -68,6 +68,19 @@ describe('the list', () => {
     expect(screen.getByText('Potato soup')).toBeOnTheScreen();
   });
 
+  test('a retry after a failed refresh replaces the cached recipes', async () => {
+    const setup = await createSignedInPhone();
+    await writeCache(setup, 7);
+    setup.phone.setOnline(false);
+    await launchApp(setup, '/discover');
+    await screen.findByText('Offline — try later');
+    setup.phone.setOnline(true);
+    await pressControl('button', 'Try again');
+
+    expect(await screen.findByText('2 recipes')).toBeOnTheScreen();
+    expect(screen.queryByText('Offline — try later')).toBeNull();
+  });
+
   test.each([
     [5, '1 recipe'],
     [7, '2 recipes'],

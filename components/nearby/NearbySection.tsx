@@ -38,18 +38,18 @@ export function NearbySection(): ReactElement {
       onRefresh={refreshPlaces}
     >
       {(mode === 'nearby' || mode === 'city') && (
-        <>
-          <LocationBar search={search} cityText={cityText} onChangeCityText={setCityText} />
-          <ChipGroup
-            label={t('filter.label')}
-            options={(['all', ...PLACE_TYPES] as const).map((value) => ({
-              value,
-              label: t(`filter.${value}`),
-            }))}
-            value={typeFilter}
-            onChange={(value) => setTypeFilter(value)}
-          />
-        </>
+        <LocationBar search={search} cityText={cityText} onChangeCityText={setCityText} />
+      )}
+      {(mode === 'nearby' || city !== '') && (
+        <ChipGroup
+          label={t('filter.label')}
+          options={(['all', ...PLACE_TYPES] as const).map((value) => ({
+            value,
+            label: t(`filter.${value}`),
+          }))}
+          value={typeFilter}
+          onChange={(value) => setTypeFilter(value)}
+        />
       )}
       <SuggestionList />
       {places.length > 0 && (

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button, Card, Row, Text } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
+import { Card, Column, Divider, IconButton, Row, Text } from '@/components/ui';
+import { MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import type { Place } from '@/domain/places/places';
 import { useToast } from '@/hooks/useToast';
@@ -23,30 +22,31 @@ export function PlaceCard({ place }: { place: Place }): ReactElement {
   }
 
   return (
-    <Card aria-label={name} contentStyle={styles.content}>
-      <Row>
+    <Card aria-label={name}>
+      <Row align="flex-start">
         <PlaceSummary place={place} />
+        <Column gap="none" align="center">
+          <IconButton
+            variant="tinted"
+            icon="navigate"
+            iconSize={20}
+            size={MIN_TOUCH_SIZE}
+            label={t('directions.to', { name })}
+            onPress={openDirections}
+          />
+          {distanceMeters !== undefined && (
+            <Text variant="captionStrong">{formatDistance(distanceMeters)}</Text>
+          )}
+        </Column>
       </Row>
       {notes !== '' && (
-        <Text variant="label" weight="medium">
-          {notes}
-        </Text>
+        <>
+          <Divider />
+          <Text variant="label" weight="medium">
+            {notes}
+          </Text>
+        </>
       )}
-      <Row justify={distanceMeters === undefined ? 'flex-end' : 'space-between'} canWrap>
-        {distanceMeters !== undefined && (
-          <Text variant="heading">{formatDistance(distanceMeters)}</Text>
-        )}
-        <Button
-          variant="tinted"
-          size="small"
-          icon="navigate-outline"
-          label={t('directions.label')}
-          aria-label={t('directions.to', { name })}
-          onPress={openDirections}
-        />
-      </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ content: { paddingBottom: SPACING.sm } });

@@ -114,6 +114,9 @@ function ServingValues({
 
   return (
     <Column gap="none">
+      <Row gap="xs" canWrap style={styles.badges}>
+        <FoodBadges snapshot={portion.snapshot} isEstimated={amount.isEstimated} />
+      </Row>
       <Row gap="xs" align="baseline" canWrap>
         <AmountText variant="heading" nutrient={nutrient} amount={amount} />
         <Text variant="caption" weight="semibold" color="muted">
@@ -123,15 +126,13 @@ function ServingValues({
       <Text variant="caption" color="muted">
         {secondNutrient === 'protein' ? t('list.protein', { amount: secondText }) : secondText}
       </Text>
-      <Row gap="xs" canWrap style={styles.badges}>
-        <FoodBadges snapshot={portion.snapshot} isEstimated={amount.isEstimated} />
-      </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { padding: SPACING.ms },
+  // The values sit at the bottom, so that they line up across a row of cards.
+  body: { flexGrow: 1, justifyContent: 'space-between', padding: SPACING.ms },
   fit: { position: 'absolute', top: SPACING.sm, left: SPACING.sm, right: SPACING.sm },
-  badges: { marginTop: SPACING.xs },
+  badges: { marginBottom: SPACING.xs },
 });

@@ -73,7 +73,7 @@ test('recipes without a connection or without values', async ({ createFamily, op
 test('places near the user', async ({ createFamily, openPhone }) => {
   const { owner } = await createFamily();
   const page = await openPhone(owner, { path: NEARBY_PATH, geolocation: SAMPLE_POSITION });
-  await expect(page.getByText('Low-protein food near you')).toBeVisible();
+  await expect(page.getByText('Low-protein food nearby')).toBeVisible();
   await captureScreen(page, 'nearby-intro');
 
   await page.context().grantPermissions(['geolocation']);
