@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode, OFFLINE_CODE } from '@/api/errors';
-import { Banner, Card, IconCircle, ListRow, LoadingState, OfflineBanner } from '@/components/ui';
+import { Banner, Card, EmptyState, LoadingState, OfflineBanner } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useActiveProfile } from '@/hooks/useProfiles';
 
@@ -32,10 +32,10 @@ export function InviteList(): ReactElement {
   if (invites.length === 0) {
     return (
       <Card isFlush>
-        <ListRow
+        <EmptyState
+          icon="people-outline"
           title={t('invites.emptyTitle')}
-          subtitle={t('invites.emptyMessage', { name: profile.displayName })}
-          leading={<IconCircle icon="mail-open-outline" tone="neutral" />}
+          message={t('invites.emptyMessage', { name: profile.displayName })}
         />
       </Card>
     );

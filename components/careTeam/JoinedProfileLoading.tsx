@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack, SubScreen } from '@/components/navigation';
-import { LoadingState, OfflineState } from '@/components/ui';
+import { EmptyState, LoadingState, OfflineState } from '@/components/ui';
 import { useProfileActions } from '@/hooks/useProfileActions';
 import { useSyncState } from '@/hooks/useSyncState';
 import { useToast } from '@/hooks/useToast';
@@ -53,7 +53,9 @@ export function JoinedProfileLoading({ invite, onBack }: JoinedProfileLoadingPro
           onRetry={syncNow}
         />
       ) : (
-        <LoadingState label={t('join.downloading', { name })} />
+        <EmptyState icon="checkmark" title={t('join.accepted')}>
+          <LoadingState label={t('join.downloading', { name })} />
+        </EmptyState>
       )}
     </SubScreen>
   );

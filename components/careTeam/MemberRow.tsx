@@ -1,7 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, IconButton, ListRow, RequestDialog, Text } from '@/components/ui';
+import {
+  Avatar,
+  Badge,
+  Column,
+  IconButton,
+  ListRow,
+  RequestDialog,
+  Row,
+  Text,
+} from '@/components/ui';
 import { getMemberName } from '@/domain/careTeam/members';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useApi, useSession } from '@/hooks/useSession';
@@ -23,7 +32,6 @@ export function MemberRow({ member, hasDivider }: MemberRowProps): ReactElement 
   const toast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const name = getMemberName(member);
-  const roleColor = member.role === 'owner' ? 'accent' : 'muted';
 
   async function removeMember(): Promise<void> {
     const path = { profileId: profile.id, userId: member.userId };
@@ -37,16 +45,19 @@ export function MemberRow({ member, hasDivider }: MemberRowProps): ReactElement 
       <ListRow
         title={isCurrentUser ? t('team.you', { name }) : name}
         subtitle={
-          <>
-            <Text variant="captionStrong" color={roleColor}>
-              {t(`roles.${member.role}`)}
-            </Text>
+          <Column gap="xs">
             {member.displayName !== null && (
-              <Text variant="caption" color="muted">
+              <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
                 {member.email}
               </Text>
             )}
-          </>
+            <Row>
+              <Badge
+                label={t(`roles.${member.role}`)}
+                tone={member.role === 'owner' ? 'accent' : 'neutral'}
+              />
+            </Row>
+          </Column>
         }
         leading={<Avatar name={name} tone={isCurrentUser ? 'accent' : 'info'} />}
         action={
