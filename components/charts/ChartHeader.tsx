@@ -35,6 +35,6 @@ export function ChartHeader({ title, trailing }: ChartHeaderProps): ReactElement
 const styles = StyleSheet.create({
   header: { minHeight: 2 * TYPOGRAPHY.overline.lineHeight, marginTop: -SPACING.xs },
   title: { flex: 1 },
-  trailing: { maxWidth: '50%' },
+  trailing: { maxWidth: '54%' },
   trailingBelow: { width: '100%', alignItems: 'flex-start' },
 });

@@ -99,7 +99,7 @@ export function DiagnosisEditor({ diagnosis }: { diagnosis?: Diagnosis }): React
           />
           {diagnosis && (
             <Button
-              variant="text"
+              variant="secondary"
               tone="danger"
               icon="trash-outline"
               label={t('form.delete')}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, IconCircle, Row, Text } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { EmergencyCard } from '@/domain/emergencyCard/emergencyCard';
 
@@ -24,7 +24,9 @@ export function IdentityCard({ card }: { card: EmergencyCard }): ReactElement {
       </Row>
       <Column gap="xs" style={styles.disorder}>
         <Text variant="overline">{t('card.disorder')}</Text>
-        <Text variant="title">{card.disorder}</Text>
+        <Text variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {card.disorder}
+        </Text>
       </Column>
     </Card>
   );

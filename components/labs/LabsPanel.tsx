@@ -6,7 +6,7 @@ import {
   Button,
   Card,
   EmptyState,
-  LoadingState,
+  HistoryLoadingState,
   SectionHeader,
   Text,
 } from '@/components/ui';
@@ -63,7 +63,7 @@ export function LabsPanel(): ReactElement {
   const isHistoryLoaded = useIsHistoryLoaded();
   const [principalSeries, ...otherSeries] = useLabSeries();
 
-  if (!isHistoryLoaded) return <LoadingState />;
+  if (!isHistoryLoaded) return <HistoryLoadingState />;
   if (!principalSeries) {
     return (
       <Card>

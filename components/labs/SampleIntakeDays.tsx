@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AmountText } from '@/components/nutrition/AmountText';
 import { useIntakeStatus } from '@/components/trends/useIntakeStatus';
-import { Card, Column, Figure, ListRow, SectionHeader, Text } from '@/components/ui';
+import { Card, Column, ListRow, SectionHeader, Text } from '@/components/ui';
 import type { IntakeDay, IntakePoint } from '@/domain/nutrition/intakeSeries';
 import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
@@ -41,7 +42,7 @@ function DayRow({ nutrient, point, logs, hasDivider }: DayRowProps): ReactElemen
       trailing={
         amount && (
           <Column gap="none" align="flex-end" style={{ maxWidth: '50%' }}>
-            <Figure value={formatAmount(nutrient, amount)} />
+            <AmountText nutrient={nutrient} amount={amount} />
             {target && (
               <Text variant="caption" color="muted" align="right">
                 {t('trends:intake.ofTarget', { target: formatAmount(nutrient, target.dailyLimit) })}

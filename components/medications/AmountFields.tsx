@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { NumberField, Row, TextField } from '@/components/ui';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 interface AmountFieldsProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -20,9 +20,10 @@ export function AmountFields<Values extends FieldValues, Output>({
   amountLabel,
 }: AmountFieldsProps<Values, Output>): ReactElement {
   const { t } = useTranslation('medications');
+  const fieldStyle = useHasLargeText() ? { width: '100%' as const } : { flex: 1 };
   return (
-    <Row align="flex-start">
-      <NumberField control={control} name={amountName} label={amountLabel} style={styles.half} />
+    <Row align="flex-start" canWrap>
+      <NumberField control={control} name={amountName} label={amountLabel} style={fieldStyle} />
       <TextField
         control={control}
         name={unitName}
@@ -30,10 +31,8 @@ export function AmountFields<Values extends FieldValues, Output>({
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="done"
-        style={styles.half}
+        style={fieldStyle}
       />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ half: { flex: 1 } });

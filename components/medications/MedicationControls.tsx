@@ -44,7 +44,7 @@ export function MedicationControls({ history, current }: MedicationControlsProps
   }
 
   return (
-    <Column gap="xs">
+    <Column>
       {current && (
         <Button
           label={t(`commands.${toggleCommand}.label`)}
@@ -55,7 +55,8 @@ export function MedicationControls({ history, current }: MedicationControlsProps
       )}
       <Button
         label={t('commands.delete.label')}
-        variant="text"
+        icon="trash-outline"
+        variant="secondary"
         tone="danger"
         onPress={() => setPendingCommand('delete')}
       />

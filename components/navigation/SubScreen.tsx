@@ -7,6 +7,7 @@ import { Column, IconButton, Row, Text } from '@/components/ui';
 import { MaxFontScaleContext } from '@/components/ui/Text';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { goBack } from './goBack';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
@@ -31,6 +32,7 @@ export function SubScreen({
 }: SubScreenProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
   const insets = useSafeAreaInsets();
 
   const header = (
@@ -44,7 +46,7 @@ export function SubScreen({
           onPress={onBack}
         />
         <Column gap="none" isFlexible style={styles.titles}>
-          <Text role="heading" variant="title" numberOfLines={2}>
+          <Text role="heading" variant={isNarrow ? 'heading' : 'title'} numberOfLines={2}>
             {title}
           </Text>
           {profileName ? (
@@ -73,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 56,
     paddingVertical: SPACING.xs,
     paddingLeft: SPACING.sm,
-    paddingRight: SPACING.ms,
+    paddingRight: SPACING.md,
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },

@@ -1,4 +1,5 @@
 export { goBack } from './goBack';
+export { HeaderIconButton } from './HeaderIconButton';
 export { MissingRecordScreen } from './MissingRecordScreen';
 export { SubScreen } from './SubScreen';
 export { TabListScreen, type TabListScreenProps } from './TabListScreen';

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, IconCircle, ListRow, SectionHeader } from '@/components/ui';
 import { AMINO_ACIDS } from '@/constants/nutrients';
 import type { ActiveTarget } from '@/domain/nutrition/targets';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useRecords } from '@/hooks/useRecords';
 import type { AminoAcid } from '@/types/records';
 
@@ -17,6 +18,7 @@ export function ExchangeSection({
   targets: readonly ActiveTarget[];
 }): ReactElement | null {
   const { t } = useTranslation('account');
+  const hasLargeText = useHasLargeText();
   const { getName, formatAmount } = useTargetFormat();
   const exchangeUnits = useRecords('exchange_unit');
   const [editedNutrient, setEditedNutrient] = useState<AminoAcid | null>(null);
@@ -38,7 +40,9 @@ export function ExchangeSection({
         {aminoAcids.map((aminoAcid, index) => (
           <ListRow
             key={aminoAcid}
-            leading={<IconCircle icon="swap-horizontal" tone="neutral" size={36} />}
+            leading={
+              !hasLargeText && <IconCircle icon="swap-horizontal" tone="neutral" size={36} />
+            }
             title={t('exchanges.name', { nutrient: getName(aminoAcid) })}
             subtitle={describeExchange(aminoAcid)}
             hasDivider={index > 0}

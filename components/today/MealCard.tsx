@@ -47,13 +47,10 @@ export function MealCard({ slot, day }: MealCardProps): ReactElement {
           style={[styles.toggle, hasLargeText ? styles.fullWidth : styles.flexible]}
         >
           <Icon name={isExpanded ? 'chevron-down' : 'chevron-forward'} size={18} />
-          <Row
-            align="baseline"
-            canWrap
-            isFlexible
-            style={[styles.title, isNarrow && styles.stacked]}
-          >
-            <Text variant="heading">{mealName}</Text>
+          <Row gap="none" align="baseline" canWrap isFlexible>
+            <Text variant="heading" style={[styles.name, isNarrow && styles.fullWidth]}>
+              {mealName}
+            </Text>
             {hasEntries && (
               <Text variant="caption" weight="semibold" color="muted">
                 {formatAmount(day.primaryNutrient, total)}
@@ -99,8 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.sm,
     paddingLeft: SPACING.ms,
   },
-  title: { rowGap: 0 },
-  stacked: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'flex-start' },
+  name: { paddingRight: SPACING.sm },
   empty: {
     padding: SPACING.md,
     borderTopWidth: 1,

@@ -24,7 +24,11 @@ export function SmallRing({ status, onPress, style }: SmallRingProps): ReactElem
   const { nutrient, dailyLimit } = status.target;
   const isNarrow = useIsNarrowWindow();
   const { tone } = getStatusStyle(status);
-  const target = (nutrient === 'kcal' ? formatValue : formatAmount)(nutrient, dailyLimit);
+  // The name "Calories" is its own unit.
+  const showsUnit = nutrient !== 'kcal';
+  const target = (showsUnit ? formatAmount : formatValue)(nutrient, dailyLimit);
+  // An untouched goal would only repeat its target.
+  const showsRemaining = tone !== 'success' && !(tone === 'info' && status.fraction === 0);
 
   return (
     <Touchable
@@ -49,9 +53,9 @@ export function SmallRing({ status, onPress, style }: SmallRingProps): ReactElem
             {` / ${toNonBreaking(target)}`}
           </Text>
         </Text>
-        {tone !== 'success' && (
-          <Text variant="small" color={tone}>
-            {formatRemaining(status)}
+        {showsRemaining && (
+          <Text variant="small" weight="semibold" color={tone}>
+            {formatRemaining(status, { showsUnit })}
           </Text>
         )}
       </Column>

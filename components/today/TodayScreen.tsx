@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabScreen } from '@/components/navigation';
-import { DateBar, LoadingState } from '@/components/ui';
+import { DateBar, HistoryLoadingState } from '@/components/ui';
 import { UrgentSymptomBanner } from '@/components/wellbeing/UrgentSymptomBanner';
 import { WellbeingCard } from '@/components/wellbeing/WellbeingCard';
 import { MEALS } from '@/constants/nutrients';
@@ -45,7 +45,7 @@ export function TodayScreen(): ReactElement {
           <WellbeingCard date={date} />
         </>
       ) : (
-        <LoadingState />
+        <HistoryLoadingState />
       )}
     </TabScreen>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TabScreen } from '@/components/navigation';
-import { LoadingState, SegmentedControl } from '@/components/ui';
+import { HistoryLoadingState, SegmentedControl } from '@/components/ui';
 import { TREND_DAY_COUNTS, type TrendDayCount } from '@/domain/trends/trends';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
 import type { LocalDate } from '@/types/dates';
@@ -37,7 +37,7 @@ export function TrendsScreen(): ReactElement {
         {isHistoryLoaded ? (
           <TrendCards trends={trends} selectedDate={selectedDate} onSelectDate={setTouchedDate} />
         ) : (
-          <LoadingState />
+          <HistoryLoadingState />
         )}
         {selectedDate && <View style={styles.barClearance} />}
       </TabScreen>

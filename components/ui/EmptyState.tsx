@@ -66,6 +66,11 @@ export function LoadingState({ label }: { label?: string }): ReactElement {
   );
 }
 
+export function HistoryLoadingState(): ReactElement {
+  const { t } = useTranslation();
+  return <LoadingState label={t('loadingHistory')} />;
+}
+
 interface OfflineStateProps {
   message?: string;
   onRetry(): unknown;

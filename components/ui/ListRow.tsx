@@ -55,7 +55,7 @@ export function ListRow({
   const titleWidth = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
   const bodyStyle = [
     styles.body,
-    action ? styles.bodyBeforeAction : null,
+    action ? { paddingRight: canWrap ? 0 : SPACING.sm } : null,
     canWrap && { flexBasis: titleWidth + 2 * SPACING.md },
   ];
   const body = (
@@ -103,7 +103,9 @@ export function ListRow({
           {body}
         </View>
       )}
-      {action ? <View style={styles.action}>{action}</View> : null}
+      {action ? (
+        <View style={[styles.action, canWrap && styles.wrappingAction]}>{action}</View>
+      ) : null}
     </View>
   );
 }
@@ -126,11 +128,11 @@ const useStyles = createThemedStyles((colors) => ({
   },
   texts: { rowGap: 0 },
   title: FLEXIBLE,
-  bodyBeforeAction: { paddingRight: SPACING.sm },
   action: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: SPACING.xs,
     paddingRight: SPACING.ms,
   },
+  wrappingAction: { paddingRight: SPACING.sm },
 }));

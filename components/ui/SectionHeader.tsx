@@ -20,7 +20,7 @@ export function SectionHeader({
   placement = 'page',
 }: SectionHeaderProps): ReactElement {
   return (
-    <Row justify="space-between" gap="xs" canWrap style={styles[placement]}>
+    <Row justify="space-between" gap="sm" canWrap style={styles[placement]}>
       <Text role="heading" variant="overline" style={styles.title}>
         {title}
       </Text>

@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Below this share of the window, segments are sized by their labels so that no word breaks. */
-const MIN_EQUAL_SEGMENT_WIDTH = 96;
+const MIN_EQUAL_SEGMENT_WIDTH = 112;
 
 interface SegmentedControlProps<Value extends ChoiceValue> extends ChoiceProps<Value> {
   /** `tab` when the segments switch the screen's content, `radio` when they set a value. */

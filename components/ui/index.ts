@@ -8,7 +8,7 @@ export { ConfirmDialog } from './ConfirmDialog';
 export { DateBar } from './DateBar';
 export { useDiscardGuard } from './DiscardGuard';
 export { Divider } from './Divider';
-export { EmptyState, LoadingState, OfflineState } from './EmptyState';
+export { EmptyState, HistoryLoadingState, LoadingState, OfflineState } from './EmptyState';
 export { Figure, Stat } from './Figure';
 export { ChoiceField, SwitchField } from './form/ChoiceField';
 export { DateField } from './form/DateField';

@@ -3,8 +3,8 @@ import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SubScreen } from '@/components/navigation';
-import { Button, Column, DateField, IconButton, Row, TextField, TimeField } from '@/components/ui';
+import { HeaderIconButton, SubScreen } from '@/components/navigation';
+import { Button, Column, DateField, Row, TextField, TimeField } from '@/components/ui';
 import type { EntryDetails } from '@/domain/wellbeing/entryForms';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
@@ -40,7 +40,7 @@ export function EntryFormFrame({
       profileName={displayName}
       headerRight={
         deleteEntry && (
-          <IconButton
+          <HeaderIconButton
             icon="trash-outline"
             color="danger"
             label={t(`${kind}.delete`)}

@@ -21,7 +21,7 @@ export interface NutrientFormatter {
   /** The distance to the target in either direction, such as "116 mg". */
   formatDifference(status: TargetStatus): string;
   /** "116 mg left", "10 mg over", "20 g to go", "Reached" or "Enter a value". */
-  formatRemaining(status: TargetStatus): string;
+  formatRemaining(status: TargetStatus, options?: { showsUnit: boolean }): string;
   /** "Up to 133 g today", or null when there is nothing to say. */
   formatAllowance(allowance: Allowance, isToday: boolean): string | null;
   formatGrams(grams: number): string;
@@ -72,16 +72,19 @@ export function createNutrientFormatter(
     return `${formatValue(nutrient, amount)} ${getUnit(nutrient)}`;
   }
 
-  function formatDifference({ target, consumed, remaining }: TargetStatus): string {
+  function formatDifference(
+    { target, consumed, remaining }: TargetStatus,
+    showsUnit = true,
+  ): string {
     // What is left is never rounded up.
     const quantity = formatQuantity(target.nutrient, Math.abs(remaining), remaining > 0);
     const markedQuantity = `${consumed.isEstimated ? '≈' : ''}${quantity}${consumed.hasUnknown ? '+' : ''}`;
-    return `${markedQuantity} ${getUnit(target.nutrient)}`;
+    return showsUnit ? `${markedQuantity} ${getUnit(target.nutrient)}` : markedQuantity;
   }
 
-  function formatRemaining(status: TargetStatus): string {
+  function formatRemaining(status: TargetStatus, { showsUnit } = { showsUnit: true }): string {
     if (isUndetermined(status)) return t('remaining.unknown');
-    return t(`remaining.${status.band}`, { amount: formatDifference(status) });
+    return t(`remaining.${status.band}`, { amount: formatDifference(status, showsUnit) });
   }
 
   function formatGrams(grams: number): string {
