@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SubScreen } from '@/components/navigation';
-import { Button, Card, EmptyState, IconButton, Text } from '@/components/ui';
+import { HeaderIconButton, SubScreen } from '@/components/navigation';
+import { Button, Card, EmptyState, Text } from '@/components/ui';
 
 import { CardItemList } from './CardItemList';
 import { ContactList } from './ContactList';
@@ -26,9 +26,9 @@ export function EmergencyCardScreen(): ReactElement {
     <SubScreen
       title={t('card.title')}
       headerRight={
-        <IconButton
+        <HeaderIconButton
           icon="create-outline"
-          variant="tinted"
+          color="accent"
           label={t('card.edit')}
           onPress={openPlanForm}
         />

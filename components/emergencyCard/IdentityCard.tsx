@@ -6,18 +6,25 @@ import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { EmergencyCard } from '@/domain/emergencyCard/emergencyCard';
 
+/** A longer name is set smaller, so that fewer surnames break across lines. */
+const MAX_LARGE_NAME_LENGTH = 24;
+
 export function IdentityCard({ card }: { card: EmergencyCard }): ReactElement {
   const { t } = useTranslation('wellbeing');
   const styles = useStyles();
   return (
     <Card isFlush>
       <Row gap="ms" style={styles.band}>
-        <IconCircle icon="medical" tone="danger" size={48} isOnTint />
+        <IconCircle icon="medical" tone="danger" isOnTint />
         <Column gap="none" isFlexible>
-          <Text role="heading" variant="title" color="onFill">
+          <Text
+            role="heading"
+            variant={card.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+            color="onFill"
+          >
             {card.name}
           </Text>
-          <Text variant="label" color="onFill">
+          <Text variant="caption" weight="semibold" color="onFill">
             {card.age}
           </Text>
         </Column>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, MultiChipGroup, Row, SectionHeader } from '@/components/ui';
 import type { Symptom } from '@/constants/symptoms';
+import { SPACING } from '@/constants/theme';
 import { groupSymptoms } from '@/domain/wellbeing/symptoms';
 import { useActiveProfile } from '@/hooks/useProfiles';
 
@@ -38,7 +39,7 @@ export function SymptomPicker({ codes, onChange }: SymptomPickerProps): ReactEle
   }
 
   return (
-    <Card>
+    <Card contentStyle={{ gap: SPACING.ms, paddingBottom: SPACING.sm }}>
       {renderGroup(t('symptom.disorderGroup', { disorder: disorderName }), groups.disorder)}
       {renderGroup(t('symptom.commonGroup'), groups.common)}
       {otherSymptoms.length > 0 && renderGroup(t('symptom.otherGroup'), otherSymptoms)}
