@@ -28,7 +28,7 @@ export function ReminderSettings(): ReactElement {
         <SwitchRow
           label={t('reminders.settings.medications')}
           description={t('reminders.settings.medicationsHint')}
-          leading={<IconCircle icon="medical" size={40} />}
+          leading={<IconCircle icon="medical-outline" size={36} />}
           value={medicationRemindersEnabled}
           onChange={(isEnabled) => setEnabled('medicationRemindersEnabled', isEnabled)}
         />
@@ -36,7 +36,7 @@ export function ReminderSettings(): ReactElement {
         <SwitchRow
           label={t('reminders.settings.logging')}
           description={t('reminders.settings.loggingHint')}
-          leading={<IconCircle icon="restaurant" size={40} />}
+          leading={<IconCircle icon="restaurant-outline" size={36} />}
           value={loggingReminderEnabled}
           onChange={(isEnabled) => setEnabled('loggingReminderEnabled', isEnabled)}
         />

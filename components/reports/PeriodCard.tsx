@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ChoiceField, Column, DateField, Icon, Row, Text } from '@/components/ui';
+import { Card, ChoiceField, DateField, SectionHeader, Text } from '@/components/ui';
 import {
   getReportSpan,
   MAX_REPORT_DAY_COUNT,
@@ -21,13 +21,18 @@ export function PeriodCard({ control }: { control: Control<ReportFormValues> }):
 
   return (
     <Card>
+      <SectionHeader title={t('form.period')} placement="card" />
+      {period !== 'custom' && (
+        <Text variant="heading">{formatSpan(getReportSpan({ period, from, to }, today))}</Text>
+      )}
       <ChoiceField
+        isLabelHidden
         control={control}
         name="period"
         label={t('form.period')}
         options={REPORT_PERIODS.map((value) => ({ value, label: t(`form.periods.${value}`) }))}
       />
-      {period === 'custom' ? (
+      {period === 'custom' && (
         <>
           <DateField
             control={control}
@@ -44,15 +49,6 @@ export function PeriodCard({ control }: { control: Control<ReportFormValues> }):
             errorValues={{ maxDayCount: MAX_REPORT_DAY_COUNT }}
           />
         </>
-      ) : (
-        <Row>
-          <Icon name="calendar-outline" color="accent" />
-          <Column isFlexible>
-            <Text variant="bodyStrong">
-              {formatSpan(getReportSpan({ period, from, to }, today))}
-            </Text>
-          </Column>
-        </Row>
       )}
     </Card>
   );

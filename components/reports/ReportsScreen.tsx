@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
 import { StaleDataBanner } from '@/components/syncStatus/StaleDataBanner';
-import { Button, Card, ChoiceField } from '@/components/ui';
+import { Button, Card, ChoiceField, SectionHeader } from '@/components/ui';
 import {
   createReportSchema,
   getDefaultReportValues,
@@ -56,7 +56,9 @@ export function ReportsScreen(): ReactElement {
       <PeriodCard control={control} />
       <SectionsCard control={control} />
       <Card>
+        <SectionHeader title={t('form.type')} placement="card" />
         <ChoiceField
+          isLabelHidden
           control={control}
           name="type"
           variant="segments"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Field, IconCircle, SwitchRow, useFormField } from '@/components/ui';
+import { Card, Field, IconCircle, SectionHeader, SwitchRow, useFormField } from '@/components/ui';
 import type { ReportFormValues } from '@/domain/reports/reportForm';
 import { REPORT_SECTIONS, type ReportSection } from '@/domain/reports/reportTypes';
 
@@ -21,7 +21,8 @@ export function SectionsCard({ control }: { control: Control<ReportFormValues> }
 
   return (
     <Card>
-      <Field label={t('form.sections')} error={error} focusRef={field.ref}>
+      <SectionHeader title={t('form.sections')} placement="card" />
+      <Field isLabelHidden label={t('form.sections')} error={error} focusRef={field.ref}>
         {REPORT_SECTIONS.map((section) => (
           <SwitchRow
             key={section}

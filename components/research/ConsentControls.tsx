@@ -89,7 +89,7 @@ export function ConsentControls({ consent }: { consent: Consent }): ReactElement
       {isOwner && (consent.status === 'active' || consent.contributedCount > 0) && (
         <Button
           label={t('deleteData.action')}
-          variant="tinted"
+          variant="secondary"
           tone="danger"
           isDisabled={isPending}
           onPress={() => requestChange({ kind: 'deleteData' })}

@@ -20,8 +20,7 @@ export function StatusCard({ consent, isDisabled, onToggle }: StatusCardProps): 
     <Card>
       <SwitchRow
         label={t('toggle')}
-        description={updatedAt ? t('changedAt', { time: formatInstant(updatedAt) }) : undefined}
-        leading={<IconCircle icon="library-outline" />}
+        leading={<IconCircle icon="library-outline" size={36} />}
         value={isActive}
         isDisabled={isDisabled}
         onChange={onToggle}
@@ -42,6 +41,11 @@ export function StatusCard({ consent, isDisabled, onToggle }: StatusCardProps): 
           icon={isActive ? 'checkmark' : undefined}
         />
       </Row>
+      {updatedAt && (
+        <Text variant="caption" color="muted">
+          {t('changedAt', { time: formatInstant(updatedAt) })}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { ACCENT_NAMES, getColors, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { usePreferences, useUpdatePreferences } from '@/hooks/usePreferences';
 
-const SWATCH_SIZE = 40;
+const SWATCH_SIZE = 36;
 
 export function AccentPicker(): ReactElement {
   const { t } = useTranslation('settings');

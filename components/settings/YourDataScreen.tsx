@@ -13,7 +13,7 @@ const TOPICS = {
   ],
   access: [
     { name: 'careTeam', icon: 'people-outline' },
-    { name: 'research', icon: 'flask-outline' },
+    { name: 'research', icon: 'library-outline' },
     { name: 'tracking', icon: 'eye-off-outline' },
   ],
   control: [
