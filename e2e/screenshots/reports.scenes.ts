@@ -1,27 +1,8 @@
-import type { Page } from '@playwright/test';
-
 import { createFoodLogEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
-
-/** Reading the stored value that holds `date` never completes. */
-function stallHistoryLoading(page: Page, date: string) {
-  return page.addInitScript((stalledDate) => {
-    window.injectedKeyValueStore = {
-      getAllKeys: async () => Object.keys(localStorage),
-      getItem: async (key) => localStorage.getItem(key),
-      setItem: async (key, value) => localStorage.setItem(key, value),
-      removeItem: async (key) => localStorage.removeItem(key),
-      multiSet: async (entries) => entries.forEach((entry) => localStorage.setItem(...entry)),
-      multiRemove: async (keys) => keys.forEach((key) => localStorage.removeItem(key)),
-      multiGet: async (keys) =>
-        keys.some((key) => localStorage.getItem(key)?.includes(stalledDate))
-          ? new Promise(() => {})
-          : keys.map((key) => [key, localStorage.getItem(key)] as const),
-    };
-  }, date);
-}
+import { stallHistoryLoading } from './stallHistoryLoading';
 
 test('reports and export while the history loads', async ({ createFamily, openPhone }) => {
   const date = getDateDaysAgo(60);
