@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Column, Divider, IconButton, Row, Text } from '@/components/ui';
-import { MIN_TOUCH_SIZE } from '@/constants/theme';
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useServices } from '@/context/ServicesContext';
 import type { Place } from '@/domain/places/places';
 import { useToast } from '@/hooks/useToast';
@@ -35,7 +35,9 @@ export function PlaceCard({ place }: { place: Place }): ReactElement {
             onPress={openDirections}
           />
           {distanceMeters !== undefined && (
-            <Text variant="captionStrong">{formatDistance(distanceMeters)}</Text>
+            <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+              {formatDistance(distanceMeters)}
+            </Text>
           )}
         </Column>
       </Row>
