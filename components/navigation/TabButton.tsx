@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '@/components/ui';
-import { COMPACT_MAX_FONT_SCALE } from '@/constants/theme';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 /** The largest scale at which the longest label fits its fifth of a 320-point screen. */
-const NARROW_MAX_FONT_SCALE = 1.15;
+const LABEL_MAX_FONT_SCALE = 1.15;
 
 interface TabButtonProps {
   label: string;
@@ -16,7 +14,6 @@ interface TabButtonProps {
 }
 
 export function TabButton({ label, icon, isSelected, onPress }: TabButtonProps): ReactElement {
-  const isNarrow = useIsNarrowWindow();
   const color = isSelected ? 'accent' : 'muted';
   return (
     <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.button}>
@@ -27,7 +24,7 @@ export function TabButton({ label, icon, isSelected, onPress }: TabButtonProps):
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={isNarrow ? NARROW_MAX_FONT_SCALE : COMPACT_MAX_FONT_SCALE}
+        maxFontSizeMultiplier={LABEL_MAX_FONT_SCALE}
       >
         {label}
       </Text>

@@ -102,7 +102,7 @@ export function PortionEditor({ portion, slot, food, log }: PortionEditorProps):
       <FoodHeading snapshot={snapshot} source={food?.source} log={log} />
       <FoodNotices basis={getValueBasis(portion)} draft={draft} targets={day.targets} />
       {isRecipeFoodId(foodId) ? (
-        <RecipeAmountCard form={form} foodId={foodId} />
+        <RecipeAmountCard form={form} />
       ) : (
         <AmountCard
           form={form}

@@ -29,11 +29,15 @@ const MAX_LARGE_TEXT_LENGTH = 4;
 interface QuantityStepperProps {
   form: PortionForm;
   autoFocus: boolean;
-  /** With a recipe's ID, the caption omits the weight. */
-  foodId?: string;
+  /** A recipe has one unit and no known weight, so the unit is named beside the number. */
+  isRecipe?: boolean;
 }
 
-export function QuantityStepper({ form, autoFocus, foodId }: QuantityStepperProps): ReactElement {
+export function QuantityStepper({
+  form,
+  autoFocus,
+  isRecipe = false,
+}: QuantityStepperProps): ReactElement {
   const { t } = useTranslation(['food', 'nutrition']);
   const { decimalSeparator, formatInput } = useFormat();
   const { formatPortion } = useNutrientFormat();
@@ -45,10 +49,13 @@ export function QuantityStepper({ form, autoFocus, foodId }: QuantityStepperProp
 
   const quantity = parseNumber(text, { decimalSeparator, allowsFraction: true });
   const isServing = unit !== null && !isSameUnit(unit, OUNCE);
-  const unitSymbol = isServing ? '×' : t(unit ? 'nutrition:units.oz' : 'nutrition:units.g');
+  const servingSymbol = isRecipe ? t('amount.serving', { count: quantity ?? 0 }) : '×';
+  const unitSymbol = isServing
+    ? servingSymbol
+    : t(unit ? 'nutrition:units.oz' : 'nutrition:units.g');
   const caption =
-    unit && quantity !== null
-      ? formatPortion({ ...toPortionAmount(quantity, unit), foodId })
+    unit && quantity !== null && !isRecipe
+      ? formatPortion(toPortionAmount(quantity, unit))
       : reading;
   const variant = text.length > MAX_LARGE_TEXT_LENGTH ? 'figure' : 'hero';
   const textWidth = text.length * TYPOGRAPHY[variant].fontSize * fontScale * DIGIT_WIDTH_RATIO;

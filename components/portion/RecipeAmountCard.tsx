@@ -6,17 +6,12 @@ import { Card, Text } from '@/components/ui';
 import { QuantityStepper } from './QuantityStepper';
 import type { PortionForm } from './usePortionForm';
 
-interface RecipeAmountCardProps {
-  form: PortionForm;
-  foodId: string;
-}
-
 /** The amount of a recipe. Its cooked weight is unknown, so a weighed amount would be wrong. */
-export function RecipeAmountCard({ form, foodId }: RecipeAmountCardProps): ReactElement {
+export function RecipeAmountCard({ form }: { form: PortionForm }): ReactElement {
   const { t } = useTranslation('recipes');
   return (
     <Card>
-      <QuantityStepper form={form} autoFocus={false} foodId={foodId} />
+      <QuantityStepper form={form} autoFocus={false} isRecipe />
       <Text variant="caption" color="muted" align="center">
         {t('entry.servingsOnly')}
       </Text>

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 
 import { Button } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { Overlay, OVERLAY_DURATION_MS } from './Overlay';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -50,23 +50,23 @@ export function ConfirmDialog({
         entering={FadeIn.duration(OVERLAY_DURATION_MS)}
         style={styles.dialog}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScrollView hasFooter contentStyle={styles.content}>
           <Text role="heading" variant="title">
             {title}
           </Text>
           {message ? <Text color="muted">{message}</Text> : null}
           {children}
-          <Column style={styles.actions}>
-            <Button
-              label={confirmLabel}
-              tone={isDestructive ? 'danger' : 'accent'}
-              isLoading={isLoading}
-              isDisabled={isConfirmDisabled}
-              onPress={onConfirm}
-            />
-            <Button label={cancelLabel ?? t('cancel')} variant="secondary" onPress={onCancel} />
-          </Column>
-        </ScrollView>
+        </FormScrollView>
+        <Column style={styles.actions}>
+          <Button
+            label={confirmLabel}
+            tone={isDestructive ? 'danger' : 'accent'}
+            isLoading={isLoading}
+            isDisabled={isConfirmDisabled}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel ?? t('cancel')} variant="secondary" onPress={onCancel} />
+        </Column>
       </Animated.View>
     </Overlay>
   );
@@ -82,6 +82,6 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: SHADOWS.high,
   },
-  content: { padding: SPACING.lg, gap: SPACING.sm },
-  actions: { marginTop: SPACING.ms },
+  content: { padding: SPACING.lg, paddingBottom: SPACING.sm, gap: SPACING.sm },
+  actions: { padding: SPACING.lg, paddingTop: SPACING.ms },
 }));

@@ -94,7 +94,17 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.page,
   },
-  header: { paddingTop: SPACING.md, paddingLeft: SPACING.md, paddingRight: SPACING.ms },
-  content: { paddingVertical: SPACING.ms, paddingHorizontal: SPACING.md, gap: SPACING.ms },
+  header: {
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.ms,
+  },
+  content: {
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.ms,
+    paddingHorizontal: SPACING.md,
+    gap: SPACING.ms,
+  },
   footer: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md },
 }));

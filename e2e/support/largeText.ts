@@ -20,16 +20,18 @@ function scaleFontSizes(fontScale: number) {
 
   new MutationObserver(() => {
     // A phone does not scale SVG text.
-    const selector = '[style*="font-size"]:not([data-scaled], svg *)';
+    const selector = '[style*="font-size"]:not(svg *)';
     for (const element of document.querySelectorAll<HTMLElement>(selector)) {
-      element.dataset.scaled = '';
+      // React writes an unscaled size again when a text changes its variant.
+      if (element.dataset.scaledSize === element.style.fontSize) continue;
       const multiplier = getMultiplier(element);
       for (const property of ['font-size', 'line-height']) {
         const size = parseFloat(element.style.getPropertyValue(property));
         if (size) element.style.setProperty(property, `${size * multiplier}px`);
       }
+      element.dataset.scaledSize = element.style.fontSize;
     }
-  }).observe(document, { childList: true, subtree: true });
+  }).observe(document, { childList: true, subtree: true, attributeFilter: ['style'] });
 }
 
 /** Emulates the phone's text size setting. Call it before the app loads. */
