@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { HeaderIconButton, SubScreen } from '@/components/navigation';
 import { Button, Column, DateField, Row, TextField, TimeField } from '@/components/ui';
@@ -10,6 +10,10 @@ import { useActiveProfile } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
 
 import type { EntryEditor, EntryKind } from './useEntryEditor';
+
+/** At the default text size. The two fields stack when they do not fit side by side. */
+const MIN_DATE_WIDTH = 152;
+const MIN_TIME_WIDTH = 124;
 
 interface EntryFormFrameProps {
   kind: EntryKind;
@@ -31,6 +35,7 @@ export function EntryFormFrame({
   const { t } = useTranslation('wellbeing');
   const { displayName } = useActiveProfile();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const { control } = useFormContext<EntryDetails>();
   const { isSubmitting } = useFormState({ control });
 
@@ -62,9 +67,14 @@ export function EntryFormFrame({
           name="localDate"
           label={t('entry.date')}
           maximumDate={today}
-          style={styles.date}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_DATE_WIDTH * fontScale }}
         />
-        <TimeField control={control} name="localTime" label={t('entry.time')} style={styles.time} />
+        <TimeField
+          control={control}
+          name="localTime"
+          label={t('entry.time')}
+          style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_TIME_WIDTH * fontScale }}
+        />
       </Row>
       <TextField
         control={control}
@@ -77,8 +87,3 @@ export function EntryFormFrame({
     </SubScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexBasis: 152 },
-  time: { flexGrow: 1, flexBasis: 124 },
-});
