@@ -12,6 +12,7 @@ import {
   Text,
 } from '@/components/ui';
 import { getMemberName } from '@/domain/careTeam/members';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useApi, useSession } from '@/hooks/useSession';
 import { useSyncState } from '@/hooks/useSyncState';
@@ -30,6 +31,7 @@ export function MemberRow({ member, hasDivider }: MemberRowProps): ReactElement 
   const isCurrentUser = useSession().user?.id === member.userId;
   const { syncNow } = useSyncState();
   const toast = useToast();
+  const hasLargeText = useHasLargeText();
   const [isConfirming, setIsConfirming] = useState(false);
   const name = getMemberName(member);
 
@@ -47,7 +49,12 @@ export function MemberRow({ member, hasDivider }: MemberRowProps): ReactElement 
         subtitle={
           <Column gap="xs">
             {member.displayName !== null && (
-              <Text variant="caption" color="muted" numberOfLines={1} ellipsizeMode="middle">
+              <Text
+                variant="caption"
+                color="muted"
+                numberOfLines={hasLargeText ? undefined : 1}
+                ellipsizeMode="middle"
+              >
                 {member.email}
               </Text>
             )}
