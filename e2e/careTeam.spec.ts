@@ -1,9 +1,10 @@
+import { createTestEmail } from '@/dev/backend/testServer';
 import { createFoodLogEdit } from '@/dev/seed/sampleRecords';
 import { receiveEmail } from '@/dev/stack/mailInbox';
 import { startApiProcess, stopProcess } from '@/dev/stack/serverProcess';
 
 import { getCapsule, submitInvite, submitInviteCode } from './support/careTeam';
-import { createEmailAddress, expect, test as base } from './support/fixtures';
+import { expect, test as base } from './support/fixtures';
 import { requestSignInCode, submitSignInCode } from './support/onboarding';
 import { getTestUrls } from './support/testUrls';
 
@@ -79,7 +80,7 @@ test('acceptance 6: a mood logged offline reaches a second phone on reconnect', 
 
 test('an emailed link joins the profile after sign-in', async ({ createFamily, openPhone }) => {
   const { owner } = await createFamily();
-  const email = createEmailAddress();
+  const email = createTestEmail();
   const path = await inviteCaregiver(await openPhone(owner, { path: '/care-team' }), email);
 
   const page = await openPhone(null, { path });

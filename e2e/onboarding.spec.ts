@@ -1,6 +1,8 @@
 import dayjs from 'dayjs';
 
-import { createEmailAddress, expect, test } from './support/fixtures';
+import { createTestEmail } from '@/dev/backend/testServer';
+
+import { expect, test } from './support/fixtures';
 import {
   fillPersonStep,
   pressContinue,
@@ -14,7 +16,7 @@ test('acceptance 1: a first sign-in leads through setup to an empty Today', asyn
   openPhone,
 }) => {
   const page = await openPhone(null);
-  await submitSignInCode(page, await requestSignInCode(page, createEmailAddress()));
+  await submitSignInCode(page, await requestSignInCode(page, createTestEmail()));
 
   await expect(page.getByRole('heading', { name: 'Who is this profile for?' })).toBeVisible();
   await fillPersonStep(page, {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Column, Divider, EmptyState, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { type FoodFilters, hasActiveFilter } from '@/domain/foodSearch/foodFilters';
-import { type FoodSearch, MAXIMUM_RESULT_COUNT } from '@/domain/foodSearch/foodSearch';
+import { type FoodSearch, MAX_RESULT_COUNT } from '@/domain/foodSearch/foodSearch';
 
 import { FoodResultRow, type FoodResultRowProps } from './FoodResultRow';
 import { ResultsHeader } from './ResultsHeader';
@@ -56,7 +56,7 @@ export function FoodResults(props: FoodResultsProps): ReactElement {
       <Divider />
       <Column style={styles.footer}>
         <Text variant="caption" color="muted" align="center">
-          {t(foods.length < MAXIMUM_RESULT_COUNT ? 'results.notListed' : 'results.truncated')}
+          {t(foods.length < MAX_RESULT_COUNT ? 'results.notListed' : 'results.truncated')}
         </Text>
         {createAction && <Button variant="tinted" icon="add" {...createAction} />}
       </Column>

@@ -38,7 +38,7 @@ export function connectToStack({ apiUrl, inboxUrl }: StackUrls): TestServer {
 }
 
 export function createTestEmail(): string {
-  return `user-${randomUUID()}@example.com`;
+  return `parent.${randomUUID().slice(0, 8)}@example.com`;
 }
 
 export async function requestChallenge(

@@ -12,7 +12,7 @@ import { createSearchIndex } from './searchIndex';
 import { createTopScores } from './topScores';
 import { createVocabulary } from './vocabulary';
 
-export const MAXIMUM_RESULT_COUNT = 60;
+export const MAX_RESULT_COUNT = 60;
 /** Exceeds every other score, the penalty for a retired food included. */
 const PERSONAL_POINTS = 2000;
 const POINTS_PER_USE = 4;
@@ -92,7 +92,7 @@ export function createFoodSearch({ customFoods, useCounts }: SearchProfile): Foo
   function findFoods(interpretations: Interpretation[], scope: SearchScope): Food[] {
     const { customFilters, libraryFilters } = scope;
     const isFiltered = libraryFilters !== null && hasActiveFilter(libraryFilters);
-    const topScores = createTopScores(MAXIMUM_RESULT_COUNT);
+    const topScores = createTopScores(MAX_RESULT_COUNT);
 
     const visitLibraryFood: MatchVisitor = (rowIndex, score, isNameMatch) => {
       if (isFiltered && !matchesRow(libraryFilters, rows[rowIndex])) return;

@@ -1,6 +1,7 @@
+import { createTestEmail } from '@/dev/backend/testServer';
 import { createFoodLogEdit, createTargetEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 
-import { createEmailAddress, expect, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import {
   fillPersonStep,
   pressContinue,
@@ -14,7 +15,7 @@ test('sign-in', async ({ openPhone }) => {
   await page.getByRole('button', { name: 'Sign in' }).waitFor();
   await captureScreen(page, 'sign-in');
 
-  await requestSignInCode(page, createEmailAddress());
+  await requestSignInCode(page, createTestEmail());
   await submitSignInCode(page, '00000000');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'sign-in-code');

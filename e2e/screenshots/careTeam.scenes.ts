@@ -1,8 +1,9 @@
+import { createTestEmail } from '@/dev/backend/testServer';
 import { createFoodLogEdit, SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
 import { MILLISECONDS_PER_DAY } from '@/utils/dates';
 
 import { getCapsule, submitInvite, submitInviteCode } from '../support/careTeam';
-import { createEmailAddress, expect, test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { requestSignInCode, submitSignInCode } from '../support/onboarding';
 import { captureScreen } from './captureScreen';
 
@@ -26,7 +27,7 @@ test('care team as the owner', async ({ createFamily, createAccount, openPhone }
   await owner.addCaregiver(profileId, await createAccount('Dad'));
   await pressButton(page, 'Invite a caregiver');
   await captureScreen(page, 'care-team-invite');
-  await submitInvite(page, createEmailAddress());
+  await submitInvite(page, createTestEmail());
   await expect(page.getByText('Email sent')).toBeVisible();
   await expect(page.getByTestId('toast')).toBeHidden();
   await captureScreen(page, 'care-team-filled');
@@ -92,7 +93,7 @@ test('joining by link', async ({ openPhone }) => {
   await expect(page.getByText(/^Sign in to accept/)).toBeVisible();
   await captureScreen(page, 'join-signed-out');
 
-  await submitSignInCode(page, await requestSignInCode(page, createEmailAddress()));
+  await submitSignInCode(page, await requestSignInCode(page, createTestEmail()));
   await expect(page.getByRole('textbox', { name: 'Your name' })).toBeVisible();
   await captureScreen(page, 'join-link');
 

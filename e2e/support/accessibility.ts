@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-const MINIMUM_TARGET_SIZE = 44;
+const MIN_TARGET_SIZE = 44;
 const CONTROL_ROLES = [
   'button',
   'link',
@@ -31,7 +31,7 @@ function findSmallTargets(page: Page) {
         if (size === 0 || size >= minimumSize || control.closest('[aria-hidden=true]')) return [];
         return [`target of ${size} points: ${control.ariaLabel ?? control.textContent}`];
       }),
-    MINIMUM_TARGET_SIZE,
+    MIN_TARGET_SIZE,
   );
 }
 

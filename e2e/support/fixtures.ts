@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import {
   type BrowserContext,
   type BrowserContextOptions,
@@ -8,6 +6,7 @@ import {
   type Page,
 } from '@playwright/test';
 
+import { createTestEmail } from '@/dev/backend/testServer';
 import { SAMPLE_PROFILE, SAMPLE_TARGET_EDITS } from '@/dev/seed/sampleRecords';
 import { Account } from '@/dev/stack/account';
 import type { EntityData, RecordEdit } from '@/types/records';
@@ -40,10 +39,6 @@ interface Fixtures {
   openPhone(account: Account | null, options?: PhoneOptions): Promise<Page>;
 }
 
-export function createEmailAddress() {
-  return `parent.${randomUUID().slice(0, 8)}@example.com`;
-}
-
 /** Signs in once more, so that each phone has its own session. */
 async function createPhoneSession({ email }: Account): Promise<PhoneSession> {
   const account = await Account.signIn(getTestUrls(), email);
@@ -56,7 +51,7 @@ export const test = base.extend<Fixtures>({
   createAccount: async ({}, use) => {
     const accounts: Account[] = [];
     await use(async (displayName) => {
-      const account = await Account.signIn(getTestUrls(), createEmailAddress());
+      const account = await Account.signIn(getTestUrls(), createTestEmail());
       accounts.push(account);
       if (displayName) await account.setDisplayName(displayName);
       return account;

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { createFood } from '@/__tests__/support/nutritionFixtures';
 import { listMissedQueries, readLabelledQueries } from '@/benchmarks/searchQueries';
 import { NO_FILTERS } from '@/domain/foodSearch/foodFilters';
-import { createFoodSearch, MAXIMUM_RESULT_COUNT } from '@/domain/foodSearch/foodSearch';
+import { createFoodSearch, MAX_RESULT_COUNT } from '@/domain/foodSearch/foodSearch';
 
 const searchFoods = createFoodSearch({ customFoods: [], useCounts: new Map() });
 
@@ -98,7 +98,7 @@ test('retired foods follow every current food', () => {
 test('filters apply before the results are cut off', () => {
   const { foods } = searchFoods('c', { filters: { group: '1900', isLowProtein: true } });
 
-  expect(foods).toHaveLength(MAXIMUM_RESULT_COUNT);
+  expect(foods).toHaveLength(MAX_RESULT_COUNT);
   expect(foods.filter(({ group, per100g }) => group !== '1900' || per100g.protein > 2)).toEqual([]);
 });
 
@@ -140,7 +140,7 @@ test('any text gives a bounded list without repeats', () => {
     fc.property(fc.oneof(fc.string({ maxLength: 200 }), fc.string({ unit: 'binary' })), (query) => {
       const foodIds = searchFoods(query).foods.map(({ id }) => id);
       expect(new Set(foodIds).size).toBe(foodIds.length);
-      expect(foodIds.length).toBeLessThanOrEqual(MAXIMUM_RESULT_COUNT);
+      expect(foodIds.length).toBeLessThanOrEqual(MAX_RESULT_COUNT);
     }),
     { seed: 7, numRuns: 150 },
   );
