@@ -21,11 +21,11 @@ import type { Food } from '@/types/food';
 import type { FoodLog, Portion } from '@/types/records';
 
 import { AmountCard } from './AmountCard';
+import { CompactPreview } from './CompactPreview';
 import { FavoriteButton } from './FavoriteButton';
 import { FoodHeading } from './FoodHeading';
 import { FoodNotices } from './FoodNotices';
 import { FoodOptions } from './FoodOptions';
-import { KeyboardPreview } from './KeyboardPreview';
 import { RecipeAmountCard } from './RecipeAmountCard';
 import { usePortionForm } from './usePortionForm';
 import { useSnapshotDraft } from './useSnapshotDraft';
@@ -90,7 +90,7 @@ export function PortionEditor({ portion, slot, food, log }: PortionEditorProps):
       headerRight={food && <FavoriteButton foodId={foodId} />}
       footer={
         <>
-          {eatenPortion && <KeyboardPreview portion={eatenPortion} day={day} />}
+          {eatenPortion && <CompactPreview portion={eatenPortion} day={day} />}
           <Button
             label={log ? t('saveChanges') : t('addTo', { meal: t(`nutrition:meals.${meal}`) })}
             isDisabled={isSubmitting || isSaved}

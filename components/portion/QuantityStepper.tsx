@@ -29,7 +29,7 @@ const MAX_LARGE_TEXT_LENGTH = 4;
 interface QuantityStepperProps {
   form: PortionForm;
   autoFocus: boolean;
-  /** A recipe has one unit and no known weight, so the unit is named beside the number. */
+  /** A recipe has one unit and no known weight, so the caption only names the unit. */
   isRecipe?: boolean;
 }
 
@@ -49,14 +49,10 @@ export function QuantityStepper({
 
   const quantity = parseNumber(text, { decimalSeparator, allowsFraction: true });
   const isServing = unit !== null && !isSameUnit(unit, OUNCE);
-  const servingSymbol = isRecipe ? t('amount.serving', { count: quantity ?? 0 }) : '×';
-  const unitSymbol = isServing
-    ? servingSymbol
-    : t(unit ? 'nutrition:units.oz' : 'nutrition:units.g');
-  const caption =
-    unit && quantity !== null && !isRecipe
-      ? formatPortion(toPortionAmount(quantity, unit))
-      : reading;
+  const unitSymbol = isServing ? '×' : t(unit ? 'nutrition:units.oz' : 'nutrition:units.g');
+  const portionCaption =
+    unit && quantity !== null ? formatPortion(toPortionAmount(quantity, unit)) : reading;
+  const caption = isRecipe ? t('amount.serving', { count: quantity ?? 0 }) : portionCaption;
   const variant = text.length > MAX_LARGE_TEXT_LENGTH ? 'figure' : 'hero';
   const textWidth = text.length * TYPOGRAPHY[variant].fontSize * fontScale * DIGIT_WIDTH_RATIO;
 
@@ -93,14 +89,16 @@ export function QuantityStepper({
             maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             style={[styles.input, { width: Math.max(MIN_TOUCH_SIZE, textWidth) }]}
           />
-          <Text
-            aria-hidden
-            variant="heading"
-            color="muted"
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {unitSymbol}
-          </Text>
+          {!isRecipe && (
+            <Text
+              aria-hidden
+              variant="heading"
+              color="muted"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              {unitSymbol}
+            </Text>
+          )}
         </Row>
         {renderStepButton(1)}
       </Row>
