@@ -11,7 +11,7 @@ import { SAMPLE_PROFILE, SAMPLE_TARGET_EDITS } from '@/dev/seed/sampleRecords';
 import { Account } from '@/dev/stack/account';
 import type { EntityData, RecordEdit } from '@/types/records';
 
-import { createStorageState, type PhoneSession } from './storageState';
+import { type PhoneSession, seedLocalStorage } from './localStorage';
 import { getTestUrls } from './testUrls';
 
 const LAUNCH_TIMEOUT_MS = 120_000;
@@ -76,12 +76,9 @@ export const test = base.extend<Fixtures>({
     await use(async (account, { path = '/', apiUrl, prepare, ...contextOptions } = {}) => {
       const urls = getTestUrls();
       const session = account ? await createPhoneSession(account) : { token: null };
-      const context = await browser.newContext({
-        baseURL: urls.appUrl,
-        storageState: createStorageState({ ...urls, apiUrl: apiUrl ?? urls.apiUrl }, session),
-        ...contextOptions,
-      });
+      const context = await browser.newContext({ baseURL: urls.appUrl, ...contextOptions });
       contexts.push(context);
+      await seedLocalStorage(context, { ...urls, apiUrl: apiUrl ?? urls.apiUrl }, session);
       // Metro's Fast Refresh would reload the app in the middle of a test.
       await context.routeWebSocket(/\/(hot|message)$/, () => {});
 
