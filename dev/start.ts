@@ -8,10 +8,10 @@ import { createDevEnvironment } from './stack/devStack';
 import { startMailInbox } from './stack/mailInbox';
 import {
   checkVirtualEnvironment,
-  QUIET_LOG_ARGUMENTS,
   REPOSITORY_ROOT,
   runServerCommand,
-  spawnServerCommand,
+  spawnApi,
+  spawnWorker,
   stopProcess,
 } from './stack/serverProcess';
 
@@ -32,11 +32,8 @@ async function runDevStack(): Promise<void> {
   const expoArguments = ['start', 'dev', '--go', '--port', String(DEV_PORTS.expo)];
   const childProcesses = [
     // Every interface, so that a phone on the same network reaches the API.
-    spawnServerCommand(
-      ['serve', '--host', '0.0.0.0', '--port', String(DEV_PORTS.api), ...QUIET_LOG_ARGUMENTS],
-      environment,
-    ),
-    spawnServerCommand(['worker', ...QUIET_LOG_ARGUMENTS], environment),
+    spawnApi(environment, '0.0.0.0', DEV_PORTS.api),
+    spawnWorker(environment),
     // Expo keeps the terminal, for its QR code and keyboard commands.
     spawn(process.execPath, [require.resolve('expo/bin/cli'), ...expoArguments], {
       cwd: REPOSITORY_ROOT,

@@ -10,7 +10,7 @@ export const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, 'server');
 const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
 /** At its default level the server logs every request. */
-export const QUIET_LOG_ARGUMENTS = ['--log-level', 'warning'];
+const QUIET_LOG_ARGUMENTS = ['--log-level', 'warning'];
 
 export type ServerEnvironment = Record<string, string>;
 
@@ -43,7 +43,7 @@ export function createServerEnvironment(settings: {
 }
 
 /** Starts `python -m aminote` with `commandArguments`; only its errors are shown. */
-export function spawnServerCommand(
+function spawnServerCommand(
   commandArguments: string[],
   environment: ServerEnvironment,
 ): ChildProcess {
@@ -52,6 +52,17 @@ export function spawnServerCommand(
     env: { ...process.env, ...environment },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+}
+
+export function spawnApi(environment: ServerEnvironment, host: string, port: number): ChildProcess {
+  return spawnServerCommand(
+    ['serve', '--host', host, '--port', String(port), ...QUIET_LOG_ARGUMENTS],
+    environment,
+  );
+}
+
+export function spawnWorker(environment: ServerEnvironment): ChildProcess {
+  return spawnServerCommand(['worker', ...QUIET_LOG_ARGUMENTS], environment);
 }
 
 export async function runServerCommand(
@@ -84,10 +95,7 @@ export async function startApiProcess(
 ): Promise<ApiProcess> {
   const port = requestedPort ?? (await findFreePort());
   const url = `http://${LOOPBACK_HOST}:${port}`;
-  const childProcess = spawnServerCommand(
-    ['serve', '--host', LOOPBACK_HOST, '--port', String(port), ...QUIET_LOG_ARGUMENTS],
-    environment,
-  );
+  const childProcess = spawnApi(environment, LOOPBACK_HOST, port);
   await waitForValue(`the API at ${url}`, () => fetch(`${url}/health`).catch(() => undefined));
   return { url, port, childProcess };
 }

@@ -5,10 +5,9 @@ import { startMailInbox } from './mailInbox';
 import {
   checkVirtualEnvironment,
   createServerEnvironment,
-  QUIET_LOG_ARGUMENTS,
   runServerCommand,
   type ServerEnvironment,
-  spawnServerCommand,
+  spawnWorker,
   startApiProcess,
   stopProcess,
 } from './serverProcess';
@@ -37,7 +36,7 @@ export async function startTestStack(): Promise<TestStack> {
     smtpPort: inbox.smtpPort,
   });
   await runServerCommand(['prepare-database'], environment);
-  const worker = spawnServerCommand(['worker', ...QUIET_LOG_ARGUMENTS], environment);
+  const worker = spawnWorker(environment);
   const api = await startApiProcess(environment);
 
   return {
