@@ -11,7 +11,7 @@ const sharedSettings = {
   modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/dist', '<rootDir>/.cache'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', '(?!(d3-|internmap|uuid|'),
+    pattern.replace('(?!(', '(?!(d3-|lucide-|internmap|uuid|'),
   ),
 };
 

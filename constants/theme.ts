@@ -6,7 +6,7 @@ export type Appearance = (typeof APPEARANCES)[number];
 export type ColorScheme = Exclude<Appearance, 'system'>;
 
 /** Only `accent` follows the user's choice; the other tones carry a meaning. */
-export type Tone = 'accent' | 'success' | 'warning' | 'danger' | 'info' | 'neutral';
+export type Tone = 'accent' | 'success' | 'warning' | 'danger' | 'info' | 'sick' | 'neutral';
 
 export interface ToneColors {
   /** Passes WCAG AA as text on the page, on a card and on `tint`. */
@@ -61,6 +61,7 @@ const BASE_COLORS: Record<ColorScheme, Omit<Colors, 'accent'>> = {
     warning: createTone('#9B5C00', '#FFF3E0', '#C07200'),
     danger: createTone('#D11212', '#FEE2E2'),
     info: createTone('#0B5BDB', '#E3F2FD', '#1066F4'),
+    sick: createTone('#7B2FBE', '#F1E8FB'),
     neutral: createTone('#636976', '#EDEEF2'),
   },
   dark: {
@@ -78,6 +79,7 @@ const BASE_COLORS: Record<ColorScheme, Omit<Colors, 'accent'>> = {
     warning: createTone('#F59E0B', '#3D2A10'),
     danger: createTone('#FF7B73', '#3D1919'),
     info: createTone('#70A4F8', '#1A2D4A'),
+    sick: createTone('#D2A8F7', '#35244A'),
     neutral: createTone('#B4B4B9', '#414144'),
   },
 };
@@ -85,6 +87,21 @@ const BASE_COLORS: Record<ColorScheme, Omit<Colors, 'accent'>> = {
 export function getColors(scheme: ColorScheme, accentName: AccentName): Colors {
   return { ...BASE_COLORS[scheme], accent: ACCENTS[accentName][scheme] };
 }
+
+/** The colors of a row's icon. They tell kinds of rows apart and carry no status. */
+export const HUES = {
+  red: { light: createTone('#B93A1A', '#FDE8E2'), dark: createTone('#F9A088', '#42231B') },
+  orange: { light: createTone('#A85400', '#FFEBD6'), dark: createTone('#FFB066', '#402A14') },
+  yellow: { light: createTone('#7D5F00', '#FAF0CF'), dark: createTone('#E8C85A', '#3A3214') },
+  green: { light: createTone('#2F7332', '#E4F4E5'), dark: createTone('#7CCB80', '#1A3D20') },
+  teal: { light: createTone('#0B6E80', '#DFF2F6'), dark: createTone('#63CBDD', '#16353B') },
+  blue: { light: createTone('#0B5BDB', '#E1EDFE'), dark: createTone('#70A4F8', '#1A2D4A') },
+  purple: { light: createTone('#7B2FBE', '#F1E8FB'), dark: createTone('#D2A8F7', '#35244A') },
+  pink: { light: createTone('#B0266B', '#FCE6F0'), dark: createTone('#F598C4', '#421D30') },
+  gray: { light: createTone('#565C69', '#EDEEF2'), dark: createTone('#C4C4C9', '#414144') },
+} as const satisfies Record<string, Record<ColorScheme, ToneColors>>;
+
+export type Hue = keyof typeof HUES;
 
 /** The mood faces, in both color schemes. No score is red: a low mood is not a fault. */
 export const MOOD_COLORS = {

@@ -7,6 +7,9 @@ export const PREFERENCES_KEY = 'preferences';
 /** Outside the format version and the users' data: it is public, and can be downloaded again. */
 export const RECIPE_CACHE_PREFIX = 'recipeCache/';
 
+/** Outside the format version, so that a failed migration can be recorded. */
+export const ERROR_LOG_KEY = 'errorLog';
+
 export const CHECKPOINT_KEY = 'checkpoint';
 /** Sorts before the prefixes below, so that one key range holds all that launch reads. */
 export const DATED_RECORDS_PREFIX = 'dated/';

@@ -1,6 +1,6 @@
-import { ACCENT_NAMES, getColors } from '@/constants/theme';
+import { ACCENT_NAMES, getColors, HUES } from '@/constants/theme';
 
-const TONES = ['accent', 'success', 'warning', 'danger', 'info', 'neutral'];
+const TONES = ['accent', 'success', 'warning', 'danger', 'info', 'sick', 'neutral'];
 const PALETTES = ['light', 'dark'].flatMap((scheme) =>
   ACCENT_NAMES.map((accent) => [scheme, accent]),
 );
@@ -46,4 +46,10 @@ describe.each(PALETTES)('the %s palette with the %s accent', (scheme, accent) =>
       ),
     ).toEqual([]);
   });
+});
+
+test('a row icon has a contrast of 4.5 on its tile', () => {
+  const tones = Object.values(HUES).flatMap(({ light, dark }) => [light, dark]);
+  const pairs = tones.map(({ text, tint }) => [text, tint]);
+  expect(findPairsBelow(4.5, pairs)).toEqual([]);
 });

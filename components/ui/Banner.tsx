@@ -15,6 +15,7 @@ export const TONE_ICONS: Record<Tone, IconName> = {
   warning: 'warning',
   danger: 'alert-circle',
   info: 'information-circle',
+  sick: 'thermometer',
   neutral: 'information-circle',
 };
 

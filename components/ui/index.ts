@@ -21,6 +21,7 @@ export { TimeBox, TimeField } from './form/TimeField';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Avatar, IconCircle } from './IconCircle';
+export { IconTile } from './IconTile';
 export { getNumberKeyboardType, Input } from './Input';
 export { ListRow } from './ListRow';
 export { NoteList } from './NoteList';
