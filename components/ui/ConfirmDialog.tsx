@@ -18,6 +18,8 @@ export interface ConfirmDialogProps {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Gives the cancel button the primary style. */
+  isCancelPreferred?: boolean;
   isLoading?: boolean;
   isConfirmDisabled?: boolean;
   onConfirm(): unknown;
@@ -32,6 +34,7 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive = false,
+  isCancelPreferred = false,
   isLoading,
   isConfirmDisabled,
   onConfirm,
@@ -60,12 +63,17 @@ export function ConfirmDialog({
         <Column style={styles.actions}>
           <Button
             label={confirmLabel}
+            variant={isCancelPreferred ? 'secondary' : 'primary'}
             tone={isDestructive ? 'danger' : 'accent'}
             isLoading={isLoading}
             isDisabled={isConfirmDisabled}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel ?? t('cancel')} variant="secondary" onPress={onCancel} />
+          <Button
+            label={cancelLabel ?? t('cancel')}
+            variant={isCancelPreferred ? 'primary' : 'secondary'}
+            onPress={onCancel}
+          />
         </Column>
       </Animated.View>
     </Overlay>

@@ -10,6 +10,7 @@ import labs from './labs.json';
 import medications from './medications.json';
 import nearby from './nearby.json';
 import nutrition from './nutrition.json';
+import plausibility from './plausibility.json';
 import recipes from './recipes.json';
 import reports from './reports.json';
 import research from './research.json';
@@ -33,6 +34,7 @@ export const en = {
   medications,
   nearby,
   nutrition,
+  plausibility,
   recipes,
   reports,
   research,
