@@ -19,6 +19,7 @@ class ErrorCode(StrEnum):
     CODE_INCORRECT = auto()
     CODE_EXPIRED = auto()
     MAIL_UNAVAILABLE = auto()
+    RECIPIENT_REJECTED = auto()
     NOT_A_MEMBER = auto()
     OWNER_REQUIRED = auto()
     GUARDIAN_REQUIRED = auto()

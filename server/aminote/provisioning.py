@@ -15,6 +15,15 @@ PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
 
 
 def create_database_if_missing(database_url: str) -> None:
+    """Uses the `postgres` database only if it must: a hosted role often cannot connect to it."""
+    try:
+        psycopg.connect(database_url, connect_timeout=CONNECT_TIMEOUT_SECONDS).close()
+    except psycopg.OperationalError:
+        # libpq gives a connection failure no SQLSTATE, so the catalog tells whether it is missing.
+        create_database(database_url)
+
+
+def create_database(database_url: str) -> None:
     database_name = str(conninfo_to_dict(database_url)["dbname"])
     with psycopg.connect(
         database_url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS

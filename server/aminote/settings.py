@@ -1,11 +1,26 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+import re
+from email.headerregistry import Address
 from typing import Annotated, Literal
 
+from email_validator import validate_email
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from pydantic import Field, PositiveInt, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+NAMED_ADDRESS_PATTERN = re.compile(r'"?(?P<name>.*?)"?\s*<(?P<address>[^<>]+)>')
+
+
+def parse_sender(text: str) -> Address:
+    """Reads `address` or `name <address>`. Unlike in a header, the name needs no quotes."""
+    match = NAMED_ADDRESS_PATTERN.fullmatch(text.strip())
+    name, address = match.groups() if match else ("", text.strip())
+    validated = validate_email(
+        address, allow_smtputf8=False, check_deliverability=False, test_environment=True
+    )
+    return Address(name, validated.local_part, validated.ascii_domain)
 
 
 class EnvironmentSettings(BaseSettings):
@@ -25,6 +40,12 @@ class MailSettings(EnvironmentSettings):
     smtp_username: str | None = None
     smtp_password: SecretStr = SecretStr("")
     mail_from: str
+
+    @field_validator("mail_from")
+    @classmethod
+    def check_sender(cls, value: str) -> str:
+        parse_sender(value)
+        return value
 
 
 class ApiSettings(DatabaseSettings, MailSettings):

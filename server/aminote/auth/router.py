@@ -8,6 +8,7 @@ from aminote.auth.dependencies import CurrentCaller
 from aminote.auth.schemas import CodeRequest, CodeResponse, SignInRequest, SignInResponse
 from aminote.auth.sessions import end_session
 from aminote.database import DatabaseSession, DatabaseSessionPool
+from aminote.mail import MailUnavailableError
 from aminote.rate_limits import ClientKey
 from aminote.settings import Settings
 
@@ -24,7 +25,14 @@ async def request_code(
             service.create_challenge, session, settings, body.email, client_key
         )
     # A slow SMTP server must hold neither a database connection nor a thread that routes use.
-    await asyncio.to_thread(service.send_code_email, settings, body.email, code)
+    try:
+        await asyncio.to_thread(service.send_code_email, settings, body.email, code)
+    except MailUnavailableError:
+        async with session_pool.open_session() as session:
+            await run_in_threadpool(
+                service.cancel_challenge, session, settings, challenge_id, body.email, client_key
+            )
+        raise
     return CodeResponse(challenge_id=challenge_id)
 
 

@@ -60,6 +60,14 @@ def create_challenge(
     return challenge.id, code
 
 
+def cancel_challenge(
+    session: Session, settings: ApiSettings, challenge_id: UUID, email: str, client_key: str
+) -> None:
+    """Deletes a challenge whose code was not sent, so that it counts toward no limit."""
+    session.execute(delete(SignInChallenge).where(SignInChallenge.id == challenge_id))
+    RateLimiter(session, settings).refund(get_send_limits(settings, email, client_key))
+
+
 def send_code_email(settings: ApiSettings, email: str, code: str) -> None:
     send_email(
         settings,

@@ -10,7 +10,7 @@ from aminote.auth.models import User
 from aminote.care_team.models import EmailStatus, Invite, InviteStatus
 from aminote.clock import get_current_time
 from aminote.health_records.models import ProfileDetails
-from aminote.mail import MailUnavailableError, send_email
+from aminote.mail import MailUnavailableError, RecipientRejectedError, send_email
 from aminote.profiles.models import Membership, Role
 from aminote.settings import MailSettings
 
@@ -69,6 +69,8 @@ def send_next_invite_email(session: Session, settings: MailSettings) -> bool:
         )
     except MailUnavailableError:
         schedule_retry(invite)
+    except RecipientRejectedError:
+        mark_email_failed(invite)
     else:
         invite.email_status = EmailStatus.SENT
         invite.next_email_at = None
@@ -81,5 +83,9 @@ def schedule_retry(invite: Invite) -> None:
     if invite.email_attempt_count < MAX_ATTEMPT_COUNT:
         invite.next_email_at = get_current_time() + FIRST_RETRY_DELAY * backoff_factor
     else:
-        invite.email_status = EmailStatus.FAILED
-        invite.next_email_at = None
+        mark_email_failed(invite)
+
+
+def mark_email_failed(invite: Invite) -> None:
+    invite.email_status = EmailStatus.FAILED
+    invite.next_email_at = None

@@ -13,6 +13,9 @@ class SmtpHandler(StreamRequestHandler):
             return
         self.wfile.write(b"220 ready\r\n")
         for command in self.rfile:
+            if command.upper().startswith(b"RCPT") and self.server.recipient_reply:
+                self.wfile.write(self.server.recipient_reply + b"\r\n")
+                continue
             if command.upper().startswith(b"DATA"):
                 self.wfile.write(b"354 continue\r\n")
                 content = b"".join(iter(self.rfile.readline, b".\r\n"))
@@ -32,6 +35,7 @@ class MailServer(ThreadingTCPServer):
     def reset(self):
         self.messages = []
         self.is_available = True
+        self.recipient_reply = None
 
 
 @contextmanager
