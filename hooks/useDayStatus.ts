@@ -1,12 +1,14 @@
 import { useMemo } from 'react';
 
 import { type DayStatus, getDayStatus } from '@/domain/nutrition/dayStatus';
-import { type ActiveTarget, getTargetsInForce } from '@/domain/nutrition/targets';
+import type { ActiveTarget } from '@/domain/nutrition/targets';
+import { getDayTargets } from '@/domain/nutrition/targetSchedule';
 import type { LocalDate } from '@/types/dates';
 import type { FoodLog } from '@/types/records';
 
 import { useActiveProfile } from './useProfiles';
-import { useRecords, useRecordsOnDate } from './useRecords';
+import { useRecordsOnDate } from './useRecords';
+import { useTargetSchedule } from './useTargetSchedule';
 
 export interface LoggedDay extends DayStatus {
   /** Oldest first. */
@@ -17,9 +19,9 @@ export interface LoggedDay extends DayStatus {
 /** The active profile's intake on `date`. `excludedLogId` leaves out an entry being edited. */
 export function useDayStatus(date: LocalDate, excludedLogId?: string): LoggedDay {
   const { disorder } = useActiveProfile();
-  const targetHistory = useRecords('target');
+  const schedule = useTargetSchedule();
   const allLogs = useRecordsOnDate('food_log', date);
-  const targets = useMemo(() => getTargetsInForce(targetHistory, date), [targetHistory, date]);
+  const targets = useMemo(() => getDayTargets(schedule, date), [schedule, date]);
 
   return useMemo(() => {
     const logs = allLogs.filter((log) => log.id !== excludedLogId);

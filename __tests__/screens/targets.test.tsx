@@ -3,7 +3,7 @@ import { act, screen } from 'expo-router/testing-library';
 
 import { seedProfile } from '@/dev/backend/seeding';
 import { createTargetEdit, getDateDaysAgo, SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
-import { getTargetsInForce } from '@/domain/nutrition/targets';
+import { createTargetSchedule, getDayTargets } from '@/domain/nutrition/targetSchedule';
 
 import { pressControl, typeText } from '../support/controls';
 import { renderApp } from '../support/renderApp';
@@ -11,7 +11,10 @@ import { renderApp } from '../support/renderApp';
 const PHE_CARD = 'Phenylalanine';
 
 function getDailyLimit(app, nutrient, daysAgo = 0) {
-  const targets = getTargetsInForce(app.listRecords('target'), getDateDaysAgo(daysAgo));
+  const targets = getDayTargets(
+    createTargetSchedule(app.listRecords('target')),
+    getDateDaysAgo(daysAgo),
+  );
   return targets.find((target) => target.nutrient === nutrient)?.dailyLimit;
 }
 

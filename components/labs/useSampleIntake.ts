@@ -6,16 +6,17 @@ import {
   type SampleIntake,
 } from '@/domain/labs/sampleIntake';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useRecords, useRecordsInRange } from '@/hooks/useRecords';
+import { useRecordsInRange } from '@/hooks/useRecords';
 import type { LabResult } from '@/types/records';
+import { useTargetSchedule } from '@/hooks/useTargetSchedule';
 
 export function useSampleIntake(result: LabResult): SampleIntake {
   const { from, to } = getSampleIntakeSpan(result.collectedAt);
   const logs = useRecordsInRange('food_log', from, to);
-  const targets = useRecords('target');
+  const targetSchedule = useTargetSchedule();
   const { disorder } = useActiveProfile();
   return useMemo(
-    () => getSampleIntake(result, { logs, targets }, disorder),
-    [result, logs, targets, disorder],
+    () => getSampleIntake(result, { logs, targetSchedule }, disorder),
+    [result, logs, targetSchedule, disorder],
   );
 }

@@ -3,6 +3,7 @@ import { getDoseSpan } from '@/domain/medications/histories';
 import type { ReportRecords } from '@/domain/reports/reportTypes';
 import { useRecords, useRecordsInRange } from '@/hooks/useRecords';
 import type { DateSpan } from '@/types/dates';
+import { useTargetSchedule } from '@/hooks/useTargetSchedule';
 
 /** Includes the meals before a sample on `span.from`, and the doses recorded early or late. */
 export function useReportRecords(span: DateSpan): ReportRecords {
@@ -10,7 +11,7 @@ export function useReportRecords(span: DateSpan): ReportRecords {
   const doseSpan = getDoseSpan(span);
   return {
     logs: useRecordsInRange('food_log', getSampleIntakeSpan(from).from, to),
-    targets: useRecords('target'),
+    targetSchedule: useTargetSchedule(),
     labResults: useRecords('lab_result'),
     medications: useRecords('medication'),
     prescriptions: useRecords('prescription'),

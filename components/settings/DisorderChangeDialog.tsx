@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useTargetFormat } from '@/components/targets/useTargetFormat';
 import { Banner, ConfirmDialog } from '@/components/ui';
-import { getTargetsInForce } from '@/domain/nutrition/targets';
 import { listRequiredNutrients } from '@/domain/profiles/setupTargetsForm';
-import { useRecords } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
+import { useStandingTargets } from '@/hooks/useTargetSchedule';
 import type { Disorder } from '@/types/records';
 
 interface DisorderChangeDialogProps {
@@ -21,7 +19,7 @@ export function DisorderChangeDialog({
 }: DisorderChangeDialogProps): ReactElement {
   const { t } = useTranslation(['settings', 'nutrition']);
   const { formatTargets } = useTargetFormat();
-  const targets = getTargetsInForce(useRecords('target'), useToday());
+  const targets = useStandingTargets();
   const missingNames = listRequiredNutrients(disorder)
     .filter((nutrient) => targets.every((target) => target.nutrient !== nutrient))
     .map((nutrient) => t(`nutrition:nutrientsInSentence.${nutrient}`));

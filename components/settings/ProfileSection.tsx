@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useTargetFormat } from '@/components/targets/useTargetFormat';
 import { Avatar, Card, Column, IconCircle, Row, Text } from '@/components/ui';
-import { getTargetsInForce } from '@/domain/nutrition/targets';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useRecords } from '@/hooks/useRecords';
+import { useStandingTargets } from '@/hooks/useTargetSchedule';
 import { useToday } from '@/hooks/useToday';
 import { getAgeInYears } from '@/utils/dates';
 
@@ -17,7 +16,7 @@ export function ProfileSection(): ReactElement {
   const { displayName, disorder, birthDate, members } = useActiveProfile();
   const { formatTargets } = useTargetFormat();
   const today = useToday();
-  const targets = getTargetsInForce(useRecords('target'), today);
+  const targets = useStandingTargets();
 
   return (
     <>

@@ -5,11 +5,9 @@ import { ExchangeSection } from '@/components/targets/ExchangeSection';
 import { Card, SectionHeader, SegmentedControl, Text } from '@/components/ui';
 import type { ChoiceProps } from '@/components/ui/choice';
 import { DISTANCE_UNITS, LAB_UNIT_PREFERENCES, WEIGHT_UNITS } from '@/constants/preferences';
-import { getTargetsInForce } from '@/domain/nutrition/targets';
 import { usePreferences, useUpdatePreferences } from '@/hooks/usePreferences';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useRecords } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
+import { useStandingTargets } from '@/hooks/useTargetSchedule';
 
 import { Footnote, SettingsPage } from './SettingsPage';
 
@@ -33,7 +31,7 @@ export function UnitsScreen(): ReactElement {
   const { displayName } = useActiveProfile();
   const preferences = usePreferences();
   const updatePreferences = useUpdatePreferences();
-  const targets = getTargetsInForce(useRecords('target'), useToday());
+  const targets = useStandingTargets();
 
   return (
     <SettingsPage title={t('units.title')}>

@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, DateField, FormSheet, NumberField } from '@/components/ui';
-import { getTargetsInForce, type TargetData } from '@/domain/nutrition/targets';
+import type { TargetData } from '@/domain/nutrition/targets';
 import { createTargetFormValues, createTargetSchema } from '@/domain/profiles/targetForm';
 import { findNextChange } from '@/domain/profiles/targetHistory';
 import { useFormat } from '@/hooks/useFormat';
@@ -13,6 +13,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import type { TargetNutrient } from '@/types/records';
 import { parseNumber } from '@/utils/parseNumber';
+import { useStandingTargets, useTargetSchedule } from '@/hooks/useTargetSchedule';
 
 import { IncludesFormulaField, KindField } from './TargetOptionFields';
 import { useSaveTarget } from './useSaveTarget';
@@ -29,12 +30,10 @@ export function TargetSheet({ nutrient, onClose }: TargetSheetProps): ReactEleme
   const { getName, getUnit, formatAmount } = useTargetFormat();
   const today = useToday();
   const patient = useActiveProfile();
-  const targets = useRecords('target');
+  const { changes } = useTargetSchedule();
   const exchangeUnit = useRecords('exchange_unit').find((unit) => unit.nutrient === nutrient);
   const saveTarget = useSaveTarget();
-  const currentTarget = getTargetsInForce(targets, today).find(
-    (target) => target.nutrient === nutrient,
-  );
+  const currentTarget = useStandingTargets().find((target) => target.nutrient === nutrient);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createTargetSchema(nutrient, decimalSeparator)),
     defaultValues: createTargetFormValues({
@@ -46,7 +45,7 @@ export function TargetSheet({ nutrient, onClose }: TargetSheetProps): ReactEleme
     }),
   });
   const [amountText, effectiveFrom] = useWatch({ control, name: ['amount', 'effectiveFrom'] });
-  const nextChange = findNextChange(targets, nutrient, effectiveFrom);
+  const nextChange = findNextChange(changes, nutrient, effectiveFrom);
 
   /** A family that counts in exchanges could type 6 for a limit of 300 mg. */
   function getAmountHint(): string | undefined {

@@ -5,12 +5,12 @@ import { SubScreen } from '@/components/navigation';
 import { AddChip, Card, EmptyState, ListRow, SectionHeader, Sheet, Text } from '@/components/ui';
 import { TARGET_NUTRIENTS } from '@/constants/nutrients';
 import { SPACING } from '@/constants/theme';
-import { getTargetsInForce } from '@/domain/nutrition/targets';
 import { findNextChange } from '@/domain/profiles/targetHistory';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import type { TargetNutrient } from '@/types/records';
+import { useStandingTargets } from '@/hooks/useTargetSchedule';
 
 import { ExchangeSection } from './ExchangeSection';
 import { TargetCard } from './TargetCard';
@@ -27,7 +27,7 @@ export function TargetsScreen(): ReactElement {
   const [isChoosing, setIsChoosing] = useState(false);
   const [editedNutrient, setEditedNutrient] = useState<TargetNutrient | null>(null);
 
-  const currentTargets = getTargetsInForce(targets, today);
+  const currentTargets = useStandingTargets();
   const unusedNutrients = TARGET_NUTRIENTS.filter((nutrient) =>
     currentTargets.every((target) => target.nutrient !== nutrient),
   );

@@ -5,6 +5,7 @@ import { usePreferences } from '@/hooks/usePreferences';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecords, useRecordsInRange } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
+import { useTargetSchedule } from '@/hooks/useTargetSchedule';
 
 export function useTrends(dayCount: TrendDayCount): Trends {
   const today = useToday();
@@ -15,13 +16,13 @@ export function useTrends(dayCount: TrendDayCount): Trends {
   const moods = useRecordsInRange('mood_entry', span.from, span.to);
   const labResults = useRecordsInRange('lab_result', span.from, span.to);
   const deviceSamples = useRecordsInRange('device_sample', span.from, span.to);
-  const targets = useRecords('target');
+  const targetSchedule = useTargetSchedule();
   const exchangeUnits = useRecords('exchange_unit');
 
   return useMemo(
     () =>
       getTrends(
-        { logs, moods, labResults, deviceSamples, targets, exchangeUnits },
+        { logs, moods, labResults, deviceSamples, targetSchedule, exchangeUnits },
         { span, today, disorder, labUnit },
       ),
     [
@@ -29,7 +30,7 @@ export function useTrends(dayCount: TrendDayCount): Trends {
       moods,
       labResults,
       deviceSamples,
-      targets,
+      targetSchedule,
       exchangeUnits,
       span,
       today,

@@ -1,5 +1,6 @@
 import type { ReportRecords } from '@/domain/reports/reportTypes';
 import type { EntityName, Meal, RecordEdit, SyncedRecord } from '@/types/records';
+import { createTargetSchedule } from '@/domain/nutrition/targetSchedule';
 
 import { SAMPLE_FOODS, type SampleFood } from './foods';
 import { createLabResultEdit, PHENYLALANINE_LEVELS } from './labs';
@@ -97,7 +98,7 @@ export function toReportRecords(edits: readonly RecordEdit[]): ReportRecords {
 
   return {
     logs: listRecords('food_log'),
-    targets: listRecords('target'),
+    targetSchedule: createTargetSchedule(listRecords('target')),
     labResults: listRecords('lab_result'),
     medications: listRecords('medication'),
     prescriptions: listRecords('prescription'),

@@ -6,10 +6,11 @@ import {
   type IntakeSummary,
   summarizeIntake,
 } from '@/domain/nutrition/intakeSeries';
-import { getPrimaryNutrient, type TargetData } from '@/domain/nutrition/targets';
+import { getPrimaryNutrient } from '@/domain/nutrition/targets';
 import type { DateSpan, LocalDate } from '@/types/dates';
 import type { AminoAcid, Disorder, EntityData, LabResult, TargetNutrient } from '@/types/records';
 import { addDays } from '@/utils/dates';
+import type { TargetSchedule } from '@/domain/nutrition/targetSchedule';
 
 import { findAnalyteCode } from './analyteNames';
 
@@ -40,11 +41,11 @@ export function getSampleIntakeSpan(collectedAt: LocalDate): DateSpan {
 /** The intake of the analyte's own amino acid if that has a target, else of the primary nutrient. */
 export function getSampleIntake(
   sample: Pick<LabResult, 'analyte' | 'collectedAt'>,
-  records: { logs: readonly EntityData['food_log'][]; targets: readonly TargetData[] },
+  records: { logs: readonly EntityData['food_log'][]; targetSchedule: TargetSchedule },
   disorder: Disorder,
 ): SampleIntake {
   const { from, to } = getSampleIntakeSpan(sample.collectedAt);
-  const days = getIntakeDays(records.logs, records.targets, from, to);
+  const days = getIntakeDays(records.logs, records.targetSchedule, from, to);
   const targets = days.flatMap((day) => day.targets);
   const source = DIETARY_SOURCES[findAnalyteCode(sample.analyte) ?? ''];
   const nutrient =

@@ -3,6 +3,7 @@ import type { Portion } from '@/types/records';
 import type { Amount } from './amounts';
 import { getContribution, getCountedNutrient, isCountedToward } from './contribution';
 import type { ActiveTarget } from './targets';
+import { isInTargetSpan } from './targetStatus';
 
 export interface Contributor<Entry extends Portion> {
   entry: Entry;
@@ -17,6 +18,7 @@ export function listContributors<Entry extends Portion>(
 ): Contributor<Entry>[] {
   const nutrient = getCountedNutrient(target.nutrient, target);
   return entries
+    .filter((entry) => isInTargetSpan(entry, target))
     .map((entry) => ({
       entry,
       amount: getContribution(entry.snapshot, entry.grams, nutrient),

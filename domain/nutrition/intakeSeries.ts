@@ -6,8 +6,9 @@ import { roundDecimal } from '@/utils/rounding';
 
 import { type Amount, getDecimalCount, sumAmounts } from './amounts';
 import { getCountedTotal, getUncountedTotal } from './contribution';
-import { type ActiveTarget, getTargetsInForce, type TargetData } from './targets';
-import { type Band, getBand } from './targetStatus';
+import type { ActiveTarget } from './targets';
+import { getDayTargets, type TargetSchedule } from './targetSchedule';
+import { type Band, getBand, getTargetStatus } from './targetStatus';
 
 type FoodLogData = EntityData['food_log'];
 
@@ -48,13 +49,13 @@ export interface IntakeSummary {
 /** One item for every date from `from` to `to`, with its entries and the targets in force. */
 export function getIntakeDays<Log extends FoodLogData>(
   logs: readonly Log[],
-  targets: readonly TargetData[],
+  schedule: TargetSchedule,
   from: LocalDate,
   to: LocalDate,
 ): IntakeDay<Log>[] {
   const days = new Map<LocalDate, IntakeDay<Log>>();
   for (const date of listDates(from, to)) {
-    days.set(date, { date, logs: [], targets: getTargetsInForce(targets, date) });
+    days.set(date, { date, logs: [], targets: getDayTargets(schedule, date) });
   }
   for (const log of logs) days.get(log.localDate)?.logs.push(log);
   return [...days.values()];
@@ -69,7 +70,10 @@ function getIntakePoint(day: IntakeDay, nutrient: TargetNutrient): IntakePoint {
     amount,
     uncountedAmount: getUncountedTotal(logs, nutrient, target),
     target,
-    band: amount && target && getBand(amount.value, target),
+    band:
+      amount &&
+      target &&
+      (target.span ? getTargetStatus(logs, target).band : getBand(amount.value, target)),
     isIncomplete:
       amount !== null && (amount.hasUnknown || logs.every((log) => log.snapshot.isFormula)),
   };

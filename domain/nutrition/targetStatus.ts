@@ -28,8 +28,18 @@ export function getBand(consumed: number, target: Pick<ActiveTarget, 'dailyLimit
   return consumed > 0 && consumed >= nearThreshold ? 'near' : 'within';
 }
 
+/** A portion that is not logged yet has no time, and counts toward every target. */
+export function isInTargetSpan(
+  { loggedAt }: Portion & { loggedAt?: string },
+  { span }: ActiveTarget,
+): boolean {
+  if (!span || loggedAt === undefined) return true;
+  return span.startedAt <= loggedAt && (span.endedAt === null || loggedAt < span.endedAt);
+}
+
 export function getTargetStatus(portions: readonly Portion[], target: ActiveTarget): TargetStatus {
-  const consumed = getCountedTotal(portions, target.nutrient, target);
+  const portionsInSpan = portions.filter((portion) => isInTargetSpan(portion, target));
+  const consumed = getCountedTotal(portionsInSpan, target.nutrient, target);
   return {
     target,
     consumed,

@@ -1,6 +1,7 @@
 import { TARGET_NUTRIENTS } from '@/constants/nutrients';
 import { getIntakeDays, type IntakeDay } from '@/domain/nutrition/intakeSeries';
-import { type ActiveTarget, getTargetsInForce } from '@/domain/nutrition/targets';
+import type { ActiveTarget } from '@/domain/nutrition/targets';
+import { getStandingTargets } from '@/domain/nutrition/targetSchedule';
 import { getIntakeTrend, type IntakeTrend, listTrendNutrients } from '@/domain/trends/intakeTrend';
 
 import type { ReportOptions, ReportRecords } from './reportTypes';
@@ -10,17 +11,17 @@ export interface DietReport {
   primary: IntakeTrend;
   /** `primary` is first. Amino acids are in milligrams, whatever the profile counts in. */
   trends: IntakeTrend[];
-  /** In force today, which may be after the span. */
+  /** The standing prescription of today, which may be after the span. */
   currentTargets: ActiveTarget[];
 }
 
 /** Null when no food was logged in the span. */
 export function createDietReport(
-  { logs, targets }: ReportRecords,
+  { logs, targetSchedule }: ReportRecords,
   { profile, span, today }: ReportOptions,
 ): DietReport | null {
-  const days = getIntakeDays(logs, targets, span.from, span.to);
-  const currentTargets = getTargetsInForce(targets, today);
+  const days = getIntakeDays(logs, targetSchedule, span.from, span.to);
+  const currentTargets = getStandingTargets(targetSchedule, today);
   const hasFormula = days.some((day) => day.logs.some((log) => log.snapshot.formulaProtein > 0));
   const nutrients = new Set([
     ...listTrendNutrients(days, profile.disorder),

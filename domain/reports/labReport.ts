@@ -28,7 +28,7 @@ export interface LabReport {
 
 function listSamples(
   series: readonly LabSeries[],
-  { logs, targets }: ReportRecords,
+  { logs, targetSchedule }: ReportRecords,
   { profile }: ReportOptions,
 ): BloodSample[] {
   const logsByDate = groupBy(logs, (log) => log.localDate);
@@ -38,7 +38,7 @@ function listSamples(
       if (!reading) return [];
       const { from, to } = getSampleIntakeSpan(date);
       const sampleLogs = listDates(from, to).flatMap((day) => logsByDate.get(day) ?? []);
-      const records = { logs: sampleLogs, targets };
+      const records = { logs: sampleLogs, targetSchedule };
       return { date, reading, intake: getSampleIntake(reading.result, records, profile.disorder) };
     })
     .sort((left, right) => compareText(left.date, right.date));

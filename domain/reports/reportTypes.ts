@@ -1,6 +1,7 @@
 import type { DateSpan, LocalDate } from '@/types/dates';
 import type { LabUnitPreference } from '@/types/preferences';
 import type { EntityData, LabResult, MedDose, Medication, Prescription } from '@/types/records';
+import type { TargetSchedule } from '@/domain/nutrition/targetSchedule';
 
 /** In the order of the document. */
 export const REPORT_SECTIONS = ['diet', 'labs', 'medications', 'wellbeing', 'activity'] as const;
@@ -12,7 +13,7 @@ export type ReportFileType = (typeof REPORT_FILE_TYPES)[number];
 /** Dated records are oldest first, and may reach beyond the report's span. */
 export interface ReportRecords {
   logs: readonly EntityData['food_log'][];
-  targets: readonly EntityData['target'][];
+  targetSchedule: TargetSchedule;
   labResults: readonly LabResult[];
   medications: readonly Medication[];
   prescriptions: readonly Prescription[];

@@ -7,6 +7,7 @@ import type { DateSpan, LocalDate } from '@/types/dates';
 import type { LabUnitPreference } from '@/types/preferences';
 import type { Disorder, EntityData, LabResult } from '@/types/records';
 import { addDays } from '@/utils/dates';
+import type { TargetSchedule } from '@/domain/nutrition/targetSchedule';
 
 import { DEVICE_KINDS, type DeviceTrend, getDeviceTrend } from './deviceTrend';
 import { getIntakeTrend, type IntakeTrend, listTrendNutrients } from './intakeTrend';
@@ -17,10 +18,10 @@ export type TrendDayCount = (typeof TREND_DAY_COUNTS)[number];
 
 const MIN_POINT_COUNT = 2;
 
-/** Records outside the span are ignored. `targets` must be the whole history. */
+/** Records outside the span are ignored. */
 export interface TrendRecords {
   logs: readonly EntityData['food_log'][];
-  targets: readonly EntityData['target'][];
+  targetSchedule: TargetSchedule;
   exchangeUnits: readonly EntityData['exchange_unit'][];
   moods: readonly EntityData['mood_entry'][];
   labResults: readonly LabResult[];
@@ -82,7 +83,7 @@ function getLabTrends(results: readonly LabResult[], options: TrendOptions): Lab
 
 export function getTrends(records: TrendRecords, options: TrendOptions): Trends {
   const { span, today, disorder } = options;
-  const days = getIntakeDays(records.logs, records.targets, span.from, span.to);
+  const days = getIntakeDays(records.logs, records.targetSchedule, span.from, span.to);
   return {
     span,
     intake: listTrendNutrients(days, disorder).map((nutrient) =>

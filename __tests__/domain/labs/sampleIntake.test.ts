@@ -1,4 +1,5 @@
 import { getSampleIntake } from '@/domain/labs/sampleIntake';
+import { createTargetSchedule } from '@/domain/nutrition/targetSchedule';
 
 import {
   createFood,
@@ -21,7 +22,11 @@ test('averages the logged days among the three before the sample', () => {
     createPheLog('2027-03-02', 900),
   ];
 
-  const { summary } = getSampleIntake(SAMPLE, { logs, targets: [createTarget('phe', 300)] }, 'PKU');
+  const { summary } = getSampleIntake(
+    SAMPLE,
+    { logs, targetSchedule: createTargetSchedule([createTarget('phe', 300)]) },
+    'PKU',
+  );
 
   expect(summary).toMatchObject({ average: { value: 300 }, loggedDayCount: 2, dayCount: 3 });
 });
@@ -33,7 +38,10 @@ test('uses the limit of those days, not a later one', () => {
   ];
   const logs = [createPheLog('2027-03-01', 280)];
 
-  expect(getSampleIntake(SAMPLE, { logs, targets }, 'PKU').summary.averageTarget).toBe(300);
+  expect(
+    getSampleIntake(SAMPLE, { logs, targetSchedule: createTargetSchedule(targets) }, 'PKU').summary
+      .averageTarget,
+  ).toBe(300);
 });
 
 test.each([
@@ -44,7 +52,11 @@ test.each([
 ])('a %s sample in %s with targets %j shows %s', (analyte, disorder, nutrients, expected) => {
   const targets = nutrients.map((nutrient) => createTarget(nutrient, 300));
 
-  expect(getSampleIntake({ ...SAMPLE, analyte }, { logs: [], targets }, disorder).nutrient).toBe(
-    expected,
-  );
+  expect(
+    getSampleIntake(
+      { ...SAMPLE, analyte },
+      { logs: [], targetSchedule: createTargetSchedule(targets) },
+      disorder,
+    ).nutrient,
+  ).toBe(expected);
 });

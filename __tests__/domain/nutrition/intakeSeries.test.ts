@@ -6,6 +6,7 @@ import {
   createTarget,
 } from '@/__tests__/support/nutritionFixtures';
 import { getIntakeDays, getIntakeSeries, summarizeIntake } from '@/domain/nutrition/intakeSeries';
+import { createTargetSchedule } from '@/domain/nutrition/targetSchedule';
 
 const [MONDAY, TUESDAY, WEDNESDAY] = ['2027-03-08', '2027-03-09', '2027-03-10'];
 
@@ -14,7 +15,10 @@ function logLeucine(date, leu, overrides) {
 }
 
 function getSeries(logs, targets = [createTarget('leu', 500)]) {
-  return getIntakeSeries(getIntakeDays(logs, targets, MONDAY, WEDNESDAY), 'leu');
+  return getIntakeSeries(
+    getIntakeDays(logs, createTargetSchedule(targets), MONDAY, WEDNESDAY),
+    'leu',
+  );
 }
 
 describe('a sick day with only formula, then an unlogged day', () => {

@@ -14,7 +14,7 @@ import {
 import { createDeviceHistoryEdits } from '@/dev/seed/trends';
 import { createMoodEdit, createSymptomEdit } from '@/dev/seed/wellbeing';
 import { getDayStatus } from '@/domain/nutrition/dayStatus';
-import { getTargetsInForce } from '@/domain/nutrition/targets';
+import { getDayTargets } from '@/domain/nutrition/targetSchedule';
 import { getTrends } from '@/domain/trends/trends';
 import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
 
@@ -45,7 +45,7 @@ test('Today, Trends, the PDF and the CSV give the same totals for the same days'
   for (const daysAgo of loggedDaysAgo) {
     const date = getDateDaysAgo(daysAgo);
     const logs = records.logs.filter((log) => log.localDate === date);
-    const { statuses } = getDayStatus(logs, getTargetsInForce(records.targets, date), 'PKU');
+    const { statuses } = getDayStatus(logs, getDayTargets(records.targetSchedule, date), 'PKU');
     const expected = statuses.map(({ consumed }) => consumed.value);
 
     expect(expected).toHaveLength(4);

@@ -1,5 +1,6 @@
 import { getTrends, getTrendSpan } from '@/domain/trends/trends';
 import { getNearestRating } from '@/domain/wellbeing/ratings';
+import { createTargetSchedule } from '@/domain/nutrition/targetSchedule';
 
 import { createLabResult } from '../../support/labFixtures';
 import {
@@ -12,11 +13,11 @@ import {
 
 const TODAY = '2027-03-11';
 
-function getWeekTrends(records, options = {}) {
+function getWeekTrends({ targets = [], ...records }, options = {}) {
   return getTrends(
     {
       logs: [],
-      targets: [],
+      targetSchedule: createTargetSchedule(targets),
       exchangeUnits: [],
       moods: [],
       labResults: [],

@@ -1,0 +1,75 @@
+import { TARGET_NUTRIENTS } from '@/constants/nutrients';
+import type { LocalDate } from '@/types/dates';
+import type { TargetNutrient } from '@/types/records';
+import { compareText } from '@/utils/text';
+
+import type { ActiveTarget, InstantSpan, TargetData } from './targets';
+
+/** A span of time with targets of its own, such as a sick-day stage. */
+export interface TargetPeriod extends InstantSpan {
+  startDate: LocalDate;
+  /** Null exactly when `endedAt` is. */
+  endDate: LocalDate | null;
+  /** A nutrient that is absent keeps its standing target. */
+  targets: readonly ActiveTarget[];
+}
+
+export interface TargetSchedule {
+  /** The changes to the standing prescription, oldest first. */
+  changes: readonly TargetData[];
+  /** The targets that also cover the days before their nutrient's first change. */
+  initialTargets: readonly TargetData[];
+  /** Oldest first. */
+  periods: readonly TargetPeriod[];
+}
+
+export function createTargetSchedule(
+  targets: readonly TargetData[],
+  periods: readonly TargetPeriod[] = [],
+): TargetSchedule {
+  const changes = [...targets].sort((left, right) =>
+    compareText(left.effectiveFrom, right.effectiveFrom),
+  );
+  return {
+    changes,
+    initialTargets: changes.filter((target) => target.effectiveFrom === changes[0]?.effectiveFrom),
+    periods: [...periods].sort((left, right) => compareText(left.startedAt, right.startedAt)),
+  };
+}
+
+/** The last of `targets` for each nutrient, unless it ends the target, in display order. */
+function listLatestTargets(targets: readonly TargetData[]): ActiveTarget[] {
+  const latestTargets = new Map<TargetNutrient, TargetData>();
+  for (const target of targets) latestTargets.set(target.nutrient, target);
+  return TARGET_NUTRIENTS.map((nutrient) => latestTargets.get(nutrient)).filter(
+    (target): target is ActiveTarget => target !== undefined && target.dailyLimit !== null,
+  );
+}
+
+/** The clinic's prescription on `date`. No period alters it. */
+export function getStandingTargets(schedule: TargetSchedule, date: LocalDate): ActiveTarget[] {
+  const pastChanges = schedule.changes.filter((target) => target.effectiveFrom <= date);
+  return listLatestTargets([...schedule.initialTargets, ...pastChanges]);
+}
+
+/** The periods that cover any part of `date`, oldest first. */
+export function listDayPeriods(schedule: TargetSchedule, date: LocalDate): TargetPeriod[] {
+  return schedule.periods.filter(
+    ({ startDate, endDate }) => startDate <= date && (endDate === null || date <= endDate),
+  );
+}
+
+/**
+ * The targets that `date` is evaluated against: the standing ones, overridden by the period that
+ * is running at the end of that day. A period's targets count only the entries inside it.
+ */
+export function getDayTargets(schedule: TargetSchedule, date: LocalDate): ActiveTarget[] {
+  const standingTargets = getStandingTargets(schedule, date);
+  const period = listDayPeriods(schedule, date).at(-1);
+  if (!period || period.endDate === date) return standingTargets;
+  const span = { startedAt: period.startedAt, endedAt: period.endedAt };
+  return listLatestTargets([
+    ...standingTargets,
+    ...period.targets.map((target) => ({ ...target, span })),
+  ]);
+}
