@@ -39,8 +39,6 @@ export const UNIT_DECIMAL_COUNTS: Record<NutrientUnit, number> = { kcal: 0, g: 1
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const satisfies readonly Meal[];
 
-export const GRAMS_PER_OUNCE = 28.349523125;
-
 export function isAminoAcid(nutrient: TargetNutrient): nutrient is AminoAcid {
   return NUTRIENT_UNITS[nutrient] === 'mg';
 }

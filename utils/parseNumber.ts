@@ -1,12 +1,18 @@
 import { z } from 'zod';
 
+import { convertUnit, isKnownUnit } from './units';
+
 export type DecimalSeparator = '.' | ',';
 
 export interface NumberSyntax {
   /** The phone's separator. It only decides between the two readings of `1,200` and `1.200`. */
   decimalSeparator: DecimalSeparator;
-  /** Accepts `1/2` and `1 1/2`, for servings. */
+  /** Accepts `1/2`, `½` and `1 1/2`, for servings and doses. */
   allowsFraction?: boolean;
+  /** Accepts a label's `<0.5` and `trace`, as half of the bound. */
+  allowsBound?: boolean;
+  /** The field's unit. It may follow the number, and so may any unit that converts to it. */
+  unit?: string;
 }
 
 export interface NumberRules extends NumberSyntax {
@@ -23,7 +29,25 @@ const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const COMMA_GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const POINT_GROUPED_NUMBER = /^[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/;
 const FRACTION = /^(?:(\d+)\s+)?(\d+)\/(\d+)$/;
+const NUMBER_PARTS = /^([<≤]?)\s*([\d.,/\s]*[\d.,])\s*(.*)$/;
+const TRACE = /^(traces?|tr\.?)$/i;
+const TRACE_TEXT = '<0.5';
+const FRACTION_GLYPHS: Record<string, string> = {
+  '½': '1/2',
+  '⅓': '1/3',
+  '⅔': '2/3',
+  '¼': '1/4',
+  '¾': '3/4',
+  '⅛': '1/8',
+};
 const MAX_INPUT_DECIMAL_COUNT = 8;
+
+interface NumberParts {
+  isBound: boolean;
+  digits: string;
+  /** Empty when no unit was typed. */
+  unit: string;
+}
 
 /** Arabic and Persian keypads type their own digits and decimal separator. */
 function toAsciiDigits(text: string): string {
@@ -47,19 +71,33 @@ function parseDecimal(text: string, decimalSeparator: DecimalSeparator): number 
   return null;
 }
 
-/** Returns the non-negative number that `text` spells, or null for blank or invalid text. */
-export function parseNumber(text: string, syntax: NumberSyntax): number | null {
-  const asciiText = toAsciiDigits(text.trim());
-  const value =
-    syntax.allowsFraction && asciiText.includes('/')
-      ? parseFraction(asciiText)
-      : parseDecimal(asciiText, syntax.decimalSeparator);
-  return Number.isFinite(value) ? value : null;
+/** Splits `<1½ g` into its bound sign, its digits and its unit. */
+export function splitNumber(text: string): NumberParts {
+  const asciiText = toAsciiDigits(text.trim())
+    .replace(TRACE, TRACE_TEXT)
+    .replace(/[½⅓⅔¼¾⅛]/g, (glyph) => ` ${FRACTION_GLYPHS[glyph]}`)
+    .replace(/\s*[/⁄]\s*(?=\d)/g, '/');
+  const [, sign = '', digits = '', unit = ''] = NUMBER_PARTS.exec(asciiText) ?? [];
+  return { isBound: sign !== '', digits, unit };
 }
 
-/** True for `1,200` and `1.200`: the field then shows how it read the text. */
-export function isAmbiguousNumber(text: string): boolean {
-  return AMBIGUOUS_NUMBER.test(toAsciiDigits(text.trim()));
+/** Returns the non-negative number that `text` spells, or null for blank or invalid text. */
+export function parseNumber(text: string, syntax: NumberSyntax): number | null {
+  const { isBound, digits, unit } = splitNumber(text);
+  const number =
+    syntax.allowsFraction && digits.includes('/')
+      ? parseFraction(digits)
+      : parseDecimal(digits, syntax.decimalSeparator);
+  if (number === null || !Number.isFinite(number) || (isBound && !syntax.allowsBound)) return null;
+  const value = isBound ? number / 2 : number;
+  if (unit === '') return value;
+  return syntax.unit ? convertUnit(value, unit, syntax.unit) : null;
+}
+
+/** False for `1,200`, a fraction, a bound or a typed unit: the field then shows how it read them. */
+export function isPlainNumber(text: string): boolean {
+  const { isBound, digits, unit } = splitNumber(text);
+  return !isBound && unit === '' && !digits.includes('/') && !AMBIGUOUS_NUMBER.test(digits);
 }
 
 /** Text for prefilling a field, which `parseNumber` reads back as `value`. Null is blank. */
@@ -80,12 +118,19 @@ function findRuleViolation(value: number, rules: NumberRules): string | null {
   return null;
 }
 
+function findSyntaxViolation(text: string, syntax: NumberSyntax): string {
+  if (/^\s*[-−]/.test(text)) return 'nutrition:number.negative';
+  const { unit } = splitNumber(text);
+  if (isKnownUnit(unit) && parseNumber(text, { ...syntax, unit }) !== null) {
+    return 'nutrition:number.wrongUnit';
+  }
+  return `nutrition:number.${syntax.allowsFraction ? 'invalidQuantity' : 'invalid'}`;
+}
+
 function parseField(text: string, rules: NumberRules, context: z.RefinementCtx): number {
   const value = parseNumber(text, rules);
-  const syntaxMessage = /^\s*[-−]/.test(text)
-    ? 'nutrition:number.negative'
-    : `nutrition:number.${rules.allowsFraction ? 'invalidQuantity' : 'invalid'}`;
-  const message = value === null ? syntaxMessage : findRuleViolation(value, rules);
+  const message =
+    value === null ? findSyntaxViolation(text, rules) : findRuleViolation(value, rules);
   if (message !== null) context.addIssue({ code: 'custom', message });
   return value ?? z.NEVER;
 }

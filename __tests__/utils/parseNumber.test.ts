@@ -58,6 +58,11 @@ test.each([
 test.each([
   ['1/2', 0.5],
   ['1 1/2', 1.5],
+  ['½', 0.5],
+  ['1½', 1.5],
+  ['1 ¾', 1.75],
+  ['1 / 2', 0.5],
+  ['1.5½', null],
   ['11/2', null],
   ['1/0', null],
   ['1/2/3', null],
@@ -68,6 +73,9 @@ test.each([
 test.each([
   [' ', {}, 'nutrition:number.required'],
   ['12abc', {}, 'nutrition:number.invalid'],
+  ['45 ml', { unit: 'g' }, 'nutrition:number.wrongUnit'],
+  ['1,5,2 g', { unit: 'g' }, 'nutrition:number.invalid'],
+  ['<0.5', {}, 'nutrition:number.invalid'],
   ['-3', {}, 'nutrition:number.negative'],
   ['0', { isPositive: true }, 'nutrition:number.notPositive'],
   ['1.5', { isInteger: true }, 'nutrition:number.notInteger'],
@@ -81,4 +89,37 @@ test.each([
 
 test('a blank optional field is null, not 0', () => {
   expect(createOptionalNumberSchema({ decimalSeparator: '.' }).parse('  ')).toBeNull();
+});
+
+test.each([
+  ['50g', 'g', 50],
+  ['50 Grams', 'g', 50],
+  ['1,5 kg', 'g', 1500],
+  ['0.027 g', 'mg', 27],
+  ['45 ml', 'mL', 45],
+  ['4 oz', 'mL', 118.29411825],
+  ['4 fl. oz.', 'mL', 118.29411825],
+  ['4 oz', 'g', 113.3980925],
+  ['420 kJ', 'kcal', 100],
+  ['99.5 cal', 'kcal', 99.5],
+  ['1 h', 'min', 60],
+  ['½ tablet', 'tablets', 0.5],
+  ['420 umol/l', 'µmol/L', 420],
+  ['7 mg/dL', 'µmol/L', null],
+  ['5 mL', 'mg', null],
+  ['12abc', 'g', null],
+  ['5 g 3', 'g', null],
+  ['g', 'g', null],
+])('%p in a field of %s is %p', (text, unit, expected) => {
+  expect(parseNumber(text, { decimalSeparator: '.', allowsFraction: true, unit })).toBe(expected);
+});
+
+test.each([
+  ['<0.5', 0.25],
+  ['< 0,1 g', 0.05],
+  ['<100mg', 0.05],
+  ['Trace', 0.25],
+  ['<', null],
+])('the label value %p is %p g', (text, expected) => {
+  expect(parseNumber(text, { decimalSeparator: '.', allowsBound: true, unit: 'g' })).toBe(expected);
 });

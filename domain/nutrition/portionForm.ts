@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { GRAMS_PER_OUNCE, MEALS } from '@/constants/nutrients';
+import { MEALS } from '@/constants/nutrients';
 import type { LocalDate } from '@/types/dates';
 import type { Food } from '@/types/food';
 import type { Meal, Portion, Serving } from '@/types/records';
@@ -10,6 +10,7 @@ import {
   type DecimalSeparator,
 } from '@/utils/parseNumber';
 import { floorDecimal, roundDecimal } from '@/utils/rounding';
+import { GRAMS_PER_OUNCE } from '@/utils/units';
 
 import { subtractExactly } from './amounts';
 import { MAX_PORTION_GRAMS, MIN_PORTION_GRAMS } from './portions';
@@ -38,6 +39,7 @@ function isPortionWeight(grams: number): boolean {
 export function createGramsSchema(decimalSeparator: DecimalSeparator): z.ZodType<number, string> {
   return createNumberSchema({
     decimalSeparator,
+    unit: 'g',
     min: MIN_PORTION_GRAMS,
     max: MAX_PORTION_GRAMS,
     rangeMessage: GRAMS_RANGE_MESSAGE,

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,6 +18,8 @@ export interface TextBoxProps extends FieldFrameProps, Omit<InputProps, 'style'>
   unit?: string;
   error?: string;
   inputStyle?: InputProps['style'];
+  /** Shown between the input and its error or hint. */
+  accessory?: ReactNode;
 }
 
 /** A labelled text input that is not bound to a form. */
@@ -28,6 +30,7 @@ function TextBox({
   unit,
   style,
   inputStyle,
+  accessory,
   onFocus,
   onBlur,
   ...inputProps
@@ -60,6 +63,7 @@ function TextBox({
           </Text>
         ) : null}
       </View>
+      {accessory}
     </Field>
   );
 }
