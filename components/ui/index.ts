@@ -2,6 +2,7 @@ export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { AddChip, Button } from './Button';
 export { Card } from './Card';
+export { CheckCircle, CheckMark } from './CheckCircle';
 export { Chip, ChipRow } from './Chip';
 export { ChipGroup, MultiChipGroup } from './ChipGroup';
 export { ConfirmDialog } from './ConfirmDialog';
