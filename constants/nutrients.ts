@@ -3,11 +3,14 @@ import type { AminoAcid, Meal, Nutrient, TargetNutrient } from '@/types/records'
 /** In display order. */
 export const AMINO_ACIDS = [
   'phe',
+  'tyr',
   'leu',
   'met',
   'ile',
   'lys',
   'val',
+  'thr',
+  'trp',
 ] as const satisfies readonly AminoAcid[];
 
 export const NUTRIENTS = ['protein', 'kcal', ...AMINO_ACIDS] as const satisfies readonly Nutrient[];
@@ -31,6 +34,9 @@ export const NUTRIENT_UNITS: Record<TargetNutrient, NutrientUnit> = {
   lys: 'mg',
   met: 'mg',
   phe: 'mg',
+  thr: 'mg',
+  trp: 'mg',
+  tyr: 'mg',
   val: 'mg',
 };
 
@@ -57,5 +63,8 @@ export function mapAminoAcids<Value>(
     met: getValue('met'),
     phe: getValue('phe'),
     val: getValue('val'),
+    thr: getValue('thr'),
+    trp: getValue('trp'),
+    tyr: getValue('tyr'),
   };
 }

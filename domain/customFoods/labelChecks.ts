@@ -23,8 +23,11 @@ const MIN_USUAL_RATIOS: Record<AminoAcid, number> = {
   leu: 15,
   ile: 10,
   val: 10,
+  thr: 10,
   lys: 5,
   met: 3,
+  tyr: 3,
+  trp: 1,
 };
 
 /** The amino acids that the disorder restricts or that the profile has a target for. */

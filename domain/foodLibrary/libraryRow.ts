@@ -3,7 +3,7 @@ import type { Food } from '@/types/food';
 import type { Provenance } from '@/types/records';
 
 /** The order of amino acids in a row. */
-const ROW_AMINO_ACIDS = ['ile', 'leu', 'lys', 'met', 'phe', 'val'] as const;
+const ROW_AMINO_ACIDS = ['ile', 'leu', 'lys', 'met', 'phe', 'val', 'thr', 'trp', 'tyr'] as const;
 
 /** One line of assets/foodLibrary/foods.json. Values are per 100 g. */
 export type LibraryRow = [
@@ -17,7 +17,7 @@ export type LibraryRow = [
   kcal: number,
   protein: number,
   aminoAcidMilligrams: (number | null)[],
-  /** The initial of each provenance: the six amino acids, then protein. */
+  /** The initial of each provenance: the amino acids, then protein. */
   provenanceCodes: string,
   containsAspartame: boolean,
   servings: [label: string, grams: number][],

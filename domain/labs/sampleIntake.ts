@@ -24,6 +24,7 @@ const DIETARY_SOURCES: Partial<Record<string, AminoAcid>> = {
   methionine: 'met',
   homocysteine: 'met',
   lysine: 'lys',
+  tyrosine: 'tyr',
 };
 
 export interface SampleIntake {

@@ -5,24 +5,24 @@ import type { ReportedAminoAcids, SourceFood } from './sourceFood';
 import { isSweetenerIncluded } from './sweeteners';
 
 /** In mg per g of protein. Lower values are unit, transcription or laboratory errors. */
-const MIN_RATIOS = { phe: 15, leu: 10, val: 10, met: 0, ile: 0, lys: 0 };
+const MIN_RATIOS = { phe: 15, leu: 10, val: 10, thr: 10, met: 0, ile: 0, lys: 0, trp: 0, tyr: 0 };
 /** Animal, grain and legume proteins vary less than those of produce and gelatin. */
-const MIN_STAPLE_RATIOS = { ...MIN_RATIOS, phe: 30, met: 5 };
+const MIN_STAPLE_RATIOS = { ...MIN_RATIOS, phe: 30, met: 5, tyr: 10 };
 /** Dairy, meats, fish, cereals, legumes, baked goods, grains, meals and snacks. */
 const STAPLE_GROUPS = new Set(
   '0100 0500 0700 0800 1000 1300 1500 1600 1700 1800 2000 2200 2500'.split(' '),
 );
 /** Per 100 g. Refined starches such as tapioca have less. */
 const MIN_STAPLE_PROTEIN_GRAMS = 1;
-/** The six amino acids make up about a third of a protein. */
-const MAX_TOTAL_MG_PER_GRAM = 600;
+/** The nine amino acids make up under half of a protein. */
+const MAX_TOTAL_MG_PER_GRAM = 800;
 
 function getMinimumRatios({ group, protein }: SourceFood): typeof MIN_RATIOS {
   const isStaple = STAPLE_GROUPS.has(group) && protein >= MIN_STAPLE_PROTEIN_GRAMS;
   return isStaple ? MIN_STAPLE_RATIOS : MIN_RATIOS;
 }
 
-/** An analysis with too little phenylalanine is usually too low in the other five as well. */
+/** An analysis with too little phenylalanine is usually too low in the others as well. */
 function isPlausible(food: SourceFood): boolean {
   const { id, protein, aminoAcids } = food;
   if (isSweetenerIncluded(id)) return true;

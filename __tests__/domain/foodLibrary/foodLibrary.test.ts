@@ -24,7 +24,19 @@ test.each(['', '00000', '99999', 'recipe:1'])('ID %j finds no food', (foodId) =>
 test('a raw banana has USDA’s values', () => {
   expect(getLibraryFood('09040')).toMatchObject({
     usdaName: 'Bananas, raw',
-    per100g: { kcal: 89, protein: 1.09, ile: 28, leu: 68, lys: 50, met: 8, phe: 49, val: 47 },
+    per100g: {
+      kcal: 89,
+      protein: 1.09,
+      ile: 28,
+      leu: 68,
+      lys: 50,
+      met: 8,
+      phe: 49,
+      val: 47,
+      thr: 28,
+      trp: 9,
+      tyr: 9,
+    },
     provenance: { phe: 'reported' },
   });
 });

@@ -56,7 +56,7 @@ test.each([
   ['TYR', ['phe']],
   ['HCU', ['met']],
   ['MSUD', ['leu', 'ile', 'val']],
-  ['OA', ['phe', 'leu', 'met', 'ile', 'lys', 'val']],
+  ['OA', ['phe', 'tyr', 'leu', 'met', 'ile', 'lys', 'val', 'thr', 'trp']],
   ['UCD', []],
 ])('%s saves only the amino acids %j', (disorder, aminoAcids) => {
   const amounts = Object.fromEntries(TARGET_NUTRIENTS.map((nutrient) => [nutrient, '10']));

@@ -24,6 +24,9 @@ class AminoAcid(StrEnum):
     LYS = auto()
     MET = auto()
     PHE = auto()
+    THR = auto()
+    TRP = auto()
+    TYR = auto()
     VAL = auto()
 
 
@@ -35,6 +38,9 @@ class TargetNutrient(StrEnum):
     LYS = auto()
     MET = auto()
     PHE = auto()
+    THR = auto()
+    TRP = auto()
+    TYR = auto()
     VAL = auto()
     FORMULA_PROTEIN = auto()
 
@@ -44,7 +50,7 @@ class TargetKind(StrEnum):
     GOAL = auto()
 
 
-# Not an enum: a log has seven of these, and Pydantic serializes a literal several times faster.
+# Not an enum: a log has ten of these, and Pydantic serializes a literal several times faster.
 Provenance = TypeAliasType("Provenance", Literal["reported", "estimated", "unknown"])
 
 

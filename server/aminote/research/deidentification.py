@@ -12,7 +12,7 @@ from pathlib import Path
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from aminote.health_records.enums import Disorder
+from aminote.health_records.enums import AminoAcid, Disorder
 from aminote.profiles.age_rules import get_age_in_years
 from aminote.research.models import ResearchCategory
 from aminote.research.schemas import FieldValue, ResearchField
@@ -53,12 +53,8 @@ def select_food_fields(log: Record, _subject: Subject) -> Fields:
         ResearchField.KCAL_PER_100G: values["kcal"],
         ResearchField.PROTEIN_PER_100G: values["protein"],
         ResearchField.FORMULA_PROTEIN_PER_100G: snapshot["formula_protein"],
-        ResearchField.ILE_PER_100G: values["ile"],
-        ResearchField.LEU_PER_100G: values["leu"],
-        ResearchField.LYS_PER_100G: values["lys"],
-        ResearchField.MET_PER_100G: values["met"],
-        ResearchField.PHE_PER_100G: values["phe"],
-        ResearchField.VAL_PER_100G: values["val"],
+        # A snapshot stored before an amino acid was added has no key for it.
+        **{ResearchField(f"{name}_per_100g"): values.get(name) for name in AminoAcid},
         ResearchField.ESTIMATED_NUTRIENTS: " ".join(
             nutrient
             for nutrient, provenance in snapshot["provenance"].items()

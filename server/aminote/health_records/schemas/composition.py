@@ -27,6 +27,9 @@ class NutrientValues(Schema):
     met: Quantity | None
     phe: Quantity | None
     val: Quantity | None
+    thr: Quantity | None = None
+    trp: Quantity | None = None
+    tyr: Quantity | None = None
 
 
 class NutrientProvenance(Schema):
@@ -37,6 +40,9 @@ class NutrientProvenance(Schema):
     met: Provenance
     phe: Provenance
     val: Provenance
+    thr: Provenance = "unknown"
+    trp: Provenance = "unknown"
+    tyr: Provenance = "unknown"
 
 
 class Composition(Schema):
