@@ -20,6 +20,17 @@ from tests.support.users import SignedInUser
 FIXTURE_PATHS = sorted((Path(__file__).parent / "fixtures/releases").glob("*.json"))
 
 
+def select_released_fields(value, released_value):
+    """Returns `value` without the keys, at any depth, that `released_value` lacks."""
+    if isinstance(value, dict) and isinstance(released_value, dict):
+        return {
+            key: select_released_fields(value[key], field) for key, field in released_value.items()
+        }
+    if isinstance(value, list) and isinstance(released_value, list):
+        return [select_released_fields(*pair) for pair in zip(value, released_value, strict=True)]
+    return value
+
+
 def test_migrations_from_empty_match_the_models(migrated_engine):
     with migrated_engine.connect() as connection:
         command.check(create_alembic_config(connection))
@@ -56,5 +67,6 @@ def test_database_of_an_earlier_release_still_opens(settings, fixture_path):
             consent = get_consent(user, page["profiles"][0]["id"])
             incremental_page = user.pull(release["cursor"])
 
-    assert (page["changes"], page["profiles"]) == (release["changes"], release["profiles"])
+    expected = {"changes": release["changes"], "profiles": release["profiles"]}
+    assert select_released_fields(page, expected) == expected
     assert (consent, incremental_page["changes"]) == (release["consent"], [])

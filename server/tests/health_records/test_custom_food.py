@@ -47,8 +47,8 @@ def test_values_per_100_g_are_checked_with_or_without_a_label(label):
 
 
 def test_rounded_protein_of_a_small_serving_scales_to_100_g():
-    label_values = {"kcal": 4, "protein": 0} | dict.fromkeys(AminoAcid, 80)
-    per100g = {"kcal": 400, "protein": 0} | dict.fromkeys(AminoAcid, 8000)
+    label_values = {"kcal": 4, "protein": 0} | dict.fromkeys(AminoAcid, 50)
+    per100g = {"kcal": 400, "protein": 0} | dict.fromkeys(AminoAcid, 5000)
     label = {"basisGrams": 1, "values": label_values, "zeroProtein": None}
 
     assert get_violations(label=label, per100g=per100g) == []
@@ -90,3 +90,15 @@ def test_mix_is_not_checked_like_a_label():
 )
 def test_inconsistent_food_is_refused(fields, expected_violation):
     assert get_violations(**fields) == [expected_violation]
+
+
+@pytest.mark.parametrize("name", ["thr", "trp", "tyr"])
+def test_amino_acid_that_a_stored_food_lacks_is_unknown(name):
+    stored_fields = {
+        field: {key: value for key, value in COMPOSITION[field].items() if key != name}
+        for field in ("per100g", "provenance")
+    }
+
+    food = CustomFoodData.model_validate(RECORD_DATA["custom_food"] | stored_fields)
+
+    assert (getattr(food.per100g, name), getattr(food.provenance, name)) == (None, "unknown")
