@@ -1,5 +1,5 @@
 /**
- * Writes the OpenAPI file and the app's API types and limits from the server's code.
+ * Writes the OpenAPI file and the app's API types, limits and record schemas from the server's code.
  * With `--check`, writes nothing and fails if a committed file differs.
  */
 import { execFileSync } from 'node:child_process';
@@ -8,6 +8,13 @@ import path from 'node:path';
 
 import openapiTypeScript, { astToString } from 'openapi-typescript';
 import { format, resolveConfig } from 'prettier';
+
+import { generateRecordSchemas, type JsonSchema } from './recordSchemas';
+
+interface OpenApiDocument {
+  info: { 'x-limits': Record<string, number> };
+  components: { schemas: Record<string, JsonSchema> };
+}
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
@@ -21,20 +28,22 @@ function exportOpenApiDocument(): string {
   });
 }
 
-async function generateLimitsModule(openApiJson: string): Promise<string> {
-  const document: { info: { 'x-limits': Record<string, number> } } = JSON.parse(openApiJson);
-  const source = `export const API_LIMITS = ${JSON.stringify(document.info['x-limits'])} as const;`;
+async function formatModule(source: string): Promise<string> {
   return format(HEADER + source, { ...(await resolveConfig(__filename)), parser: 'typescript' });
 }
 
 /** Returns each file's contents by its path from the repository root. */
 async function generateFiles(): Promise<Record<string, string>> {
   const openApiJson = exportOpenApiDocument();
-  const schemaNodes = await openapiTypeScript(openApiJson, { defaultNonNullable: false });
+  const document: OpenApiDocument = JSON.parse(openApiJson);
+  const recordSchemas = generateRecordSchemas(document.components.schemas);
+  const limits = JSON.stringify(document.info['x-limits']);
+  const nodes = await openapiTypeScript(JSON.stringify(document), { defaultNonNullable: false });
   return {
     'server/openapi.json': openApiJson,
-    'types/apiSchema.ts': HEADER + astToString(schemaNodes),
-    'types/apiLimits.ts': await generateLimitsModule(openApiJson),
+    'types/apiSchema.ts': HEADER + astToString(nodes),
+    'types/apiLimits.ts': await formatModule(`export const API_LIMITS = ${limits} as const;`),
+    'types/apiRecords.ts': await formatModule(recordSchemas),
   };
 }
 

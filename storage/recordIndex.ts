@@ -1,9 +1,10 @@
-import type { EntityData, EntityName } from '@/types/records';
+import type { EntityName } from '@/types/records';
 import type { Change } from '@/types/sync';
 import { isJsonEqual } from '@/utils/isJsonEqual';
 
 import type { RecordAddress } from './changes';
 import { EntityIndex } from './entityIndex';
+import { readRecordData } from './recordData';
 
 type ProfileIndexes = { [E in EntityName]?: EntityIndex<E> };
 
@@ -27,9 +28,10 @@ export class RecordIndex {
   ): void {
     const indexes: { [Name in E]?: EntityIndex<Name> } = this.getProfileIndexes(profileId);
     const index = (indexes[entity] ??= new EntityIndex(entity));
-    if (!change?.data) return index.deleteRecord(id);
+    const data = change?.data && readRecordData(entity, change.data);
+    if (!data) return index.deleteRecord(id);
     const { updatedAt, enteredBy } = change;
-    const record = { ...(change.data as EntityData[E]), id, profileId, updatedAt, enteredBy };
+    const record = { ...data, id, profileId, updatedAt, enteredBy };
     // A write arrives three times: saved, acknowledged and pulled. Only the first should render.
     if (!isJsonEqual(record, index.getRecord(id))) index.setRecord(record);
   }

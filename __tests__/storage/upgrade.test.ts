@@ -1,7 +1,7 @@
 import { MemoryBackend } from '@/dev/backend/memoryBackend';
 import { MemoryKeyValueStore } from '@/dev/backend/memoryKeyValueStore';
 import { createLogEdit } from '@/dev/backend/sampleData';
-import { ENTITY_NAMES } from '@/storage/entities';
+
 import { openStorage } from '@/storage/migrations';
 import { UserDatabase } from '@/storage/userDatabase';
 import { Synchronizer } from '@/sync/synchronizer';
@@ -19,6 +19,10 @@ import {
 
 installFakeClock();
 
+const FORMAT_1_ENTITIES =
+  'profile target exchange_unit custom_food favorite_food uncounted_food custom_serving saved_meal food_log mood_entry symptom_entry medication prescription med_dose lab_result diagnosis emergency_plan device_sample'.split(
+    ' ',
+  );
 const copyEntries = (entries) => entries;
 
 describe('a phone that was left in format 1', () => {
@@ -50,7 +54,7 @@ describe('a phone that was left in format 1', () => {
     expect(app.session.database.replica.checkpoint.cursor).not.toBeNull();
   });
 
-  test.each(ENTITY_NAMES)('keeps its %s records', async (entity) => {
+  test.each(FORMAT_1_ENTITIES)('keeps its %s records', async (entity) => {
     const app = await openFixture();
 
     expect(app.listRecords(app.data.activeProfile.id, entity)).not.toEqual([]);

@@ -1,0 +1,13 @@
+import { RECORD_SCHEMAS } from '@/types/apiRecords';
+import type { EntityData, EntityName } from '@/types/records';
+
+/**
+ * Fills in the fields that an older release did not write, and keeps those of a newer one.
+ * Returns undefined if a field has a type or a value that this release does not know.
+ */
+export function readRecordData<E extends EntityName>(
+  entity: E,
+  data: unknown,
+): EntityData[E] | undefined {
+  return RECORD_SCHEMAS[entity].safeParse(data).data as EntityData[E] | undefined;
+}
