@@ -1,9 +1,10 @@
 import { createLabResultEdit } from '@/dev/seed/labs';
 import { createSampleMedication } from '@/dev/seed/medications';
-import { createClinicHistoryEdits, toReportRecords } from '@/dev/seed/reports';
+import { createClinicHistoryEdits, toProfileRecords, toReportRecords } from '@/dev/seed/reports';
 import { createTargetEdit, getDateDaysAgo, SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
 import { DISORDER_ANALYTES } from '@/constants/analytes';
 import { AMINO_ACIDS } from '@/constants/nutrients';
+import { createExportContext } from '@/domain/dataExport/columns';
 import { renderReportCsv } from '@/domain/reports/csv/reportCsv';
 import { renderReportHtml } from '@/domain/reports/pdf/reportHtml';
 import { createReport } from '@/domain/reports/report';
@@ -15,7 +16,8 @@ import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
 /** By default every section of the sample profile's last 30 days. */
 export function renderReport(edits, { dayCount = 30, ...options } = {}) {
   const today = getDateDaysAgo(0);
-  const report = createReport(toReportRecords(edits), {
+  const records = toReportRecords(toProfileRecords(edits));
+  const report = createReport(records, {
     profile: SAMPLE_PROFILE,
     span: { from: getDateDaysAgo(dayCount - 1), to: today },
     sections: REPORT_SECTIONS,
@@ -26,7 +28,9 @@ export function renderReport(edits, { dayCount = 30, ...options } = {}) {
     ...options,
   });
   const text = createReportText(createFormatter(US_FORMAT_SETTINGS), i18n);
-  return { report, html: renderReportHtml(report, text), csv: renderReportCsv(report, text) };
+  const context = createExportContext({ members: [], records }, text.format, i18n);
+  const csv = renderReportCsv(report, text, context);
+  return { report, html: renderReportHtml(report, text), csv, context };
 }
 
 /** Every nutrient has a target, and there are more tests and medications than the summary lists. */

@@ -1,4 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import { listProfileRecords } from '@/components/settings/useDataExport';
 import { useServices } from '@/context/ServicesContext';
+import { useStores } from '@/context/StoresContext';
+import { createExportContext } from '@/domain/dataExport/columns';
 import { renderReportCsv } from '@/domain/reports/csv/reportCsv';
 import { renderReportHtml } from '@/domain/reports/pdf/reportHtml';
 import { createReport } from '@/domain/reports/report';
@@ -7,30 +12,35 @@ import { createReportName, type SavedReport } from '@/domain/reports/savedReport
 import { usePreferences } from '@/hooks/usePreferences';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useSyncState } from '@/hooks/useSyncState';
+import { useTargetSchedule } from '@/hooks/useTargetSchedule';
 import { playSuccessHaptic } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import type { DateSpan } from '@/types/dates';
 
-import { useReportRecords } from './useReportRecords';
 import { useReportText } from './useReportText';
 import { useSavedReports } from './useSavedReports';
-
-const RENDERERS = { pdf: renderReportHtml, csv: renderReportCsv };
 
 /** Returns a function that writes a report's file, lists it, and opens the share sheet. */
 export function useCreateReport(span: DateSpan): (values: ReportFormValues) => Promise<void> {
   const { getTime } = useServices();
+  const { i18n } = useTranslation();
+  const stores = useStores();
   const profile = useActiveProfile();
   const today = useToday();
   const { labUnit } = usePreferences();
   const isStale = useSyncState().failure !== null;
-  const records = useReportRecords(span);
+  const targetSchedule = useTargetSchedule();
   const text = useReportText();
   const { reports, saveReport, shareReport } = useSavedReports();
 
   return async ({ sections, type }) => {
     const now = getTime();
-    const report = createReport(records, { profile, span, sections, today, now, labUnit, isStale });
+    const records = listProfileRecords(stores.data.getState().index, profile.id);
+    const context = createExportContext({ members: profile.members, records }, text.format, i18n);
+    const report = createReport(
+      { ...records, targetSchedule },
+      { profile, span, sections, today, now, labUnit, isStale },
+    );
     const savedReport: SavedReport = {
       name: createReportName([profile.displayName, text.t('fileLabel')], span, reports),
       type,
@@ -38,7 +48,9 @@ export function useCreateReport(span: DateSpan): (values: ReportFormValues) => P
       sections: [...report.sections],
       createdAt: now,
     };
-    if (!(await saveReport(savedReport, RENDERERS[type](report, text)))) return;
+    const content =
+      type === 'pdf' ? renderReportHtml(report, text) : renderReportCsv(report, text, context);
+    if (!(await saveReport(savedReport, content))) return;
     playSuccessHaptic();
     await shareReport(savedReport);
   };

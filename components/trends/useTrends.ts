@@ -22,7 +22,14 @@ export function useTrends(dayCount: TrendDayCount): Trends {
   return useMemo(
     () =>
       getTrends(
-        { logs, moods, labResults, deviceSamples, targetSchedule, exchangeUnits },
+        {
+          food_log: logs,
+          mood_entry: moods,
+          lab_result: labResults,
+          device_sample: deviceSamples,
+          targetSchedule,
+          exchange_unit: exchangeUnits,
+        },
         { span, today, disorder, labUnit },
       ),
     [

@@ -1,5 +1,7 @@
+import type { ProfileRecords } from '@/domain/dataExport/profileData';
 import type { ReportRecords } from '@/domain/reports/reportTypes';
-import type { EntityName, Meal, RecordEdit, SyncedRecord } from '@/types/records';
+import { ENTITY_NAMES } from '@/storage/entities';
+import type { EntityName, Meal, RecordEdit } from '@/types/records';
 import { createTargetSchedule } from '@/domain/nutrition/targetSchedule';
 
 import { SAMPLE_FOODS, type SampleFood } from './foods';
@@ -86,25 +88,21 @@ export function createClinicHistoryEdits(dayCount: number): RecordEdit[] {
 }
 
 /** The records that saving `edits` would create, for building a report without a store. */
-export function toReportRecords(edits: readonly RecordEdit[]): ReportRecords {
-  function listRecords<Entity extends EntityName>(entity: Entity): SyncedRecord<Entity>[] {
+export function toProfileRecords(edits: readonly RecordEdit[]): ProfileRecords {
+  function listRecords(entity: EntityName): object[] {
     return edits
       .filter((edit) => edit.entity === entity)
       .map(({ data, id }, index) => {
         const metadata = { id: id ?? `${entity}-${index}`, profileId: '', enteredBy: null };
-        return { ...data, ...metadata, updatedAt: index } as SyncedRecord<Entity>;
+        return { ...data, ...metadata, updatedAt: index };
       });
   }
 
-  return {
-    logs: listRecords('food_log'),
-    targetSchedule: createTargetSchedule(listRecords('target')),
-    labResults: listRecords('lab_result'),
-    medications: listRecords('medication'),
-    prescriptions: listRecords('prescription'),
-    doses: listRecords('med_dose'),
-    moods: listRecords('mood_entry'),
-    symptoms: listRecords('symptom_entry'),
-    deviceSamples: listRecords('device_sample'),
-  };
+  return Object.fromEntries<unknown>(
+    ENTITY_NAMES.map((entity) => [entity, listRecords(entity)]),
+  ) as ProfileRecords;
+}
+
+export function toReportRecords(records: ProfileRecords): ReportRecords {
+  return { ...records, targetSchedule: createTargetSchedule(records.target) };
 }

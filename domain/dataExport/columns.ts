@@ -10,13 +10,14 @@ import type { Formatter } from '@/utils/format';
 
 import type { ProfileData } from './profileData';
 
-const EXPORT_NAMESPACES = ['settings', 'nutrition'] as const;
+const EXPORT_NAMESPACES = ['settings', 'nutrition', 'labs'] as const;
 
 export type Column<Row> = [header: string, getCell: (row: Row) => CsvRow[number]];
 
 /** A profile's data with the formatters that reports use. */
 export interface ExportContext extends ProfileData, Omit<ReportText, 't'> {
   t: TFunction<typeof EXPORT_NAMESPACES>;
+  hasAuthorColumn: boolean;
 }
 
 export function createExportContext(
@@ -28,22 +29,21 @@ export function createExportContext(
     ...data,
     ...createReportText(format, translations),
     t: translations.getFixedT(null, EXPORT_NAMESPACES),
+    hasAuthorColumn: true,
   };
 }
 
-/** The header row, then one row for each of `rows`, ending with the name of its author. */
+/** The header row, then one row for each of `rows`. */
 export function* createTable<Row extends RecordMetadata>(
-  { t, members }: ExportContext,
+  { t, members, hasAuthorColumn }: ExportContext,
   rows: readonly Row[],
   columns: Column<Row>[],
 ): Iterable<CsvRow> {
   const names = new Map<string | null, string>(
     members.map((member) => [member.userId, getMemberName(member)]),
   );
-  const allColumns: Column<Row>[] = [
-    ...columns,
-    [t('csv.enteredBy'), (row) => names.get(row.enteredBy) ?? null],
-  ];
+  const authorColumn: Column<Row> = [t('csv.enteredBy'), (row) => names.get(row.enteredBy) ?? null];
+  const allColumns = hasAuthorColumn ? [...columns, authorColumn] : columns;
   const cellGetters = allColumns.map(([, getCell]) => getCell);
   yield allColumns.map(([header]) => header);
   for (const row of rows) yield cellGetters.map((getCell) => getCell(row));

@@ -52,16 +52,21 @@ const TABLE_BUILDERS: Record<EntityName, (context: ExportContext) => Iterable<Cs
 
 export const TABLE_ENTITIES = Object.keys(TABLE_BUILDERS) as EntityName[];
 
+/** The one definition of an entity's table, for the export and the report. */
+export function createEntityTable(context: ExportContext, entity: EntityName): Iterable<CsvRow> {
+  return TABLE_BUILDERS[entity](context);
+}
+
 /** One header row and its records, for sorting and charting. */
 export function createTableCsv(context: ExportContext, entity: EntityName): Iterable<string> {
-  return createCsvChunks(TABLE_BUILDERS[entity](context), context.format.decimalSeparator);
+  return createCsvChunks(createEntityTable(context, entity), context.format.decimalSeparator);
 }
 
 function* createTitledTables(context: ExportContext): Iterable<CsvRow> {
   for (const entity of TABLE_ENTITIES) {
     if (context.records[entity].length === 0) continue;
     yield [context.t(`export.tables.${entity}`)];
-    yield* TABLE_BUILDERS[entity](context);
+    yield* createEntityTable(context, entity);
     yield [];
   }
 }

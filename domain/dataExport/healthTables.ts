@@ -1,9 +1,11 @@
 import type { CsvRow } from '@/domain/documents/csv';
+import { getLabStatus } from '@/domain/labs/labStatus';
 
 import { createTable, type ExportContext } from './columns';
 
 export function createLabTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records, labs } = context;
+  const statusNames = t('labs:status', { returnObjects: true });
   return createTable(context, records.lab_result, [
     [t('csv.date'), (result) => result.collectedAt],
     [t('csv.analyte'), (result) => labs.formatAnalyte(result.analyte)],
@@ -12,6 +14,7 @@ export function createLabTable(context: ExportContext): Iterable<CsvRow> {
     [t('csv.unit'), (result) => result.unit],
     [t('csv.rangeLow'), (result) => result.rangeLow],
     [t('csv.rangeHigh'), (result) => result.rangeHigh],
+    [t('csv.status'), (result) => statusNames[getLabStatus(result)]],
     [t('csv.note'), (result) => result.note],
   ]);
 }

@@ -1,10 +1,12 @@
 import { AMINO_ACIDS, NUTRIENT_UNITS } from '@/constants/nutrients';
 import { joinFoodName } from '@/domain/documents/foodName';
+import type { Amount } from '@/domain/nutrition/amounts';
 import {
   getContribution,
   getNaturalProteinPer100g,
   type IntakeNutrient,
 } from '@/domain/nutrition/contribution';
+import { isWhollyUnknown } from '@/domain/nutrition/nutrientFormatter';
 import type { Composition, Portion } from '@/types/records';
 
 import { type Column, createBooleanColumn, type ExportContext } from './columns';
@@ -26,6 +28,15 @@ function getNameAndUnit(
     name: t(`nutrition:nutrients.${nutrient}`),
     unit: t(`nutrition:units.${NUTRIENT_UNITS[nutrient]}`),
   };
+}
+
+/** A total's cell. Empty means that nothing was logged; a partly unknown total is a lower bound. */
+export function formatAmountCell(
+  amount: Amount | null | undefined,
+  unknownText: string,
+): string | number | null {
+  if (!amount) return null;
+  return isWhollyUnknown(amount) ? unknownText : amount.value;
 }
 
 /** An unknown value is a word, because a spreadsheet calculates with an empty cell as 0. */

@@ -17,7 +17,7 @@ export interface DietReport {
 
 /** Null when no food was logged in the span. */
 export function createDietReport(
-  { logs, targetSchedule }: ReportRecords,
+  { food_log: logs, targetSchedule }: ReportRecords,
   { profile, span, today }: ReportOptions,
 ): DietReport | null {
   const days = getIntakeDays(logs, targetSchedule, span.from, span.to);

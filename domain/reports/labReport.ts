@@ -28,7 +28,7 @@ export interface LabReport {
 
 function listSamples(
   series: readonly LabSeries[],
-  { logs, targetSchedule }: ReportRecords,
+  { food_log: logs, targetSchedule }: ReportRecords,
   { profile }: ReportOptions,
 ): BloodSample[] {
   const logsByDate = groupBy(logs, (log) => log.localDate);
@@ -47,7 +47,7 @@ function listSamples(
 /** Null when no sample was collected in the span. */
 export function createLabReport(records: ReportRecords, options: ReportOptions): LabReport | null {
   const { profile, span, sections, labUnit } = options;
-  const results = records.labResults.filter((result) => isInSpan(result.collectedAt, span));
+  const results = records.lab_result.filter((result) => isInSpan(result.collectedAt, span));
   const series = groupLabResults(results, profile.disorder, labUnit);
   const [principal] = series;
   if (!principal) return null;

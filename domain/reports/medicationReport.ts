@@ -98,7 +98,7 @@ function listChanges({
 
 /** Null when nothing was prescribed or recorded in the span. */
 export function createMedicationReport(
-  { medications, prescriptions, doses: allDoses }: ReportRecords,
+  { medication: medications, prescription: prescriptions, med_dose: allDoses }: ReportRecords,
   options: ReportOptions,
 ): MedicationReport | null {
   const { span, now } = options;

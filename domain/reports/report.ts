@@ -12,7 +12,9 @@ import {
   type ReportSection,
 } from './reportTypes';
 
-export interface WellbeingReport extends Pick<ReportRecords, 'moods' | 'symptoms'> {
+export interface WellbeingReport {
+  moods: ReportRecords['mood_entry'];
+  symptoms: ReportRecords['symptom_entry'];
   moodTrend: MoodTrend;
 }
 
@@ -30,14 +32,14 @@ function createWellbeingReport(
   records: ReportRecords,
   { span }: ReportOptions,
 ): WellbeingReport | null {
-  const moods = records.moods.filter((entry) => isInSpan(entry.localDate, span));
-  const symptoms = records.symptoms.filter((entry) => isInSpan(entry.localDate, span));
+  const moods = records.mood_entry.filter((entry) => isInSpan(entry.localDate, span));
+  const symptoms = records.symptom_entry.filter((entry) => isInSpan(entry.localDate, span));
   if (moods.length === 0 && symptoms.length === 0) return null;
   return { moods, symptoms, moodTrend: getMoodTrend(moods, span) };
 }
 
 function createActivityReport(
-  { deviceSamples }: ReportRecords,
+  { device_sample: deviceSamples }: ReportRecords,
   { span, today }: ReportOptions,
 ): DeviceTrend[] | null {
   const trends = DEVICE_KINDS.map((kind) =>

@@ -1,6 +1,7 @@
+import type { ProfileRecords } from '@/domain/dataExport/profileData';
 import type { DateSpan, LocalDate } from '@/types/dates';
 import type { LabUnitPreference } from '@/types/preferences';
-import type { EntityData, LabResult, MedDose, Medication, Prescription } from '@/types/records';
+import type { EntityData } from '@/types/records';
 import type { TargetSchedule } from '@/domain/nutrition/targetSchedule';
 
 /** In the order of the document. */
@@ -11,17 +12,7 @@ export const REPORT_FILE_TYPES = ['pdf', 'csv'] as const;
 export type ReportFileType = (typeof REPORT_FILE_TYPES)[number];
 
 /** Dated records are oldest first, and may reach beyond the report's span. */
-export interface ReportRecords {
-  logs: readonly EntityData['food_log'][];
-  targetSchedule: TargetSchedule;
-  labResults: readonly LabResult[];
-  medications: readonly Medication[];
-  prescriptions: readonly Prescription[];
-  doses: readonly MedDose[];
-  moods: readonly EntityData['mood_entry'][];
-  symptoms: readonly EntityData['symptom_entry'][];
-  deviceSamples: readonly EntityData['device_sample'][];
-}
+export type ReportRecords = ProfileRecords & { targetSchedule: TargetSchedule };
 
 export interface ReportOptions {
   profile: EntityData['profile'];

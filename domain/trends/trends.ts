@@ -1,11 +1,12 @@
 import { DISORDER_ANALYTES } from '@/constants/analytes';
 import type { ChartData } from '@/domain/charts/chartTypes';
+import type { ProfileRecords } from '@/domain/dataExport/profileData';
 import { createLabChart, getReadingsInSpan } from '@/domain/labs/labChart';
 import { groupLabResults, type LabReading } from '@/domain/labs/labSeries';
 import { getIntakeDays } from '@/domain/nutrition/intakeSeries';
 import type { DateSpan, LocalDate } from '@/types/dates';
 import type { LabUnitPreference } from '@/types/preferences';
-import type { Disorder, EntityData, LabResult } from '@/types/records';
+import type { Disorder, LabResult } from '@/types/records';
 import { addDays } from '@/utils/dates';
 import type { TargetSchedule } from '@/domain/nutrition/targetSchedule';
 
@@ -19,14 +20,10 @@ export type TrendDayCount = (typeof TREND_DAY_COUNTS)[number];
 const MIN_POINT_COUNT = 2;
 
 /** Records outside the span are ignored. */
-export interface TrendRecords {
-  logs: readonly EntityData['food_log'][];
-  targetSchedule: TargetSchedule;
-  exchangeUnits: readonly EntityData['exchange_unit'][];
-  moods: readonly EntityData['mood_entry'][];
-  labResults: readonly LabResult[];
-  deviceSamples: readonly EntityData['device_sample'][];
-}
+export type TrendRecords = Pick<
+  ProfileRecords,
+  'food_log' | 'exchange_unit' | 'mood_entry' | 'lab_result' | 'device_sample'
+> & { targetSchedule: TargetSchedule };
 
 export interface TrendOptions {
   span: DateSpan;
@@ -83,14 +80,14 @@ function getLabTrends(results: readonly LabResult[], options: TrendOptions): Lab
 
 export function getTrends(records: TrendRecords, options: TrendOptions): Trends {
   const { span, today, disorder } = options;
-  const days = getIntakeDays(records.logs, records.targetSchedule, span.from, span.to);
+  const days = getIntakeDays(records.food_log, records.targetSchedule, span.from, span.to);
   return {
     span,
     intake: listTrendNutrients(days, disorder).map((nutrient) =>
-      getIntakeTrend(days, nutrient, { span, today, exchangeUnits: records.exchangeUnits }),
+      getIntakeTrend(days, nutrient, { span, today, exchangeUnits: records.exchange_unit }),
     ),
-    labs: getLabTrends(records.labResults, options),
-    mood: getMoodTrend(records.moods, span),
-    devices: DEVICE_KINDS.map((kind) => getDeviceTrend(records.deviceSamples, kind, span, today)),
+    labs: getLabTrends(records.lab_result, options),
+    mood: getMoodTrend(records.mood_entry, span),
+    devices: DEVICE_KINDS.map((kind) => getDeviceTrend(records.device_sample, kind, span, today)),
   };
 }

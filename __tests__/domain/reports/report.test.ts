@@ -4,7 +4,7 @@ import { createIntakeEdit } from '@/__tests__/support/intakeEdits';
 import { listHtmlRows, renderReport } from '@/__tests__/support/reportFixtures';
 import { createLabResultEdit } from '@/dev/seed/labs';
 import { createSampleMedication } from '@/dev/seed/medications';
-import { createClinicHistoryEdits, toReportRecords } from '@/dev/seed/reports';
+import { createClinicHistoryEdits, toProfileRecords, toReportRecords } from '@/dev/seed/reports';
 import {
   createTargetEdit,
   getDateDaysAgo,
@@ -13,6 +13,7 @@ import {
 } from '@/dev/seed/sampleRecords';
 import { createDeviceHistoryEdits } from '@/dev/seed/trends';
 import { createMoodEdit, createSymptomEdit } from '@/dev/seed/wellbeing';
+import { createTableCsv } from '@/domain/dataExport/csvExport';
 import { getDayStatus } from '@/domain/nutrition/dayStatus';
 import { getDayTargets } from '@/domain/nutrition/targetSchedule';
 import { getTrends } from '@/domain/trends/trends';
@@ -20,6 +21,12 @@ import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
 
 const { formatDate } = createFormatter(US_FORMAT_SETTINGS);
 const HISTORY = [...SAMPLE_TARGET_EDITS, ...createClinicHistoryEdits(40)];
+const TOTAL_HEADERS = [
+  'Phenylalanine (mg)',
+  'Natural protein (g)',
+  'Calories (kcal)',
+  'Formula protein (g)',
+];
 const FORMULA = { name: 'Formula', isFormula: true, formulaProtein: 20 };
 
 function listDayRows(html, daysAgo) {
@@ -31,20 +38,26 @@ function listCsvRows(csv, firstCell) {
   return Papa.parse(csv, { delimiter: ',' }).data.filter((row) => row[0] === firstCell);
 }
 
+function getDailyRow(csv, daysAgo) {
+  const [headers] = listCsvRows(csv, 'Date');
+  const [cells] = listCsvRows(csv, getDateDaysAgo(daysAgo));
+  return Object.fromEntries(headers.map((header, index) => [header, cells[index]]));
+}
+
 function renderDiet(edits, options = {}) {
   return renderReport([...SAMPLE_TARGET_EDITS, ...edits], { sections: ['diet'], ...options });
 }
 
 test('Today, Trends, the PDF and the CSV give the same totals for the same days', () => {
   const { report, html, csv } = renderReport(HISTORY, { sections: ['diet'] });
-  const records = toReportRecords(HISTORY);
-  const trends = getTrends({ ...records, exchangeUnits: [] }, { ...report, disorder: 'PKU' });
+  const records = toReportRecords(toProfileRecords(HISTORY));
+  const trends = getTrends(records, { ...report, disorder: 'PKU' });
   const parseTotal = (cell) => Number(cell.split('/')[0].replace(/[^\d.]/g, ''));
   const loggedDaysAgo = [...Array(30).keys()].filter((daysAgo) => daysAgo % 17 !== 9);
 
   for (const daysAgo of loggedDaysAgo) {
     const date = getDateDaysAgo(daysAgo);
-    const logs = records.logs.filter((log) => log.localDate === date);
+    const logs = records.food_log.filter((log) => log.localDate === date);
     const { statuses } = getDayStatus(logs, getDayTargets(records.targetSchedule, date), 'PKU');
     const expected = statuses.map(({ consumed }) => consumed.value);
 
@@ -52,12 +65,20 @@ test('Today, Trends, the PDF and the CSV give the same totals for the same days'
     expect({
       trends: trends.intake.map(({ points }) => points[29 - daysAgo].amount.value),
       pdf: listDayRows(html, daysAgo)[0].slice(0, 4).map(parseTotal),
-      csv: listCsvRows(csv, date)
-        .slice(0, 4)
-        .map((row) => Number(row[1])),
+      csv: TOTAL_HEADERS.map((header) => Number(getDailyRow(csv, daysAgo)[header])),
     }).toEqual({ trends: expected, pdf: expected, csv: expected });
   }
 });
+
+test.each(['food_log', 'lab_result', 'med_dose', 'symptom_entry', 'device_sample'])(
+  'the CSV prints the export’s own %s table, without its authors',
+  (entity) => {
+    const { csv, context } = renderReport(HISTORY, { dayCount: 366 });
+    const table = [...createTableCsv({ ...context, hasAuthorColumn: false }, entity)].join('');
+    expect(csv).toContain(table.slice(1));
+    expect(csv).not.toContain('Entered by');
+  },
+);
 
 describe('sections', () => {
   test('an empty section prints "No entries"', () => {
@@ -125,7 +146,7 @@ describe('diet', () => {
   test('an unknown value is never printed as 0', () => {
     const { html, csv } = renderDiet([createIntakeEdit(1, { phe: null })]);
     expect(listDayRows(html, 1)[0]).toEqual(expect.arrayContaining(['0+ / 300', 'Unknown value']));
-    expect(listCsvRows(csv, getDateDaysAgo(1))[0][1]).toBe('');
+    expect(getDailyRow(csv, 1)['Phenylalanine (mg)']).toBe('unknown');
   });
 
   test('uncounted food is totalled apart', () => {

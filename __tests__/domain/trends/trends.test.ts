@@ -13,15 +13,26 @@ import {
 
 const TODAY = '2027-03-11';
 
-function getWeekTrends({ targets = [], ...records }, options = {}) {
+function getWeekTrends(
+  {
+    targets = [],
+    logs = [],
+    exchangeUnits = [],
+    moods = [],
+    labResults = [],
+    deviceSamples = [],
+    ...records
+  },
+  options = {},
+) {
   return getTrends(
     {
-      logs: [],
+      food_log: logs,
       targetSchedule: createTargetSchedule(targets),
-      exchangeUnits: [],
-      moods: [],
-      labResults: [],
-      deviceSamples: [],
+      exchange_unit: exchangeUnits,
+      mood_entry: moods,
+      lab_result: labResults,
+      device_sample: deviceSamples,
       ...records,
     },
     {

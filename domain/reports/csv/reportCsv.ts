@@ -1,42 +1,60 @@
+import type { ExportContext } from '@/domain/dataExport/columns';
+import { createEntityTable } from '@/domain/dataExport/csvExport';
 import { createCsv, type CsvRow } from '@/domain/documents/csv';
 
 import type { Report } from '../report';
 import type { ReportText } from '../reportText';
 import type { ReportSection } from '../reportTypes';
-import type { CsvTable } from './csvTable';
-import { listDietTables } from './dietTables';
-import {
-  listActivityTables,
-  listLabTables,
-  listMedicationTables,
-  listWellbeingTables,
-} from './healthTables';
+import { createAdherenceTable, createDoseRemarkTable } from './adherenceTables';
+import { createDailyTable } from './dailyTable';
+import { SECTION_ENTITIES, selectReportRecords } from './reportEntities';
 
-function listTables(section: ReportSection, report: Report, text: ReportText): CsvTable[] | null {
-  switch (section) {
-    case 'diet':
-      return report.diet && listDietTables(report.diet, report, text);
-    case 'labs':
-      return report.labs && listLabTables(report.labs, text);
-    case 'medications':
-      return report.medications && listMedicationTables(report.medications, text);
-    case 'wellbeing':
-      return report.wellbeing && listWellbeingTables(report.wellbeing, text);
-    case 'activity':
-      return report.activity && listActivityTables(report.activity, text);
-  }
+/** The first of `rows` is the header. */
+type TitledTable = [title: string, rows: CsvRow[]];
+
+/** The tables that are calculated, and so are not in the export. */
+function listSummaryTables(
+  section: ReportSection,
+  report: Report,
+  text: ReportText,
+  context: ExportContext,
+): TitledTable[] {
+  const { t } = text;
+  if (section === 'diet') return [[t('diet.title'), createDailyTable(report, text, context)]];
+  if (section !== 'medications' || !report.medications) return [];
+  return [
+    [t('medications.overview'), createAdherenceTable(report.medications, text)],
+    [t('medications.remarks'), createDoseRemarkTable(report.medications, text)],
+  ];
 }
 
-function listSectionRows(section: ReportSection, report: Report, text: ReportText): CsvRow[] {
+function listSectionRows(
+  section: ReportSection,
+  report: Report,
+  text: ReportText,
+  context: ExportContext,
+): CsvRow[] {
   const sectionTitle = text.t(`sections.${section}.title`);
-  const tables = (listTables(section, report, text) ?? []).filter(({ rows }) => rows.length > 0);
-  if (tables.length === 0) return [[], [sectionTitle], [text.t('noEntries')]];
-  return tables.flatMap(({ title, header, rows }) => [[], [sectionTitle, title], header, ...rows]);
+  if (!report[section]) return [[], [sectionTitle], [text.t('noEntries')]];
+  const entityTables = SECTION_ENTITIES[section].map((entity): TitledTable => [
+    context.t(`export.tables.${entity}`),
+    [...createEntityTable(context, entity)],
+  ]);
+  return [...listSummaryTables(section, report, text, context), ...entityTables]
+    .filter(([, rows]) => rows.length > 1)
+    .flatMap(([title, rows]) => [[], [sectionTitle, title], ...rows]);
 }
 
-export function renderReportCsv(report: Report, text: ReportText): string {
+/** Entries are printed by the export's own tables, without the names of their authors. */
+export function renderReportCsv(
+  report: Report,
+  text: ReportText,
+  exportContext: ExportContext,
+): string {
   const { t, format } = text;
   const { profile, span, today } = report;
+  const records = selectReportRecords(exportContext.records, report);
+  const context = { ...exportContext, records, hasAuthorColumn: false };
   const rows: CsvRow[] = [
     [t('csv.patient'), profile.displayName],
     [t('csv.birthDate'), profile.birthDate],
@@ -44,7 +62,7 @@ export function renderReportCsv(report: Report, text: ReportText): string {
     [t('form.period'), span.from, span.to],
     [t('csv.created'), today],
     ...(report.isStale ? [[t('staleWarning')]] : []),
-    ...report.sections.flatMap((section) => listSectionRows(section, report, text)),
+    ...report.sections.flatMap((section) => listSectionRows(section, report, text, context)),
   ];
   return createCsv(rows, format.decimalSeparator);
 }
