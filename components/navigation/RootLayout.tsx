@@ -7,6 +7,7 @@ import { EndedProfilesProvider } from '@/components/syncStatus/EndedProfilesCont
 import { ResearchContributor } from '@/components/research/ResearchContributor';
 import { AppThemeProvider } from '@/components/ui/AppThemeProvider';
 import { OverlayHost } from '@/components/ui/Overlay';
+import { TapShield } from '@/components/ui/TapShield';
 import { ToastHost } from '@/components/ui/ToastHost';
 
 import { RootNavigator } from './RootNavigator';
@@ -21,6 +22,7 @@ export function RootLayout(): ReactElement {
           </EndedProfilesProvider>
         </OverlayHost>
         <ToastHost />
+        <TapShield />
         <ReminderManager />
         <DeviceSyncManager />
         <ResearchContributor />

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FormScrollView } from '@/components/ui/FormScrollView';
 import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
-import { useToastClearance } from '@/components/ui/overlayStore';
+import { useToastClearance, useToastHeight } from '@/components/ui/overlayStore';
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 
@@ -30,8 +30,9 @@ export function ScreenFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const isContentAtBottom = isScrollable && !footer;
-  useToastClearance(footer ? footerHeight : SPACING.sm);
+  const toastHeight = useToastHeight();
+  const isContentAtBottom = isScrollable && !footer && toastHeight === 0;
+  useToastClearance(footer ? footerHeight : 0);
 
   return (
     <KeyboardSafeView style={styles.screen}>
@@ -47,7 +48,9 @@ export function ScreenFrame({
       ) : (
         <View style={[styles.body, contentStyle]}>{children}</View>
       )}
-      <View style={{ paddingBottom: isContentAtBottom ? 0 : insets.bottom }}>
+      <View
+        style={{ paddingTop: toastHeight, paddingBottom: isContentAtBottom ? 0 : insets.bottom }}
+      >
         {footer ? (
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

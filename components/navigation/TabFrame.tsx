@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncBanners } from '@/components/syncStatus/SyncBanners';
 import { Row, Text } from '@/components/ui';
 import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
-import { useToastClearance } from '@/components/ui/overlayStore';
+import { useToastClearance, useToastHeight } from '@/components/ui/overlayStore';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
 
@@ -17,11 +17,13 @@ import { TAB_BAR_HEIGHT } from './tabBarMetrics';
 export function TabFrame({ children }: { children: ReactNode }): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const toastHeight = useToastHeight();
   useToastClearance(TAB_BAR_HEIGHT);
 
   return (
     <KeyboardSafeView style={{ backgroundColor: colors.page }}>
       {children}
+      {toastHeight > 0 && <View style={{ height: insets.bottom + TAB_BAR_HEIGHT + toastHeight }} />}
       <EdgeFade edge="top" height={insets.top + SPACING.sm} />
       <EdgeFade edge="bottom" height={insets.bottom + TAB_BAR_HEIGHT / 2} />
     </KeyboardSafeView>

@@ -61,6 +61,7 @@ export function QuantityStepper({
       <IconButton
         variant="tinted"
         size={MIN_TOUCH_SIZE}
+        isRepeatable
         icon={direction === 1 ? 'add' : 'remove'}
         label={t(direction === 1 ? 'amount.increase' : 'amount.decrease')}
         onPress={() => onChange(formatInput(stepQuantity(quantity ?? 0, unit, direction)))}

@@ -39,6 +39,7 @@ export function DateBar({ date, today, onChange }: DateBarProps): ReactElement {
         icon="chevron-back"
         color="accent"
         label={t('dateBar.previous')}
+        isRepeatable
         onPress={() => onChange(addDays(date, -1))}
       />
       <Touchable
@@ -55,6 +56,7 @@ export function DateBar({ date, today, onChange }: DateBarProps): ReactElement {
         icon="chevron-forward"
         color={isPast ? 'accent' : 'muted'}
         label={t('dateBar.next')}
+        isRepeatable
         isDisabled={!isPast}
         onPress={() => onChange(addDays(date, 1))}
       />

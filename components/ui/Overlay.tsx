@@ -8,6 +8,7 @@ import { useTheme } from '@/context/ThemeContext';
 
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { registerOverlay, useHasOverlay, useOverlayStore } from './overlayStore';
+import { useSinglePress } from './TapShield';
 import { useHardwareBack } from './useHardwareBack';
 
 export const OVERLAY_DURATION_MS = 200;
@@ -34,6 +35,7 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
   const { colors } = useTheme();
   const id = useId();
   const isCovered = useOverlayStore((state) => state.overlayIds.slice(0, -1).includes(id));
+  const dismissOnce = useSinglePress(onDismiss);
   useHardwareBack(onDismiss);
   useEffect(() => registerOverlay(id), [id]);
   // A covered input would keep the focus and receive what is typed.
@@ -57,7 +59,7 @@ export function Overlay({ onDismiss, children }: OverlayProps): ReactElement {
             testID="overlay-backdrop"
             accessible={false}
             tabIndex={-1}
-            onPress={onDismiss}
+            onPress={dismissOnce}
             style={StyleSheet.absoluteFill}
           />
         </Animated.View>

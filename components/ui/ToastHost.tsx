@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage, type MessageComponentProps } from 'react-native-flash-message';
@@ -21,13 +21,22 @@ import { Touchable } from './Touchable';
 /** Keeps Undo from lying over an open sheet's main button. */
 const SHEET_FOOTER_HEIGHT = 76;
 
+function setToastHeight(toastHeight: number): void {
+  useOverlayStore.setState({ toastHeight });
+}
+
 function ToastCard(props: MessageComponentProps): ReactElement {
   const { t } = useTranslation();
   // FlashMessage passes on the object that `useToast` gave to `showMessage`.
   const { type, message, onUndo } = props.message as ToastMessage;
+  useEffect(() => () => setToastHeight(0), []);
 
   return (
-    <Animated.View key={message} entering={FadeInDown.duration(OVERLAY_DURATION_MS)}>
+    <Animated.View
+      key={message}
+      entering={FadeInDown.duration(OVERLAY_DURATION_MS)}
+      onLayout={({ nativeEvent }) => setToastHeight(nativeEvent.layout.height + 2 * SPACING.sm)}
+    >
       <Card isFlush testID="toast" style={styles.toast} contentStyle={styles.content}>
         <Icon name={TONE_ICONS[type]} size={22} color={type} />
         <Text weight="semibold" style={styles.message}>

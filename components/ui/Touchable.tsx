@@ -9,6 +9,8 @@ import {
 
 import { MIN_TOUCH_SIZE } from '@/constants/theme';
 
+import { type PressHandler, useSinglePress } from './TapShield';
+
 export type AccessibilityActionProps = Pick<
   PressableProps,
   'accessibilityActions' | 'onAccessibilityAction'
@@ -17,21 +19,35 @@ export type AccessibilityActionProps = Pick<
 /** Screen readers offer an action only on the focused element, so a gesture passes its own down. */
 export const AccessibilityActionContext = createContext<AccessibilityActionProps>({});
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'disabled'> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'disabled' | 'onPress'
+> {
+  onPress?: PressHandler;
   isDisabled?: boolean;
+  /** Every tap counts, as on a stepper. Otherwise a double tap acts once. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** The base of every control: a button role, the minimum target size and press feedback. */
-export function Touchable({ isDisabled, style, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  onPress,
+  isDisabled,
+  isRepeatable = false,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   const actionProps = use(AccessibilityActionContext);
+  const pressOnce = useSinglePress(onPress);
   return (
     <Pressable
       role="button"
       disabled={isDisabled}
       {...actionProps}
       {...pressableProps}
+      onPress={isRepeatable ? onPress : pressOnce}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -7,9 +7,15 @@ interface OverlayState {
   overlayIds: readonly string[];
   /** The height of the focused screen's bottom controls, above the safe area. */
   toastClearance: number;
+  /** The height of the visible toast with its margin, or 0. */
+  toastHeight: number;
 }
 
-export const useOverlayStore = create<OverlayState>(() => ({ overlayIds: [], toastClearance: 0 }));
+export const useOverlayStore = create<OverlayState>(() => ({
+  overlayIds: [],
+  toastClearance: 0,
+  toastHeight: 0,
+}));
 
 /** Counts an overlay as open until the returned function is called. */
 export function registerOverlay(id: string): () => void {
@@ -27,4 +33,9 @@ export function useHasOverlay(): boolean {
 /** Keeps toasts `height` points above the safe area while the calling screen is focused. */
 export function useToastClearance(height: number): void {
   useFocusEffect(useCallback(() => useOverlayStore.setState({ toastClearance: height }), [height]));
+}
+
+/** A screen ends its content this far above its bottom controls, so that a toast covers nothing. */
+export function useToastHeight(): number {
+  return useOverlayStore((state) => (state.overlayIds.length > 0 ? 0 : state.toastHeight));
 }

@@ -36,9 +36,10 @@ function getDistanceMeters(from: Coordinates, to: Coordinates): number {
 
 export const placeRoutes: Route[] = [
   defineRoute('get', '/places', ({ query: { city = '', type } }) =>
-    listPlaces(type).filter((place) =>
-      splitWords(place.city).join(' ').startsWith(splitWords(city).join(' ')),
-    ),
+    listPlaces(type).filter((place) => {
+      const [placeCity, query] = [splitWords(place.city).join(' '), splitWords(city).join(' ')];
+      return placeCity.startsWith(query) || query.startsWith(`${placeCity} `);
+    }),
   ),
   defineRoute('post', '/places/nearby', ({ body }) =>
     listPlaces(body.type)

@@ -26,7 +26,10 @@ def search_places_by_city(
     _caller: CurrentCaller,
     place_type: Annotated[PlaceType | None, Query(alias="type")] = None,
 ) -> list[PlaceResult]:
-    """Places whose city starts with `city`, ignoring case, accents and punctuation."""
+    """Places whose city starts with `city`, ignoring case, accents and punctuation.
+
+    Without such a city, trailing words such as a state or a postal code are ignored.
+    """
     return search.find_city_places(session, city, place_type)
 
 

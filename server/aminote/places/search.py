@@ -1,10 +1,10 @@
 import math
 
-from sqlalchemy import ColumnElement, Double, func, or_, select, true
+from sqlalchemy import ColumnElement, Double, exists, func, or_, select, true
 from sqlalchemy.orm import Session
 
 from aminote.limits import MAX_PLACE_RESULTS, NEARBY_RADIUS_METERS
-from aminote.places.cities import normalize_city
+from aminote.places.cities import list_leading_city_keys, normalize_city
 from aminote.places.geometry import EARTH_RADIUS_METERS, BoundingBox, get_bounding_boxes
 from aminote.places.models import Place, PlaceType
 from aminote.places.schemas import NearbyPlace, NearbyQuery, PlaceResult
@@ -34,9 +34,14 @@ def find_city_places(
     city_key = normalize_city(city)
     if not city_key:
         return []
+    city_filter = build_prefix_filter(Place.city_key, city_key)
+    if not session.scalar(select(exists().where(city_filter))):
+        # A state, a country or a postal code follows the city. The longest full name wins.
+        is_leading_city = Place.city_key.in_(list_leading_city_keys(city))
+        city_filter = Place.city_key.in_(select(func.max(Place.city_key)).where(is_leading_city))
     places = session.scalars(
         select(Place)
-        .where(build_prefix_filter(Place.city_key, city_key), build_type_filter(place_type))
+        .where(city_filter, build_type_filter(place_type))
         .order_by(Place.city_key, func.lower(Place.name), Place.id)
         .limit(MAX_PLACE_RESULTS)
     )

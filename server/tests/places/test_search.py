@@ -90,6 +90,16 @@ def test_city_search_ignores_case_accents_and_punctuation(add_place, user, city,
     assert get_names(user.get("/places", params={"city": query})) == ["Match"]
 
 
+@pytest.mark.parametrize(
+    "query", ["San Jose, CA", "san jose,ca", "San Jose CA 95112", "San José, California, USA"]
+)
+def test_city_search_ignores_what_follows_the_city(add_place, user, query):
+    add_place("Match", city="San Jose")
+    add_place("Shorter name", city="San")
+    add_place("Same first word", city="San Diego")
+    assert get_names(user.get("/places", params={"city": query})) == ["Match"]
+
+
 @pytest.mark.parametrize("query", ["", "%"])
 def test_city_query_without_letters_matches_nothing(add_place, user, query):
     add_place("No city")
