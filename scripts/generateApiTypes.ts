@@ -12,7 +12,7 @@ import { format, resolveConfig } from 'prettier';
 import { generateRecordSchemas, type JsonSchema } from './recordSchemas';
 
 interface OpenApiDocument {
-  info: { 'x-limits': Record<string, number> };
+  info: { 'x-limits': Record<string, number>; 'x-permissions': object };
   components: { schemas: Record<string, JsonSchema> };
 }
 
@@ -32,6 +32,16 @@ async function formatModule(source: string): Promise<string> {
   return format(HEADER + source, { ...(await resolveConfig(__filename)), parser: 'typescript' });
 }
 
+/** `satisfies` makes an entity without a row in the server's table a type error. */
+function generatePermissions(permissions: object): string {
+  return `import type { EntityName, Schemas } from './records';
+
+    export const API_PERMISSIONS = ${JSON.stringify(permissions)} satisfies Record<
+      Schemas['Role'],
+      { actions: Schemas['Action'][]; entities: Record<EntityName, Schemas['EntityAccess']> }
+    >;`;
+}
+
 /** Returns each file's contents by its path from the repository root. */
 async function generateFiles(): Promise<Record<string, string>> {
   const openApiJson = exportOpenApiDocument();
@@ -43,6 +53,9 @@ async function generateFiles(): Promise<Record<string, string>> {
     'server/openapi.json': openApiJson,
     'types/apiSchema.ts': HEADER + astToString(nodes),
     'types/apiLimits.ts': await formatModule(`export const API_LIMITS = ${limits} as const;`),
+    'types/apiPermissions.ts': await formatModule(
+      generatePermissions(document.info['x-permissions']),
+    ),
     'types/apiRecords.ts': await formatModule(recordSchemas),
   };
 }

@@ -5,6 +5,7 @@ import type { Change, Membership, Refusal } from '@/types/sync';
 
 import { changeSchema } from './changes';
 import { isEntityName } from './entities';
+import { membershipSchema } from './memberships';
 
 const MAX_REFUSAL_COUNT = 50;
 
@@ -38,15 +39,6 @@ export const EMPTY_CHECKPOINT: Checkpoint = {
   refusals: [],
 };
 
-const roleSchema = z.enum(['owner', 'caregiver']);
-
-const memberSchema = z.object({
-  userId: z.string(),
-  displayName: z.string().nullable(),
-  email: z.string(),
-  role: roleSchema,
-});
-
 const refusalSchema = z.object({
   writeId: z.string(),
   code: z.string(),
@@ -60,9 +52,7 @@ export const checkpointSchema: z.ZodType<Checkpoint> = z.object({
   epoch: z.string().nullable(),
   lastPulledAt: z.number().nullable(),
   clockOffset: z.number(),
-  memberships: z.array(
-    z.object({ id: z.string(), role: roleSchema, members: z.array(memberSchema) }),
-  ),
+  memberships: z.array(membershipSchema),
   pendingRestores: z.array(z.object({ profileId: z.string(), expiresAt: z.number() })),
   refusals: z.array(refusalSchema),
 });

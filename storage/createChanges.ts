@@ -12,6 +12,7 @@ const METADATA_FIELDS: readonly string[] = [
   'updatedAt',
   'enteredBy',
   'role',
+  'permissions',
   'members',
 ];
 

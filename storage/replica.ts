@@ -1,3 +1,4 @@
+import { isOwner } from '@/domain/careTeam/members';
 import type { Change, Membership, PullResponse, PushResponse, User } from '@/types/sync';
 import { MILLISECONDS_PER_DAY } from '@/utils/dates';
 
@@ -11,6 +12,7 @@ import {
 } from './checkpoint';
 import { ConfirmedRecords } from './confirmedRecords';
 import { isEntityName } from './entities';
+import { createOwnerMembership, membershipSchema } from './memberships';
 import type { Outbox } from './outbox';
 import { RecordIndex } from './recordIndex';
 
@@ -31,15 +33,10 @@ export class Replica {
   /** The memberships that the server listed, and those of profiles created here since. */
   listMemberships(): Membership[] {
     const { memberships } = this.checkpoint;
-    const { id: userId, displayName, email } = this.user;
     const unsentMemberships = this.outbox
       .listUnsentProfileIds()
       .filter((profileId) => !memberships.some(({ id }) => id === profileId))
-      .map((id): Membership => ({
-        id,
-        role: 'owner',
-        members: [{ userId, displayName, email, role: 'owner' }],
-      }));
+      .map((id) => createOwnerMembership(id, this.user));
     return [...memberships, ...unsentMemberships];
   }
 
@@ -91,7 +88,7 @@ export class Replica {
       cursor,
       clockOffset: serverTime - time,
       lastPulledAt: hasMore ? this.checkpoint.lastPulledAt : time,
-      memberships: profiles.map(({ id, role, members }) => ({ id, role, members })),
+      memberships: profiles.map((profile) => membershipSchema.parse(profile)),
       pendingRestores: this.checkpoint.pendingRestores.filter(
         ({ profileId, expiresAt }) =>
           expiresAt > serverTime || profiles.some(({ id }) => id === profileId),
@@ -131,7 +128,10 @@ export class Replica {
   listRestorableProfileIds(): string[] {
     const { memberships, cursor } = this.checkpoint;
     return memberships
-      .filter(({ id, role }) => this.isRestorePending(id) && (role === 'owner' || cursor !== null))
+      .filter(
+        (membership) =>
+          this.isRestorePending(membership.id) && (isOwner(membership) || cursor !== null),
+      )
       .map(({ id }) => id);
   }
 

@@ -58,12 +58,12 @@ function listProfiles(
 ): readonly AccessibleProfile[] {
   const profiles = replica
     .listMemberships()
-    .flatMap(({ id, role, members }) => {
+    .flatMap(({ id, ...membership }) => {
       const profile = replica.index.getEntityIndex(id, 'profile')?.getRecord(id);
       if (!profile) return [];
       return [
         reuseIfEqual(
-          { ...profile, role, members },
+          { ...profile, ...membership },
           previous.find((other) => other.id === id),
         ),
       ];

@@ -1,5 +1,6 @@
 import { type ApiClient, createApiClient } from '@/api/client';
 import { ApiError, OFFLINE_CODE, SERVER_ERROR_CODE } from '@/api/errors';
+import { isOwner } from '@/domain/careTeam/members';
 import type { ScopedStore } from '@/storage/scopedStore';
 import type { Credentials } from '@/storage/sessionStorage';
 import { UserDatabase } from '@/storage/userDatabase';
@@ -88,9 +89,7 @@ export class UserSession {
     edits: readonly RecordEdit[] = [],
   ): Promise<string> {
     // The server would refuse the profile later, and with it every entry logged in the meantime.
-    const ownedProfiles = this.database.replica
-      .listMemberships()
-      .filter(({ role }) => role === 'owner');
+    const ownedProfiles = this.database.replica.listMemberships().filter(isOwner);
     if (ownedProfiles.length >= API_LIMITS.maxOwnedProfiles) {
       throw new ApiError('profile_limit_reached', 409);
     }

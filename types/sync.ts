@@ -9,12 +9,15 @@ export type WriteResult = PushResponse['results'][number];
 export type Change = PullResponse['changes'][number];
 
 export type User = Schemas['SignInResponse']['user'];
-export type Membership = Pick<PullResponse['profiles'][number], 'id' | 'role' | 'members'>;
+export type Membership = Pick<
+  PullResponse['profiles'][number],
+  'id' | 'role' | 'permissions' | 'members'
+>;
 export type Member = Membership['members'][number];
 export type Role = Membership['role'];
 
 /** A profile, with the signed-in user's role in it and its care team. */
-export type AccessibleProfile = Profile & Pick<Membership, 'role' | 'members'>;
+export type AccessibleProfile = Profile & Omit<Membership, 'id'>;
 
 /** A write that was dropped, kept until the user dismisses it. */
 export interface Refusal {

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
 import { Button, Card, SectionHeader, Text } from '@/components/ui';
-import { getMemberName } from '@/domain/careTeam/members';
+import { getMemberName, isOwner } from '@/domain/careTeam/members';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { API_LIMITS } from '@/types/apiLimits';
 
@@ -17,12 +18,13 @@ const MAX_MEMBER_COUNT = API_LIMITS.maxMembersPerProfile;
 /** Members come from the synced profile, so they show offline. Invites need the server. */
 export function CareTeamScreen(): ReactElement {
   const { t } = useTranslation('careTeam');
-  const { displayName, role, members } = useActiveProfile();
+  const { displayName, members } = useActiveProfile();
+  const canManage = usePermissions().can('manage_team');
   const [isInviting, setIsInviting] = useState(false);
 
   function getDisabledReason(): string | null {
-    const owner = members.find((member) => member.role === 'owner');
-    if (role !== 'owner') return t('team.ownerOnly', { name: owner && getMemberName(owner) });
+    const owner = members.find(isOwner);
+    if (!canManage) return t('team.ownerOnly', { name: owner && getMemberName(owner) });
     return members.length >= MAX_MEMBER_COUNT ? t('team.full') : null;
   }
 
@@ -57,7 +59,7 @@ export function CareTeamScreen(): ReactElement {
           <MemberRow key={member.userId} member={member} hasDivider={index > 0} />
         ))}
       </Card>
-      {role === 'owner' ? (
+      {canManage ? (
         <>
           <SectionHeader title={t('invites.title')} />
           <InviteList />

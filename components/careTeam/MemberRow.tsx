@@ -11,8 +11,9 @@ import {
   Row,
   Text,
 } from '@/components/ui';
-import { getMemberName } from '@/domain/careTeam/members';
+import { getMemberName, getRoleLabelKey, isOwner } from '@/domain/careTeam/members';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useApi, useSession } from '@/hooks/useSession';
 import { useSyncState } from '@/hooks/useSyncState';
@@ -28,6 +29,7 @@ export function MemberRow({ member, hasDivider }: MemberRowProps): ReactElement 
   const { t } = useTranslation(['careTeam', 'common']);
   const api = useApi();
   const profile = useActiveProfile();
+  const { can } = usePermissions();
   const isCurrentUser = useSession().user?.id === member.userId;
   const { syncNow } = useSyncState();
   const toast = useToast();
@@ -60,21 +62,21 @@ export function MemberRow({ member, hasDivider }: MemberRowProps): ReactElement 
             )}
             <Row>
               <Badge
-                label={t(`roles.${member.role}`)}
-                tone={member.role === 'owner' ? 'accent' : 'neutral'}
+                label={t(getRoleLabelKey(member.role))}
+                tone={isOwner(member) ? 'accent' : 'neutral'}
               />
             </Row>
           </Column>
         }
         leading={<Avatar name={name} tone={isCurrentUser ? 'accent' : 'info'} />}
         action={
-          member.role === 'caregiver' &&
+          !isOwner(member) &&
           !isCurrentUser && (
             <IconButton
               icon="remove-circle-outline"
               color="danger"
               label={t('remove.action', { name })}
-              isDisabled={profile.role !== 'owner'}
+              isDisabled={!can('manage_team')}
               onPress={() => setIsConfirming(true)}
             />
           )

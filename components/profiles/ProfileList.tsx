@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, Card, Icon, ListRow, SectionHeader } from '@/components/ui';
+import { getRoleLabelKey } from '@/domain/careTeam/members';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import type { AccessibleProfile } from '@/types/sync';
 import { joinDetails } from '@/utils/text';
@@ -13,7 +14,7 @@ interface ProfileListProps {
 }
 
 export function ProfileList({ title, profiles, onSelect }: ProfileListProps): ReactElement | null {
-  const { t } = useTranslation('careTeam');
+  const { t } = useTranslation(['careTeam']);
   const activeProfileId = useActiveProfile().id;
   if (profiles.length === 0) return null;
 
@@ -24,7 +25,7 @@ export function ProfileList({ title, profiles, onSelect }: ProfileListProps): Re
         {profiles.map((profile, index) => {
           const { id, displayName: name, disorder, members } = profile;
           const isActive = id === activeProfileId;
-          const role = t(`roles.${profile.role}`);
+          const role = t(getRoleLabelKey(profile.role));
           const labelKey = isActive ? 'profiles.activeLabel' : 'profiles.label';
           const memberCount = t('profiles.memberCount', { count: members.length });
           return (

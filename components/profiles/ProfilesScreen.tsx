@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { goBack, SubScreen } from '@/components/navigation';
 import { SyncDetail } from '@/components/syncStatus/SyncDetail';
 import { Card, IconCircle, ListRow } from '@/components/ui';
+import { isOwner } from '@/domain/careTeam/members';
 import { useProfileActions } from '@/hooks/useProfileActions';
 import { useActiveProfile, useProfiles } from '@/hooks/useProfiles';
 import { useToast } from '@/hooks/useToast';
@@ -36,12 +37,12 @@ export function ProfilesScreen(): ReactElement {
     <SubScreen title={t('profiles.title')}>
       <ProfileList
         title={t('profiles.owned')}
-        profiles={profiles.filter(({ role }) => role === 'owner')}
+        profiles={profiles.filter(isOwner)}
         onSelect={selectProfile}
       />
       <ProfileList
         title={t('profiles.shared')}
-        profiles={profiles.filter(({ role }) => role === 'caregiver')}
+        profiles={profiles.filter((profile) => !isOwner(profile))}
         onSelect={selectProfile}
       />
       <Card isFlush>

@@ -10,6 +10,7 @@ import {
   getCategoryChange,
   getSharedCategories,
 } from '@/domain/research/consent';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useApi } from '@/hooks/useSession';
 
@@ -25,14 +26,14 @@ type UnconfirmedChange = Exclude<ConsentChange, { kind: 'addCategory' }>;
 
 export function ConsentControls({ consent }: { consent: Consent }): ReactElement {
   const { t } = useTranslation('research');
-  const { id: profileId, role } = useActiveProfile();
-  const isOwner = role === 'owner';
-  const previewQuery = useQuery({ ...getPreviewQuery(useApi(), profileId), enabled: isOwner });
+  const profileId = useActiveProfile().id;
+  const canManage = usePermissions().can('manage_research');
+  const previewQuery = useQuery({ ...getPreviewQuery(useApi(), profileId), enabled: canManage });
   const { mutate, isPending } = useConsentChange(profileId);
   const [unconfirmedChange, setUnconfirmedChange] = useState<UnconfirmedChange | null>(null);
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   const sharedCategories = getSharedCategories(consent);
-  const isDisabled = !isOwner || isPending;
+  const isDisabled = !canManage || isPending;
 
   function closeConfirmation(): void {
     setUnconfirmedChange(null);
@@ -49,7 +50,7 @@ export function ConsentControls({ consent }: { consent: Consent }): ReactElement
 
   return (
     <>
-      {!isOwner && <Banner icon="lock-closed" message={t('ownerOnly')} />}
+      {!canManage && <Banner icon="lock-closed" message={t('ownerOnly')} />}
       <StatusCard
         consent={consent}
         isDisabled={isDisabled}
@@ -66,7 +67,7 @@ export function ConsentControls({ consent }: { consent: Consent }): ReactElement
           onChange={(category) => requestChange(getCategoryChange(consent, category))}
         />
       </Column>
-      {isOwner && (
+      {canManage && (
         <Card isFlush>
           <ListRow
             title={t('preview.open')}
@@ -78,7 +79,7 @@ export function ConsentControls({ consent }: { consent: Consent }): ReactElement
           />
         </Card>
       )}
-      {isOwner && consent.status === 'active' && (
+      {canManage && consent.status === 'active' && (
         <Button
           label={t('withdraw.action')}
           variant="secondary"
@@ -86,7 +87,7 @@ export function ConsentControls({ consent }: { consent: Consent }): ReactElement
           onPress={() => requestChange({ kind: 'withdraw' })}
         />
       )}
-      {isOwner && (consent.status === 'active' || consent.contributedCount > 0) && (
+      {canManage && (consent.status === 'active' || consent.contributedCount > 0) && (
         <Button
           label={t('deleteData.action')}
           variant="secondary"

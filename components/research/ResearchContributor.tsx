@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 
 import { hasErrorCode } from '@/api/errors';
+import { hasPermission } from '@/domain/careTeam/permissions';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useApi, useSession } from '@/hooks/useSession';
 import { useSyncState } from '@/hooks/useSyncState';
@@ -56,6 +57,6 @@ export function ResearchContributor(): ReactElement[] | null {
   const profiles = useProfiles();
   if (useSession().status !== 'ready') return null;
   return profiles
-    .filter(({ role }) => role === 'owner')
+    .filter((profile) => hasPermission(profile, 'manage_research'))
     .map(({ id }) => <ProfileContributor key={id} profileId={id} />);
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner, Text } from '@/components/ui';
+import { isOwner } from '@/domain/careTeam/members';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useSession } from '@/hooks/useSession';
 import { useSyncState } from '@/hooks/useSyncState';
@@ -16,9 +17,9 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactElem
   const { pendingCount } = useSyncState();
   const profiles = useProfiles();
   const toast = useToast();
-  const ownedProfiles = profiles.filter(({ role }) => role === 'owner');
+  const ownedProfiles = profiles.filter(isOwner);
   const sharedNames = profiles
-    .filter(({ role }) => role !== 'owner')
+    .filter((profile) => !isOwner(profile))
     .map(({ displayName }) => displayName);
 
   async function sendRequest(): Promise<void> {

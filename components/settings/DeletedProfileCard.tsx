@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Avatar, Button, Column, Row, Text } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { getMemberName } from '@/domain/careTeam/members';
+import { getMemberName, isOwner } from '@/domain/careTeam/members';
 import type { AccessibleProfile } from '@/types/sync';
 
 import { EXPORT_FORMATS, useDataExport } from './useDataExport';
@@ -15,7 +15,7 @@ export function DeletedProfileCard({ profile }: { profile: AccessibleProfile }):
   const { t } = useTranslation('settings');
   const styles = useStyles();
   const { isReady, runningExport, shareExport } = useDataExport(profile);
-  const caregiverNames = profile.members.filter(({ role }) => role !== 'owner').map(getMemberName);
+  const caregiverNames = profile.members.filter((member) => !isOwner(member)).map(getMemberName);
 
   return (
     <View style={styles.card}>

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getMemberName } from '@/domain/careTeam/members';
+import { getMemberName, isOwner } from '@/domain/careTeam/members';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
 
 import { DeleteAccountDialog } from './DeleteAccountDialog';
@@ -12,8 +13,8 @@ import { SettingsGroup, SettingsRow } from './SettingsRow';
 export function DeletionSection(): ReactElement {
   const { t } = useTranslation('settings');
   const profile = useActiveProfile();
-  const isOwner = profile.role === 'owner';
-  const owner = profile.members.find(({ role }) => role === 'owner');
+  const canDelete = usePermissions().can('delete_profile');
+  const owner = profile.members.find(isOwner);
   // An ID, so that the dialog never moves on to the profile that becomes active next.
   const [deletedProfileId, setDeletedProfileId] = useState<string | null>(null);
   const [isDeletingAccount, setIsDeletingAccount] = useState(false);
@@ -23,11 +24,11 @@ export function DeletionSection(): ReactElement {
       <SettingsGroup title={t('menu.deletion')}>
         <SettingsRow
           isFirst
-          icon={isOwner ? 'trash-outline' : 'lock-closed-outline'}
-          tone={isOwner ? 'danger' : 'neutral'}
+          icon={canDelete ? 'trash-outline' : 'lock-closed-outline'}
+          tone={canDelete ? 'danger' : 'neutral'}
           title={t('deleteProfile.action')}
           subtitle={profile.displayName}
-          isDisabled={!isOwner}
+          isDisabled={!canDelete}
           onPress={() => setDeletedProfileId(profile.id)}
         />
         <SettingsRow
@@ -37,7 +38,7 @@ export function DeletionSection(): ReactElement {
           onPress={() => setIsDeletingAccount(true)}
         />
       </SettingsGroup>
-      {!isOwner && owner && (
+      {!canDelete && owner && (
         <Footnote>{t('deleteProfile.ownerOnly', { name: getMemberName(owner) })}</Footnote>
       )}
       {deletedProfileId === profile.id && (

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { goBack, SubScreen } from '@/components/navigation';
 import { DisorderField, PersonFields } from '@/components/setup/ProfileFields';
 import { Button, useDiscardGuard } from '@/components/ui';
+import { isOwner } from '@/domain/careTeam/members';
 import { createPersonSchema, disorderFormSchema } from '@/domain/profiles/profileForm';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
@@ -18,7 +19,8 @@ import { DisorderChangeDialog } from './DisorderChangeDialog';
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const { displayName, birthDate, relationship, disorder, role } = useActiveProfile();
+  const profile = useActiveProfile();
+  const { displayName, birthDate, relationship, disorder } = profile;
   const { saveRecord } = useRecordWriter();
   const toast = useToast();
   const personForm = useForm({
@@ -59,7 +61,7 @@ export function EditProfileScreen(): ReactElement {
         />
       }
     >
-      <PersonFields control={personForm.control} asksRelationship={role === 'owner'} />
+      <PersonFields control={personForm.control} asksRelationship={isOwner(profile)} />
       <DisorderField control={disorderForm.control} />
       {unconfirmedData && (
         <DisorderChangeDialog

@@ -9,6 +9,7 @@ import {
 } from 'react';
 
 import { useStores } from '@/context/StoresContext';
+import { isOwner } from '@/domain/careTeam/members';
 import type { Profile } from '@/types/records';
 
 type EndedProfile = Pick<Profile, 'id' | 'displayName'>;
@@ -34,7 +35,7 @@ export function EndedProfilesProvider({ children }: { children: ReactNode }): Re
         if (profiles === previous.profiles) return;
         const isSignedIn = session.getState().user !== null;
         const sharedProfiles = previous.profiles
-          .filter(({ role }) => role === 'caregiver')
+          .filter((profile) => !isOwner(profile))
           .map(({ id, displayName }) => ({ id, displayName }));
         setEndedProfiles((earlierProfiles) =>
           [...earlierProfiles, ...sharedProfiles].filter(

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated'
 import { Card, Column, Text } from '@/components/ui';
 import { applyOpacity, MOOD_COLORS, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { isOwner } from '@/domain/careTeam/members';
 import { getNearestRating, MIDDLE_RATING } from '@/domain/wellbeing/ratings';
 import { useActiveProfile } from '@/hooks/useProfiles';
 
@@ -26,7 +27,7 @@ export function MoodPicker({ score, onChange }: MoodPickerProps): ReactElement {
   const { t } = useTranslation('wellbeing');
   const styles = useStyles();
   const { formatMood } = useWellbeingFormat();
-  const { displayName, relationship, role } = useActiveProfile();
+  const profile = useActiveProfile();
   const faceColor = MOOD_COLORS.faces[getNearestRating(score)];
   const stepCount = score - MIDDLE_RATING;
   const faceStyle = useAnimatedStyle(
@@ -43,9 +44,9 @@ export function MoodPicker({ score, onChange }: MoodPickerProps): ReactElement {
     <Card contentStyle={styles.card}>
       <Column align="center">
         <Text role="heading" variant="heading" align="center">
-          {relationship === 'self' && role === 'owner'
+          {profile.relationship === 'self' && isOwner(profile)
             ? t('mood.questionSelf')
-            : t('mood.question', { name: displayName })}
+            : t('mood.question', { name: profile.displayName })}
         </Text>
         <View style={[styles.halo, { backgroundColor: applyOpacity(faceColor, 0.14) }]}>
           <View style={[styles.halo, { backgroundColor: applyOpacity(faceColor, 0.24) }]}>

@@ -49,7 +49,7 @@ function assertVacancy({ roles }: StoredProfile): void {
 
 export const careTeamRoutes = [
   defineRoute('delete', '/profiles/{profileId}', ({ state, user, path }) => {
-    state.deleteProfile(state.requireProfile(path.profileId, user, 'owner'));
+    state.deleteProfile(state.requireProfile(path.profileId, user, 'delete_profile'));
   }),
 
   defineRoute('get', '/profiles/{profileId}/members', ({ state, user, path }) =>
@@ -58,17 +58,21 @@ export const careTeamRoutes = [
 
   defineRoute('delete', '/profiles/{profileId}/members/{userId}', ({ state, user, path }) => {
     const isLeaving = path.userId === user.id;
-    const profile = state.requireProfile(path.profileId, user, isLeaving ? undefined : 'owner');
+    const profile = state.requireProfile(
+      path.profileId,
+      user,
+      isLeaving ? 'view_team' : 'manage_team',
+    );
     if (profile.roles[path.userId] === 'owner') throw new BackendError(409, 'owner_cannot_leave');
     state.removeMember(profile, path.userId);
   }),
 
   defineRoute('get', '/profiles/{profileId}/invites', ({ state, user, path }) =>
-    listOpenInvites(state, state.requireProfile(path.profileId, user, 'owner')),
+    listOpenInvites(state, state.requireProfile(path.profileId, user, 'manage_team')),
   ),
 
   defineRoute('post', '/profiles/{profileId}/invites', ({ state, user, path, body }) => {
-    const profile = state.requireProfile(path.profileId, user, 'owner');
+    const profile = state.requireProfile(path.profileId, user, 'manage_team');
     const email = parseEmail(body.email);
     const earlierInvite = listOpenInvites(state, profile).find((invite) => invite.email === email);
     if (earlierInvite?.status === 'pending') throw new BackendError(409, 'already_invited');
@@ -94,7 +98,7 @@ export const careTeamRoutes = [
     ({ state, user, path }) => {
       const invite = requireOpenInvite(
         state,
-        state.requireProfile(path.profileId, user, 'owner'),
+        state.requireProfile(path.profileId, user, 'manage_team'),
         path.inviteId,
       );
       if (invite.status === 'expired') invite.code = createInviteCode();
@@ -107,7 +111,7 @@ export const careTeamRoutes = [
   defineRoute('delete', '/profiles/{profileId}/invites/{inviteId}', ({ state, user, path }) => {
     requireOpenInvite(
       state,
-      state.requireProfile(path.profileId, user, 'owner'),
+      state.requireProfile(path.profileId, user, 'manage_team'),
       path.inviteId,
     ).status = 'revoked';
   }),

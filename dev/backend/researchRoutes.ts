@@ -36,7 +36,7 @@ function getResearch(profile: StoredProfile): StoredResearch {
 }
 
 function requireOwnedProfile({ state, query, user }: RouteContext & { user: User }): StoredProfile {
-  return state.requireProfile(query.profileId ?? '', user, 'owner');
+  return state.requireProfile(query.profileId ?? '', user, 'manage_research');
 }
 
 function listEntryKeys(profile: StoredProfile, categories: readonly ResearchCategory[]): string[] {
@@ -68,7 +68,7 @@ function withdrawConsent(state: BackendState, research: StoredResearch): void {
 
 export const researchRoutes = [
   defineRoute('get', '/research/consent', ({ state, query, user }) =>
-    getConsent(state.requireProfile(query.profileId ?? '', user)),
+    getConsent(state.requireProfile(query.profileId ?? '', user, 'view_research')),
   ),
 
   defineRoute('put', '/research/consent', (request) => {

@@ -1,8 +1,10 @@
 import type { paths } from '@/types/apiSchema';
-import type { Schemas } from '@/types/records';
 import type { User } from '@/types/sync';
 
+import { BackendError } from './errors';
 import type { BackendState } from './state';
+
+export { BackendError };
 
 type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 type JsonBody<Message> = Message extends { content: { 'application/json': infer Body } }
@@ -12,15 +14,6 @@ type JsonBody<Message> = Message extends { content: { 'application/json': infer 
 type ResponseBody<Operation> = Operation extends { responses: infer Responses }
   ? JsonBody<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
   : never;
-
-export class BackendError extends Error {
-  constructor(
-    readonly status: number,
-    readonly code: Schemas['ErrorCode'],
-  ) {
-    super(`The in-memory backend answered ${status} ${code}.`);
-  }
-}
 
 export interface RouteContext {
   state: BackendState;

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
+import { type Action, getBundledPermissions } from '@/domain/careTeam/permissions';
 import type { Schemas } from '@/types/records';
 import type { Change, Member, Role, User } from '@/types/sync';
 
-import { BackendError } from './routing';
+import { BackendError } from './errors';
 
 export interface StoredProfile {
   id: string;
@@ -42,13 +43,14 @@ export class BackendState {
     return Object.values(this.tables.profiles).filter(({ roles }) => userId in roles);
   }
 
-  /** A stranger cannot tell an unknown profile from one that exists. */
-  requireProfile(profileId: string, user: User, requiredRole?: 'owner'): StoredProfile {
+  /** A non-member cannot tell an unknown profile from one that exists. */
+  requireProfile(profileId: string, user: User, action?: Action): StoredProfile {
     const profile = this.tables.profiles[profileId];
     const role = profile?.roles[user.id];
     if (!profile || !role) throw new BackendError(403, 'not_a_member');
-    if (requiredRole && role !== requiredRole) throw new BackendError(403, 'owner_required');
-    return profile;
+    if (!action || getBundledPermissions(role).actions.includes(action)) return profile;
+    const isOwnerAction = !getBundledPermissions('caregiver').actions.includes(action);
+    throw new BackendError(403, isOwnerAction ? 'owner_required' : 'permission_denied');
   }
 
   getProfileData({ id, records }: StoredProfile): Schemas['ProfileData'] {
@@ -61,7 +63,19 @@ export class BackendState {
   listMembers({ roles }: StoredProfile): Member[] {
     return Object.entries(roles).flatMap(([userId, role]) => {
       const user = this.tables.users[userId];
-      return user ? [{ userId, displayName: user.displayName, email: user.email, role }] : [];
+      if (!user) return [];
+      const { displayName, email } = user;
+      return [
+        {
+          userId,
+          displayName,
+          email,
+          role,
+          accessEndsAt: null,
+          isConfirmed: true,
+          isOfferedOwnership: false,
+        },
+      ];
     });
   }
 

@@ -1,3 +1,4 @@
+import { getBundledPermissions } from '@/domain/careTeam/permissions';
 import { getRecordKey, isNewerVersion } from '@/storage/changes';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { Change, User, Write, WriteResult } from '@/types/sync';
@@ -142,6 +143,7 @@ export const syncRoutes = [
       profiles: profiles.map((profile) => ({
         id: profile.id,
         role: profile.roles[user.id] ?? 'caregiver',
+        permissions: getBundledPermissions(profile.roles[user.id] ?? 'caregiver'),
         data: state.getProfileData(profile),
         members: state.listMembers(profile),
       })),

@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import { getData } from '@/api/client';
 import { addCaregiver, createTestEmail, signInAccount } from '@/dev/backend/testServer';
 import { SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
+import { API_PERMISSIONS } from '@/types/apiPermissions';
 
 import { describeEachBackend, test } from './fixtures';
 import { expectError, pullChanges } from './requests';
@@ -17,10 +18,24 @@ describeEachBackend(() => {
     await owner.api.PATCH('/account', { body: { displayName: 'Alex' } });
 
     const members = [
-      { userId: owner.user.id, email: owner.user.email, displayName: 'Alex', role: 'owner' },
+      {
+        userId: owner.user.id,
+        email: owner.user.email,
+        displayName: 'Alex',
+        role: 'owner',
+        accessEndsAt: null,
+        isConfirmed: true,
+        isOfferedOwnership: false,
+      },
     ];
     expect((await pullChanges(owner)).profiles).toEqual([
-      { id: profileId, role: 'owner', data: SAMPLE_PROFILE, members },
+      {
+        id: profileId,
+        role: 'owner',
+        permissions: API_PERMISSIONS.owner,
+        data: SAMPLE_PROFILE,
+        members,
+      },
     ]);
   });
 

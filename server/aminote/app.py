@@ -13,6 +13,7 @@ from aminote.database import SessionPool
 from aminote.error_handlers import add_error_handlers
 from aminote.errors import ErrorResponse
 from aminote.middleware import AccessLogMiddleware, BodyLimitMiddleware, NoStoreMiddleware
+from aminote.profiles.permissions import PERMISSIONS
 from aminote.routers import ROUTERS
 from aminote.settings import ApiSettings
 from aminote.sync.broker import ChangeBroker
@@ -69,5 +70,8 @@ def create_openapi_document() -> dict[str, Any]:
     document = create_routed_app().openapi()
     document["info"]["x-limits"] = {
         to_camel(name.lower()): value for name, value in vars(limits).items() if name.isupper()
+    }
+    document["info"]["x-permissions"] = {
+        role: permissions.model_dump(mode="json") for role, permissions in PERMISSIONS.items()
     }
     return document

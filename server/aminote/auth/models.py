@@ -22,7 +22,16 @@ class UserSession(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    device_name: Mapped[str | None]
     last_used_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+
+class RevokedSession(Base):
+    """Tells a phone to erase its data, which it keeps if its session merely expired."""
+
+    __tablename__ = "revoked_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
 
 
 class SignInChallenge(Base):

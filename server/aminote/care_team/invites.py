@@ -18,6 +18,7 @@ from aminote.care_team.errors import (
 )
 from aminote.care_team.models import EmailStatus, Invite, InviteStatus
 from aminote.clock import get_current_time
+from aminote.profiles.models import Role
 from aminote.profiles.service import get_members
 
 # Omits 0, O, 1, I and L, which are easily confused.
@@ -43,7 +44,9 @@ def create_invite(session: Session, profile_id: UUID, email: str) -> Invite:
     open_invites = list_open_invites(session, profile_id)
     earlier_invite = next((invite for invite in open_invites if invite.email == email), None)
     if earlier_invite is None:
-        return issue_invite(session, Invite(profile_id=profile_id, email=email))
+        return issue_invite(
+            session, Invite(profile_id=profile_id, email=email, role=Role.CAREGIVER)
+        )
     if earlier_invite.current_status is InviteStatus.PENDING:
         raise AlreadyInvitedError
     return resend_invite(session, profile_id, earlier_invite.id)

@@ -23,6 +23,7 @@ from aminote.errors import NotFoundError
 from aminote.health_records.models import ProfileDetails
 from aminote.profiles.access import ProfileAccess, get_roles, lock_profiles
 from aminote.profiles.models import Membership, Role
+from aminote.profiles.permissions import PERMISSIONS, Action
 from aminote.profiles.service import check_profile_limit, get_members
 from aminote.sync.notifications import notify_profiles_changed
 
@@ -70,11 +71,11 @@ def revoke_other_invites(session: Session, profile_id: UUID, user: User) -> None
 
 def remove_member(session: Session, access: ProfileAccess, user_id: UUID) -> None:
     if user_id != access.user_id:
-        access.require_owner()
+        access.require_permission(Action.MANAGE_TEAM)
     role = get_roles(session, user_id).get(access.profile_id)
     if role is None:
         raise NotFoundError("userId is not a member of the profile.")
-    if role is Role.OWNER:
+    if Action.LEAVE_TEAM not in PERMISSIONS[role].actions:
         raise OwnerCannotLeaveError
     # Notify first, so that the removed member's phones are among the recipients.
     notify_profiles_changed(session, [access.profile_id])

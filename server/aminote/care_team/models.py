@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from aminote.clock import get_current_time
 from aminote.database import Base
-from aminote.profiles.models import ProfileReference
+from aminote.profiles.models import ProfileReference, Role
 
 
 class InviteStatus(StrEnum):
@@ -29,6 +29,8 @@ class Invite(Base):
     profile_id: Mapped[ProfileReference] = mapped_column(index=True)
     email: Mapped[str] = mapped_column(index=True)
     code: Mapped[str] = mapped_column(unique=True)
+    role: Mapped[Role]
+    access_ends_at: Mapped[datetime | None]
     status: Mapped[InviteStatus]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     expires_at: Mapped[datetime]

@@ -7,7 +7,8 @@ from aminote.auth.dependencies import CurrentCaller
 from aminote.care_team import invites, members, models
 from aminote.care_team.schemas import AcceptedInvite, AcceptInviteRequest, Invite, InviteRequest
 from aminote.database import DatabaseSession
-from aminote.profiles.access import MemberAccess, OwnerAccess
+from aminote.profiles.access import ProfileAccess, require_action
+from aminote.profiles.permissions import Action
 from aminote.profiles.schemas import Member
 from aminote.profiles.service import get_members
 from aminote.rate_limits import DAY, HOUR, ClientKey, RateLimit, RequestRateLimiter
@@ -19,6 +20,8 @@ MAX_INVITE_FAILURES_PER_USER_PER_HOUR = 10
 router = APIRouter(tags=["care team"])
 
 InviteId = Annotated[UUID, Path(alias="inviteId")]
+ViewAccess = Annotated[ProfileAccess, require_action(Action.VIEW_TEAM)]
+ManageAccess = Annotated[ProfileAccess, require_action(Action.MANAGE_TEAM)]
 
 
 def limit_invite_emails(caller: CurrentCaller, rate_limiter: RequestRateLimiter) -> None:
@@ -33,20 +36,20 @@ def serialize_invite(invite: models.Invite) -> Invite:
 
 
 @router.get("/profiles/{profileId}/members")
-def list_members(access: MemberAccess, session: DatabaseSession) -> list[Member]:
+def list_members(access: ViewAccess, session: DatabaseSession) -> list[Member]:
     return get_members(session, [access.profile_id])[access.profile_id]
 
 
 @router.delete("/profiles/{profileId}/members/{userId}", status_code=204)
 def remove_member(
-    user_id: Annotated[UUID, Path(alias="userId")], access: MemberAccess, session: DatabaseSession
+    user_id: Annotated[UUID, Path(alias="userId")], access: ViewAccess, session: DatabaseSession
 ) -> None:
     """The owner removes a caregiver, or a caregiver leaves by passing their own ID."""
     members.remove_member(session, access, user_id)
 
 
 @router.get("/profiles/{profileId}/invites")
-def list_invites(access: OwnerAccess, session: DatabaseSession) -> list[Invite]:
+def list_invites(access: ManageAccess, session: DatabaseSession) -> list[Invite]:
     """Lists pending and expired invites."""
     return list(map(serialize_invite, invites.list_open_invites(session, access.profile_id)))
 
@@ -54,20 +57,20 @@ def list_invites(access: OwnerAccess, session: DatabaseSession) -> list[Invite]:
 @router.post(
     "/profiles/{profileId}/invites", status_code=201, dependencies=[Depends(limit_invite_emails)]
 )
-def create_invite(body: InviteRequest, access: OwnerAccess, session: DatabaseSession) -> Invite:
+def create_invite(body: InviteRequest, access: ManageAccess, session: DatabaseSession) -> Invite:
     return serialize_invite(invites.create_invite(session, access.profile_id, body.email))
 
 
 @router.post(
     "/profiles/{profileId}/invites/{inviteId}/resend", dependencies=[Depends(limit_invite_emails)]
 )
-def resend_invite(invite_id: InviteId, access: OwnerAccess, session: DatabaseSession) -> Invite:
+def resend_invite(invite_id: InviteId, access: ManageAccess, session: DatabaseSession) -> Invite:
     """Queues the email again and restarts the validity period. An expired code is replaced."""
     return serialize_invite(invites.resend_invite(session, access.profile_id, invite_id))
 
 
 @router.delete("/profiles/{profileId}/invites/{inviteId}", status_code=204)
-def revoke_invite(invite_id: InviteId, access: OwnerAccess, session: DatabaseSession) -> None:
+def revoke_invite(invite_id: InviteId, access: ManageAccess, session: DatabaseSession) -> None:
     invites.revoke_invite(session, access.profile_id, invite_id)
 
 

@@ -1,18 +1,21 @@
 """The membership check that guards every profile, and the lock that orders its writes."""
 
-from collections.abc import Collection
+from collections.abc import Callable, Collection
 from dataclasses import dataclass
+from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Path, Query, Request
-from sqlalchemy import select
+from fastapi import Depends, Path, Query, Request, params
+from sqlalchemy import BindParameter, ColumnElement, and_, or_, select
 from sqlalchemy.orm import Session
 
 from aminote.auth.dependencies import CurrentCaller
+from aminote.clock import get_current_time
 from aminote.database import DatabaseSession
-from aminote.profiles.errors import NotAMemberError, OwnerRequiredError
+from aminote.profiles.errors import NotAMemberError, OwnerRequiredError, PermissionDeniedError
 from aminote.profiles.models import Membership, Profile, Role
+from aminote.profiles.permissions import ACTION_ROLES, PERMISSIONS, Action
 
 
 def lock_profiles(session: Session, profile_ids: Collection[UUID]) -> dict[UUID, Profile]:
@@ -26,10 +29,20 @@ def lock_profiles(session: Session, profile_ids: Collection[UUID]) -> dict[UUID,
     return {profile.id: profile for profile in profiles}
 
 
+def is_membership_active(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
+    """The condition under which a row of `Membership` grants access."""
+    return and_(
+        Membership.is_confirmed,
+        or_(Membership.access_ends_at.is_(None), Membership.access_ends_at > now),
+    )
+
+
 def get_roles(session: Session, user_id: UUID) -> dict[UUID, Role]:
-    """Maps each profile that the user belongs to, by ID, to the user's role."""
+    """Maps each profile that the user has access to, by ID, to the user's role."""
     rows = session.execute(
-        select(Membership.profile_id, Membership.role).where(Membership.user_id == user_id)
+        select(Membership.profile_id, Membership.role).where(
+            Membership.user_id == user_id, is_membership_active(get_current_time())
+        )
     )
     return {row.profile_id: row.role for row in rows}
 
@@ -40,9 +53,10 @@ class ProfileAccess:
     user_id: UUID
     role: Role
 
-    def require_owner(self) -> None:
-        if self.role is not Role.OWNER:
-            raise OwnerRequiredError
+    def require_permission(self, action: Action) -> None:
+        if action not in PERMISSIONS[self.role].actions:
+            is_owner_action = ACTION_ROLES.get(action) == {Role.OWNER}
+            raise OwnerRequiredError if is_owner_action else PermissionDeniedError
 
 
 def authorize_member(
@@ -69,18 +83,13 @@ def authorize_member_by_query(
     return authorize_member(profile_id, request, caller, session)
 
 
-MemberAccess = Annotated[ProfileAccess, Depends(authorize_member)]
-MemberAccessByQuery = Annotated[ProfileAccess, Depends(authorize_member_by_query)]
+def require_action(
+    action: Action, authorize: Callable[..., ProfileAccess] = authorize_member
+) -> params.Depends:
+    """The dependency of a route that names a profile."""
 
+    async def check_action(access: Annotated[ProfileAccess, Depends(authorize)]) -> ProfileAccess:
+        access.require_permission(action)
+        return access
 
-async def authorize_owner(access: MemberAccess) -> ProfileAccess:
-    access.require_owner()
-    return access
-
-
-async def authorize_owner_by_query(access: MemberAccessByQuery) -> ProfileAccess:
-    return await authorize_owner(access)
-
-
-OwnerAccess = Annotated[ProfileAccess, Depends(authorize_owner)]
-OwnerAccessByQuery = Annotated[ProfileAccess, Depends(authorize_owner_by_query)]
+    return params.Depends(check_action)

@@ -2,7 +2,7 @@ from aminote.errors import AminoteError, ErrorCode
 
 
 class NotAMemberError(AminoteError):
-    """Also covers an unknown or deleted profile, so that a stranger cannot tell them apart."""
+    """Also covers an unknown or deleted profile, so that a non-member cannot tell them apart."""
 
     status, code = 403, ErrorCode.NOT_A_MEMBER
     default_message = "The caller is not a member of the profile."
@@ -11,6 +11,11 @@ class NotAMemberError(AminoteError):
 class OwnerRequiredError(AminoteError):
     status, code = 403, ErrorCode.OWNER_REQUIRED
     default_message = "Only the profile's owner can perform this action."
+
+
+class PermissionDeniedError(AminoteError):
+    status, code = 403, ErrorCode.PERMISSION_DENIED
+    default_message = "The caller's role does not permit this action."
 
 
 class GuardianRequiredError(AminoteError):

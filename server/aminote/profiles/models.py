@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, text
+from sqlalchemy import BigInteger, ForeignKey, Index, false, text, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aminote.clock import get_current_time
@@ -15,6 +15,7 @@ ProfileReference = Annotated[UUID, mapped_column(ForeignKey("profiles.id", ondel
 class Role(StrEnum):
     OWNER = auto()
     CAREGIVER = auto()
+    SITTER = auto()
 
 
 class Profile(Base):
@@ -26,6 +27,8 @@ class Profile(Base):
     sequence: Mapped[int] = mapped_column(BigInteger, default=0)
     """The sequence number of the latest write."""
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    transferred_at: Mapped[datetime | None]
+    """When the current owner accepted the profile from an earlier one."""
 
 
 class Membership(Base):
@@ -45,6 +48,10 @@ class Membership(Base):
     )
     role: Mapped[Role]
     joined_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    access_ends_at: Mapped[datetime | None]
+    is_confirmed: Mapped[bool] = mapped_column(server_default=true())
+    """False from a restore until the owner confirms that the membership had not ended."""
+    is_offered_ownership: Mapped[bool] = mapped_column(server_default=false())
 
 
 class DeletedProfile(Base):

@@ -1,13 +1,19 @@
+from typing import Annotated
+
 from fastapi import APIRouter
 
 from aminote.database import DatabaseSession
 from aminote.profiles import service
-from aminote.profiles.access import OwnerAccess
+from aminote.profiles.access import ProfileAccess, require_action
+from aminote.profiles.permissions import Action
 
 router = APIRouter(prefix="/profiles", tags=["profiles"])
 
 
 @router.delete("/{profileId}", status_code=204)
-def delete_profile(access: OwnerAccess, session: DatabaseSession) -> None:
+def delete_profile(
+    access: Annotated[ProfileAccess, require_action(Action.DELETE_PROFILE)],
+    session: DatabaseSession,
+) -> None:
     """Deletes the profile and all its data for every member. The ID is never accepted again."""
     service.delete_profile(session, access.profile_id)

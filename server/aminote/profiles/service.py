@@ -57,6 +57,9 @@ def get_members(session: Session, profile_ids: Collection[UUID]) -> dict[UUID, l
             Membership.profile_id,
             Membership.user_id,
             Membership.role,
+            Membership.access_ends_at,
+            Membership.is_confirmed,
+            Membership.is_offered_ownership,
             User.display_name,
             User.email,
         )

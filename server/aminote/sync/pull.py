@@ -8,6 +8,7 @@ from aminote.health_records.models import ProfileDetails
 from aminote.installation import get_epoch
 from aminote.profiles.access import get_roles
 from aminote.profiles.models import Profile
+from aminote.profiles.permissions import PERMISSIONS
 from aminote.profiles.schemas import ProfileSummary
 from aminote.profiles.service import get_members
 from aminote.sync.cursor import Cursor, encode_cursor
@@ -64,7 +65,11 @@ def pull_changes(session: Session, user_id: UUID, cursor: Cursor | None) -> Pull
         changes=get_changes(session, versions),
         profiles=[
             ProfileSummary(
-                id=profile_id, role=roles[profile_id], data=details, members=members[profile_id]
+                id=profile_id,
+                role=roles[profile_id],
+                permissions=PERMISSIONS[roles[profile_id]],
+                data=details,
+                members=members[profile_id],
             )
             for profile_id, _sequence, details in profile_rows
         ],
