@@ -33,6 +33,10 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   prescription: {},
   med_dose: { getDate: (data) => data.localDate, getInstant: (data) => data.takenAt },
   lab_result: { getDate: (data) => data.collectedAt },
+  pending_sample: {},
+  sample_schedule: { getNaturalKey: () => [] },
+  growth_measurement: { getNaturalKey: (data) => [data.kind, data.measuredOn] },
+  growth_reference: { getNaturalKey: () => [] },
   diagnosis: {},
   emergency_plan: { getNaturalKey: () => [] },
   device_sample: {

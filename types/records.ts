@@ -18,6 +18,10 @@ export interface EntityData {
   prescription: Schemas['PrescriptionData'];
   med_dose: Schemas['MedDoseData'];
   lab_result: Schemas['LabResultData'];
+  pending_sample: Schemas['PendingSampleData'];
+  sample_schedule: Schemas['SampleScheduleData'];
+  growth_measurement: Schemas['GrowthMeasurementData'];
+  growth_reference: Schemas['GrowthReferenceData'];
   diagnosis: Schemas['DiagnosisData'];
   emergency_plan: Schemas['EmergencyPlanData'];
   device_sample: Schemas['DeviceSampleData'];
@@ -55,6 +59,9 @@ export type Medication = SyncedRecord<'medication'>;
 export type Prescription = SyncedRecord<'prescription'>;
 export type MedDose = SyncedRecord<'med_dose'>;
 export type LabResult = SyncedRecord<'lab_result'>;
+export type PendingSample = SyncedRecord<'pending_sample'>;
+export type SampleSchedule = SyncedRecord<'sample_schedule'>;
+export type GrowthMeasurement = SyncedRecord<'growth_measurement'>;
 export type Diagnosis = SyncedRecord<'diagnosis'>;
 export type DeviceSample = SyncedRecord<'device_sample'>;
 

@@ -15,6 +15,8 @@ export function createLabResult(overrides = {}) {
     rangeLow: 120,
     rangeHigh: 360,
     note: '',
+    collectedTime: null,
+    enteredAt: null,
     ...overrides,
   };
 }

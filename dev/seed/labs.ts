@@ -25,6 +25,8 @@ export function createLabResultEdit(
       rangeLow: 120,
       rangeHigh: 360,
       note: '',
+      collectedTime: null,
+      enteredAt: null,
       ...overrides,
     },
   };

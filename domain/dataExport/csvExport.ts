@@ -21,6 +21,12 @@ import {
   createPrescriptionTable,
 } from './medicationTables';
 import {
+  createGrowthReferenceTable,
+  createGrowthTable,
+  createPendingSampleTable,
+  createSampleScheduleTable,
+} from './monitoringTables';
+import {
   createDiagnosisTable,
   createEmergencyPlanTable,
   createExchangeTable,
@@ -36,6 +42,10 @@ const TABLE_BUILDERS: Record<EntityName, (context: ExportContext) => Iterable<Cs
   diagnosis: createDiagnosisTable,
   emergency_plan: createEmergencyPlanTable,
   lab_result: createLabTable,
+  pending_sample: createPendingSampleTable,
+  sample_schedule: createSampleScheduleTable,
+  growth_measurement: createGrowthTable,
+  growth_reference: createGrowthReferenceTable,
   medication: createMedicationTable,
   prescription: createPrescriptionTable,
   med_dose: createDoseTable,

@@ -8,6 +8,7 @@ export function createLabTable(context: ExportContext): Iterable<CsvRow> {
   const statusNames = t('labs:status', { returnObjects: true });
   return createTable(context, records.lab_result, [
     [t('csv.date'), (result) => result.collectedAt],
+    [t('csv.time'), (result) => result.collectedTime ?? null],
     [t('csv.analyte'), (result) => labs.formatAnalyte(result.analyte)],
     [t('csv.comparator'), (result) => result.comparator],
     [t('csv.value'), (result) => result.value],

@@ -88,6 +88,8 @@ export function createLabFormSchema({
       rangeLow: createOptionalNumberSchema(numberRules),
       rangeHigh: createOptionalNumberSchema(numberRules),
       note: noteSchema,
+      collectedTime: z.string().nullable().default(null),
+      enteredAt: z.string().nullable().default(null),
     })
     .refine(isRangeOrdered, {
       path: ['rangeHigh'],

@@ -6,6 +6,7 @@ import devices from './devices.json';
 import diagnoses from './diagnoses.json';
 import errors from './errors.json';
 import food from './food.json';
+import growth from './growth.json';
 import labs from './labs.json';
 import medications from './medications.json';
 import nearby from './nearby.json';
@@ -30,6 +31,7 @@ export const en = {
   diagnoses,
   errors,
   food,
+  growth,
   labs,
   medications,
   nearby,

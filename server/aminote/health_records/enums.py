@@ -71,6 +71,17 @@ class Comparator(StrEnum):
     ABOVE = ">"
 
 
+class GrowthKind(StrEnum):
+    WEIGHT = auto()
+    LENGTH = auto()
+    HEAD = auto()
+
+
+class Sex(StrEnum):
+    FEMALE = auto()
+    MALE = auto()
+
+
 class DeviceSampleKind(StrEnum):
     SLEEP_MIN = auto()
     REST_HR = auto()

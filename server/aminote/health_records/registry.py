@@ -3,7 +3,14 @@
 from typing import NamedTuple
 
 from aminote.health_records import models
-from aminote.health_records.schemas import clinical, custom_food, diet, medications, wellbeing
+from aminote.health_records.schemas import (
+    clinical,
+    custom_food,
+    diet,
+    medications,
+    monitoring,
+    wellbeing,
+)
 from aminote.schemas import Schema
 
 
@@ -30,6 +37,10 @@ ENTITIES: dict[str, Entity] = {
     "prescription": Entity(medications.PrescriptionData, models.Prescription),
     "med_dose": Entity(medications.MedDoseData, models.MedDose),
     "lab_result": Entity(clinical.LabResultData, models.LabResult),
+    "pending_sample": Entity(monitoring.PendingSampleData, models.PendingSample),
+    "sample_schedule": Entity(monitoring.SampleScheduleData, models.SampleSchedule),
+    "growth_measurement": Entity(monitoring.GrowthMeasurementData, models.GrowthMeasurement),
+    "growth_reference": Entity(monitoring.GrowthReferenceData, models.GrowthReference),
     "diagnosis": Entity(clinical.DiagnosisData, models.Diagnosis),
     "emergency_plan": Entity(clinical.EmergencyPlanData, models.EmergencyPlan),
     "device_sample": Entity(wellbeing.DeviceSampleData, models.DeviceSample),

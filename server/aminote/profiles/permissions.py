@@ -70,6 +70,11 @@ ENTITY_ROWS: dict[str, EntityRow] = {
     "prescription": SITTER_READS,
     "med_dose": SITTER_LOGS,
     "lab_result": FAMILY_ONLY,
+    "pending_sample": FAMILY_ONLY,
+    "sample_schedule": FAMILY_ONLY,
+    # The emergency card shows the weight.
+    "growth_measurement": SITTER_READS,
+    "growth_reference": FAMILY_ONLY,
     "diagnosis": FAMILY_ONLY,
     "emergency_plan": SITTER_READS,
     "device_sample": FAMILY_ONLY,

@@ -102,7 +102,13 @@ RECORD_DATA = {
         "rangeLow": 120,
         "rangeHigh": 360,
         "note": "Fasting",
+        "collectedTime": "07:15",
+        "enteredAt": INSTANT,
     },
+    "pending_sample": {"collectedAt": DATE, "collectedTime": "07:15", "note": "Mailed"},
+    "sample_schedule": {"startDate": DATE, "intervalDays": 7, "time": "07:00"},
+    "growth_measurement": {"kind": "weight", "value": 21.4, "measuredOn": DATE},
+    "growth_reference": {"sex": "female"},
     "diagnosis": {"code": "E70.0", "label": "Classical phenylketonuria", "diagnosedOn": DATE},
     "emergency_plan": {
         "contacts": [{"label": "Clinic", "phone": "555 0100"}],

@@ -5,7 +5,17 @@ from pydantic_core import PydanticCustomError
 
 from aminote import limits
 from aminote.health_records.enums import Comparator, Disorder, Relationship
-from aminote.schemas import Description, LocalDate, Name, Note, Quantity, Schema, ShortText
+from aminote.schemas import (
+    Description,
+    Instant,
+    LocalDate,
+    LocalTime,
+    Name,
+    Note,
+    Quantity,
+    Schema,
+    ShortText,
+)
 
 
 class ProfileData(Schema):
@@ -24,6 +34,9 @@ class LabResultData(Schema):
     range_low: Quantity | None
     range_high: Quantity | None
     note: Note
+    collected_time: LocalTime | None = None
+    # Orders results with equal dates and times. No edit changes it.
+    entered_at: Instant | None = None
 
     @model_validator(mode="after")
     def check_range_order(self) -> Self:
