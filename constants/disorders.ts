@@ -38,7 +38,7 @@ export const DISORDER_RULES: Record<Disorder, DisorderRules> = {
     optionalAminoAcids: ['ile', 'val'],
     hasCalorieGoal: true,
   },
-  TYR: { ...NO_RULES, requiredAminoAcids: ['phe'] },
+  TYR: { ...NO_RULES, requiredAminoAcids: ['phe', 'tyr'] },
   OA: {
     ...NO_RULES,
     optionalAminoAcids: AMINO_ACIDS,

@@ -17,18 +17,22 @@ export const NUTRIENTS = ['protein', 'kcal', ...AMINO_ACIDS] as const satisfies 
 
 /** In the order of the rings on Today. */
 export const TARGET_NUTRIENTS = [
+  'phe_tyr',
   ...AMINO_ACIDS,
   'protein',
-  'kcal',
+  'fluid',
   'formula_protein',
+  'kcal',
 ] as const satisfies readonly TargetNutrient[];
 
-export type NutrientUnit = 'kcal' | 'g' | 'mg';
+export type NutrientUnit = 'kcal' | 'g' | 'mg' | 'mL';
 
-export const NUTRIENT_UNITS: Record<TargetNutrient, NutrientUnit> = {
+export const NUTRIENT_UNITS = {
   kcal: 'kcal',
   protein: 'g',
   formula_protein: 'g',
+  fluid: 'mL',
+  phe_tyr: 'mg',
   ile: 'mg',
   leu: 'mg',
   lys: 'mg',
@@ -38,15 +42,21 @@ export const NUTRIENT_UNITS: Record<TargetNutrient, NutrientUnit> = {
   trp: 'mg',
   tyr: 'mg',
   val: 'mg',
-};
+} as const satisfies Record<TargetNutrient, NutrientUnit>;
 
-/** A contribution is rounded to 1 kcal, 0.1 g or 1 mg. */
-export const UNIT_DECIMAL_COUNTS: Record<NutrientUnit, number> = { kcal: 0, g: 1, mg: 0 };
+/** A contribution is rounded to 1 kcal, 0.1 g, 1 mg or 1 mL. */
+export const UNIT_DECIMAL_COUNTS: Record<NutrientUnit, number> = { kcal: 0, g: 1, mg: 0, mL: 0 };
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const satisfies readonly Meal[];
 
 export function isAminoAcid(nutrient: TargetNutrient): nutrient is AminoAcid {
-  return NUTRIENT_UNITS[nutrient] === 'mg';
+  return NUTRIENT_UNITS[nutrient] === 'mg' && nutrient !== 'phe_tyr';
+}
+
+/** The amino acids that count toward `nutrient`. Protein, energy and fluid have none. */
+export function listAminoAcids(nutrient: TargetNutrient): AminoAcid[] {
+  if (nutrient === 'phe_tyr') return ['phe', 'tyr'];
+  return isAminoAcid(nutrient) ? [nutrient] : [];
 }
 
 export function isMeal(value: unknown): value is Meal {

@@ -19,11 +19,21 @@ type EntityRegistry = {
 
 const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   profile: {},
-  target: { getNaturalKey: (data) => [data.nutrient, data.effectiveFrom] },
+  // A change on the day of setup must not replace the initial target, which covers earlier days.
+  target: {
+    getNaturalKey: (data) => [data.nutrient, data.isInitial ? 'initial' : data.effectiveFrom],
+  },
   exchange_unit: { getNaturalKey: (data) => [data.nutrient] },
   custom_food: {},
   favorite_food: { getNaturalKey: (data) => [data.foodId] },
   uncounted_food: { getNaturalKey: (data) => [data.foodId] },
+  counted_food: { getNaturalKey: (data) => [data.foodId] },
+  diet_settings: { getNaturalKey: () => [] },
+  planned_entry: { getDate: (data) => data.localDate, getInstant: (data) => data.plannedAt },
+  skipped_plan: {
+    getDate: (data) => data.localDate,
+    getNaturalKey: (data) => [data.plannedEntryId],
+  },
   custom_serving: {},
   saved_meal: {},
   food_log: { getDate: (data) => data.localDate, getInstant: (data) => data.loggedAt },

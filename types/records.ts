@@ -9,6 +9,10 @@ export interface EntityData {
   custom_food: Schemas['CustomFoodData'];
   favorite_food: Schemas['FavoriteFoodData'];
   uncounted_food: Schemas['UncountedFoodData'];
+  counted_food: Schemas['CountedFoodData'];
+  diet_settings: Schemas['DietSettingsData'];
+  planned_entry: Schemas['PlannedEntryData'];
+  skipped_plan: Schemas['SkippedPlanData'];
   custom_serving: Schemas['CustomServingData'];
   saved_meal: Schemas['SavedMealData'];
   food_log: Schemas['FoodLogData'];
@@ -31,7 +35,14 @@ export type EntityName = keyof EntityData;
 
 /** The entities that are filed under a date. Their history loads after the first paint. */
 export type DatedEntityName =
-  'food_log' | 'mood_entry' | 'symptom_entry' | 'med_dose' | 'lab_result' | 'device_sample';
+  | 'food_log'
+  | 'planned_entry'
+  | 'skipped_plan'
+  | 'mood_entry'
+  | 'symptom_entry'
+  | 'med_dose'
+  | 'lab_result'
+  | 'device_sample';
 
 export interface RecordMetadata {
   id: string;
@@ -50,6 +61,7 @@ export type ExchangeUnit = SyncedRecord<'exchange_unit'>;
 export type CustomFood = SyncedRecord<'custom_food'>;
 export type FavoriteFood = SyncedRecord<'favorite_food'>;
 export type UncountedFood = SyncedRecord<'uncounted_food'>;
+export type PlannedEntry = SyncedRecord<'planned_entry'>;
 export type CustomServing = SyncedRecord<'custom_serving'>;
 export type SavedMeal = SyncedRecord<'saved_meal'>;
 export type FoodLog = SyncedRecord<'food_log'>;
@@ -72,7 +84,8 @@ export type NutrientValues = Composition['per100g'];
 export type NutrientProvenance = Composition['provenance'];
 export type Provenance = NutrientProvenance['protein'];
 export type Nutrient = keyof NutrientValues;
-export type AminoAcid = ExchangeUnit['nutrient'];
+export type AminoAcid = Schemas['AminoAcid'];
+export type ExchangeNutrient = ExchangeUnit['nutrient'];
 export type TargetNutrient = Target['nutrient'];
 export type TargetKind = Target['kind'];
 export type Serving = CustomFood['servings'][number];

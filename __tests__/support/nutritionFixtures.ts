@@ -38,6 +38,8 @@ export function createTarget(nutrient, dailyLimit, overrides = {}) {
     dailyLimit,
     kind: 'limit',
     includesFormula: false,
+    dailyMinimum: null,
+    isInitial: null,
     effectiveFrom: '2027-01-01',
     ...overrides,
   };

@@ -3,6 +3,7 @@ import { createTargetEdit } from '@/dev/seed/sampleRecords';
 
 const DATE = '2027-03-01';
 const MEDICATION_ID = '6f1d4c1e-5b0a-4d53-9c55-0f4f0c6f2a11';
+const PLANNED_ENTRY_ID = '2f0f6c1e-7a55-4d0b-8c3e-5b1d9e4a7c20';
 const MOMENT = { at: `${DATE}T08:00:00.000Z`, localDate: DATE, localTime: '08:00' };
 
 const { foodId, grams, serving, snapshot } = createSampleLog(DATE, 10);
@@ -29,6 +30,29 @@ export const SAMPLE_ENTITY_EDITS = [
   },
   { entity: 'favorite_food', data: { foodId } },
   { entity: 'uncounted_food', data: { foodId } },
+  { entity: 'counted_food', data: { foodId } },
+  {
+    entity: 'diet_settings',
+    data: {
+      dayLayout: 'timeline',
+      freeFoodRule: {
+        maxProtein: 0.5,
+        maxProduce: { aminoAcid: 'phe', milligrams: 75 },
+        exceptions: ['potato'],
+      },
+    },
+  },
+  {
+    entity: 'planned_entry',
+    id: PLANNED_ENTRY_ID,
+    data: {
+      portion: { foodId, grams, serving, snapshot },
+      meal: 'lunch',
+      localDate: DATE,
+      plannedAt: MOMENT.at,
+    },
+  },
+  { entity: 'skipped_plan', data: { plannedEntryId: PLANNED_ENTRY_ID, localDate: DATE } },
   { entity: 'custom_serving', data: { foodId, label: 'Small bowl', grams: 80 } },
   {
     entity: 'saved_meal',

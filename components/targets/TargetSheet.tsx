@@ -103,7 +103,15 @@ export function TargetSheet({ nutrient, onClose }: TargetSheetProps): ReactEleme
           label={t('targets.end')}
           onPress={() => {
             const { kind, includesFormula } = currentTarget;
-            void saveAndClose({ nutrient, kind, includesFormula, effectiveFrom, dailyLimit: null });
+            void saveAndClose({
+              nutrient,
+              kind,
+              includesFormula,
+              effectiveFrom,
+              dailyLimit: null,
+              dailyMinimum: null,
+              isInitial: false,
+            });
           }}
         />
       )}

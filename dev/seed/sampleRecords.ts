@@ -1,3 +1,4 @@
+import { isRestrictedNutrient } from '@/domain/nutrition/contribution';
 /** Builders of invented records, for the demo seed and the tests. */
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { createFoodLog, createSnapshot, type NamedComposition } from '@/domain/nutrition/portions';
@@ -23,7 +24,7 @@ export function createTargetEdit(
   dailyLimit: number,
   overrides: Partial<EntityData['target']> = {},
 ): RecordEdit {
-  const kind = nutrient === 'kcal' || nutrient === 'formula_protein' ? 'goal' : 'limit';
+  const kind = isRestrictedNutrient(nutrient) ? 'limit' : 'goal';
   return {
     entity: 'target',
     data: {
@@ -31,6 +32,8 @@ export function createTargetEdit(
       dailyLimit,
       kind,
       includesFormula: false,
+      dailyMinimum: null,
+      isInitial: null,
       effectiveFrom: '2024-01-01',
       ...overrides,
     },

@@ -28,10 +28,13 @@ export function summarizeChange({ entity, data }: Change): ChangeSummary {
       return { amount: { value: data.dose, unit: data.unit }, date: data.effectiveFrom };
     case 'lab_result':
       return { amount: { value: data.value, unit: data.unit }, date: data.collectedAt };
+    case 'skipped_plan':
     case 'mood_entry':
     case 'symptom_entry':
     case 'device_sample':
       return { date: data.localDate };
+    case 'planned_entry':
+      return { name: data.portion.snapshot.name, date: data.localDate };
     case 'target':
       return { date: data.effectiveFrom };
     case 'custom_food':

@@ -20,6 +20,7 @@ import {
   createMedicationTable,
   createPrescriptionTable,
 } from './medicationTables';
+import { createPlannedEntryTable, createSkippedPlanTable } from './planTables';
 import {
   createGrowthReferenceTable,
   createGrowthTable,
@@ -28,6 +29,7 @@ import {
 } from './monitoringTables';
 import {
   createDiagnosisTable,
+  createDietSettingsTable,
   createEmergencyPlanTable,
   createExchangeTable,
   createProfileTable,
@@ -57,6 +59,10 @@ const TABLE_BUILDERS: Record<EntityName, (context: ExportContext) => Iterable<Cs
   custom_serving: createCustomServingTable,
   favorite_food: (context) => createFoodMarkerTable(context, context.records.favorite_food),
   uncounted_food: (context) => createFoodMarkerTable(context, context.records.uncounted_food),
+  counted_food: (context) => createFoodMarkerTable(context, context.records.counted_food),
+  diet_settings: createDietSettingsTable,
+  planned_entry: createPlannedEntryTable,
+  skipped_plan: createSkippedPlanTable,
   food_log: createFoodLogTable,
 };
 

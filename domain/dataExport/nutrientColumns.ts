@@ -1,11 +1,7 @@
 import { AMINO_ACIDS, NUTRIENT_UNITS } from '@/constants/nutrients';
 import { joinFoodName } from '@/domain/documents/foodName';
 import type { Amount } from '@/domain/nutrition/amounts';
-import {
-  getContribution,
-  getNaturalProteinPer100g,
-  type IntakeNutrient,
-} from '@/domain/nutrition/contribution';
+import { getContribution, getNaturalProteinPer100g } from '@/domain/nutrition/contribution';
 import { isWhollyUnknown } from '@/domain/nutrition/nutrientFormatter';
 import type { Composition, Portion } from '@/types/records';
 
@@ -15,7 +11,7 @@ import { type Column, createBooleanColumn, type ExportContext } from './columns'
 const COLUMN_NUTRIENTS = ['kcal', 'natural_protein', 'formula_protein', ...AMINO_ACIDS] as const;
 const ESTIMABLE_NUTRIENTS = ['protein', ...AMINO_ACIDS] as const;
 
-type ColumnNutrient = Exclude<IntakeNutrient, 'protein'>;
+type ColumnNutrient = (typeof COLUMN_NUTRIENTS)[number];
 
 function getNameAndUnit(
   { t }: ExportContext,

@@ -1,5 +1,6 @@
 import { NUTRIENT_UNITS } from '@/constants/nutrients';
 import type { CsvRow } from '@/domain/documents/csv';
+import { createTargetSchedule } from '@/domain/nutrition/targetSchedule';
 
 import { createBooleanColumn, createTable, type ExportContext, sortByText } from './columns';
 
@@ -16,6 +17,7 @@ export function createProfileTable(context: ExportContext): Iterable<CsvRow> {
 export function createTargetTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records } = context;
   const targets = sortByText(records.target, (target) => target.effectiveFrom + target.nutrient);
+  const { initialTargets } = createTargetSchedule(targets);
   return createTable(context, targets, [
     [t('csv.from'), (target) => target.effectiveFrom],
     [t('csv.nutrient'), (target) => t(`nutrition:nutrients.${target.nutrient}`)],
@@ -23,6 +25,10 @@ export function createTargetTable(context: ExportContext): Iterable<CsvRow> {
     [t('csv.dailyAmount'), (target) => target.dailyLimit ?? t('csv.ended')],
     [t('csv.unit'), (target) => t(`nutrition:units.${NUTRIENT_UNITS[target.nutrient]}`)],
     createBooleanColumn(context, t('csv.includesFormula'), (target) => target.includesFormula),
+    [t('csv.dailyMinimum'), (target) => target.dailyMinimum],
+    createBooleanColumn(context, t('csv.coversEarlierDays'), (target) =>
+      initialTargets.includes(target),
+    ),
   ]);
 }
 
@@ -31,6 +37,21 @@ export function createExchangeTable(context: ExportContext): Iterable<CsvRow> {
   return createTable(context, records.exchange_unit, [
     [t('csv.nutrient'), (unit) => t(`nutrition:nutrients.${unit.nutrient}`)],
     [t('csv.exchangeSize'), (unit) => unit.milligrams],
+  ]);
+}
+
+export function createDietSettingsTable(context: ExportContext): Iterable<CsvRow> {
+  const { t, records } = context;
+  return createTable(context, records.diet_settings, [
+    [t('csv.dayLayout'), ({ dayLayout }) => dayLayout && t(`csv.dayLayouts.${dayLayout}`)],
+    [t('csv.freeProtein'), ({ freeFoodRule: rule }) => rule?.maxProtein ?? null],
+    [
+      t('csv.freeProduceNutrient'),
+      ({ freeFoodRule: rule }) =>
+        rule?.maxProduce ? t(`nutrition:nutrients.${rule.maxProduce.aminoAcid}`) : null,
+    ],
+    [t('csv.freeProduce'), ({ freeFoodRule: rule }) => rule?.maxProduce?.milligrams ?? null],
+    [t('csv.freeExceptions'), ({ freeFoodRule: rule }) => rule?.exceptions.join('; ') ?? null],
   ]);
 }
 

@@ -1,9 +1,15 @@
-import { isAminoAcid } from '@/constants/nutrients';
+import { listAminoAcids } from '@/constants/nutrients';
 import type { Composition } from '@/types/records';
+import { getSum } from '@/utils/math';
 import { floorDecimal } from '@/utils/rounding';
 
 import { getDecimalCount } from './amounts';
-import { getContribution, getCountedNutrient, getNaturalProteinPer100g } from './contribution';
+import {
+  getContribution,
+  getCountedNutrient,
+  getNaturalProteinPer100g,
+  isRestrictedNutrient,
+} from './contribution';
 import { MAX_PORTION_GRAMS } from './portions';
 import type { TargetStatus } from './targetStatus';
 
@@ -18,11 +24,13 @@ export type Allowance =
   | { kind: 'none' };
 
 function isFoodLimit({ target }: TargetStatus): boolean {
-  return target.kind === 'limit' && (target.nutrient === 'protein' || isAminoAcid(target.nutrient));
+  return target.kind === 'limit' && isRestrictedNutrient(target.nutrient);
 }
 
 function getCountedPer100g(food: Composition, { target }: TargetStatus): number {
-  if (isAminoAcid(target.nutrient)) return food.per100g[target.nutrient] ?? 0;
+  if (target.nutrient !== 'protein') {
+    return getSum(listAminoAcids(target.nutrient).map((aminoAcid) => food.per100g[aminoAcid] ?? 0));
+  }
   return target.includesFormula ? food.per100g.protein : getNaturalProteinPer100g(food);
 }
 
@@ -32,7 +40,7 @@ function getMaxGrams(food: Composition, status: TargetStatus): number {
   const { nutrient } = status.target;
   const remaining = floorDecimal(Math.max(0, status.remaining), getDecimalCount(nutrient));
   let grams = Math.min(MAX_PORTION_GRAMS, floorDecimal((remaining * 100) / per100g, 0));
-  // Natural and formula protein are rounded separately, and both can round up.
+  // The two parts of total protein, or of phe_tyr, are rounded separately and can both round up.
   const countedNutrient = getCountedNutrient(nutrient, status.target);
   while (getContribution(food, grams, countedNutrient).value > remaining) grams -= 1;
   return grams;

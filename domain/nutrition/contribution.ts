@@ -1,3 +1,4 @@
+import { NUTRIENT_UNITS } from '@/constants/nutrients';
 import type { Composition, Portion, Provenance, Target, TargetNutrient } from '@/types/records';
 import { roundDecimal } from '@/utils/rounding';
 
@@ -45,6 +46,10 @@ export function getContribution(
         getContribution(food, grams, 'natural_protein'),
         getContribution(food, grams, 'formula_protein'),
       ]);
+    case 'phe_tyr':
+      return sumAmounts([getContribution(food, grams, 'phe'), getContribution(food, grams, 'tyr')]);
+    case 'fluid':
+      return ZERO_AMOUNT;
     default:
       return scaleValue(food.per100g[nutrient], grams, nutrient, food.provenance[nutrient]);
   }
@@ -65,14 +70,19 @@ export function getCountedNutrient(
   return nutrient === 'protein' && !rule?.includesFormula ? 'natural_protein' : nutrient;
 }
 
-/** An uncounted food stays out of every limit, but its energy and formula still reach a goal. */
+/** Protein and the amino acids: what a low-protein diet restricts. */
+export function isRestrictedNutrient(nutrient: TargetNutrient): boolean {
+  return nutrient === 'protein' || NUTRIENT_UNITS[nutrient] === 'mg';
+}
+
+/** An uncounted food stays out of every limit, but its energy, formula and fluid still reach a goal. */
 export function isCountedToward(
   portion: Portion,
   nutrient: TargetNutrient,
   rule?: CountingRule | null,
 ): boolean {
   if (portion.snapshot.isCounted) return true;
-  return (nutrient === 'kcal' || nutrient === 'formula_protein') && rule?.kind !== 'limit';
+  return !isRestrictedNutrient(nutrient) && rule?.kind !== 'limit';
 }
 
 /** The total that is compared with a target for `nutrient`. Every screen and report uses it. */

@@ -1,7 +1,7 @@
-import { isAminoAcid } from '@/constants/nutrients';
+import { listAminoAcids } from '@/constants/nutrients';
 import type { AminoAcid, Composition, Disorder, Portion, TargetNutrient } from '@/types/records';
 
-import { type ActiveTarget, getPrimaryNutrient } from './targets';
+import { type ActiveTarget, getPrimaryNutrient, listTargetAminoAcids } from './targets';
 import { getTargetStatus, type TargetStatus } from './targetStatus';
 
 export interface DayStatus {
@@ -28,16 +28,15 @@ export function getDayStatus(
   };
 }
 
-/** The amino acids with a target whose value `portion` lacks, so that its day cannot be judged. */
+/** The amino acids with a target whose value `portion` lacks, so that its day cannot be evaluated. */
 export function listMissingValues(
   portion: Pick<Portion, 'snapshot'>,
   targets: readonly ActiveTarget[],
 ): AminoAcid[] {
   const { isCounted, per100g } = portion.snapshot;
-  return targets
-    .map((target) => target.nutrient)
-    .filter(isAminoAcid)
-    .filter((aminoAcid) => isCounted && per100g[aminoAcid] === null);
+  return listTargetAminoAcids(targets).filter(
+    (aminoAcid) => isCounted && per100g[aminoAcid] === null,
+  );
 }
 
 export function needsAspartameWarning(
@@ -46,6 +45,8 @@ export function needsAspartameWarning(
 ): boolean {
   return (
     food.containsAspartame &&
-    targets.some(({ nutrient, kind }) => nutrient === 'phe' && kind === 'limit')
+    targets.some(
+      ({ nutrient, kind }) => listAminoAcids(nutrient).includes('phe') && kind === 'limit',
+    )
   );
 }

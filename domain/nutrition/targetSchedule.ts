@@ -15,7 +15,7 @@ export interface TargetPeriod extends InstantSpan {
 }
 
 export interface TargetSchedule {
-  /** The changes to the standing prescription, oldest first. */
+  /** The changes to the standing prescription, oldest first. An initial target leads its date. */
   changes: readonly TargetData[];
   /** The targets that also cover the days before their nutrient's first change. */
   initialTargets: readonly TargetData[];
@@ -27,12 +27,17 @@ export function createTargetSchedule(
   targets: readonly TargetData[],
   periods: readonly TargetPeriod[] = [],
 ): TargetSchedule {
-  const changes = [...targets].sort((left, right) =>
-    compareText(left.effectiveFrom, right.effectiveFrom),
+  const changes = [...targets].sort(
+    (left, right) =>
+      compareText(left.effectiveFrom, right.effectiveFrom) ||
+      Number(right.isInitial) - Number(left.isInitial),
   );
+  const firstUnflaggedDate = changes.find((target) => target.isInitial === null)?.effectiveFrom;
   return {
     changes,
-    initialTargets: changes.filter((target) => target.effectiveFrom === changes[0]?.effectiveFrom),
+    initialTargets: changes.filter(
+      (target) => target.isInitial ?? target.effectiveFrom === firstUnflaggedDate,
+    ),
     periods: [...periods].sort((left, right) => compareText(left.startedAt, right.startedAt)),
   };
 }

@@ -14,6 +14,8 @@ export interface TargetStatus {
   band: Band;
   /** Negative past the target. An upper bound when `consumed.hasUnknown` is true. */
   remaining: number;
+  /** What is missing to reach a limit's minimum; 0 at or above it, or when a value is unknown. */
+  shortfall: number;
   /** The filled part of the ring, from 0 to 1. */
   fraction: number;
 }
@@ -37,6 +39,11 @@ export function isInTargetSpan(
   return span.startedAt <= loggedAt && (span.endedAt === null || loggedAt < span.endedAt);
 }
 
+export function getShortfall(consumed: Amount, { dailyMinimum }: ActiveTarget): number {
+  if (dailyMinimum === null || consumed.hasUnknown) return 0;
+  return Math.max(0, subtractExactly(dailyMinimum, consumed.value));
+}
+
 export function getTargetStatus(portions: readonly Portion[], target: ActiveTarget): TargetStatus {
   const portionsInSpan = portions.filter((portion) => isInTargetSpan(portion, target));
   const consumed = getCountedTotal(portionsInSpan, target.nutrient, target);
@@ -45,6 +52,7 @@ export function getTargetStatus(portions: readonly Portion[], target: ActiveTarg
     consumed,
     band: getBand(consumed.value, target),
     remaining: subtractExactly(target.dailyLimit, consumed.value),
+    shortfall: getShortfall(consumed, target),
     // With a target of 0, any intake divides to Infinity and fills the ring.
     fraction: consumed.value === 0 ? 0 : Math.min(1, consumed.value / target.dailyLimit),
   };

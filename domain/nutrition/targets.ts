@@ -1,6 +1,6 @@
 import { DISORDER_RULES } from '@/constants/disorders';
-import { isAminoAcid } from '@/constants/nutrients';
-import type { Disorder, EntityData, TargetNutrient } from '@/types/records';
+import { AMINO_ACIDS, listAminoAcids } from '@/constants/nutrients';
+import type { AminoAcid, Disorder, EntityData, TargetNutrient } from '@/types/records';
 
 export type TargetData = EntityData['target'];
 
@@ -13,16 +13,35 @@ export interface InstantSpan {
 /** A target that has not been ended. With a `span`, only the entries inside it count. */
 export type ActiveTarget = TargetData & { dailyLimit: number; span?: InstantSpan };
 
+/** The amino acids that count toward any of `targets`, in display order. */
+export function listTargetAminoAcids(targets: readonly ActiveTarget[]): AminoAcid[] {
+  const aminoAcids = targets.flatMap((target) => listAminoAcids(target.nutrient));
+  return AMINO_ACIDS.filter((aminoAcid) => aminoAcids.includes(aminoAcid));
+}
+
+/** The disorder's amino acids and those with a target, in display order. */
+export function listProfileAminoAcids(
+  disorder: Disorder,
+  targets: readonly ActiveTarget[],
+): AminoAcid[] {
+  const aminoAcids = [
+    ...DISORDER_RULES[disorder].requiredAminoAcids,
+    ...listTargetAminoAcids(targets),
+  ];
+  return AMINO_ACIDS.filter((aminoAcid) => aminoAcids.includes(aminoAcid));
+}
+
 /** The nutrient of the large ring and of food rows: a limited amino acid, otherwise protein. */
 export function getPrimaryNutrient(
   targets: readonly ActiveTarget[],
   disorder: Disorder,
 ): TargetNutrient {
-  const limitedAminoAcids = targets
-    .filter((target) => target.kind === 'limit' && isAminoAcid(target.nutrient))
+  const limitedNutrients = targets
+    .filter((target) => target.kind === 'limit' && listAminoAcids(target.nutrient).length > 0)
     .map((target) => target.nutrient);
-  const disorderAminoAcid = DISORDER_RULES[disorder].requiredAminoAcids.find((aminoAcid) =>
-    limitedAminoAcids.includes(aminoAcid),
+  const { requiredAminoAcids } = DISORDER_RULES[disorder];
+  const disorderNutrient = limitedNutrients.find((nutrient) =>
+    listAminoAcids(nutrient).some((aminoAcid) => requiredAminoAcids.includes(aminoAcid)),
   );
-  return disorderAminoAcid ?? limitedAminoAcids[0] ?? 'protein';
+  return disorderNutrient ?? limitedNutrients[0] ?? 'protein';
 }

@@ -18,7 +18,14 @@ export interface SetupTargetsValues {
 /** Every amount starts blank: the app never suggests a limit. */
 export function createSetupTargetsValues(patient: Patient, today: LocalDate): SetupTargetsValues {
   return {
-    amounts: { ...mapAminoAcids(() => ''), protein: '', kcal: '', formula_protein: '' },
+    amounts: {
+      ...mapAminoAcids(() => ''),
+      protein: '',
+      kcal: '',
+      formula_protein: '',
+      fluid: '',
+      phe_tyr: '',
+    },
     calorieKind: getDefaultKind('kcal', patient, today),
     includesFormula: null,
   };
@@ -66,6 +73,8 @@ export function createSetupTargetsSchema(
         ...mapAminoAcids(createAmountSchema),
         protein: createAmountSchema('protein'),
         kcal: createAmountSchema('kcal'),
+        fluid: createAmountSchema('fluid'),
+        phe_tyr: createAmountSchema('phe_tyr'),
         formula_protein: createAmountSchema('formula_protein'),
       }),
       calorieKind: z.enum(TARGET_KINDS),
@@ -84,6 +93,8 @@ export function createSetupTargetsSchema(
           includesFormula:
             nutrient === 'protein' && asksIncludesFormula && includesFormula === true,
           effectiveFrom: today,
+          dailyMinimum: null,
+          isInitial: true,
         })),
     );
 }

@@ -58,7 +58,13 @@ export function createTargetSchema(
       includesFormula: z.boolean('errors:chooseOne'),
       effectiveFrom: z.string(),
     })
-    .transform(({ amount, ...fields }) => ({ ...fields, nutrient, dailyLimit: amount }));
+    .transform(({ amount, ...fields }) => ({
+      ...fields,
+      nutrient,
+      dailyLimit: amount,
+      dailyMinimum: null,
+      isInitial: false,
+    }));
 }
 
 /** Blank text outputs null, which returns the amino acid to milligrams. */

@@ -12,7 +12,12 @@ export const TARGET_KINDS = ['limit', 'goal'] as const satisfies readonly Target
 const ADULT_AGE = 18;
 
 /** Far above any prescription: these only catch a value typed in the wrong unit. */
-const MAX_DAILY_AMOUNTS: Record<NutrientUnit, number> = { kcal: 20_000, g: 1000, mg: 100_000 };
+const MAX_DAILY_AMOUNTS: Record<NutrientUnit, number> = {
+  kcal: 20_000,
+  g: 1000,
+  mg: 100_000,
+  mL: 20_000,
+};
 
 export function getAmountRules(
   nutrient: TargetNutrient,
@@ -26,7 +31,7 @@ export function getDefaultKind(
   { birthDate, disorder }: Patient,
   today: LocalDate,
 ): TargetKind {
-  if (nutrient === 'formula_protein') return 'goal';
+  if (nutrient === 'formula_protein' || nutrient === 'fluid') return 'goal';
   if (nutrient !== 'kcal') return 'limit';
   const isMinor = getAgeInYears(birthDate, today) < ADULT_AGE;
   return isMinor || DISORDER_RULES[disorder].hasCalorieGoal ? 'goal' : 'limit';

@@ -43,6 +43,27 @@ class TargetNutrient(StrEnum):
     TYR = auto()
     VAL = auto()
     FORMULA_PROTEIN = auto()
+    PHE_TYR = auto()
+    FLUID = auto()
+
+
+class ExchangeNutrient(StrEnum):
+    PROTEIN = auto()
+    ILE = auto()
+    LEU = auto()
+    LYS = auto()
+    MET = auto()
+    PHE = auto()
+    THR = auto()
+    TRP = auto()
+    TYR = auto()
+    VAL = auto()
+    PHE_TYR = auto()
+
+
+class DayLayout(StrEnum):
+    MEALS = auto()
+    TIMELINE = auto()
 
 
 class TargetKind(StrEnum):

@@ -14,13 +14,14 @@ from sqlalchemy.orm import Mapped, mapped_column
 from aminote import limits
 from aminote.database import Base
 from aminote.health_records.enums import (
-    AminoAcid,
     Comparator,
+    DayLayout,
     DeviceSampleKind,
     DeviceSampleSource,
     Disorder,
     DoseStatus,
     GrowthKind,
+    ExchangeNutrient,
     Meal,
     Relationship,
     Sex,
@@ -59,13 +60,15 @@ class Target(HealthRecord):
     kind: Mapped[TargetKind]
     includes_formula: Mapped[bool]
     effective_from: Mapped[date]
+    daily_minimum: Mapped[float | None]
+    is_initial: Mapped[bool | None]
 
 
 class ExchangeUnit(HealthRecord):
     __tablename__ = "exchange_units"
     __table_args__ = (CheckConstraint("milligrams > 0", name="milligrams"),)
 
-    nutrient: Mapped[AminoAcid]
+    nutrient: Mapped[ExchangeNutrient]
     milligrams: Mapped[float]
 
 
@@ -97,6 +100,35 @@ class UncountedFood(HealthRecord):
     __tablename__ = "uncounted_foods"
 
     food_id: Mapped[str]
+
+
+class CountedFood(HealthRecord):
+    __tablename__ = "counted_foods"
+
+    food_id: Mapped[str]
+
+
+class DietSettings(HealthRecord):
+    __tablename__ = "diet_settings"
+
+    day_layout: Mapped[DayLayout | None]
+    free_food_rule: Mapped[JsonObject | None]
+
+
+class PlannedEntry(HealthRecord):
+    __tablename__ = "planned_entries"
+
+    portion: Mapped[JsonObject]
+    meal: Mapped[Meal]
+    local_date: Mapped[date]
+    planned_at: Mapped[datetime]
+
+
+class SkippedPlan(HealthRecord):
+    __tablename__ = "skipped_plans"
+
+    planned_entry_id: Mapped[UUID]
+    local_date: Mapped[date]
 
 
 class CustomServing(HealthRecord):

@@ -9,6 +9,9 @@ from aminote.health_records.schemas import (
     diet,
     medications,
     monitoring,
+    diet_settings,
+    medications,
+    planning,
     wellbeing,
 )
 from aminote.schemas import Schema
@@ -28,6 +31,10 @@ ENTITIES: dict[str, Entity] = {
     "custom_food": Entity(custom_food.CustomFoodData, models.CustomFood),
     "favorite_food": Entity(diet.FavoriteFoodData, models.FavoriteFood),
     "uncounted_food": Entity(diet.UncountedFoodData, models.UncountedFood),
+    "counted_food": Entity(diet_settings.CountedFoodData, models.CountedFood),
+    "diet_settings": Entity(diet_settings.DietSettingsData, models.DietSettings),
+    "planned_entry": Entity(planning.PlannedEntryData, models.PlannedEntry),
+    "skipped_plan": Entity(planning.SkippedPlanData, models.SkippedPlan),
     "custom_serving": Entity(diet.CustomServingData, models.CustomServing),
     "saved_meal": Entity(diet.SavedMealData, models.SavedMeal),
     "food_log": Entity(diet.FoodLogData, models.FoodLog),

@@ -1,23 +1,34 @@
-from pydantic import StrictBool
+from typing import Annotated
 
-from aminote.health_records.enums import AminoAcid, Meal, TargetKind, TargetNutrient
+from pydantic import Field, StrictBool
+
+from aminote import limits
+from aminote.health_records.enums import ExchangeNutrient, Meal, TargetKind, TargetNutrient
 from aminote.health_records.schemas.composition import Portion, PortionList, Serving
-from aminote.schemas import Instant, LocalDate, Name, PositiveQuantity, Quantity, Schema
+from aminote.schemas import Instant, LocalDate, Name, Quantity, Schema
 
 
 class TargetData(Schema):
-    """A null `dailyLimit` ends the target from `effectiveFrom`."""
+    """A null `dailyLimit` ends the target from `effectiveFrom`.
+
+    An initial target also covers the days before its nutrient's first change. Where `isInitial` is
+    null, the targets with the earliest date among those are the initial ones.
+    """
 
     nutrient: TargetNutrient
     daily_limit: Quantity | None
     kind: TargetKind
     includes_formula: StrictBool
     effective_from: LocalDate
+    daily_minimum: Quantity | None = None
+    is_initial: StrictBool | None = None
 
 
 class ExchangeUnitData(Schema):
-    nutrient: AminoAcid
-    milligrams: PositiveQuantity
+    """An exchange of 1 g of protein has 1000 `milligrams`."""
+
+    nutrient: ExchangeNutrient
+    milligrams: Annotated[Quantity, Field(ge=limits.MIN_EXCHANGE_MILLIGRAMS)]
 
 
 class FavoriteFoodData(Schema):
