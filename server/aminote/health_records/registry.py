@@ -7,10 +7,9 @@ from aminote.health_records.schemas import (
     clinical,
     custom_food,
     diet,
-    medications,
-    monitoring,
     diet_settings,
     medications,
+    monitoring,
     planning,
     wellbeing,
 )
