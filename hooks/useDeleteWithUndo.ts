@@ -11,13 +11,14 @@ export function useDeleteWithUndo<E extends Exclude<EntityName, 'profile'>>(
   entity: E,
   message: string | ((record: SyncedRecord<E>) => string),
 ): (record: SyncedRecord<E>) => Promise<boolean> {
-  const { deleteRecord, restoreRecord } = useRecordWriter();
+  const { deleteRecord } = useRecordWriter();
   const toast = useToast();
 
   return async (record) => {
-    if (!(await deleteRecord(entity, record.id))) return false;
+    const saved = await deleteRecord(entity, record.id);
+    if (!saved) return false;
     const text = typeof message === 'string' ? message : message(record);
-    toast.showInfo(text, { onUndo: () => restoreRecord(entity, record) });
+    toast.showInfo(text, { onUndo: saved.undo });
     return true;
   };
 }

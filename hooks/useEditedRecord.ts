@@ -5,8 +5,8 @@ import type { EntityName, SyncedRecord } from '@/types/records';
 import { useRecord } from './useRecords';
 
 /**
- * The record as it was when it first appeared. A form built on it survives a deletion by another
- * caregiver, and saving restores the record.
+ * The record as it was when it first appeared. A form takes its initial values from it and saves
+ * with it as `base`, so that it writes only what the user changed.
  */
 export function useEditedRecord<E extends EntityName>(
   entity: E,

@@ -6,7 +6,7 @@ import { createFoodLog, type MealSlot } from '@/domain/nutrition/portions';
 import type { FoodLog, Portion } from '@/types/records';
 import { toInstant } from '@/utils/dates';
 
-import { useRecordWriter } from './useRecordWriter';
+import { type SavedEdits, useRecordWriter } from './useRecordWriter';
 import { useToast } from './useToast';
 
 const DOUBLE_TAP_INTERVAL_MS = 600;
@@ -40,7 +40,7 @@ export function useFoodLogger(): FoodLogger {
       recentRequestKeys.current.add(requestKey);
 
       const now = getTime();
-      const ids = await writer.saveRecords(
+      const saved = await writer.saveRecords(
         portions.map((portion, index) => ({
           entity: 'food_log',
           // Entries sort by instant, so one millisecond apart keeps their order.
@@ -48,7 +48,7 @@ export function useFoodLogger(): FoodLogger {
         })),
       );
       setTimeout(() => recentRequestKeys.current.delete(requestKey), DOUBLE_TAP_INTERVAL_MS);
-      if (!ids) return false;
+      if (!saved) return false;
 
       const defaultName =
         portions.length === 1
@@ -57,8 +57,7 @@ export function useFoodLogger(): FoodLogger {
       toast.showSuccess(
         t('toast.added', { name: name ?? defaultName, meal: t(`nutrition:meals.${slot.meal}`) }),
         {
-          onUndo: () =>
-            writer.saveRecords(ids.map((id) => ({ entity: 'food_log', data: null, id }))),
+          onUndo: saved.undo,
         },
       );
       return true;
@@ -67,11 +66,11 @@ export function useFoodLogger(): FoodLogger {
     function confirmChange(
       log: FoodLog,
       change: 'updated' | 'deleted',
-      id: string | null,
+      saved: SavedEdits | null,
     ): boolean {
-      if (id === null) return false;
+      if (!saved) return false;
       toast.showSuccess(t(`toast.${change}`, { name: log.snapshot.name }), {
-        onUndo: () => writer.restoreRecord('food_log', log),
+        onUndo: saved.undo,
       });
       return true;
     }
@@ -80,7 +79,11 @@ export function useFoodLogger(): FoodLogger {
       logPortions,
       async updateLog(log, portion, slot) {
         const data = createFoodLog(portion, slot, log.loggedAt);
-        return confirmChange(log, 'updated', await writer.saveRecord('food_log', data, log.id));
+        return confirmChange(
+          log,
+          'updated',
+          await writer.saveRecord('food_log', data, { base: log }),
+        );
       },
       async deleteLog(log) {
         return confirmChange(log, 'deleted', await writer.deleteRecord('food_log', log.id));

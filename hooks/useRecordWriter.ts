@@ -1,24 +1,34 @@
 import { useMemo } from 'react';
 
-import type { EntityData, EntityName, RecordEdit, SyncedRecord } from '@/types/records';
+import type { EditBase, EntityData, EntityName, RecordEdit } from '@/types/records';
 
 import { useActiveProfile } from './useProfiles';
 import { useUserSession } from './useSession';
 import { useStorageAction } from './useStorageAction';
 
+export interface SavedEdits {
+  /** The ID of the first record. */
+  id: string;
+  /** The IDs of all records, in the order of the edits. */
+  ids: string[];
+  /** Reverts only what this save changed, and nothing that someone has changed since. */
+  undo(): Promise<unknown>;
+}
+
 /** Each function resolves once the phone has stored the write, or shows the error and gives null. */
 export interface RecordWriter {
-  /** Resolves to the record's ID. An entity with a natural key derives it and ignores `id`. */
+  /**
+   * A form passes the record that it opened with as `base`, and `id` for a new record. An entity
+   * with a natural key derives its ID.
+   */
   saveRecord<E extends EntityName>(
     entity: E,
     data: EntityData[E],
-    id?: string,
-  ): Promise<string | null>;
-  /** Saves and deletes across entities, all or nothing. Resolves to the IDs, in order. */
-  saveRecords(edits: readonly RecordEdit[]): Promise<string[] | null>;
-  deleteRecord(entity: Exclude<EntityName, 'profile'>, id: string): Promise<string | null>;
-  /** Undoes a delete or an edit: the same ID and author, in the record's own profile. */
-  restoreRecord<E extends EntityName>(entity: E, record: SyncedRecord<E>): Promise<string | null>;
+    origin?: { base?: EditBase<E>; id?: string },
+  ): Promise<SavedEdits | null>;
+  /** Saves and deletes across entities, all or nothing. */
+  saveRecords(edits: readonly RecordEdit[]): Promise<SavedEdits | null>;
+  deleteRecord(entity: Exclude<EntityName, 'profile'>, id: string): Promise<SavedEdits | null>;
 }
 
 /**
@@ -32,17 +42,19 @@ export function useRecordWriter(profileId?: string): RecordWriter {
   const runStorageAction = useStorageAction();
 
   return useMemo(() => {
-    async function saveEdit(editedProfileId: string, edit: RecordEdit): Promise<string | null> {
-      const ids = await runStorageAction(session.saveEdits(editedProfileId, [edit]));
-      return ids?.[0] ?? null;
+    async function saveRecords(edits: readonly RecordEdit[]): Promise<SavedEdits | null> {
+      const result = await runStorageAction(session.saveReversibleEdits(boundProfileId, edits));
+      if (!result) return null;
+      const { ids, undoEdits } = result;
+      const undo = (): Promise<unknown> =>
+        runStorageAction(session.saveEdits(boundProfileId, undoEdits));
+      return { id: ids[0] ?? '', ids, undo };
     }
     return {
-      saveRecord: (entity, data, id) =>
-        saveEdit(boundProfileId, { entity, data, id } as RecordEdit),
-      saveRecords: (edits) => runStorageAction(session.saveEdits(boundProfileId, edits)),
-      deleteRecord: (entity, id) => saveEdit(boundProfileId, { entity, data: null, id }),
-      restoreRecord: (entity, record) =>
-        saveEdit(record.profileId, { entity, data: record, id: record.id } as RecordEdit),
+      saveRecords,
+      saveRecord: (entity, data, { base, id = base?.id } = {}) =>
+        saveRecords([{ entity, data, id, base } as RecordEdit]),
+      deleteRecord: (entity, id) => saveRecords([{ entity, data: null, id }]),
     };
   }, [session, boundProfileId, runStorageAction]);
 }

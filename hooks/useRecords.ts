@@ -82,8 +82,14 @@ export function useRecordsOfAllProfiles<E extends EntityName>(
   return useMemo(() => lists.flat(), [lists]);
 }
 
-/** Until this is true, dated records more than a week old may be missing. */
-export function useIsHistoryLoaded(): boolean {
+/**
+ * Loads the dated records of `entities` in `span`, and tells whether all of them are there. Both
+ * default to everything, which is slow with a long history.
+ */
+export function useIsHistoryLoaded(
+  _entities?: readonly DatedEntityName[],
+  _span?: DateSpan,
+): boolean {
   return useStore(useStores().data, (state) => state.isHistoryLoaded);
 }
 

@@ -4,6 +4,8 @@ import type { Change } from '@/types/sync';
 
 import { getRecordKey } from './changes';
 import { deriveRecordId } from './entities';
+import { type Fields, mergeFields } from './mergeFields';
+import { readRecordData } from './recordData';
 import type { Replica } from './replica';
 
 const METADATA_FIELDS: readonly string[] = [
@@ -52,16 +54,22 @@ export function createChanges(
   const serverTime = Math.round(getTime() + replica.checkpoint.clockOffset);
   const earlierChanges = new Map<string, Change>();
 
-  return edits.map(({ entity, data, id: editedId }) => {
+  return edits.map(({ entity, data, id: editedId, base, isUndo }) => {
     const id = (data && deriveRecordId(profileId, entity, data)) ?? editedId ?? createUuid();
     const address = { profileId, entity, id };
     const previous = earlierChanges.get(getRecordKey(address)) ?? replica.getVisibleChange(address);
+    const theirs = previous?.data && readRecordData(entity, previous.data);
+    let merged = data && replaceInvalidCharacters(removeMetadata(data));
+    if (merged && theirs) {
+      const input = { base: base === undefined ? theirs : base, mine: merged as Fields, theirs };
+      merged = mergeFields(entity, input, () => !isUndo).data;
+    }
     const change = {
       ...address,
       writeId: createUuid(),
       updatedAt: Math.max(serverTime, (previous?.updatedAt ?? 0) + 1),
       enteredBy: previous ? previous.enteredBy : userId,
-      data: data && replaceInvalidCharacters(removeMetadata(data)),
+      data: previous && !theirs && base?.id === id ? null : merged,
     } as Change;
     earlierChanges.set(getRecordKey(address), change);
     return change;

@@ -3,7 +3,19 @@ import { v5 as deriveUuid } from 'uuid';
 import type { LocalDate } from '@/types/dates';
 import type { DatedEntityName, EntityData, EntityName } from '@/types/records';
 
-interface EntityRules<Data> {
+/** How two phones' edits of one record combine. */
+interface MergeRules<Data> {
+  /** Fields that mean something only together, such as an amount and its unit, merge as one. */
+  fieldGroups?: (keyof Data & string)[][];
+  /** By field: identifies the items of a list that merges item by item. */
+  getItemKeys?: { [Field in keyof Data]?: (item: never) => string };
+  /** A stop beats an edit of the same group that did not see it. */
+  isStopped?(values: Partial<Data>): boolean;
+  /** Who is told about a conflict. By default, the person whose value was replaced. */
+  conflictAudience?: 'both' | 'nobody';
+}
+
+interface EntityRules<Data> extends MergeRules<Data> {
   /** The date that the record is filed under. */
   getDate?(data: Data): LocalDate;
   /** Orders the records of one date. */
@@ -22,9 +34,25 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   // A change on the day of setup must not replace the initial target, which covers earlier days.
   target: {
     getNaturalKey: (data) => [data.nutrient, data.isInitial ? 'initial' : data.effectiveFrom],
+    isStopped: (values) => values.dailyLimit === null,
+    conflictAudience: 'both',
   },
   exchange_unit: { getNaturalKey: (data) => [data.nutrient] },
-  custom_food: {},
+  custom_food: {
+    fieldGroups: [
+      [
+        'per100g',
+        'provenance',
+        'formulaProtein',
+        'isFormula',
+        'containsAspartame',
+        'servings',
+        'label',
+        'ingredients',
+        'finishedGrams',
+      ],
+    ],
+  },
   favorite_food: { getNaturalKey: (data) => [data.foodId] },
   uncounted_food: { getNaturalKey: (data) => [data.foodId] },
   counted_food: { getNaturalKey: (data) => [data.foodId] },
@@ -36,22 +64,61 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   },
   custom_serving: {},
   saved_meal: {},
-  food_log: { getDate: (data) => data.localDate, getInstant: (data) => data.loggedAt },
-  mood_entry: { getDate: (data) => data.localDate, getInstant: (data) => data.at },
-  symptom_entry: { getDate: (data) => data.localDate, getInstant: (data) => data.at },
-  medication: {},
-  prescription: {},
-  med_dose: { getDate: (data) => data.localDate, getInstant: (data) => data.takenAt },
-  lab_result: { getDate: (data) => data.collectedAt },
+  food_log: {
+    getDate: (data) => data.localDate,
+    getInstant: (data) => data.loggedAt,
+    fieldGroups: [
+      ['grams', 'serving'],
+      ['foodId', 'snapshot'],
+      ['localDate', 'loggedAt'],
+    ],
+  },
+  mood_entry: {
+    getDate: (data) => data.localDate,
+    getInstant: (data) => data.at,
+    fieldGroups: [['at', 'localDate', 'localTime']],
+  },
+  symptom_entry: {
+    getDate: (data) => data.localDate,
+    getInstant: (data) => data.at,
+    fieldGroups: [['at', 'localDate', 'localTime']],
+    getItemKeys: { symptoms: (symptom: string) => symptom },
+  },
+  medication: { fieldGroups: [['name', 'labelSetId']] },
+  prescription: {
+    fieldGroups: [
+      ['dose', 'unit'],
+      ['effectiveFrom', 'effectiveTime'],
+    ],
+    conflictAudience: 'both',
+  },
+  med_dose: {
+    getDate: (data) => data.localDate,
+    getInstant: (data) => data.takenAt,
+    fieldGroups: [
+      ['amount', 'unit'],
+      ['takenAt', 'localDate', 'localTime'],
+    ],
+    conflictAudience: 'both',
+  },
+  lab_result: {
+    getDate: (data) => data.collectedAt,
+    fieldGroups: [['value', 'comparator', 'unit', 'rangeLow', 'rangeHigh', 'analyte']],
+  },
   pending_sample: {},
   sample_schedule: { getNaturalKey: () => [] },
   growth_measurement: { getNaturalKey: (data) => [data.kind, data.measuredOn] },
   growth_reference: { getNaturalKey: () => [] },
-  diagnosis: {},
-  emergency_plan: { getNaturalKey: () => [] },
+  diagnosis: { fieldGroups: [['code', 'label']] },
+  emergency_plan: {
+    getNaturalKey: () => [],
+    getItemKeys: { contacts: ({ label }: { label: string }) => label },
+    conflictAudience: 'both',
+  },
   device_sample: {
     getDate: (data) => data.localDate,
     getNaturalKey: (data) => [data.kind, data.source, data.localDate],
+    conflictAudience: 'nobody',
   },
 } satisfies EntityRegistry;
 
@@ -63,6 +130,10 @@ export function isEntityName(value: unknown): value is EntityName {
 
 export function isDatedEntity(entity: EntityName): entity is DatedEntityName {
   return ENTITIES[entity].getDate !== undefined;
+}
+
+export function getMergeRules(entity: EntityName): MergeRules<Record<string, unknown>> {
+  return ENTITIES[entity] as MergeRules<Record<string, unknown>>;
 }
 
 export function getRecordDate<E extends EntityName>(

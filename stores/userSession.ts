@@ -1,12 +1,13 @@
 import { type ApiClient, createApiClient } from '@/api/client';
 import { ApiError, OFFLINE_CODE, SERVER_ERROR_CODE } from '@/api/errors';
 import { isOwner } from '@/domain/careTeam/members';
+import { deriveRecordId } from '@/storage/entities';
 import type { ScopedStore } from '@/storage/scopedStore';
 import type { Credentials } from '@/storage/sessionStorage';
 import { UserDatabase } from '@/storage/userDatabase';
 import { createSyncEngine, type SyncEngine } from '@/sync/engine';
 import { API_LIMITS } from '@/types/apiLimits';
-import type { EntityData, RecordEdit } from '@/types/records';
+import type { EntityData, EntityName, RecordEdit, SyncedRecord } from '@/types/records';
 import type { DataServices } from '@/types/services';
 
 import { ACTIVE_PROFILE_ID, type DataStore, publishDatabase } from './dataStore';
@@ -81,6 +82,34 @@ export class UserSession {
     const changes = await this.database.saveEdits(profileId, edits);
     void this.syncNow();
     return changes.map(({ id }) => id);
+  }
+
+  /** Like `saveEdits`, and also returns the edits that revert what these changed. */
+  async saveReversibleEdits(
+    profileId: string,
+    edits: readonly RecordEdit[],
+  ): Promise<{ ids: string[]; undoEdits: RecordEdit[] }> {
+    const getRecord = (entity: EntityName, id = ''): object | null =>
+      this.database.replica.index.getEntityIndex(profileId, entity)?.getRecord(id) ?? null;
+    const previousRecords = edits.map(({ entity, data, id }) =>
+      getRecord(entity, (data && deriveRecordId(profileId, entity, data)) ?? id),
+    );
+    const ids = await this.saveEdits(profileId, edits);
+    const undoEdits = edits.map(({ entity }, index) => {
+      const id = ids[index];
+      const base = getRecord(entity, id);
+      return { entity, id, base, data: previousRecords[index], isUndo: true } as RecordEdit;
+    });
+    return { ids, undoEdits };
+  }
+
+  /** Resolves to all of a profile's records of `entity`, oldest first. */
+  async readRecords<E extends EntityName>(
+    profileId: string,
+    entity: E,
+  ): Promise<readonly SyncedRecord<E>[]> {
+    await this.database.loadHistory();
+    return this.database.replica.index.getEntityIndex(profileId, entity)?.listRecords() ?? [];
   }
 
   /** Saves a new profile with its first records, makes it active and resolves to its ID. */

@@ -94,8 +94,15 @@ export type Disorder = Profile['disorder'];
 export type Relationship = Profile['relationship'];
 export type Schedule = Prescription['schedule'];
 
+/**
+ * What the user saw when an edit began: a record, a form's initial values, or null for nothing.
+ * Only the fields that differ from it are written. It defaults to the record as it is now.
+ */
+export type EditBase<E extends EntityName> = (EntityData[E] & { id?: string }) | null;
+
 /** What a screen asks to save. `data: null` deletes the record with that `id`. */
 export type RecordEdit = {
-  [E in EntityName]:
-    { entity: E; data: EntityData[E]; id?: string } | { entity: E; data: null; id: string };
+  [E in EntityName]: { entity: E; base?: EditBase<E>; isUndo?: boolean } & (
+    { data: EntityData[E]; id?: string } | { data: null; id: string }
+  );
 }[EntityName];

@@ -55,10 +55,11 @@ test('Undo restores a deleted entry with its ID and its author', async () => {
     logs: [log],
     writer,
   } = result.current;
-  await runAction(() => writer.deleteRecord('food_log', log.id));
+  let saved;
+  await runAction(async () => (saved = await writer.deleteRecord('food_log', log.id)));
   expect(result.current.logs).toEqual([]);
 
-  await runAction(() => writer.restoreRecord('food_log', log));
+  await runAction(saved.undo);
 
   expect(result.current.logs).toEqual([
     { ...log, enteredBy: owner.id, updatedAt: expect.any(Number) },

@@ -36,7 +36,7 @@ export function useFoodEditor(record: CustomFood | undefined, isDirty: boolean):
   const [isBusy, setIsBusy] = useState(false);
 
   /** Stays busy after a successful write, since the screen then closes. */
-  async function awaitWrite(write: Promise<string | boolean | null>): Promise<boolean> {
+  async function awaitWrite(write: Promise<object | boolean | null>): Promise<boolean> {
     setIsBusy(true);
     const isStored = Boolean(await write);
     if (isStored) allowLeaving();
@@ -45,7 +45,8 @@ export function useFoodEditor(record: CustomFood | undefined, isDirty: boolean):
   }
 
   async function saveFood(data: CustomFoodData): Promise<void> {
-    if (!(await awaitWrite(saveRecord('custom_food', data, recordId)))) return;
+    if (!(await awaitWrite(saveRecord('custom_food', data, { id: recordId, base: record }))))
+      return;
     toast.showSuccess(t('saved', { name: data.name }));
     if (record) return goBack();
     router.replace({

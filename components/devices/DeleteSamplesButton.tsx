@@ -20,7 +20,7 @@ export function DeleteSamplesButton({
 }: DeleteSamplesButtonProps): ReactElement | null {
   const { t } = useTranslation(['devices', 'common']);
   const { displayName: name } = useActiveProfile();
-  const isHistoryLoaded = useIsHistoryLoaded();
+  const isHistoryLoaded = useIsHistoryLoaded(['device_sample']);
   const samples = useRecords('device_sample').filter((sample) => sample.source === source);
   const { saveRecords } = useRecordWriter();
   const toast = useToast();
@@ -30,10 +30,10 @@ export function DeleteSamplesButton({
 
   async function deleteSamples(): Promise<void> {
     setIsConfirming(false);
-    const ids = await saveRecords(
+    const saved = await saveRecords(
       samples.map(({ id }) => ({ entity: 'device_sample', data: null, id })),
     );
-    if (ids) toast.showInfo(t('deletion.done'));
+    if (saved) toast.showInfo(t('deletion.done'));
   }
 
   return (

@@ -59,7 +59,7 @@ export function DiagnosisEditor({ diagnosis }: { diagnosis?: Diagnosis }): React
   }
 
   const submitForm = handleSubmit(async (data) => {
-    if (!(await saveRecord('diagnosis', data, recordId))) return;
+    if (!(await saveRecord('diagnosis', data, { id: recordId, base: diagnosis }))) return;
     toast.showSuccess(t('saved'));
     leaveEditor();
   });

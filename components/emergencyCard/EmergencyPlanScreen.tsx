@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -20,7 +20,8 @@ const BLANK_CONTACT = { label: '', phone: '' };
 export function EmergencyPlanScreen(): ReactElement {
   const { t } = useTranslation('wellbeing');
   const { displayName } = useActiveProfile();
-  const { contacts, instructions } = useEmergencyPlan();
+  const [base] = useState(useEmergencyPlan());
+  const { contacts, instructions } = base;
   const { saveRecord } = useRecordWriter();
   const toast = useToast();
   const { control, formState, handleSubmit } = useForm<EmergencyPlanData>({
@@ -31,7 +32,7 @@ export function EmergencyPlanScreen(): ReactElement {
   const { discardDialog, allowLeaving } = useDiscardGuard(formState.isDirty);
 
   const submitForm = handleSubmit(async (plan) => {
-    if (!(await saveRecord('emergency_plan', plan))) return;
+    if (!(await saveRecord('emergency_plan', plan, { base }))) return;
     toast.showSuccess(t('plan.saved'));
     allowLeaving();
     goBack();

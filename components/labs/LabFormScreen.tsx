@@ -34,12 +34,12 @@ function LabForm({ start, onAddAnother }: LabFormProps): ReactElement {
   const labForm = useLabForm(start);
   const { control, formState, handleSubmit } = labForm.form;
   const { discardDialog, allowLeaving } = useDiscardGuard(formState.isDirty);
-  const editedId = 'result' in start ? start.result.id : undefined;
-  const recordId = useRecordId(editedId);
+  const base = 'result' in start ? start.result : undefined;
+  const recordId = useRecordId(base?.id);
 
   function submitForm(onSaved: (data: LabResultData) => void): Promise<void> {
     return handleSubmit(async (data) => {
-      if (!(await saveRecord('lab_result', data, recordId))) return;
+      if (!(await saveRecord('lab_result', data, { id: recordId, base }))) return;
       toast.showSuccess(t('result.saved'));
       onSaved(data);
     })();
@@ -52,7 +52,7 @@ function LabForm({ start, onAddAnother }: LabFormProps): ReactElement {
 
   return (
     <SubScreen
-      title={t(editedId ? 'result.edit' : 'add')}
+      title={t(base ? 'result.edit' : 'add')}
       profileName={displayName}
       footer={
         <Button
@@ -77,7 +77,7 @@ function LabForm({ start, onAddAnother }: LabFormProps): ReactElement {
         label={t('form.note')}
         placeholder={t('form.notePlaceholder')}
       />
-      {!editedId && (
+      {!base && (
         <Button
           variant="text"
           label={t('form.saveAndAdd')}

@@ -26,7 +26,7 @@ export interface DoseWriter {
 export function useDoseWriter(histories: readonly MedicationHistory[]): DoseWriter {
   const { t } = useTranslation('medications');
   const { getTime } = useServices();
-  const { saveRecord, deleteRecord, restoreRecord } = useRecordWriter();
+  const { saveRecord } = useRecordWriter();
   const deleteDose = useDeleteWithUndo('med_dose', t('toast.doseRemoved'));
   const toast = useToast();
   const [pendingConfirmation, setPendingConfirmation] = useState<PendingConfirmation | null>(null);
@@ -47,12 +47,12 @@ export function useDoseWriter(histories: readonly MedicationHistory[]): DoseWrit
   async function writeDose(data: DoseData, record?: MedDose): Promise<boolean> {
     const isCorrection = record?.status === 'taken' && data.status === 'taken';
     if (!isCorrection && !(await confirmDose(data))) return false;
-    const id = await saveRecord('med_dose', data, record?.id);
-    if (id === null) return false;
+    const saved = await saveRecord('med_dose', data, { base: record });
+    if (!saved) return false;
     toast.showSuccess(
       t(`toast.${isCorrection ? 'corrected' : data.status}`, { name: data.medicationName }),
       {
-        onUndo: () => (record ? restoreRecord('med_dose', record) : deleteRecord('med_dose', id)),
+        onUndo: saved.undo,
       },
     );
     return true;

@@ -8,10 +8,10 @@ import { getLastPortions } from '@/domain/foodSearch/foodHistory';
 import { getInitialAmount } from '@/domain/nutrition/portionForm';
 import { createSnapshot } from '@/domain/nutrition/portions';
 import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
+import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useMealSlotParams } from '@/hooks/useMealSlotParams';
 import { usePreferences } from '@/hooks/usePreferences';
-import { useRecord } from '@/hooks/useRecords';
 
 import { PortionEditor } from './PortionEditor';
 
@@ -22,7 +22,7 @@ export function PortionScreen(): ReactElement {
   const slot = useMealSlotParams();
   const lookup = useFoodLookup();
   const history = useFoodHistory();
-  const log = useRecord('food_log', logId);
+  const log = useEditedRecord('food_log', logId);
   const food = lookup.getFood(log?.foodId ?? foodId);
 
   if (log) return <PortionEditor key={log.id} portion={log} slot={log} food={food} log={log} />;

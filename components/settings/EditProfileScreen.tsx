@@ -19,7 +19,7 @@ import { DisorderChangeDialog } from './DisorderChangeDialog';
 
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const profile = useActiveProfile();
+  const [profile] = useState(useActiveProfile());
   const { displayName, birthDate, relationship, disorder } = profile;
   const { saveRecord } = useRecordWriter();
   const toast = useToast();
@@ -38,7 +38,7 @@ export function EditProfileScreen(): ReactElement {
 
   async function saveProfile(data: EntityData['profile'], leaveScreen: () => void): Promise<void> {
     setUnconfirmedData(null);
-    if ((await saveRecord('profile', data)) === null) return;
+    if ((await saveRecord('profile', data, { base: profile })) === null) return;
     toast.showSuccess(t('profile.saved'));
     allowLeaving();
     leaveScreen();

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +26,9 @@ export function ExchangeSheet({ nutrient, onClose }: ExchangeSheetProps): ReactE
   const { decimalSeparator, formatInput } = useFormat();
   const { getName, getUnit } = useTargetFormat();
   const { saveRecord, deleteRecord } = useRecordWriter();
-  const exchangeUnit = useRecords('exchange_unit').find((unit) => unit.nutrient === nutrient);
+  const [exchangeUnit] = useState(
+    useRecords('exchange_unit').find((unit) => unit.nutrient === nutrient),
+  );
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createExchangeSchema(decimalSeparator)),
     defaultValues: { milligrams: formatInput(exchangeUnit?.milligrams ?? null) },
@@ -34,7 +36,13 @@ export function ExchangeSheet({ nutrient, onClose }: ExchangeSheetProps): ReactE
 
   async function storeSize(milligrams: number | null): Promise<boolean> {
     if (milligrams !== null) {
-      return (await saveRecord('exchange_unit', { nutrient, milligrams })) !== null;
+      return (
+        (await saveRecord(
+          'exchange_unit',
+          { nutrient, milligrams },
+          { base: exchangeUnit ?? null },
+        )) !== null
+      );
     }
     return !exchangeUnit || (await deleteRecord('exchange_unit', exchangeUnit.id)) !== null;
   }

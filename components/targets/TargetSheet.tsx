@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -34,6 +34,7 @@ export function TargetSheet({ nutrient, onClose }: TargetSheetProps): ReactEleme
   const exchangeUnit = useRecords('exchange_unit').find((unit) => unit.nutrient === nutrient);
   const saveTarget = useSaveTarget();
   const currentTarget = useStandingTargets().find((target) => target.nutrient === nutrient);
+  const [initial] = useState({ changes, currentTarget });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createTargetSchema(nutrient, decimalSeparator)),
     defaultValues: createTargetFormValues({
@@ -60,7 +61,10 @@ export function TargetSheet({ nutrient, onClose }: TargetSheetProps): ReactEleme
   }
 
   async function saveAndClose(target: TargetData): Promise<void> {
-    if (await saveTarget(target)) onClose();
+    const replacedTarget = initial.changes.find(
+      (change) => change.nutrient === nutrient && change.effectiveFrom === target.effectiveFrom,
+    );
+    if (await saveTarget(target, replacedTarget ?? initial.currentTarget ?? null)) onClose();
   }
 
   return (

@@ -44,7 +44,8 @@ export function useEntryEditor(
   return {
     discardDialog,
     async saveEntry(data) {
-      if (!(await saveRecord(ENTRY_ENTITIES[kind], data, recordId))) return false;
+      if (!(await saveRecord(ENTRY_ENTITIES[kind], data, { id: recordId, base: entry })))
+        return false;
       allowLeaving();
       return true;
     },
