@@ -1,13 +1,18 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { DISTANCE_UNITS, LAB_UNIT_PREFERENCES, WEIGHT_UNITS } from '@/constants/preferences';
+import {
+  BODY_UNITS,
+  DISTANCE_UNITS,
+  LAB_UNIT_PREFERENCES,
+  WEIGHT_UNITS,
+} from '@/constants/preferences';
 import { ACCENT_NAMES, type AccentName, type Appearance, APPEARANCES } from '@/constants/theme';
 import { PREFERENCES_KEY } from '@/storage/keys';
 import { parseStoredJson, type ScopedStore } from '@/storage/scopedStore';
 import { SerialQueue } from '@/storage/serialQueue';
 import type { LocalTime } from '@/types/dates';
-import type { DistanceUnit, LabUnitPreference, WeightUnit } from '@/types/preferences';
+import type { BodyUnits, DistanceUnit, LabUnitPreference, WeightUnit } from '@/types/preferences';
 
 /** Settings of this phone. They are not synced, and they outlive a sign-out. */
 export interface Preferences {
@@ -15,6 +20,7 @@ export interface Preferences {
   accentName: AccentName;
   weightUnit: WeightUnit;
   labUnit: LabUnitPreference;
+  bodyUnits: BodyUnits;
   distanceUnit: DistanceUnit;
   medicationRemindersEnabled: boolean;
   loggingReminderEnabled: boolean;
@@ -27,6 +33,7 @@ const preferencesSchema: z.ZodType<Preferences> = z.object({
   accentName: z.enum(ACCENT_NAMES).catch('green'),
   weightUnit: z.enum(WEIGHT_UNITS).catch('g'),
   labUnit: z.enum(LAB_UNIT_PREFERENCES).catch('as_entered'),
+  bodyUnits: z.enum(BODY_UNITS).catch('metric'),
   distanceUnit: z.enum(DISTANCE_UNITS).catch('km'),
   medicationRemindersEnabled: z.boolean().catch(true),
   loggingReminderEnabled: z.boolean().catch(false),

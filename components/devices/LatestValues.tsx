@@ -6,6 +6,7 @@ import { Column, Figure, Icon, Row, Text } from '@/components/ui';
 import type { ConnectionKind } from '@/domain/devices/connections';
 import { FIRST_PULL_DAY_COUNT } from '@/domain/devices/pullSchedule';
 import { DEVICE_DECIMAL_COUNTS, DEVICE_KINDS, getDeviceTrend } from '@/domain/trends/deviceTrend';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecordsInRange } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
@@ -14,7 +15,8 @@ import { addDays } from '@/utils/dates';
 /** The newest value of each metric from one connection. */
 export function LatestValues({ source }: { source: ConnectionKind }): ReactElement {
   const { t } = useTranslation(['trends', 'common']);
-  const { formatNumber, formatDate } = useFormat();
+  const formatDate = useDateFormat();
+  const { formatNumber } = useFormat();
   const today = useToday();
   const span = { from: addDays(today, -FIRST_PULL_DAY_COUNT), to: today };
   const samples = useRecordsInRange('device_sample', span.from, span.to).filter(

@@ -6,11 +6,11 @@ import type { LabReading } from '@/domain/labs/labSeries';
 
 import { LabStatusBadge } from './LabStatusBadge';
 import { useLabFormat } from './useLabFormat';
-import { useSampleDateFormat } from './useSampleDateFormat';
+import { useDateFormat } from '@/hooks/useDateFormat';
 
 export function LabHeadline({ reading }: { reading: LabReading }): ReactElement {
   const { formatAnalyte, formatValue } = useLabFormat();
-  const formatSampleDate = useSampleDateFormat();
+  const formatSampleDate = useDateFormat();
   return (
     <Column gap="none">
       <ChartHeader

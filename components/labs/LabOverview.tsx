@@ -13,7 +13,7 @@ import { LabStats } from './LabStats';
 import { SampleIntakeCard } from './SampleIntakeCard';
 import { useLabFormat } from './useLabFormat';
 import { useLabLegend } from './useLabLegend';
-import { useSampleDateFormat } from './useSampleDateFormat';
+import { useDateFormat } from '@/hooks/useDateFormat';
 
 const CHART_HEIGHT = 184;
 
@@ -28,7 +28,7 @@ interface LabOverviewProps {
 export function LabOverview({ readings, footer }: LabOverviewProps): ReactElement | null {
   const { t } = useTranslation('labs');
   const { formatAnalyte, formatMeasurement } = useLabFormat();
-  const formatSampleDate = useSampleDateFormat();
+  const formatSampleDate = useDateFormat();
   // The reading, not its ID: new data returns the selection to the latest result.
   const [touchedReading, setTouchedReading] = useState<LabReading>();
   const touchedIndex = touchedReading ? readings.indexOf(touchedReading) : -1;

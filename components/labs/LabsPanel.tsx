@@ -19,7 +19,7 @@ import { openLabForm, openLabSeries } from './labRoutes';
 import { LabRow } from './LabRow';
 import { useLabFormat } from './useLabFormat';
 import { useLabSeries } from './useLabSeries';
-import { useSampleDateFormat } from './useSampleDateFormat';
+import { useDateFormat } from '@/hooks/useDateFormat';
 
 const RECENT_RESULT_COUNT = 12;
 
@@ -44,7 +44,7 @@ function PrincipalSeries({ series }: { series: LabSeries }): ReactElement {
 
 function SeriesCard({ series: { key, analyte, latest } }: { series: LabSeries }): ReactElement {
   const { formatAnalyte, formatMeasurement } = useLabFormat();
-  const formatSampleDate = useSampleDateFormat();
+  const formatSampleDate = useDateFormat();
   return (
     <Card isFlush>
       <LabRow

@@ -5,7 +5,7 @@ import { AmountText } from '@/components/nutrition/AmountText';
 import { useIntakeStatus } from '@/components/trends/useIntakeStatus';
 import { Card, Column, ListRow, SectionHeader, Text } from '@/components/ui';
 import type { IntakeDay, IntakePoint } from '@/domain/nutrition/intakeSeries';
-import { useFormat } from '@/hooks/useFormat';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useOpenDay } from '@/hooks/useOpenDay';
 import type { LabResult, TargetNutrient } from '@/types/records';
@@ -22,7 +22,7 @@ interface DayRowProps {
 
 function DayRow({ nutrient, point, logs, hasDivider }: DayRowProps): ReactElement {
   const { t } = useTranslation(['labs', 'trends']);
-  const { formatDate } = useFormat();
+  const formatDate = useDateFormat();
   const { formatAmount } = useNutrientFormat();
   const openDay = useOpenDay();
   const status = useIntakeStatus()(point);

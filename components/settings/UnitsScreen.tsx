@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ExchangeSection } from '@/components/targets/ExchangeSection';
 import { Card, SectionHeader, SegmentedControl, Text } from '@/components/ui';
 import type { ChoiceProps } from '@/components/ui/choice';
-import { DISTANCE_UNITS, LAB_UNIT_PREFERENCES, WEIGHT_UNITS } from '@/constants/preferences';
+import {
+  BODY_UNITS,
+  DISTANCE_UNITS,
+  LAB_UNIT_PREFERENCES,
+  WEIGHT_UNITS,
+} from '@/constants/preferences';
 import { usePreferences, useUpdatePreferences } from '@/hooks/usePreferences';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useStandingTargets } from '@/hooks/useTargetSchedule';
@@ -27,7 +32,7 @@ function UnitCard<Unit extends string>({
 }
 
 export function UnitsScreen(): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'growth']);
   const { displayName } = useActiveProfile();
   const preferences = usePreferences();
   const updatePreferences = useUpdatePreferences();
@@ -54,6 +59,13 @@ export function UnitsScreen(): ReactElement {
         }))}
         value={preferences.labUnit}
         onChange={(labUnit) => void updatePreferences({ labUnit })}
+      />
+      <UnitCard
+        label={t('growth:bodyUnits.setting')}
+        hint={t('growth:bodyUnits.hint')}
+        options={BODY_UNITS.map((value) => ({ value, label: t(`growth:bodyUnits.${value}`) }))}
+        value={preferences.bodyUnits}
+        onChange={(bodyUnits) => void updatePreferences({ bodyUnits })}
       />
       <UnitCard
         label={t('units.distance')}

@@ -12,6 +12,7 @@ import {
   type DeviceTrend,
 } from '@/domain/trends/deviceTrend';
 import { hasEnoughPoints } from '@/domain/trends/trends';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 
@@ -27,7 +28,8 @@ export function DeviceTrendCard({
   onSelectDate,
 }: DaySelectionProps & { trends: readonly DeviceTrend[] }): ReactElement {
   const { t } = useTranslation('trends');
-  const { formatNumber, formatDate } = useFormat();
+  const formatDate = useDateFormat();
+  const { formatNumber } = useFormat();
   const today = useToday();
   const [touchedKind, setTouchedKind] = useState<DeviceKind>();
   const action = { label: t('devices.action'), onPress: () => router.push('/devices') };

@@ -6,7 +6,7 @@ import { openLabForm } from '@/components/labs/labRoutes';
 import { LabStatusBadge } from '@/components/labs/LabStatusBadge';
 import { useLabFormat } from '@/components/labs/useLabFormat';
 import { useLabLegend } from '@/components/labs/useLabLegend';
-import { useSampleDateFormat } from '@/components/labs/useSampleDateFormat';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import type { LabReading } from '@/domain/labs/labSeries';
 import type { LabTrend } from '@/domain/trends/trends';
 
@@ -18,7 +18,7 @@ export function LabTrendCard({
 }: DaySelectionProps & { trend: LabTrend }): ReactElement {
   const { t } = useTranslation(['trends', 'labs']);
   const { formatAnalyte, formatValue } = useLabFormat();
-  const formatSampleDate = useSampleDateFormat();
+  const formatSampleDate = useDateFormat();
   const latest = readings.at(-1);
   const legendItems = useLabLegend(readings, latest);
 

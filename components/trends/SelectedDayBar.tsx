@@ -6,7 +6,7 @@ import { TAB_BAR_HEIGHT } from '@/components/navigation/tabBarMetrics';
 import { Column, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { useFormat } from '@/hooks/useFormat';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useOpenDay } from '@/hooks/useOpenDay';
 import type { DateSpan, LocalDate } from '@/types/dates';
 import { addDays } from '@/utils/dates';
@@ -24,7 +24,7 @@ export function SelectedDayBar({ date, span, onChange }: SelectedDayBarProps): R
   const { t } = useTranslation('trends');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { formatDate } = useFormat();
+  const formatDate = useDateFormat();
   const openDay = useOpenDay();
   const textProps = { maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE, numberOfLines: 1 };
 

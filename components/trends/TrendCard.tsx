@@ -7,7 +7,7 @@ import { Card, Column, Figure } from '@/components/ui';
 import { type ChartSelection, selectDate } from '@/domain/charts/chartSelection';
 import type { ChartData } from '@/domain/charts/chartTypes';
 import { hasEnoughPoints } from '@/domain/trends/trends';
-import { useFormat } from '@/hooks/useFormat';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import type { LocalDate } from '@/types/dates';
 
 import { TrendPrompt, type TrendPromptProps } from './TrendPrompt';
@@ -45,7 +45,7 @@ interface TrendCardProps extends DaySelectionProps {
 export function TrendCard(props: TrendCardProps): ReactElement {
   const { title, chart, size = 'regular', selectedDate, onSelectDate, prompt, children } = props;
   const { t } = useTranslation('trends');
-  const { formatDate } = useFormat();
+  const formatDate = useDateFormat();
   // Tells apart the samples of one date, which the shared date cannot.
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const hasChart = hasEnoughPoints(chart);

@@ -76,8 +76,7 @@ ENTITY_ROWS: dict[str, EntityRow] = {
     "lab_result": FAMILY_ONLY,
     "pending_sample": FAMILY_ONLY,
     "sample_schedule": FAMILY_ONLY,
-    # The emergency card shows the weight.
-    "growth_measurement": SITTER_READS,
+    "growth_measurement": FAMILY_ONLY,
     "growth_reference": FAMILY_ONLY,
     "diagnosis": FAMILY_ONLY,
     "emergency_plan": SITTER_READS,
