@@ -78,8 +78,11 @@ async function readSleepSessions(
 }
 
 function listSleepIntervals(session: RecordResult<'SleepSession'>): SleepInterval[] {
-  const periods = session.stages?.length
-    ? session.stages.filter(({ stage }) => ASLEEP_STAGES.includes(stage))
+  const { stages = [] } = session;
+  // A tracker that does not tell stages apart reports none, or only unknown ones.
+  const hasKnownStage = stages.some(({ stage }) => stage !== SleepStageType.UNKNOWN);
+  const periods = hasKnownStage
+    ? stages.filter(({ stage }) => ASLEEP_STAGES.includes(stage))
     : [session];
   return periods.map(({ startTime, endTime }) => ({
     start: Date.parse(startTime),

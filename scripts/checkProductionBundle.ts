@@ -1,8 +1,14 @@
-/** Exports the iOS and Android bundles and fails if either contains a tooling module. */
+/**
+ * Exports the iOS and Android bundles, and fails if either contains a tooling module or if the
+ * third-party notices are out of date. With `--update-notices`, rewrites the notices instead.
+ */
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { createNotices } from './thirdPartyNotices';
+
+const NOTICES_PATH = 'assets/thirdPartyNotices.json';
 const OUTPUT_DIRECTORY = '.cache/production-bundle';
 const PLATFORMS = ['ios', 'android'];
 const TOOLING_MODULE_PATTERN = /^\/?(dev|scripts|benchmarks|e2e|__tests__)\//;
@@ -41,4 +47,11 @@ for (const platform of PLATFORMS) {
     throw new Error(`The ${platform} bundle contains ${toolingModules.join(', ')}.`);
   }
   console.log(`${platform}: ${modules.length} modules, none from the tooling`);
+}
+
+const notices = `${JSON.stringify(createNotices(PLATFORMS.flatMap(listBundledModules)), null, 1)}\n`;
+if (process.argv.includes('--update-notices')) {
+  writeFileSync(NOTICES_PATH, notices);
+} else if (readFileSync(NOTICES_PATH, 'utf8') !== notices) {
+  throw new Error(`${NOTICES_PATH} is out of date. Run \`npm run notices\`.`);
 }

@@ -9,11 +9,9 @@ const MAX_ENTRY_COUNT = 30;
 const MAX_FRAME_COUNT = 12;
 const STACK_FRAME_PATTERN = /^\s+at /;
 
-export type ErrorSource = 'startup' | 'render' | 'save' | 'request' | 'sync' | 'uncaught';
-
 const entrySchema = z.object({
   time: z.number(),
-  source: z.string(),
+  source: z.enum(['startup', 'render', 'save', 'request', 'sync', 'uncaught']),
   name: z.string(),
   frames: z.array(z.string()),
   count: z.number(),
@@ -49,7 +47,7 @@ export async function readErrorLog({ keyValueStore }: ErrorLogServices): Promise
 /** Keeps an unexpected error on the phone, and counts its repeats. It never rejects. */
 export function recordError(
   services: ErrorLogServices,
-  source: ErrorSource,
+  source: ErrorLogEntry['source'],
   error: unknown,
 ): Promise<void> {
   const name = error instanceof Error ? error.name : typeof error;

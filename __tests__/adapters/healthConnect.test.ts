@@ -4,7 +4,7 @@ import { healthConnect } from '@/adapters/healthConnect';
 
 jest.mock('react-native-health-connect', () => ({
   SdkAvailabilityStatus: { SDK_AVAILABLE: 3 },
-  SleepStageType: { SLEEPING: 2, LIGHT: 4, DEEP: 5, REM: 6 },
+  SleepStageType: { UNKNOWN: 0, SLEEPING: 2, LIGHT: 4, DEEP: 5, REM: 6 },
   aggregateGroupByPeriod: jest.fn(),
   aggregateRecord: jest.fn(),
   getGrantedPermissions: jest.fn(),
@@ -118,4 +118,12 @@ test('a tracker without a known name is listed by its package', async () => {
   native.aggregateRecord.mockResolvedValue({ dataOrigins: [FITBIT_ID, 'com.example.band'] });
   const trackers = await healthConnect.listTrackers('2027-02-10', '2027-02-11');
   expect(trackers.map(({ name }) => name)).toEqual(['Fitbit', 'com.example.band']);
+});
+
+test('a session whose stages are all unknown counts whole', async () => {
+  const period = createPeriod('09 22:00', '10 06:00');
+  native.readRecords.mockResolvedValue({
+    records: [{ ...period, stages: [{ stage: 0, ...period }] }],
+  });
+  expect(await pullDays()).toEqual([{ kind: 'sleep_min', localDate: '2027-02-10', value: 480 }]);
 });

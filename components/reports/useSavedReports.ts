@@ -32,7 +32,12 @@ export function useSavedReports(): SavedReports {
   const { id: profileId } = useActiveProfile();
   const [reports, updateReports] = useLocalState(SAVED_REPORTS, profileId);
   const toast = useToast();
-  const getKey = ({ name, type }: SavedReport): DocumentKey => ({ profileId, name, type });
+  const getKey = ({ name, type }: SavedReport): DocumentKey => ({
+    profileId,
+    name,
+    type,
+    isKept: true,
+  });
 
   async function saveReport(report: SavedReport, content: string): Promise<boolean> {
     try {

@@ -29,7 +29,7 @@ const DESIGN_CREDITS = [
 type Credit = (typeof DATA_CREDITS | typeof DESIGN_CREDITS)[number];
 
 export function AboutScreen(): ReactElement {
-  const { t } = useTranslation(['settings', 'common']);
+  const { t } = useTranslation(['settings', 'common', 'about']);
   const toast = useToast();
   const version = Constants.expoConfig?.version;
 
@@ -61,6 +61,18 @@ export function AboutScreen(): ReactElement {
           title={t('yourData.title')}
           subtitle={t('yourData.hint')}
           onPress={() => router.push('/settings/your-data')}
+        />
+        <SettingsRow
+          icon="bug-outline"
+          title={t('about:errorLog.title')}
+          subtitle={t('about:errorLog.hint')}
+          onPress={() => router.push('/settings/error-log')}
+        />
+        <SettingsRow
+          icon="code-slash-outline"
+          title={t('about:notices.title')}
+          subtitle={t('about:notices.hint')}
+          onPress={() => router.push('/settings/notices')}
         />
       </SettingsGroup>
       <Banner title={t('about.adviceTitle')} message={t('about.advice')} />

@@ -7,6 +7,7 @@ import { FormatContext } from '@/context/FormatContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import { StoresContext } from '@/context/StoresContext';
 import { i18n } from '@/locales/i18n';
+import { recordError } from '@/storage/errorLog';
 import type { Stores } from '@/stores/createStores';
 import type { Services } from '@/types/services';
 
@@ -23,9 +24,11 @@ interface AppProvidersProps {
 }
 
 export function AppProviders({ services, stores, children }: AppProvidersProps): ReactElement {
-  const [queryClient] = useState(createQueryClient);
+  const [queryClient] = useState(() =>
+    createQueryClient((error) => void recordError(services, 'request', error)),
+  );
   useDataCleanup(stores, queryClient, services.documents);
-  const status = useStartup(stores);
+  const status = useStartup(services, stores);
   const formatter = useDeviceFormatter();
 
   return (

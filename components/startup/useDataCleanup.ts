@@ -10,6 +10,9 @@ export function useDataCleanup(
   queryClient: QueryClient,
   documents: DocumentService,
 ): void {
+  // Not sooner: the app that received a shared file may read it after the share sheet has closed.
+  useEffect(() => void documents.deleteTemporaryDocuments(), [documents]);
+
   useEffect(() => {
     const unsubscribeFunctions = [
       session.subscribe((state, previousState) => {

@@ -6,7 +6,9 @@ import { loadAsync } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
+import { recordError } from '@/storage/errorLog';
 import type { Stores } from '@/stores/createStores';
+import type { DataServices } from '@/types/services';
 
 const FONT_SOURCES = {
   Quicksand_500Medium,
@@ -18,16 +20,19 @@ const FONT_SOURCES = {
 type StartupStatus = 'loading' | 'ready' | 'failed';
 
 /** Loads what the first screen needs behind the splash screen; history and sync follow its paint. */
-export function useStartup(stores: Stores): StartupStatus {
+export function useStartup(services: DataServices, stores: Stores): StartupStatus {
   const [status, setStatus] = useState<StartupStatus>('loading');
 
   useEffect(() => {
     Promise.all([loadAsync(FONT_SOURCES), stores.load()]).then(
       () => setStatus('ready'),
-      () => setStatus('failed'),
+      (error: unknown) => {
+        setStatus('failed');
+        void recordError(services, 'startup', error);
+      },
     );
     return () => void stores.stop();
-  }, [stores]);
+  }, [services, stores]);
 
   useEffect(() => {
     if (status !== 'loading') hideSplashScreen();

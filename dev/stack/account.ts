@@ -2,7 +2,7 @@ import { type ApiClient, getData } from '@/api/client';
 import { createStores, type Stores } from '@/stores/createStores';
 import type { EntityData, RecordEdit } from '@/types/records';
 
-import { MemoryPhone } from '../backend/memoryPhone';
+import { MemoryPhone, type Transport } from '../backend/memoryPhone';
 import { getSignInCode, receiveEmail } from './mailInbox';
 import type { StackUrls } from './testStack';
 
@@ -15,7 +15,11 @@ export class Account {
   ) {}
 
   /** Signs in with the emailed code, which creates the account if it is new. */
-  static async signIn({ apiUrl, inboxUrl }: StackUrls, email: string): Promise<Account> {
+  static async signIn(
+    { apiUrl, inboxUrl }: StackUrls,
+    email: string,
+    fetch: Transport['fetch'] = globalThis.fetch,
+  ): Promise<Account> {
     // It syncs on demand, so it needs no live updates.
     const openSocket = () => ({ send() {}, close() {} });
     const phone = new MemoryPhone({ apiUrl, fetch, openSocket });

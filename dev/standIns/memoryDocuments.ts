@@ -8,6 +8,7 @@ export interface StoredDocument extends DocumentKey {
 /** Keeps documents in memory and passes each shared one to `onShare`. */
 export function createMemoryDocuments(
   onShare: (document: StoredDocument) => void,
+  pickFile: DocumentService['pickFile'] = async () => null,
 ): DocumentService {
   const documentsByPath = new Map<string, StoredDocument>();
   const getPath = ({ profileId, name, type }: DocumentKey) => `${profileId}/${name}.${type}`;
@@ -32,6 +33,12 @@ export function createMemoryDocuments(
         if (document.profileId === profileId) documentsByPath.delete(path);
       }
     },
+    async deleteTemporaryDocuments() {
+      for (const [path, document] of documentsByPath) {
+        if (!document.isKept) documentsByPath.delete(path);
+      }
+    },
     deleteAllDocuments: async () => documentsByPath.clear(),
+    pickFile,
   };
 }

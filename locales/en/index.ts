@@ -1,3 +1,4 @@
+import about from './about.json';
 import account from './account.json';
 import careTeam from './careTeam.json';
 import common from './common.json';
@@ -23,6 +24,7 @@ import trends from './trends.json';
 import wellbeing from './wellbeing.json';
 
 export const en = {
+  about,
   account,
   careTeam,
   common,
