@@ -19,9 +19,9 @@ test('a recent food is logged in 2 taps from Today', async ({ createFamily, open
   const getTapCount = await startCountingTaps(page);
 
   await page.getByRole('button', { name: 'Add food to Dinner' }).click();
-  await page.getByRole('button', { name: 'Add Bananas, 100 g' }).click();
+  await page.getByRole('button', { name: 'Add Banana, 100 g' }).click();
 
-  await expect(page.getByText('Bananas added to Dinner')).toBeVisible();
+  await expect(page.getByText('Banana added to Dinner')).toBeVisible();
   await expect(page.getByText('251 mg left').filter({ visible: true })).toBeVisible();
   expect(await getTapCount()).toBe(2);
 });
@@ -38,7 +38,7 @@ test('a searched food with a typed amount is logged in 3 taps from Today, offlin
   await page.getByRole('button', { name: 'Add food to Dinner' }).click();
   await expect(page.getByRole('searchbox')).toBeFocused();
   await page.keyboard.type('bananna');
-  await page.getByRole('button', { name: /^Bananas raw/ }).click();
+  await page.getByRole('button', { name: /^Banana raw/ }).click();
   await expect(page.getByRole('textbox', { name: 'Amount' })).toBeFocused();
   await page.keyboard.type('200');
   await page.getByRole('button', { name: 'Add to Dinner' }).click();

@@ -130,8 +130,8 @@ test('swiping an entry reveals Delete, and Undo restores it', async ({
   const { owner } = await createFamily({ records: [createFoodLogEdit(BANANA, 100, 'breakfast')] });
   const page = await openPhone(owner);
 
-  await swipeLeft(page.getByRole('button', { name: /^Bananas/ }));
-  await page.getByRole('button', { name: 'Delete Bananas' }).click();
+  await swipeLeft(page.getByRole('button', { name: /^Banana/ }));
+  await page.getByRole('button', { name: 'Delete Banana' }).click();
   await expect(getPhenylalanineRing(page)).toHaveText('0of 300 mg');
   await page.getByRole('button', { name: 'Undo' }).click();
 

@@ -54,7 +54,7 @@ test('results follow the profile’s amino acid and its exchanges', async () => 
   typeQuery('raw banana');
 
   expect(await screen.findByText('Leu per 100 g')).toBeOnTheScreen();
-  expect(screen.getAllByRole('button', { name: /^Bananas\s+raw/ })[0]).toHaveTextContent(
+  expect(screen.getAllByRole('button', { name: /^Banana\s+raw/ })[0]).toHaveTextContent(
     /1\.4\s*exch\./,
   );
 });
@@ -72,7 +72,7 @@ test('a result opens Portion for the same meal and day', async () => {
   await openSearch({}, `meal=lunch&date=${yesterday}`);
 
   typeQuery('banana');
-  await pressControl('button', /^Bananas\s+raw/);
+  await pressControl('button', /^Banana\s+raw/);
 
   expect(screen).toHavePathname('/food/portion');
   expect(screen).toHaveSearchParams({ foodId: BANANA, meal: 'lunch', date: yesterday });
@@ -105,7 +105,7 @@ test('one tap logs a recent food’s last amount, and Undo removes it', async ()
   ];
   const app = await openSearch({ records });
 
-  await pressControl('button', 'Add Bananas, 80 g');
+  await pressControl('button', 'Add Banana, 80 g');
   await waitFor(() => expect(listDinnerLogs(app)).toMatchObject([{ foodId: BANANA, grams: 80 }]));
   await pressControl('button', 'Undo');
 
@@ -125,7 +125,7 @@ test('recent foods keep their order after one is logged', async () => {
   ];
   await openSearch({ records });
 
-  await pressControl('button', 'Add Bananas, 60 g');
+  await pressControl('button', 'Add Banana, 60 g');
   await screen.findByRole('button', { name: 'Undo' });
 
   const [firstButton] = screen.getAllByRole('button', { name: /^Add .* g$/ });

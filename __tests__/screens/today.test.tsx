@@ -84,7 +84,7 @@ test('an unknown value flags the total until a value is entered', async () => {
 test('Undo restores a deleted entry', async () => {
   await renderApp('/', { records: [createFoodLogEdit(BANANA, 100)] });
 
-  await pressControl('button', 'Delete Bananas');
+  await pressControl('button', 'Delete Banana');
   await findRing(/^Phenylalanine: 0 of/);
   await pressControl('button', 'Undo');
 

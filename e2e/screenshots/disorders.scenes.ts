@@ -9,7 +9,7 @@ for (const disorder of DISORDERS) {
     const { data, edits } = createDemoProfile(disorder, 30);
     const { owner } = await createFamily({ profile: data, targets: [], records: edits });
     const page = await openPhone(owner);
-    await expect(page.getByText('Bananas').first()).toBeVisible();
+    await expect(page.getByText('Banana').first()).toBeVisible();
     await captureScreen(page, `disorder-${disorder}-today`);
 
     await page.getByRole('tab', { name: 'Trends' }).click();

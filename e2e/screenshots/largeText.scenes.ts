@@ -13,7 +13,7 @@ const TALL = { height: 1500 };
 test('the tabs with text at 200%', async ({ createFamily, openPhone }) => {
   const { owner } = await createFamily({ profile, targets: [], records });
   const page = await openPhone(owner, { prepare });
-  await expect(page.getByText('Bananas').first()).toBeVisible();
+  await expect(page.getByText('Banana').first()).toBeVisible();
   await captureScreen(page, 'large-text-today', { height: 2200 });
 
   await page.getByRole('tab', { name: 'Trends' }).click();
@@ -41,7 +41,7 @@ test('logging a food with text at 200%', async ({ createFamily, openPhone }) => 
   await page.getByRole('searchbox').fill('banana');
   await captureScreen(page, 'large-text-search');
 
-  await page.getByText('Bananas').first().click();
+  await page.getByText('Banana').first().click();
   await captureScreen(page, 'large-text-portion', TALL);
 });
 

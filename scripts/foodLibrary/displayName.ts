@@ -1,6 +1,7 @@
 import { convertCapitals, extractBrand } from './brands';
 import {
   CATEGORIES,
+  COUNTED_NOUN,
   FILLER_SEGMENT,
   INVERTED_HEAD,
   MEAT_CUT,
@@ -94,16 +95,24 @@ export function createDisplayName(usdaName: string): DisplayName {
 
   const details = segments.filter((segment) => segment !== headSegment);
   const { name, modifier } = composeName(subject, details);
-  const asides = [headSegment, modifier].flatMap((segment) => segment?.match(/\([^)]*\)/g) ?? []);
+  const parentheticals = [headSegment, modifier].flatMap(
+    (segment) => segment?.match(/\([^)]*\)/g) ?? [],
+  );
   const notes = [brand ?? '', category?.[1] ?? ''].filter(
     (note) => !name.toLowerCase().includes(note.toLowerCase()),
   );
-  const descriptionParts = [...notes, ...asides, ...details.filter((detail) => detail !== modifier)]
+  const descriptionParts = [
+    ...notes,
+    ...parentheticals,
+    ...details.filter((detail) => detail !== modifier),
+  ]
     .map((part) => part.replace(/^\(([^()]*)\)$/, '$1').trim())
     .filter((part) => part !== '');
 
+  const singularName = brand ? name : name.replace(COUNTED_NOUN, '$1');
+
   return {
-    name: name.charAt(0).toUpperCase() + name.slice(1),
+    name: singularName.charAt(0).toUpperCase() + singularName.slice(1),
     description: [...new Set(descriptionParts)].join(', '),
     brand,
     subject,

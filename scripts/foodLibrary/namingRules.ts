@@ -177,6 +177,15 @@ export const STANDALONE_KIND =
 export const UNCOUNTED_HEAD =
   /^(pudding|frosting|topping|syrup|sugar|ice cream|frozen yogurt|melon|pie filling)s$/i;
 
+/** A food that is eaten one at a time is named in the singular. The first group is that form. */
+export const COUNTED_NOUN = new RegExp(
+  `^(?!.*(?:,| and | with ))(.*\\b(?:${`apple apricot artichoke avocado bagel banana biscuit brownie bun
+  carrot clementine cookie croissant doughnut eclair fig guava leek lemon lime mango muffin nectarine
+  onion orange pancake papaya parsnip peach pear pepper persimmon plantain plum pomegranate potato
+  quince roll rutabaga tangerine tomato tortilla turnip waffle`.replace(/\s+/g, '|')}))e?s$`,
+  'i',
+);
+
 /** "Chicken, breast" is said "Chicken breast". */
 export const MEAT_HEAD = createAlternation(
   'beef|pork|lamb|veal|chicken|turkey|duck|goose|bison|deer|emu|ostrich',

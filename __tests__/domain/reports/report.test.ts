@@ -99,7 +99,7 @@ describe('sections', () => {
     for (const document of [html, csv]) {
       const found = Object.keys(MARKERS).filter((key) => document.includes(MARKERS[key]));
       expect(found).toEqual([section]);
-      if (section !== 'diet') expect(document).not.toContain('Bananas');
+      if (section !== 'diet') expect(document).not.toContain('Banana');
     }
   });
 

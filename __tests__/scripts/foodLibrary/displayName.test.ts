@@ -1,7 +1,7 @@
 import { createDisplayName } from '@/scripts/foodLibrary/displayName';
 
 test.each([
-  ['Bananas, raw', 'Bananas', 'raw', null],
+  ['Bananas, raw', 'Banana', 'raw', null],
   ['Cheese, cheddar, sharp, sliced', 'Cheddar cheese', 'sharp, sliced', null],
   ['Fish, salmon, pink, raw', 'Salmon', 'pink, raw', null],
   ['Sauce, salsa, ready-to-serve', 'Salsa', 'ready-to-serve', null],
@@ -12,7 +12,7 @@ test.each([
     'meat only, roasted',
     null,
   ],
-  ['Babyfood, fruit, pears, strained', 'Pears', 'baby food, fruit, strained', null],
+  ['Babyfood, fruit, pears, strained', 'Pear', 'baby food, fruit, strained', null],
   ["McDONALD'S, french fries", 'French fries', "McDonald's", "McDonald's"],
   [
     "Cereals ready-to-eat, KELLOGG, KELLOGG'S RICE KRISPIES",
