@@ -2,7 +2,7 @@ import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import { createFoodLog, type MealSlot } from '@/domain/nutrition/portions';
+import { createFoodLog, editFoodLog, type MealSlot } from '@/domain/nutrition/portions';
 import type { FoodLog, Portion } from '@/types/records';
 import { toInstant } from '@/utils/dates';
 
@@ -78,7 +78,7 @@ export function useFoodLogger(): FoodLogger {
     return {
       logPortions,
       async updateLog(log, portion, slot) {
-        const data = createFoodLog(portion, slot, log.loggedAt);
+        const data = editFoodLog(log, portion, slot);
         return confirmChange(
           log,
           'updated',

@@ -54,7 +54,7 @@ export function useRecordWriter(profileId?: string): RecordWriter {
       saveRecords,
       saveRecord: (entity, data, { base, id = base?.id } = {}) =>
         saveRecords([{ entity, data, id, base } as RecordEdit]),
-      deleteRecord: (entity, id) => saveRecords([{ entity, data: null, id }]),
+      deleteRecord: (entity, id) => saveRecords([{ entity, data: null, id } as RecordEdit]),
     };
   }, [session, boundProfileId, runStorageAction]);
 }

@@ -50,6 +50,9 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
         'label',
         'ingredients',
         'finishedGrams',
+'finishedMilliliters',
+'density',
+'isWeightNominal',
       ],
     ],
   },
@@ -63,15 +66,21 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
     getNaturalKey: (data) => [data.plannedEntryId],
   },
   custom_serving: {},
+  typed_value: { getNaturalKey: (data) => [data.foodId, data.nutrient], fieldGroups: [['milligrams', 'protein', 'isFormula', 'containsAspartame']] },
   saved_meal: {},
   food_log: {
     getDate: (data) => data.localDate,
-    getInstant: (data) => data.loggedAt,
+    getInstant: (data) => data.eatenAt ?? data.loggedAt,
     fieldGroups: [
       ['grams', 'serving'],
       ['foodId', 'snapshot'],
-      ['localDate', 'loggedAt'],
+      ['localDate', 'eatenAt', 'localTime'],
     ],
+  },
+  breastfeed: {
+    getDate: (data) => data.localDate,
+    getInstant: (data) => data.at,
+    fieldGroups: [['at', 'localDate', 'localTime']],
   },
   mood_entry: {
     getDate: (data) => data.localDate,

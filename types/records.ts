@@ -14,8 +14,10 @@ export interface EntityData {
   planned_entry: Schemas['PlannedEntryData'];
   skipped_plan: Schemas['SkippedPlanData'];
   custom_serving: Schemas['CustomServingData'];
+  typed_value: Schemas['TypedValueData'];
   saved_meal: Schemas['SavedMealData'];
   food_log: Schemas['FoodLogData'];
+  breastfeed: Schemas['BreastfeedData'];
   mood_entry: Schemas['MoodEntryData'];
   symptom_entry: Schemas['SymptomEntryData'];
   medication: Schemas['MedicationData'];
@@ -36,6 +38,7 @@ export type EntityName = keyof EntityData;
 /** The entities that are filed under a date. Their history loads after the first paint. */
 export type DatedEntityName =
   | 'food_log'
+  | 'breastfeed'
   | 'planned_entry'
   | 'skipped_plan'
   | 'mood_entry'
@@ -65,6 +68,7 @@ export type PlannedEntry = SyncedRecord<'planned_entry'>;
 export type CustomServing = SyncedRecord<'custom_serving'>;
 export type SavedMeal = SyncedRecord<'saved_meal'>;
 export type FoodLog = SyncedRecord<'food_log'>;
+export type Breastfeed = SyncedRecord<'breastfeed'>;
 export type MoodEntry = SyncedRecord<'mood_entry'>;
 export type SymptomEntry = SyncedRecord<'symptom_entry'>;
 export type Medication = SyncedRecord<'medication'>;

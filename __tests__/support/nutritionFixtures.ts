@@ -1,5 +1,5 @@
 import { mapAminoAcids } from '@/constants/nutrients';
-import { createSnapshot } from '@/domain/nutrition/portions';
+import { createFoodLog, createSnapshot } from '@/domain/nutrition/portions';
 
 /** A food with the given values per 100 g. Other values are 0, and null is unknown. */
 export function createFood(values = {}, overrides = {}) {
@@ -11,6 +11,8 @@ export function createFood(values = {}, overrides = {}) {
     formulaProtein: 0,
     isFormula: false,
     containsAspartame: false,
+    density: null,
+    isWeightNominal: false,
     ...overrides,
     provenance: {
       protein: 'reported',
@@ -29,7 +31,7 @@ export function createPortion(food, grams, { isCounted = true } = {}) {
 }
 
 export function createLog(localDate, portion, meal = 'lunch') {
-  return { ...portion, meal, localDate, loggedAt: `${localDate}T12:00:00.000Z` };
+  return createFoodLog(portion, { meal, localDate, localTime: null }, `${localDate}T12:00:00.000Z`);
 }
 
 export function createTarget(nutrient, dailyLimit, overrides = {}) {
@@ -52,6 +54,6 @@ export function createCustomFoodEdit({ description, ...food }, id = CUSTOM_FOOD_
   return {
     entity: 'custom_food',
     id,
-    data: { ...food, ...details, ingredients: [], finishedGrams: null },
+    data: { ...food, ...details, ingredients: [], finishedGrams: null, finishedMilliliters: null },
   };
 }

@@ -7,8 +7,7 @@ const PLANNED_ENTRY_ID = '2f0f6c1e-7a55-4d0b-8c3e-5b1d9e4a7c20';
 const MOMENT = { at: `${DATE}T08:00:00.000Z`, localDate: DATE, localTime: '08:00' };
 
 const { foodId, grams, serving, snapshot } = createSampleLog(DATE, 10);
-const { name, per100g, provenance, formulaProtein, isFormula, containsAspartame } = snapshot;
-const composition = { per100g, provenance, formulaProtein, isFormula, containsAspartame };
+const { name, description: _description, isCounted: _isCounted, ...composition } = snapshot;
 
 /** One valid edit of every entity except the profile. */
 export const SAMPLE_ENTITY_EDITS = [
@@ -26,6 +25,7 @@ export const SAMPLE_ENTITY_EDITS = [
       label: null,
       ingredients: [],
       finishedGrams: null,
+      finishedMilliliters: null,
     },
   },
   { entity: 'favorite_food', data: { foodId } },
@@ -58,6 +58,18 @@ export const SAMPLE_ENTITY_EDITS = [
     entity: 'saved_meal',
     data: { name: 'School lunch', portions: [{ foodId, grams, serving, snapshot }] },
   },
+  {
+    entity: 'typed_value',
+    data: {
+      foodId,
+      nutrient: 'tyr',
+      milligrams: 30,
+      protein: 1.71,
+      isFormula: false,
+      containsAspartame: false,
+    },
+  },
+  { entity: 'breastfeed', data: { ...MOMENT, minutes: 15, side: 'left' } },
   { entity: 'mood_entry', data: { ...MOMENT, score: 4, note: 'Cheerful 🙂' } },
   {
     entity: 'symptom_entry',

@@ -5,6 +5,7 @@ import { Banner, Button, Card, NumberField, SectionHeader, Text } from '@/compon
 import { AMINO_ACIDS } from '@/constants/nutrients';
 import { listOutdatedAminoAcids } from '@/domain/customFoods/labelChecks';
 import { canEstimate, resolveAminoAcid } from '@/domain/customFoods/labelComposition';
+import { getNutrientSyntax } from '@/domain/customFoods/labelInput';
 import { useFormat } from '@/hooks/useFormat';
 import type { AminoAcid } from '@/types/records';
 
@@ -45,6 +46,7 @@ function AminoAcidField({ labelForm, aminoAcid }: AminoAcidFieldProps): ReactEle
       name={aminoAcid}
       label={t(`nutrition:nutrients.${aminoAcid}`)}
       unit={unit}
+      syntax={getNutrientSyntax(aminoAcid)}
       {...describeBlankValue()}
     />
   );
@@ -53,11 +55,16 @@ function AminoAcidField({ labelForm, aminoAcid }: AminoAcidFieldProps): ReactEle
 export function AminoAcidsCard({ labelForm }: { labelForm: LabelForm }): ReactElement {
   const { t } = useTranslation('customFoods');
   const { form, input, entry, initialEntry, hasProtein, restrictedAminoAcids } = labelForm;
-  const otherAminoAcids = AMINO_ACIDS.filter((key) => !restrictedAminoAcids.includes(key));
-  // It never collapses again, so a typed value and its error are always in view.
-  const [isExpanded, setIsExpanded] = useState(otherAminoAcids.some((key) => input[key] !== ''));
-  const shownAminoAcids = [...restrictedAminoAcids, ...(isExpanded ? otherAminoAcids : [])];
   const outdatedAminoAcids = hasProtein ? listOutdatedAminoAcids(entry, initialEntry) : [];
+  const otherAminoAcids = AMINO_ACIDS.filter((key) => !restrictedAminoAcids.includes(key));
+  const { errors } = form.formState;
+  const needsAttention = otherAminoAcids.some(
+    (key) => errors[key] !== undefined || outdatedAminoAcids.includes(key),
+  );
+  // It never collapses again, so a field does not vanish while it is being corrected.
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (needsAttention && !isExpanded) setIsExpanded(true);
+  const shownAminoAcids = [...restrictedAminoAcids, ...(isExpanded ? otherAminoAcids : [])];
 
   function clearOutdatedValues(): void {
     for (const aminoAcid of outdatedAminoAcids) form.setValue(aminoAcid, '', { shouldDirty: true });

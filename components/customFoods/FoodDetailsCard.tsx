@@ -13,7 +13,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
-import { MAX_OTHER_SERVING_COUNT } from '@/domain/customFoods/labelForm';
+import { getSizeUnit, MAX_OTHER_SERVING_COUNT } from '@/domain/customFoods/labelForm';
 
 import { FoodGroupField } from './FoodGroupField';
 import type { LabelForm } from './useLabelForm';
@@ -46,7 +46,7 @@ export function FoodDetailsCard({ labelForm }: { labelForm: LabelForm }): ReactE
               control={control}
               name={`otherServings.${index}.grams`}
               label={t('details.servingGrams', { number: index + 1 })}
-              unit={t('nutrition:units.g')}
+              unit={t(`nutrition:portionUnits.${getSizeUnit(labelForm.input, labelForm.source)}`)}
               style={styles.weight}
             />
           </Row>

@@ -10,14 +10,15 @@ import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { LabelEditor } from './LabelEditor';
 import { MixEditor } from './MixEditor';
 
-/** `id` edits a custom food, `copyFrom` copies a library food, and `name` prefills a new food. */
+/** `id` edits a food and `copyFrom` copies a library food. `name` and `isFormula=1` prefill. */
 export function FoodEditorScreen({ newFoodKind }: { newFoodKind: NewFoodKind }): ReactElement {
   const { t } = useTranslation(['customFoods', 'food']);
   const {
     id,
     copyFrom,
     name = '',
-  } = useLocalSearchParams<{ id?: string; copyFrom?: string; name?: string }>();
+    isFormula,
+  } = useLocalSearchParams<{ id?: string; copyFrom?: string; name?: string; isFormula?: string }>();
   const record = useEditedRecord('custom_food', id);
   const [copiedFood] = useState(() => (copyFrom ? getLibraryFood(copyFrom) : undefined));
 
@@ -36,6 +37,11 @@ export function FoodEditorScreen({ newFoodKind }: { newFoodKind: NewFoodKind }):
   return isMix ? (
     <MixEditor initialName={name} record={record} />
   ) : (
-    <LabelEditor initialName={name} record={record} copiedFood={copiedFood} />
+    <LabelEditor
+      initialName={name}
+      isFormula={isFormula === '1'}
+      record={record}
+      copiedFood={copiedFood}
+    />
   );
 }

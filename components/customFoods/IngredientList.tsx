@@ -2,16 +2,7 @@ import { type ReactElement, use, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Banner,
-  Button,
-  Card,
-  Column,
-  FieldError,
-  IconCircle,
-  SectionHeader,
-  Text,
-} from '@/components/ui';
+import { Button, Card, Column, FieldError, IconCircle, SectionHeader, Text } from '@/components/ui';
 import { ScrollToViewContext } from '@/components/ui/FormScrollView';
 import { MAX_INGREDIENT_COUNT } from '@/domain/customFoods/mixForm';
 import { useDayStatus } from '@/hooks/useDayStatus';
@@ -45,7 +36,6 @@ export function IngredientList({
   const { primaryNutrient } = useDayStatus(useToday());
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const editedIngredient = editedIndex === null ? undefined : ingredients[editedIndex];
-  const outdatedNames = ingredients.filter(actions.isOutdated).map(({ snapshot }) => snapshot.name);
   const isEmpty = ingredients.length === 0;
   const scrollToView = use(ScrollToViewContext);
   const hasScrolled = useRef(false);
@@ -63,13 +53,6 @@ export function IngredientList({
         title={t('ingredients.title')}
         trailing={isEmpty ? undefined : t(`nutrition:nutrients.${primaryNutrient}`)}
       />
-      {outdatedNames.length > 0 && (
-        <Banner
-          tone="warning"
-          message={t('ingredients.outdated', { names: outdatedNames.join(', ') })}
-          action={{ label: t('ingredients.refresh'), onPress: actions.renewIngredients }}
-        />
-      )}
       {isEmpty ? (
         <Card>
           <Column gap="xs" align="center">

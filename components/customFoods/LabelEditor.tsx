@@ -1,50 +1,56 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, TextField } from '@/components/ui';
-import { listValuesToConfirm } from '@/domain/customFoods/labelChecks';
-import type { CustomFoodData, LabelFormInput } from '@/domain/customFoods/labelForm';
+import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
+import { Banner, Card, SwitchField, TextField } from '@/components/ui';
 import {
   createBlankLabelInput,
   createCopyInput,
   createLabelInput,
 } from '@/domain/customFoods/labelFormDefaults';
+import type { LabelFormInput } from '@/domain/customFoods/labelInput';
+import { listLabelSlips } from '@/domain/customFoods/labelSlips';
 import { useFormat } from '@/hooks/useFormat';
 import type { Food } from '@/types/food';
 import type { CustomFood } from '@/types/records';
 
 import { AminoAcidsCard } from './AminoAcidsCard';
+import { AspartameCard } from './AspartameCard';
 import { FoodDetailsCard } from './FoodDetailsCard';
 import { FoodEditorFrame } from './FoodEditorFrame';
-import { FoodTraitsCard } from './FoodTraitsCard';
 import { LabelValuesCard } from './LabelValuesCard';
-import { LowValuesDialog } from './LowValuesDialog';
 import { useFoodEditor } from './useFoodEditor';
 import { useLabelForm } from './useLabelForm';
 
 interface LabelEditorProps {
   initialName: string;
+  isFormula: boolean;
   record?: CustomFood;
   copiedFood?: Food;
 }
 
-export function LabelEditor({ initialName, record, copiedFood }: LabelEditorProps): ReactElement {
+export function LabelEditor({
+  initialName,
+  isFormula,
+  record,
+  copiedFood,
+}: LabelEditorProps): ReactElement {
   const { t } = useTranslation('customFoods');
+  const { t: tNutrition } = useTranslation('nutrition');
   const { decimalSeparator } = useFormat();
   const [defaultValues] = useState((): LabelFormInput => {
     if (record) return createLabelInput(record, decimalSeparator);
     if (copiedFood) return createCopyInput(copiedFood, decimalSeparator);
-    return createBlankLabelInput(initialName);
+    return createBlankLabelInput(initialName, isFormula);
   });
   const labelForm = useLabelForm(defaultValues, record ?? copiedFood);
   const { form, entry, initialEntry } = labelForm;
   const editor = useFoodEditor(record, form.formState.isDirty);
-  const [unconfirmedFood, setUnconfirmedFood] = useState<CustomFoodData | null>(null);
-  const lowAminoAcids = listValuesToConfirm(entry, initialEntry);
+  const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
 
   const submitForm = form.handleSubmit(async (food) => {
-    if (lowAminoAcids.length > 0) setUnconfirmedFood(food);
-    else await editor.saveFood(food);
+    const slips = listLabelSlips(entry, initialEntry, tNutrition);
+    if (await confirmPlausible(slips)) await editor.saveFood(food);
   });
 
   return (
@@ -54,6 +60,14 @@ export function LabelEditor({ initialName, record, copiedFood }: LabelEditorProp
       onSubmit={submitForm}
     >
       {copiedFood && <Banner icon="copy-outline" message={t('copyNote')} />}
+      <Card>
+        <SwitchField
+          control={form.control}
+          name="isFormula"
+          label={t('traits.formula')}
+          description={t('traits.formulaHint')}
+        />
+      </Card>
       <TextField
         control={form.control}
         name="name"
@@ -68,19 +82,9 @@ export function LabelEditor({ initialName, record, copiedFood }: LabelEditorProp
       />
       <LabelValuesCard labelForm={labelForm} />
       <AminoAcidsCard labelForm={labelForm} />
-      <FoodTraitsCard labelForm={labelForm} />
+      <AspartameCard labelForm={labelForm} />
       <FoodDetailsCard labelForm={labelForm} />
-      {unconfirmedFood && (
-        <LowValuesDialog
-          aminoAcids={lowAminoAcids}
-          values={entry.values}
-          onCancel={() => setUnconfirmedFood(null)}
-          onConfirm={() => {
-            setUnconfirmedFood(null);
-            void editor.saveFood(unconfirmedFood);
-          }}
-        />
-      )}
+      {plausibilityDialog}
     </FoodEditorFrame>
   );
 }

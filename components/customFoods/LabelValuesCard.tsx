@@ -1,13 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, ChoiceField, NumberField, TextField } from '@/components/ui';
+import { Card, ChoiceField, NumberField } from '@/components/ui';
 import { needsZeroProteinAnswer, TRACE_PROTEIN_GRAMS } from '@/domain/customFoods/labelComposition';
-import { LABEL_BASES, ZERO_PROTEIN_ANSWERS } from '@/domain/customFoods/labelForm';
+import {
+  hasScoopField,
+  hasServingFields,
+  ZERO_PROTEIN_ANSWERS,
+} from '@/domain/customFoods/labelForm';
+import { getNutrientSyntax, LABEL_BASES } from '@/domain/customFoods/labelInput';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 
 import { FieldGrid } from './FieldGrid';
+import { LabelServingFields } from './LabelServingFields';
 import type { LabelForm } from './useLabelForm';
 
 /** Keeps the question from flashing while "0.5" is being typed. */
@@ -30,29 +36,14 @@ export function LabelValuesCard({ labelForm }: { labelForm: LabelForm }): ReactE
         label={t('label.basis')}
         options={LABEL_BASES.map((value) => ({ value, label: t(`label.${value}`) }))}
       />
-      {input.basis === 'serving' && (
-        <FieldGrid>
-          <NumberField
-            control={control}
-            name="servingGrams"
-            label={t('label.servingGrams')}
-            unit={t('nutrition:units.g')}
-          />
-          <TextField
-            control={control}
-            name="servingLabel"
-            label={t('label.servingLabel')}
-            placeholder={t('label.defaultServingLabel')}
-            autoCapitalize="none"
-          />
-        </FieldGrid>
-      )}
+      {hasServingFields(input) && <LabelServingFields labelForm={labelForm} />}
       <FieldGrid>
         <NumberField
           control={control}
           name="protein"
           label={t('nutrition:nutrients.protein')}
           unit={t('nutrition:units.g')}
+          syntax={getNutrientSyntax('protein')}
           hint={input.isFormula ? t('label.formulaProteinHint') : undefined}
         />
         <NumberField
@@ -60,6 +51,8 @@ export function LabelValuesCard({ labelForm }: { labelForm: LabelForm }): ReactE
           name="kcal"
           label={t('nutrition:nutrients.kcal')}
           unit={t('nutrition:units.kcal')}
+          syntax={getNutrientSyntax('kcal')}
+          hint={input.kcal === '' ? t('aminoAcids.staysUnknown') : undefined}
         />
       </FieldGrid>
       {needsAnswer && isSettled && (
@@ -75,6 +68,15 @@ export function LabelValuesCard({ labelForm }: { labelForm: LabelForm }): ReactE
               amount: formatGrams(TRACE_PROTEIN_GRAMS),
             }),
           }))}
+        />
+      )}
+      {hasScoopField(input) && (
+        <NumberField
+          control={control}
+          name="scoopGrams"
+          label={t('label.scoopGrams')}
+          unit={t('nutrition:units.g')}
+          hint={t('label.scoopHint')}
         />
       )}
     </Card>

@@ -11,6 +11,7 @@ import {
   MAX_SERVING_COUNT,
 } from '@/domain/customFoods/mixForm';
 import { sumGrams } from '@/domain/nutrition/combinePortions';
+import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import type { CustomFood } from '@/types/records';
@@ -34,11 +35,15 @@ export function MixEditor({ initialName, record }: MixEditorProps): ReactElement
   const { t: tNutrition } = useTranslation('nutrition');
   const { decimalSeparator, formatNumber } = useFormat();
   const { formatGrams } = useNutrientFormat();
+  const { renewPortion } = useFoodLookup();
   const schema = useMemo(() => createMixFormSchema(decimalSeparator, t), [decimalSeparator, t]);
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: record
-      ? createMixInput(record, decimalSeparator)
+      ? {
+          ...createMixInput(record, decimalSeparator),
+          ingredients: record.ingredients.map(renewPortion),
+        }
       : createBlankMixInput(initialName),
   });
   const { control } = form;

@@ -6,7 +6,7 @@ import { FoodBadges } from '@/components/nutrition/FoodBadges';
 import { NutrientGrid } from '@/components/nutrition/NutrientGrid';
 import { Banner, Card, Row, SectionHeader, SegmentedControl } from '@/components/ui';
 import type { CustomFoodData } from '@/domain/customFoods/labelForm';
-import { getMixGrams } from '@/domain/customFoods/mixForm';
+import { getMixGrams } from '@/domain/customFoods/mixComposition';
 import { getContribution } from '@/domain/nutrition/contribution';
 import { createSnapshot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';

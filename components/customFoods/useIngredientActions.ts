@@ -2,9 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { CustomFoodData } from '@/domain/customFoods/labelForm';
-import { hasSameValues, type MixFormInput } from '@/domain/customFoods/mixForm';
-import { renewSnapshot } from '@/domain/nutrition/portions';
-import { useFoodLookup } from '@/hooks/useFoodLookup';
+import type { MixFormInput } from '@/domain/customFoods/mixForm';
 import { useToast } from '@/hooks/useToast';
 import type { Portion } from '@/types/records';
 
@@ -15,14 +13,10 @@ export interface IngredientActions {
   replaceIngredient(index: number, ingredient: Portion): void;
   /** Offers Undo. */
   removeIngredient(index: number): void;
-  /** True when the ingredient's food has been edited since it was added. */
-  isOutdated(ingredient: Portion): boolean;
-  renewIngredients(): void;
 }
 
 export function useIngredientActions(form: MixForm): IngredientActions {
   const { t } = useTranslation('customFoods');
-  const { getFood } = useFoodLookup();
   const toast = useToast();
 
   /** `mutate` receives a copy of the current list. */
@@ -30,11 +24,6 @@ export function useIngredientActions(form: MixForm): IngredientActions {
     const ingredients = [...form.getValues('ingredients')];
     mutate(ingredients);
     form.setValue('ingredients', ingredients, { shouldDirty: true });
-  }
-
-  function renewIngredient(ingredient: Portion): Portion {
-    const snapshot = renewSnapshot(ingredient.snapshot, getFood(ingredient.foodId), true);
-    return { ...ingredient, snapshot };
   }
 
   function removeIngredient(index: number): void {
@@ -51,11 +40,5 @@ export function useIngredientActions(form: MixForm): IngredientActions {
     replaceIngredient: (index, ingredient) =>
       editIngredients((list) => list.splice(index, 1, ingredient)),
     removeIngredient,
-    isOutdated: (ingredient) =>
-      !hasSameValues(ingredient.snapshot, renewIngredient(ingredient).snapshot),
-    renewIngredients: () =>
-      form.setValue('ingredients', form.getValues('ingredients').map(renewIngredient), {
-        shouldDirty: true,
-      }),
   };
 }

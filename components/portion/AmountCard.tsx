@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Chip, ChipRow, Column, NumberField } from '@/components/ui';
 import type { Allowance } from '@/domain/nutrition/allowance';
-import { convertQuantity, type PortionUnit } from '@/domain/nutrition/portionForm';
+import { convertQuantity } from '@/domain/nutrition/portionForm';
+import { type PortionUnit } from '@/domain/nutrition/portionUnits';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import type { Serving } from '@/types/records';
 

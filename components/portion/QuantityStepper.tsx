@@ -15,7 +15,8 @@ import {
   useNumberReading,
 } from '@/components/ui';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, TYPOGRAPHY } from '@/constants/theme';
-import { isSameUnit, OUNCE, stepQuantity, toPortionAmount } from '@/domain/nutrition/portionForm';
+import { stepQuantity } from '@/domain/nutrition/portionForm';
+import { isSameUnit, OUNCE, toPortionAmount } from '@/domain/nutrition/portionUnits';
 import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { parseNumber } from '@/utils/parseNumber';

@@ -7,7 +7,7 @@ import {
   OUNCE,
   type PortionUnit,
   toPortionAmount,
-} from '@/domain/nutrition/portionForm';
+} from '@/domain/nutrition/portionUnits';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import type { Serving } from '@/types/records';
 

@@ -1,4 +1,4 @@
-import type { PortionUnit } from '@/domain/nutrition/portionForm';
+import type { PortionUnit } from '@/domain/nutrition/portionUnits';
 import { useFormat } from '@/hooks/useFormat';
 
 import type { PortionForm } from './usePortionForm';

@@ -4,10 +4,10 @@ import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import {
   createPortionFormSchema,
-  type PortionAmount,
   type PortionFormInput,
   type PortionFormOutput,
 } from '@/domain/nutrition/portionForm';
+import { type PortionAmount } from '@/domain/nutrition/portionUnits';
 import type { MealSlot } from '@/domain/nutrition/portions';
 import { useFormat } from '@/hooks/useFormat';
 

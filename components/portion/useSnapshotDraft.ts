@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { applyTypedValues, getTypedValues, type TypedValues } from '@/domain/nutrition/portions';
+import { applyTypedValues, getTypedValues, type TypedValues } from '@/domain/nutrition/typedValues';
 import type { AminoAcid, Composition, FoodSnapshot } from '@/types/records';
 
 export interface SnapshotDraft {

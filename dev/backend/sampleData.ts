@@ -11,6 +11,10 @@ export function createSampleLog(localDate: LocalDate, grams: number): EntityData
     meal: 'lunch',
     loggedAt: `${localDate}T12:00:00.000Z`,
     localDate,
+    eatenAt: null,
+    localTime: null,
+    feedOccurrence: null,
+    plannedEntryId: null,
     snapshot: {
       name: 'Potatoes',
       description: 'boiled, cooked without skin, flesh, without salt',
@@ -42,6 +46,8 @@ export function createSampleLog(localDate: LocalDate, grams: number): EntityData
       formulaProtein: 0,
       isFormula: false,
       containsAspartame: false,
+      density: null,
+      isWeightNominal: false,
       isCounted: true,
     },
   };

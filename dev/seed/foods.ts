@@ -1,12 +1,9 @@
 /** Invented custom foods, built through the app's own form schemas. */
 import { createInstance } from 'i18next';
 
-import {
-  createLabelFormSchema,
-  type CustomFoodData,
-  type LabelFormInput,
-} from '@/domain/customFoods/labelForm';
+import { createLabelFormSchema, type CustomFoodData } from '@/domain/customFoods/labelForm';
 import { createBlankLabelInput } from '@/domain/customFoods/labelFormDefaults';
+import type { LabelFormInput } from '@/domain/customFoods/labelInput';
 import {
   createBlankMixInput,
   createMixFormSchema,

@@ -29,6 +29,7 @@ export function summarizeChange({ entity, data }: Change): ChangeSummary {
     case 'lab_result':
       return { amount: { value: data.value, unit: data.unit }, date: data.collectedAt };
     case 'skipped_plan':
+    case 'breastfeed':
     case 'mood_entry':
     case 'symptom_entry':
     case 'device_sample':

@@ -1,8 +1,9 @@
 import { DISORDER_RULES } from '@/constants/disorders';
 import { AMINO_ACIDS, NUTRIENT_UNITS, NUTRIENTS } from '@/constants/nutrients';
 import { subtractExactly } from '@/domain/nutrition/amounts';
-import { MILLIGRAMS_PER_GRAM, MIN_CHECKED_PROTEIN_GRAMS } from '@/domain/nutrition/foodForms';
+import { MILLIGRAMS_PER_GRAM } from '@/domain/nutrition/foodForms';
 import type { ActiveTarget } from '@/domain/nutrition/targets';
+import { API_LIMITS } from '@/types/apiLimits';
 import type { AminoAcid, Disorder, Nutrient, NutrientValues } from '@/types/records';
 import { sumBy } from '@/utils/math';
 
@@ -14,21 +15,8 @@ export interface LabelIssue {
   message: string;
 }
 
-/** The most that one gram of food can hold. Pure fat has 9 kcal, and labels round up. */
-const MAX_AMOUNTS_PER_GRAM = { kcal: 10, g: 1, mg: MILLIGRAMS_PER_GRAM };
-
-/** In mg per g of protein. A lower value is usually grams typed as milligrams. */
-const MIN_USUAL_RATIOS: Record<AminoAcid, number> = {
-  phe: 15,
-  leu: 15,
-  ile: 10,
-  val: 10,
-  thr: 10,
-  lys: 5,
-  met: 3,
-  tyr: 3,
-  trp: 1,
-};
+/** The most that one gram of food can hold. */
+const MAX_AMOUNTS_PER_GRAM = { kcal: API_LIMITS.maxKcalPerGram, g: 1, mg: MILLIGRAMS_PER_GRAM };
 
 /** The amino acids that the disorder restricts or that the profile has a target for. */
 export function listRestrictedAminoAcids(
@@ -49,13 +37,20 @@ export function listImpossibleNutrients(values: NutrientValues, grams: number): 
   );
 }
 
+/** The most protein that the label's figure can stand for. */
+function getMaxProtein({ values, boundedNutrients }: LabelEntry): number {
+  if (boundedNutrients.includes('protein')) return 2 * values.protein;
+  return values.protein || API_LIMITS.labelRoundedProteinGrams;
+}
+
 /** The largest typed amino acid, when their sum exceeds the protein. */
-function findExcessiveAminoAcid({ values, containsAspartame }: LabelEntry): AminoAcid | undefined {
+function findExcessiveAminoAcid(entry: LabelEntry): AminoAcid | undefined {
+  const { values, containsAspartame } = entry;
   const amounts = AMINO_ACIDS.filter((key) => !(containsAspartame && key === 'phe'))
     .map((aminoAcid) => ({ aminoAcid, milligrams: values[aminoAcid] ?? 0 }))
     .sort((left, right) => right.milligrams - left.milligrams);
   const sum = sumBy(amounts, ({ milligrams }) => milligrams);
-  const maxSum = (values.protein || MIN_CHECKED_PROTEIN_GRAMS) * MILLIGRAMS_PER_GRAM;
+  const maxSum = getMaxProtein(entry) * MILLIGRAMS_PER_GRAM;
   return subtractExactly(sum, maxSum) > 0 ? amounts[0]?.aminoAcid : undefined;
 }
 
@@ -83,24 +78,6 @@ export function listLabelIssues(
     }
   }
   return issues;
-}
-
-function listLowAminoAcids({ values, isFormula }: LabelEntry): AminoAcid[] {
-  if (isFormula) return [];
-  return AMINO_ACIDS.filter((aminoAcid) => {
-    const milligrams = values[aminoAcid];
-    const minMilligrams = MIN_USUAL_RATIOS[aminoAcid] * values.protein;
-    return milligrams !== null && subtractExactly(milligrams, minMilligrams) < 0;
-  });
-}
-
-/** The values far too low for the protein, except those that `initialEntry` already had. */
-export function listValuesToConfirm(entry: LabelEntry, initialEntry: LabelEntry): AminoAcid[] {
-  const hasSameProtein = entry.values.protein === initialEntry.values.protein;
-  const acceptedAminoAcids = listLowAminoAcids(initialEntry).filter(
-    (key) => hasSameProtein && entry.values[key] === initialEntry.values[key],
-  );
-  return listLowAminoAcids(entry).filter((key) => !acceptedAminoAcids.includes(key));
 }
 
 /** The prefilled amino acids that were left as they were when the protein was changed. */

@@ -1,5 +1,7 @@
 import { AMINO_ACIDS, mapAminoAcids } from '@/constants/nutrients';
 import { getAminoAcidRatios } from '@/domain/foodLibrary/aminoAcidRatios';
+import type { FoodMeasure } from '@/domain/nutrition/portionUnits';
+import { API_LIMITS } from '@/types/apiLimits';
 import type { AminoAcid, Composition, CustomFood, Provenance } from '@/types/records';
 
 export type FoodLabel = NonNullable<CustomFood['label']>;
@@ -7,7 +9,7 @@ export type FoodLabel = NonNullable<CustomFood['label']>;
 /** The settings that decide how a blank amino acid is filled. */
 type FoodTraits = Pick<CustomFood, 'group' | 'isFormula' | 'containsAspartame'>;
 
-/** What was typed for `basisGrams` of a food. A blank amino acid is null. */
+/** What was typed for `basisGrams` of a food. Blank calories and amino acids are null. */
 export type LabelEntry = FoodLabel & FoodTraits;
 
 /** The food being copied or edited, whose estimates and unknown values carry over. */
@@ -19,8 +21,8 @@ export interface LabelValue {
   provenance: Provenance;
 }
 
-/** Half of the 0.5 g that a label may round to 0. */
-export const TRACE_PROTEIN_GRAMS = 0.25;
+/** Half of what a label may round to 0. */
+export const TRACE_PROTEIN_GRAMS = API_LIMITS.labelRoundedProteinGrams / 2;
 /** The clinics' rule, in mg per g of protein. */
 const PHENYLALANINE_RATIO = 50;
 const UNKNOWN_VALUE: LabelValue = { value: null, provenance: 'unknown' };
@@ -55,6 +57,11 @@ function getProteinGrams(entry: LabelEntry): number {
     : entry.values.protein;
 }
 
+/** The milligrams per gram of protein at which a blank amino acid is estimated. */
+export function getEstimationRatio(aminoAcid: AminoAcid, group: string | null): number {
+  return aminoAcid === 'phe' ? PHENYLALANINE_RATIO : getAminoAcidRatios(group)[aminoAcid];
+}
+
 /** Milligrams per gram of protein, or null for a value that stays unknown. */
 function getRatio(entry: LabelEntry, aminoAcid: AminoAcid, source?: SourceFood): number | null {
   if (!canEstimate(entry, aminoAcid)) return null;
@@ -63,7 +70,7 @@ function getRatio(entry: LabelEntry, aminoAcid: AminoAcid, source?: SourceFood):
     if (milligrams === null) return null;
     if (source.provenance[aminoAcid] === 'estimated' && protein > 0) return milligrams / protein;
   }
-  return aminoAcid === 'phe' ? PHENYLALANINE_RATIO : getAminoAcidRatios(entry.group)[aminoAcid];
+  return getEstimationRatio(aminoAcid, entry.group);
 }
 
 /** The typed value of `aminoAcid`, or what a blank field stands for. */
@@ -73,7 +80,10 @@ export function resolveAminoAcid(
   source?: SourceFood,
 ): LabelValue {
   const typedValue = entry.values[aminoAcid];
-  if (typedValue !== null) return { value: typedValue, provenance: 'reported' };
+  if (typedValue !== null) {
+    const isBounded = entry.boundedNutrients.includes(aminoAcid);
+    return { value: typedValue, provenance: isBounded ? 'estimated' : 'reported' };
+  }
 
   const ratio = getRatio(entry, aminoAcid, source);
   if (ratio === null) return UNKNOWN_VALUE;
@@ -82,25 +92,37 @@ export function resolveAminoAcid(
   return entry.zeroProtein === 'none' ? { value: 0, provenance: 'reported' } : UNKNOWN_VALUE;
 }
 
+/** A label by volume gives no weight, so unless `source` has a density, 1 mL counts as 1 g. */
+export function getLabelMeasure(
+  basisUnit: FoodLabel['basisUnit'],
+  source?: SourceFood,
+): FoodMeasure {
+  const density = source && !source.isWeightNominal ? source.density : null;
+  return density === null && basisUnit === 'mL'
+    ? { density: 1, isWeightNominal: true }
+    : { density, isWeightNominal: false };
+}
+
 /** Values are not rounded, so that a portion of `basisGrams` gives back the typed numbers. */
 export function createLabelComposition(entry: LabelEntry, source?: SourceFood): Composition {
   const scale = 100 / entry.basisGrams;
   const protein = getProteinGrams(entry) * scale;
   const aminoAcids = mapAminoAcids((key) => resolveAminoAcid(entry, key, source));
-  const keepsEstimatedProtein =
-    source?.provenance.protein === 'estimated' && source.per100g.protein === protein;
+  const scaleValue = (value: number | null): number | null => value && value * scale;
+  const isProteinEstimated =
+    hasTraceProtein(entry) ||
+    entry.boundedNutrients.includes('protein') ||
+    (source?.provenance.protein === 'estimated' && source.per100g.protein === protein);
 
   return {
+    ...getLabelMeasure(entry.basisUnit, source),
     per100g: {
-      kcal: entry.values.kcal * scale,
+      kcal: scaleValue(entry.values.kcal),
       protein,
-      ...mapAminoAcids((key) => {
-        const { value } = aminoAcids[key];
-        return value === null ? null : value * scale;
-      }),
+      ...mapAminoAcids((key) => scaleValue(aminoAcids[key].value)),
     },
     provenance: {
-      protein: hasTraceProtein(entry) || keepsEstimatedProtein ? 'estimated' : 'reported',
+      protein: isProteinEstimated ? 'estimated' : 'reported',
       ...mapAminoAcids((key) => aminoAcids[key].provenance),
     },
     formulaProtein: entry.isFormula ? protein : 0,

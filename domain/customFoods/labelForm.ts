@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { mapAminoAcids } from '@/constants/nutrients';
 import { createServingSchema, nameSchema } from '@/domain/nutrition/foodForms';
 import { createGramsSchema } from '@/domain/nutrition/portionForm';
+import { SCOOP_LABEL } from '@/domain/nutrition/portionUnits';
 import { shortTextSchema } from '@/domain/textSchemas';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { AminoAcid, EntityData, Nutrient, Serving } from '@/types/records';
@@ -10,42 +11,39 @@ import {
   createNumberSchema,
   createOptionalNumberSchema,
   type DecimalSeparator,
-  parseNumber,
+  type NumberRules,
 } from '@/utils/parseNumber';
 
 import { listLabelIssues } from './labelChecks';
 import {
   createLabelComposition,
-  type FoodLabel,
+  getLabelMeasure,
   type LabelEntry,
   needsZeroProteinAnswer,
   type SourceFood,
 } from './labelComposition';
+import {
+  getBasisUnit,
+  getNutrientSyntax,
+  getServingUnit,
+  type LabelFormInput,
+  readBasisGrams,
+  readLabelEntry,
+} from './labelInput';
 
 export type CustomFoodData = EntityData['custom_food'];
 
-export const LABEL_BASES = ['serving', 'per100g'] as const;
-export const ZERO_PROTEIN_ANSWERS = ['none', 'trace'] as const;
-/** The label's own serving takes one of the record's entries. */
-export const MAX_OTHER_SERVING_COUNT = API_LIMITS.maxServingsPerFood - 1;
+type FoodDetails = Pick<CustomFoodData, 'name' | 'brand' | 'servings'>;
 
-export interface LabelFormInput extends Record<Nutrient, string> {
-  name: string;
-  brand: string;
-  group: string | null;
-  basis: (typeof LABEL_BASES)[number];
-  servingGrams: string;
-  servingLabel: string;
-  zeroProtein: FoodLabel['zeroProtein'];
-  isFormula: boolean;
-  containsAspartame: boolean;
-  otherServings: Record<keyof Serving, string>[];
-}
+export const ZERO_PROTEIN_ANSWERS = ['none', 'trace'] as const;
+/** The label's own serving and the scoop take two of the record's entries. */
+export const MAX_OTHER_SERVING_COUNT = API_LIMITS.maxServingsPerFood - 2;
 
 interface LabelFormFields {
   name: string;
   brand: string;
-  servingLabel?: string;
+  servingLabel: string;
+  scoopGrams: number | null;
   otherServings: Serving[];
 }
 
@@ -58,57 +56,91 @@ export interface LabelFormOptions {
   source?: SourceFood;
 }
 
-/** Reads the form as typed so far, without validating it. Missing numbers take neutral values. */
-export function readLabelEntry(
-  input: LabelFormInput,
-  decimalSeparator: DecimalSeparator,
-): LabelEntry {
-  const parseText = (text: string): number | null => parseNumber(text, { decimalSeparator });
+/** The food that a label describes. `listLabelIssues` says whether the server would accept it. */
+export function createLabelFood(
+  entry: LabelEntry,
+  details: FoodDetails,
+  source?: SourceFood,
+): CustomFoodData {
+  const { basisGrams, basisUnit, values, boundedNutrients } = entry;
+  const zeroProtein = needsZeroProteinAnswer(entry) ? entry.zeroProtein : null;
   return {
-    basisGrams: (input.basis === 'serving' && parseText(input.servingGrams)) || 100,
-    values: {
-      kcal: parseText(input.kcal) ?? 0,
-      protein: parseText(input.protein) ?? 0,
-      ...mapAminoAcids((aminoAcid) => parseText(input[aminoAcid])),
-    },
-    zeroProtein: input.zeroProtein,
-    group: input.group,
-    isFormula: input.isFormula,
-    containsAspartame: input.containsAspartame,
+    ...createLabelComposition(entry, source),
+    ...details,
+    group: entry.group,
+    label: { basisGrams, basisUnit, values, boundedNutrients, zeroProtein },
+    ingredients: [],
+    finishedGrams: null,
+    finishedMilliliters: null,
   };
 }
 
-/** The serving fields are hidden, and so unchecked, for values per 100 g. */
-function createFieldsSchema(decimalSeparator: DecimalSeparator): z.ZodType<LabelFormFields> {
-  const commonSchema = z.object({
-    name: nameSchema,
-    brand: shortTextSchema,
-    protein: createNumberSchema({ decimalSeparator }),
-    kcal: createNumberSchema({ decimalSeparator }),
-    ...mapAminoAcids(() => createOptionalNumberSchema({ decimalSeparator })),
-    otherServings: z.array(createServingSchema(decimalSeparator)).max(MAX_OTHER_SERVING_COUNT),
-  });
-  return z.discriminatedUnion('basis', [
-    commonSchema.extend({ basis: z.literal('per100g') }),
-    commonSchema.extend({
-      basis: z.literal('serving'),
-      servingGrams: createGramsSchema(decimalSeparator),
-      servingLabel: shortTextSchema,
-    }),
-  ]);
+export function hasServingFields(input: LabelFormInput): boolean {
+  return input.basis === 'serving' || input.hasSavedServing;
 }
 
-export function createLabelFormSchema({
-  decimalSeparator,
-  restrictedAminoAcids,
-  defaultServingLabel,
-  source,
-}: LabelFormOptions): z.ZodType<CustomFoodData, LabelFormInput> {
-  const fieldsSchema = createFieldsSchema(decimalSeparator);
+/** Only a powder is scooped. */
+export function hasScoopField(input: LabelFormInput): boolean {
+  return getBasisUnit(input) === 'g' && (input.isFormula || input.scoopGrams !== '');
+}
+
+/** The unit of the other servings' sizes. */
+export function getSizeUnit(input: LabelFormInput, source?: SourceFood): 'g' | 'mL' {
+  return getLabelMeasure(getBasisUnit(input), source).isWeightNominal ? 'mL' : 'g';
+}
+
+/** A hidden field is not checked. */
+function createFieldsSchema(
+  input: LabelFormInput,
+  { decimalSeparator, source }: LabelFormOptions,
+): z.ZodType<LabelFormFields> {
+  const getRules = (nutrient: Nutrient): NumberRules => ({
+    decimalSeparator,
+    ...getNutrientSyntax(nutrient),
+  });
+  const hiddenSchema = z.unknown().transform(() => null);
+  const needsServing =
+    input.basis === 'serving' || (input.hasSavedServing && input.servingGrams.trim() !== '');
+  const needsScoop = hasScoopField(input) && input.scoopGrams.trim() !== '';
+  const servingSchema = createServingSchema(decimalSeparator, getSizeUnit(input, source));
+  return z.object({
+    name: nameSchema,
+    brand: shortTextSchema,
+    servingGrams: needsServing
+      ? createGramsSchema(decimalSeparator, getServingUnit(input))
+      : hiddenSchema,
+    servingLabel: needsServing ? shortTextSchema : z.string(),
+    protein: createNumberSchema(getRules('protein')),
+    kcal: createOptionalNumberSchema(getRules('kcal')),
+    ...mapAminoAcids((aminoAcid) => createOptionalNumberSchema(getRules(aminoAcid))),
+    scoopGrams: needsScoop ? createGramsSchema(decimalSeparator) : hiddenSchema,
+    otherServings: z.array(servingSchema).max(MAX_OTHER_SERVING_COUNT),
+  });
+}
+
+function listServings(
+  input: LabelFormInput,
+  { servingLabel, scoopGrams, otherServings }: LabelFormFields,
+  { decimalSeparator, defaultServingLabel, source }: LabelFormOptions,
+): Serving[] {
+  const grams =
+    hasServingFields(input) &&
+    readBasisGrams({ ...input, basis: 'serving' }, decimalSeparator, source);
+  return [
+    ...(grams ? [{ label: servingLabel || defaultServingLabel, grams }] : []),
+    ...(scoopGrams ? [{ label: SCOOP_LABEL, grams: scoopGrams }] : []),
+    ...otherServings,
+  ];
+}
+
+export function createLabelFormSchema(
+  options: LabelFormOptions,
+): z.ZodType<CustomFoodData, LabelFormInput> {
+  const { decimalSeparator, restrictedAminoAcids, source } = options;
 
   // The raw input is kept so that saving and the live estimates read it with the same function.
   return z.custom<LabelFormInput>().transform((input, context) => {
-    const fields = fieldsSchema.safeParse(input);
+    const fields = createFieldsSchema(input, options).safeParse(input);
     if (!fields.success) {
       for (const { path, message } of fields.error.issues) {
         context.addIssue({ code: 'custom', path, message });
@@ -116,28 +148,12 @@ export function createLabelFormSchema({
       return z.NEVER;
     }
 
-    const entry = readLabelEntry(input, decimalSeparator);
+    const entry = readLabelEntry(input, decimalSeparator, source);
     for (const { field, message } of listLabelIssues(entry, restrictedAminoAcids)) {
       context.addIssue({ code: 'custom', path: [field], message });
     }
-    const { name, brand, servingLabel, otherServings } = fields.data;
-    const labelServings =
-      input.basis === 'serving'
-        ? [{ label: servingLabel || defaultServingLabel, grams: entry.basisGrams }]
-        : [];
-    return {
-      ...createLabelComposition(entry, source),
-      name,
-      brand: brand || null,
-      group: entry.group,
-      servings: [...labelServings, ...otherServings],
-      label: {
-        basisGrams: entry.basisGrams,
-        values: entry.values,
-        zeroProtein: needsZeroProteinAnswer(entry) ? entry.zeroProtein : null,
-      },
-      ingredients: [],
-      finishedGrams: null,
-    };
+    const { name, brand } = fields.data;
+    const servings = listServings(input, fields.data, options);
+    return createLabelFood(entry, { name, brand: brand || null, servings }, source);
   });
 }

@@ -1,12 +1,10 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import { NUTRIENTS } from '@/constants/nutrients';
-import { combinePortions, sumGrams } from '@/domain/nutrition/combinePortions';
 import { nameSchema } from '@/domain/nutrition/foodForms';
 import { MAX_PORTION_GRAMS, MIN_PORTION_GRAMS } from '@/domain/nutrition/portions';
 import { API_LIMITS } from '@/types/apiLimits';
-import type { Composition, Portion, Serving } from '@/types/records';
+import type { Portion, Serving } from '@/types/records';
 import {
   createOptionalNumberSchema,
   type DecimalSeparator,
@@ -16,6 +14,7 @@ import { roundDecimal } from '@/utils/rounding';
 
 import { listImpossibleNutrients } from './labelChecks';
 import type { CustomFoodData } from './labelForm';
+import { createMixComposition, getMixGrams } from './mixComposition';
 
 export const MAX_INGREDIENT_COUNT: number = API_LIMITS.maxPortionsPerRecord;
 /** Within these two bounds, the count can be recovered from a serving's rounded weight. */
@@ -26,11 +25,8 @@ export interface MixFormInput {
   name: string;
   ingredients: Portion[];
   finishedGrams: string;
+  finishedMilliliters: string;
   servingCount: string;
-}
-
-export function getMixGrams(mix: Pick<CustomFoodData, 'ingredients' | 'finishedGrams'>): number {
-  return mix.finishedGrams ?? sumGrams(mix.ingredients);
 }
 
 /** One of `servingCount` equal shares, then the whole batch if one entry can hold it. */
@@ -50,6 +46,14 @@ function listMixServings(
   ];
 }
 
+function createFinishedAmountSchema(
+  decimalSeparator: DecimalSeparator,
+  unit: 'g' | 'mL',
+): z.ZodType<number | null, string> {
+  const max = MAX_INGREDIENT_COUNT * MAX_PORTION_GRAMS;
+  return createOptionalNumberSchema({ decimalSeparator, unit, min: MIN_PORTION_GRAMS, max });
+}
+
 export function createMixFormSchema(
   decimalSeparator: DecimalSeparator,
   t: TFunction<'customFoods'>,
@@ -61,11 +65,8 @@ export function createMixFormSchema(
         .array(z.custom<Portion>())
         .min(1, 'customFoods:errors.noIngredients')
         .max(MAX_INGREDIENT_COUNT, 'customFoods:errors.tooManyIngredients'),
-      finishedGrams: createOptionalNumberSchema({
-        decimalSeparator,
-        min: MIN_PORTION_GRAMS,
-        max: MAX_INGREDIENT_COUNT * MAX_PORTION_GRAMS,
-      }),
+      finishedGrams: createFinishedAmountSchema(decimalSeparator, 'g'),
+      finishedMilliliters: createFinishedAmountSchema(decimalSeparator, 'mL'),
       servingCount: createOptionalNumberSchema({
         decimalSeparator,
         isInteger: true,
@@ -74,12 +75,15 @@ export function createMixFormSchema(
         rangeMessage: 'customFoods:errors.servingCountRange',
       }),
     })
-    .transform(({ name, ingredients, finishedGrams, servingCount }, context) => {
-      const composition = combinePortions(ingredients, finishedGrams);
-      const totalGrams = getMixGrams({ ingredients, finishedGrams });
-      if (finishedGrams !== null && listImpossibleNutrients(composition.per100g, 100).length > 0) {
-        const message = 'customFoods:errors.finishedTooLight';
-        context.addIssue({ code: 'custom', path: ['finishedGrams'], message });
+    .transform(({ name, servingCount, ...mix }, context) => {
+      const composition = createMixComposition(mix);
+      const totalGrams = getMixGrams(mix);
+      const finishedField = (['finishedGrams', 'finishedMilliliters'] as const).find(
+        (field) => mix[field] !== null,
+      );
+      if (finishedField && listImpossibleNutrients(composition.per100g, 100).length > 0) {
+        const message = `customFoods:errors.tooSmall.${finishedField}`;
+        context.addIssue({ code: 'custom', path: [finishedField], message });
       } else if (servingCount !== null) {
         const servingGrams = totalGrams / servingCount;
         if (servingGrams < MIN_SERVING_GRAMS || servingGrams > MAX_PORTION_GRAMS) {
@@ -94,14 +98,13 @@ export function createMixFormSchema(
         group: null,
         servings: listMixServings(totalGrams, servingCount ?? 1, t),
         label: null,
-        ingredients,
-        finishedGrams,
+        ...mix,
       };
     });
 }
 
 export function createBlankMixInput(name: string): MixFormInput {
-  return { name, ingredients: [], finishedGrams: '', servingCount: '' };
+  return { name, ingredients: [], finishedGrams: '', finishedMilliliters: '', servingCount: '' };
 }
 
 export function createMixInput(
@@ -114,14 +117,7 @@ export function createMixInput(
     name: mix.name,
     ingredients: mix.ingredients,
     finishedGrams: formatNumberInput(mix.finishedGrams, decimalSeparator),
+    finishedMilliliters: formatNumberInput(mix.finishedMilliliters, decimalSeparator),
     servingCount: servingCount > 1 ? String(servingCount) : '',
   };
-}
-
-export function hasSameValues(left: Composition, right: Composition): boolean {
-  return (
-    NUTRIENTS.every((nutrient) => left.per100g[nutrient] === right.per100g[nutrient]) &&
-    left.formulaProtein === right.formulaProtein &&
-    left.containsAspartame === right.containsAspartame
-  );
 }

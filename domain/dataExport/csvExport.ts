@@ -3,11 +3,13 @@ import type { EntityName } from '@/types/records';
 
 import type { ExportContext } from './columns';
 import {
+  createBreastfeedTable,
   createCustomFoodTable,
   createCustomServingTable,
   createFoodLogTable,
   createFoodMarkerTable,
   createSavedMealTable,
+  createTypedValueTable,
 } from './foodTables';
 import {
   createDeviceTable,
@@ -57,6 +59,8 @@ const TABLE_BUILDERS: Record<EntityName, (context: ExportContext) => Iterable<Cs
   custom_food: createCustomFoodTable,
   saved_meal: createSavedMealTable,
   custom_serving: createCustomServingTable,
+  typed_value: createTypedValueTable,
+  breastfeed: createBreastfeedTable,
   favorite_food: (context) => createFoodMarkerTable(context, context.records.favorite_food),
   uncounted_food: (context) => createFoodMarkerTable(context, context.records.uncounted_food),
   counted_food: (context) => createFoodMarkerTable(context, context.records.counted_food),

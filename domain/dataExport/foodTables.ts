@@ -8,6 +8,7 @@ export function createFoodLogTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records, labels } = context;
   return createTable(context, records.food_log, [
     [t('csv.date'), (log) => log.localDate],
+    [t('csv.timeEaten'), (log) => log.localTime],
     [t('csv.meal'), (log) => labels.meals[log.meal]],
     ...createPortionColumns(context),
     [t('csv.loggedAt'), (log) => log.loggedAt],
@@ -33,6 +34,7 @@ export function createCustomFoodTable(context: ExportContext): Iterable<CsvRow> 
         listWeights(ingredients.map(({ snapshot, grams }) => [snapshot.name, grams])),
     ],
     [t('csv.finishedGrams'), (food) => food.finishedGrams],
+    [t('csv.finishedMilliliters'), (food) => food.finishedMilliliters],
   ]);
 }
 
@@ -63,5 +65,24 @@ export function createFoodMarkerTable(
 ): Iterable<CsvRow> {
   return createTable(context, markers, [
     [context.t('csv.food'), (marker) => findFoodName(context, marker.foodId)],
+  ]);
+}
+
+export function createTypedValueTable(context: ExportContext): Iterable<CsvRow> {
+  const { t, records } = context;
+  return createTable(context, records.typed_value, [
+    [t('csv.food'), (value) => findFoodName(context, value.foodId)],
+    [t('csv.aminoAcid'), (value) => t(`nutrition:nutrients.${value.nutrient}`)],
+    [t('csv.milligramsPer100g'), (value) => value.milligrams],
+  ]);
+}
+
+export function createBreastfeedTable(context: ExportContext): Iterable<CsvRow> {
+  const { t, records } = context;
+  return createTable(context, records.breastfeed, [
+    [t('csv.date'), (feed) => feed.localDate],
+    [t('csv.time'), (feed) => feed.localTime],
+    [t('csv.minutes'), (feed) => feed.minutes],
+    [t('csv.side'), ({ side }) => side && t(`nutrition:sides.${side}`)],
   ]);
 }

@@ -3,6 +3,7 @@ import { joinFoodName } from '@/domain/documents/foodName';
 import type { Amount } from '@/domain/nutrition/amounts';
 import { getContribution, getNaturalProteinPer100g } from '@/domain/nutrition/contribution';
 import { isWhollyUnknown } from '@/domain/nutrition/nutrientFormatter';
+import { getMilliliters } from '@/domain/nutrition/portionUnits';
 import type { Composition, Portion } from '@/types/records';
 
 import { type Column, createBooleanColumn, type ExportContext } from './columns';
@@ -83,7 +84,8 @@ export function createPortionColumns(context: ExportContext): Column<Portion>[] 
   const { t, nutrients } = context;
   return [
     [t('csv.food'), ({ snapshot }) => joinFoodName(snapshot.name, snapshot.description)],
-    [t('csv.grams'), (portion) => portion.grams],
+    [t('csv.grams'), ({ grams, snapshot }) => (snapshot.isWeightNominal ? null : grams)],
+    [t('csv.milliliters'), getMilliliters],
     [t('csv.serving'), (portion) => portion.serving && nutrients.formatPortion(portion)],
     ...createNutrientColumns<Portion>(
       context,

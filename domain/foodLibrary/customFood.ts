@@ -17,5 +17,7 @@ export function convertCustomFood(record: CustomFood): Food {
     formulaProtein: record.formulaProtein,
     isFormula: record.isFormula,
     containsAspartame: record.containsAspartame,
+    density: record.density,
+    isWeightNominal: record.isWeightNominal,
   };
 }

@@ -1,4 +1,5 @@
 import { mapAminoAcids } from '@/constants/nutrients';
+import { getLibraryDensity } from '@/domain/nutrition/libraryDensity';
 import type { Food } from '@/types/food';
 import type { Provenance } from '@/types/records';
 
@@ -14,7 +15,7 @@ export type LibraryRow = [
   brand: string | null,
   group: string | null,
   isRetired: boolean,
-  kcal: number,
+  kcal: number | null,
   protein: number,
   aminoAcidMilligrams: (number | null)[],
   /** The initial of each provenance: the amino acids, then protein. */
@@ -50,7 +51,8 @@ export function encodeFood(food: Food): LibraryRow {
 
 export function decodeFood(row: LibraryRow): Food {
   const [id, usdaName, name, description, brand, group, isRetired, ...nutrition] = row;
-  const [kcal, protein, milligrams, provenanceCodes, containsAspartame, servings] = nutrition;
+  const [kcal, protein, milligrams, provenanceCodes, containsAspartame, servingRows] = nutrition;
+  const servings = servingRows.map(([label, grams]) => ({ label, grams }));
   return {
     id,
     name,
@@ -58,7 +60,7 @@ export function decodeFood(row: LibraryRow): Food {
     brand,
     group,
     source: 'library',
-    servings: servings.map(([label, grams]) => ({ label, grams })),
+    servings,
     usdaName,
     isRetired,
     per100g: {
@@ -73,5 +75,7 @@ export function decodeFood(row: LibraryRow): Food {
     formulaProtein: 0,
     isFormula: false,
     containsAspartame,
+    density: getLibraryDensity(usdaName, group, servings),
+    isWeightNominal: false,
   };
 }

@@ -45,7 +45,9 @@ export function combinePortions(
 
   return {
     per100g: {
-      kcal: combineValue((food) => food.per100g.kcal),
+      kcal: foods.some((food) => food.per100g.kcal === null)
+        ? null
+        : combineValue((food) => food.per100g.kcal ?? 0),
       protein: combineValue((food) => food.per100g.protein),
       ...mapAminoAcids(combineAminoAcid),
     },
@@ -59,5 +61,7 @@ export function combinePortions(
       foods.some((food) => food.isFormula) &&
       foods.every((food) => getNaturalProteinPer100g(food) === 0),
     containsAspartame: foods.some((food) => food.containsAspartame),
+    density: null,
+    isWeightNominal: false,
   };
 }

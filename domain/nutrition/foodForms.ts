@@ -7,8 +7,6 @@ import { createNumberSchema, type DecimalSeparator } from '@/utils/parseNumber';
 import { createGramsSchema } from './portionForm';
 
 export const MILLIGRAMS_PER_GRAM = 1000;
-/** Labels round anything under 0.5 g of protein to 0. */
-export const MIN_CHECKED_PROTEIN_GRAMS = 0.5;
 
 export const nameSchema = z
   .string()
@@ -20,8 +18,9 @@ export const savedMealSchema = z.object({ name: nameSchema });
 
 export function createServingSchema(
   decimalSeparator: DecimalSeparator,
+  unit?: 'g' | 'mL',
 ): z.ZodType<Serving, Record<keyof Serving, string>> {
-  return z.object({ label: nameSchema, grams: createGramsSchema(decimalSeparator) });
+  return z.object({ label: nameSchema, grams: createGramsSchema(decimalSeparator, unit) });
 }
 
 /**
@@ -35,10 +34,14 @@ export function createMissingValueSchema(
   basisGrams = 100,
 ): z.ZodType<{ milligrams: number }, { milligrams: string }> {
   const isExempt = food.containsAspartame && aminoAcid === 'phe';
-  const maxGrams = isExempt ? 100 : Math.max(food.per100g.protein, MIN_CHECKED_PROTEIN_GRAMS);
+  const maxGrams = isExempt
+    ? 100
+    : Math.max(food.per100g.protein, API_LIMITS.labelRoundedProteinGrams);
   const scale = basisGrams / 100;
   const max = Math.floor(maxGrams * MILLIGRAMS_PER_GRAM * scale);
   return z.object({
-    milligrams: createNumberSchema({ decimalSeparator, max }).transform((value) => value / scale),
+    milligrams: createNumberSchema({ decimalSeparator, unit: 'mg', max }).transform(
+      (value) => value / scale,
+    ),
   });
 }

@@ -1,17 +1,16 @@
 import type { TFunction } from 'i18next';
 
 import { NUTRIENT_UNITS } from '@/constants/nutrients';
-import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
 import type { EntityData, TargetNutrient } from '@/types/records';
 import type { Formatter } from '@/utils/format';
 import { floorDecimal } from '@/utils/rounding';
 
 import type { Allowance } from './allowance';
 import { type Amount, ZERO_AMOUNT } from './amounts';
-import { isSameUnit, OUNCE, type PortionAmount } from './portionForm';
+import { createPortionFormatter, type PortionFormatter } from './portionFormatter';
 import { isUndetermined, type TargetStatus } from './targetStatus';
 
-export interface NutrientFormatter {
+export interface NutrientFormatter extends PortionFormatter {
   /** "mg", or "exch." when the profile counts `nutrient` in exchanges. */
   getUnit(nutrient: TargetNutrient): string;
   /** "≈184+", without the unit. A plain number is taken as exact. */
@@ -24,9 +23,6 @@ export interface NutrientFormatter {
   formatRemaining(status: TargetStatus, options?: { showsUnit: boolean }): string;
   /** "Up to 133 g today", or null when there is nothing to say. */
   formatAllowance(allowance: Allowance, isToday: boolean): string | null;
-  formatGrams(grams: number): string;
-  /** "80 g", "1 cup · 122 g" or "2 × 1 cup · 244 g". A recipe's weight is nominal, and omitted. */
-  formatPortion(portion: PortionAmount & { foodId?: string }): string;
 }
 
 export function isWhollyUnknown(amount: Amount): boolean {
@@ -44,6 +40,7 @@ export function createNutrientFormatter(
   );
   // Translated once: a report formats thousands of amounts.
   const units = t('units', { returnObjects: true });
+  const portionFormatter = createPortionFormatter(format, t);
 
   function getUnit(nutrient: TargetNutrient): string {
     return units[exchangeSizes.has(nutrient) ? 'exchange' : NUTRIENT_UNITS[nutrient]];
@@ -87,27 +84,14 @@ export function createNutrientFormatter(
     return t(`remaining.${status.band}`, { amount: formatDifference(status, showsUnit) });
   }
 
-  function formatGrams(grams: number): string {
-    return `${format.formatNumber(grams, 2)} ${units.g}`;
-  }
-
   function formatAllowance(allowance: Allowance, isToday: boolean): string | null {
     if (allowance.kind === 'none') return null;
     if (allowance.kind === 'unknown') return t(`allowance.unknown.${allowance.source}`);
     const day = isToday ? 'today' : 'otherDay';
     if (allowance.kind === 'unlimited') return t(`allowance.${day}.unlimited`);
     if (allowance.grams === 0) return t(`allowance.${day}.nothing`);
-    const amount = formatGrams(allowance.grams);
+    const amount = portionFormatter.formatGrams(allowance.grams);
     return t(`allowance.${day}.${allowance.isEstimated ? 'estimated' : 'exact'}`, { amount });
-  }
-
-  function formatPortion({ grams, serving, foodId }: PortionAmount & { foodId?: string }): string {
-    if (serving === null) return formatGrams(grams);
-    const quantity = format.formatNumber(serving.quantity, 2);
-    if (isSameUnit(serving, OUNCE)) return `${quantity} ${units.oz} · ${formatGrams(grams)}`;
-    const multiplier = serving.quantity === 1 ? '' : `${quantity} × `;
-    const weight = isRecipeFoodId(foodId) ? '' : ` · ${formatGrams(grams)}`;
-    return `${multiplier}${serving.label}${weight}`;
   }
 
   return {
@@ -117,7 +101,6 @@ export function createNutrientFormatter(
     formatDifference,
     formatRemaining,
     formatAllowance,
-    formatGrams,
-    formatPortion,
+    ...portionFormatter,
   };
 }

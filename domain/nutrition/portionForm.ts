@@ -3,72 +3,40 @@ import { z } from 'zod';
 import { MEALS } from '@/constants/nutrients';
 import type { LocalDate } from '@/types/dates';
 import type { Food } from '@/types/food';
-import type { Meal, Portion, Serving } from '@/types/records';
+import type { Meal } from '@/types/records';
 import {
   createNumberSchema,
   createOptionalNumberSchema,
   type DecimalSeparator,
 } from '@/utils/parseNumber';
-import { floorDecimal, roundDecimal } from '@/utils/rounding';
-import { GRAMS_PER_OUNCE } from '@/utils/units';
+import { floorDecimal } from '@/utils/rounding';
 
 import { subtractExactly } from './amounts';
-import { MAX_PORTION_GRAMS, MIN_PORTION_GRAMS } from './portions';
-
-export type PortionAmount = Pick<Portion, 'grams' | 'serving'>;
-
-/** What the amount field counts: a serving, or grams when null. */
-export type PortionUnit = Serving | null;
-
-/** Ounces are stored as a serving with a quantity. */
-export const OUNCE: Serving = { label: 'oz', grams: GRAMS_PER_OUNCE };
+import { isPortionWeight, MAX_PORTION_GRAMS, MIN_PORTION_GRAMS } from './portions';
+import {
+  isSameUnit,
+  OUNCE,
+  type PortionAmount,
+  type PortionUnit,
+  toPortionAmount,
+} from './portionUnits';
 
 const GRAMS_RANGE_MESSAGE = 'nutrition:number.gramsRange';
 const DEFAULT_GRAMS = 100;
 const GRAM_STEP = 5;
 const SERVING_STEP = 0.5;
 
-export function isSameUnit(left: PortionUnit, right: PortionUnit): boolean {
-  return left?.label === right?.label && left?.grams === right?.grams;
-}
-
-function isPortionWeight(grams: number): boolean {
-  return grams >= MIN_PORTION_GRAMS && grams <= MAX_PORTION_GRAMS;
-}
-
-export function createGramsSchema(decimalSeparator: DecimalSeparator): z.ZodType<number, string> {
+export function createGramsSchema(
+  decimalSeparator: DecimalSeparator,
+  unit: 'g' | 'mL' = 'g',
+): z.ZodType<number, string> {
   return createNumberSchema({
     decimalSeparator,
-    unit: 'g',
+    unit,
     min: MIN_PORTION_GRAMS,
     max: MAX_PORTION_GRAMS,
     rangeMessage: GRAMS_RANGE_MESSAGE,
   });
-}
-
-export function toPortionAmount(quantity: number, unit: PortionUnit): PortionAmount {
-  if (unit === null) return { grams: quantity, serving: null };
-  return {
-    grams: roundDecimal(quantity * unit.grams, 2),
-    serving: { label: unit.label, grams: unit.grams, quantity },
-  };
-}
-
-/**
- * The same quantity of a serving at its present weight, so that "Whole batch" is still the whole
- * batch after its recipe changed. `servings` are all that the food has now.
- */
-export function renewAmount(
-  { grams, serving }: PortionAmount,
-  servings: readonly Serving[],
-): PortionAmount {
-  const sameLabelServings = servings.filter(({ label }) => label === serving?.label);
-  const [unit] = sameLabelServings;
-  if (!serving || !unit || sameLabelServings.some((other) => isSameUnit(other, serving))) {
-    return { grams, serving };
-  }
-  const amount = toPortionAmount(serving.quantity, unit);
-  return isPortionWeight(amount.grams) ? amount : { grams, serving };
 }
 
 /** Always a weight, so that a number typed straight away is never read as servings. */

@@ -1,17 +1,14 @@
-import { AMINO_ACIDS, mapAminoAcids } from '@/constants/nutrients';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { Instant, LocalDate, LocalTime } from '@/types/dates';
-import type {
-  AminoAcid,
-  Composition,
-  EntityData,
-  FoodSnapshot,
-  Meal,
-  Portion,
-} from '@/types/records';
+import type { Composition, EntityData, FoodSnapshot, Meal, Portion } from '@/types/records';
+import { toLocalDate, toLocalTime, toWallClockInstant } from '@/utils/dates';
 
 export const MIN_PORTION_GRAMS: number = API_LIMITS.minPortionGrams;
 export const MAX_PORTION_GRAMS: number = API_LIMITS.maxPortionGrams;
+
+export function isPortionWeight(grams: number): boolean {
+  return grams >= MIN_PORTION_GRAMS && grams <= MAX_PORTION_GRAMS;
+}
 
 /** A library food, a custom food, a recipe or an earlier snapshot. */
 export type NamedComposition = Composition & { name: string; description: string };
@@ -21,6 +18,13 @@ export interface MealSlot {
   meal: Meal;
   localDate: LocalDate;
 }
+
+export interface EntrySlot extends MealSlot {
+  /** The time eaten, or null for none. The default is the time of logging, if on `localDate`. */
+  localTime?: LocalTime | null;
+}
+
+type FoodLogData = EntityData['food_log'];
 
 /** Copies the values, so that a later change to the food leaves the entry as it was. */
 export function createSnapshot(food: NamedComposition, isCounted: boolean): FoodSnapshot {
@@ -32,6 +36,8 @@ export function createSnapshot(food: NamedComposition, isCounted: boolean): Food
     formulaProtein: food.formulaProtein,
     isFormula: food.isFormula,
     containsAspartame: food.containsAspartame,
+    density: food.density,
+    isWeightNominal: food.isWeightNominal,
     isCounted,
   };
 }
@@ -41,41 +47,39 @@ export function toPortion({ foodId, grams, serving, snapshot }: Portion): Portio
   return { foodId, grams, serving, snapshot };
 }
 
-export function createFoodLog(
-  portion: Portion,
-  { meal, localDate }: MealSlot,
+export function getTimeEaten(
+  { localDate, localTime }: EntrySlot,
   loggedAt: Instant,
-): EntityData['food_log'] {
-  return { ...toPortion(portion), meal, localDate, loggedAt };
+): Pick<FoodLogData, 'eatenAt' | 'localTime'> {
+  if (localTime) return { eatenAt: toWallClockInstant(localDate, localTime), localTime };
+  return localTime === undefined && toLocalDate(loggedAt) === localDate
+    ? { eatenAt: loggedAt, localTime: toLocalTime(loggedAt) }
+    : { eatenAt: null, localTime: null };
 }
 
-/** Milligrams per 100 g, typed for amino acids that a food lacks. */
-export type TypedValues = Partial<Record<AminoAcid, number>>;
-
-export function applyTypedValues(snapshot: FoodSnapshot, typedValues: TypedValues): FoodSnapshot {
+export function createFoodLog(portion: Portion, slot: EntrySlot, loggedAt: Instant): FoodLogData {
   return {
-    ...snapshot,
-    per100g: { ...snapshot.per100g, ...typedValues },
-    provenance: {
-      ...snapshot.provenance,
-      ...mapAminoAcids((key) => (key in typedValues ? 'reported' : snapshot.provenance[key])),
-    },
+    ...toPortion(portion),
+    ...getTimeEaten(slot, loggedAt),
+    meal: slot.meal,
+    localDate: slot.localDate,
+    loggedAt,
+    feedOccurrence: null,
+    plannedEntryId: null,
   };
 }
 
-/**
- * The values that `snapshot` has and `food` lacks. There are none once `food` has been corrected:
- * a cola's 0 mg from before it was marked as containing aspartame is not a typed value.
- */
-export function getTypedValues(snapshot: Composition, food: Composition): TypedValues {
-  const isCorrected =
-    snapshot.containsAspartame !== food.containsAspartame ||
-    snapshot.isFormula !== food.isFormula ||
-    snapshot.per100g.protein !== food.per100g.protein;
-  const typedAminoAcids = AMINO_ACIDS.filter(
-    (key) => !isCorrected && food.per100g[key] === null && snapshot.provenance[key] === 'reported',
-  );
-  return Object.fromEntries(typedAminoAcids.map((key) => [key, snapshot.per100g[key]]));
+/** Keeps the entry's links, and its instant unless the date or time changed: zones may differ. */
+export function editFoodLog(log: FoodLogData, portion: Portion, slot: EntrySlot): FoodLogData {
+  const { meal, localDate, localTime = log.localTime } = slot;
+  const isMoved = localDate !== log.localDate || localTime !== log.localTime;
+  return {
+    ...log,
+    ...toPortion(portion),
+    ...(isMoved && getTimeEaten({ meal, localDate, localTime }, log.loggedAt)),
+    meal,
+    localDate,
+  };
 }
 
 const MEAL_HOURS: readonly { meal: Meal; from: LocalTime; until: LocalTime }[] = [
@@ -86,14 +90,4 @@ const MEAL_HOURS: readonly { meal: Meal; from: LocalTime; until: LocalTime }[] =
 
 export function getDefaultMeal(time: LocalTime): Meal {
   return MEAL_HOURS.find(({ from, until }) => time >= from && time < until)?.meal ?? 'snack';
-}
-
-/** A snapshot of the food as it is now, keeping the values typed for its unknown amino acids. */
-export function renewSnapshot(
-  previous: FoodSnapshot,
-  currentFood: NamedComposition | undefined,
-  isCounted: boolean,
-): FoodSnapshot {
-  const food = currentFood ?? previous;
-  return applyTypedValues(createSnapshot(food, isCounted), getTypedValues(previous, food));
 }

@@ -1,6 +1,6 @@
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { combinePortions, sumGrams } from '@/domain/nutrition/combinePortions';
-import { toPortionAmount } from '@/domain/nutrition/portionForm';
+import { toPortionAmount } from '@/domain/nutrition/portionUnits';
 import { createSnapshot } from '@/domain/nutrition/portions';
 import type { Recipe } from '@/types/recipes';
 import type { Composition, Portion } from '@/types/records';
@@ -48,7 +48,7 @@ export function createRecipePortion(
     ...toPortionAmount(1, { label: servingLabel, grams: getServingGrams(recipe) }),
     foodId,
     snapshot: createSnapshot(
-      { ...composition, name: recipe.title, description },
+      { ...composition, isWeightNominal: true, name: recipe.title, description },
       isCounted(foodId),
     ),
   };

@@ -39,6 +39,8 @@ export function completeComposition(
     provenance: { protein: hasTraceProtein ? 'estimated' : 'reported', ...provenance },
     formulaProtein: 0,
     isFormula: false,
+    density: null,
+    isWeightNominal: false,
     containsAspartame,
   };
 }

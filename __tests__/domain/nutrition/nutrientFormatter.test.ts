@@ -1,6 +1,6 @@
 import { createFood, createPortion, createTarget } from '@/__tests__/support/nutritionFixtures';
 import { createNutrientFormatter } from '@/domain/nutrition/nutrientFormatter';
-import { OUNCE, toPortionAmount } from '@/domain/nutrition/portionForm';
+import { OUNCE, toPortionAmount } from '@/domain/nutrition/portionUnits';
 import { getTargetStatus } from '@/domain/nutrition/targetStatus';
 import { i18n } from '@/locales/i18n';
 import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';

@@ -1,10 +1,10 @@
 import {
   convertQuantity,
   createPortionFormSchema,
-  OUNCE,
   renewAmount,
   stepQuantity,
 } from '@/domain/nutrition/portionForm';
+import { OUNCE } from '@/domain/nutrition/portionUnits';
 
 const CUP = { label: '1 cup', grams: 122 };
 

@@ -112,3 +112,9 @@ class DeviceSampleKind(StrEnum):
 class DeviceSampleSource(StrEnum):
     HEALTH_STORE = auto()
     TRACKER = auto()
+
+
+class BreastSide(StrEnum):
+    LEFT = auto()
+    RIGHT = auto()
+    BOTH = auto()

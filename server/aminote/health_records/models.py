@@ -14,6 +14,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from aminote import limits
 from aminote.database import Base
 from aminote.health_records.enums import (
+    AminoAcid,
+    BreastSide,
     Comparator,
     DayLayout,
     DeviceSampleKind,
@@ -88,6 +90,20 @@ class CustomFood(HealthRecord):
     label: Mapped[JsonObject | None]
     ingredients: Mapped[JsonArray]
     finished_grams: Mapped[float | None]
+    finished_milliliters: Mapped[float | None]
+    density: Mapped[float | None]
+    is_weight_nominal: Mapped[bool]
+
+
+class TypedValue(HealthRecord):
+    __tablename__ = "typed_values"
+
+    food_id: Mapped[str]
+    nutrient: Mapped[AminoAcid]
+    milligrams: Mapped[float]
+    protein: Mapped[float]
+    is_formula: Mapped[bool]
+    contains_aspartame: Mapped[bool]
 
 
 class FavoriteFood(HealthRecord):
@@ -162,6 +178,21 @@ class FoodLog(HealthRecord):
     meal: Mapped[Meal]
     logged_at: Mapped[datetime]
     local_date: Mapped[date]
+    eaten_at: Mapped[datetime | None]
+    local_time: Mapped[str | None]
+    feed_occurrence: Mapped[JsonObject | None]
+    planned_entry_id: Mapped[UUID | None]
+
+
+class Breastfeed(HealthRecord):
+    __tablename__ = "breastfeeds"
+    __table_args__ = (CheckConstraint("minutes > 0", name="minutes"),)
+
+    minutes: Mapped[int]
+    side: Mapped[BreastSide | None]
+    at: Mapped[datetime]
+    local_date: Mapped[date]
+    local_time: Mapped[str]
 
 
 class MoodEntry(HealthRecord):

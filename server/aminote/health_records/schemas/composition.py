@@ -25,7 +25,7 @@ class NutrientValues(Schema):
 
     model_config = ConfigDict(json_schema_extra=require_all_properties)
 
-    kcal: Quantity
+    kcal: Quantity | None
     protein: Quantity
     ile: Quantity | None
     leu: Quantity | None
@@ -59,6 +59,10 @@ class Composition(Schema):
     formula_protein: Quantity
     is_formula: StrictBool
     contains_aspartame: StrictBool
+    density: PositiveQuantity | None = Field(None, description="Grams per mL; null for a solid.")
+    is_weight_nominal: StrictBool = Field(
+        False, description="The values are known per mL or per serving; grams only scale them."
+    )
 
     @model_validator(mode="after")
     def check_consistency(self) -> Self:

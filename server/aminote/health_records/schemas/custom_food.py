@@ -1,6 +1,6 @@
 from typing import Annotated, Literal, Self
 
-from pydantic import Field, model_validator
+from pydantic import Field, StrictBool, model_validator
 from pydantic_core import PydanticCustomError
 
 from aminote import limits
@@ -13,19 +13,19 @@ from aminote.health_records.schemas.composition import (
     PortionList,
     Serving,
 )
-from aminote.schemas import Name, PositiveQuantity, Schema, ShortText
+from aminote.schemas import Name, PositiveQuantity, Quantity, Schema, ShortText
 
-# Labels round anything under 0.5 g of protein a serving to 0.
-ROUNDED_PROTEIN_GRAMS = 0.5
-# Pure fat has 9 kcal a gram, and labels round up.
-MAX_AMOUNTS_PER_GRAM = {"kcal": 10, "protein": 1} | dict.fromkeys(AMINO_ACID_NAMES, 1000)
+MILLIGRAMS_PER_GRAM = 1000
+MAX_AMOUNTS_PER_GRAM = {"kcal": limits.MAX_KCAL_PER_GRAM, "protein": 1} | dict.fromkeys(
+    AMINO_ACID_NAMES, MILLIGRAMS_PER_GRAM
+)
 
 
 def check_amino_acid_sum(
     values: NutrientValues, amino_acids: set[AminoAcid], protein_grams: float
 ) -> None:
     milligrams = sum(getattr(values, amino_acid) or 0 for amino_acid in amino_acids)
-    if milligrams > protein_grams * 1000 * TOLERANCE_FACTOR:
+    if milligrams > protein_grams * MILLIGRAMS_PER_GRAM * TOLERANCE_FACTOR:
         raise PydanticCustomError(
             "amino_acids_exceed_protein",
             "The sum of the entered amino acids must not exceed protein.",
@@ -38,6 +38,19 @@ class FoodLabel(Schema):
     basis_grams: PositiveQuantity
     values: NutrientValues
     zero_protein: Literal["none", "trace"] | None
+    basis_unit: Literal["g", "mL"] = "g"
+    bounded_nutrients: Annotated[
+        list[AminoAcid | Literal["protein"]],
+        Field(
+            max_length=len(AMINO_ACID_NAMES) + 1,
+            description='Typed as "<N" or "trace". `values` holds half of the bound.',
+        ),
+    ] = Field(default=[])
+
+    def get_max_protein(self) -> float:
+        if "protein" in self.bounded_nutrients:
+            return 2 * self.values.protein
+        return self.values.protein or limits.LABEL_ROUNDED_PROTEIN_GRAMS
 
     @model_validator(mode="after")
     def check_values_fit_weight(self) -> Self:
@@ -57,6 +70,7 @@ class CustomFoodData(Composition):
     label: FoodLabel | None
     ingredients: PortionList
     finished_grams: PositiveQuantity | None
+    finished_milliliters: PositiveQuantity | None = None
 
     @model_validator(mode="after")
     def check_entered_values(self) -> Self:
@@ -72,9 +86,9 @@ class CustomFoodData(Composition):
             checked_amino_acids.remove(AminoAcid.PHE)
 
         if self.label is None:
-            protein_per_100g = self.per100g.protein or ROUNDED_PROTEIN_GRAMS
+            protein_per_100g = self.per100g.protein or limits.LABEL_ROUNDED_PROTEIN_GRAMS
         else:
-            label_protein = self.label.values.protein or ROUNDED_PROTEIN_GRAMS
+            label_protein = self.label.get_max_protein()
             check_amino_acid_sum(self.label.values, checked_amino_acids, label_protein)
             protein_per_100g = label_protein * 100 / self.label.basis_grams
         reported_amino_acids = checked_amino_acids & self._get_amino_acids("reported")
@@ -85,6 +99,8 @@ class CustomFoodData(Composition):
 
     def _check_estimates(self) -> None:
         estimated_amino_acids = self._get_amino_acids("estimated")
+        if self.label:
+            estimated_amino_acids.difference_update(self.label.bounded_nutrients)
         if self.is_formula and estimated_amino_acids:
             raise PydanticCustomError(
                 "formula_estimated", "A medical formula must have no estimated amino acid."
@@ -93,3 +109,14 @@ class CustomFoodData(Composition):
             raise PydanticCustomError(
                 "aspartame_estimated", "phe must not be estimated for a food with aspartame."
             )
+
+
+class TypedValueData(Schema):
+    """Milligrams per 100 g that a food lacks, valid while the food has the other three fields."""
+
+    food_id: Name
+    nutrient: AminoAcid
+    milligrams: Quantity
+    protein: Quantity
+    is_formula: StrictBool
+    contains_aspartame: StrictBool

@@ -1,11 +1,12 @@
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import Field, StrictBool
 
 from aminote import limits
 from aminote.health_records.enums import ExchangeNutrient, Meal, TargetKind, TargetNutrient
 from aminote.health_records.schemas.composition import Portion, PortionList, Serving
-from aminote.schemas import Instant, LocalDate, Name, Quantity, Schema
+from aminote.schemas import Instant, LocalDate, LocalTime, Name, Quantity, Schema
 
 
 class TargetData(Schema):
@@ -48,7 +49,21 @@ class SavedMealData(Schema):
     portions: PortionList
 
 
+class FeedOccurrence(Schema):
+    """The scheduled feed of a formula plan that an entry answers."""
+
+    plan_id: UUID
+    date: LocalDate
+    time: LocalTime
+
+
 class FoodLogData(Portion):
+    """`eatenAt` and `localTime` give the time eaten, and are null when it was not recorded."""
+
     meal: Meal
     logged_at: Instant
     local_date: LocalDate
+    eaten_at: Instant | None = None
+    local_time: LocalTime | None = None
+    feed_occurrence: FeedOccurrence | None = None
+    planned_entry_id: UUID | None = None

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Card, Divider, SwitchField } from '@/components/ui';
+import { Banner, Card, SwitchField } from '@/components/ui';
 
 import type { LabelForm } from './useLabelForm';
 
-export function FoodTraitsCard({ labelForm }: { labelForm: LabelForm }): ReactElement {
+export function AspartameCard({ labelForm }: { labelForm: LabelForm }): ReactElement {
   const { t } = useTranslation('customFoods');
   const { form, entry, restrictedAminoAcids } = labelForm;
   const lacksPhenylalanine =
@@ -13,13 +13,6 @@ export function FoodTraitsCard({ labelForm }: { labelForm: LabelForm }): ReactEl
 
   return (
     <Card>
-      <SwitchField
-        control={form.control}
-        name="isFormula"
-        label={t('traits.formula')}
-        description={t('traits.formulaHint')}
-      />
-      <Divider />
       <SwitchField
         control={form.control}
         name="containsAspartame"

@@ -1,0 +1,96 @@
+import { createMixComposition, getMixGrams } from '@/domain/customFoods/mixComposition';
+import { convertCustomFood } from '@/domain/foodLibrary/customFood';
+import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
+import type { Food } from '@/types/food';
+import type { CustomFood, EntityData, Portion, Serving } from '@/types/records';
+import { groupBy } from '@/utils/groupBy';
+import { roundDecimal } from '@/utils/rounding';
+
+import { createSnapshot } from './portions';
+import { renewAmount } from './renewAmount';
+import {
+  applyTypedValues,
+  getTypedValues,
+  selectTypedValues,
+  type TypedValueData,
+} from './typedValues';
+
+export interface FoodRecords {
+  customFoods: readonly CustomFood[];
+  customServings: readonly EntityData['custom_serving'][];
+  typedValues: readonly TypedValueData[];
+}
+
+/** Foods as they are now. Whatever is logged next goes through it; history keeps its snapshots. */
+export interface FoodResolver {
+  /** With its typed values. A mix is summed from its ingredients as they are now. */
+  getFood(foodId: string): Food | undefined;
+  /** Without the values that were typed for it. */
+  getBaseFood(foodId: string): Food | undefined;
+  /** The profile's own servings, then the food's. */
+  listServings(foodId: string): Serving[];
+  /** The same quantity of the food as it is now. A deleted food keeps its earlier values. */
+  renewPortion(portion: Portion): Portion;
+}
+
+export function createFoodResolver(records: FoodRecords): FoodResolver {
+  const customFoodsById = new Map(records.customFoods.map((food) => [food.id, food]));
+  const servingsByFoodId = groupBy(records.customServings, ({ foodId }) => foodId);
+  const typedValuesByFoodId = groupBy(records.typedValues, ({ foodId }) => foodId);
+  const resolvedFoods = new Map<string, Food>();
+
+  function resolveMix(record: CustomFood): Food {
+    const mix = { ...record, ingredients: record.ingredients.map(renewPortion) };
+    const weightRatio = getMixGrams(mix) / getMixGrams(record);
+    const servings = record.servings.map(({ label, grams }) => ({
+      label,
+      grams: weightRatio === 1 ? grams : roundDecimal(grams * weightRatio, 2),
+    }));
+    return convertCustomFood({ ...mix, ...createMixComposition(mix), servings });
+  }
+
+  function getBaseFood(foodId: string): Food | undefined {
+    const record = customFoodsById.get(foodId);
+    if (!record) return getLibraryFood(foodId);
+    if (!resolvedFoods.has(foodId)) {
+      // Stored first, so that mixes that contain each other end the recursion at the saved values.
+      resolvedFoods.set(foodId, convertCustomFood(record));
+      if (record.ingredients.length > 0) resolvedFoods.set(foodId, resolveMix(record));
+    }
+    return resolvedFoods.get(foodId);
+  }
+
+  function getFood(foodId: string): Food | undefined {
+    const food = getBaseFood(foodId);
+    if (!food) return undefined;
+    const valuesOfUnknowns = (typedValuesByFoodId.get(foodId) ?? []).filter(
+      ({ nutrient }) => food.per100g[nutrient] === null,
+    );
+    return applyTypedValues(food, selectTypedValues(valuesOfUnknowns, food));
+  }
+
+  function listServings(foodId: string): Serving[] {
+    return [...(servingsByFoodId.get(foodId) ?? []), ...(getBaseFood(foodId)?.servings ?? [])];
+  }
+
+  function renewPortion(portion: Portion): Portion {
+    const { foodId, snapshot } = portion;
+    const food = getFood(foodId);
+    if (!food) {
+      const values = selectTypedValues(typedValuesByFoodId.get(foodId) ?? [], snapshot);
+      const { grams, serving } = portion;
+      return { foodId, grams, serving, snapshot: applyTypedValues(snapshot, values) };
+    }
+    return {
+      ...renewAmount(portion, food, listServings(foodId)),
+      foodId,
+      // Release 1.0 kept a typed value only in the snapshots.
+      snapshot: applyTypedValues(
+        createSnapshot(food, snapshot.isCounted),
+        getTypedValues(snapshot, food),
+      ),
+    };
+  }
+
+  return { getFood, getBaseFood, listServings, renewPortion };
+}
