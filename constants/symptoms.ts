@@ -42,6 +42,8 @@ export const SYMPTOMS = [
   'seizure',
   'breathing_difficulty',
   'anaphylaxis',
+  'unconsciousness',
+  'refusing_feeds',
 ] as const;
 
 export type Symptom = (typeof SYMPTOMS)[number];
@@ -61,10 +63,12 @@ export const COMMON_SYMPTOMS: readonly Symptom[] = [
 /** Emergencies under any diagnosis. */
 export const ALWAYS_URGENT_SYMPTOMS: readonly Symptom[] = [
   'seizure',
+  'unconsciousness',
   'breathing_difficulty',
   'anaphylaxis',
   'chest_pain',
   'one_sided_weakness',
+  'refusing_feeds',
 ];
 
 export interface DisorderSymptoms {
@@ -76,6 +80,7 @@ export interface DisorderSymptoms {
 /** In MSUD, OA and UCD, these can be the start of a metabolic crisis, or its trigger. */
 const CRISIS_SYMPTOMS: readonly Symptom[] = [
   'vomiting',
+  'refusing_feeds',
   'lethargy',
   'confusion',
   'unsteadiness',

@@ -42,6 +42,7 @@ export function SymptomPicker({ codes, onChange }: SymptomPickerProps): ReactEle
     <Card contentStyle={{ gap: SPACING.ms, paddingBottom: SPACING.sm }}>
       {renderGroup(t('symptom.disorderGroup', { disorder: disorderName }), groups.disorder)}
       {renderGroup(t('symptom.commonGroup'), groups.common)}
+      {renderGroup(t('symptom.emergencyGroup'), groups.emergency)}
       {otherSymptoms.length > 0 && renderGroup(t('symptom.otherGroup'), otherSymptoms)}
       <Row justify="center">
         <Button

@@ -1,31 +1,77 @@
-/** Lowercase and without apostrophes, so that "Won’t" and "wont" are one word. */
-function splitWords(text: string): string[] {
-  return text
-    .toLowerCase()
-    .replace(/['’]/g, '')
-    .split(/[\s.,;:!?()/"“”-]+/)
-    .filter(Boolean);
+import SearchableMap from 'minisearch/SearchableMap';
+
+/** A shorter word is one edit away from too many others: "fewer" and "fever". */
+const MIN_CORRECTED_LENGTH = 6;
+const TWO_EDIT_MIN_LENGTH = 9;
+
+export interface PhraseLanguage {
+  /** Named alternatives that a phrase can use, such as `@unable`. */
+  wordGroups: Record<string, string>;
+  /** Each of these is a space-separated list of words. */
+  negations: string;
+  conjunctions: string;
+  spellings: string;
 }
 
-function matchesWord(pattern: string, word: string): boolean {
-  return pattern
-    .split('|')
-    .some((choice) =>
-      choice.endsWith('*') ? word.startsWith(choice.slice(0, -1)) : word === choice,
-    );
+/** Whether the words of one sentence match. */
+export type PhraseMatcher = (words: readonly string[]) => boolean;
+
+/** Lowercase and without apostrophes, so that "Won’t" and "wont" are one word. */
+function normalizeText(text: string): string {
+  return text.toLowerCase().replace(/['’]/g, '');
 }
 
 /**
- * Whether `text` has every word of one of the comma-separated `phrases`, in any order. In a phrase,
- * `a|b` matches either word and a trailing `*` matches any ending.
+ * Returns a function that splits text into sentences of words. It adds the right spelling after a
+ * near one, and prefixes a negated word: "no fever or rash" gives "no-fever" and "no-rash".
  */
-export function containsPhrase(text: string, phrases: string): boolean {
-  const words = splitWords(text);
-  return phrases.split(',').some((phrase) => {
-    const patterns = splitWords(phrase);
-    return (
-      patterns.length > 0 &&
-      patterns.every((pattern) => words.some((word) => matchesWord(pattern, word)))
+export function createSentenceParser(language: PhraseLanguage): (text: string) => string[][] {
+  const negations = language.negations.split(' ');
+  const conjunctions = language.conjunctions.split(' ');
+  const spellings = SearchableMap.from<boolean>(
+    language.spellings.split(' ').map((word) => [word, true] as const),
+  );
+
+  function listSpellings(word: string): string[] {
+    if (word.length < MIN_CORRECTED_LENGTH) return [word];
+    const nearWords = spellings.fuzzyGet(word, word.length >= TWO_EDIT_MIN_LENGTH ? 2 : 1).keys();
+    return [word, ...[...nearWords].filter((nearWord) => nearWord[0] === word[0])];
+  }
+
+  function isNegated(words: readonly string[], index: number): boolean {
+    const previousWord = words[index - 1] ?? '';
+    return conjunctions.includes(previousWord)
+      ? isNegated(words, index - 2)
+      : negations.includes(previousWord);
+  }
+
+  function parseClause(clause: string): string[] {
+    const words = clause.match(/[a-z]+/g) ?? [];
+    return words.flatMap((word, index) =>
+      isNegated(words, index) ? [`no-${word}`] : listSpellings(word),
     );
-  });
+  }
+
+  return (text) =>
+    normalizeText(text)
+      .split(/[.;!?\n]+/)
+      .map((sentence) => sentence.split(/[,:]|\s-/).flatMap(parseClause));
+}
+
+/**
+ * The matcher accepts a sentence with every word of one of the comma-separated `phrases`, in any
+ * order. In a phrase, `a|b` matches either word and a trailing `*` matches any ending.
+ */
+export function createPhraseMatcher(
+  phrases: string,
+  { wordGroups }: PhraseLanguage,
+): PhraseMatcher {
+  const expandedPhrases = phrases.replace(/@\w+/g, (name) => wordGroups[name] ?? name);
+  const patternLists = normalizeText(expandedPhrases)
+    .split(', ')
+    .map((phrase) => phrase.split(' ').map((word) => RegExp(`^(${word.replace(/\*/g, '.*')})$`)));
+  return (words) =>
+    patternLists.some((patterns) =>
+      patterns.every((pattern) => words.some((word) => pattern.test(word))),
+    );
 }

@@ -11,6 +11,7 @@ import type { Disorder } from '@/types/records';
 export interface SymptomGroups {
   disorder: Symptom[];
   common: Symptom[];
+  emergency: Symptom[];
   other: Symptom[];
 }
 
@@ -22,17 +23,8 @@ export function groupSymptoms(disorder: Disorder): SymptomGroups {
   const { typical, urgent } = DISORDER_SYMPTOMS[disorder];
   const ownSymptoms = [...typical, ...urgent];
   const common = COMMON_SYMPTOMS.filter((symptom) => !ownSymptoms.includes(symptom));
-  const other = SYMPTOMS.filter(
-    (symptom) => !ownSymptoms.includes(symptom) && !common.includes(symptom),
-  );
-  return { disorder: ownSymptoms, common, other };
-}
-
-/** Severity takes no part: a crisis can start with a mild symptom. */
-export function listUrgentSymptoms(codes: readonly string[], disorder: Disorder): string[] {
-  const urgentCodes = new Set<string>([
-    ...DISORDER_SYMPTOMS[disorder].urgent,
-    ...ALWAYS_URGENT_SYMPTOMS,
-  ]);
-  return codes.filter((code) => urgentCodes.has(code));
+  const emergency = ALWAYS_URGENT_SYMPTOMS.filter((symptom) => !ownSymptoms.includes(symptom));
+  const listedSymptoms = [...ownSymptoms, ...common, ...emergency];
+  const other = SYMPTOMS.filter((symptom) => !listedSymptoms.includes(symptom));
+  return { disorder: ownSymptoms, common, emergency, other };
 }

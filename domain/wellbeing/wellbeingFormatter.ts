@@ -1,11 +1,10 @@
 import type { TFunction } from 'i18next';
 
-import { SYMPTOMS } from '@/constants/symptoms';
-import type { Disorder, SymptomEntry } from '@/types/records';
+import type { SymptomEntry } from '@/types/records';
 
-import { containsPhrase } from './phrases';
 import { getNearestRating } from './ratings';
-import { findSymptom, listUrgentSymptoms } from './symptoms';
+import { findSymptom } from './symptoms';
+import { createUrgencyCheck, type UrgencyCheck } from './urgency';
 
 type EntrySymptoms = Pick<SymptomEntry, 'symptoms' | 'otherSymptom'>;
 
@@ -18,8 +17,7 @@ export interface WellbeingFormatter {
   formatSymptom(code: string): string;
   /** "Headache, Nausea", followed by the typed symptom. */
   formatSymptoms(entry: EntrySymptoms): string;
-  /** The names of the urgent symptoms, and the typed symptom if it describes one. */
-  listUrgentNames(entry: EntrySymptoms, disorder: Disorder): string[];
+  listUrgentNames: UrgencyCheck;
 }
 
 export function createWellbeingFormatter(t: TFunction<'wellbeing'>): WellbeingFormatter {
@@ -28,26 +26,11 @@ export function createWellbeingFormatter(t: TFunction<'wellbeing'>): WellbeingFo
     return symptom ? t(`symptoms.${symptom}`) : code;
   }
 
-  function listUrgentNames(
-    { symptoms, otherSymptom }: EntrySymptoms,
-    disorder: Disorder,
-  ): string[] {
-    const names = listUrgentSymptoms(symptoms, disorder).map(formatSymptom);
-    if (otherSymptom === '') return names;
-    const phrasesByCode: Partial<Record<string, string>> = t('urgentPhrases', {
-      returnObjects: true,
-    });
-    const isTypedSymptomUrgent = ['anyDisorder', ...listUrgentSymptoms(SYMPTOMS, disorder)].some(
-      (code) => containsPhrase(otherSymptom, phrasesByCode[code] ?? ''),
-    );
-    return isTypedSymptomUrgent ? [...names, otherSymptom] : names;
-  }
-
   return {
     formatMood: (score) => t(`moods.${getNearestRating(score)}`),
     formatSeverity: (severity) => t(`severities.${getNearestRating(severity)}`),
     formatSymptom,
-    listUrgentNames,
+    listUrgentNames: createUrgencyCheck(t, formatSymptom),
     formatSymptoms: ({ symptoms, otherSymptom }) =>
       [...symptoms.map(formatSymptom), otherSymptom].filter(Boolean).join(', '),
   };

@@ -21,6 +21,7 @@ import settings from './settings.json';
 import startup from './startup.json';
 import today from './today.json';
 import trends from './trends.json';
+import urgency from './urgency.json';
 import wellbeing from './wellbeing.json';
 
 export const en = {
@@ -47,5 +48,6 @@ export const en = {
   startup,
   today,
   trends,
+  urgency,
   wellbeing,
 };
