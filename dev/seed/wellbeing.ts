@@ -6,7 +6,7 @@ import { toWallClockInstant } from '@/utils/dates';
 
 import { getDateDaysAgo } from './sampleRecords';
 
-function createEntryTime({
+export function createEntryTime({
   localDate = getDateDaysAgo(0),
   localTime = '07:45',
 }: {
@@ -66,6 +66,7 @@ export function createEmergencyPlanEdit(
       ],
       instructions:
         'Call the on-call doctor if Mia is ill or refuses her formula.\nBring her formula and the clinic’s letter to the hospital.',
+      allergies: '',
       ...overrides,
     },
   };

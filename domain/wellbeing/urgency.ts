@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { ALWAYS_URGENT_SYMPTOMS, DISORDER_SYMPTOMS, type Symptom } from '@/constants/symptoms';
+import { type CheckInValues, listCheckInSymptoms } from '@/domain/sickDays/checkIns';
 import type { Disorder, SymptomEntry } from '@/types/records';
 
 import { createPhraseMatcher, createSentenceParser, type PhraseMatcher } from './phrases';
@@ -9,9 +10,10 @@ import { MAX_RATING } from './ratings';
 /** No phrase list is complete, so a typed symptom is urgent from this severity whatever it says. */
 const MIN_URGENT_TYPED_SEVERITY = MAX_RATING - 1;
 
-/** A symptom entry, or any entry with a note. */
-export type Observation = Partial<Pick<SymptomEntry, 'symptoms' | 'otherSymptom' | 'severity'>> &
-  Pick<SymptomEntry, 'note'>;
+/** A symptom entry, a check-in, or a mood with its note. */
+export type Observation = Partial<
+  Pick<SymptomEntry, 'symptoms' | 'otherSymptom' | 'severity'> & CheckInValues
+>;
 
 /** Returns the names of what is urgent in `observation`, or none. */
 export type UrgencyCheck = (observation: Observation, disorder: Disorder) => string[];
@@ -47,7 +49,9 @@ export function createUrgencyCheck(
     return signs.filter((sign) => sentences.some((words) => matchers.get(sign)?.(words)));
   }
 
-  return ({ symptoms = [], otherSymptom = '', severity = 0, note }, disorder) => {
+  return (observation, disorder) => {
+    const { otherSymptom = '', severity = 0, note = '' } = observation;
+    const symptoms = observation.symptoms ?? listCheckInSymptoms(observation);
     const signs = listWarningSigns(disorder);
     const chosenCodes = symptoms.filter(
       (code) => severity >= MAX_RATING || signs.some((sign) => sign === code),

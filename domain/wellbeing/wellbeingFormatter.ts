@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { type Disease, getSubtype, getTypedSubtype } from '@/domain/emergencyCard/subtypes';
 import type { SymptomEntry } from '@/types/records';
 
 import { getNearestRating } from './ratings';
@@ -18,6 +19,8 @@ export interface WellbeingFormatter {
   /** "Headache, Nausea", followed by the typed symptom. */
   formatSymptoms(entry: EntrySymptoms): string;
   listUrgentNames: UrgencyCheck;
+  /** "Glutaric aciduria type I (GA1)", or undefined without a subtype. */
+  formatSubtype(disease: Disease): string | undefined;
 }
 
 export function createWellbeingFormatter(t: TFunction<'wellbeing'>): WellbeingFormatter {
@@ -30,6 +33,10 @@ export function createWellbeingFormatter(t: TFunction<'wellbeing'>): WellbeingFo
     formatMood: (score) => t(`moods.${getNearestRating(score)}`),
     formatSeverity: (severity) => t(`severities.${getNearestRating(severity)}`),
     formatSymptom,
+    formatSubtype(disease) {
+      const code = getSubtype(disease);
+      return code ? t(`subtypes.${code}`) : getTypedSubtype(disease);
+    },
     listUrgentNames: createUrgencyCheck(t, formatSymptom),
     formatSymptoms: ({ symptoms, otherSymptom }) =>
       [...symptoms.map(formatSymptom), otherSymptom].filter(Boolean).join(', '),

@@ -88,6 +88,8 @@ interface FieldProps extends FieldFrameProps, FieldFocusProps {
   /** For a field under a heading that already names it. Screen readers still get `label`. */
   isLabelHidden?: boolean;
   error?: string;
+  /** For a control that can be taller than the screen. */
+  isErrorAbove?: boolean;
   children: ReactNode;
 }
 
@@ -97,6 +99,7 @@ export function Field({
   isLabelHidden = false,
   hint,
   error,
+  isErrorAbove = false,
   style,
   focusRef,
   children,
@@ -120,8 +123,9 @@ export function Field({
           {label}
         </Text>
       )}
+      {isErrorAbove && <FieldError message={error} />}
       {children}
-      <FieldError message={error} />
+      {!isErrorAbove && <FieldError message={error} />}
       {hint && !error ? (
         <Text variant="caption" color="muted">
           {hint}

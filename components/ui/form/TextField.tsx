@@ -8,13 +8,14 @@ import { Input, type InputProps } from '../Input';
 import { Text } from '../Text';
 import {
   Field,
+  type FieldFocusProps,
   type FieldFrameProps,
   type FormFieldProps,
   useFieldStyles,
   useFormField,
 } from './Field';
 
-export interface TextBoxProps extends FieldFrameProps, Omit<InputProps, 'style'> {
+export interface TextBoxProps extends FieldFrameProps, FieldFocusProps, Omit<InputProps, 'style'> {
   unit?: string;
   error?: string;
   inputStyle?: InputProps['style'];
@@ -23,7 +24,7 @@ export interface TextBoxProps extends FieldFrameProps, Omit<InputProps, 'style'>
 }
 
 /** A labelled text input that is not bound to a form. */
-function TextBox({
+export function TextBox({
   label,
   hint,
   error,
@@ -39,7 +40,7 @@ function TextBox({
   const [isFocused, setIsFocused] = useState(false);
 
   return (
-    <Field label={label} hint={hint} error={error} style={style}>
+    <Field label={label} hint={hint} error={error} isErrorAbove={inputProps.multiline} style={style} focusRef={focusRef}>
       <View
         style={[fieldStyles.box, isFocused && fieldStyles.focused, !!error && fieldStyles.invalid]}
       >
@@ -83,7 +84,8 @@ export function TextField<Values extends FieldValues, Output>({
   return (
     <TextBox
       {...boxProps}
-      ref={ref}
+      // Focusing a long text would scroll to its end, away from the error.
+      {...(boxProps.multiline ? { focusRef: ref } : { ref })}
       value={value ?? ''}
       error={error}
       onBlur={onBlur}
