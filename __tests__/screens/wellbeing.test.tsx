@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
-import { seedCaregiver, seedRecords, seedUser } from '@/dev/backend/seeding';
+import { seedCaregiver, seedProfile, seedRecords, seedUser } from '@/dev/backend/seeding';
 import { getDateDaysAgo } from '@/dev/seed/sampleRecords';
 import { createEmergencyPlanEdit, createMoodEdit, createSymptomEdit } from '@/dev/seed/wellbeing';
 
@@ -136,6 +136,51 @@ describe('symptoms', () => {
     await pressControl('button', 'Save symptom');
 
     expect(await screen.findByText(URGENT_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['symptom', 'Save symptom'],
+    ['mood', 'Save mood'],
+  ])('a seizure in the note of a %s prompts a call', async (kind, saveLabel) => {
+    await renderApp(`/${kind}`);
+    if (kind === 'symptom') await pressControl('checkbox', 'Tremor');
+    await typeText('Note', 'Had a seizure after lunch');
+    await pressControl('button', saveLabel);
+
+    expect(await screen.findByText('Seizure (in the note)')).toBeOnTheScreen();
+  });
+
+  test('a date before birth is asked about', async () => {
+    const app = await renderApp('/symptom', { profile: { birthDate: '2020-05-04' } });
+    await pressControl('checkbox', 'Tremor');
+    await pickDate(/^Date/, '2019-01-01');
+    await pressControl('button', 'Save symptom');
+
+    expect(await screen.findByText(/2019.* before /)).toBeOnTheScreen();
+    expect(app.listRecords('symptom_entry')).toEqual([]);
+  });
+
+  test('a later fever does not replace a seizure in the banner', async () => {
+    jest.useFakeTimers({ now: new Date(2027, 2, 2, 12) });
+    const records = [
+      createSymptomEdit(['seizure'], { localTime: '08:00' }),
+      createSymptomEdit(['fever'], { localTime: '09:00' }),
+    ];
+    await renderApp('/', { ...MSUD_FAMILY, records });
+
+    expect(await screen.findByText(/^Fever at 0?9:00.* · Seizure at 0?8:00/)).toBeOnTheScreen();
+  });
+
+  test('another child’s urgent symptom shows, and opens that child’s card', async () => {
+    const setup = await createSignedInPhone();
+    const sibling = { ...SAMPLE_PROFILE, displayName: 'Zeno', disorder: 'MSUD' };
+    const siblingId = seedProfile(setup.backend, setup.user, sibling, [createSymptomEdit(['vomiting'])]);
+    const app = await launchApp(setup);
+    expect(await screen.findByText(/^Zeno: Vomiting at/)).toBeOnTheScreen();
+
+    await pressControl('button', 'Open Zeno’s emergency card');
+    expect(await screen.findByText('Maple syrup urine disease (MSUD)')).toBeOnTheScreen();
+    expect(app.stores.data.getState().activeProfile.id).toBe(siblingId);
   });
 
   test('an edit that adds an urgent symptom prompts a call', async () => {

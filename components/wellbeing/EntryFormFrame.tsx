@@ -1,15 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useFormContext, useFormState } from 'react-hook-form';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { HeaderIconButton, SubScreen } from '@/components/navigation';
-import { Button, Column, DateField, Row, TextField, TimeField } from '@/components/ui';
+import { Button, Column, DateField, FieldError, Row, TextField, TimeField } from '@/components/ui';
 import type { EntryDetails } from '@/domain/wellbeing/entryForms';
+import type { Observation } from '@/domain/wellbeing/urgency';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
 
+import { UrgentSymptomSheet } from './UrgentSymptomSheet';
 import type { EntryEditor, EntryKind } from './useEntryEditor';
+import { useWellbeingFormat } from './useWellbeingFormat';
 
 /** At the default text size. The two fields stack when they do not fit side by side. */
 const MIN_DATE_WIDTH = 152;
@@ -19,25 +22,31 @@ interface EntryFormFrameProps {
   kind: EntryKind;
   editor: EntryEditor;
   onSubmit(): unknown;
+  /** The form's own fields as they stand, for the hint that something is urgent. */
+  observation?: Observation;
   /** Pinned above the Save button. */
-  notice?: ReactNode;
+  error?: string;
   children: ReactNode;
 }
 
-/** The screen around a mood's or a symptom's own fields. It needs a `FormProvider`. */
+/** The screen around an entry's own fields. It needs a `FormProvider`. */
 export function EntryFormFrame({
   kind,
-  editor: { deleteEntry, discardDialog },
+  editor: { deleteEntry, dialogs },
   onSubmit,
-  notice,
+  observation,
+  error,
   children,
 }: EntryFormFrameProps): ReactElement {
   const { t } = useTranslation('wellbeing');
-  const { displayName } = useActiveProfile();
+  const { displayName, disorder } = useActiveProfile();
   const today = useToday();
   const { fontScale } = useWindowDimensions();
   const { control } = useFormContext<EntryDetails>();
   const { isSubmitting } = useFormState({ control });
+  const note = useWatch({ control, name: 'note' });
+  const urgentNames = useWellbeingFormat().listUrgentNames({ ...observation, note }, disorder);
+  const [isPromptVisible, setIsPromptVisible] = useState(false);
 
   return (
     <SubScreen
@@ -55,7 +64,10 @@ export function EntryFormFrame({
       }
       footer={
         <Column gap="xs">
-          {notice}
+          <FieldError message={error} />
+          {urgentNames.length > 0 && (
+            <Button variant="tinted" tone="warning" size="small" icon="call" label={t('urgent.hint')} onPress={() => setIsPromptVisible(true)} />
+          )}
           <Button label={t(`${kind}.save`)} isLoading={isSubmitting} onPress={onSubmit} />
         </Column>
       }
@@ -83,7 +95,8 @@ export function EntryFormFrame({
         label={t('entry.note')}
         placeholder={t(`${kind}.notePlaceholder`)}
       />
-      {discardDialog}
+      {dialogs}
+      {isPromptVisible && <UrgentSymptomSheet symptomNames={urgentNames} onClose={() => setIsPromptVisible(false)} />}
     </SubScreen>
   );
 }

@@ -31,14 +31,14 @@ export function EntryLoader<Kind extends EntryKind>({
   const { t } = useTranslation('wellbeing');
   const { id, date } = useLocalSearchParams<EntryParams>();
   const { getTime } = useServices();
-  const isHistoryLoaded = useIsHistoryLoaded();
+  const isHistoryLoaded = useIsHistoryLoaded(id ? [ENTRY_ENTITIES[kind]] : []);
   const [defaultTime] = useState(() => getDefaultEntryTime(getTime(), date));
   const entry = useEditedRecord(ENTRY_ENTITIES[kind], id);
 
   if (!id || entry) return <Form entry={entry} defaultTime={defaultTime} />;
   return (
     <MissingRecordScreen
-      screenTitle={t(kind === 'mood' ? 'mood.title' : 'symptom.title')}
+      screenTitle={t(`${kind}.title`)}
       icon="trash-outline"
       title={t('entry.missing')}
       isLoading={!isHistoryLoaded}

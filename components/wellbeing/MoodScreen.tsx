@@ -25,9 +25,7 @@ function MoodForm({ entry, defaultTime }: EntryFormProps<'mood'>): ReactElement 
   const { field: score } = useController({ control: form.control, name: 'score' });
   const editor = useEntryEditor('mood', entry, form.formState.isDirty);
 
-  const submitForm = form.handleSubmit(async (data) => {
-    if (await editor.saveEntry(data)) editor.finishEditing(data.localDate);
-  });
+  const submitForm = form.handleSubmit((data) => editor.submitEntry(data));
 
   return (
     <FormProvider {...form}>

@@ -3,47 +3,65 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
-import { sortEntries } from '@/domain/wellbeing/entryTime';
+import { listRecentUrgentEntries, type UrgentEntry } from '@/domain/wellbeing/urgentEntries';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
-import { useActiveProfile } from '@/hooks/useProfiles';
-import { useRecordsInRange } from '@/hooks/useRecords';
+import { useProfileActions } from '@/hooks/useProfileActions';
+import { useActiveProfile, useProfiles } from '@/hooks/useProfiles';
+import { useRecordsOfAllProfiles } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
-import { addDays, MILLISECONDS_PER_DAY } from '@/utils/dates';
+import { addDays } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 
 import { useWellbeingFormat } from './useWellbeingFormat';
 
-/** Elapsed time, so that neither midnight nor a caregiver's time zone hides a recent symptom. */
-const DISPLAY_DURATION_MS = MILLISECONDS_PER_DAY;
-
-/** Shows the latest urgent symptom to every caregiver, whoever logged it. */
-export function UrgentSymptomBanner(): ReactElement | null {
+/** One banner for each profile with something urgent, whoever logged it and whichever is open. */
+export function UrgentSymptomBanner(): ReactElement {
   const { t } = useTranslation('wellbeing');
   const { formatTime } = useFormat();
   const { listUrgentNames } = useWellbeingFormat();
-  const { disorder } = useActiveProfile();
+  const { setActiveProfile } = useProfileActions();
+  const activeProfileId = useActiveProfile().id;
   const today = useToday();
   const now = useNow();
-  const entries = useRecordsInRange('symptom_entry', addDays(today, -2), addDays(today, 1));
-  const latestEntry = sortEntries(entries)
-    .filter((entry) => now - Date.parse(entry.at) < DISPLAY_DURATION_MS)
-    .filter((entry) => listUrgentNames(entry, disorder).length > 0)
-    .at(-1);
-  if (!latestEntry) return null;
+  const span = { from: addDays(today, -2), to: addDays(today, 1) };
+  const entries = [
+    ...useRecordsOfAllProfiles('symptom_entry', span),
+    ...useRecordsOfAllProfiles('check_in', span),
+    ...useRecordsOfAllProfiles('mood_entry', span),
+  ];
 
-  return (
-    <Banner
-      tone="warning"
-      icon="pulse"
-      title={t(
-        latestEntry.localDate < today ? 'urgent.bannerTitleYesterday' : 'urgent.bannerTitle',
-        {
-          symptoms: listUrgentNames(latestEntry, disorder).join(', '),
-          time: formatTime(latestEntry.localTime),
-        },
-      )}
-      message={t('urgent.bannerMessage')}
-      action={{ label: t('urgent.openCard'), onPress: () => router.navigate('/emergency-card') }}
-    />
-  );
+  function formatEntry({ names, localDate, localTime }: UrgentEntry): string {
+    return t(localDate < today ? 'urgent.symptomAtYesterday' : 'urgent.symptomAt', {
+      symptoms: names.join(', '),
+      time: formatTime(localTime),
+    });
+  }
+
+  async function openCard(profileId: string): Promise<void> {
+    const isActive = profileId === activeProfileId || (await setActiveProfile(profileId));
+    if (isActive) router.navigate('/emergency-card');
+  }
+
+  const banners = useProfiles().map(({ id, displayName: name, disorder }) => {
+    const ownEntries = entries.filter(({ profileId }) => profileId === id);
+    const urgentEntries = listRecentUrgentEntries(ownEntries, { disorder, now }, listUrgentNames);
+    if (urgentEntries.length === 0) return null;
+    const symptoms = joinDetails(urgentEntries.map(formatEntry));
+    const isActive = id === activeProfileId;
+    return (
+      <Banner
+        key={id}
+        tone="warning"
+        icon="pulse"
+        title={isActive ? symptoms : t('urgent.otherProfile', { name, symptoms })}
+        message={t('urgent.bannerMessage')}
+        action={{
+          label: isActive ? t('urgent.openCard') : t('urgent.openOtherCard', { name }),
+          onPress: () => openCard(id),
+        }}
+      />
+    );
+  });
+  return <>{banners}</>;
 }

@@ -1,38 +1,50 @@
+import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ContactList } from '@/components/emergencyCard/ContactList';
 import { InstructionsCard } from '@/components/emergencyCard/InstructionsCard';
 import { useEmergencyPlan } from '@/components/emergencyCard/useEmergencyPlan';
+import { goBack } from '@/components/navigation';
 import { Banner, Button, Sheet, Text } from '@/components/ui';
 
 interface UrgentSymptomSheetProps {
   symptomNames: readonly string[];
-  isSaved: boolean;
-  onOpenCard(): void;
+  /** The form behind the sheet is finished, so leaving the sheet leaves it too. */
+  isSaved?: boolean;
   onClose(): void;
 }
 
 export function UrgentSymptomSheet({
   symptomNames,
-  isSaved,
-  onOpenCard,
+  isSaved = false,
   onClose,
 }: UrgentSymptomSheetProps): ReactElement {
   const { t } = useTranslation('wellbeing');
   const { contacts, instructions } = useEmergencyPlan();
 
+  function closeSheet(): void {
+    onClose();
+    if (isSaved) goBack();
+  }
+
+  function openScreen(href: Href): void {
+    onClose();
+    if (isSaved) router.replace(href);
+    else router.push(href);
+  }
+
   return (
     <Sheet
       title={t('urgent.title')}
       subtitle={isSaved ? t('urgent.saved') : undefined}
-      onClose={onClose}
+      onClose={closeSheet}
       footer={
         <Button
           variant="tinted"
           icon="medkit-outline"
           label={t('urgent.openCard')}
-          onPress={onOpenCard}
+          onPress={() => openScreen('/emergency-card')}
         />
       }
     >

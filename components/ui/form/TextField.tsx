@@ -32,6 +32,7 @@ export function TextBox({
   style,
   inputStyle,
   accessory,
+  focusRef,
   onFocus,
   onBlur,
   ...inputProps

@@ -1,7 +1,6 @@
 import { type Html, html } from '@/domain/documents/html';
 import { renderTable, type Table } from '@/domain/documents/table';
 import type { DeviceTrend } from '@/domain/trends/deviceTrend';
-import { listUrgentSymptoms } from '@/domain/wellbeing/symptoms';
 import type { Disorder } from '@/types/records';
 import { groupBy } from '@/utils/groupBy';
 import { joinDetails } from '@/utils/text';
@@ -72,12 +71,12 @@ function formatFrequencies(names: readonly string[]): string {
 
 /** The symptoms that are urgent for `disorder` take the line, if there are any. */
 function renderSymptoms(
-  symptoms: WellbeingReport['symptoms'],
+  { symptoms, moods }: WellbeingReport,
   disorder: Disorder,
   { t, wellbeing }: ReportText,
 ): Html {
   const codes = symptoms.flatMap((entry) => entry.symptoms);
-  const urgentNames = listUrgentSymptoms(codes, disorder).map(wellbeing.formatSymptom);
+  const urgentNames = [...symptoms, ...moods].flatMap((entry) => wellbeing.listUrgentNames(entry, disorder));
   if (urgentNames.length > 0) {
     const line = t('summary.urgentSymptoms', { symptoms: formatFrequencies(urgentNames) });
     return html`<p class="clamped alert">${line}</p>`;
@@ -88,11 +87,12 @@ function renderSymptoms(
 }
 
 function renderWellbeing(
-  { symptoms, moodTrend }: WellbeingReport,
+  report: WellbeingReport,
   disorder: Disorder,
   text: ReportText,
 ): Html {
   const { t, format } = text;
+  const { symptoms, moodTrend } = report;
   const { average } = moodTrend;
   const dayCount = new Set(symptoms.map((entry) => entry.localDate)).size;
   const sentences = [
@@ -100,7 +100,7 @@ function renderWellbeing(
     dayCount === 0 ? t('summary.noSymptoms') : t('summary.symptomDays', { count: dayCount }),
   ];
   return html`<p>${joinDetails(sentences)}</p>
-    ${renderSymptoms(symptoms, disorder, text)}`;
+    ${renderSymptoms(report, disorder, text)}`;
 }
 
 function renderActivity(trends: readonly DeviceTrend[], text: ReportText): Html {
