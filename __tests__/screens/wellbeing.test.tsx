@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { seedCaregiver, seedProfile, seedRecords, seedUser } from '@/dev/backend/seeding';
-import { getDateDaysAgo } from '@/dev/seed/sampleRecords';
+import { getDateDaysAgo, SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
 import { createEmergencyPlanEdit, createMoodEdit, createSymptomEdit } from '@/dev/seed/wellbeing';
 
-import { pressControl, typeText } from '../support/controls';
+import { pickDate, pressControl, typeText } from '../support/controls';
 import { createSignedInPhone, launchApp, renderApp } from '../support/renderApp';
 
 const MSUD_FAMILY = { profile: { disorder: 'MSUD' }, records: [createEmergencyPlanEdit()] };

@@ -253,6 +253,12 @@ test('the summary names symptoms that are urgent for the disorder', () => {
   expect(html.split('<main')[0]).toContain('Urgent: Vomiting ×1');
 });
 
+test('the summary names a typed urgent symptom beside a chosen one', () => {
+  const edits = [createSymptomEdit(['fever']), createSymptomEdit([], { otherSymptom: 'sezure' })];
+  const { html } = renderReport(edits, { profile: { ...SAMPLE_PROFILE, disorder: 'MSUD' } });
+  expect(html.split('<main')[0]).toContain('Urgent: Fever ×1, sezure ×1');
+});
+
 describe('typed text', () => {
   function renderWithText(text) {
     const medication = createSampleMedication(text, { unit: text });
