@@ -100,7 +100,7 @@ class Glucose(Schema):
 
 
 class CheckInData(Schema):
-    """Null means not checked. `bloodKetones` is in mmol/L."""
+    """Null is unchecked. `bloodKetones` is in mmol/L. The top `vomitCount` is open-ended."""
 
     temperature: Temperature | None
     vomit_count: Annotated[int, Field(strict=True, ge=0, le=limits.MAX_VOMIT_COUNT)] | None
