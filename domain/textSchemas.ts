@@ -11,3 +11,9 @@ export const noteSchema = z.string().trim().max(API_LIMITS.maxNoteLength, 'error
 export function createRequiredTextSchema(requiredMessage: string): z.ZodString {
   return shortTextSchema.min(1, requiredMessage);
 }
+
+/** Long enough for a clinic's whole letter. */
+export const instructionsSchema = z
+  .string()
+  .trim()
+  .max(API_LIMITS.maxInstructionsLength, 'wellbeing:errors.instructionsTooLong');

@@ -8,12 +8,14 @@ import {
 } from '@/domain/nutrition/targetSchedule';
 
 import { useRecords } from './useRecords';
+import { useSickPeriods } from './useSickPeriods';
 import { useToday } from './useToday';
 
 /** The one source of the active profile's targets. */
 export function useTargetSchedule(): TargetSchedule {
   const targets = useRecords('target');
-  return useMemo(() => createTargetSchedule(targets), [targets]);
+  const periods = useSickPeriods();
+  return useMemo(() => createTargetSchedule(targets, periods), [targets, periods]);
 }
 
 /** Today's standing prescription. To evaluate intake, use `useDayStatus`. */

@@ -30,7 +30,7 @@ type EntityRegistry = {
 };
 
 const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
-  profile: {},
+  profile: { fieldGroups: [['disorder', 'subtype']] },
   // A change on the day of setup must not replace the initial target, which covers earlier days.
   target: {
     getNaturalKey: (data) => [data.nutrient, data.isInitial ? 'initial' : data.effectiveFrom],
@@ -50,9 +50,9 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
         'label',
         'ingredients',
         'finishedGrams',
-'finishedMilliliters',
-'density',
-'isWeightNominal',
+        'finishedMilliliters',
+        'density',
+        'isWeightNominal',
       ],
     ],
   },
@@ -66,7 +66,10 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
     getNaturalKey: (data) => [data.plannedEntryId],
   },
   custom_serving: {},
-  typed_value: { getNaturalKey: (data) => [data.foodId, data.nutrient], fieldGroups: [['milligrams', 'protein', 'isFormula', 'containsAspartame']] },
+  typed_value: {
+    getNaturalKey: (data) => [data.foodId, data.nutrient],
+    fieldGroups: [['milligrams', 'protein', 'isFormula', 'containsAspartame']],
+  },
   saved_meal: {},
   food_log: {
     getDate: (data) => data.localDate,
@@ -123,6 +126,20 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
     getNaturalKey: () => [],
     getItemKeys: { contacts: ({ label }: { label: string }) => label },
     conflictAudience: 'both',
+  },
+  sick_day_stage: {
+    getItemKeys: {
+      targets: ({ nutrient }: { nutrient: string }) => nutrient,
+      feeds: ({ id }: { id: string }) => id,
+    },
+    conflictAudience: 'both',
+  },
+  // Undated, because a stage runs until it is ended, however long ago it started.
+  sick_day_event: { fieldGroups: [['at', 'localDate', 'localTime']] },
+  check_in: {
+    getDate: (data) => data.localDate,
+    getInstant: (data) => data.at,
+    fieldGroups: [['at', 'localDate', 'localTime']],
   },
   device_sample: {
     getDate: (data) => data.localDate,

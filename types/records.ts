@@ -30,6 +30,9 @@ export interface EntityData {
   growth_reference: Schemas['GrowthReferenceData'];
   diagnosis: Schemas['DiagnosisData'];
   emergency_plan: Schemas['EmergencyPlanData'];
+  sick_day_stage: Schemas['SickDayStageData'];
+  sick_day_event: Schemas['SickDayEventData'];
+  check_in: Schemas['CheckInData'];
   device_sample: Schemas['DeviceSampleData'];
 }
 
@@ -43,6 +46,7 @@ export type DatedEntityName =
   | 'skipped_plan'
   | 'mood_entry'
   | 'symptom_entry'
+  | 'check_in'
   | 'med_dose'
   | 'lab_result'
   | 'device_sample';
@@ -79,6 +83,9 @@ export type PendingSample = SyncedRecord<'pending_sample'>;
 export type SampleSchedule = SyncedRecord<'sample_schedule'>;
 export type GrowthMeasurement = SyncedRecord<'growth_measurement'>;
 export type Diagnosis = SyncedRecord<'diagnosis'>;
+export type SickDayStage = SyncedRecord<'sick_day_stage'>;
+export type SickDayEvent = SyncedRecord<'sick_day_event'>;
+export type CheckIn = SyncedRecord<'check_in'>;
 export type DeviceSample = SyncedRecord<'device_sample'>;
 
 export type Portion = Pick<EntityData['food_log'], 'foodId' | 'grams' | 'serving' | 'snapshot'>;

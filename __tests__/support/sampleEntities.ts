@@ -1,5 +1,6 @@
 import { createLogEdit, createSampleLog } from '@/dev/backend/sampleData';
 import { createTargetEdit } from '@/dev/seed/sampleRecords';
+import { createCheckInEdit, createStageEdit, NO_PROTEIN_STAGE } from '@/dev/seed/sickDays';
 
 const DATE = '2027-03-01';
 const MEDICATION_ID = '6f1d4c1e-5b0a-4d53-9c55-0f4f0c6f2a11';
@@ -131,8 +132,15 @@ export const SAMPLE_ENTITY_EDITS = [
   },
   {
     entity: 'emergency_plan',
-    data: { contacts: [{ label: 'Clinic', phone: '555 0100' }], instructions: 'Call first.' },
+    data: {
+      contacts: [{ label: 'Clinic', phone: '555 0100' }],
+      instructions: 'Call first.',
+      allergies: 'Latex',
+    },
   },
+  createStageEdit(NO_PROTEIN_STAGE),
+  { entity: 'sick_day_event', data: { ...MOMENT, kind: 'start', stage: NO_PROTEIN_STAGE } },
+  createCheckInEdit({ ...MOMENT, temperature: { value: 38.4, unit: '°C' }, vomitCount: 1 }),
   {
     entity: 'device_sample',
     data: { kind: 'steps', value: 9000, localDate: DATE, source: 'health_store' },

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { goBack, SubScreen } from '@/components/navigation';
 import { Button, TextField, useDiscardGuard } from '@/components/ui';
 import { type EmergencyPlanData, planSchema } from '@/domain/emergencyCard/planForm';
+import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
@@ -21,11 +22,16 @@ export function EmergencyPlanScreen(): ReactElement {
   const { t } = useTranslation('wellbeing');
   const { displayName } = useActiveProfile();
   const [base] = useState(useEmergencyPlan());
-  const { contacts, instructions } = base;
+  const { contacts, instructions, allergies } = base;
   const { saveRecord } = useRecordWriter();
+  const { formatNumber } = useFormat();
   const toast = useToast();
   const { control, formState, handleSubmit } = useForm<EmergencyPlanData>({
-    defaultValues: { contacts: contacts.length > 0 ? contacts : [BLANK_CONTACT], instructions },
+    defaultValues: {
+      contacts: contacts.length > 0 ? contacts : [BLANK_CONTACT],
+      instructions,
+      allergies,
+    },
     resolver: zodResolver(planSchema),
   });
   const { fields, append, remove } = useFieldArray({ control, name: 'contacts' });
@@ -57,6 +63,14 @@ export function EmergencyPlanScreen(): ReactElement {
           onPress={() => append(BLANK_CONTACT)}
         />
       )}
+      <TextField
+        control={control}
+        name="allergies"
+        autoCorrect={false}
+        returnKeyType="done"
+        label={t('card.allergies')}
+        hint={t('plan.allergiesHint')}
+      />
       {/* Autocorrect would rewrite the names of medicines. */}
       <TextField
         control={control}
@@ -65,6 +79,7 @@ export function EmergencyPlanScreen(): ReactElement {
         autoCorrect={false}
         label={t('card.instructions')}
         hint={t('plan.instructionsHint')}
+        errorValues={{ maxLength: formatNumber(API_LIMITS.maxInstructionsLength) }}
         inputStyle={styles.instructions}
       />
       {discardDialog}

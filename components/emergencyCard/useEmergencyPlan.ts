@@ -1,7 +1,7 @@
 import type { EmergencyPlanData } from '@/domain/emergencyCard/planForm';
 import { useRecords } from '@/hooks/useRecords';
 
-const EMPTY_PLAN: EmergencyPlanData = { contacts: [], instructions: '' };
+const EMPTY_PLAN: EmergencyPlanData = { contacts: [], instructions: '', allergies: '' };
 
 /** A profile has at most one plan, because its ID derives from the profile's. */
 export function useEmergencyPlan(): EmergencyPlanData {

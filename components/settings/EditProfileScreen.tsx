@@ -20,7 +20,7 @@ import { DisorderChangeDialog } from './DisorderChangeDialog';
 export function EditProfileScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const [profile] = useState(useActiveProfile());
-  const { displayName, birthDate, relationship, disorder } = profile;
+  const { displayName, birthDate, relationship, disorder, subtype } = profile;
   const { saveRecord } = useRecordWriter();
   const toast = useToast();
   const personForm = useForm({
@@ -29,7 +29,7 @@ export function EditProfileScreen(): ReactElement {
   });
   const disorderForm = useForm({
     resolver: zodResolver(disorderFormSchema),
-    defaultValues: { disorder },
+    defaultValues: { disorder, subtype },
   });
   const [unconfirmedData, setUnconfirmedData] = useState<EntityData['profile'] | null>(null);
   const isPersonChanged = personForm.formState.isDirty;
@@ -45,8 +45,9 @@ export function EditProfileScreen(): ReactElement {
   }
 
   const submitForms = personForm.handleSubmit(async (person) => {
-    if (isDisorderChanged) setUnconfirmedData({ ...person, ...disorderForm.getValues() });
-    else await saveProfile({ ...person, disorder }, goBack);
+    const data = { ...person, ...disorderForm.getValues() };
+    if (data.disorder === disorder) await saveProfile(data, goBack);
+    else setUnconfirmedData(data);
   });
 
   return (

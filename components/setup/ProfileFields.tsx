@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
+import { type Control, useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SubtypePicker } from '@/components/emergencyCard/SubtypePicker';
 import { ChoiceField, DateField, TextField } from '@/components/ui';
 import { DISORDERS } from '@/constants/disorders';
+import type { Disease } from '@/domain/emergencyCard/subtypes';
 import {
   EARLIEST_BIRTH_DATE,
   type Person,
@@ -12,7 +14,6 @@ import {
 } from '@/domain/profiles/profileForm';
 import { useToday } from '@/hooks/useToday';
 import { API_LIMITS } from '@/types/apiLimits';
-import type { Disorder } from '@/types/records';
 
 const RELATIONSHIP_ICONS = { self: 'person-outline', dependent: 'heart-outline' } as const;
 
@@ -71,18 +72,28 @@ export function DisorderField({
   control,
   isLabelHidden,
 }: {
-  control: Control<{ disorder: Disorder }>;
+  control: Control<Disease>;
   isLabelHidden?: boolean;
 }): ReactElement {
   const { t } = useTranslation(['account', 'nutrition']);
+  const disorder = useWatch({ control, name: 'disorder' });
+  const { field: subtype } = useController({ control, name: 'subtype' });
   return (
-    <ChoiceField
-      control={control}
-      name="disorder"
-      variant="list"
-      label={t('setup.disorder.label')}
-      isLabelHidden={isLabelHidden}
-      options={DISORDERS.map((value) => ({ value, label: t(`nutrition:disorders.${value}`) }))}
-    />
+    <>
+      <ChoiceField
+        control={control}
+        name="disorder"
+        variant="list"
+        label={t('setup.disorder.label')}
+        isLabelHidden={isLabelHidden}
+        options={DISORDERS.map((value) => ({ value, label: t(`nutrition:disorders.${value}`) }))}
+        onSelect={(value) => value !== disorder && subtype.onChange(null)}
+      />
+      <SubtypePicker
+        key={disorder}
+        disease={{ disorder, subtype: subtype.value }}
+        onChange={subtype.onChange}
+      />
+    </>
   );
 }

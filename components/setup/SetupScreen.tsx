@@ -42,7 +42,10 @@ export function SetupScreen({ isFirstProfile }: { isFirstProfile: boolean }): Re
     resolver: zodResolver(createPersonSchema(today)),
     defaultValues: EMPTY_PERSON_FORM,
   });
-  const disorderForm = useForm({ resolver: zodResolver(disorderFormSchema) });
+  const disorderForm = useForm({
+    resolver: zodResolver(disorderFormSchema),
+    defaultValues: { subtype: null },
+  });
   const hasUnsavedChanges = personForm.formState.isDirty && !isFirstProfile;
   const { discardDialog, allowLeaving } = useDiscardGuard(hasUnsavedChanges);
   const showPersonStep = (): void => setState({ step: 'person' });
@@ -88,8 +91,8 @@ export function SetupScreen({ isFirstProfile }: { isFirstProfile: boolean }): Re
           footer={
             <Button
               label={t('common:continue')}
-              onPress={disorderForm.handleSubmit(({ disorder }) =>
-                setState({ step: 'targets', profile: { ...state.person, disorder } }),
+              onPress={disorderForm.handleSubmit((disease) =>
+                setState({ step: 'targets', profile: { ...state.person, ...disease } }),
               )}
             />
           }

@@ -32,7 +32,7 @@ function SymptomForm({ entry, defaultTime }: EntryFormProps<'symptom'>): ReactEl
   const { field: symptoms, error: symptomsError } = useFormField({ control, name: 'symptoms' });
   const { field: severity } = useController({ control, name: 'severity' });
   const editor = useEntryEditor('symptom', entry, form.formState.isDirty);
-  const otherSymptom = useWatch({ control, name: 'otherSymptom' }).trim();
+  const [codes, otherSymptom] = useWatch({ control, name: ['symptoms', 'otherSymptom'] });
 
   return (
     <FormProvider {...form}>
@@ -40,12 +40,16 @@ function SymptomForm({ entry, defaultTime }: EntryFormProps<'symptom'>): ReactEl
         kind="symptom"
         editor={editor}
         onSubmit={form.handleSubmit((data) => editor.submitEntry(data))}
-        observation={{ symptoms: symptoms.value, otherSymptom, severity: severity.value }}
+        observation={{
+          symptoms: codes,
+          otherSymptom: otherSymptom.trim(),
+          severity: severity.value,
+        }}
         error={symptomsError}
       >
         {/* First, so that its preselected value is never saved unseen below the chips. */}
         <SeverityPicker severity={severity.value} onChange={severity.onChange} />
-        <SymptomPicker codes={symptoms.value} onChange={symptoms.onChange} />
+        <SymptomPicker codes={codes} onChange={symptoms.onChange} />
         <TextField
           control={control}
           name="otherSymptom"

@@ -16,7 +16,7 @@ export interface DemoProfile {
 }
 
 interface ProfileOutline {
-  profile: Omit<EntityData['profile'], 'disorder'>;
+  profile: Omit<EntityData['profile'], 'disorder' | 'subtype'>;
   targets: RecordEdit[];
   portionFactor: number;
   medication: { name: string; dose: number; unit: string };
@@ -24,6 +24,8 @@ interface ProfileOutline {
 }
 
 const LAB_INTERVAL_DAYS = 14;
+
+const DEMO_SUBTYPES: Partial<Record<Disorder, string>> = { TYR: 'tyr1', OA: 'pa', UCD: 'otc' };
 
 const OUTLINES: Record<Exclude<Disorder, 'PKU'>, ProfileOutline> = {
   HCU: {
@@ -113,7 +115,7 @@ export function createDemoProfile(disorder: Disorder, dayCount: number): DemoPro
     effectiveFrom: getDateDaysAgo(dayCount),
   });
   return {
-    data: { ...profile, disorder },
+    data: { ...profile, disorder, subtype: DEMO_SUBTYPES[disorder] ?? null },
     edits: [
       ...targets,
       ...createDietHistoryEdits({ portionFactor }, dayCount),

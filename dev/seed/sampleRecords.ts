@@ -16,6 +16,7 @@ export const SAMPLE_PROFILE: EntityData['profile'] = {
   displayName: 'Mia',
   birthDate: '2020-04-12',
   disorder: 'PKU',
+  subtype: null,
   relationship: 'dependent',
 };
 

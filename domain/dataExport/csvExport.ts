@@ -37,6 +37,7 @@ import {
   createProfileTable,
   createTargetTable,
 } from './profileTables';
+import { createCheckInTable, createSickDayEventTable, createStageTable } from './sickDayTables';
 
 /** In file order. A new entity is a type error until it has a table. */
 const TABLE_BUILDERS: Record<EntityName, (context: ExportContext) => Iterable<CsvRow>> = {
@@ -55,6 +56,9 @@ const TABLE_BUILDERS: Record<EntityName, (context: ExportContext) => Iterable<Cs
   med_dose: createDoseTable,
   mood_entry: createMoodTable,
   symptom_entry: createSymptomTable,
+  sick_day_stage: createStageTable,
+  sick_day_event: createSickDayEventTable,
+  check_in: createCheckInTable,
   device_sample: createDeviceTable,
   custom_food: createCustomFoodTable,
   saved_meal: createSavedMealTable,

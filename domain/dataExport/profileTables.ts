@@ -10,6 +10,7 @@ export function createProfileTable(context: ExportContext): Iterable<CsvRow> {
     [t('csv.name'), (profile) => profile.displayName],
     [t('csv.birthDate'), (profile) => profile.birthDate],
     [t('csv.disorder'), (profile) => t(`nutrition:disorders.${profile.disorder}`)],
+    [t('sickDays:csv.subtype'), (profile) => context.wellbeing.formatSubtype(profile) ?? null],
     [t('csv.managedBy'), (profile) => t(`csv.relationships.${profile.relationship}`)],
   ]);
 }
@@ -73,5 +74,6 @@ export function createEmergencyPlanTable(context: ExportContext): Iterable<CsvRo
       (plan) => plan.contacts.map(({ label, phone }) => `${label}: ${phone}`).join('; '),
     ],
     [t('csv.instructions'), (plan) => plan.instructions],
+    [t('sickDays:csv.allergies'), (plan) => plan.allergies],
   ]);
 }

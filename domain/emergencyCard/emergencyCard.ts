@@ -56,6 +56,7 @@ export function buildEmergencyCard(
     disorder: t(`nutrition:disorders.${profile.disorder}`),
     contacts: plan.contacts,
     instructions: plan.instructions,
+    allergies: plan.allergies,
     medications: histories.flatMap(({ medication: { id, name }, prescriptions }) => {
       const status = getPrescriptionStatus(prescriptions, moment);
       if (status?.phase !== 'active') return [];

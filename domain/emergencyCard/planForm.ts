@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { noteSchema, shortTextSchema } from '@/domain/textSchemas';
+import { instructionsSchema, shortTextSchema } from '@/domain/textSchemas';
+import { API_LIMITS } from '@/types/apiLimits';
 import type { EntityData } from '@/types/records';
 
 import { getDialUrl } from './phoneNumber';
@@ -24,5 +25,6 @@ export const planSchema: z.ZodType<EmergencyPlanData, EmergencyPlanData> = z.obj
   contacts: z
     .array(contactSchema)
     .transform((contacts) => contacts.filter((contact) => !isBlank(contact))),
-  instructions: noteSchema,
+  instructions: instructionsSchema,
+  allergies: z.string().trim().max(API_LIMITS.maxDescriptionLength, 'errors:tooLong'),
 });

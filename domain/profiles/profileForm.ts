@@ -10,7 +10,7 @@ import { getAgeInYears } from '@/utils/dates';
 export const RELATIONSHIPS = ['self', 'dependent'] as const satisfies readonly Relationship[];
 export const EARLIEST_BIRTH_DATE: LocalDate = '1900-01-01';
 
-export type Person = Omit<EntityData['profile'], 'disorder'>;
+export type Person = Omit<EntityData['profile'], 'disorder' | 'subtype'>;
 
 export interface PersonFormValues {
   relationship: Relationship | null;
@@ -48,4 +48,7 @@ export function createPersonSchema(today: LocalDate): z.ZodType<Person, PersonFo
     );
 }
 
-export const disorderFormSchema = z.object({ disorder: z.enum(DISORDERS, 'errors:chooseOne') });
+export const disorderFormSchema = z.object({
+  disorder: z.enum(DISORDERS, 'errors:chooseOne'),
+  subtype: z.string().nullable(),
+});

@@ -27,7 +27,12 @@ export function sortEvents(events: readonly SickDayEvent[]): SickDayEvent[] {
 function openPeriod(stage: StageSnapshot, { at, localDate, localTime }: EntryTime): SickPeriod {
   return {
     stage,
-    targets: stage.targets.map((target) => ({ ...target, effectiveFrom: localDate })),
+    targets: stage.targets.map((target) => ({
+      ...target,
+      dailyMinimum: null,
+      isInitial: false,
+      effectiveFrom: localDate,
+    })),
     startedAt: at,
     startDate: localDate,
     startTime: localTime,

@@ -18,6 +18,7 @@ import reports from './reports.json';
 import research from './research.json';
 import search from './search.json';
 import settings from './settings.json';
+import sickDays from './sickDays.json';
 import startup from './startup.json';
 import today from './today.json';
 import trends from './trends.json';
@@ -45,6 +46,7 @@ export const en = {
   research,
   search,
   settings,
+  sickDays,
   startup,
   today,
   trends,

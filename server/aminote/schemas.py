@@ -62,6 +62,9 @@ Description = Annotated[
     str, StringConstraints(max_length=limits.MAX_DESCRIPTION_LENGTH, pattern=NO_NUL_PATTERN)
 ]
 Note = Annotated[str, StringConstraints(max_length=limits.MAX_NOTE_LENGTH, pattern=NO_NUL_PATTERN)]
+Instructions = Annotated[
+    str, StringConstraints(max_length=limits.MAX_INSTRUCTIONS_LENGTH, pattern=NO_NUL_PATTERN)
+]
 EmailAddress = Annotated[
     str,
     StringConstraints(strip_whitespace=True, max_length=limits.MAX_EMAIL_LENGTH),

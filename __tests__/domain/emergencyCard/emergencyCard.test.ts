@@ -50,13 +50,16 @@ test.each([
 test('the plan drops blank contacts and keeps a number as typed', () => {
   const contact = { label: '', phone: '(202) 555-0142' };
   const contacts = [{ label: ' ', phone: '' }, contact];
-  expect(planSchema.parse({ contacts, instructions: '' }).contacts).toEqual([contact]);
+  expect(planSchema.parse({ contacts, instructions: '', allergies: '' }).contacts).toEqual([
+    contact,
+  ]);
 });
 
 test('a named contact needs a phone number', () => {
   const { error } = planSchema.safeParse({
     contacts: [{ label: 'Clinic', phone: '' }],
     instructions: '',
+    allergies: '',
   });
   expect(error.issues).toMatchObject([{ path: ['contacts', 0, 'phone'] }]);
 });

@@ -17,11 +17,14 @@ export function ChoiceField<Values extends FieldValues, Output>({
   options,
   variant = 'chips',
   dependentField,
+  onSelect,
   ...frameProps
 }: FormFieldProps<Values, Output> & {
   options: readonly ChoiceOption<ChoiceValue>[];
   variant?: keyof typeof CONTROLS;
   isLabelHidden?: boolean;
+  /** Called with the chosen value, before the form has it. */
+  onSelect?(value: ChoiceValue): void;
 } & FieldDependency<Values>): ReactElement {
   const { field, error } = useFormField({ control, name, errorValues, dependentField });
   const Control = CONTROLS[variant];
@@ -31,7 +34,10 @@ export function ChoiceField<Values extends FieldValues, Output>({
         label={frameProps.label}
         options={options}
         value={field.value}
-        onChange={field.onChange}
+        onChange={(value) => {
+          onSelect?.(value);
+          field.onChange(value);
+        }}
       />
     </Field>
   );

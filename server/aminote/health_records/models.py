@@ -50,6 +50,7 @@ class ProfileDetails(HealthRecord):
     display_name: Mapped[str]
     birth_date: Mapped[date]
     disorder: Mapped[Disorder]
+    subtype: Mapped[str | None]
     relationship: Mapped[Relationship]
 
 
@@ -319,6 +320,7 @@ class EmergencyPlan(HealthRecord):
 
     contacts: Mapped[JsonArray]
     instructions: Mapped[str]
+    allergies: Mapped[str] = mapped_column(server_default="")
 
 
 class DeviceSample(HealthRecord):

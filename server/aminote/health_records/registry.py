@@ -2,7 +2,7 @@
 
 from typing import NamedTuple
 
-from aminote.health_records import models
+from aminote.health_records import models, sick_day_models
 from aminote.health_records.schemas import (
     clinical,
     custom_food,
@@ -12,6 +12,7 @@ from aminote.health_records.schemas import (
     medications,
     monitoring,
     planning,
+    sick_days,
     wellbeing,
 )
 from aminote.schemas import Schema
@@ -52,5 +53,8 @@ ENTITIES: dict[str, Entity] = {
     "growth_reference": Entity(monitoring.GrowthReferenceData, models.GrowthReference),
     "diagnosis": Entity(clinical.DiagnosisData, models.Diagnosis),
     "emergency_plan": Entity(clinical.EmergencyPlanData, models.EmergencyPlan),
+    "sick_day_stage": Entity(sick_days.SickDayStageData, sick_day_models.SickDayStage),
+    "sick_day_event": Entity(sick_days.SickDayEventData, sick_day_models.SickDayEvent),
+    "check_in": Entity(sick_days.CheckInData, sick_day_models.CheckIn),
     "device_sample": Entity(wellbeing.DeviceSampleData, models.DeviceSample),
 }

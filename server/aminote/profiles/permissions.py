@@ -82,6 +82,9 @@ ENTITY_ROWS: dict[str, EntityRow] = {
     "growth_reference": FAMILY_ONLY,
     "diagnosis": FAMILY_ONLY,
     "emergency_plan": SITTER_READS,
+    "sick_day_stage": SITTER_READS,
+    "sick_day_event": SITTER_READS,
+    "check_in": SITTER_LOGS,
     "device_sample": FAMILY_ONLY,
 }
 

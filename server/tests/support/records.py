@@ -36,11 +36,20 @@ PORTION = {
     "snapshot": {**COMPOSITION, "name": "Bananas", "description": "raw", "isCounted": True},
 }
 
+STAGE = {
+    "name": "No protein",
+    "createdAt": INSTANT,
+    "targets": [{"nutrient": "leu", "dailyLimit": 0, "kind": "limit", "includesFormula": False}],
+    "feeds": [{"id": MEDICATION_ID, "portion": PORTION, "times": ["08:00", "11:00"]}],
+    "instructions": "Call the clinic",
+}
+
 RECORD_DATA = {
     "profile": {
         "displayName": "Mia",
         "birthDate": "2019-05-04",
         "disorder": "PKU",
+        "subtype": None,
         "relationship": "dependent",
     },
     "target": {
@@ -153,6 +162,19 @@ RECORD_DATA = {
     "emergency_plan": {
         "contacts": [{"label": "Clinic", "phone": "555 0100"}],
         "instructions": "Call the clinic",
+        "allergies": "Penicillin",
+    },
+    "sick_day_stage": STAGE,
+    "sick_day_event": {"kind": "start", "stage": {**STAGE, "id": MEDICATION_ID}, **MOMENT},
+    "check_in": {
+        "temperature": {"value": 38.4, "unit": "°C"},
+        "vomitCount": 1,
+        "urineKetones": "small",
+        "bloodKetones": 0.8,
+        "glucose": {"value": 72, "unit": "mg/dL"},
+        "alertness": "drowsy",
+        "note": "Sipping",
+        **MOMENT,
     },
     "device_sample": {"kind": "steps", "value": 9000, "localDate": DATE, "source": "tracker"},
 }

@@ -8,6 +8,7 @@ from aminote.health_records.enums import Comparator, Disorder, Relationship
 from aminote.schemas import (
     Description,
     Instant,
+    Instructions,
     LocalDate,
     LocalTime,
     Name,
@@ -22,6 +23,7 @@ class ProfileData(Schema):
     display_name: Name
     birth_date: LocalDate
     disorder: Disorder
+    subtype: Annotated[Name | None, Field(description="A code, or a typed name.")] = None
     relationship: Relationship
 
 
@@ -60,4 +62,5 @@ class EmergencyContact(Schema):
 
 class EmergencyPlanData(Schema):
     contacts: Annotated[list[EmergencyContact], Field(max_length=limits.MAX_EMERGENCY_CONTACTS)]
-    instructions: Note
+    instructions: Instructions
+    allergies: Description = ""
