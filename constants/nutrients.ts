@@ -20,9 +20,9 @@ export const TARGET_NUTRIENTS = [
   'phe_tyr',
   ...AMINO_ACIDS,
   'protein',
-  'fluid',
-  'formula_protein',
   'kcal',
+  'formula_protein',
+  'fluid',
 ] as const satisfies readonly TargetNutrient[];
 
 export type NutrientUnit = 'kcal' | 'g' | 'mg' | 'mL';

@@ -58,7 +58,7 @@ const BASE_COLORS: Record<ColorScheme, Omit<Colors, 'accent'>> = {
     frosted: '#EFF0F4',
     scrim: '#00000059',
     success: createTone('#357937', '#E8F5E9', '#419544'),
-    warning: createTone('#9B5C00', '#FFF3E0', '#C07200'),
+    warning: createTone('#9B5C00', '#FFF3E0', '#F59E0B'),
     danger: createTone('#D11212', '#FEE2E2'),
     info: createTone('#0B5BDB', '#E3F2FD', '#1066F4'),
     sick: createTone('#7B2FBE', '#F1E8FB'),

@@ -4,20 +4,24 @@ import { type DayStatus, getDayStatus } from '@/domain/nutrition/dayStatus';
 import type { ActiveTarget } from '@/domain/nutrition/targets';
 import { getDayTargets } from '@/domain/nutrition/targetSchedule';
 import type { LocalDate } from '@/types/dates';
-import type { FoodLog } from '@/types/records';
+import type { FoodLog, Portion } from '@/types/records';
 
+import { usePendingPlans } from './usePendingPlans';
 import { useActiveProfile } from './useProfiles';
 import { useRecordsOnDate } from './useRecords';
 import { useTargetSchedule } from './useTargetSchedule';
+import { useToday } from './useToday';
 
 export interface LoggedDay extends DayStatus {
   /** Oldest first. */
   logs: readonly FoodLog[];
+  /** What the statuses count. */
+  portions: readonly Portion[];
   targets: ActiveTarget[];
 }
 
 /** The active profile's intake on `date`. `excludedLogId` leaves out an entry being edited. */
-export function useDayStatus(date: LocalDate, excludedLogId?: string): LoggedDay {
+export function useLoggedDay(date: LocalDate, excludedLogId?: string): LoggedDay {
   const { disorder } = useActiveProfile();
   const schedule = useTargetSchedule();
   const allLogs = useRecordsOnDate('food_log', date);
@@ -25,6 +29,20 @@ export function useDayStatus(date: LocalDate, excludedLogId?: string): LoggedDay
 
   return useMemo(() => {
     const logs = allLogs.filter((log) => log.id !== excludedLogId);
-    return { ...getDayStatus(logs, targets, disorder), logs, targets };
+    return { ...getDayStatus(logs, targets, disorder), logs, portions: logs, targets };
   }, [allLogs, excludedLogId, targets, disorder]);
+}
+
+/** The day that a new portion has to fit: what was eaten, or on a future date what is planned. */
+export function useDayStatus(date: LocalDate, excludedLogId?: string): LoggedDay {
+  const { disorder } = useActiveProfile();
+  const day = useLoggedDay(date, excludedLogId);
+  const plans = usePendingPlans(date);
+  const isFuture = date > useToday();
+
+  return useMemo(() => {
+    if (!isFuture) return day;
+    const portions = [...day.logs, ...plans.map((plan) => plan.portion)];
+    return { ...day, ...getDayStatus(portions, day.targets, disorder), portions };
+  }, [day, plans, isFuture, disorder]);
 }

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/ServicesContext';
 import { createFoodLog, editFoodLog, type MealSlot } from '@/domain/nutrition/portions';
 import type { FoodLog, Portion } from '@/types/records';
-import { toInstant } from '@/utils/dates';
+import { toInstant, toLocalDate } from '@/utils/dates';
+import { createPlannedEntry, isPlanningSlot } from '@/domain/planning/plans';
 
 import { type SavedEdits, useRecordWriter } from './useRecordWriter';
 import { useToast } from './useToast';
@@ -13,14 +14,14 @@ const DOUBLE_TAP_INTERVAL_MS = 600;
 
 /** Each function shows a toast with Undo, and resolves to false when nothing was written. */
 export interface FoodLogger {
-  /** `name` is for the toast; it defaults to the food's name, or to the number of foods. */
+  /** Plans them if `isPlanningSlot`. `name`, for the toast, defaults to the food's name or a count. */
   logPortions(portions: readonly Portion[], slot: MealSlot, name?: string): Promise<boolean>;
   updateLog(log: FoodLog, portion: Portion, slot: MealSlot): Promise<boolean>;
   deleteLog(log: FoodLog): Promise<boolean>;
 }
 
 export function useFoodLogger(): FoodLogger {
-  const { t } = useTranslation(['food', 'nutrition']);
+  const { t } = useTranslation(['food', 'nutrition', 'planning']);
   const { getTime } = useServices();
   const writer = useRecordWriter();
   const toast = useToast();
@@ -40,12 +41,15 @@ export function useFoodLogger(): FoodLogger {
       recentRequestKeys.current.add(requestKey);
 
       const now = getTime();
+      const isPlan = isPlanningSlot(slot, toLocalDate(now));
       const saved = await writer.saveRecords(
-        portions.map((portion, index) => ({
-          entity: 'food_log',
+        portions.map((portion, index) => {
           // Entries sort by instant, so one millisecond apart keeps their order.
-          data: createFoodLog(portion, slot, toInstant(now + index)),
-        })),
+          const instant = toInstant(now + index);
+          return isPlan
+            ? { entity: 'planned_entry', data: createPlannedEntry(portion, slot, instant) }
+            : { entity: 'food_log', data: createFoodLog(portion, slot, instant) };
+        }),
       );
       setTimeout(() => recentRequestKeys.current.delete(requestKey), DOUBLE_TAP_INTERVAL_MS);
       if (!saved) return false;
@@ -55,7 +59,10 @@ export function useFoodLogger(): FoodLogger {
           ? portions[0]?.snapshot.name
           : t('foodCount', { count: portions.length });
       toast.showSuccess(
-        t('toast.added', { name: name ?? defaultName, meal: t(`nutrition:meals.${slot.meal}`) }),
+        t(isPlan ? 'planning:toast.added' : 'toast.added', {
+          name: name ?? defaultName,
+          meal: t(`nutrition:meals.${slot.meal}`),
+        }),
         {
           onUndo: saved.undo,
         },

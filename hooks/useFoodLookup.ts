@@ -8,12 +8,11 @@ import {
 import type { Portion } from '@/types/records';
 import { memoizeByIdentity } from '@/utils/memoizeByIdentity';
 
+import { type FoodCounting, useFoodCounting } from './useFoodCounting';
 import { useRecords } from './useRecords';
 
 /** The first lookup of a library food loads the table. */
-export interface FoodLookup extends FoodResolver {
-  /** False for a food marked "my clinic doesn't count this". */
-  isCounted(foodId: string): boolean;
+export interface FoodLookup extends FoodResolver, FoodCounting {
   /** `renewPortion`, with whether the food counts now. Everything that is logged again uses it. */
   refreshPortion(portion: Portion): Portion;
 }
@@ -32,20 +31,17 @@ export function useFoodLookup(): FoodLookup {
   const customServings = useRecords('custom_serving');
   const typedValues = useRecords('typed_value');
   const resolver = getResolver(customFoods)(customServings)(typedValues);
-  const uncountedFoods = useRecords('uncounted_food');
+  const counting = useFoodCounting(resolver);
 
   return useMemo(() => {
-    const uncountedFoodIds = new Set(uncountedFoods.map((marker) => marker.foodId));
-    const isCounted = (foodId: string): boolean => !uncountedFoodIds.has(foodId);
-
     function refreshPortion(earlierPortion: Portion): Portion {
       const portion = resolver.renewPortion(earlierPortion);
       return {
         ...portion,
-        snapshot: { ...portion.snapshot, isCounted: isCounted(portion.foodId) },
+        snapshot: { ...portion.snapshot, isCounted: counting.isCounted(portion.foodId) },
       };
     }
 
-    return { ...resolver, isCounted, refreshPortion };
-  }, [resolver, uncountedFoods]);
+    return { ...resolver, ...counting, refreshPortion };
+  }, [resolver, counting]);
 }

@@ -21,7 +21,7 @@ interface EntityRules<Data> extends MergeRules<Data> {
   /** Orders the records of one date. */
   getInstant?(data: Data): string;
   /** Records with equal natural keys get equal IDs, so two phones write the same record. */
-  getNaturalKey?(data: Data): string[];
+  getNaturalKey?(data: Data): string[] | undefined;
 }
 
 type EntityRegistry = {
@@ -74,6 +74,7 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   food_log: {
     getDate: (data) => data.localDate,
     getInstant: (data) => data.eatenAt ?? data.loggedAt,
+    getNaturalKey: (data) => (data.plannedEntryId ? [data.plannedEntryId] : undefined),
     fieldGroups: [
       ['grams', 'serving'],
       ['foodId', 'snapshot'],

@@ -37,7 +37,9 @@ export function createStores(services: DataServices): Stores {
   const session = createSessionStore(services, getStorage, data, events);
   const preferences = createPreferencesStore(getStorage);
   const calendar = createCalendarStore(services);
-  events.signedOut.subscribe(() => calendar.setState({ pinnedDate: null }));
+  data.subscribe(({ activeProfile }, previous) => {
+    if (activeProfile?.id !== previous.activeProfile?.id) calendar.setState({ pinnedDate: null });
+  });
 
   async function load(): Promise<void> {
     stopClock ??= calendar.startClock();

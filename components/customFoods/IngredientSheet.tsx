@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -24,6 +24,7 @@ interface IngredientSheetProps {
   submitLabel: string;
   onSubmit(ingredient: Portion): void;
   onClose(): void;
+  children?: ReactNode;
 }
 
 export function IngredientSheet({
@@ -31,6 +32,7 @@ export function IngredientSheet({
   submitLabel,
   onSubmit,
   onClose,
+  children,
 }: IngredientSheetProps): ReactElement {
   const { t } = useTranslation('customFoods');
   const { foodId } = ingredient;
@@ -72,6 +74,7 @@ export function IngredientSheet({
       <FoodNotices basis={getValueBasis(ingredient)} draft={draft} targets={targets} />
       {!lookup.isCounted(foodId) && <Banner message={t('ingredients.uncounted')} />}
       <NutrientGrid food={snapshot} grams={amount?.grams ?? 0} />
+      {children}
     </Sheet>
   );
 }

@@ -11,6 +11,7 @@ import { useRecordId } from '@/hooks/useRecordId';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import type { CustomFood } from '@/types/records';
+import { toSlotParams } from '@/components/foodSearch/foodRoutes';
 
 export interface FoodEditor {
   /** The food being edited; undefined for a new one. */
@@ -25,7 +26,7 @@ export interface FoodEditor {
 export function useFoodEditor(record: CustomFood | undefined, isDirty: boolean): FoodEditor {
   const { t } = useTranslation(['customFoods', 'food']);
   const navigation = useNavigation();
-  const { meal, localDate } = useMealSlotParams();
+  const slot = useMealSlotParams();
   const { saveRecord } = useRecordWriter();
   const deleteWithUndo = useDeleteWithUndo('custom_food', ({ name }) =>
     t('food:toast.deleted', { name }),
@@ -51,7 +52,7 @@ export function useFoodEditor(record: CustomFood | undefined, isDirty: boolean):
     if (record) return goBack();
     router.replace({
       pathname: '/food/portion',
-      params: { foodId: recordId, meal, date: localDate },
+      params: { foodId: recordId, ...toSlotParams(slot) },
     });
   }
 

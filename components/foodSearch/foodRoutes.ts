@@ -5,21 +5,30 @@ import type { CustomFood, FoodLog } from '@/types/records';
 
 export type NewFoodKind = 'custom' | 'mix';
 
+/** What `useMealSlotParams` reads back. */
+export function toSlotParams({ meal, localDate, isPlanned }: MealSlot): Record<string, string> {
+  return { meal, date: localDate, ...(isPlanned && { isPlanned: '1' }) };
+}
+
 // `navigate`, unlike `push`, opens one screen for a double tap.
+
+export function openFoodSearch(slot: MealSlot): void {
+  router.navigate({ pathname: '/food/search', params: toSlotParams(slot) });
+}
 
 export function openEntry(log: FoodLog): void {
   router.navigate({ pathname: '/food/portion', params: { logId: log.id } });
 }
 
-export function openPortion(foodId: string, { meal, localDate }: MealSlot): void {
-  router.navigate({ pathname: '/food/portion', params: { foodId, meal, date: localDate } });
+export function openPortion(foodId: string, slot: MealSlot): void {
+  router.navigate({ pathname: '/food/portion', params: { foodId, ...toSlotParams(slot) } });
 }
 
 /** `name` prefills the form; the slot lets the form continue to Portion after saving. */
-export function openNewFood(kind: NewFoodKind, name: string, { meal, localDate }: MealSlot): void {
+export function openNewFood(kind: NewFoodKind, name: string, slot: MealSlot): void {
   router.navigate({
     pathname: `/food/${kind}`,
-    params: { name: name.trim(), meal, date: localDate },
+    params: { name: name.trim(), ...toSlotParams(slot) },
   });
 }
 
@@ -31,9 +40,9 @@ export function openFoodEditor({ id, ingredients }: CustomFood): void {
 }
 
 /** Opens the form for a corrected copy of the library food `foodId`. */
-export function openFoodCopy(foodId: string, { meal, localDate }: MealSlot): void {
+export function openFoodCopy(foodId: string, slot: MealSlot): void {
   router.navigate({
     pathname: '/food/custom',
-    params: { copyFrom: foodId, meal, date: localDate },
+    params: { copyFrom: foodId, ...toSlotParams(slot) },
   });
 }

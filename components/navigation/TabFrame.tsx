@@ -30,13 +30,22 @@ export function TabFrame({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-export function TabHeader({ title }: { title: string }): ReactElement {
+export function TabHeader({
+  title,
+  children,
+}: {
+  title: string;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <>
       <Row justify="space-between" style={{ marginBottom: -SPACING.xs }}>
-        <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {title}
-        </Text>
+        <Row gap="none">
+          <Text role="heading" variant="largeTitle" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {title}
+          </Text>
+          {children}
+        </Row>
         <ProfileCapsule />
       </Row>
       <SyncBanners />

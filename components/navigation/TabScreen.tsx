@@ -8,11 +8,13 @@ import { TabFrame, TabHeader, useTabContentStyle } from './TabFrame';
 
 interface TabScreenProps {
   title: string;
+  /** A control beside the title. */
+  titleAction?: ReactNode;
   children: ReactNode;
 }
 
 /** A scrolling tab whose header scrolls away with the content. */
-export function TabScreen({ title, children }: TabScreenProps): ReactElement {
+export function TabScreen({ title, titleAction, children }: TabScreenProps): ReactElement {
   const contentStyle = useTabContentStyle();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
@@ -24,7 +26,7 @@ export function TabScreen({ title, children }: TabScreenProps): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[contentStyle, { gap: SPACING.sm }]}
       >
-        <TabHeader title={title} />
+        <TabHeader title={title}>{titleAction}</TabHeader>
         {children}
       </ScrollView>
     </TabFrame>

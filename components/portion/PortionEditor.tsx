@@ -19,6 +19,8 @@ import { useActiveProfile } from '@/hooks/useProfiles';
 import { useSelectedDate, useToday } from '@/hooks/useToday';
 import type { Food } from '@/types/food';
 import type { FoodLog, Portion } from '@/types/records';
+import { getLastPlanningDate, isPlanningSlot } from '@/domain/planning/plans';
+import { usePermissions } from '@/hooks/usePermissions';
 
 import { AmountCard } from './AmountCard';
 import { CompactPreview } from './CompactPreview';
@@ -40,7 +42,7 @@ interface PortionEditorProps {
 }
 
 export function PortionEditor({ portion, slot, food, log }: PortionEditorProps): ReactElement {
-  const { t } = useTranslation(['food', 'nutrition']);
+  const { t } = useTranslation(['food', 'nutrition', 'planning']);
   const profile = useActiveProfile();
   const { formatDate } = useFormat();
   const today = useToday();
@@ -53,6 +55,9 @@ export function PortionEditor({ portion, slot, food, log }: PortionEditorProps):
   const { isDirty, isSubmitting } = form.formState;
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty || draft.hasChanges);
 
+  const isPlan = isPlanningSlot({ ...slot, localDate }, today);
+  const lastDate =
+    usePermissions().canWrite('planned_entry') && !log ? getLastPlanningDate(today) : today;
   const { foodId } = portion;
   const { snapshot } = draft;
   const hasWarning =
@@ -64,7 +69,7 @@ export function PortionEditor({ portion, slot, food, log }: PortionEditorProps):
     const chosenPortion = { foodId, grams, serving, snapshot };
     const isStored = log
       ? await logger.updateLog(log, chosenPortion, chosenSlot)
-      : await logger.logPortions([chosenPortion], chosenSlot);
+      : await logger.logPortions([chosenPortion], { ...slot, ...chosenSlot });
     if (!isStored) return;
     setIsSaved(true);
     selectDate(chosenSlot.localDate);
@@ -92,7 +97,11 @@ export function PortionEditor({ portion, slot, food, log }: PortionEditorProps):
         <>
           {eatenPortion && <CompactPreview portion={eatenPortion} day={day} />}
           <Button
-            label={log ? t('saveChanges') : t('addTo', { meal: t(`nutrition:meals.${meal}`) })}
+            label={
+              log
+                ? t('saveChanges')
+                : t(isPlan ? 'planning:planFor' : 'addTo', { meal: t(`nutrition:meals.${meal}`) })
+            }
             isDisabled={isSubmitting || isSaved}
             onPress={form.handleSubmit(savePortion)}
           />
@@ -129,12 +138,12 @@ export function PortionEditor({ portion, slot, food, log }: PortionEditorProps):
           </Text>
         </Card>
       )}
-      <DateField control={form.control} name="localDate" label={t('date')} maximumDate={today} />
+      <DateField control={form.control} name="localDate" label={t('date')} maximumDate={lastDate} />
       <FoodOptions
         foodId={foodId}
         canCopy={!log && food?.source === 'library'}
         draft={draft}
-        slot={{ meal, localDate }}
+        slot={{ ...slot, meal, localDate }}
       />
       {log && (
         <Button

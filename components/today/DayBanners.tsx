@@ -1,21 +1,24 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openEntry } from '@/components/foodSearch/foodRoutes';
 import { Banner } from '@/components/ui';
 import { listMissingValues } from '@/domain/nutrition/dayStatus';
-import type { LoggedDay } from '@/hooks/useDayStatus';
+import { isDietLimit } from '@/domain/nutrition/targets';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { usePermissions } from '@/hooks/usePermissions';
 
-interface DayBannersProps {
-  day: LoggedDay;
-  isToday: boolean;
-}
+import type { ShownDay } from './useShownDay';
 
-export function DayBanners({ day, isToday }: DayBannersProps): ReactElement {
+export function DayBanners({ day }: { day: ShownDay }): ReactElement {
   const { t } = useTranslation(['today', 'nutrition', 'food']);
   const { formatDifference } = useNutrientFormat();
+  const { canWrite } = usePermissions();
+  const isToday = day.tense === 'today';
   const incompleteLog = day.logs.find((log) => listMissingValues(log, day.targets).length > 0);
+  const lacksLimit = isToday && day.targets.length > 0 && !day.targets.some(isDietLimit);
+  const targetsAction = { label: t('editTargets'), onPress: () => router.navigate('/targets') };
   const overSentences = day.statuses
     .filter((status) => status.band === 'over')
     .map((status) => {
@@ -31,6 +34,13 @@ export function DayBanners({ day, isToday }: DayBannersProps): ReactElement {
 
   return (
     <>
+      {lacksLimit && (
+        <Banner
+          tone="warning"
+          message={t('noLimit')}
+          action={canWrite('target') ? targetsAction : undefined}
+        />
+      )}
       {overSentences.length > 0 && (
         <Banner tone="danger" message={[...overSentences, t('over.keepLogging')].join(' ')} />
       )}

@@ -3,68 +3,84 @@ import { useTranslation } from 'react-i18next';
 
 import { openEntry } from '@/components/foodSearch/foodRoutes';
 import { AmountText } from '@/components/nutrition/AmountText';
-import { FoodBadges } from '@/components/nutrition/FoodBadges';
+import { FoodIcon } from '@/components/nutrition/FoodIcon';
 import { Badge, ListRow, Row, SwipeableRow, Text } from '@/components/ui';
 import { listMissingValues } from '@/domain/nutrition/dayStatus';
-import { getPortionAmount } from '@/domain/nutrition/portionPreview';
-import type { LoggedDay } from '@/hooks/useDayStatus';
+import type { ActiveTarget } from '@/domain/nutrition/targets';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useMemberName } from '@/hooks/useProfiles';
-import type { FoodLog } from '@/types/records';
 import { joinDetails } from '@/utils/text';
 
-/** It takes no totals, so that a new entry does not render the day's other rows again. */
-interface EntryRowProps extends Pick<LoggedDay, 'primaryNutrient' | 'targets'> {
-  log: FoodLog;
+import type { EntryAmount } from './useEntryAmounts';
+
+interface EntryRowProps extends EntryAmount {
+  targets: readonly ActiveTarget[];
+  hasDivider?: boolean;
+}
+
+/** Compares the amount by value, so that a new entry does not render the other rows again. */
+function areEqual(left: EntryRowProps, right: EntryRowProps): boolean {
+  return (
+    left.log === right.log &&
+    left.targets === right.targets &&
+    left.amount.value === right.amount.value
+  );
 }
 
 export const EntryRow = memo(function EntryRow({
   log,
-  primaryNutrient,
+  nutrient,
+  amount,
+  isCounted,
   targets,
+  hasDivider = true,
 }: EntryRowProps): ReactElement {
-  const { t } = useTranslation(['today', 'food']);
+  const { t } = useTranslation(['today', 'food', 'nutrition']);
   const { formatPortion } = useNutrientFormat();
   const { deleteLog } = useFoodLogger();
+  const canEdit = usePermissions().canEdit('food_log', log);
+  const hasLargeText = useHasLargeText();
   const author = useMemberName()(log.enteredBy);
   const { snapshot } = log;
-  const primaryTarget = targets.find(({ nutrient }) => nutrient === primaryNutrient);
-  const amount = getPortionAmount(log, primaryNutrient, primaryTarget);
   const details = [
     snapshot.description,
     formatPortion(log),
     author && !author.isCurrentUser && t('entry.author', { name: author.name }),
   ];
 
+  const row = (
+    <ListRow
+      leading={!hasLargeText && <FoodIcon foodId={log.foodId} food={snapshot} />}
+      title={<Text weight="semibold">{snapshot.name}</Text>}
+      subtitle={
+        <Row gap="xs" canWrap>
+          <Text variant="caption" color="muted" style={{ flexShrink: 1 }}>
+            {joinDetails(details)}
+          </Text>
+          {!snapshot.isCounted && <Badge label={t('nutrition:labels.uncounted')} />}
+          {listMissingValues(log, targets).length > 0 && (
+            <Badge tone="warning" icon="help-circle" label={t('food:missingValue.action')} />
+          )}
+        </Row>
+      }
+      trailing={
+        <AmountText nutrient={nutrient} amount={amount} color={isCounted ? 'text' : 'muted'} />
+      }
+      hasDivider={hasDivider}
+      onPress={canEdit ? () => openEntry(log) : undefined}
+    />
+  );
+  if (!canEdit) return row;
+
   return (
     <SwipeableRow
       actionLabel={t('entry.delete', { name: snapshot.name })}
       onAction={() => deleteLog(log)}
     >
-      <ListRow
-        title={<Text weight="semibold">{snapshot.name}</Text>}
-        subtitle={
-          <Row gap="xs" canWrap>
-            <Text variant="caption" color="muted" style={{ flexShrink: 1 }}>
-              {joinDetails(details)}
-            </Text>
-            <FoodBadges snapshot={snapshot} isEstimated={amount.isEstimated} />
-            {listMissingValues(log, targets).length > 0 && (
-              <Badge tone="warning" icon="help-circle" label={t('food:missingValue.action')} />
-            )}
-          </Row>
-        }
-        trailing={
-          <AmountText
-            nutrient={primaryNutrient}
-            amount={amount}
-            color={snapshot.isCounted ? 'text' : 'muted'}
-          />
-        }
-        hasDivider
-        onPress={() => openEntry(log)}
-      />
+      {row}
     </SwipeableRow>
   );
-});
+}, areEqual);

@@ -1,30 +1,53 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openFoodSearch } from '@/components/foodSearch/foodRoutes';
 import { Card, IconButton, IconCircle, ListRow, Sheet } from '@/components/ui';
 import type { MealSlot } from '@/domain/nutrition/portions';
-import type { FoodLog } from '@/types/records';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useToday } from '@/hooks/useToday';
+import type { Portion } from '@/types/records';
 
 import { SaveMealSheet } from './SaveMealSheet';
 import { useMealCopy } from './useMealCopy';
 
 interface MealOptionsProps {
   slot: MealSlot;
-  logs: readonly FoodLog[];
+  /** Eaten and planned. */
+  portions: readonly Portion[];
 }
 
-/** An empty meal can only be copied, so it shows that button in place of the options sheet. */
-export function MealOptions({ slot, logs }: MealOptionsProps): ReactElement {
-  const { t } = useTranslation(['today', 'nutrition']);
-  const { label: copyLabel, copyMeal } = useMealCopy(slot);
+/** An empty meal that the day before had shows the copy button in place of the options sheet. */
+export function MealOptions({ slot, portions }: MealOptionsProps): ReactElement | null {
+  const { t } = useTranslation(['today', 'nutrition', 'planning']);
+  const { label: copyLabel, canCopy, copyMeal } = useMealCopy(slot);
+  const { canWrite } = usePermissions();
+  const isToday = slot.localDate === useToday();
   const [openSheet, setOpenSheet] = useState<'options' | 'save' | null>(null);
   const mealName = t(`nutrition:meals.${slot.meal}`);
   const closeSheet = (): void => setOpenSheet(null);
 
-  if (logs.length === 0) {
+  if (portions.length === 0 && canCopy) {
     if (openSheet !== null) closeSheet();
     return <IconButton icon="copy-outline" iconSize={20} label={copyLabel} onPress={copyMeal} />;
   }
+
+  const options = [
+    {
+      isOffered: portions.length > 0 && canWrite('saved_meal'),
+      title: t('meal.save'),
+      icon: 'bookmark-outline' as const,
+      select: () => setOpenSheet('save'),
+    },
+    { isOffered: canCopy, title: copyLabel, icon: 'copy-outline' as const, select: copyMeal },
+    {
+      isOffered: isToday && canWrite('planned_entry'),
+      title: t('planning:planMeal'),
+      icon: 'time-outline' as const,
+      select: () => openFoodSearch({ ...slot, isPlanned: true }),
+    },
+  ].filter((option) => option.isOffered);
+  if (options.length === 0) return null;
 
   return (
     <>
@@ -37,24 +60,22 @@ export function MealOptions({ slot, logs }: MealOptionsProps): ReactElement {
       {openSheet === 'options' && (
         <Sheet title={mealName} onClose={closeSheet}>
           <Card isFlush>
-            <ListRow
-              title={t('meal.save')}
-              leading={<IconCircle icon="bookmark-outline" size={36} />}
-              onPress={() => setOpenSheet('save')}
-            />
-            <ListRow
-              title={copyLabel}
-              leading={<IconCircle icon="copy-outline" size={36} />}
-              hasDivider
-              onPress={() => {
-                closeSheet();
-                return copyMeal();
-              }}
-            />
+            {options.map(({ title, icon, select }, index) => (
+              <ListRow
+                key={title}
+                title={title}
+                leading={<IconCircle icon={icon} size={36} />}
+                hasDivider={index > 0}
+                onPress={() => {
+                  closeSheet();
+                  return select();
+                }}
+              />
+            ))}
           </Card>
         </Sheet>
       )}
-      {openSheet === 'save' && <SaveMealSheet logs={logs} onClose={closeSheet} />}
+      {openSheet === 'save' && <SaveMealSheet portions={portions} onClose={closeSheet} />}
     </>
   );
 }

@@ -10,14 +10,14 @@ import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import { API_LIMITS } from '@/types/apiLimits';
-import type { FoodLog } from '@/types/records';
+import type { Portion } from '@/types/records';
 
 interface SaveMealSheetProps {
-  logs: readonly FoodLog[];
+  portions: readonly Portion[];
   onClose(): void;
 }
 
-export function SaveMealSheet({ logs, onClose }: SaveMealSheetProps): ReactElement {
+export function SaveMealSheet({ portions, onClose }: SaveMealSheetProps): ReactElement {
   const { t } = useTranslation('today');
   const { formatPortion } = useNutrientFormat();
   const { saveRecord } = useRecordWriter();
@@ -28,10 +28,10 @@ export function SaveMealSheet({ logs, onClose }: SaveMealSheetProps): ReactEleme
   });
 
   async function saveMeal({ name }: { name: string }): Promise<void> {
-    if (logs.length > API_LIMITS.maxPortionsPerRecord) {
+    if (portions.length > API_LIMITS.maxPortionsPerRecord) {
       return toast.showError(t('saveMeal.tooManyFoods', { max: API_LIMITS.maxPortionsPerRecord }));
     }
-    if (!(await saveRecord('saved_meal', { name, portions: logs.map(toPortion) }))) return;
+    if (!(await saveRecord('saved_meal', { name, portions: portions.map(toPortion) }))) return;
     toast.showSuccess(t('saveMeal.saved', { name }));
     onClose();
   }
@@ -53,11 +53,11 @@ export function SaveMealSheet({ logs, onClose }: SaveMealSheetProps): ReactEleme
         returnKeyType="done"
       />
       <Card isFlush>
-        {logs.map((log, index) => (
+        {portions.map((portion, index) => (
           <ListRow
-            key={log.id}
-            title={log.snapshot.name}
-            subtitle={formatPortion(log)}
+            key={index}
+            title={portion.snapshot.name}
+            subtitle={formatPortion(portion)}
             hasDivider={index > 0}
           />
         ))}

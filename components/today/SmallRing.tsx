@@ -1,61 +1,68 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { getStatusStyle } from '@/components/nutrition/bandStyles';
 import { Column, Ring, Text, Touchable } from '@/components/ui';
-import { SPACING } from '@/constants/theme';
+import { isAminoAcid } from '@/constants/nutrients';
 import type { TargetStatus } from '@/domain/nutrition/targetStatus';
-import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { toNonBreaking } from '@/utils/text';
 
+import { getRingProps } from './ringProps';
 import { useRingLabel } from './useRingLabel';
+import { useShortfallText } from './useShortfallText';
+import type { ShownDay } from './useShownDay';
 
 interface SmallRingProps {
   status: TargetStatus;
+  day: ShownDay;
   onPress(): void;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function SmallRing({ status, onPress, style }: SmallRingProps): ReactElement {
+export function SmallRing({ status, day, onPress }: SmallRingProps): ReactElement {
   const { t } = useTranslation(['today', 'nutrition']);
   const { formatValue, formatAmount, formatRemaining } = useNutrientFormat();
+  const shortfallText = useShortfallText(status, day);
+  const label = useRingLabel(status);
   const { nutrient, dailyLimit } = status.target;
-  const isNarrow = useIsNarrowWindow();
   const { tone } = getStatusStyle(status);
-  // The name "Calories" is its own unit.
-  const showsUnit = nutrient !== 'kcal';
+  // These two names state their unit.
+  const showsUnit = nutrient !== 'kcal' && nutrient !== 'fluid';
   const target = (showsUnit ? formatAmount : formatValue)(nutrient, dailyLimit);
-  // An untouched goal would only repeat its target.
-  const showsRemaining = tone !== 'success' && !(tone === 'info' && status.fraction === 0);
+  const nameStyle = isAminoAcid(nutrient) ? 'nutrients' : 'nutrientsShort';
+  const needsWords = tone === 'warning' || tone === 'danger' || status.band === 'reached';
 
   return (
     <Touchable
-      aria-label={useRingLabel(status)}
+      aria-label={shortfallText ? `${label}, ${shortfallText}` : label}
       accessibilityHint={t('rings.hint')}
       onPress={onPress}
-      style={[styles.item, style]}
+      style={styles.item}
     >
       <Ring
-        size={isNarrow ? 28 : 40}
-        strokeWidth={isNarrow ? 5 : 6}
-        fraction={status.fraction}
-        tone={tone}
+        {...getRingProps(status, [...day.logs, ...day.plannedPortions])}
+        size={30}
+        strokeWidth={5}
       />
-      <Column gap="none" isFlexible>
+      <Column gap="none" style={styles.texts}>
         <Text variant="caption" color="muted">
-          {t(`nutrition:nutrients.${nutrient}`)}
+          {nutrient === 'fluid' ? t('rings.fluid') : t(`nutrition:${nameStyle}.${nutrient}`)}
         </Text>
-        <Text variant="label" weight="bold">
+        <Text variant="captionStrong">
           {formatValue(nutrient, status.consumed)}
-          <Text variant="caption" weight="semibold" color="muted">
-            {` / ${toNonBreaking(target)}`}
+          <Text variant="caption" color="muted">
+            {toNonBreaking(` / ${target}`)}
           </Text>
         </Text>
-        {showsRemaining && (
+        {needsWords && (
           <Text variant="small" weight="semibold" color={tone}>
             {formatRemaining(status, { showsUnit })}
+          </Text>
+        )}
+        {shortfallText && (
+          <Text variant="small" weight="medium" color="muted">
+            {shortfallText}
           </Text>
         )}
       </Column>
@@ -64,5 +71,14 @@ export function SmallRing({ status, onPress, style }: SmallRingProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  item: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  item: {
+    flexGrow: 1,
+    minWidth: '29%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 6,
+  },
+  texts: { flexShrink: 1 },
 });

@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-
+import { openFoodSearch } from '@/components/foodSearch/foodRoutes';
 import { useServices } from '@/context/ServicesContext';
 import { getDefaultMeal } from '@/domain/nutrition/portions';
 import type { LocalDate } from '@/types/dates';
@@ -10,5 +9,5 @@ import { toLocalTime } from '@/utils/dates';
 export function useOpenFoodSearch(date: LocalDate): (meal?: Meal) => void {
   const { getTime } = useServices();
   return (meal = getDefaultMeal(toLocalTime(getTime()))) =>
-    router.navigate({ pathname: '/food/search', params: { meal, date } });
+    openFoodSearch({ meal, localDate: date });
 }

@@ -26,7 +26,7 @@ function getFaceColors(colors: Colors, variant: ButtonVariant, tone: Tone): View
   const { text: solid, tint } = colors[tone];
   return {
     primary: { backgroundColor: solid, borderColor: solid },
-    tinted: { backgroundColor: tint, borderColor: solid },
+    tinted: { backgroundColor: tint, borderColor: tint },
     secondary: { backgroundColor: colors.surface, borderColor: colors.line },
     text: { borderColor: 'transparent' },
   }[variant];

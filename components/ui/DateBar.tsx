@@ -16,17 +16,19 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface DateBarProps {
+export interface DateBarProps {
   date: LocalDate;
   today: LocalDate;
+  /** The latest date that can be chosen. The default is today. */
+  lastDate?: LocalDate;
   onChange(date: LocalDate): void;
 }
 
-export function DateBar({ date, today, onChange }: DateBarProps): ReactElement {
+export function DateBar({ date, today, lastDate = today, onChange }: DateBarProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const [isPicking, setIsPicking] = useState(false);
-  const isPast = date < today;
+  const hasNextDay = date < lastDate;
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
   const isNarrow = useIsNarrowWindow();
   const hasLargeText = useHasLargeText();
@@ -54,13 +56,13 @@ export function DateBar({ date, today, onChange }: DateBarProps): ReactElement {
       </Touchable>
       <IconButton
         icon="chevron-forward"
-        color={isPast ? 'accent' : 'muted'}
+        color={hasNextDay ? 'accent' : 'muted'}
         label={t('dateBar.next')}
         isRepeatable
-        isDisabled={!isPast}
+        isDisabled={!hasNextDay}
         onPress={() => onChange(addDays(date, 1))}
       />
-      {isPast && (
+      {date !== today && (
         <IconButton
           icon="today-outline"
           iconSize={20}
@@ -73,7 +75,7 @@ export function DateBar({ date, today, onChange }: DateBarProps): ReactElement {
         <DatePickerDialog
           title={t('dateBar.title')}
           value={date}
-          maximumDate={today}
+          maximumDate={lastDate}
           onChange={onChange}
           onClose={() => setIsPicking(false)}
         />

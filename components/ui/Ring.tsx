@@ -8,11 +8,14 @@ import { useTheme } from '@/context/ThemeContext';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const FILL_DURATION_MS = 450;
+const FAINT_OPACITY = 0.35;
 
 interface RingProps {
   /** The filled share, from 0; values above 1 draw a full ring. */
   fraction: number;
   tone: Tone;
+  /** A lighter arc behind the first, up to a total that includes what is only planned. */
+  faintArc?: { fraction: number; tone: Tone };
   size?: number;
   strokeWidth?: number;
   children?: ReactNode;
@@ -22,6 +25,7 @@ interface RingProps {
 export function Ring({
   fraction,
   tone,
+  faintArc,
   size = 160,
   strokeWidth = Math.max(6, size / 10),
   children,
@@ -42,6 +46,15 @@ export function Ring({
       <View aria-hidden style={styles.arcs}>
         <Svg width={size} height={size}>
           <Circle {...circleProps} stroke={colors.track} />
+          {faintArc && faintArc.fraction > fraction && (
+            <Circle
+              {...circleProps}
+              stroke={colors[faintArc.tone].fill}
+              strokeOpacity={FAINT_OPACITY}
+              strokeDasharray={[circumference * faintArc.fraction, circumference]}
+              strokeLinecap="round"
+            />
+          )}
           {fraction > 0 && (
             <AnimatedCircle
               {...circleProps}

@@ -5,6 +5,7 @@ import { createFoodLog, createSnapshot, type NamedComposition } from '@/domain/n
 import type { LocalDate } from '@/types/dates';
 import type { EntityData, Meal, Portion, RecordEdit, TargetNutrient } from '@/types/records';
 import { addDays, toLocalDate, toWallClockInstant } from '@/utils/dates';
+import { createPlannedEntry } from '@/domain/planning/plans';
 
 const MEAL_TIMES = { breakfast: '07:30', lunch: '12:15', snack: '15:30', dinner: '18:00' };
 
@@ -65,4 +66,15 @@ export function createFoodLogEdit(
   const portion = createSamplePortion(food, grams);
   const loggedAt = toWallClockInstant(localDate, MEAL_TIMES[meal]);
   return { entity: 'food_log', data: createFoodLog(portion, { meal, localDate }, loggedAt) };
+}
+
+export function createPlannedEntryEdit(
+  food: FoodReference,
+  grams: number,
+  meal: Meal = 'lunch',
+  localDate: LocalDate = getDateDaysAgo(0),
+): RecordEdit {
+  const plannedAt = toWallClockInstant(addDays(localDate, -1), MEAL_TIMES.dinner);
+  const data = createPlannedEntry(createSamplePortion(food, grams), { meal, localDate }, plannedAt);
+  return { entity: 'planned_entry', data };
 }

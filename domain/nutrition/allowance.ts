@@ -4,13 +4,9 @@ import { getSum } from '@/utils/math';
 import { floorDecimal } from '@/utils/rounding';
 
 import { getDecimalCount } from './amounts';
-import {
-  getContribution,
-  getCountedNutrient,
-  getNaturalProteinPer100g,
-  isRestrictedNutrient,
-} from './contribution';
+import { getContribution, getCountedNutrient, getNaturalProteinPer100g } from './contribution';
 import { MAX_PORTION_GRAMS } from './portions';
+import { isDietLimit } from './targets';
 import type { TargetStatus } from './targetStatus';
 
 export type Allowance =
@@ -22,10 +18,6 @@ export type Allowance =
   | { kind: 'unknown'; source: 'food' | 'day' }
   /** The food is formula or uncounted, or the day has no protein or amino acid limit. */
   | { kind: 'none' };
-
-function isFoodLimit({ target }: TargetStatus): boolean {
-  return target.kind === 'limit' && isRestrictedNutrient(target.nutrient);
-}
 
 function getCountedPer100g(food: Composition, { target }: TargetStatus): number {
   if (target.nutrient !== 'protein') {
@@ -52,7 +44,7 @@ export function getAllowance(
   statuses: readonly TargetStatus[],
   isCounted: boolean,
 ): Allowance {
-  const limits = statuses.filter(isFoodLimit);
+  const limits = statuses.filter(({ target }) => isDietLimit(target));
   if (food.isFormula || !isCounted || limits.length === 0) return { kind: 'none' };
 
   const amounts = limits.map(({ target }) => getContribution(food, 100, target.nutrient));

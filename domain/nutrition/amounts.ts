@@ -39,8 +39,7 @@ export function sumAmounts(amounts: readonly Amount[]): Amount {
     sum.isEstimated ||= amount.isEstimated;
     sum.hasUnknown ||= amount.hasUnknown;
   }
-  // Every contribution has at most one decimal.
-  sum.value = roundDecimal(sum.value, 1);
-  sum.estimatedValue = roundDecimal(sum.estimatedValue, 1);
+  sum.value = roundDecimal(sum.value, EXACT_DECIMAL_COUNT);
+  sum.estimatedValue = roundDecimal(sum.estimatedValue, EXACT_DECIMAL_COUNT);
   return sum;
 }

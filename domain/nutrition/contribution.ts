@@ -28,7 +28,7 @@ export function getNaturalProteinPer100g(food: Composition): number {
   return Math.max(0, subtractExactly(food.per100g.protein, food.formulaProtein));
 }
 
-/** What `grams` of `food` contain, rounded to 1 kcal, 0.1 g or 1 mg. */
+/** What `grams` of `food` contain, rounded to 1 kcal, 0.1 g, 1 mg or 1 mL. Only a liquid is fluid. */
 export function getContribution(
   food: Composition,
   grams: number,
@@ -49,7 +49,7 @@ export function getContribution(
     case 'phe_tyr':
       return sumAmounts([getContribution(food, grams, 'phe'), getContribution(food, grams, 'tyr')]);
     case 'fluid':
-      return ZERO_AMOUNT;
+      return scaleValue(food.density ? 100 / food.density : 0, grams, nutrient, 'reported');
     default:
       return scaleValue(food.per100g[nutrient], grams, nutrient, food.provenance[nutrient]);
   }

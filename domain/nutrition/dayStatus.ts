@@ -28,6 +28,16 @@ export function getDayStatus(
   };
 }
 
+/** The large ring's status. Under a limit of 0 nothing is ever left, so a calorie goal leads. */
+export function getLeadStatus({ statuses }: DayStatus): TargetStatus | null {
+  const [firstStatus = null] = statuses;
+  if (firstStatus?.target.dailyLimit !== 0) return firstStatus;
+  return (
+    statuses.find(({ target }) => target.nutrient === 'kcal' && target.kind === 'goal') ??
+    firstStatus
+  );
+}
+
 /** The amino acids with a target whose value `portion` lacks, so that its day cannot be evaluated. */
 export function listMissingValues(
   portion: Pick<Portion, 'snapshot'>,

@@ -7,6 +7,7 @@ import { floorDecimal } from '@/utils/rounding';
 
 import type { Allowance } from './allowance';
 import { type Amount, ZERO_AMOUNT } from './amounts';
+import { EXCHANGE_DECIMAL_COUNT, getExchangeSize } from './exchanges';
 import { createPortionFormatter, type PortionFormatter } from './portionFormatter';
 import { isUndetermined, type TargetStatus } from './targetStatus';
 
@@ -18,7 +19,7 @@ export interface NutrientFormatter extends PortionFormatter {
   /** "≈184+ mg", or "Unknown" when no part of the amount is known. */
   formatAmount(nutrient: TargetNutrient, amount: Amount | number): string;
   /** The distance to the target in either direction, such as "116 mg". */
-  formatDifference(status: TargetStatus): string;
+  formatDifference(status: TargetStatus, showsUnit?: boolean): string;
   /** "116 mg left", "10 mg over", "20 g to go", "Reached" or "Enter a value". */
   formatRemaining(status: TargetStatus, options?: { showsUnit: boolean }): string;
   /** "Up to 133 g today", or null when there is nothing to say. */
@@ -35,8 +36,8 @@ export function createNutrientFormatter(
   t: TFunction<'nutrition'>,
   exchangeUnits: readonly EntityData['exchange_unit'][] = [],
 ): NutrientFormatter {
-  const exchangeSizes = new Map<TargetNutrient, number>(
-    exchangeUnits.map((unit) => [unit.nutrient, unit.milligrams]),
+  const exchangeSizes = new Map<TargetNutrient, number | null>(
+    exchangeUnits.map(({ nutrient }) => [nutrient, getExchangeSize(exchangeUnits, nutrient)]),
   );
   // Translated once: a report formats thousands of amounts.
   const units = t('units', { returnObjects: true });
@@ -48,13 +49,11 @@ export function createNutrientFormatter(
 
   function formatQuantity(nutrient: TargetNutrient, value: number, roundsDown = false): string {
     const exchangeSize = exchangeSizes.get(nutrient);
-    if (exchangeSize === undefined) return format.formatNumber(value);
+    if (!exchangeSize) return format.formatNumber(value);
     const exchanges = value / exchangeSize;
-    // The second decimal keeps a few milligrams from reading as 0 exchanges.
-    const decimalCount = exchanges < 0.1 ? 2 : 1;
     return format.formatNumber(
-      roundsDown ? floorDecimal(exchanges, decimalCount) : exchanges,
-      decimalCount,
+      roundsDown ? floorDecimal(exchanges, EXCHANGE_DECIMAL_COUNT) : exchanges,
+      EXCHANGE_DECIMAL_COUNT,
     );
   }
 

@@ -30,9 +30,9 @@ export function getPrimaryAmount(portion: Portion, day: DayStatus): Amount {
 
 export function previewPortion(
   portion: Portion,
-  day: DayStatus & { logs: readonly Portion[] },
+  day: DayStatus & { portions: readonly Portion[] },
 ): PortionPreview {
-  const portions = [...day.logs, portion];
+  const portions = [...day.portions, portion];
   return {
     amount: getPrimaryAmount(portion, day),
     statusAfter: day.primaryStatus && getTargetStatus(portions, day.primaryStatus.target),

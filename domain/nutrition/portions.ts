@@ -17,6 +17,8 @@ export type NamedComposition = Composition & { name: string; description: string
 export interface MealSlot {
   meal: Meal;
   localDate: LocalDate;
+  /** The food is planned for later today. A future date plans without it. */
+  isPlanned?: boolean;
 }
 
 export interface EntrySlot extends MealSlot {

@@ -1,4 +1,4 @@
-import type { Portion } from '@/types/records';
+import type { FoodLog, Portion } from '@/types/records';
 import { roundDecimal } from '@/utils/rounding';
 
 import { type Amount, EXACT_DECIMAL_COUNT, subtractExactly } from './amounts';
@@ -32,11 +32,12 @@ export function getBand(consumed: number, target: Pick<ActiveTarget, 'dailyLimit
 
 /** A portion that is not logged yet has no time, and counts toward every target. */
 export function isInTargetSpan(
-  { loggedAt }: Portion & { loggedAt?: string },
+  { eatenAt, loggedAt }: Portion & Partial<Pick<FoodLog, 'eatenAt' | 'loggedAt'>>,
   { span }: ActiveTarget,
 ): boolean {
-  if (!span || loggedAt === undefined) return true;
-  return span.startedAt <= loggedAt && (span.endedAt === null || loggedAt < span.endedAt);
+  const instant = eatenAt ?? loggedAt;
+  if (!span || instant === undefined) return true;
+  return span.startedAt <= instant && (span.endedAt === null || instant < span.endedAt);
 }
 
 export function getShortfall(consumed: Amount, { dailyMinimum }: ActiveTarget): number {

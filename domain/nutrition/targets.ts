@@ -2,6 +2,8 @@ import { DISORDER_RULES } from '@/constants/disorders';
 import { AMINO_ACIDS, listAminoAcids } from '@/constants/nutrients';
 import type { AminoAcid, Disorder, EntityData, TargetNutrient } from '@/types/records';
 
+import { isRestrictedNutrient } from './contribution';
+
 export type TargetData = EntityData['target'];
 
 /** Both ends are instants. `endedAt` is exclusive, and null while the span is running. */
@@ -12,6 +14,22 @@ export interface InstantSpan {
 
 /** A target that has not been ended. With a `span`, only the entries inside it count. */
 export type ActiveTarget = TargetData & { dailyLimit: number; span?: InstantSpan };
+
+/** A limit on protein or on an amino acid. */
+export function isDietLimit({ kind, nutrient }: Pick<TargetData, 'kind' | 'nutrient'>): boolean {
+  return kind === 'limit' && isRestrictedNutrient(nutrient);
+}
+
+/** The disorder's amino acids, if none of them has a limit. */
+export function listUnlimitedAminoAcids(
+  disorder: Disorder,
+  targets: readonly ActiveTarget[],
+): readonly AminoAcid[] {
+  const { requiredAminoAcids } = DISORDER_RULES[disorder];
+  const limitedAminoAcids = listTargetAminoAcids(targets.filter(isDietLimit));
+  const hasLimit = requiredAminoAcids.some((aminoAcid) => limitedAminoAcids.includes(aminoAcid));
+  return hasLimit ? [] : requiredAminoAcids;
+}
 
 /** The amino acids that count toward any of `targets`, in display order. */
 export function listTargetAminoAcids(targets: readonly ActiveTarget[]): AminoAcid[] {

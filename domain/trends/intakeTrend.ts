@@ -11,6 +11,7 @@ import { type ActiveTarget, getPrimaryNutrient } from '@/domain/nutrition/target
 import type { Band } from '@/domain/nutrition/targetStatus';
 import type { DateSpan, LocalDate } from '@/types/dates';
 import type { Disorder, EntityData, TargetNutrient } from '@/types/records';
+import { getExchangeSize } from '@/domain/nutrition/exchanges';
 
 const BAND_TONES: Record<Band, ChartTone> = {
   within: 'within',
@@ -68,7 +69,7 @@ export function getIntakeTrend(
   nutrient: TargetNutrient,
   { span, today, exchangeUnits }: IntakeTrendOptions,
 ): IntakeTrend {
-  const unitSize = exchangeUnits.find((unit) => unit.nutrient === nutrient)?.milligrams ?? 1;
+  const unitSize = getExchangeSize(exchangeUnits, nutrient) ?? 1;
   const points = getIntakeSeries(days, nutrient);
   return {
     nutrient,

@@ -12,6 +12,7 @@ import labs from './labs.json';
 import medications from './medications.json';
 import nearby from './nearby.json';
 import nutrition from './nutrition.json';
+import planning from './planning.json';
 import plausibility from './plausibility.json';
 import recipes from './recipes.json';
 import reports from './reports.json';
@@ -40,6 +41,7 @@ export const en = {
   medications,
   nearby,
   nutrition,
+  planning,
   plausibility,
   recipes,
   reports,

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { PlanActions } from '@/components/planning/PlanActions';
+import { WellbeingCard } from '@/components/wellbeing/WellbeingCard';
+import { MEALS } from '@/constants/nutrients';
+import { listDayPeriods } from '@/domain/nutrition/targetSchedule';
+import { useDayLayout } from '@/hooks/useDayLayout';
+import { useTargetSchedule } from '@/hooks/useTargetSchedule';
+import type { LocalDate } from '@/types/dates';
+
+import { DayBanners } from './DayBanners';
+import { FirstFoodCard } from './FirstFoodCard';
+import { MealCard } from './MealCard';
+import { QuickActions } from './QuickActions';
+import { TargetsCard } from './TargetsCard';
+import { TimelineCard } from './timeline/TimelineCard';
+import { useShownDay } from './useShownDay';
+
+export function DayContent({ date }: { date: LocalDate }): ReactElement {
+  const day = useShownDay(date);
+  const isSickDay = listDayPeriods(useTargetSchedule(), date).length > 0;
+  const isFuture = day.tense === 'future';
+  const showsTimeline = (useDayLayout() === 'timeline' || isSickDay) && !isFuture;
+  const isEmpty = day.logs.length === 0 && day.plans.length === 0;
+
+  return (
+    <>
+      <DayBanners day={day} />
+      <TargetsCard day={day} showsLastFeed={showsTimeline && day.tense === 'today'} />
+      {isFuture ? <PlanActions date={date} /> : <QuickActions date={date} />}
+      {showsTimeline ? (
+        <TimelineCard day={day} />
+      ) : (
+        <>
+          {isEmpty && !isFuture && <FirstFoodCard date={date} isToday={day.tense === 'today'} />}
+          {MEALS.map((meal) => (
+            <MealCard key={meal} meal={meal} day={day} />
+          ))}
+        </>
+      )}
+      <WellbeingCard date={date} />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/ui';
+import { listUnlimitedAminoAcids } from '@/domain/nutrition/targets';
+import {
+  getTargetStatus,
+  isUndetermined,
+  type TargetStatus,
+} from '@/domain/nutrition/targetStatus';
+import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import { useRecordsOnDate } from '@/hooks/useRecords';
+
+import type { ShownDay } from './useShownDay';
+import { useShortfallText } from './useShortfallText';
+
+/** What qualifies the large figure. A day without any of it has no note. */
+export function LeadNotes({ day, status }: { day: ShownDay; status: TargetStatus }): ReactElement {
+  const { t } = useTranslation(['today', 'nutrition']);
+  const { formatDifference } = useNutrientFormat();
+  const { disorder } = useActiveProfile();
+  const hasBreastfeeds = useRecordsOnDate('breastfeed', day.date).length > 0;
+  const shortfallText = useShortfallText(status, day);
+  const plannedStatus = getTargetStatus([...day.logs, ...day.plannedPortions], status.target);
+  const [unlimitedAminoAcid] = listUnlimitedAminoAcids(disorder, day.targets);
+  const notes = [
+    shortfallText,
+    hasBreastfeeds && t('notes.breastfeeds'),
+    unlimitedAminoAcid &&
+      t('notes.noLimit', { nutrient: t(`nutrition:nutrientsInSentence.${unlimitedAminoAcid}`) }),
+  ];
+
+  return (
+    <>
+      {status.band === 'near' && !isUndetermined(status) && (
+        <Text variant="captionStrong" color="warning">
+          {t('notes.near')}
+        </Text>
+      )}
+      {day.plans.length > 0 && !isUndetermined(status) && (
+        <Text variant="caption" color={plannedStatus.band === 'over' ? 'danger' : 'muted'}>
+          {t(`notes.planned.${isUndetermined(plannedStatus) ? 'unknown' : plannedStatus.band}`, {
+            amount: formatDifference(plannedStatus),
+          })}
+        </Text>
+      )}
+      {notes.map(
+        (note) =>
+          note && (
+            <Text key={note} variant="caption" color="muted">
+              {note}
+            </Text>
+          ),
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import type { DateBarProps } from '@/components/ui/DateBar';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import type { LocalDate } from '@/types/dates';
+import { addDays, DAYS_PER_WEEK, getDaysBetween, listDates } from '@/utils/dates';
+
+import { WeekStripDay } from './WeekStripDay';
+
+const SIDE_DAY_COUNT = 3;
+const SWIPE_DISTANCE = 32;
+/** Seven targets of 44 points need this much of each gutter at a width of 320. */
+const NARROW_OVERHANG = 10;
+
+/** The weeks are centered on today, so that yesterday and tomorrow are always one tap away. */
+function listWeekDates(date: LocalDate, today: LocalDate): LocalDate[] {
+  const weekOffset = Math.round(getDaysBetween(today, date) / DAYS_PER_WEEK);
+  const middleDate = addDays(today, weekOffset * DAYS_PER_WEEK);
+  return listDates(addDays(middleDate, -SIDE_DAY_COUNT), addDays(middleDate, SIDE_DAY_COUNT));
+}
+
+export function WeekStrip({
+  date,
+  today,
+  lastDate,
+  onChange,
+}: Required<DateBarProps>): ReactElement {
+  const { t } = useTranslation(['today', 'common']);
+  const marginHorizontal = useIsNarrowWindow() ? -NARROW_OVERHANG : 0;
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .onStart(({ velocityX }) => {
+      const nextDate = addDays(date, velocityX > 0 ? -DAYS_PER_WEEK : DAYS_PER_WEEK);
+      onChange(nextDate > lastDate ? lastDate : nextDate);
+    });
+  // On any other day the date bar has these two controls.
+  const stepNames: Partial<Record<LocalDate, string>> =
+    date === today
+      ? {
+          [addDays(today, -1)]: t('common:dateBar.previous'),
+          [addDays(today, 1)]: t('common:dateBar.next'),
+        }
+      : {};
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View
+        role="group"
+        aria-label={t('week.label')}
+        style={{ flexDirection: 'row', marginHorizontal }}
+      >
+        {listWeekDates(date, today).map((weekDate) => (
+          <WeekStripDay
+            key={weekDate}
+            date={weekDate}
+            stepName={stepNames[weekDate]}
+            isSelected={weekDate === date}
+            isDisabled={weekDate > lastDate}
+            onSelect={onChange}
+          />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,85 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Ring, Text, Touchable } from '@/components/ui';
+import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
+import { createThemedStyles } from '@/context/ThemeContext';
+import { useFormat } from '@/hooks/useFormat';
+import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { useToday } from '@/hooks/useToday';
+import type { LocalDate } from '@/types/dates';
+
+import { getRingProps } from './ringProps';
+import { useShownDay } from './useShownDay';
+
+/** The cell's width is fixed, and the day's number must fit inside its ring. */
+const MAX_FONT_SCALE = 1.15;
+
+interface WeekStripDayProps {
+  date: LocalDate;
+  /** "Previous day" or "Next day", for screen readers. */
+  stepName?: string;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onSelect(date: LocalDate): void;
+}
+
+export const WeekStripDay = memo(function WeekStripDay({
+  date,
+  stepName,
+  isSelected,
+  isDisabled,
+  onSelect,
+}: WeekStripDayProps): ReactElement {
+  const { t } = useTranslation('today');
+  const styles = useStyles();
+  const { formatDate } = useFormat();
+  const { formatRemaining } = useNutrientFormat();
+  const isToday = date === useToday();
+  const { logs, plans, plannedPortions, primaryStatus, statuses } = useShownDay(date);
+  const status = statuses.find(({ band }) => band === 'over') ?? primaryStatus;
+  const description = [
+    formatDate(date, 'long'),
+    logs.length > 0 && status && formatRemaining(status),
+    plans.length > 0 && t('week.planned', { count: plans.length }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <Touchable
+      aria-label={stepName ?? description}
+      accessibilityHint={stepName && description}
+      aria-current={isSelected ? 'date' : undefined}
+      accessibilityState={{ selected: isSelected }}
+      isDisabled={isDisabled}
+      onPress={() => onSelect(date)}
+      style={[styles.day, isSelected && styles.selected]}
+    >
+      <Text
+        variant="small"
+        weight={isSelected || isToday ? 'bold' : 'semibold'}
+        color={isSelected ? 'text' : isToday ? 'accent' : 'muted'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {formatDate(date, 'weekday')}
+      </Text>
+      <Ring {...getRingProps(status, [...logs, ...plannedPortions])} size={32} strokeWidth={3.5}>
+        <Text variant="small" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {Number(date.slice(8))}
+        </Text>
+      </Ring>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.md,
+  },
+  selected: { backgroundColor: colors.surface, boxShadow: SHADOWS.medium },
+}));
