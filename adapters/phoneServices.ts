@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { modelName } from 'expo-device';
 import { Appearance } from 'react-native';
 
 import type { Services } from '@/types/services';
@@ -21,6 +22,7 @@ export function createPhoneServices(apiUrl: string): Omit<Services, 'healthStore
     keyValueStore: AsyncStorage,
     tokenStore,
     deviceEvents,
+    deviceName: modelName,
     createUuid: randomUUID,
     getTime: () => Date.now(),
     DatePicker,

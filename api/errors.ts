@@ -19,3 +19,7 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+export function isSessionEndedError(error: unknown): boolean {
+  return hasErrorCode(error, 'unauthenticated') || hasErrorCode(error, 'session_revoked');
+}

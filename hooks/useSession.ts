@@ -10,12 +10,12 @@ import { useLastNonNull } from './useLastNonNull';
 /** `loading_profiles` lasts until a returning user's first pull ends: part of it gives wrong totals. */
 export type SessionStatus = 'signed_out' | 'loading_profiles' | 'needs_profile' | 'ready';
 
-export type Session = Pick<SessionState, 'user' | 'expiredUser'> &
+export type Session = Pick<SessionState, 'user' | 'expiredUser' | 'isRevoked' | 'challenge'> &
   SessionActions & { status: SessionStatus };
 
 export function useSession(): Session {
   const stores = useStores();
-  const { user, expiredUser, isNewUser } = useStore(stores.session);
+  const { user, expiredUser, isRevoked, challenge, isNewUser } = useStore(stores.session);
   const signedInStatus = useStore(
     stores.data,
     ({ activeProfile, isDownloading }): SessionStatus => {
@@ -27,6 +27,8 @@ export function useSession(): Session {
     ...stores.session.actions,
     user,
     expiredUser,
+    isRevoked,
+    challenge,
     status: user ? signedInStatus : 'signed_out',
   };
 }

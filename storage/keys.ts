@@ -2,6 +2,8 @@
 
 export const USERS_PREFIX = 'user/';
 export const SESSION_KEY = 'session';
+export const CHALLENGE_KEY = 'signInChallenge';
+export const RECEIPTS_KEY = 'receipts';
 export const PREFERENCES_KEY = 'preferences';
 
 /** Outside the format version and the users' data: it is public, and can be downloaded again. */

@@ -1,9 +1,18 @@
 import { z } from 'zod';
 
+import { API_LIMITS } from '@/types/apiLimits';
 import type { TokenStore } from '@/types/services';
 import type { User } from '@/types/sync';
 
-import { CHECKPOINT_KEY, getUserPrefix, OUTBOX_PREFIX, SESSION_KEY, USERS_PREFIX } from './keys';
+import {
+  CHALLENGE_KEY,
+  CHECKPOINT_KEY,
+  getUserPrefix,
+  OUTBOX_PREFIX,
+  RECEIPTS_KEY,
+  SESSION_KEY,
+  USERS_PREFIX,
+} from './keys';
 import { parseStoredJson, type ScopedStore } from './scopedStore';
 
 export interface Credentials {
@@ -17,28 +26,37 @@ const userSchema: z.ZodType<User> = z.object({
   displayName: z.string().nullable(),
 });
 
-/** The signed-in user, in the key-value store, and the token, in the secure store. */
+const challengeSchema = z.object({ id: z.string(), email: z.string(), expiresAt: z.number() });
+
+/** A sign-in whose code has been emailed. */
+export type Challenge = z.infer<typeof challengeSchema>;
+
+function isOutboxKey(key: string): boolean {
+  return key.includes(`/${OUTBOX_PREFIX}`);
+}
+
+/**
+ * The user, in the key-value store, and the token, in the secure store. A user without a token has
+ * an expired session. A token without a user has yet to be revoked: its user signed out offline, or
+ * the iOS keychain kept it through an uninstall.
+ */
 export class SessionStorage {
   constructor(
     private readonly storage: ScopedStore,
     private readonly tokenStore: TokenStore,
   ) {}
 
-  /** The iOS keychain outlives an uninstall, so a token without a user is deleted. */
-  async readCredentials(): Promise<Credentials | null> {
-    const user = parseStoredJson(await this.storage.readValue(SESSION_KEY), userSchema);
-    if (!user) {
-      // A keychain failure must not block sign-in, and the next launch tries again.
-      await this.tokenStore.deleteToken().catch(() => undefined);
-      return null;
-    }
-    const token = await this.tokenStore.getToken();
-    return token ? { user, token } : null;
+  async readUser(): Promise<User | undefined> {
+    return parseStoredJson(await this.storage.readValue(SESSION_KEY), userSchema);
+  }
+
+  async readTokenToRevoke(): Promise<string | null> {
+    return (await this.readUser()) ? null : this.tokenStore.getToken();
   }
 
   /** The user is removed first and written last, so it is never paired with another's token. */
   async writeCredentials({ user, token }: Credentials): Promise<void> {
-    await this.storage.removeKeys([SESSION_KEY]);
+    await this.storage.removeKeys([SESSION_KEY, CHALLENGE_KEY]);
     await this.tokenStore.setToken(token);
     await this.writeUser(user);
   }
@@ -47,34 +65,50 @@ export class SessionStorage {
     return this.storage.writeJson(SESSION_KEY, user);
   }
 
-  async removeCredentials(): Promise<void> {
+  /** The data goes first: after a crash in between, the user is signed in and can sign out again. */
+  async removeUser(userId: string, { keepsOutbox }: { keepsOutbox: boolean }): Promise<void> {
+    await this.removeDataKeys(
+      (key) => key.startsWith(getUserPrefix(userId)) && !(keepsOutbox && isOutboxKey(key)),
+    );
     await this.storage.removeKeys([SESSION_KEY]);
-    await this.tokenStore.deleteToken();
-  }
-
-  async removeUserData(userId: string): Promise<void> {
-    const keys = await this.storage.listKeys();
-    await this.removeDataKeys(keys.filter((key) => key.startsWith(getUserPrefix(userId))));
   }
 
   /**
    * Removes what other users' expired sessions left, except their unsent writes. Resolves to
    * whether there was anything.
    */
-  async removeOtherUsersData(userId: string): Promise<boolean> {
-    const keys = (await this.storage.listKeys()).filter(
+  removeOtherUsersData(userId: string): Promise<boolean> {
+    return this.removeDataKeys(
       (key) =>
-        key.startsWith(USERS_PREFIX) &&
-        !key.startsWith(getUserPrefix(userId)) &&
-        !key.includes(`/${OUTBOX_PREFIX}`),
+        key.startsWith(USERS_PREFIX) && !key.startsWith(getUserPrefix(userId)) && !isOutboxKey(key),
     );
-    await this.removeDataKeys(keys);
-    return keys.length > 0;
+  }
+
+  async readChallenge(): Promise<Challenge | undefined> {
+    return parseStoredJson(await this.storage.readValue(CHALLENGE_KEY), challengeSchema);
+  }
+
+  writeChallenge(challenge: Challenge | null): Promise<void> {
+    return challenge
+      ? this.storage.writeJson(CHALLENGE_KEY, challenge)
+      : this.storage.removeKeys([CHALLENGE_KEY]);
+  }
+
+  /** Receipts hold only IDs, and outlive sign-out and account deletion. */
+  async readReceipts(): Promise<string[]> {
+    return parseStoredJson(await this.storage.readValue(RECEIPTS_KEY), z.array(z.string())) ?? [];
+  }
+
+  async addReceipt(receipt: string): Promise<void> {
+    const receipts = [...(await this.readReceipts()), receipt];
+    await this.storage.writeJson(RECEIPTS_KEY, receipts.slice(-API_LIMITS.maxReceipts));
   }
 
   /** Checkpoints go first: a cursor that outlived its records would never pull them again. */
-  private async removeDataKeys(keys: readonly string[]): Promise<void> {
+  private async removeDataKeys(isRemoved: (key: string) => boolean): Promise<boolean> {
+    const keys = (await this.storage.listKeys()).filter(isRemoved);
     await this.storage.removeKeys(keys.filter((key) => key.endsWith(`/${CHECKPOINT_KEY}`)));
     await this.storage.removeKeys(keys);
+    return keys.length > 0;
   }
 }

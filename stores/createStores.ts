@@ -30,6 +30,7 @@ export interface Stores {
 export function createStores(services: DataServices): Stores {
   let storage: Promise<ScopedStore> | undefined;
   let stopClock: (() => void) | undefined;
+  let unsubscribeFromConnectivity: (() => void) | undefined;
   const getStorage = (): Promise<ScopedStore> => (storage ??= openStorage(services.keyValueStore));
 
   const events: SessionEvents = { signedOut: new Emitter(), profilePurged: new Emitter() };
@@ -47,7 +48,11 @@ export function createStores(services: DataServices): Stores {
   }
 
   function startSync(): void {
-    session.getState().session?.startSync();
+    if (session.getState().user) session.getSession().startSync();
+    void session.sendDeferredRequests();
+    unsubscribeFromConnectivity ??= services.deviceEvents.subscribeToConnectivity((isConnected) => {
+      if (isConnected && !session.getState().user) void session.sendDeferredRequests();
+    });
   }
 
   return {
@@ -62,6 +67,8 @@ export function createStores(services: DataServices): Stores {
     async stop() {
       stopClock?.();
       stopClock = undefined;
+      unsubscribeFromConnectivity?.();
+      unsubscribeFromConnectivity = undefined;
       await session.closeSession();
     },
   };

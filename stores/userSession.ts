@@ -1,4 +1,4 @@
-import { type ApiClient, createApiClient } from '@/api/client';
+import { type ApiClient, type Authorization, createApiClient } from '@/api/client';
 import { ApiError, OFFLINE_CODE, SERVER_ERROR_CODE } from '@/api/errors';
 import { isOwner } from '@/domain/careTeam/members';
 import { deriveRecordId } from '@/storage/entities';
@@ -12,12 +12,11 @@ import type { DataServices } from '@/types/services';
 
 import { ACTIVE_PROFILE_ID, type DataStore, publishDatabase } from './dataStore';
 
-interface UserSessionOptions {
+interface UserSessionOptions extends Omit<Authorization, 'token'> {
   services: DataServices;
   storage: ScopedStore;
   credentials: Credentials;
   dataStore: DataStore;
-  onUnauthorized(): void;
   onProfilePurged(profileId: string): void;
 }
 
@@ -34,7 +33,7 @@ export class UserSession {
   constructor(private readonly options: UserSessionOptions) {
     const { services, storage, credentials, dataStore, onUnauthorized, onProfilePurged } = options;
     const { user, token } = credentials;
-    this.api = createApiClient(services, { token, onUnauthorized });
+    this.api = createApiClient(services, { token, onUnauthorized, onReceipt: options.onReceipt });
     this.database = new UserDatabase({
       storage,
       user,
@@ -64,6 +63,10 @@ export class UserSession {
   /** Loads the history and then keeps in sync. */
   startSync(): void {
     this.engine.start();
+  }
+
+  stopSync(): void {
+    this.engine.stop();
   }
 
   close(): Promise<void> {

@@ -59,6 +59,8 @@ export interface DataServices {
   keyValueStore: KeyValueStore;
   tokenStore: TokenStore;
   deviceEvents: DeviceEvents;
+  /** The phone's model, by which its user tells it from their other phones. */
+  deviceName: string | null;
   createUuid(): string;
   /** The phone's clock, in epoch milliseconds. */
   getTime(): number;

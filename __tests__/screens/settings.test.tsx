@@ -173,7 +173,7 @@ describe('sign-out', () => {
     const app = await renderApp('/settings');
     await saveEntryOffline(app);
     await pressControl('button', /Sign out/);
-    await pressControl('button', 'Sign out and lose changes');
+    await pressControl('button', 'Sign out');
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 });

@@ -19,6 +19,8 @@ export function seedInvite(profile, overrides = {}) {
   const invite = {
     id: randomUUID(),
     email: 'dad@example.com',
+    role: 'caregiver',
+    accessEndsAt: null,
     code: INVITE_CODE,
     status: 'pending',
     emailStatus: 'sent',

@@ -12,14 +12,18 @@ import { InviteList } from './InviteList';
 import { InviteSheet } from './InviteSheet';
 import { LeaveButton } from './LeaveButton';
 import { MemberRow } from './MemberRow';
+import { TeamNotices } from './TeamNotices';
+import { TransferControls } from './TransferControls';
 
 const MAX_MEMBER_COUNT = API_LIMITS.maxMembersPerProfile;
 
 /** Members come from the synced profile, so they show offline. Invites need the server. */
 export function CareTeamScreen(): ReactElement {
   const { t } = useTranslation('careTeam');
-  const { displayName, members } = useActiveProfile();
-  const canManage = usePermissions().can('manage_team');
+  const profile = useActiveProfile();
+  const { displayName, members } = profile;
+  const { can } = usePermissions();
+  const canManage = can('manage_team');
   const [isInviting, setIsInviting] = useState(false);
 
   function getDisabledReason(): string | null {
@@ -47,6 +51,7 @@ export function CareTeamScreen(): ReactElement {
 
   return (
     <SubScreen title={t('team.title')} profileName={displayName} footer={footer}>
+      <TeamNotices />
       <SectionHeader
         title={t('team.members')}
         trailing={t('team.memberCount', {
@@ -59,14 +64,16 @@ export function CareTeamScreen(): ReactElement {
           <MemberRow key={member.userId} member={member} hasDivider={index > 0} />
         ))}
       </Card>
-      {canManage ? (
+      {canManage && (
         <>
           <SectionHeader title={t('invites.title')} />
           <InviteList />
         </>
-      ) : (
-        <LeaveButton />
       )}
+      {can('transfer_profile') && (
+        <TransferControls profile={profile} label={t('transfer.action')} />
+      )}
+      {can('leave_team') && <LeaveButton />}
       <Text variant="caption" color="muted">
         {t('team.permissions', { name: displayName })}
       </Text>

@@ -25,7 +25,7 @@ export function InviteButtons({ invite }: { invite: Invite }): ReactElement {
 
   const resend = useMutation({
     mutationFn: () => resendInvite(invite.id),
-    onSuccess: () => toast.showSuccess(t('invite.sent', { email })),
+    onSuccess: () => toast.showSuccess(t('invite.sent')),
     onError: (error) => toast.showError(getErrorMessage(error)),
   });
 

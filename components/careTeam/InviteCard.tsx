@@ -8,6 +8,7 @@ import { formatInviteCode } from '@/domain/careTeam/inviteCode';
 import { useFormat } from '@/hooks/useFormat';
 
 import { InviteButtons } from './InviteButtons';
+import { RoleBadges } from './RoleBadges';
 import type { Invite } from './useInvites';
 
 const STATUS_BADGES = {
@@ -30,6 +31,9 @@ export function InviteCard({ invite }: { invite: Invite }): ReactElement {
           {invite.email}
         </Text>
         <Badge {...STATUS_BADGES[status]} label={t(`invites.statuses.${status}`)} />
+      </Row>
+      <Row canWrap>
+        <RoleBadges role={invite.role} accessEndsAt={invite.accessEndsAt} />
       </Row>
       {status === 'expired' ? (
         <Text variant="caption" color="muted">

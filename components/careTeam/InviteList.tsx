@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, OFFLINE_CODE } from '@/api/errors';
-import { Banner, Card, EmptyState, LoadingState, OfflineBanner } from '@/components/ui';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
+import { Card, EmptyState, FailureBanner, LoadingState } from '@/components/ui';
 import { useActiveProfile } from '@/hooks/useProfiles';
 
 import { InviteCard } from './InviteCard';
@@ -11,23 +9,13 @@ import { useInvites } from './useInvites';
 
 /** Only for the profile's owner. Invites that were loaded stay on screen when a refetch fails. */
 export function InviteList(): ReactElement {
-  const { t } = useTranslation(['careTeam', 'common']);
+  const { t } = useTranslation('careTeam');
   const profile = useActiveProfile();
   const { data: invites, error, refetch } = useInvites(profile.id);
-  const getErrorMessage = useErrorMessage();
 
   if (invites === undefined) {
     if (error === null) return <LoadingState label={t('invites.loading')} />;
-    return hasErrorCode(error, OFFLINE_CODE) ? (
-      <OfflineBanner message={t('invites.offline')} onRetry={refetch} />
-    ) : (
-      <Banner
-        tone="warning"
-        title={t('common:failure.title')}
-        message={getErrorMessage(error)}
-        action={{ label: t('common:retry'), onPress: () => refetch() }}
-      />
-    );
+    return <FailureBanner error={error} offlineMessage={t('invites.offline')} onRetry={refetch} />;
   }
   if (invites.length === 0) {
     return (

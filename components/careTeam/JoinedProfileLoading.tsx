@@ -3,7 +3,8 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack, SubScreen } from '@/components/navigation';
-import { EmptyState, LoadingState, OfflineState } from '@/components/ui';
+import { SyncFailureState } from '@/components/signIn/SyncFailureState';
+import { EmptyState, LoadingState } from '@/components/ui';
 import { useProfileActions } from '@/hooks/useProfileActions';
 import { useSyncState } from '@/hooks/useSyncState';
 import { useToast } from '@/hooks/useToast';
@@ -20,7 +21,7 @@ interface JoinedProfileLoadingProps {
 export function JoinedProfileLoading({ invite, onBack }: JoinedProfileLoadingProps): ReactElement {
   const { t } = useTranslation('careTeam');
   const navigation = useNavigation();
-  const { failure, isSyncing, syncNow } = useSyncState();
+  const { failure, syncNow } = useSyncState();
   const { setActiveProfile } = useProfileActions();
   const toast = useToast();
   const [hasAttemptedSync, setHasAttemptedSync] = useState(false);
@@ -47,11 +48,7 @@ export function JoinedProfileLoading({ invite, onBack }: JoinedProfileLoadingPro
   return (
     <SubScreen title={t('join.title')} onBack={onBack}>
       {failure ? (
-        <OfflineState
-          message={t('join.downloadFailed', { name })}
-          isRetrying={isSyncing}
-          onRetry={syncNow}
-        />
+        <SyncFailureState offlineMessage={t('join.downloadFailed', { name })} />
       ) : (
         <EmptyState icon="checkmark" title={t('join.accepted')}>
           <LoadingState label={t('join.downloading', { name })} />

@@ -11,7 +11,7 @@ import {
   Row,
   Text,
 } from '@/components/ui';
-import { getMemberName, getRoleLabelKey, isOwner } from '@/domain/careTeam/members';
+import { getMemberName, isOwner } from '@/domain/careTeam/members';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
@@ -19,6 +19,8 @@ import { useApi, useSession } from '@/hooks/useSession';
 import { useSyncState } from '@/hooks/useSyncState';
 import { useToast } from '@/hooks/useToast';
 import type { Member } from '@/types/sync';
+
+import { RoleBadges } from './RoleBadges';
 
 interface MemberRowProps {
   member: Member;
@@ -60,11 +62,9 @@ export function MemberRow({ member, hasDivider }: MemberRowProps): ReactElement 
                 {member.email}
               </Text>
             )}
-            <Row>
-              <Badge
-                label={t(getRoleLabelKey(member.role))}
-                tone={isOwner(member) ? 'accent' : 'neutral'}
-              />
+            <Row canWrap gap="xs">
+              <RoleBadges role={member.role} accessEndsAt={member.accessEndsAt} />
+              {!member.isConfirmed && <Badge tone="warning" label={t('confirmation.badge')} />}
             </Row>
           </Column>
         }

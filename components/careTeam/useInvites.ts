@@ -1,9 +1,8 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
 
 import { getData } from '@/api/client';
+import { useRefetchAfterSync } from '@/hooks/useRefetchAfterSync';
 import { useApi } from '@/hooks/useSession';
-import { useSyncState } from '@/hooks/useSyncState';
 import type { Schemas } from '@/types/records';
 
 export type Invite = Schemas['Invite'];
@@ -16,7 +15,6 @@ function getQueryKey(profileId: string): string[] {
 
 export function useInvites(profileId: string): UseQueryResult<Invite[]> {
   const api = useApi();
-  const { lastPulledAt } = useSyncState();
   const query = useQuery({
     queryKey: getQueryKey(profileId),
     queryFn: ({ signal }) =>
@@ -29,15 +27,13 @@ export function useInvites(profileId: string): UseQueryResult<Invite[]> {
         : false,
   });
 
-  // A pull follows a reconnect, a new profile's upload and an accepted invite.
-  const { refetch } = query;
-  useEffect(() => void refetch(), [refetch, lastPulledAt]);
+  useRefetchAfterSync(query.refetch);
   return query;
 }
 
 /** Each action rejects with `ApiError`. */
 interface InviteActions {
-  createInvite(email: string): Promise<void>;
+  createInvite(request: Schemas['InviteRequest']): Promise<void>;
   resendInvite(inviteId: string): Promise<void>;
   revokeInvite(inviteId: string): Promise<void>;
 }
@@ -54,11 +50,11 @@ export function useInviteActions(profileId: string): InviteActions {
   }
 
   return {
-    createInvite: (email) =>
+    createInvite: (body) =>
       refetchAfter(
         api.POST('/profiles/{profileId}/invites', {
           params: { path: { profileId } },
-          body: { email },
+          body,
         }),
       ),
     resendInvite: (inviteId) =>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HeaderIconButton, SubScreen } from '@/components/navigation';
 import { Button, Card, EmptyState, Text } from '@/components/ui';
+import { usePermissions } from '@/hooks/usePermissions';
 
 import { CardItemList } from './CardItemList';
 import { ContactList } from './ContactList';
@@ -19,6 +20,7 @@ function openPlanForm(): void {
 export function EmergencyCardScreen(): ReactElement {
   const { t } = useTranslation('wellbeing');
   const card = useEmergencyCard();
+  const canEdit = usePermissions().canWrite('emergency_plan');
   const hasContacts = card.contacts.length > 0;
   const hasInstructions = card.instructions !== '';
 
@@ -26,19 +28,21 @@ export function EmergencyCardScreen(): ReactElement {
     <SubScreen
       title={t('card.title')}
       headerRight={
-        <HeaderIconButton
-          icon="create-outline"
-          color="accent"
-          label={t('card.edit')}
-          onPress={openPlanForm}
-        />
+        canEdit && (
+          <HeaderIconButton
+            icon="create-outline"
+            color="accent"
+            label={t('card.edit')}
+            onPress={openPlanForm}
+          />
+        )
       }
       footer={<ShareCardButton card={card} />}
     >
       <IdentityCard card={card} />
       {hasContacts && <ContactList contacts={card.contacts} />}
       {hasInstructions && <InstructionsCard instructions={card.instructions} />}
-      {!hasContacts && !hasInstructions && (
+      {canEdit && !hasContacts && !hasInstructions && (
         <Card isFlush>
           <EmptyState
             icon="call-outline"
@@ -48,7 +52,7 @@ export function EmergencyCardScreen(): ReactElement {
           />
         </Card>
       )}
-      {hasContacts !== hasInstructions && (
+      {canEdit && hasContacts !== hasInstructions && (
         <Button
           variant="secondary"
           icon="add"

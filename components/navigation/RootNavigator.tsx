@@ -1,6 +1,7 @@
 import { Stack, useSitemap } from 'expo-router';
 import { type ReactElement, useDeferredValue } from 'react';
 
+import { useDeferredLink } from '@/components/signIn/useDeferredLink';
 import { useOptionalActiveProfile, useProfiles } from '@/hooks/useProfiles';
 import { type SessionStatus, useSession } from '@/hooks/useSession';
 
@@ -14,6 +15,8 @@ const ROUTE_STATUSES: Record<string, readonly SessionStatus[]> = {
   setup: ['needs_profile'],
   join: ['signed_out', 'loading_profiles', 'needs_profile', 'ready'],
 };
+
+const EXPIRED_SESSION_ROUTE = 'emergency-card';
 
 // iOS 26 goes back on a swipe from anywhere, which competes with sliders and charts.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
@@ -34,12 +37,19 @@ function useHasLostActiveProfile(): boolean {
 }
 
 export function RootNavigator(): ReactElement {
-  const { status } = useSession();
+  const { status, expiredUser } = useSession();
+  const hasProfile = useOptionalActiveProfile() !== null;
+  useDeferredLink();
   const routeNames = useRouteNames();
   const listedRoutes = Object.entries(ROUTE_STATUSES).filter(([name]) => routeNames.includes(name));
   const unlistedRouteNames = routeNames.filter((name) => !(name in ROUTE_STATUSES));
   // Another profile becomes active, and a form that stayed open would save to that one.
   const hasLostActiveProfile = useHasLostActiveProfile();
+
+  function isProfileRouteOpen(name: string): boolean {
+    if (expiredUser) return hasProfile && name === EXPIRED_SESSION_ROUTE;
+    return status === 'ready' && !hasLostActiveProfile;
+  }
 
   return (
     <Stack screenOptions={SCREEN_OPTIONS}>
@@ -48,11 +58,11 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name={name} />
         </Stack.Protected>
       ))}
-      <Stack.Protected guard={status === 'ready' && !hasLostActiveProfile}>
-        {unlistedRouteNames.map((name) => (
-          <Stack.Screen key={name} name={name} />
-        ))}
-      </Stack.Protected>
+      {unlistedRouteNames.map((name) => (
+        <Stack.Protected key={name} guard={isProfileRouteOpen(name)}>
+          <Stack.Screen name={name} />
+        </Stack.Protected>
+      ))}
     </Stack>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TeamNotices } from '@/components/careTeam/TeamNotices';
 import { SyncBanners } from '@/components/syncStatus/SyncBanners';
 import { Row, Text } from '@/components/ui';
 import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
@@ -49,6 +50,7 @@ export function TabHeader({
         <ProfileCapsule />
       </Row>
       <SyncBanners />
+      <TeamNotices />
     </>
   );
 }

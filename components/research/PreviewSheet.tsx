@@ -6,8 +6,8 @@ import { StyleSheet } from 'react-native';
 import {
   Card,
   Column,
+  FailureState,
   LoadingState,
-  OfflineState,
   Row,
   SectionHeader,
   Sheet,
@@ -50,7 +50,7 @@ interface PreviewSheetProps {
 }
 
 export function PreviewSheet({
-  query: { data: previews, isFetching, refetch },
+  query: { data: previews, error, isFetching, refetch },
   sharedCategories,
   onClose,
 }: PreviewSheetProps): ReactElement {
@@ -60,7 +60,12 @@ export function PreviewSheet({
       <Text variant="label" weight="medium" color="muted">
         {t('preview.intro')}
       </Text>
-      {!previews && (isFetching ? <LoadingState /> : <OfflineState onRetry={refetch} />)}
+      {!previews &&
+        (isFetching ? (
+          <LoadingState />
+        ) : (
+          <FailureState error={error} offlineMessage={t('offline')} onRetry={refetch} />
+        ))}
       {previews?.map(({ category, samples }) => (
         <Column key={category} tabIndex={0}>
           <SectionHeader

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
-import { LoadingState, OfflineBanner, OfflineState } from '@/components/ui';
+import { FailureBanner, FailureState, LoadingState } from '@/components/ui';
 import { useActiveProfile } from '@/hooks/useProfiles';
+import { useRefetchAfterSync } from '@/hooks/useRefetchAfterSync';
 import { useApi } from '@/hooks/useSession';
 
 import { ConsentControls } from './ConsentControls';
@@ -14,14 +15,16 @@ import { getConsentQuery } from './researchApi';
 export function ResearchScreen(): ReactElement {
   const { t } = useTranslation('research');
   const { id: profileId, displayName } = useActiveProfile();
-  const { data: consent, isError, refetch } = useQuery(getConsentQuery(useApi(), profileId));
+  const { data: consent, error, refetch } = useQuery(getConsentQuery(useApi(), profileId));
+  useRefetchAfterSync(refetch);
+  const failure = { error, offlineMessage: t('offline'), onRetry: refetch };
 
   return (
     <SubScreen title={t('title')} profileName={displayName}>
-      {consent && isError && <OfflineBanner message={t('offline')} onRetry={refetch} />}
+      {consent && error && <FailureBanner {...failure} />}
       {consent && <ConsentControls key={profileId} consent={consent} />}
-      {!consent && isError && <OfflineState message={t('offline')} onRetry={refetch} />}
-      {!consent && !isError && <LoadingState label={t('loading')} />}
+      {!consent && error && <FailureState {...failure} />}
+      {!consent && !error && <LoadingState label={t('loading')} />}
       <ConsentTerms />
     </SubScreen>
   );

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +23,12 @@ export function AccountSection(): ReactElement {
           title={t('careTeam:name.label')}
           subtitle={user?.displayName ?? t('menu.noName')}
           onPress={() => setOverlay('name')}
+        />
+        <SettingsRow
+          icon="phone-portrait-outline"
+          title={t('account:phones.title')}
+          subtitle={t('account:phones.hint')}
+          onPress={() => router.push('/settings/phones')}
         />
         <SettingsRow
           icon="log-out-outline"

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TransferControls } from '@/components/careTeam/TransferControls';
 import { Avatar, Button, Column, Row, Text } from '@/components/ui';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
-import { getMemberName, isOwner } from '@/domain/careTeam/members';
+import { getMemberName, isOwner, listTransferCandidates } from '@/domain/careTeam/members';
 import type { AccessibleProfile } from '@/types/sync';
 
 import { EXPORT_FORMATS, useDataExport } from './useDataExport';
@@ -30,6 +31,12 @@ export function DeletedProfileCard({ profile }: { profile: AccessibleProfile }):
           </Text>
         </Column>
       </Row>
+      {listTransferCandidates(profile.members).length > 0 && (
+        <Column style={styles.prompt}>
+          <Text variant="captionStrong">{t('deletion.transferFirst')}</Text>
+          <TransferControls profile={profile} label={t('deletion.transfer')} />
+        </Column>
+      )}
       <Text variant="captionStrong" style={styles.prompt}>
         {t(isReady ? 'deletion.exportFirst' : 'export.loading')}
       </Text>

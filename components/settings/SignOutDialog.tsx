@@ -1,42 +1,34 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, ConfirmDialog } from '@/components/ui';
+import { Banner, ConfirmDialog } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
 import { useStorageAction } from '@/hooks/useStorageAction';
 import { useSyncState } from '@/hooks/useSyncState';
 
 export function SignOutDialog({ onClose }: { onClose(): void }): ReactElement {
-  const { t } = useTranslation(['settings', 'account', 'careTeam']);
+  const { t } = useTranslation(['settings', 'account']);
   const { signOut } = useSession();
-  const { pendingCount, status, isSyncing, syncNow } = useSyncState();
+  const { pendingCount } = useSyncState();
   const runStorageAction = useStorageAction();
-  const hasUnsentChanges = pendingCount > 0;
+  const { mutate, isPending } = useMutation({ mutationFn: () => runStorageAction(signOut()) });
 
   return (
     <ConfirmDialog
       title={t('signOut.title')}
       message={t('signOut.message')}
-      confirmLabel={t(hasUnsentChanges ? 'signOut.discard' : 'account:signOut')}
-      isDestructive={hasUnsentChanges}
-      onConfirm={() => runStorageAction(signOut())}
+      confirmLabel={t('account:signOut')}
+      isLoading={isPending}
+      onConfirm={mutate}
       onCancel={onClose}
     >
-      {hasUnsentChanges && (
-        <>
-          <Banner
-            tone="warning"
-            title={t('signOut.unsentTitle', { count: pendingCount })}
-            message={t(status === 'offline' ? 'signOut.unsentOffline' : 'signOut.unsent')}
-          />
-          <Button
-            variant="tinted"
-            icon="sync-outline"
-            label={t('careTeam:sync.syncNow')}
-            isLoading={isSyncing}
-            onPress={syncNow}
-          />
-        </>
+      {pendingCount > 0 && (
+        <Banner
+          tone="warning"
+          title={t('signOut.unsentTitle', { count: pendingCount })}
+          message={t('signOut.unsent')}
+        />
       )}
     </ConfirmDialog>
   );

@@ -60,7 +60,10 @@ export function PersonFields({
         control={control}
         name="birthDate"
         label={t('setup.birthDate')}
-        errorValues={{ age: API_LIMITS.minSelfManagedAge }}
+        errorValues={{
+          age: API_LIMITS.minSelfManagedAge,
+          context: asksRelationship ? '' : 'caregiver',
+        }}
         minimumDate={EARLIEST_BIRTH_DATE}
         maximumDate={today}
       />

@@ -12,6 +12,7 @@ import { emailFormSchema } from '@/domain/profiles/signInForm';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useSession } from '@/hooks/useSession';
 
+import { ExpiredSessionNotice } from './ExpiredSessionNotice';
 import { Logo } from './Logo';
 
 const FEATURES = [
@@ -31,7 +32,7 @@ interface EmailStepProps {
 
 export function EmailStep({ initialEmail, notice, onSubmit }: EmailStepProps): ReactElement {
   const { t } = useTranslation(['account', 'common']);
-  const { expiredUser } = useSession();
+  const { expiredUser, isRevoked } = useSession();
   const { height, fontScale } = useWindowDimensions();
   const getErrorMessage = useErrorMessage();
   const { control, handleSubmit, setError, formState } = useForm({
@@ -39,7 +40,8 @@ export function EmailStep({ initialEmail, notice, onSubmit }: EmailStepProps): R
     defaultValues: { email: initialEmail },
   });
 
-  const bannerMessage = expiredUser ? t('signIn.expired') : notice;
+  const bannerMessage = isRevoked ? t('signIn.revoked') : notice;
+  const hasNotice = expiredUser !== null || bannerMessage !== undefined;
 
   const submitEmail = handleSubmit(({ email }) =>
     onSubmit(email).catch((error: unknown) => {
@@ -81,7 +83,8 @@ export function EmailStep({ initialEmail, notice, onSubmit }: EmailStepProps): R
         </Text>
       </Column>
       {bannerMessage !== undefined && <Banner message={bannerMessage} />}
-      {bannerMessage === undefined && height / fontScale >= MIN_HEIGHT_FOR_FEATURES && (
+      {expiredUser && <ExpiredSessionNotice />}
+      {!hasNotice && height / fontScale >= MIN_HEIGHT_FOR_FEATURES && (
         <Column gap="ms" style={styles.features}>
           {FEATURES.map(({ key, icon }) => (
             <Row key={key} gap="ms">

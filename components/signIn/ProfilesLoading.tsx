@@ -2,21 +2,22 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenFrame } from '@/components/navigation/ScreenFrame';
-import { LoadingState, OfflineState } from '@/components/ui';
+import { LoadingState } from '@/components/ui';
 import { useSyncState } from '@/hooks/useSyncState';
 
 import { SignOutButton } from './SignOutButton';
+import { SyncFailureState } from './SyncFailureState';
 
 /** Shown until the first pull ends, so that a returning user is not sent to setup. */
-export function ProfilesLoading({ onSignOut }: { onSignOut(): void }): ReactElement {
+export function ProfilesLoading(): ReactElement {
   const { t } = useTranslation('account');
-  const { failure, isSyncing, pendingCount, syncNow } = useSyncState();
+  const { failure } = useSyncState();
   return (
     <ScreenFrame contentStyle={{ justifyContent: 'center' }}>
       {failure ? (
-        <OfflineState message={t('signIn.loadingFailed')} isRetrying={isSyncing} onRetry={syncNow}>
-          {pendingCount === 0 && <SignOutButton onPress={onSignOut} />}
-        </OfflineState>
+        <SyncFailureState offlineMessage={t('signIn.loadingFailed')}>
+          <SignOutButton />
+        </SyncFailureState>
       ) : (
         <LoadingState label={t('signIn.loading')} />
       )}

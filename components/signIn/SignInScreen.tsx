@@ -8,26 +8,23 @@ import { ProfilesLoading } from './ProfilesLoading';
 
 /** `notice` says why the user is asked to sign in. */
 export function SignInScreen({ notice }: { notice?: string }): ReactElement {
-  const { status, expiredUser, requestCode } = useSession();
-  const [email, setEmail] = useState(expiredUser?.email ?? '');
-  const [challengeId, setChallengeId] = useState<string | null>(null);
+  const { status, expiredUser, challenge, requestCode, cancelChallenge } = useSession();
+  const [email, setEmail] = useState(challenge?.email ?? expiredUser?.email ?? '');
 
   async function sendCode(address: string): Promise<void> {
-    const newChallengeId = await requestCode(address);
     setEmail(address);
-    setChallengeId(newChallengeId);
+    await requestCode(address);
   }
 
-  if (status !== 'signed_out') return <ProfilesLoading onSignOut={() => setChallengeId(null)} />;
-  if (challengeId === null)
-    return <EmailStep initialEmail={email} notice={notice} onSubmit={sendCode} />;
+  if (status !== 'signed_out') return <ProfilesLoading />;
+  if (!challenge) return <EmailStep initialEmail={email} notice={notice} onSubmit={sendCode} />;
   return (
     <CodeStep
-      key={challengeId}
-      email={email}
-      challengeId={challengeId}
-      onResend={() => sendCode(email)}
-      onChangeEmail={() => setChallengeId(null)}
+      key={challenge.id}
+      email={challenge.email}
+      challengeId={challenge.id}
+      onResend={() => sendCode(challenge.email)}
+      onChangeEmail={cancelChallenge}
     />
   );
 }

@@ -5,8 +5,8 @@ import { Button } from '@/components/ui';
 import { useSession } from '@/hooks/useSession';
 import { useStorageAction } from '@/hooks/useStorageAction';
 
-/** Signs out without asking, so it is only for screens on which no entry can be unsent. */
-export function SignOutButton({ onPress }: { onPress?(): void }): ReactElement {
+/** Signs out without asking. Unsent entries stay on the phone for the user's next sign-in. */
+export function SignOutButton(): ReactElement {
   const { t } = useTranslation('account');
   const { signOut } = useSession();
   const runStorageAction = useStorageAction();
@@ -15,10 +15,7 @@ export function SignOutButton({ onPress }: { onPress?(): void }): ReactElement {
       variant="text"
       size="small"
       label={t('signOut')}
-      onPress={() => {
-        onPress?.();
-        void runStorageAction(signOut());
-      }}
+      onPress={() => runStorageAction(signOut())}
     />
   );
 }

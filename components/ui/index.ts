@@ -10,6 +10,7 @@ export { DateBar } from './DateBar';
 export { useDiscardGuard } from './DiscardGuard';
 export { Divider } from './Divider';
 export { EmptyState, HistoryLoadingState, LoadingState, OfflineState } from './EmptyState';
+export { FailureBanner, FailureState } from './FailureState';
 export { Figure, Stat } from './Figure';
 export { ChoiceField, SwitchField } from './form/ChoiceField';
 export { DateField } from './form/DateField';

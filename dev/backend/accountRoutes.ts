@@ -7,6 +7,7 @@ import { API_LIMITS } from '@/types/apiLimits';
 import type { Schemas } from '@/types/records';
 import { MILLISECONDS_PER_MINUTE } from '@/utils/dates';
 
+import { issueReceipt } from './receipts';
 import { BackendError, definePublicRoute, defineRoute } from './routing';
 import type { BackendState } from './state';
 
@@ -19,12 +20,22 @@ export function parseEmail(text: string): string {
 }
 
 /** As on the server, an address keeps its user ID, also after a restore. */
-export function createSession(state: BackendState, email: string): Schemas['SignInResponse'] {
+export function createSession(
+  state: BackendState,
+  email: string,
+  deviceName: string | null = null,
+): Schemas['SignInResponse'] {
   const id = deriveUuid(`mailto:${email}`, deriveUuid.URL);
   const isNew = !(id in state.tables.users);
   const user = (state.tables.users[id] ??= { id, email, displayName: null });
   const token = randomUUID();
-  state.tables.sessions[token] = id;
+  state.tables.sessions[token] = {
+    id: randomUUID(),
+    userId: id,
+    deviceName,
+    lastUsedAt: state.getTime(),
+  };
+  if (isNew) state.tables.userCreationTimes[id] = state.getTime();
   return { token, isNew, user: { ...user } };
 }
 
@@ -45,7 +56,7 @@ export const accountRoutes = [
       throw new BackendError(400, 'code_expired');
     if (challenge.code !== body.code) throw new BackendError(400, 'code_incorrect');
     delete state.tables.challenges[body.challengeId];
-    return createSession(state, challenge.email);
+    return createSession(state, challenge.email, body.deviceName);
   }),
 
   defineRoute('post', '/auth/signout', ({ state, token }) => {
@@ -60,14 +71,29 @@ export const accountRoutes = [
     return user;
   }),
 
-  defineRoute('delete', '/account', ({ state, user }) => {
-    for (const profile of state.listProfiles(user.id)) {
-      if (profile.roles[user.id] === 'owner') state.deleteProfile(profile);
-      else state.removeMember(profile, user.id);
-    }
-    for (const [token, userId] of Object.entries(state.tables.sessions)) {
-      if (userId === user.id) delete state.tables.sessions[token];
-    }
-    delete state.tables.users[user.id];
+  defineRoute('delete', '/account', (request) => {
+    const { state, user } = request;
+    const profiles = state.listProfiles(user.id).filter(({ roles }) => roles[user.id] === 'owner');
+    for (const profile of profiles) state.deleteProfile(profile);
+    state.deleteUser(user.id);
+    const profileIds = profiles.map(({ id }) => id);
+    issueReceipt(request, { kind: 'account_deleted', userId: user.id, profileIds });
+  }),
+
+  defineRoute('get', '/account/sessions', ({ state, user, token }) =>
+    Object.entries(state.tables.sessions)
+      .filter(([, { userId }]) => userId === user.id)
+      .map(([sessionToken, { id, deviceName, lastUsedAt }]) => ({
+        id,
+        deviceName,
+        lastUsedAt: new Date(lastUsedAt).toISOString(),
+        isCurrent: sessionToken === token,
+      })),
+  ),
+
+  defineRoute('delete', '/account/sessions/{sessionId}', ({ state, user, path }) => {
+    const session = Object.values(state.tables.sessions).find(({ id }) => id === path.sessionId);
+    if (session?.userId !== user.id) throw new BackendError(404, 'not_found');
+    state.revokeSessions((other) => other === session);
   }),
 ];

@@ -5,6 +5,7 @@ import type { Schemas } from '@/types/records';
 import { MILLISECONDS_PER_DAY } from '@/utils/dates';
 
 import { parseEmail } from './accountRoutes';
+import { issueReceipt } from './receipts';
 import { BackendError, defineRoute } from './routing';
 import type { BackendState, StoredProfile } from './state';
 
@@ -48,15 +49,18 @@ function assertVacancy({ roles }: StoredProfile): void {
 }
 
 export const careTeamRoutes = [
-  defineRoute('delete', '/profiles/{profileId}', ({ state, user, path }) => {
+  defineRoute('delete', '/profiles/{profileId}', (request) => {
+    const { state, user, path } = request;
     state.deleteProfile(state.requireProfile(path.profileId, user, 'delete_profile'));
+    issueReceipt(request, { kind: 'profile_deleted', ...path });
   }),
 
   defineRoute('get', '/profiles/{profileId}/members', ({ state, user, path }) =>
     state.listMembers(state.requireProfile(path.profileId, user)),
   ),
 
-  defineRoute('delete', '/profiles/{profileId}/members/{userId}', ({ state, user, path }) => {
+  defineRoute('delete', '/profiles/{profileId}/members/{userId}', (request) => {
+    const { state, user, path } = request;
     const isLeaving = path.userId === user.id;
     const profile = state.requireProfile(
       path.profileId,
@@ -65,6 +69,7 @@ export const careTeamRoutes = [
     );
     if (profile.roles[path.userId] === 'owner') throw new BackendError(409, 'owner_cannot_leave');
     state.removeMember(profile, path.userId);
+    issueReceipt(request, { kind: 'membership_ended', ...path });
   }),
 
   defineRoute('get', '/profiles/{profileId}/invites', ({ state, user, path }) =>
@@ -76,13 +81,15 @@ export const careTeamRoutes = [
     const email = parseEmail(body.email);
     const earlierInvite = listOpenInvites(state, profile).find((invite) => invite.email === email);
     if (earlierInvite?.status === 'pending') throw new BackendError(409, 'already_invited');
-    if (state.listMembers(profile).some((member) => member.email === email)) {
+    if (state.listMembers(profile).some((member) => member.email === email && member.isConfirmed)) {
       throw new BackendError(409, 'already_member');
     }
     assertVacancy(profile);
     const invite: Schemas['Invite'] = {
       id: randomUUID(),
       email,
+      role: body.role ?? 'caregiver',
+      accessEndsAt: body.accessEndsAt ?? null,
       code: createInviteCode(),
       status: 'pending',
       emailStatus: 'queued',
@@ -123,13 +130,25 @@ export const careTeamRoutes = [
     );
     const inviteId = profile?.invites.find((invite) => invite.code === code)?.id;
     if (!profile || !inviteId) throw new BackendError(404, 'invite_not_found');
-    if (user.id in profile.roles) throw new BackendError(409, 'already_member');
+    const accepted = {
+      profileId: profile.id,
+      displayName: state.getProfileData(profile).displayName,
+    };
+    if (state.getRole(profile, user.id)) {
+      if (profile.invites.find(({ id }) => id === inviteId)?.status === 'accepted') return accepted;
+      throw new BackendError(409, 'already_member');
+    }
     const invite = requireOpenInvite(state, profile, inviteId);
     if (invite.status === 'expired') throw new BackendError(409, 'invite_expired');
     assertVacancy(profile);
     invite.status = 'accepted';
-    profile.roles[user.id] = 'caregiver';
-    state.notifyMembers(profile);
-    return { profileId: profile.id, displayName: state.getProfileData(profile).displayName };
+    profile.roles[user.id] = invite.role;
+    const { accessEndsAt } = invite;
+    state.updateTerms(profile, user.id, {
+      accessEndsAt,
+      isConfirmed: true,
+      joinedAt: state.getTime(),
+    });
+    return accepted;
   }),
 ];

@@ -51,6 +51,7 @@ export class MemoryBackend {
         state: this.state,
         token: request.headers.get('Authorization')?.replace('Bearer ', '') ?? null,
         query: Object.fromEntries(searchParams),
+        responseHeaders: {},
       };
       const body = route.handleRequest(
         context,
@@ -58,7 +59,7 @@ export class MemoryBackend {
         route.pattern.exec(decodeURIComponent(pathname))?.groups,
       );
       return body === undefined
-        ? new Response(null, { status: 204 })
+        ? new Response(null, { status: 204, headers: context.responseHeaders })
         : createJsonResponse(200, body);
     } catch (error) {
       if (!(error instanceof BackendError)) throw error;

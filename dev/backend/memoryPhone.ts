@@ -45,6 +45,7 @@ export class MemoryPhone {
         subscribeToForeground: (listener) => this.foregroundEvents.subscribe(listener),
         subscribeToConnectivity: (listener) => this.connectivityEvents.subscribe(listener),
       },
+      deviceName: 'Pixel 8',
       createUuid: () => randomUUID(),
       getTime,
     };

@@ -60,7 +60,9 @@ function getConsent(profile: StoredProfile): Consent {
   return { status, categories, updatedAt, contributedCount };
 }
 
-function withdrawConsent(state: BackendState, research: StoredResearch): void {
+export function withdrawConsent(state: BackendState, profile: StoredProfile): void {
+  const research = getResearch(profile);
+  state.notifyMembers(profile);
   if (research.status !== 'active') return;
   research.status = 'withdrawn';
   research.updatedAt = new Date(state.getTime()).toISOString();
@@ -76,7 +78,7 @@ export const researchRoutes = [
     const profile = requireOwnedProfile(request);
     const research = getResearch(profile);
     if (body.status === 'withdrawn') {
-      withdrawConsent(state, research);
+      withdrawConsent(state, profile);
       return getConsent(profile);
     }
     if (body.categories.length === 0) throw new BackendError(422, 'invalid_input');
@@ -84,6 +86,7 @@ export const researchRoutes = [
       throw new BackendError(409, 'consent_required');
     }
     research.status = 'active';
+    state.notifyMembers(profile);
     research.categories = RESEARCH_CATEGORIES.filter((name) => body.categories.includes(name));
     research.updatedAt = new Date(state.getTime()).toISOString();
     research.contributedKeys = new Set(listContributedKeys(profile, research.categories));
@@ -102,7 +105,7 @@ export const researchRoutes = [
   defineRoute('delete', '/research/data', (request) => {
     const profile = requireOwnedProfile(request);
     const research = getResearch(profile);
-    withdrawConsent(request.state, research);
+    withdrawConsent(request.state, profile);
     research.contributedKeys.clear();
     return getConsent(profile);
   }),

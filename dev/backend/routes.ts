@@ -5,8 +5,10 @@ import { drugRoutes } from './drugRoutes';
 import { researchRoutes } from './researchRoutes';
 import { placeRoutes } from './placeRoutes';
 import { recipeRoutes } from './recipeRoutes';
+import { restoreRoutes } from './restoreRoutes';
 import type { Route } from './routing';
 import { syncRoutes } from './syncRoutes';
+import { transferRoutes } from './transferRoutes';
 
 export const ROUTES: readonly Route[] = [
   ...accountRoutes,
@@ -16,5 +18,7 @@ export const ROUTES: readonly Route[] = [
   ...researchRoutes,
   ...placeRoutes,
   ...recipeRoutes,
+  ...restoreRoutes,
   ...syncRoutes,
+  ...transferRoutes,
 ];

@@ -19,6 +19,7 @@ export interface RouteContext {
   state: BackendState;
   token: string | null;
   query: Record<string, string | undefined>;
+  responseHeaders: Record<string, string>;
 }
 
 export interface RouteRequest<Operation> extends RouteContext {
@@ -55,7 +56,8 @@ export function defineRoute<M extends Method, Path extends keyof paths>(
 ): Route {
   return definePublicRoute(method, path, (request) => {
     const user = request.state.findSessionUser(request.token);
-    if (!user) throw new BackendError(401, 'unauthenticated');
-    return handler({ ...request, user });
+    if (user) return handler({ ...request, user });
+    const isRevoked = request.state.tables.revokedTokens.includes(request.token ?? '');
+    throw new BackendError(401, isRevoked ? 'session_revoked' : 'unauthenticated');
   });
 }

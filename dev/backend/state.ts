@@ -6,11 +6,32 @@ import type { Change, Member, Role, User } from '@/types/sync';
 
 import { BackendError } from './errors';
 
+export type MemberTerms = Pick<Member, 'accessEndsAt' | 'isConfirmed' | 'isOfferedOwnership'> & {
+  joinedAt: number;
+};
+
+export interface StoredSession {
+  id: string;
+  userId: string;
+  deviceName: string | null;
+  lastUsedAt: number;
+}
+
+const DEFAULT_TERMS: MemberTerms = {
+  accessEndsAt: null,
+  isConfirmed: true,
+  isOfferedOwnership: false,
+  joinedAt: 0,
+};
+
 export interface StoredProfile {
   id: string;
   sequenceNumber: number;
   /** By user ID. */
   roles: Record<string, Role>;
+  /** By user ID, for the members whose terms are not the default ones. */
+  terms?: Record<string, MemberTerms>;
+  transferredAt?: number;
   /** By record key. */
   records: Record<string, { sequenceNumber: number; change: Change }>;
   invites: Schemas['Invite'][];
@@ -19,8 +40,11 @@ export interface StoredProfile {
 /** Plain JSON, so that a backup is a serialized copy. */
 export interface Tables {
   users: Record<string, User>;
-  /** Maps a token to its user's ID. */
-  sessions: Record<string, string>;
+  /** By user ID, in epoch milliseconds. */
+  userCreationTimes: Record<string, number>;
+  /** By token. */
+  sessions: Record<string, StoredSession>;
+  revokedTokens: string[];
   challenges: Record<string, { email: string; code: string; expiresAt: number }>;
   profiles: Record<string, StoredProfile>;
   deletedProfileIds: string[];
@@ -28,7 +52,15 @@ export interface Tables {
 
 export class BackendState {
   epoch: string = randomUUID();
-  tables: Tables = { users: {}, sessions: {}, challenges: {}, profiles: {}, deletedProfileIds: [] };
+  tables: Tables = {
+    users: {},
+    userCreationTimes: {},
+    sessions: {},
+    revokedTokens: [],
+    challenges: {},
+    profiles: {},
+    deletedProfileIds: [],
+  };
 
   constructor(
     readonly getTime: () => number,
@@ -36,20 +68,58 @@ export class BackendState {
   ) {}
 
   findSessionUser(token: string | null): User | undefined {
-    return this.tables.users[this.tables.sessions[token ?? ''] ?? ''];
+    return this.tables.users[this.tables.sessions[token ?? '']?.userId ?? ''];
   }
 
   listProfiles(userId: string): StoredProfile[] {
-    return Object.values(this.tables.profiles).filter(({ roles }) => userId in roles);
+    return Object.values(this.tables.profiles).filter((profile) => this.getRole(profile, userId));
+  }
+
+  getTerms({ terms }: StoredProfile, userId: string): MemberTerms {
+    return terms?.[userId] ?? DEFAULT_TERMS;
+  }
+
+  updateTerms(profile: StoredProfile, userId: string, fields: Partial<MemberTerms>): void {
+    profile.terms = {
+      ...profile.terms,
+      [userId]: { ...this.getTerms(profile, userId), ...fields },
+    };
+    this.notifyMembers(profile);
+  }
+
+  /** Undefined unless the user has access now. */
+  getRole(profile: StoredProfile, userId: string): Role | undefined {
+    return this.listMembers(profile).find(
+      (member) => member.userId === userId && member.isConfirmed,
+    )?.role;
+  }
+
+  revokeSessions(isRevoked: (session: StoredSession) => boolean): void {
+    for (const [token, session] of Object.entries(this.tables.sessions)) {
+      if (!isRevoked(session)) continue;
+      for (const { id } of this.listProfiles(session.userId)) this.notifyUser(session.userId, id);
+      delete this.tables.sessions[token];
+      this.tables.revokedTokens.push(token);
+    }
+  }
+
+  deleteUser(userId: string): void {
+    this.revokeSessions((session) => session.userId === userId);
+    for (const profile of Object.values(this.tables.profiles)) {
+      if (userId in profile.roles) this.removeMember(profile, userId);
+    }
+    delete this.tables.users[userId];
   }
 
   /** A non-member cannot tell an unknown profile from one that exists. */
   requireProfile(profileId: string, user: User, action?: Action): StoredProfile {
     const profile = this.tables.profiles[profileId];
-    const role = profile?.roles[user.id];
+    const role = profile && this.getRole(profile, user.id);
     if (!profile || !role) throw new BackendError(403, 'not_a_member');
     if (!action || getBundledPermissions(role).actions.includes(action)) return profile;
-    const isOwnerAction = !getBundledPermissions('caregiver').actions.includes(action);
+    const isOwnerAction =
+      getBundledPermissions('owner').actions.includes(action) &&
+      !getBundledPermissions('caregiver').actions.includes(action);
     throw new BackendError(403, isOwnerAction ? 'owner_required' : 'permission_denied');
   }
 
@@ -60,22 +130,13 @@ export class BackendState {
     return change.data;
   }
 
-  listMembers({ roles }: StoredProfile): Member[] {
-    return Object.entries(roles).flatMap(([userId, role]) => {
+  listMembers(profile: StoredProfile): Member[] {
+    return Object.entries(profile.roles).flatMap(([userId, role]) => {
       const user = this.tables.users[userId];
-      if (!user) return [];
+      const { accessEndsAt, isConfirmed, isOfferedOwnership } = this.getTerms(profile, userId);
+      if (!user || (accessEndsAt !== null && Date.parse(accessEndsAt) <= this.getTime())) return [];
       const { displayName, email } = user;
-      return [
-        {
-          userId,
-          displayName,
-          email,
-          role,
-          accessEndsAt: null,
-          isConfirmed: true,
-          isOfferedOwnership: false,
-        },
-      ];
+      return [{ userId, displayName, email, role, accessEndsAt, isConfirmed, isOfferedOwnership }];
     });
   }
 
@@ -87,6 +148,7 @@ export class BackendState {
   removeMember(profile: StoredProfile, userId: string): void {
     this.notifyMembers(profile);
     delete profile.roles[userId];
+    delete profile.terms?.[userId];
   }
 
   deleteProfile(profile: StoredProfile): void {

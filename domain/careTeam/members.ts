@@ -1,6 +1,8 @@
+import type { LocalDate } from '@/types/dates';
 import type { Member, Role } from '@/types/sync';
+import { toLocalDate } from '@/utils/dates';
 
-import { isKnownRole } from './permissions';
+import { getBundledPermissions, isKnownRole } from './permissions';
 
 export function getMemberName({
   displayName,
@@ -16,4 +18,21 @@ export function isOwner({ role }: { role: Role }): boolean {
 
 export function getRoleLabelKey(role: Role): `careTeam:roles.${Role | 'unknown'}` {
   return `careTeam:roles.${isKnownRole(role) ? role : 'unknown'}`;
+}
+
+/** The last day, in this phone's time zone, on which a membership or an invite gives access. */
+export function getLastAccessDate(accessEndsAt: string): LocalDate {
+  return toLocalDate(Date.parse(accessEndsAt) - 1);
+}
+
+/** The members to whom the owner can hand the profile. */
+export function listTransferCandidates(members: readonly Member[]): Member[] {
+  return members.filter(
+    ({ role, isConfirmed }) =>
+      isConfirmed && getBundledPermissions(role).actions.includes('accept_transfer'),
+  );
+}
+
+export function findTransferRecipient(members: readonly Member[]): Member | undefined {
+  return members.find(({ isOfferedOwnership }) => isOfferedOwnership);
 }

@@ -34,15 +34,20 @@ export function setCategory(
   );
 }
 
-/** Leaving out a category deletes its contributions, so earlier categories start selected. */
-export function getActivationChange({ categories }: Consent): ConsentChange {
-  return { kind: 'consent', categories };
+/** Leaving out a category deletes its contributions, so while there are any it starts selected. */
+function getPreselectedCategories({ categories, contributedCount }: Consent): ResearchCategory[] {
+  return contributedCount > 0 ? categories : [];
+}
+
+export function getActivationChange(consent: Consent): ConsentChange {
+  return { kind: 'consent', categories: getPreselectedCategories(consent) };
 }
 
 /** What the switch of `category` asks for. An active consent needs at least one category. */
 export function getCategoryChange(consent: Consent, category: ResearchCategory): ConsentChange {
   if (consent.status !== 'active') {
-    return { kind: 'consent', categories: setCategory(consent.categories, category, true) };
+    const categories = setCategory(getPreselectedCategories(consent), category, true);
+    return { kind: 'consent', categories };
   }
   if (!consent.categories.includes(category)) return { kind: 'addCategory', category };
   // Like any other category, the last one deletes its contributions when it is switched off.

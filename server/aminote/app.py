@@ -14,6 +14,7 @@ from aminote.error_handlers import add_error_handlers
 from aminote.errors import ErrorResponse
 from aminote.middleware import AccessLogMiddleware, BodyLimitMiddleware, NoStoreMiddleware
 from aminote.profiles.permissions import PERMISSIONS
+from aminote.restore.receipts import RECEIPT_HEADER
 from aminote.routers import ROUTERS
 from aminote.settings import ApiSettings
 from aminote.sync.broker import ChangeBroker
@@ -60,6 +61,7 @@ def create_app(settings: ApiSettings) -> FastAPI:
         CORSMiddleware,
         allow_origins=settings.cors_origins,
         allow_methods=["*"],
+        expose_headers=[RECEIPT_HEADER],
         allow_headers=["Authorization"],
     )
     app.add_middleware(AccessLogMiddleware)

@@ -56,7 +56,7 @@ class RateLimiter:
                 raise RateLimitedError(math.ceil((expires_at - now).total_seconds()))
         self._session.commit()
 
-    def refund(self, rate_limits: Sequence[RateLimit]) -> None:
+    def revert_hits(self, rate_limits: Sequence[RateLimit]) -> None:
         """Takes back the hit of a request that is not meant to count."""
         for rate_limit in rate_limits:
             self._session.execute(

@@ -10,6 +10,7 @@ from aminote.auth.service import delete_expired_challenges
 from aminote.auth.sessions import delete_idle_sessions
 from aminote.care_team.invite_emails import send_next_invite_email
 from aminote.care_team.invites import expire_invites
+from aminote.care_team.members import delete_ended_memberships
 from aminote.clock import get_current_time
 from aminote.rate_limits import delete_expired_counters
 from aminote.settings import MailSettings
@@ -28,6 +29,7 @@ def send_invite_emails(engine: Engine, settings: MailSettings) -> None:
 def remove_expired_rows(engine: Engine) -> None:
     for job in (
         expire_invites,
+        delete_ended_memberships,
         delete_expired_challenges,
         delete_idle_sessions,
         delete_expired_counters,

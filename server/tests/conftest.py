@@ -93,8 +93,8 @@ def user(make_user):
 
 
 @pytest.fixture
-def stranger(make_user):
-    return make_user("stranger@example.org")
+def non_member(make_user):
+    return make_user("non-member@example.org")
 
 
 @pytest.fixture
@@ -108,6 +108,13 @@ def caregiver(make_user, user, profile_id):
     caregiver = make_user("caregiver@example.org")
     caregiver.join_profile(user, profile_id)
     return caregiver
+
+
+@pytest.fixture
+def sitter(make_user, user, profile_id):
+    sitter = make_user("sitter@example.org")
+    sitter.join_profile(user, profile_id, role="sitter")
+    return sitter
 
 
 @pytest.fixture

@@ -83,11 +83,12 @@ def test_any_hostile_value_in_any_field_is_answered_and_can_be_pulled(user, prof
 
 
 @parametrize_operations(lambda operation: operation.has_body)
-def test_malformed_json_is_invalid_input(operation, user, parameters):
+def test_malformed_json_is_invalid_input(operation, user, caregiver, parameters):
+    caller = caregiver if operation.id == "acceptTransfer" else user
     url = f"{operation.path.format(**parameters)}?profileId={parameters['profileId']}"
 
     for content in (b"", b"{", b"\xff\xfe\xfd", b"[" * 100_000, b"9" * 5000):
-        response = user.request(operation.method, url, content=content, headers=JSON_HEADERS)
+        response = caller.request(operation.method, url, content=content, headers=JSON_HEADERS)
         assert get_error(response) == (422, "invalid_input")
 
 

@@ -1,4 +1,4 @@
-import { inviteFormSchema, joinFormSchema } from '@/domain/careTeam/forms';
+import { createInviteFormSchema, joinFormSchema } from '@/domain/careTeam/forms';
 import { formatInviteCode } from '@/domain/careTeam/inviteCode';
 
 const parseJoinForm = (code, displayName = 'Dad') =>
@@ -25,9 +25,29 @@ test.each([
   expect(parseJoinForm('K7MPQ2XW', displayName).error.issues[0].message).toBe(expectedMessage);
 });
 
+function parseInviteForm(values) {
+  const defaults = { email: 'dad@example.com', displayName: 'Mom', lastDate: null };
+  return createInviteFormSchema('2027-03-10').safeParse({ ...defaults, role: 'sitter', ...values });
+}
+
 test('the invite form trims its fields', () => {
-  expect(inviteFormSchema.parse({ email: ' dad@example.com ', displayName: ' Mom ' })).toEqual({
-    email: 'dad@example.com',
+  expect(parseInviteForm({ email: ' dad@example.com ', displayName: ' Mom ' }).data).toEqual({
     displayName: 'Mom',
+    request: { email: 'dad@example.com', role: 'sitter', accessEndsAt: null },
   });
+});
+
+test('a sitter’s access lasts through the last day', () => {
+  const { accessEndsAt } = parseInviteForm({ lastDate: '2027-03-10' }).data.request;
+  expect(new Date(accessEndsAt)).toEqual(new Date('2027-03-11T00:00'));
+});
+
+test('a last day in the past has a message', () => {
+  const { issues } = parseInviteForm({ lastDate: '2027-03-09' }).error;
+  expect(issues[0].message).toBe('careTeam:invite.lastDatePast');
+});
+
+test('a last day is dropped when the role changes to caregiver', () => {
+  const { request } = parseInviteForm({ role: 'caregiver', lastDate: '2027-03-12' }).data;
+  expect(request.accessEndsAt).toBeNull();
 });

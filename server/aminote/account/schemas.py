@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from aminote.schemas import Name, Schema
+from aminote.schemas import Instant, Name, Schema
 
 
 class Account(Schema):
@@ -11,3 +11,12 @@ class Account(Schema):
 
 class AccountUpdate(Schema):
     display_name: Name | None
+
+
+class SignedInPhone(Schema):
+    """`id` is the session's. `lastUsedAt` is accurate to an hour."""
+
+    id: UUID
+    device_name: str | None
+    last_used_at: Instant
+    is_current: bool

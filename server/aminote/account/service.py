@@ -5,8 +5,10 @@ from sqlalchemy.orm import Session
 
 from aminote.auth.errors import UnauthenticatedError
 from aminote.auth.models import SignInChallenge, User
+from aminote.auth.sessions import list_sessions, revoke_session
 from aminote.auth.users import lock_user
 from aminote.care_team.models import Invite
+from aminote.errors import NotFoundError
 from aminote.profiles.access import get_roles, lock_profiles
 from aminote.profiles.models import Membership, Role
 from aminote.profiles.service import delete_profile
@@ -28,8 +30,17 @@ def rename_user(session: Session, user_id: UUID, display_name: str | None) -> Us
     return user
 
 
-def delete_account(session: Session, user_id: UUID) -> None:
-    """Deletes the user and the owned profiles. Entries in other profiles lose their author."""
+def sign_out_phone(session: Session, user_id: UUID, session_id: UUID) -> None:
+    lock_user(session, user_id)
+    if all(other.id != session_id for other in list_sessions(session, user_id)):
+        raise NotFoundError("sessionId is not a session of the caller.")
+    # The notification makes a connected phone pull, and so learn of the revocation, at once.
+    notify_profiles_changed(session, get_roles(session, user_id).keys())
+    revoke_session(session, session_id)
+
+
+def lock_account(session: Session, user_id: UUID) -> User:
+    """Locks the user and every profile that the account's deletion changes."""
     user = lock_user(session, user_id)
     affected_profile_ids = session.scalars(
         union(
@@ -40,13 +51,27 @@ def delete_account(session: Session, user_id: UUID) -> None:
     ).all()
     lock_profiles(session, affected_profile_ids)
     notify_profiles_changed(session, affected_profile_ids)
+    return user
 
-    for profile_id, role in get_roles(session, user_id).items():
-        if role is Role.OWNER:
-            delete_profile(session, profile_id)
+
+def delete_account(session: Session, user_id: UUID) -> list[UUID]:
+    """Deletes the user and the owned profiles, whose IDs it returns."""
+    user = lock_account(session, user_id)
+    roles = get_roles(session, user_id)
+    owned_profile_ids = [profile_id for profile_id, role in roles.items() if role is Role.OWNER]
+    for profile_id in owned_profile_ids:
+        delete_profile(session, profile_id)
+    delete_user(session, user)
+    return owned_profile_ids
+
+
+def delete_user(session: Session, user: User) -> None:
+    """Requires `lock_account`. Entries in other profiles lose their author."""
+    for user_session in list_sessions(session, user.id):
+        revoke_session(session, user_session.id)
     session.execute(
-        update(RecordVersion).where(RecordVersion.entered_by == user_id).values(entered_by=None)
+        update(RecordVersion).where(RecordVersion.entered_by == user.id).values(entered_by=None)
     )
     session.execute(delete(Invite).where(Invite.email == user.email))
     session.execute(delete(SignInChallenge).where(SignInChallenge.email == user.email))
-    session.execute(delete(User).where(User.id == user_id))
+    session.execute(delete(User).where(User.id == user.id))

@@ -3,11 +3,16 @@ from aminote.errors import AminoteError, ErrorCode
 
 class UnauthenticatedError(AminoteError):
     status, code = 401, ErrorCode.UNAUTHENTICATED
-    default_message = "The bearer token is missing, invalid, revoked or expired."
+    default_message = "The bearer token is missing, invalid, signed out or expired."
 
     def __init__(self) -> None:
         super().__init__()
         self.headers["WWW-Authenticate"] = "Bearer"
+
+
+class SessionRevokedError(UnauthenticatedError):
+    code = ErrorCode.SESSION_REVOKED
+    default_message = "The session was revoked or its account deleted. Erase the account's data."
 
 
 class CodeIncorrectError(AminoteError):

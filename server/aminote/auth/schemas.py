@@ -5,7 +5,7 @@ from pydantic import StringConstraints
 
 from aminote import limits
 from aminote.account.schemas import Account
-from aminote.schemas import EmailAddress, Schema
+from aminote.schemas import EmailAddress, Name, Schema
 
 
 class CodeRequest(Schema):
@@ -24,6 +24,7 @@ class SignInRequest(Schema):
             strip_whitespace=True, pattern=f"^[0-9]{{{limits.SIGN_IN_CODE_LENGTH}}}$"
         ),
     ]
+    device_name: Name | None = None
 
 
 class SignInResponse(Schema):

@@ -23,7 +23,7 @@ from aminote.settings import ApiSettings
 MAX_ATTEMPTS_PER_CODE = 5
 MAX_FAILURES_PER_ADDRESS_PER_DAY = 20
 # An address's limit from all clients is this multiple of its limit from one client, so that one
-# stranger cannot lock its owner out.
+# attacker cannot lock its owner out.
 ALL_CLIENTS_FACTOR = 5
 
 
@@ -65,7 +65,7 @@ def cancel_challenge(
 ) -> None:
     """Deletes a challenge whose code was not sent, so that it counts toward no limit."""
     session.execute(delete(SignInChallenge).where(SignInChallenge.id == challenge_id))
-    RateLimiter(session, settings).refund(get_send_limits(settings, email, client_key))
+    RateLimiter(session, settings).revert_hits(get_send_limits(settings, email, client_key))
 
 
 def send_code_email(settings: ApiSettings, email: str, code: str) -> None:
@@ -111,10 +111,10 @@ def sign_in(
     )
     if deleted_id is None:
         raise CodeExpiredError
-    rate_limiter.refund(attempt_limits)
+    rate_limiter.revert_hits(attempt_limits)
 
     user, is_new = get_or_create_user(session, challenge.email)
-    token = start_session(session, settings, user.id)
+    token = start_session(session, settings, user.id, request.device_name)
     return SignInResponse(token=token, is_new=is_new, user=Account.model_validate(user))
 
 

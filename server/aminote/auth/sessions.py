@@ -6,10 +6,11 @@ from uuid import UUID
 
 import jwt
 from sqlalchemy import delete, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from aminote.auth.errors import UnauthenticatedError
-from aminote.auth.models import UserSession
+from aminote.auth.errors import SessionRevokedError, UnauthenticatedError
+from aminote.auth.models import RevokedSession, UserSession
 from aminote.clock import get_current_time
 from aminote.settings import ApiSettings
 from aminote.sync.notifications import notify_session_ended
@@ -25,9 +26,11 @@ class Caller:
     session_id: UUID
 
 
-def start_session(session: Session, settings: ApiSettings, user_id: UUID) -> str:
+def start_session(
+    session: Session, settings: ApiSettings, user_id: UUID, device_name: str | None = None
+) -> str:
     """Returns the new session's token."""
-    user_session = UserSession(user_id=user_id)
+    user_session = UserSession(user_id=user_id, device_name=device_name)
     session.add(user_session)
     session.flush()
     signing_key = settings.signing_key.get_secret_value()
@@ -50,6 +53,8 @@ def authenticate_token(session: Session, settings: ApiSettings, token: str) -> C
     row = session.execute(
         select(UserSession.user_id, UserSession.last_used_at).where(UserSession.id == session_id)
     ).one_or_none()
+    if row is None and session.get(RevokedSession, session_id):
+        raise SessionRevokedError
     if row is None or now - row.last_used_at > IDLE_TIMEOUT:
         raise UnauthenticatedError
     if now - row.last_used_at > LAST_USE_RESOLUTION:
@@ -64,6 +69,23 @@ def authenticate_token(session: Session, settings: ApiSettings, token: str) -> C
 def end_session(session: Session, session_id: UUID) -> None:
     session.execute(delete(UserSession).where(UserSession.id == session_id))
     notify_session_ended(session, session_id)
+
+
+def list_sessions(session: Session, user_id: UUID) -> list[UserSession]:
+    """The most recently used comes first."""
+    return list(
+        session.scalars(
+            select(UserSession)
+            .where(UserSession.user_id == user_id)
+            .order_by(UserSession.last_used_at.desc())
+        )
+    )
+
+
+def revoke_session(session: Session, session_id: UUID) -> None:
+    """Ends the session, and makes its phone erase its data. Requires the user's lock."""
+    end_session(session, session_id)
+    session.execute(insert(RevokedSession).values(id=session_id).on_conflict_do_nothing())
 
 
 def delete_idle_sessions(session: Session) -> None:

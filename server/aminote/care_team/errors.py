@@ -18,7 +18,7 @@ class AlreadyInvitedError(AminoteError):
 
 class OwnerCannotLeaveError(AminoteError):
     status, code = 409, ErrorCode.OWNER_CANNOT_LEAVE
-    default_message = "The owner's membership ends only when the profile is deleted."
+    default_message = "The owner's membership ends only with a transfer or a deletion."
 
 
 class InviteNotFoundError(AminoteError):
@@ -39,3 +39,8 @@ class InviteUsedError(AminoteError):
 class InviteRevokedError(AminoteError):
     status, code = 409, ErrorCode.INVITE_REVOKED
     default_message = "The invite has been revoked."
+
+
+class TransferNotOfferedError(AminoteError):
+    status, code = 409, ErrorCode.TRANSFER_NOT_OFFERED
+    default_message = "The profile is not offered to the caller."

@@ -17,9 +17,10 @@ from aminote.care_team.errors import (
     MemberLimitReachedError,
 )
 from aminote.care_team.models import EmailStatus, Invite, InviteStatus
+from aminote.care_team.schemas import InviteRequest
 from aminote.clock import get_current_time
-from aminote.profiles.models import Role
-from aminote.profiles.service import get_members
+from aminote.errors import InvalidInputError
+from aminote.profiles.service import list_confirmed_members
 
 # Omits 0, O, 1, I and L, which are easily confused.
 CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ"
@@ -40,16 +41,19 @@ def list_open_invites(session: Session, profile_id: UUID) -> list[Invite]:
     )
 
 
-def create_invite(session: Session, profile_id: UUID, email: str) -> Invite:
+def create_invite(session: Session, profile_id: UUID, request: InviteRequest) -> Invite:
+    """Reuses an expired invite to the same address."""
     open_invites = list_open_invites(session, profile_id)
-    earlier_invite = next((invite for invite in open_invites if invite.email == email), None)
+    earlier_invite = next((other for other in open_invites if other.email == request.email), None)
     if earlier_invite is None:
-        return issue_invite(
-            session, Invite(profile_id=profile_id, email=email, role=Role.CAREGIVER)
-        )
-    if earlier_invite.current_status is InviteStatus.PENDING:
+        invite = Invite(profile_id=profile_id, email=request.email)
+    elif earlier_invite.current_status is InviteStatus.PENDING:
         raise AlreadyInvitedError
-    return resend_invite(session, profile_id, earlier_invite.id)
+    else:
+        invite = get_open_invite(session, profile_id, earlier_invite.id)
+    invite.role = request.role
+    invite.access_ends_at = request.access_ends_at
+    return issue_invite(session, invite)
 
 
 def resend_invite(session: Session, profile_id: UUID, invite_id: UUID) -> Invite:
@@ -63,17 +67,20 @@ def revoke_invite(session: Session, profile_id: UUID, invite_id: UUID) -> None:
 
 def issue_invite(session: Session, invite: Invite) -> Invite:
     """Starts the validity period and queues the email. Only a pending invite keeps its code."""
-    members = get_members(session, [invite.profile_id])[invite.profile_id]
+    members = list_confirmed_members(session, invite.profile_id)
     if any(member.email == invite.email for member in members):
         raise AlreadyMemberError
     if len(members) >= limits.MAX_MEMBERS_PER_PROFILE:
         raise MemberLimitReachedError
 
     now = get_current_time()
+    if invite.access_ends_at is not None and invite.access_ends_at <= now:
+        raise InvalidInputError(fields={"accessEndsAt": "date_past"})
     if invite.current_status is not InviteStatus.PENDING:
         invite.code = generate_code()
     invite.status = InviteStatus.PENDING
-    invite.expires_at = now + timedelta(days=limits.INVITE_DAYS)
+    expires_at = now + timedelta(days=limits.INVITE_DAYS)
+    invite.expires_at = min(expires_at, invite.access_ends_at or expires_at)
     invite.email_status = EmailStatus.QUEUED
     invite.email_attempt_count = 0
     invite.next_email_at = now

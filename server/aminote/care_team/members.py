@@ -18,17 +18,19 @@ from aminote.care_team.errors import (
 )
 from aminote.care_team.invites import get_open_invite
 from aminote.care_team.models import Invite, InviteStatus
-from aminote.care_team.schemas import AcceptedInvite
+from aminote.care_team.schemas import AcceptedInvite, ConfirmedMember
+from aminote.clock import get_current_time
 from aminote.errors import NotFoundError
 from aminote.health_records.models import ProfileDetails
-from aminote.profiles.access import ProfileAccess, get_roles, lock_profiles
-from aminote.profiles.models import Membership, Role
+from aminote.profiles.access import ProfileAccess, get_roles, has_membership_ended, lock_profiles
+from aminote.profiles.models import Membership
 from aminote.profiles.permissions import PERMISSIONS, Action
 from aminote.profiles.service import check_profile_limit, get_members
 from aminote.sync.notifications import notify_profiles_changed
 
 
 def accept_invite(session: Session, user_id: UUID, typed_code: str) -> AcceptedInvite:
+    """A member who repeats an accepted code, as after a lost response, succeeds again."""
     code = re.sub(r"[\s-]", "", typed_code).upper()
     match = session.execute(select(Invite.id, Invite.profile_id).where(Invite.code == code)).first()
     if match is None:
@@ -37,23 +39,36 @@ def accept_invite(session: Session, user_id: UUID, typed_code: str) -> AcceptedI
 
     user = lock_user(session, user_id)
     lock_profiles(session, [profile_id])
-    members = get_members(session, [profile_id])[profile_id]
-    if any(member.user_id == user_id for member in members):
+    if profile_id not in get_roles(session, user_id):
+        add_member(session, user, get_open_invite(session, profile_id, invite_id))
+    elif session.scalar(select(Invite.status).filter_by(id=invite_id)) != InviteStatus.ACCEPTED:
         raise AlreadyMemberError
-    invite = get_open_invite(session, profile_id, invite_id)
+    details = session.get_one(ProfileDetails, (profile_id, profile_id))
+    return AcceptedInvite(profile_id=profile_id, display_name=details.display_name)
+
+
+def add_member(session: Session, user: User, invite: Invite) -> None:
+    profile_id = invite.profile_id
     if invite.current_status is InviteStatus.EXPIRED:
         raise InviteExpiredError
-    if len(members) >= limits.MAX_MEMBERS_PER_PROFILE:
+    # A membership that has ended or awaits confirmation gives way to the invite's.
+    end_membership(session, profile_id, user.id)
+    if len(get_members(session, [profile_id])[profile_id]) >= limits.MAX_MEMBERS_PER_PROFILE:
         raise MemberLimitReachedError
-    check_profile_limit(session, user_id, Role.CAREGIVER)
+    check_profile_limit(session, user.id, invite.role)
 
     invite.status = InviteStatus.ACCEPTED
-    session.add(Membership(profile_id=profile_id, user_id=user_id, role=Role.CAREGIVER))
+    session.add(
+        Membership(
+            profile_id=profile_id,
+            user_id=user.id,
+            role=invite.role,
+            access_ends_at=invite.access_ends_at,
+        )
+    )
     session.flush()
     revoke_other_invites(session, profile_id, user)
     notify_profiles_changed(session, [profile_id])
-    details = session.get_one(ProfileDetails, (profile_id, profile_id))
-    return AcceptedInvite(profile_id=profile_id, display_name=details.display_name)
 
 
 def revoke_other_invites(session: Session, profile_id: UUID, user: User) -> None:
@@ -72,15 +87,35 @@ def revoke_other_invites(session: Session, profile_id: UUID, user: User) -> None
 def remove_member(session: Session, access: ProfileAccess, user_id: UUID) -> None:
     if user_id != access.user_id:
         access.require_permission(Action.MANAGE_TEAM)
-    role = get_roles(session, user_id).get(access.profile_id)
-    if role is None:
+    membership = session.get(Membership, (access.profile_id, user_id))
+    if membership is None:
         raise NotFoundError("userId is not a member of the profile.")
-    if Action.LEAVE_TEAM not in PERMISSIONS[role].actions:
+    if Action.LEAVE_TEAM not in PERMISSIONS[membership.role].actions:
         raise OwnerCannotLeaveError
+    end_membership(session, access.profile_id, user_id)
+
+
+def end_membership(session: Session, profile_id: UUID, user_id: UUID) -> None:
     # Notify first, so that the removed member's phones are among the recipients.
-    notify_profiles_changed(session, [access.profile_id])
-    session.execute(
-        delete(Membership).where(
-            Membership.profile_id == access.profile_id, Membership.user_id == user_id
+    notify_profiles_changed(session, [profile_id])
+    session.execute(delete(Membership).filter_by(profile_id=profile_id, user_id=user_id))
+
+
+def confirm_members(session: Session, profile_id: UUID, members: list[ConfirmedMember]) -> None:
+    """The role must match too, since the backup may hold a wider one than the member last had."""
+    for member in members:
+        session.execute(
+            update(Membership)
+            .filter_by(profile_id=profile_id, user_id=member.user_id, role=member.role)
+            .values(is_confirmed=True)
         )
+    notify_profiles_changed(session, [profile_id])
+
+
+def delete_ended_memberships(session: Session) -> None:
+    """Access stops at the end time without this. It makes connected phones erase their copies."""
+    has_ended = has_membership_ended(get_current_time())
+    notify_profiles_changed(
+        session, session.scalars(select(Membership.profile_id).where(has_ended)).all()
     )
+    session.execute(delete(Membership).where(has_ended))

@@ -5,13 +5,20 @@ from fastapi import APIRouter, Depends, Path
 
 from aminote.auth.dependencies import CurrentCaller
 from aminote.care_team import invites, members, models
-from aminote.care_team.schemas import AcceptedInvite, AcceptInviteRequest, Invite, InviteRequest
+from aminote.care_team.schemas import (
+    AcceptedInvite,
+    AcceptInviteRequest,
+    ConfirmMembersRequest,
+    Invite,
+    InviteRequest,
+)
 from aminote.database import DatabaseSession
 from aminote.profiles.access import ProfileAccess, require_action
 from aminote.profiles.permissions import Action
 from aminote.profiles.schemas import Member
 from aminote.profiles.service import get_members
 from aminote.rate_limits import DAY, HOUR, ClientKey, RateLimit, RequestRateLimiter
+from aminote.restore.receipts import MembershipEnded, Receipts
 from aminote.settings import Settings
 
 MAX_INVITE_EMAILS_PER_USER_PER_DAY = 50
@@ -42,10 +49,22 @@ def list_members(access: ViewAccess, session: DatabaseSession) -> list[Member]:
 
 @router.delete("/profiles/{profileId}/members/{userId}", status_code=204)
 def remove_member(
-    user_id: Annotated[UUID, Path(alias="userId")], access: ViewAccess, session: DatabaseSession
+    user_id: Annotated[UUID, Path(alias="userId")],
+    access: ViewAccess,
+    session: DatabaseSession,
+    receipts: Receipts,
 ) -> None:
-    """The owner removes a caregiver, or a caregiver leaves by passing their own ID."""
+    """The owner removes a member, or a member leaves by passing their own ID."""
     members.remove_member(session, access, user_id)
+    receipts.issue_receipt(MembershipEnded(profile_id=access.profile_id, user_id=user_id))
+
+
+@router.post("/profiles/{profileId}/members/confirm", status_code=204)
+def confirm_members(
+    body: ConfirmMembersRequest, access: ManageAccess, session: DatabaseSession
+) -> None:
+    """After a restore, gives the listed members their access again. It adds nobody."""
+    members.confirm_members(session, access.profile_id, body.members)
 
 
 @router.get("/profiles/{profileId}/invites")
@@ -58,7 +77,7 @@ def list_invites(access: ManageAccess, session: DatabaseSession) -> list[Invite]
     "/profiles/{profileId}/invites", status_code=201, dependencies=[Depends(limit_invite_emails)]
 )
 def create_invite(body: InviteRequest, access: ManageAccess, session: DatabaseSession) -> Invite:
-    return serialize_invite(invites.create_invite(session, access.profile_id, body.email))
+    return serialize_invite(invites.create_invite(session, access.profile_id, body))
 
 
 @router.post(
@@ -83,7 +102,7 @@ def accept_invite(
     session: DatabaseSession,
     settings: Settings,
 ) -> AcceptedInvite:
-    """Joins the code's profile as a caregiver. Any signed-in user who has the code can accept."""
+    """Joins the code's profile in its role. Any signed-in user who has the code can accept."""
     failure_limits = [
         RateLimit(f"invite-user:{caller.user_id}", MAX_INVITE_FAILURES_PER_USER_PER_HOUR, HOUR),
         RateLimit(
@@ -92,5 +111,5 @@ def accept_invite(
     ]
     rate_limiter.consume(failure_limits)
     accepted_invite = members.accept_invite(session, caller.user_id, body.code)
-    rate_limiter.refund(failure_limits)
+    rate_limiter.revert_hits(failure_limits)
     return accepted_invite

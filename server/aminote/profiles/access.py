@@ -7,7 +7,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Path, Query, Request, params
-from sqlalchemy import BindParameter, ColumnElement, and_, or_, select
+from sqlalchemy import BindParameter, ColumnElement, and_, select
 from sqlalchemy.orm import Session
 
 from aminote.auth.dependencies import CurrentCaller
@@ -29,12 +29,13 @@ def lock_profiles(session: Session, profile_ids: Collection[UUID]) -> dict[UUID,
     return {profile.id: profile for profile in profiles}
 
 
+def has_membership_ended(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
+    return and_(Membership.access_ends_at.is_not(None), Membership.access_ends_at <= now)
+
+
 def is_membership_active(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
     """The condition under which a row of `Membership` grants access."""
-    return and_(
-        Membership.is_confirmed,
-        or_(Membership.access_ends_at.is_(None), Membership.access_ends_at > now),
-    )
+    return and_(Membership.is_confirmed, ~has_membership_ended(now))
 
 
 def get_roles(session: Session, user_id: UUID) -> dict[UUID, Role]:

@@ -6,6 +6,7 @@ from aminote.database import DatabaseSession
 from aminote.profiles import service
 from aminote.profiles.access import ProfileAccess, require_action
 from aminote.profiles.permissions import Action
+from aminote.restore.receipts import ProfileDeleted, Receipts
 
 router = APIRouter(prefix="/profiles", tags=["profiles"])
 
@@ -14,6 +15,8 @@ router = APIRouter(prefix="/profiles", tags=["profiles"])
 def delete_profile(
     access: Annotated[ProfileAccess, require_action(Action.DELETE_PROFILE)],
     session: DatabaseSession,
+    receipts: Receipts,
 ) -> None:
     """Deletes the profile and all its data for every member. The ID is never accepted again."""
     service.delete_profile(session, access.profile_id)
+    receipts.issue_receipt(ProfileDeleted(profile_id=access.profile_id))

@@ -9,7 +9,8 @@ from sqlalchemy.orm import Session
 
 from aminote import limits
 from aminote.auth.models import User
-from aminote.profiles.access import get_roles
+from aminote.clock import get_current_time
+from aminote.profiles.access import get_roles, has_membership_ended
 from aminote.profiles.errors import NotAMemberError, ProfileLimitReachedError
 from aminote.profiles.models import DeletedProfile, Membership, Profile, Role
 from aminote.profiles.schemas import Member
@@ -22,8 +23,10 @@ def digest_profile_id(profile_id: UUID) -> bytes:
 
 def check_profile_limit(session: Session, user_id: UUID, role: Role) -> None:
     """Raises if the user cannot take `role` in one more profile. Requires the user's lock."""
-    max_count = limits.MAX_OWNED_PROFILES if role is Role.OWNER else limits.MAX_SHARED_PROFILES
-    if list(get_roles(session, user_id).values()).count(role) >= max_count:
+    is_owner = role is Role.OWNER
+    max_count = limits.MAX_OWNED_PROFILES if is_owner else limits.MAX_SHARED_PROFILES
+    roles = get_roles(session, user_id).values()
+    if sum((other is Role.OWNER) == is_owner for other in roles) >= max_count:
         raise ProfileLimitReachedError
 
 
@@ -46,8 +49,11 @@ def delete_profile(session: Session, profile_id: UUID) -> None:
     """Requires the profile's lock. Foreign keys cascade to everything that the profile holds."""
     notify_profiles_changed(session, [profile_id])
     session.execute(delete(Profile).where(Profile.id == profile_id))
-    session.add(DeletedProfile(id_digest=digest_profile_id(profile_id)))
-    session.flush()
+    session.execute(
+        insert(DeletedProfile)
+        .values(id_digest=digest_profile_id(profile_id))
+        .on_conflict_do_nothing()
+    )
 
 
 def get_members(session: Session, profile_ids: Collection[UUID]) -> dict[UUID, list[Member]]:
@@ -64,10 +70,15 @@ def get_members(session: Session, profile_ids: Collection[UUID]) -> dict[UUID, l
             User.email,
         )
         .join(User)
-        .where(Membership.profile_id.in_(profile_ids))
+        .where(Membership.profile_id.in_(profile_ids), ~has_membership_ended(get_current_time()))
         .order_by(Membership.joined_at)
     )
     members: dict[UUID, list[Member]] = defaultdict(list)
     for row in rows:
         members[row.profile_id].append(Member.model_validate(row._asdict()))
     return members
+
+
+def list_confirmed_members(session: Session, profile_id: UUID) -> list[Member]:
+    members = get_members(session, [profile_id])[profile_id]
+    return [member for member in members if member.is_confirmed]

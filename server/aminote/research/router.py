@@ -13,6 +13,7 @@ from aminote.research.schemas import (
     ConsentWithdrawal,
     ContributionResult,
 )
+from aminote.sync.notifications import notify_profiles_changed
 
 router = APIRouter(prefix="/research", tags=["research"])
 
@@ -40,6 +41,7 @@ def update_consent(
         consent.activate_consent(session, access, body)
     else:
         consent.withdraw_consent(session, access.profile_id)
+    notify_profiles_changed(session, [access.profile_id])
     return consent.get_consent(session, access.profile_id)
 
 
@@ -59,4 +61,5 @@ def contribute_entries(access: ManageAccess, session: DatabaseSession) -> Contri
 def delete_contributed_data(access: ManageAccess, session: DatabaseSession) -> Consent:
     """Deletes every contribution of the profile and withdraws consent."""
     consent.delete_contributed_data(session, access.profile_id)
+    notify_profiles_changed(session, [access.profile_id])
     return consent.get_consent(session, access.profile_id)

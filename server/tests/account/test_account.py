@@ -9,7 +9,7 @@ from tests.support.records import create_child_writes, create_write
 from tests.support.research import activate_consent, contribute_entries
 
 # These hold a random epoch, and digests from which no address or ID can be read.
-ANONYMOUS_TABLES = {"installation", "deleted_profiles", "rate_limit_counters"}
+ANONYMOUS_TABLES = {"revoked_sessions", "installation", "deleted_profiles", "rate_limit_counters"}
 
 
 def test_care_team_sees_the_new_display_name(user, caregiver, profile_id):

@@ -141,7 +141,7 @@ def test_twenty_failures_block_the_client_for_that_address(client, inbox):
     assert get_error(sign_in(client, start_challenge(client, inbox))) == (429, "rate_limited")
 
 
-def test_strangers_failures_do_not_lock_the_owner_out(client, other_client, inbox):
+def test_non_members_failures_do_not_lock_the_owner_out(client, other_client, inbox):
     fail_twenty_attempts(other_client, inbox)
 
     assert sign_in(client, start_challenge(client, inbox)).status_code == 200

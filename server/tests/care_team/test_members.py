@@ -31,8 +31,8 @@ def test_owner_cannot_leave(user, profile_id):
     assert get_error(response) == (409, "owner_cannot_leave")
 
 
-def test_removing_a_non_member_is_404(user, stranger, profile_id):
-    response = user.delete(f"/profiles/{profile_id}/members/{stranger.id}")
+def test_removing_a_non_member_is_404(user, non_member, profile_id):
+    response = user.delete(f"/profiles/{profile_id}/members/{non_member.id}")
 
     assert get_error(response) == (404, "not_found")
 

@@ -19,11 +19,11 @@ def list_suggestions(user):
     return user.get("/places/suggestions").json()
 
 
-def test_only_the_author_sees_a_pending_suggestion(user, stranger):
+def test_only_the_author_sees_a_pending_suggestion(user, non_member):
     suggestion = suggest_place(user)
     assert list_suggestions(user) == [suggestion]
-    assert list_suggestions(stranger) == []
-    assert stranger.get("/places?city=Graz").json() == []
+    assert list_suggestions(non_member) == []
+    assert non_member.get("/places?city=Graz").json() == []
 
 
 def test_repeated_suggestion_is_stored_once(user):
@@ -36,9 +36,9 @@ def test_pending_suggestions_are_limited(user):
     assert suggest_place(user)["code"] == "suggestion_limit_reached"
 
 
-def test_only_the_author_can_withdraw_a_suggestion(user, stranger):
+def test_only_the_author_can_withdraw_a_suggestion(user, non_member):
     url = f"/places/suggestions/{suggest_place(user)['id']}"
-    stranger.delete(url)
+    non_member.delete(url)
     assert len(list_suggestions(user)) == 1
     user.delete(url)
     assert list_suggestions(user) == []
@@ -49,9 +49,9 @@ def test_operator_lists_suggestions_without_their_author(user):
     assert json.loads(run_command("places", "pending").stdout) == suggestion
 
 
-def test_approval_publishes_the_place_for_everyone(user, stranger):
+def test_approval_publishes_the_place_for_everyone(user, non_member):
     run_command("places", "approve", suggest_place(user)["id"], *COORDINATES)
-    [place] = stranger.get("/places?city=Graz").json()
+    [place] = non_member.get("/places?city=Graz").json()
     assert (place["name"], place["latitude"], place["longitude"]) == ("Corner Shop", -33.9, 18.4)
     assert list_suggestions(user) == []
 

@@ -66,8 +66,10 @@ def test_profile_record_must_have_the_profiles_id(user):
     assert push_write(user, create_profile_write() | {"id": str(uuid4())}) == "invalid_input"
 
 
-def test_stranger_cannot_take_over_an_existing_profile(stranger, profile_id):
-    assert push_write(stranger, create_edit(create_write("profile", profile_id))) == "not_a_member"
+def test_non_member_cannot_take_over_an_existing_profile(non_member, profile_id):
+    assert (
+        push_write(non_member, create_edit(create_write("profile", profile_id))) == "not_a_member"
+    )
 
 
 def test_sync_cannot_delete_a_profile(user, caregiver, profile_id):
@@ -77,11 +79,11 @@ def test_sync_cannot_delete_a_profile(user, caregiver, profile_id):
     assert push_write(user, deletion) == "invalid_input"
 
 
-def test_two_users_who_create_one_id_at_once_get_one_owner(user, stranger):
+def test_two_users_who_create_one_id_at_once_get_one_owner(user, non_member):
     write = create_profile_write()
 
     outcomes = run_concurrently(
-        partial(push_write, user, write), partial(push_write, stranger, write)
+        partial(push_write, user, write), partial(push_write, non_member, write)
     )
 
     assert sorted(outcomes) == ["applied", "not_a_member"]

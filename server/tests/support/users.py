@@ -48,15 +48,25 @@ class SignedInUser:
         self.save(create_write("profile", profile_id, **fields))
         return profile_id
 
-    def invite(self, profile_id, email):
-        response = self.post(f"/profiles/{profile_id}/invites", json={"email": email})
+    def invite(self, profile_id, email, **terms):
+        response = self.post(f"/profiles/{profile_id}/invites", json={"email": email, **terms})
         return response.raise_for_status().json()
 
     def accept_invite(self, code):
         return self.post("/invites/accept", json={"code": code})
 
-    def join_profile(self, owner, profile_id):
-        self.accept_invite(owner.invite(profile_id, self.email)["code"]).raise_for_status()
+    def join_profile(self, owner, profile_id, **terms):
+        self.accept_invite(owner.invite(profile_id, self.email, **terms)["code"]).raise_for_status()
+
+    def get_roles(self):
+        return {profile["id"]: profile["role"] for profile in self.pull()["profiles"]}
+
+    def offer_transfer(self, profile_id, recipient):
+        return self.put(f"/profiles/{profile_id}/transfer", json={"userId": recipient.id})
+
+    def accept_transfer(self, profile_id, relationship="dependent"):
+        url = f"/profiles/{profile_id}/transfer/accept"
+        return self.post(url, json={"relationship": relationship})
 
 
 def create_user(client, engine, settings, email):

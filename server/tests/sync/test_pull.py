@@ -59,18 +59,18 @@ def test_pull_lists_profiles_with_the_role_and_members(user, caregiver, profile_
     ]
 
 
-def test_newly_joined_profile_is_pulled_from_its_start(user, stranger, profile_id):
-    cursor = stranger.pull()["cursor"]
-    stranger.join_profile(user, profile_id)
+def test_newly_joined_profile_is_pulled_from_its_start(user, non_member, profile_id):
+    cursor = non_member.pull()["cursor"]
+    non_member.join_profile(user, profile_id)
 
-    assert [change["id"] for change in stranger.pull(cursor)["changes"]] == [profile_id]
+    assert [change["id"] for change in non_member.pull(cursor)["changes"]] == [profile_id]
 
 
-def test_another_users_cursor_reveals_nothing(user, stranger, profile_id):
+def test_another_users_cursor_reveals_nothing(user, non_member, profile_id):
     cursor = user.pull()["cursor"]
     user.save(create_write("food_log", profile_id))
 
-    page = stranger.pull(cursor)
+    page = non_member.pull(cursor)
 
     assert (page["changes"], page["profiles"]) == ([], [])
 

@@ -82,10 +82,10 @@ def test_author_survives_another_members_edit_deletion_and_undo(user, caregiver,
     assert user.pull_entity("food_log")[0]["enteredBy"] == caregiver.id
 
 
-def test_same_id_in_another_profile_is_another_record(user, stranger, write):
+def test_same_id_in_another_profile_is_another_record(user, non_member, write):
     user.save(write)
 
-    stranger.save(create_deletion(write) | {"profileId": stranger.create_profile()})
+    non_member.save(create_deletion(write) | {"profileId": non_member.create_profile()})
 
     assert user.pull_entity("food_log")[0]["data"] == write["data"]
 
@@ -117,10 +117,10 @@ def test_refusal_names_the_field_and_returns_the_servers_record(user, write):
 
 
 @pytest.mark.parametrize("grams", [60, -1])
-def test_strangers_write_is_refused_without_the_record(user, stranger, write, grams):
+def test_non_members_write_is_refused_without_the_record(user, non_member, write, grams):
     user.save(write)
 
-    [result] = stranger.push(create_edit(write, grams=grams))
+    [result] = non_member.push(create_edit(write, grams=grams))
 
     assert (result["outcome"], result["record"]) == ("refused", None)
     assert user.pull_entity("food_log")[0]["data"] == write["data"]

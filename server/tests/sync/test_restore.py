@@ -73,10 +73,10 @@ def test_restore_cannot_replace_an_author(user, caregiver, profile_id):
     assert user.pull_entity("med_dose")[0]["enteredBy"] == user.id
 
 
-def test_stranger_cannot_become_an_author(user, stranger, profile_id):
+def test_non_member_cannot_become_an_author(user, non_member, profile_id):
     write = create_write("med_dose", profile_id)
     restore_write(user, write, is_author=False)
 
-    restore_write(stranger, write, is_author=True)
+    restore_write(non_member, write, is_author=True)
 
     assert user.pull_entity("med_dose")[0]["enteredBy"] is None
