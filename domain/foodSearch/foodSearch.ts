@@ -1,29 +1,19 @@
-import { findLibraryIndex, loadLibraryRows } from '@/domain/foodLibrary/foodLibrary';
-import { decodeFood, type LibraryRow, ROW_COLUMNS } from '@/domain/foodLibrary/libraryRow';
 import type { Food } from '@/types/food';
-import { memoizeByIdentity } from '@/utils/memoizeByIdentity';
 
-import { type FoodFilters, hasActiveFilter, matchesFilters, NO_FILTERS } from './foodFilters';
+import { type FoodFilters, LOW_PROTEIN_GRAMS, NO_FILTERS } from './foodFilters';
+import { createFoodRanker, type SearchProfile, type SearchScope } from './foodRanker';
 import { loadLibrarySearchData } from './librarySearchData';
-import { type Interpretation, interpretLoosely, interpretQuery, type Lexicon } from './queryParser';
+import { interpretLoosely, interpretQuery, isKnownWord, type Lexicon } from './queryParser';
 import { splitQuery } from './queryWords';
-import { createScorer, type MatchVisitor } from './scoring';
 import { createSearchIndex } from './searchIndex';
-import { createTopScores } from './topScores';
+import { findSpecialtyName, type SpecialtyKind, type SpecialtyName } from './specialtyProducts';
+import { createSpellChecker } from './spelling';
+import { extractTerms, splitWords, stemWord } from './terms';
 import { createVocabulary } from './vocabulary';
 
-export const MAX_RESULT_COUNT = 60;
-/** Exceeds every other score, the penalty for a retired food included. */
-const PERSONAL_POINTS = 2000;
-const POINTS_PER_USE = 4;
-const MAX_USE_POINTS = 40;
-const FREQUENT_USE_COUNT = 2;
-
-export interface SearchProfile {
-  customFoods: readonly Food[];
-  /** How often each food was logged lately, by food ID. */
-  useCounts: ReadonlyMap<string, number>;
-}
+const MAX_CORRECTION_COUNT = 6;
+/** After "low protein", these ask to browse the library and name no specialty product. */
+const CATEGORY_WORD = /^(food|snack|fruit|veg|veggi|vegetable|drink|sweets|candi|treat)$/;
 
 export interface SearchOptions {
   filters?: FoodFilters;
@@ -32,39 +22,38 @@ export interface SearchOptions {
 
 export interface SearchResult {
   foods: Food[];
-  /** No food matched every word, so `foods` match all words but one. */
-  isApproximate: boolean;
+  /** `closest`: the foods lack a word of the query, or stand in for a brand or a food. */
+  match: 'exact' | 'corrected' | 'closest' | 'none';
+  /** The words that were searched for in place of misspelled ones. */
+  correctedQuery?: string;
+  /** The query names a formula or a low-protein product. `foods` has only the profile's own. */
+  specialty?: { kind: SpecialtyKind; ordinaryFoods: Food[] };
 }
-
-/** A food keeps its identity between queries, so that its row is not rendered again. */
-const decodeSharedFood = memoizeByIdentity(decodeFood);
 
 /** With an empty query, lists the plainest foods that pass the filters. */
 export type FoodSearch = (query: string, options?: SearchOptions) => SearchResult;
 
-interface SearchScope {
-  customFilters: FoodFilters;
-  /** null leaves the library out. */
-  libraryFilters: FoodFilters | null;
-}
+const NO_RESULT: SearchResult = { foods: [], match: 'none' };
 
-function matchesRow(filters: FoodFilters, row: LibraryRow | undefined): boolean {
-  return (
-    row !== undefined && matchesFilters(filters, row[ROW_COLUMNS.group], row[ROW_COLUMNS.protein])
+function startsBrandOrName({ brand, name }: Food, words: string[]): boolean {
+  const query = words.map(stemWord).join(' ');
+  return [name, `${brand ?? ''} ${name}`].some((text) =>
+    extractTerms(text).join(' ').startsWith(query),
   );
 }
 
-function getUsePoints(useCount: number, isCustom: boolean): number {
-  const isPersonal = isCustom || useCount >= FREQUENT_USE_COUNT;
-  return (isPersonal ? PERSONAL_POINTS : 0) + Math.min(useCount * POINTS_PER_USE, MAX_USE_POINTS);
+/** The words are in the food's text in order, as in "gluten free", and not scattered through it. */
+function isDescribedBy(food: Food, words: string[]): boolean {
+  if (startsBrandOrName(food, words)) return true;
+  const text = splitWords(`${food.name} ${food.description} ${food.usdaName}`).join(' ');
+  return ` ${text}`.includes(` ${words.join(' ')}`);
 }
 
 /** Loads the library if needed, and indexes the profile's own foods beside it. */
-export function createFoodSearch({ customFoods, useCounts }: SearchProfile): FoodSearch {
-  const rows = loadLibraryRows();
-  const { scoreLibrary, vocabulary, synonyms } = loadLibrarySearchData();
+export function createFoodSearch(profile: SearchProfile): FoodSearch {
+  const { vocabulary, synonyms, suggestWords } = loadLibrarySearchData();
   const customIndex = createSearchIndex(
-    customFoods.map(({ name, description }) => ({
+    profile.customFoods.map(({ name, description }) => ({
       name,
       subject: name,
       category: '',
@@ -72,60 +61,90 @@ export function createFoodSearch({ customFoods, useCounts }: SearchProfile): Foo
       prior: 0,
     })),
   );
-  const scoreCustomFoods = createScorer(customIndex);
+  const rankFoods = createFoodRanker(profile, customIndex);
   const lexicon: Lexicon = {
     vocabularies: [vocabulary, createVocabulary(customIndex.terms)],
     synonyms,
   };
-  const libraryUsePoints = new Uint16Array(rows.length);
-  useCounts.forEach((useCount, foodId) => {
-    const rowIndex = findLibraryIndex(foodId);
-    if (rowIndex >= 0) libraryUsePoints[rowIndex] = getUsePoints(useCount, false);
-  });
+  const suggestCustomWords = createSpellChecker(() =>
+    profile.customFoods
+      .flatMap(({ name, description }) => splitWords(`${name} ${description}`))
+      .map((word) => ({ term: stemWord(word), word, isCommon: true })),
+  );
 
-  // A result's key is its row index, and custom foods are numbered after the last row.
-  function getFood(key: number): Food | undefined {
-    const row = rows[key];
-    return row ? decodeSharedFood(row) : customFoods[key - rows.length];
+  /** The likeliest spellings of the query. A word is corrected only when no term begins with it. */
+  function listCorrections(words: string[]): string[][] {
+    if (words.every((word) => isKnownWord(word, lexicon))) return [];
+    return words.reduce<string[][]>(
+      (corrections, word) => {
+        const spellings = isKnownWord(word, lexicon)
+          ? [word]
+          : [...suggestCustomWords(word), ...suggestWords(word)];
+        return corrections
+          .flatMap((start) => spellings.map((spelling) => [...start, spelling]))
+          .slice(0, MAX_CORRECTION_COUNT);
+      },
+      [[]],
+    );
   }
 
-  function findFoods(interpretations: Interpretation[], scope: SearchScope): Food[] {
-    const { customFilters, libraryFilters } = scope;
-    const isFiltered = libraryFilters !== null && hasActiveFilter(libraryFilters);
-    const topScores = createTopScores(MAX_RESULT_COUNT);
-
-    const visitLibraryFood: MatchVisitor = (rowIndex, score, isNameMatch) => {
-      if (isFiltered && !matchesRow(libraryFilters, rows[rowIndex])) return;
-      // "milk" should not lead with the mashed potatoes "with milk" that the profile often eats.
-      topScores.add(rowIndex, isNameMatch ? score + (libraryUsePoints[rowIndex] ?? 0) : score);
-    };
-    const visitCustomFood: MatchVisitor = (foodIndex, score) => {
-      const food = customFoods[foodIndex];
-      if (!food || !matchesFilters(customFilters, food.group, food.per100g.protein)) return;
-      topScores.add(
-        rows.length + foodIndex,
-        score + getUsePoints(useCounts.get(food.id) ?? 0, true),
-      );
-    };
-
-    for (const interpretation of interpretations) {
-      if (libraryFilters) scoreLibrary(interpretation, visitLibraryFood);
-      scoreCustomFoods(interpretation, visitCustomFood);
+  function findEveryWord(words: string[], scope: SearchScope): SearchResult | null {
+    const { foods, isApproximate, isNamed } = rankFoods(interpretQuery(words, lexicon), scope);
+    if (foods[0]) {
+      const isExact = !isApproximate && (isNamed || isDescribedBy(foods[0], words));
+      return { foods, match: isExact ? 'exact' : 'closest' };
     }
-    return topScores.listKeys().flatMap((key) => getFood(key) ?? []);
+
+    for (const correction of listCorrections(words)) {
+      const ranked = rankFoods(interpretQuery(correction, lexicon), scope);
+      const [food] = ranked.foods;
+      if (!food || !(ranked.isNamed || startsBrandOrName(food, correction))) continue;
+      const match = ranked.isApproximate ? 'closest' : 'corrected';
+      return { foods: ranked.foods, match, correctedQuery: correction.join(' ') };
+    }
+    return null;
+  }
+
+  function findFoods(words: string[], scope: SearchScope): SearchResult {
+    const result = findEveryWord(words, scope);
+    if (result) return result;
+    const readings = [words, ...listCorrections(words).slice(0, 1)].flatMap((spelling) =>
+      interpretLoosely(spelling, lexicon),
+    );
+    const { foods } = rankFoods(readings, scope);
+    return foods.length > 0 ? { foods, match: 'closest' } : NO_RESULT;
+  }
+
+  /** "Low protein bread" is a product of its own, but "low protein apple" is an apple. */
+  function findLowProteinName(words: string[], scope: SearchScope): SpecialtyName | null {
+    if (words.every((word) => CATEGORY_WORD.test(stemWord(word)))) return null;
+    const [food] = findFoods(words, scope).foods.filter(({ source }) => source === 'library');
+    const isNaturallyLow = food !== undefined && food.per100g.protein <= LOW_PROTEIN_GRAMS;
+    return isNaturallyLow ? null : { kind: 'lowProtein', otherWords: words };
   }
 
   return (query, { filters = NO_FILTERS, isCustomOnly = false } = {}) => {
     const { words, isLowProtein } = splitQuery(query);
-    const hasOnlySymbols = words.length === 0 && !isLowProtein && query.trim() !== '';
-    if (hasOnlySymbols) return { foods: [], isApproximate: false };
+    if (words.length === 0 && !isLowProtein && query.trim() !== '') return NO_RESULT;
 
-    // A specialty "low protein" bread of the profile's own may exceed the filter's threshold.
-    const libraryFilters = { ...filters, isLowProtein: filters.isLowProtein || isLowProtein };
-    const scope = { customFilters: filters, libraryFilters: isCustomOnly ? null : libraryFilters };
-    const foods = findFoods(interpretQuery(words, lexicon), scope);
-    if (foods.length > 0) return { foods, isApproximate: false };
+    const customScope = { customFilters: filters, libraryFilters: null };
+    if (isCustomOnly) return findFoods(words, customScope);
 
-    return { foods: findFoods(interpretLoosely(words, lexicon), scope), isApproximate: true };
+    const scope = { customFilters: filters, libraryFilters: filters };
+    const specialtyName =
+      findSpecialtyName(words, (word) => isKnownWord(word, { vocabularies: [vocabulary] })) ??
+      (isLowProtein ? findLowProteinName(words, scope) : null);
+    if (!specialtyName) {
+      const libraryFilters = { ...filters, isLowProtein: filters.isLowProtein || isLowProtein };
+      return findFoods(words, { ...scope, libraryFilters });
+    }
+
+    const { kind, otherWords } = specialtyName;
+    const hasOrdinaryForm = kind === 'lowProtein' && otherWords.length > 0;
+    const ordinaryFoods = hasOrdinaryForm
+      ? findFoods(otherWords, scope).foods.filter(({ source }) => source === 'library')
+      : [];
+    const ownResult = findEveryWord(words, customScope) ?? NO_RESULT;
+    return { ...ownResult, specialty: { kind, ordinaryFoods } };
   };
 }

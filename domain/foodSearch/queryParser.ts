@@ -1,12 +1,5 @@
 import { stemWord } from './terms';
-import {
-  EXACT_QUALITY,
-  hasWord,
-  matchMisspelling,
-  matchPrefix,
-  type TermMatches,
-  type Vocabulary,
-} from './vocabulary';
+import { EXACT_QUALITY, hasWord, matchWord, type TermMatches, type Vocabulary } from './vocabulary';
 
 const MAX_INTERPRETATION_COUNT = 8;
 
@@ -15,11 +8,13 @@ const MIN_SYNONYM_PREFIX_LENGTH = 4;
 /** A word starts a synonym only through one of its best matches. */
 const MIN_RELATIVE_QUALITY = 0.8;
 const MIN_COMPOUND_PART_LENGTH = 3;
+/** A shorter word is completed only at the end of the query: "Hi-Chew" is not "high chewy". */
+const MIN_INNER_PREFIX_LENGTH = 3;
 /** "pineapple" is a word of its own, so "pine apple" is the weaker reading. */
 const SPLIT_WORD_QUALITY = 0.8;
 /** Words that USDA often leaves out: its apples are not "green", nor its pasta "white". */
 const OPTIONAL_MODIFIER =
-  /^(plain|regular|normal|natural|homemade|ripe|sea|white|red|green|yellow|whole|big|medium|mini|kids|my|sliced|chopped|diced|grated|mashed|\d+)$/;
+  /^(plain|regular|normal|natural|homemade|ripe|sea|white|red|green|yellow|whole|medium|sliced|chopped|diced|grated|mashed|\d+)$/;
 /** USDA lists few methods for each food, and any cooked form is closer than the raw or dry one. */
 const COOKING_METHOD =
   /^(baked|boiled|roast|roasted|grilled|fried|sauteed|poached|stewed|microwaved)$/;
@@ -37,6 +32,8 @@ export interface Synonym {
   replacement: string[];
   /** Between 0 and 1. */
   quality: number;
+  /** The replacement is another food: the nearest one, or the kind that a brand sells. */
+  isApproximate: boolean;
 }
 
 export interface Lexicon {
@@ -45,13 +42,20 @@ export interface Lexicon {
   synonyms: ReadonlyMap<string, readonly Synonym[]>;
 }
 
-/** One reading of a query. A food matches when it has a term from every element. */
+/** A food matches when it has a term from every element. */
 export type Interpretation = TermMatches[];
 
-/** A reading of `wordCount` consecutive query words. */
-interface Reading {
-  wordCount: number;
+export interface Reading {
   interpretation: Interpretation;
+  /** Its foods only resemble what was typed. */
+  isApproximate?: boolean;
+  /** It replaces all of its words with one synonym. */
+  isSynonym?: boolean;
+}
+
+/** A reading of `wordCount` consecutive query words. */
+interface PartialReading extends Reading {
+  wordCount: number;
 }
 
 interface QueryWord {
@@ -79,7 +83,7 @@ function splitCompound(word: string, { vocabularies }: Lexicon): string[] | unde
   return undefined;
 }
 
-function readSynonyms(words: QueryWord[], lexicon: Lexicon): Reading[] {
+function readSynonyms(words: QueryWord[], lexicon: Lexicon): PartialReading[] {
   const [firstWord] = words;
   if (!firstWord) return [];
   const minimumQuality =
@@ -87,24 +91,25 @@ function readSynonyms(words: QueryWord[], lexicon: Lexicon): Reading[] {
       ? EXACT_QUALITY
       : Math.max(...firstWord.matches.values()) * MIN_RELATIVE_QUALITY;
 
-  const readings: Reading[] = [];
+  const readings: PartialReading[] = [];
   firstWord.matches.forEach((firstQuality, firstTerm) => {
     if (firstQuality < minimumQuality) return;
-    for (const { phrase, replacement, quality } of lexicon.synonyms.get(firstTerm) ?? []) {
+    for (const { phrase, replacement, quality, isApproximate } of lexicon.synonyms.get(firstTerm) ??
+      []) {
       const qualities = phrase.map((term, index) => words[index]?.matches.get(term) ?? 0);
       if (qualities.includes(0)) continue;
       const interpretation = createInterpretation(replacement, quality * Math.min(...qualities));
-      readings.push({ wordCount: phrase.length, interpretation });
+      readings.push({ wordCount: phrase.length, interpretation, isApproximate, isSynonym: true });
     }
   });
   return readings.sort((left, right) => right.wordCount - left.wordCount);
 }
 
 /** Lists the ways to read the start of `words`: as typed, as a compound, as a synonym, or shortened. */
-function listReadings(words: QueryWord[], lexicon: Lexicon): Reading[] {
+function listReadings(words: QueryWord[], lexicon: Lexicon): PartialReading[] {
   const [word, nextWord] = words;
   if (!word) return [];
-  const readings: Reading[] = [{ wordCount: 1, interpretation: [word.matches] }];
+  const readings: PartialReading[] = [{ wordCount: 1, interpretation: [word.matches] }];
 
   const joinedWord = word.text + (nextWord?.text ?? '');
   if (nextWord && hasWord(lexicon.vocabularies, joinedWord)) {
@@ -130,41 +135,50 @@ function listReadings(words: QueryWord[], lexicon: Lexicon): Reading[] {
   return readings;
 }
 
-function combineReadings(words: QueryWord[], lexicon: Lexicon): Interpretation[] {
-  // interpretationsFrom[index] covers the words from `index` to the end.
-  const interpretationsFrom: Interpretation[][] = [];
-  interpretationsFrom[words.length] = [[]];
+/** Lists the readings of a query, each word whole or by its beginning. */
+export function interpretQuery(texts: readonly string[], lexicon: Lexicon): Reading[] {
+  const words = texts.map((text, index) => {
+    const isComplete = index < texts.length - 1 && text.length < MIN_INNER_PREFIX_LENGTH;
+    return { text, matches: matchWord(lexicon.vocabularies, text, isComplete) };
+  });
+  // readingsFrom[index] covers the words from `index` to the end.
+  const readingsFrom: Reading[][] = [];
+  readingsFrom[words.length] = [{ interpretation: [] }];
   for (let index = words.length - 1; index >= 0; index -= 1) {
-    interpretationsFrom[index] = listReadings(words.slice(index), lexicon)
-      .flatMap(({ wordCount, interpretation }) =>
-        (interpretationsFrom[index + wordCount] ?? []).map((rest) => [...interpretation, ...rest]),
+    readingsFrom[index] = listReadings(words.slice(index), lexicon)
+      .filter(({ interpretation }) => interpretation.every((matches) => matches.size > 0))
+      .flatMap(({ wordCount, interpretation, isApproximate, isSynonym }) =>
+        (readingsFrom[index + wordCount] ?? []).map((rest) => ({
+          interpretation: [...interpretation, ...rest.interpretation],
+          isApproximate: isApproximate || rest.isApproximate,
+          isSynonym: isSynonym && rest.interpretation.length === 0,
+        })),
       )
       .slice(0, MAX_INTERPRETATION_COUNT);
   }
-  return interpretationsFrom[0] ?? [];
+  return readingsFrom[0] ?? [];
 }
 
-/** Lists the readings of a query. A word is corrected only when no term begins with it. */
-export function interpretQuery(words: readonly string[], lexicon: Lexicon): Interpretation[] {
-  const queryWords = words.map((text) => {
-    const matches = matchPrefix(lexicon.vocabularies, text);
-    return {
-      text,
-      matches: matches.size > 0 ? matches : matchMisspelling(lexicon.vocabularies, text),
-    };
-  });
-  return combineReadings(queryWords, lexicon);
+/** True when some term begins with `word`. */
+export function isKnownWord(
+  word: string,
+  { vocabularies }: Pick<Lexicon, 'vocabularies'>,
+): boolean {
+  return matchWord(vocabularies, word).size > 0;
 }
 
 /**
  * Lists the readings with one word left out, for a query that no food matches in full. The last
  * word usually names the food, so "strawberry jam" is closer to jam than to strawberries.
  */
-export function interpretLoosely(words: readonly string[], lexicon: Lexicon): Interpretation[] {
+export function interpretLoosely(words: readonly string[], lexicon: Lexicon): Reading[] {
   if (words.length < 2 || words.some((word) => DIETARY_WORD.test(word))) return [];
   return words.flatMap((_, omittedIndex) => {
     const otherWords = words.filter((_word, index) => index !== omittedIndex);
     const factor = omittedIndex === words.length - 1 ? OMISSION_QUALITY : 1;
-    return interpretQuery(otherWords, lexicon).map((reading) => scaleQuality(reading, factor));
+    return interpretQuery(otherWords, lexicon).map(({ interpretation }) => ({
+      interpretation: scaleQuality(interpretation, factor),
+      isApproximate: true,
+    }));
   });
 }

@@ -17,8 +17,16 @@ const POINTS = {
   wholePhrase: 14,
 };
 
-/** Receives each matching document, once for every interpretation that it matches. */
-export type MatchVisitor = (documentIndex: number, score: number, isNameMatch: boolean) => void;
+/**
+ * Receives each matching document, once for every interpretation that it matches. `isNameMatch`:
+ * a word is in the name. `isNamed`: the words cover the name's last word, or half of the name.
+ */
+export type MatchVisitor = (
+  documentIndex: number,
+  score: number,
+  isNameMatch: boolean,
+  isNamed: boolean,
+) => void;
 /** An empty interpretation matches every document. */
 export type Scorer = (interpretation: Interpretation, visit: MatchVisitor) => void;
 
@@ -78,12 +86,14 @@ export function createScorer(index: SearchIndex): Scorer {
       POINTS.nameInQuery * (nameCount < nameTermCount ? nameCount / nameTermCount : 1) +
       (subjectCount >= (subjectTermCounts[documentIndex] || 1) ? POINTS.wholeSubject : 0) +
       (combinedFlags & TERM_FLAGS.lastNameWord ? POINTS.lastNameWord : 0);
-    visit(documentIndex, score, nameCount > 0);
+    const isNamed =
+      (combinedFlags & TERM_FLAGS.lastNameWord) !== 0 || 2 * nameCount >= nameTermCount;
+    visit(documentIndex, score, nameCount > 0, isNamed);
   }
 
   return (interpretation, visit) => {
     if (interpretation.length === 0) {
-      priors.forEach((prior, documentIndex) => visit(documentIndex, prior, true));
+      priors.forEach((prior, documentIndex) => visit(documentIndex, prior, true, true));
     }
     const hits = interpretation.map(collectHits);
     const [candidates] = hits

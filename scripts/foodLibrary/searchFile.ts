@@ -7,6 +7,7 @@ import type { Food } from '@/types/food';
 import { createDisplayName } from './displayName';
 import { getPlainnessPoints, selectCommonFoods } from './searchPriors';
 import type { SourceFood } from './sourceFood';
+import { createSpellings } from './spellings';
 import { readTableLines } from './tableFile';
 
 /** USDA also stores purchasing codes in the common name. */
@@ -21,8 +22,9 @@ function readSynonyms(foods: Food[]): LibrarySearchFile['synonyms'] {
   const nameTermLists = foods.filter(({ brand }) => !brand).map(({ name }) => extractTerms(name));
   const synonymsByFirstTerm = new Map<string, Synonym[]>();
   for (const line of readTableLines('synonyms.txt')) {
+    const isApproximate = line.includes('~');
     const [phrases = [], replacements = []] = line
-      .split('=')
+      .split(/[=~]/)
       .map((side) => side.split(',').map(extractTerms));
     for (const phrase of phrases) {
       const [firstTerm = ''] = phrase;
@@ -31,7 +33,9 @@ function readSynonyms(foods: Food[]): LibrarySearchFile['synonyms'] {
         phrase.every((term) => terms.includes(term)),
       );
       const quality = isAmbiguous ? AMBIGUOUS_SYNONYM_QUALITY : SYNONYM_QUALITY;
-      synonyms.push(...replacements.map((replacement) => ({ phrase, replacement, quality })));
+      synonyms.push(
+        ...replacements.map((replacement) => ({ phrase, replacement, quality, isApproximate })),
+      );
       synonymsByFirstTerm.set(firstTerm, synonyms);
     }
   }
@@ -61,5 +65,9 @@ export function createSearchFile(foods: Food[], sourceFoods: SourceFood[]): Libr
       prior: Math.round(points * 10) / 10,
     };
   });
-  return { index: createSearchIndex(documents), synonyms: readSynonyms(foods) };
+  return {
+    index: createSearchIndex(documents),
+    synonyms: readSynonyms(foods),
+    spellings: createSpellings(foods, documents),
+  };
 }

@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { createFood } from '@/__tests__/support/nutritionFixtures';
 import { listMissedQueries, readLabelledQueries } from '@/benchmarks/searchQueries';
 import { NO_FILTERS } from '@/domain/foodSearch/foodFilters';
-import { createFoodSearch, MAX_RESULT_COUNT } from '@/domain/foodSearch/foodSearch';
+import { MAX_RESULT_COUNT } from '@/domain/foodSearch/foodRanker';
+import { createFoodSearch } from '@/domain/foodSearch/foodSearch';
 
 const searchFoods = createFoodSearch({ customFoods: [], useCounts: new Map() });
 
@@ -121,9 +122,9 @@ test('"low protein" finds a specialty food of the profile above the threshold', 
 });
 
 test('a query that no food matches in full gives the closest foods and says so', () => {
-  const { foods, isApproximate } = searchFoods('strawberry jam');
+  const { foods, match } = searchFoods('strawberry jam');
 
-  expect(isApproximate).toBe(true);
+  expect(match).toBe('closest');
   expect(foods[0].usdaName).toBe('Jams and preserves');
 });
 
