@@ -36,12 +36,65 @@ function listDinnerLogs(app) {
   return app.listRecords('food_log').filter(({ meal }) => meal === 'dinner');
 }
 
-test('a result shows how much still fits today', async () => {
-  await openSearch({ records: [createFoodLogEdit(BANANA, 100)] });
+test('a result shows a usual serving, and no allowance that nobody would eat', async () => {
+  await openSearch();
 
   typeQuery('banana');
 
-  expect(await screen.findByText('Up to 512 g today')).toBeOnTheScreen();
+  const [row] = await screen.findAllByRole('button', { name: /^Banana\s+raw/ });
+  expect(row).toHaveTextContent(/1 medium · 58\smg/);
+  expect(row).not.toHaveTextContent(/up\sto/);
+});
+
+test('a result shows how much still fits when that is little', async () => {
+  await openSearch({ records: [createFoodLogEdit(BANANA, 500)] });
+
+  typeQuery('banana');
+
+  expect(await screen.findByText(/up\sto\s112\sg/)).toBeOnTheScreen();
+});
+
+test('the header names the nutrient that is left', async () => {
+  await openSearch({ records: [createFoodLogEdit(BANANA, 100)] });
+
+  expect(screen.getByText('251 mg Phe left')).toBeOnTheScreen();
+});
+
+test('a correction says what it searched for', async () => {
+  await openSearch();
+
+  typeQuery('brocolli');
+
+  expect(await screen.findByText('Showing results for “broccoli”')).toBeOnTheScreen();
+});
+
+test('a missing brand is said to be missing, above its closest foods', async () => {
+  await openSearch();
+
+  typeQuery('Wotsits');
+
+  expect(await screen.findByText('We don’t have “Wotsits” yet')).toBeOnTheScreen();
+  expect(screen.getByText('Closest foods')).toBeOnTheScreen();
+});
+
+test('ordinary breads stay folded under a low-protein bread', async () => {
+  await openSearch();
+  typeQuery('low protein bread');
+  await screen.findByText('We don’t have “low protein bread” yet');
+  expect(screen.queryByRole('button', { name: /^White bread/ })).toBeNull();
+
+  await pressControl('button', 'Show ordinary foods');
+
+  expect(screen.getAllByRole('button', { name: /^White bread/ })).not.toEqual([]);
+});
+
+test('a formula’s name opens the label form as a formula', async () => {
+  await openSearch();
+
+  typeQuery('Phenex-2');
+  await pressControl('button', 'Add from the label');
+
+  expect(screen).toHaveSearchParams(expect.objectContaining({ name: 'Phenex-2', isFormula: '1' }));
 });
 
 test('results follow the profile’s amino acid and its exchanges', async () => {
@@ -82,7 +135,7 @@ test('a food that is not found can be created under the typed name', async () =>
   await openSearch();
 
   typeQuery('Loprofin');
-  await pressControl('button', 'Create “Loprofin”');
+  await pressControl('button', 'Add from the label');
 
   expect(screen).toHavePathname('/food/custom');
   expect(await screen.findByDisplayValue('Loprofin')).toBeOnTheScreen();

@@ -1,15 +1,15 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { SubScreen } from '@/components/navigation';
-import { RemainingBadge } from '@/components/nutrition/RemainingBadge';
-import { Banner, IconButton, Row, UnderlineTabs } from '@/components/ui';
+import { Banner, Column, IconButton, SegmentedControl } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { hasActiveFilter, NO_FILTERS } from '@/domain/foodSearch/foodFilters';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFormat } from '@/hooks/useFormat';
 import { useMealSlotParams } from '@/hooks/useMealSlotParams';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
 import type { Food } from '@/types/food';
@@ -17,6 +17,7 @@ import type { Food } from '@/types/food';
 import { CreateFoodSheet } from './CreateFoodSheet';
 import { FoodResults } from './FoodResults';
 import { type NewFoodKind, openNewFood, openPortion } from './foodRoutes';
+import { HeaderStatus } from './HeaderStatus';
 import { MyFoodList } from './MyFoodList';
 import { SavedMealList } from './SavedMealList';
 import { PILL_BUTTON_SIZE, SearchPill } from './SearchPill';
@@ -32,6 +33,7 @@ export function FoodSearchScreen(): ReactElement {
   const today = useToday();
   const slot = useMealSlotParams();
   const { primaryStatus } = useDayStatus(slot.localDate);
+  const canCreate = usePermissions().canWrite('custom_food');
   const searchFoods = useFoodSearch();
   const [tab, setTab] = useState<(typeof TABS)[number]>('foods');
   const [query, setQuery] = useState('');
@@ -44,9 +46,9 @@ export function FoodSearchScreen(): ReactElement {
     setIsCreating(true);
   }
 
-  function createFood(kind: NewFoodKind): void {
+  function createFood(kind: NewFoodKind, isFormula = false): void {
     setIsCreating(false);
-    openNewFood(kind, query, slot);
+    openNewFood(kind, query, slot, isFormula);
   }
 
   function renderList(): ReactElement {
@@ -59,7 +61,7 @@ export function FoodSearchScreen(): ReactElement {
         <MyFoodList
           {...searchProps}
           slot={slot}
-          onCreate={openCreateSheet}
+          onCreate={canCreate ? openCreateSheet : undefined}
           onSearchAll={showFoods}
         />
       );
@@ -78,7 +80,7 @@ export function FoodSearchScreen(): ReactElement {
         date={slot.localDate}
         onSelect={selectFood}
         onClearFilters={() => setFilters(NO_FILTERS)}
-        onCreate={() => createFood('custom')}
+        onCreate={canCreate ? (isFormula) => createFood('custom', isFormula) : undefined}
       />
     );
   }
@@ -88,21 +90,7 @@ export function FoodSearchScreen(): ReactElement {
     <SubScreen
       title={t('title', { meal: t(`nutrition:meals.${slot.meal}`) })}
       profileName={displayName}
-      headerRight={
-        primaryStatus && (
-          <Row>
-            <RemainingBadge status={primaryStatus} />
-          </Row>
-        )
-      }
-      headerBottom={
-        <UnderlineTabs
-          label={t('tabs.label')}
-          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-          value={tab}
-          onChange={(value) => setTab(value)}
-        />
-      }
+      headerRight={primaryStatus && <HeaderStatus status={primaryStatus} />}
       isScrollable={false}
       footer={
         <SearchPill
@@ -112,22 +100,31 @@ export function FoodSearchScreen(): ReactElement {
           filters={tab === 'meals' ? null : filters}
           onChangeFilters={setFilters}
           leading={
-            <IconButton
-              icon="add"
-              variant="outlined"
-              size={PILL_BUTTON_SIZE}
-              label={t('create.open')}
-              onPress={openCreateSheet}
-            />
+            canCreate && (
+              <IconButton
+                icon="add"
+                variant="outlined"
+                size={PILL_BUTTON_SIZE}
+                label={t('create.open')}
+                onPress={openCreateSheet}
+              />
+            )
           }
         />
       }
     >
-      {slot.localDate !== today && (
-        <View style={styles.notice}>
+      <Column style={styles.top}>
+        <SegmentedControl
+          role="tab"
+          label={t('tabs.label')}
+          options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+          value={tab}
+          onChange={(value) => setTab(value)}
+        />
+        {slot.localDate !== today && (
           <Banner icon="calendar-outline" message={t('pastDay', { date })} />
-        </View>
-      )}
+        )}
+      </Column>
       {renderList()}
       {isCreating && <CreateFoodSheet onSelect={createFood} onClose={() => setIsCreating(false)} />}
     </SubScreen>
@@ -135,5 +132,5 @@ export function FoodSearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.md },
+  top: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.md },
 });

@@ -1,14 +1,16 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, EmptyState, IconButton } from '@/components/ui';
+import { EmptyState, IconButton } from '@/components/ui';
 import { convertCustomFood } from '@/domain/foodLibrary/customFood';
 import { type FoodFilters, matchesFilters } from '@/domain/foodSearch/foodFilters';
 import type { FoodSearch } from '@/domain/foodSearch/foodSearch';
 import { sortByName } from '@/domain/foodSearch/nameLists';
 import type { MealSlot } from '@/domain/nutrition/portions';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useRecords } from '@/hooks/useRecords';
 
+import { CardRow } from './CardRow';
 import { FoodResultRow } from './FoodResultRow';
 import { openFoodEditor, openPortion } from './foodRoutes';
 import { ResultsHeader } from './ResultsHeader';
@@ -19,7 +21,7 @@ interface MyFoodListProps {
   query: string;
   filters: FoodFilters;
   slot: MealSlot;
-  onCreate(): void;
+  onCreate?(): void;
   onSearchAll(): void;
 }
 
@@ -32,6 +34,7 @@ export function MyFoodList({
   onSearchAll,
 }: MyFoodListProps): ReactElement {
   const { t } = useTranslation('search');
+  const { canEdit } = usePermissions();
   const records = useRecords('custom_food');
 
   const matchingRecords = useMemo(() => {
@@ -51,7 +54,7 @@ export function MyFoodList({
         icon="create-outline"
         title={t('myFoods.emptyTitle')}
         message={t('myFoods.emptyMessage')}
-        action={{ label: t('create.open'), onPress: onCreate }}
+        action={onCreate && { label: t('create.open'), onPress: onCreate }}
       />
     ) : (
       <EmptyState
@@ -66,26 +69,29 @@ export function MyFoodList({
     <SearchList
       data={matchingRecords}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <FoodResultRow
-          food={convertCustomFood(item)}
-          date={slot.localDate}
-          showsSource={false}
-          onSelect={({ id }) => openPortion(id, slot)}
-          action={
-            <IconButton
-              icon="create-outline"
-              label={t('myFoods.edit', { name: item.name })}
-              onPress={() => openFoodEditor(item)}
-            />
-          }
-        />
+      renderItem={({ item, index }) => (
+        <CardRow isFirst={index === 0} isLast={index === matchingRecords.length - 1}>
+          <FoodResultRow
+            food={convertCustomFood(item)}
+            date={slot.localDate}
+            showsSource={false}
+            onSelect={({ id }) => openPortion(id, slot)}
+            action={
+              canEdit('custom_food', item) && (
+                <IconButton
+                  icon="create-outline"
+                  label={t('myFoods.edit', { name: item.name })}
+                  onPress={() => openFoodEditor(item)}
+                />
+              )
+            }
+          />
+        </CardRow>
       )}
       scrollResetKey={query}
       ListHeaderComponent={
         hasRows ? <ResultsHeader title={t('myFoods.title')} date={slot.localDate} /> : null
       }
-      ListFooterComponent={hasRows ? <Divider /> : null}
       ListEmptyComponent={emptyState}
     />
   );

@@ -4,10 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import { AmountText } from '@/components/nutrition/AmountText';
 import { FoodBadges } from '@/components/nutrition/FoodBadges';
+import { FoodIcon } from '@/components/nutrition/FoodIcon';
 import { Badge, IconButton, ListRow, Row, Text } from '@/components/ui';
 import { getCountedTotal } from '@/domain/nutrition/contribution';
 import { type DayStatus, needsAspartameWarning } from '@/domain/nutrition/dayStatus';
 import { getPrimaryAmount } from '@/domain/nutrition/portionPreview';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { Portion } from '@/types/records';
 
 interface QuickLogRowProps {
@@ -34,21 +37,25 @@ export function QuickLogRow({
   const { t } = useTranslation('nutrition');
   const targets = day.statuses.map(({ target }) => target);
   const onlyPortion = portions.length === 1 ? portions[0] : undefined;
+  const [iconPortion] = portions;
+  const hasIconSpace = ![useHasLargeText(), useIsNarrowWindow()].includes(true);
   const amount = onlyPortion
     ? getPrimaryAmount(onlyPortion, day)
     : getCountedTotal(portions, day.primaryNutrient, day.primaryStatus?.target);
 
   return (
     <ListRow
+      leading={
+        iconPortion &&
+        hasIconSpace && <FoodIcon foodId={iconPortion.foodId} food={iconPortion.snapshot} />
+      }
       title={title}
       subtitle={
         <Row gap="xs" canWrap>
           <Text variant="caption" color="muted" style={styles.subtitle}>
             {subtitle}
           </Text>
-          {onlyPortion && (
-            <FoodBadges snapshot={onlyPortion.snapshot} isEstimated={amount.isEstimated} />
-          )}
+          {onlyPortion && <FoodBadges snapshot={onlyPortion.snapshot} isEstimated={false} />}
           {portions.some(({ snapshot }) => needsAspartameWarning(snapshot, targets)) && (
             <Badge tone="danger" label={t('labels.aspartame')} />
           )}

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Divider, EmptyState, SectionHeader } from '@/components/ui';
+import { EmptyState, SectionHeader } from '@/components/ui';
 import { matchesQuery, sortByName } from '@/domain/foodSearch/nameLists';
 import type { MealSlot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';
@@ -12,6 +12,7 @@ import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useRecords } from '@/hooks/useRecords';
 import type { SavedMeal } from '@/types/records';
 
+import { CardRow } from './CardRow';
 import { QuickLogRow } from './QuickLogRow';
 import { SavedMealSheet } from './SavedMealSheet';
 import { SearchList } from './SearchList';
@@ -65,21 +66,26 @@ export function SavedMealList({ query, slot, onSearchFoods }: SavedMealListProps
       <SearchList
         data={savedMeals}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <QuickLogRow
-            title={item.name}
-            subtitle={joinFoodNames(item)}
-            portions={item.portions}
-            day={day}
-            logButton={{ label: t('meals.add', { name: item.name }), onPress: () => logMeal(item) }}
-            onPress={() => showMeal(item)}
-          />
+        renderItem={({ item, index }) => (
+          <CardRow isFirst={index === 0} isLast={index === savedMeals.length - 1}>
+            <QuickLogRow
+              hasDivider={false}
+              title={item.name}
+              subtitle={joinFoodNames(item)}
+              portions={item.portions}
+              day={day}
+              logButton={{
+                label: t('meals.add', { name: item.name }),
+                onPress: () => logMeal(item),
+              }}
+              onPress={() => showMeal(item)}
+            />
+          </CardRow>
         )}
         scrollResetKey={query}
         ListHeaderComponent={
           hasRows ? <SectionHeader placement="list" title={t('meals.title')} /> : null
         }
-        ListFooterComponent={hasRows ? <Divider /> : null}
         ListEmptyComponent={
           <EmptyState
             icon="bookmark-outline"

@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { FlatList, type FlatListProps, Keyboard } from 'react-native';
+import { FlatList, type FlatListProps, Keyboard, StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
 
 /** In screen heights. Every letter replaces the rows, so few are rendered ahead. */
 const WINDOW_SIZE = 3;
@@ -23,9 +25,12 @@ export function SearchList<Item>({
     <FlatList
       {...listProps}
       ref={listRef}
+      contentContainerStyle={styles.content}
       windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
     />
   );
 }
+
+const styles = StyleSheet.create({ content: { paddingBottom: SPACING.md } });

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Divider, EmptyState, ListRow, SectionHeader } from '@/components/ui';
+import { FoodIcon } from '@/components/nutrition/FoodIcon';
+import { EmptyState, ListRow, SectionHeader } from '@/components/ui';
 import type { MealSlot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { joinDetails } from '@/utils/text';
 
+import { CardRow } from './CardRow';
 import { openPortion } from './foodRoutes';
 import { QuickLogRow } from './QuickLogRow';
 import { SearchList } from './SearchList';
@@ -33,11 +35,22 @@ export function ShortcutList({ slot, onBrowseLowProtein }: ShortcutListProps): R
       subtitle: joinDetails([food.description, amountText]),
       onPress: () => openPortion(food.id, slot),
     };
-    if (!portion) return <ListRow {...rowProps} hasDivider hasChevron />;
+    if (!portion)
+      return (
+        <ListRow {...rowProps} leading={<FoodIcon foodId={food.id} food={food} />} hasChevron />
+      );
 
     const label = t('shortcuts.add', { name: food.name, portion: amountText });
     const logButton = { label, onPress: () => logPortions([portion], slot) };
-    return <QuickLogRow {...rowProps} portions={[portion]} day={day} logButton={logButton} />;
+    return (
+      <QuickLogRow
+        {...rowProps}
+        portions={[portion]}
+        day={day}
+        logButton={logButton}
+        hasDivider={false}
+      />
+    );
   }
 
   return (
@@ -49,8 +62,12 @@ export function ShortcutList({ slot, onBrowseLowProtein }: ShortcutListProps): R
           {item.section !== shortcuts[index - 1]?.section && (
             <SectionHeader placement="list" title={t(`shortcuts.${item.section}`)} />
           )}
-          {renderRow(item)}
-          {item.section !== shortcuts[index + 1]?.section && <Divider />}
+          <CardRow
+            isFirst={item.section !== shortcuts[index - 1]?.section}
+            isLast={item.section !== shortcuts[index + 1]?.section}
+          >
+            {renderRow(item)}
+          </CardRow>
         </>
       )}
       ListEmptyComponent={
