@@ -22,7 +22,7 @@ test('a recent food is logged in 2 taps from Today', async ({ createFamily, open
   await page.getByRole('button', { name: 'Add Banana, 100 g' }).click();
 
   await expect(page.getByText('Banana added to Dinner')).toBeVisible();
-  await expect(page.getByText('251 mg left').filter({ visible: true })).toBeVisible();
+  await expect(page.getByText('251 mg Phe left').filter({ visible: true })).toBeVisible();
   expect(await getTapCount()).toBe(2);
 });
 

@@ -83,7 +83,7 @@ export const FoodResultRow = memo(function FoodResultRow({
               food={food}
               nutrient={primaryNutrient}
               countedNutrient={countedNutrient}
-              allowance={date && getAllowance(food, statuses, isCounted)}
+              allowance={date ? getAllowance(food, statuses, isCounted) : undefined}
             />
             <FoodBadges snapshot={createSnapshot(food, isCounted)} isEstimated={false} />
             {needsAspartameWarning(food, targets) && (

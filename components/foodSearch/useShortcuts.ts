@@ -12,7 +12,7 @@ import { useFoodHistory } from './useFoodHistory';
 
 const MAX_RECENT_COUNT = 30;
 
-type ShortcutFood = Pick<Food, 'id' | 'name' | 'description'>;
+type ShortcutFood = Pick<Food, 'id' | 'name' | 'description' | 'isFormula'>;
 
 export interface Shortcut {
   section: 'favorites' | 'recent';
@@ -34,7 +34,9 @@ export function useShortcuts(): Shortcut[] {
     // A recipe comes from its last entry, so it is listed on a phone that has never loaded recipes.
     const findFood = (id: string): ShortcutFood | undefined => {
       const food = isRecipeFoodId(id) ? lastPortions.get(id)?.snapshot : lookup.getFood(id);
-      return food && { id, name: food.name, description: food.description };
+      return (
+        food && { id, name: food.name, description: food.description, isFormula: food.isFormula }
+      );
     };
     const findFoods = (foodIds: string[]): ShortcutFood[] =>
       foodIds.flatMap((foodId) => findFood(foodId) ?? []);

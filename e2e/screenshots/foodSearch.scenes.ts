@@ -52,12 +52,24 @@ const path = '/food/search?meal=dinner';
 
 test('food search with history', async ({ createFamily, openPhone }) => {
   const page = await openPhone((await createFamily({ records })).owner, { path });
-  await expect(page.getByText('116 mg left')).toBeVisible();
+  await expect(page.getByText('116 mg Phe left')).toBeVisible();
   await captureScreen(page, 'search-shortcuts');
 
   await page.getByRole('searchbox').fill('potato');
   await expect(page.getByText('Potato wedges')).toBeVisible();
   await captureScreen(page, 'search-results');
+
+  for (const [query, sceneName] of [
+    ['apple', 'search-apple'],
+    ['brocolli', 'search-corrected'],
+    ['Wotsits', 'search-closest'],
+    ['lowpro bread', 'search-low-protein'],
+  ]) {
+    await page.getByRole('searchbox').fill(query);
+    await captureScreen(page, sceneName);
+  }
+  await page.getByRole('button', { name: 'Show ordinary foods' }).click();
+  await captureScreen(page, 'search-ordinary');
 
   await page.getByRole('searchbox').fill('diet cola');
   await captureScreen(page, 'search-aspartame');
@@ -94,7 +106,7 @@ test('food search on a new profile', async ({ createFamily, openPhone }) => {
   await page.getByRole('button', { name: 'Show foods' }).click();
   await captureScreen(page, 'search-filtered');
 
-  await page.getByRole('searchbox').fill('Loprofin');
+  await page.getByRole('searchbox').fill('Quavers');
   await page.getByRole('button', { name: 'Clear filters' }).click();
   await captureScreen(page, 'search-no-results');
 

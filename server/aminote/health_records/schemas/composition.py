@@ -1,8 +1,8 @@
 """The nutrient values that foods, portions and logs share."""
 
-from typing import Annotated, Any, Self
+from typing import Annotated, Self
 
-from pydantic import ConfigDict, Field, StrictBool, model_validator
+from pydantic import Field, StrictBool, model_validator
 from pydantic_core import PydanticCustomError
 
 from aminote import limits
@@ -16,14 +16,8 @@ TOLERANCE_FACTOR = 1 + 1e-6
 AMINO_ACID_NAMES = tuple(amino_acid.value for amino_acid in AminoAcid)
 
 
-def require_all_properties(json_schema: dict[str, Any]) -> None:
-    json_schema["required"] = list(json_schema["properties"])
-
-
 class NutrientValues(Schema):
     """Protein is in grams and includes formula protein. Amino acids are in milligrams."""
-
-    model_config = ConfigDict(json_schema_extra=require_all_properties)
 
     kcal: Quantity | None
     protein: Quantity
@@ -39,8 +33,6 @@ class NutrientValues(Schema):
 
 
 class NutrientProvenance(Schema):
-    model_config = ConfigDict(json_schema_extra=require_all_properties)
-
     protein: Provenance
     ile: Provenance
     leu: Provenance
