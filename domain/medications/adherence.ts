@@ -2,8 +2,9 @@ import type { LocalDate } from '@/types/dates';
 import { listDates } from '@/utils/dates';
 import { sumBy } from '@/utils/math';
 
-import { isSlotOpen, listDoseSlots, listExtraDoses } from './doseSlots';
-import type { DoseSlot, DoseState, MedicationHistory } from './types';
+import { isSlotCounted, isSlotOpen, listExtraDoses, listSlots } from './doseSlots';
+import { countDoubleDoses } from './doubleDoses';
+import type { Course, DoseState, MedicationHistory, Slot } from './types';
 
 export interface Adherence {
   /** Scheduled doses that were taken, skipped or missed. Doses still open are left out. */
@@ -13,7 +14,7 @@ export interface Adherence {
   missedCount: number;
   /** As-needed and extra doses. They never raise `percent`. */
   extraCount: number;
-  /** Scheduled doses with more than one taken record. Each counts once in `takenCount`. */
+  /** Doses that repeat an earlier one. Two records of one slot count once in `takenCount`. */
   doubleDoseCount: number;
   /** Rounded down, so 100 means every dose. Null when `expectedCount` is 0. */
   percent: number | null;
@@ -27,32 +28,32 @@ export interface DaySummary {
   state: DayState;
 }
 
-function countSlots(slots: readonly DoseSlot[], state: DoseState): number {
+function countSlots(slots: readonly Slot[], state: DoseState): number {
   return slots.filter((slot) => slot.state === state).length;
 }
 
 function getDay(
-  history: MedicationHistory,
+  course: Course,
   date: LocalDate,
   now: number,
-): { slots: DoseSlot[]; extraCount: number } {
-  const slots = listDoseSlots(history, date, now);
-  return { slots, extraCount: listExtraDoses(history.dosesByDate.get(date) ?? [], slots).length };
+): { slots: Slot[]; extraCount: number } {
+  const slots = listSlots(course, date, now).filter((slot) => slot.state !== 'untracked');
+  return { slots, extraCount: listExtraDoses(course.dosesByDate.get(date) ?? [], slots).length };
 }
 
 export function getAdherencePercent(takenCount: number, expectedCount: number): number | null {
   return expectedCount === 0 ? null : Math.floor((100 * takenCount) / expectedCount);
 }
 
-/** Each day from `from` to `to` is judged by the prescriptions in force on that day. */
+/** Each day from `from` to `to` is evaluated by the prescriptions in force on that day. */
 export function calculateAdherence(
-  history: MedicationHistory,
+  course: Course | MedicationHistory,
   from: LocalDate,
   to: LocalDate,
   now: number,
 ): Adherence {
-  const days = listDates(from, to).map((date) => getDay(history, date, now));
-  const slots = days.flatMap((day) => day.slots).filter((slot) => !isSlotOpen(slot));
+  const days = listDates(from, to).map((date) => getDay(course, date, now));
+  const slots = days.flatMap((day) => day.slots).filter(isSlotCounted);
   const takenCount = countSlots(slots, 'taken');
   return {
     expectedCount: slots.length,
@@ -60,12 +61,12 @@ export function calculateAdherence(
     skippedCount: countSlots(slots, 'skipped'),
     missedCount: countSlots(slots, 'missed'),
     extraCount: sumBy(days, (day) => day.extraCount),
-    doubleDoseCount: slots.filter((slot) => slot.takenDoses.length > 1).length,
+    doubleDoseCount: countDoubleDoses(course, { from, to }, now),
     percent: getAdherencePercent(takenCount, slots.length),
   };
 }
 
-function getDayState(slots: readonly DoseSlot[], extraCount: number): DayState {
+function getDayState(slots: readonly Slot[], extraCount: number): DayState {
   const takenCount = countSlots(slots, 'taken');
   if (slots.length === 0) return extraCount > 0 ? 'taken' : 'none';
   if (takenCount > 0) return takenCount === slots.length ? 'taken' : 'partial';
@@ -74,13 +75,13 @@ function getDayState(slots: readonly DoseSlot[], extraCount: number): DayState {
 }
 
 export function summarizeDays(
-  history: MedicationHistory,
+  course: Course,
   from: LocalDate,
   to: LocalDate,
   now: number,
 ): DaySummary[] {
   return listDates(from, to).map((date) => {
-    const { slots, extraCount } = getDay(history, date, now);
+    const { slots, extraCount } = getDay(course, date, now);
     return { date, state: getDayState(slots, extraCount) };
   });
 }

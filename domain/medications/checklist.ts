@@ -2,7 +2,7 @@ import type { LocalDate } from '@/types/dates';
 import type { MedDose, Prescription } from '@/types/records';
 import { addDays, toLocalDate } from '@/utils/dates';
 
-import { isSlotOpen, listDoseSlots, listExtraDoses } from './doseSlots';
+import { isCarriedOver, listDoseSlots, listExtraDoses } from './doseSlots';
 import { getDoseDate, sortDoses } from './histories';
 import { compareOccurrences, toOccurrence } from './occurrences';
 import { findCurrentPrescription } from './prescriptions';
@@ -25,17 +25,6 @@ export interface Checklist {
   /** Both counts leave out carried-over doses, which belong to the day before. */
   scheduledCount: number;
   takenCount: number;
-}
-
-/** Yesterday's doses that are still open, or that were recorded after midnight. */
-function listCarriedOverSlots(
-  history: MedicationHistory,
-  today: LocalDate,
-  now: number,
-): DoseSlot[] {
-  return listDoseSlots(history, addDays(today, -1), now).filter(
-    (slot) => isSlotOpen(slot) || slot.takenDoses.some((dose) => dose.localDate === today),
-  );
 }
 
 function listAsNeededItems(
@@ -65,7 +54,9 @@ export function buildChecklist(
   const ownSlots = histories.flatMap((history) => listDoseSlots(history, date, now));
   const carriedOverSlots =
     date === toLocalDate(now)
-      ? histories.flatMap((history) => listCarriedOverSlots(history, date, now))
+      ? histories
+          .flatMap((history) => listDoseSlots(history, addDays(date, -1), now))
+          .filter((slot) => isCarriedOver(slot, date))
       : [];
   const ownDoses = doses.filter((dose) => getDoseDate(dose) === date);
   return {

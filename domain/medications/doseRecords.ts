@@ -2,7 +2,7 @@ import type { Medication, Prescription } from '@/types/records';
 import { toInstant, toLocalDate, toLocalTime, toWallClockDate } from '@/utils/dates';
 
 import { isSlotOpen } from './doseSlots';
-import type { DoseData, DoseSlot, Occurrence } from './types';
+import type { DoseData, DoseSlot, Occurrence, Slot } from './types';
 
 export interface DoseSource {
   medication: Medication;
@@ -34,13 +34,21 @@ export function createDoseData(
   };
 }
 
-/** A missed dose is back-filled at its scheduled time; any other is recorded at `now`. */
+/** A slot that has closed is back-filled at its scheduled time; any other is recorded at `now`. */
+export function getRecordingTime(slot: Slot, now: number): number {
+  const isBackFill = slot.state === 'missed' || (slot.date < toLocalDate(now) && !isSlotOpen(slot));
+  return isBackFill ? toWallClockDate(slot.date, slot.time).getTime() : now;
+}
+
+/** `slot` as it is recorded when it was taken on time, with the amount of that time. */
+export function toBackFill<S extends Slot>(slot: S): S {
+  return { ...slot, state: 'missed', prescription: slot.scheduledPrescription };
+}
+
 export function createSlotDoseData(
   slot: DoseSlot,
   status: DoseData['status'],
   now: number,
 ): DoseData {
-  const isBackFill = slot.state === 'missed' || (slot.date < toLocalDate(now) && !isSlotOpen(slot));
-  const time = isBackFill ? toWallClockDate(slot.date, slot.time).getTime() : now;
-  return createDoseData({ ...slot, occurrence: slot }, status, time);
+  return createDoseData({ ...slot, occurrence: slot }, status, getRecordingTime(slot, now));
 }

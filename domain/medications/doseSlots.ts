@@ -1,11 +1,25 @@
 import type { LocalDate, LocalTime } from '@/types/dates';
-import type { MedDose } from '@/types/records';
 import { addDays, MILLISECONDS_PER_DAY, MINUTES_PER_HOUR, toDayNumber } from '@/utils/dates';
 
-import { getMinutesSince, pairNearestTimes, toOccurrence } from './occurrences';
-import { applyRemoteStop, findCurrentPrescription } from './prescriptions';
+import {
+  compareOccurrences,
+  getMinutesSince,
+  isInOccurrenceSpan,
+  pairNearestTimes,
+  toOccurrence,
+} from './occurrences';
+import { applyRemoteStop, findCurrentPrescription, findPrescriptionAt } from './prescriptions';
 import { getDaySchedule, listTimesPrescribedWith } from './schedule';
-import type { DoseSlot, DoseState, MedicationHistory, Occurrence } from './types';
+import type {
+  Course,
+  DoseSlot,
+  DoseState,
+  MedicationHistory,
+  Occurrence,
+  Revision,
+  Slot,
+  SlotRecord,
+} from './types';
 
 const DUE_LEAD_MINUTES = 30;
 const OVERDUE_AFTER_MINUTES = 10;
@@ -13,8 +27,17 @@ const OVERDUE_AFTER_MINUTES = 10;
 const CARRY_OVER_MINUTES = 8 * MINUTES_PER_HOUR;
 const DISTANT_DAY_COUNT = 3;
 
-export function isSlotOpen(slot: DoseSlot): boolean {
-  return slot.state === 'upcoming' || slot.state === 'due' || slot.state === 'overdue';
+export function isSlotOpen({ state }: Pick<Slot, 'state'>): boolean {
+  return state === 'upcoming' || state === 'due' || state === 'overdue';
+}
+
+/** True when its outcome is settled and counts toward adherence. */
+export function isSlotCounted(slot: Slot): boolean {
+  return !isSlotOpen(slot) && slot.state !== 'untracked';
+}
+
+function isPaused(course: Course, moment: Occurrence): boolean {
+  return course.pauses.some((pause) => isInOccurrenceSpan(moment, pause));
 }
 
 /** Local time conversion is slow on Hermes, and no UTC offset changes a distant date's doses. */
@@ -22,9 +45,9 @@ function isDistantDate(date: LocalDate, now: number): boolean {
   return Math.abs(toDayNumber(date) - now / MILLISECONDS_PER_DAY) > DISTANT_DAY_COUNT;
 }
 
-function hasLaterDoseComeDue(history: MedicationHistory, slot: Occurrence, now: number): boolean {
+function hasLaterDoseComeDue(course: Course, slot: Occurrence, now: number): boolean {
   return [slot.date, addDays(slot.date, 1)].some((date) =>
-    getDaySchedule(history.prescriptions, date)?.times.some(
+    getDaySchedule(course.prescriptions, date)?.times.some(
       (time) =>
         (date > slot.date || time > slot.time) &&
         getMinutesSince({ date, time }, now) >= -DUE_LEAD_MINUTES,
@@ -33,7 +56,8 @@ function hasLaterDoseComeDue(history: MedicationHistory, slot: Occurrence, now: 
 }
 
 /** A dose stops being overdue once the next is due, so the app never prompts for two at once. */
-function getUnrecordedState(history: MedicationHistory, slot: Occurrence, now: number): DoseState {
+function getUnrecordedState(course: Course, slot: Occurrence, now: number): DoseState {
+  if (slot.date < course.trackedFrom) return 'untracked';
   if (isDistantDate(slot.date, now)) {
     return toDayNumber(slot.date) > now / MILLISECONDS_PER_DAY ? 'upcoming' : 'missed';
   }
@@ -43,10 +67,12 @@ function getUnrecordedState(history: MedicationHistory, slot: Occurrence, now: n
   if (lateMinutes <= 0) return 'due';
   const moment = toOccurrence(now);
   const isExpired = slot.date < moment.date && lateMinutes > CARRY_OVER_MINUTES;
-  if (isExpired || !findCurrentPrescription(history.prescriptions, moment)?.isActive)
-    return 'missed';
+  const isActive = findCurrentPrescription(course.prescriptions, moment)?.isActive;
+  // The last dose of a course stays open after the midnight that ends it.
+  const hasJustEnded = findPrescriptionAt(course.prescriptions, moment)?.stored === null;
+  if (isExpired || !(isActive || hasJustEnded) || isPaused(course, moment)) return 'missed';
   if (lateMinutes < OVERDUE_AFTER_MINUTES) return 'due';
-  return hasLaterDoseComeDue(history, slot, now) ? 'missed' : 'overdue';
+  return hasLaterDoseComeDue(course, slot, now) ? 'missed' : 'overdue';
 }
 
 /**
@@ -55,16 +81,16 @@ function getUnrecordedState(history: MedicationHistory, slot: Occurrence, now: n
  * prescribed alongside the recorded one is a different dose, so it is never the target.
  */
 function mapMovedTimes(
-  history: MedicationHistory,
+  course: Course,
   date: LocalDate,
   times: LocalTime[],
 ): Map<LocalTime, LocalTime> {
   const recordedTimes = new Set(
-    history.dosesByDate.get(date)?.flatMap((dose) => dose.scheduledOccurrence?.time ?? []),
+    course.dosesByDate.get(date)?.flatMap((dose) => dose.scheduledOccurrence?.time ?? []),
   );
   const movedTimes = [...recordedTimes].filter((time) => !times.includes(time)).sort();
   const otherDoseTimes = movedTimes.flatMap((time) =>
-    listTimesPrescribedWith(history.prescriptions, { date, time }),
+    listTimesPrescribedWith(course.prescriptions, { date, time }),
   );
   return pairNearestTimes(
     movedTimes,
@@ -72,42 +98,72 @@ function mapMovedTimes(
   );
 }
 
-/** The scheduled doses of `date`, in time order. `now` is in epoch milliseconds. */
+/** The scheduled doses or feeds of `date`, in time order. `now` is in epoch milliseconds. */
+export function listSlots<R extends Revision, D extends SlotRecord>(
+  course: Course<R, D>,
+  date: LocalDate,
+  now: number,
+): Slot<R, D>[] {
+  const moment = isDistantDate(date, now) ? null : toOccurrence(now);
+  const prescriptions = moment
+    ? applyRemoteStop(course.prescriptions, moment)
+    : course.prescriptions;
+  const daySchedule = getDaySchedule(prescriptions, date);
+  if (daySchedule === null) return [];
+  const doses = course.dosesByDate.get(date) ?? [];
+  const movedTimes = mapMovedTimes(course, date, daySchedule.times);
+
+  function findActiveAt(at: Occurrence | null): (typeof prescriptions)[number] | null {
+    const prescription = at && findPrescriptionAt(prescriptions, at);
+    return prescription?.isActive ? prescription : null;
+  }
+
+  return daySchedule.times.flatMap((time) => {
+    const slotDoses = doses.filter(
+      ({ scheduledOccurrence: occurrence }) =>
+        occurrence !== null && (movedTimes.get(occurrence.time) ?? occurrence.time) === time,
+    );
+    if (slotDoses.length === 0 && isPaused(course, { date, time })) return [];
+    const takenDoses = slotDoses.filter((dose) => dose.status === 'taken');
+    const skippedDose = slotDoses.find((dose) => dose.status === 'skipped') ?? null;
+    const [takenDose] = takenDoses;
+    const state =
+      (takenDose ?? skippedDose)?.status ?? getUnrecordedState(course, { date, time }, now);
+
+    const scheduledPrescription = findActiveAt({ date, time }) ?? daySchedule.prescription;
+    const takenMoment = takenDose && { date: takenDose.localDate, time: takenDose.localTime };
+    const isLate =
+      isSlotOpen({ state }) && moment && compareOccurrences(moment, { date, time }) > 0;
+    const prescription =
+      findActiveAt(takenMoment ?? (isLate ? moment : null)) ?? scheduledPrescription;
+    return { date, time, prescription, scheduledPrescription, state, takenDoses, skippedDose };
+  });
+}
+
 export function listDoseSlots(
   history: MedicationHistory,
   date: LocalDate,
   now: number,
 ): DoseSlot[] {
-  const prescriptions = isDistantDate(date, now)
-    ? history.prescriptions
-    : applyRemoteStop(history.prescriptions, toOccurrence(now));
-  const daySchedule = getDaySchedule(prescriptions, date);
-  if (daySchedule === null) return [];
-  const doses = history.dosesByDate.get(date) ?? [];
-  const movedTimes = mapMovedTimes(history, date, daySchedule.times);
+  const { medication } = history;
+  return listSlots(history, date, now).map((slot) => ({ ...slot, medication }));
+}
 
-  return daySchedule.times.map((time) => {
-    const slotDoses = doses.filter(
-      ({ scheduledOccurrence: occurrence }) =>
-        occurrence !== null && (movedTimes.get(occurrence.time) ?? occurrence.time) === time,
-    );
-    const takenDoses = slotDoses.filter((dose) => dose.status === 'taken');
-    const skippedDose = slotDoses.find((dose) => dose.status === 'skipped') ?? null;
-    const recordedState = takenDoses.length > 0 ? 'taken' : skippedDose?.status;
-    return {
-      date,
-      time,
-      medication: history.medication,
-      prescription: daySchedule.prescription,
-      state: recordedState ?? getUnrecordedState(history, { date, time }, now),
-      takenDoses,
-      skippedDose,
-    };
-  });
+/** Yesterday's slots that are still open, or that were recorded after midnight. */
+export function isCarriedOver(slot: Slot, today: LocalDate): boolean {
+  return isSlotOpen(slot) || slot.takenDoses.some((dose) => dose.localDate === today);
+}
+
+/** True when a late dose could be of either amount, so that the user has to say which. */
+export function hasAmountChanged({ prescription, scheduledPrescription }: Slot): boolean {
+  return prescription.sourceIds.amount !== scheduledPrescription.sourceIds.amount;
 }
 
 /** The taken doses among `doses` that answer none of `slots`: as needed, extra or unscheduled. */
-export function listExtraDoses(doses: readonly MedDose[], slots: readonly DoseSlot[]): MedDose[] {
+export function listExtraDoses<D extends SlotRecord>(
+  doses: readonly D[],
+  slots: readonly Slot[],
+): D[] {
   return doses.filter(
     (dose) =>
       dose.status === 'taken' &&

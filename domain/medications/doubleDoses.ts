@@ -1,40 +1,60 @@
+import type { DateSpan } from '@/types/dates';
 import type { MedDose } from '@/types/records';
-import { addDays, MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/utils/dates';
+import {
+  addDays,
+  isInSpan,
+  MILLISECONDS_PER_MINUTE,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+} from '@/utils/dates';
+import { groupBy } from '@/utils/groupBy';
+import { memoizeByIdentity } from '@/utils/memoizeByIdentity';
 
-import { getDoseDate } from './histories';
-import { listDoseSlots } from './doseSlots';
+import { listSlots } from './doseSlots';
+import { getDoseDate, sortDoses } from './histories';
 import { toMinuteOfDay } from './occurrences';
 import { getDaySchedule } from './schedule';
-import type { DoseData, MedicationHistory } from './types';
+import type { Course, DoseData, MedicationHistory, Revision, SlotRecord } from './types';
 
 const MAX_RECENT_MINUTES = 4 * MINUTES_PER_HOUR;
-/** A dose this near to another dose is flagged as a possible double dose. */
-const DOUBLE_DOSE_MINUTES = 30;
+/** Without a schedule, doses a few hours apart are usual, and only nearer ones are flagged. */
+const UNSCHEDULED_DOUBLE_MINUTES = MINUTES_PER_HOUR;
 
 export interface DoseConflict {
   reason: 'sameOccurrence' | 'recent';
   dose: MedDose;
 }
 
-function getMinutesApart(left: DoseData, right: DoseData): number {
-  return Math.abs(Date.parse(left.takenAt) - Date.parse(right.takenAt)) / MILLISECONDS_PER_MINUTE;
-}
+type DoseTime = Pick<SlotRecord, 'takenAt' | 'localDate'>;
 
-function listTakenDosesNear(history: MedicationHistory, dose: DoseData): MedDose[] {
-  const [from, to] = [addDays(dose.localDate, -1), addDays(dose.localDate, 1)];
-  return history.doses.filter(
-    ({ status, localDate }) => status === 'taken' && localDate >= from && localDate <= to,
+const indexTakenDoses = memoizeByIdentity(({ doses, relatedDoses }: MedicationHistory) =>
+  groupBy(
+    [...doses, ...relatedDoses].filter((dose) => dose.status === 'taken'),
+    (dose) => dose.localDate,
+  ),
+);
+
+/** Half the shortest gap between the day's times, so that on-time doses are never near. */
+function getHalfGapMinutes(course: Course, dose: DoseTime): number | null {
+  const minutes = getDaySchedule(course.prescriptions, dose.localDate)?.times.map(toMinuteOfDay);
+  if (!minutes?.length) return null;
+  const gaps = minutes.map(
+    (minute, index) => (minutes[index + 1] ?? Math.min(...minutes) + MINUTES_PER_DAY) - minute,
   );
+  return Math.min(MAX_RECENT_MINUTES, Math.min(...gaps) / 2);
 }
 
-/** Half the shortest gap between the day's times, so that on-time doses never ask. */
-function getRecentMinutes(history: MedicationHistory, dose: DoseData): number {
-  const minutes = getDaySchedule(history.prescriptions, dose.localDate)?.times.map(toMinuteOfDay);
-  const gaps = (minutes ?? []).map((minute, index, all) => {
-    const nextMinute = all[index + 1] ?? Math.min(...all) + MINUTES_PER_DAY;
-    return nextMinute - minute;
-  });
-  return Math.min(MAX_RECENT_MINUTES, Math.min(...gaps) / 2);
+/** The taken doses of the same ingredient less than `maxMinutes` from `dose`, oldest first. */
+function listNearDoses(history: MedicationHistory, dose: DoseTime, maxMinutes: number): MedDose[] {
+  const time = Date.parse(dose.takenAt);
+  // Phones in different time zones can file one dose under two dates.
+  const nearDates = [-1, 0, 1].map((dayCount) => addDays(dose.localDate, dayCount));
+  const candidates = nearDates.flatMap((date) => indexTakenDoses(history).get(date) ?? []);
+  return sortDoses(
+    candidates.filter(
+      (other) => Math.abs(Date.parse(other.takenAt) - time) < maxMinutes * MILLISECONDS_PER_MINUTE,
+    ),
+  );
 }
 
 /** The recorded dose that the user must be shown before `candidate` is saved, if any. */
@@ -45,33 +65,51 @@ export function findDoseConflict(
 ): DoseConflict | null {
   if (candidate.status === 'skipped') return null;
   const occurrence = candidate.scheduledOccurrence;
-  const slots = occurrence === null ? [] : listDoseSlots(history, occurrence.date, now);
+  const slots = occurrence === null ? [] : listSlots(history, occurrence.date, now);
   const sameDose = slots.find((slot) => slot.time === occurrence?.time)?.takenDoses.at(-1);
   if (sameDose) return { reason: 'sameOccurrence', dose: sameDose };
 
-  const recentMinutes = getRecentMinutes(history, candidate);
-  const recentDose = listTakenDosesNear(history, candidate)
-    .filter((dose) => getMinutesApart(dose, candidate) < recentMinutes)
-    .at(-1);
+  const maxMinutes = getHalfGapMinutes(history, candidate) ?? MAX_RECENT_MINUTES;
+  const recentDose = listNearDoses(history, candidate, maxMinutes).at(-1);
   return recentDose ? { reason: 'recent', dose: recentDose } : null;
 }
 
 /**
- * True when `dose` shares its occurrence with another, or was taken minutes from one. Phones in
- * different time zones can file one dose under two occurrences.
+ * The other records that make `dose` a possible double: those of its slot and, for a medication,
+ * those taken near it. Feeds close together are usual.
  */
+function listTwins(
+  course: Course | MedicationHistory,
+  dose: SlotRecord,
+  now: number,
+): SlotRecord[] {
+  if (dose.status === 'skipped') return [];
+  const slot = listSlots<Revision, SlotRecord>(course, getDoseDate(dose), now).find(
+    ({ takenDoses }) => takenDoses.some(({ id }) => id === dose.id),
+  );
+  const maxMinutes = getHalfGapMinutes(course, dose) ?? UNSCHEDULED_DOUBLE_MINUTES;
+  const nearDoses = 'medication' in course ? listNearDoses(course, dose, maxMinutes) : [];
+  return [...(slot?.takenDoses ?? []), ...nearDoses].filter(({ id }) => id !== dose.id);
+}
+
 export function isPossibleDoubleDose(
-  history: MedicationHistory,
-  dose: MedDose,
+  course: Course | MedicationHistory,
+  dose: SlotRecord,
   now: number,
 ): boolean {
-  if (dose.status === 'skipped') return false;
-  const slot = listDoseSlots(history, getDoseDate(dose), now).find(({ takenDoses }) =>
-    takenDoses.some(({ id }) => id === dose.id),
-  );
-  if (slot && slot.takenDoses.length > 1) return true;
-  const maxMinutes = Math.min(DOUBLE_DOSE_MINUTES, getRecentMinutes(history, dose));
-  return listTakenDosesNear(history, dose).some(
-    (other) => other.id !== dose.id && getMinutesApart(other, dose) <= maxMinutes,
-  );
+  return listTwins(course, dose, now).length > 0;
+}
+
+/** A flagged pair counts once: as its later dose, or as the one that `course` has of the two. */
+export function countDoubleDoses(
+  course: Course | MedicationHistory,
+  span: DateSpan,
+  now: number,
+): number {
+  const indexes = new Map(course.doses.map(({ id }, index) => [id, index]));
+  return course.doses.filter(
+    (dose, index) =>
+      isInSpan(getDoseDate(dose), span) &&
+      listTwins(course, dose, now).some(({ id }) => (indexes.get(id) ?? -1) < index),
+  ).length;
 }

@@ -8,7 +8,7 @@ import {
 } from '@/utils/dates';
 import { compareText } from '@/utils/text';
 
-import type { Occurrence } from './types';
+import type { Occurrence, OccurrenceSpan } from './types';
 
 export const START_OF_DAY: LocalTime = '00:00';
 
@@ -23,6 +23,10 @@ export function getOccurrenceKey({ date, time }: Occurrence): string {
 
 export function compareOccurrences(left: Occurrence, right: Occurrence): number {
   return compareText(getOccurrenceKey(left), getOccurrenceKey(right));
+}
+
+export function isInOccurrenceSpan(moment: Occurrence, { start, end }: OccurrenceSpan): boolean {
+  return compareOccurrences(moment, start) >= 0 && (!end || compareOccurrences(moment, end) < 0);
 }
 
 /** Elapsed minutes, so a daylight-saving change counts correctly. Negative before `occurrence`. */

@@ -1,22 +1,15 @@
 import type { LocalDate } from '@/types/dates';
-import type { Prescription } from '@/types/records';
-import { compareText } from '@/utils/text';
 
-import { compareOccurrences, START_OF_DAY } from './occurrences';
-import type { Occurrence, PrescriptionTiming } from './types';
+import { START_OF_DAY } from './occurrences';
+import type { Occurrence, PrescriptionTiming, Resolved, Revision } from './types';
 
 export function getStart(prescription: PrescriptionTiming): Occurrence {
   return { date: prescription.effectiveFrom, time: prescription.effectiveTime };
 }
 
-/** Ties end on the ID, so that every phone picks the same prescription. */
-export function sortPrescriptions(prescriptions: readonly Prescription[]): Prescription[] {
-  return [...prescriptions].sort(
-    (a, b) =>
-      compareOccurrences(getStart(a), getStart(b)) ||
-      a.updatedAt - b.updatedAt ||
-      compareText(a.id, b.id),
-  );
+export function hasStarted(prescription: PrescriptionTiming, { date, time }: Occurrence): boolean {
+  const { effectiveFrom, effectiveTime } = prescription;
+  return effectiveFrom < date || (effectiveFrom === date && effectiveTime <= time);
 }
 
 /** The prescription in force at `moment`, or null before the first. `prescriptions` is sorted. */
@@ -24,69 +17,90 @@ export function findPrescriptionAt<Timing extends PrescriptionTiming>(
   prescriptions: readonly Timing[],
   moment: Occurrence,
 ): Timing | null {
-  return (
-    prescriptions.filter((item) => compareOccurrences(getStart(item), moment) <= 0).at(-1) ?? null
-  );
+  return prescriptions.filter((item) => hasStarted(item, moment)).at(-1) ?? null;
 }
 
 /**
- * A stop takes effect when it is made, and only a planned change starts at midnight. So a stop
- * timed after `now` came from a time zone ahead of this phone's, and is moved back to `now`.
+ * A change takes effect when it is made, and only a planned one starts at midnight. So one timed
+ * after `now` came from a time zone ahead of this phone's.
  */
-export function applyRemoteStop(
-  prescriptions: readonly Prescription[],
-  now: Occurrence,
-): readonly Prescription[] {
-  const latest = prescriptions.at(-1);
-  if (!latest || latest.isActive || latest.effectiveTime === START_OF_DAY) return prescriptions;
-  if (compareOccurrences(getStart(latest), now) <= 0) return prescriptions;
-  const earlier = prescriptions.filter((item) => compareOccurrences(getStart(item), now) <= 0);
-  return [...earlier, { ...latest, effectiveFrom: now.date, effectiveTime: now.time }];
+export function isFromZoneAhead(prescription: PrescriptionTiming, now: Occurrence): boolean {
+  return prescription.effectiveTime !== START_OF_DAY && !hasStarted(prescription, now);
 }
 
-export function findCurrentPrescription(
-  prescriptions: readonly Prescription[],
+/** Moves a stop from a time zone ahead back to `now`. */
+export function applyRemoteStop<Timing extends PrescriptionTiming>(
+  prescriptions: readonly Timing[],
   now: Occurrence,
-): Prescription | null {
+): readonly Timing[] {
+  const stop = prescriptions.filter((item) => isFromZoneAhead(item, now)).at(-1);
+  if (!stop || stop.isActive) return prescriptions;
+  return [
+    ...prescriptions.filter((item) => hasStarted(item, now)),
+    { ...stop, effectiveFrom: now.date, effectiveTime: now.time },
+    ...prescriptions.slice(prescriptions.indexOf(stop) + 1),
+  ];
+}
+
+export function findCurrentPrescription<Timing extends PrescriptionTiming>(
+  prescriptions: readonly Timing[],
+  now: Occurrence,
+): Timing | null {
   return findPrescriptionAt(applyRemoteStop(prescriptions, now), now);
 }
 
-export interface PrescriptionStatus {
-  /** In force now, or the first one while the medication has not started. */
-  current: Prescription;
-  /** The next change after `current`. */
-  upcoming: Prescription | null;
-  phase: 'notStarted' | 'active' | 'stopped';
-  /** When the phase began; for `notStarted`, when it ends. Editing the dose does not move it. */
+export interface PrescriptionStatus<R extends Revision> {
+  /** In force now, or at the start of a course that has not started. */
+  current: Resolved<R>;
+  /** The changes after `current`, in order, without the stop that follows an end date. */
+  planned: Resolved<R>[];
+  /** The last day of the course, if it has one that has not passed. */
+  endDate: LocalDate | null;
+  phase: 'notStarted' | 'active' | 'stopped' | 'ended';
+  /** When the phase began; for `notStarted`, when it ends; for `ended`, the course's last day. */
   phaseDate: LocalDate;
 }
 
-/** Null while a medication's first prescription has not synced. `prescriptions` is sorted. */
-export function getPrescriptionStatus(
-  storedPrescriptions: readonly Prescription[],
+/** Null while a course's first prescription has not synced. */
+export function getPrescriptionStatus<R extends Revision>(
+  resolved: readonly Resolved<R>[],
   now: Occurrence,
-): PrescriptionStatus | null {
-  const prescriptions = applyRemoteStop(storedPrescriptions, now);
-  const inForce = findPrescriptionAt(prescriptions, now);
-  const current = inForce ?? prescriptions[0];
-  if (current === undefined) return null;
+): PrescriptionStatus<R> | null {
+  const prescriptions = applyRemoteStop(resolved, now);
+  const [first] = prescriptions;
+  if (first === undefined) return null;
+  const isStarted = hasStarted(first, now);
+  const current = findPrescriptionAt(prescriptions, isStarted ? now : getStart(first)) ?? first;
   const index = prescriptions.indexOf(current);
+  const later = prescriptions.slice(index + 1);
+  const endIndex = prescriptions.findIndex((item, at) => at > index && item.stored === null);
+  const status = {
+    current,
+    planned: later.filter((item) => item.stored !== null),
+    endDate: prescriptions[endIndex - 1]?.endDate ?? null,
+  };
+
   let phaseIndex = index;
   while (prescriptions[phaseIndex - 1]?.isActive === current.isActive) phaseIndex -= 1;
-  const activePhase = inForce === null ? 'notStarted' : 'active';
-  return {
-    current,
-    upcoming: prescriptions[index + 1] ?? null,
-    phase: current.isActive ? activePhase : 'stopped',
-    phaseDate: (prescriptions[phaseIndex] ?? current).effectiveFrom,
-  };
+  const { effectiveFrom, stored } = prescriptions[phaseIndex] ?? current;
+  if (current.isActive) {
+    return { ...status, phase: isStarted ? 'active' : 'notStarted', phaseDate: effectiveFrom };
+  }
+  const lastDate = prescriptions[phaseIndex - 1]?.endDate;
+  return stored === null && lastDate
+    ? { ...status, phase: 'ended', phaseDate: lastDate }
+    : { ...status, phase: 'stopped', phaseDate: stored?.effectiveFrom ?? effectiveFrom };
+}
+
+export function isPlanned(prescription: PrescriptionTiming, now: Occurrence): boolean {
+  return prescription.effectiveTime === START_OF_DAY && !hasStarted(prescription, now);
 }
 
 export type PrescriptionEvent = 'started' | 'changed' | 'stopped' | 'resumed';
 
 export function getPrescriptionEvent(
-  prescription: Prescription,
-  previous: Prescription | undefined,
+  prescription: PrescriptionTiming,
+  previous: PrescriptionTiming | undefined,
 ): PrescriptionEvent {
   if (previous === undefined) return prescription.isActive ? 'started' : 'stopped';
   if (prescription.isActive === previous.isActive) return 'changed';

@@ -44,7 +44,7 @@ function applyChange(previousTimes: readonly LocalTime[], change: PrescriptionTi
 export interface DaySchedule<Timing> {
   /** Ascending. */
   times: LocalTime[];
-  /** The day's last active prescription, so that a corrected amount replaces a mistyped one. */
+  /** The day's last active prescription. */
   prescription: Timing;
 }
 
