@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import {
   Card,
+  Divider,
   Figure,
   LoadingState,
   ProgressBar,
@@ -12,17 +13,26 @@ import {
   Stat,
   Text,
 } from '@/components/ui';
-import { type Adherence, calculateAdherence } from '@/domain/medications/adherence';
-import type { MedicationHistory } from '@/domain/medications/types';
+import { type Adherence, calculateAdherence, summarizeDays } from '@/domain/medications/adherence';
+import type { Course } from '@/domain/medications/types';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
-import { addDays } from '@/utils/dates';
+import { addDays, DAYS_PER_WEEK } from '@/utils/dates';
+
+import type { CourseEntity } from './courseView';
+import { WeekStrip } from './WeekStrip';
 
 export const MAX_ADHERENCE_DAY_COUNT = 90;
 
 const DAY_COUNTS = [7, 30, MAX_ADHERENCE_DAY_COUNT];
 
-function AdherenceFigures({ adherence }: { adherence: Adherence }): ReactElement {
+function AdherenceFigures({
+  entity,
+  adherence,
+}: {
+  entity: CourseEntity;
+  adherence: Adherence;
+}): ReactElement {
   const { t } = useTranslation('medications');
   const { percent, expectedCount, takenCount, skippedCount, missedCount, extraCount } = adherence;
   if (percent === null) {
@@ -33,7 +43,7 @@ function AdherenceFigures({ adherence }: { adherence: Adherence }): ReactElement
         unit={t('adherence.dosesTaken', { count: extraCount })}
       />
     ) : (
-      <Text color="muted">{t('adherence.none')}</Text>
+      <Text color="muted">{t(`adherence.${entity}.none`)}</Text>
     );
   }
   return (
@@ -50,20 +60,17 @@ function AdherenceFigures({ adherence }: { adherence: Adherence }): ReactElement
         <Stat value={String(missedCount)} label={t('adherence.missed')} />
         {extraCount > 0 && <Stat value={String(extraCount)} label={t('adherence.extra')} />}
       </Row>
-      {adherence.doubleDoseCount > 0 && (
-        <Text variant="captionStrong" color="danger">
-          {t('adherence.doubleDoses', { count: adherence.doubleDoseCount })}
-        </Text>
-      )}
     </>
   );
 }
 
 export function AdherenceCard({
-  history,
+  entity,
+  course,
   now,
 }: {
-  history: MedicationHistory;
+  entity: CourseEntity;
+  course: Course;
   now: number;
 }): ReactElement {
   const { t } = useTranslation('medications');
@@ -71,13 +78,13 @@ export function AdherenceCard({
   const today = useToday();
   const isHistoryLoaded = useIsHistoryLoaded();
   const adherence = useMemo(
-    () => calculateAdherence(history, addDays(today, 1 - dayCount), today, now),
-    [history, today, dayCount, now],
+    () => calculateAdherence(course, addDays(today, 1 - dayCount), today, now),
+    [course, today, dayCount, now],
   );
 
   return (
     <Card>
-      <SectionHeader title={t('adherence.title')} placement="card" />
+      <SectionHeader title={t(`adherence.${entity}.title`)} placement="card" />
       <SegmentedControl<number>
         label={t('adherence.period')}
         options={DAY_COUNTS.map((value) => ({
@@ -87,7 +94,18 @@ export function AdherenceCard({
         value={dayCount}
         onChange={setDayCount}
       />
-      {isHistoryLoaded ? <AdherenceFigures adherence={adherence} /> : <LoadingState />}
+      {isHistoryLoaded ? (
+        <AdherenceFigures entity={entity} adherence={adherence} />
+      ) : (
+        <LoadingState />
+      )}
+      {adherence.doubleDoseCount > 0 && (
+        <Text variant="captionStrong" color="danger">
+          {t(`adherence.${entity}.doubles`, { count: adherence.doubleDoseCount })}
+        </Text>
+      )}
+      <Divider />
+      <WeekStrip days={summarizeDays(course, addDays(today, 1 - DAYS_PER_WEEK), today, now)} />
     </Card>
   );
 }

@@ -1,15 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ListRow, SectionHeader } from '@/components/ui';
+import { Card, CheckCircle, ListRow } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import type { AsNeededItem } from '@/domain/medications/checklist';
 import { createDoseData } from '@/domain/medications/doseRecords';
 import type { DoseData } from '@/domain/medications/types';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useToday } from '@/hooks/useToday';
 import type { LocalDate } from '@/types/dates';
 import { toWallClockDate } from '@/utils/dates';
 
+import { ListHeader } from './ListHeader';
 import type { DoseActions } from './useDoseActions';
 import { useMedicationFormat } from './useMedicationFormat';
 
@@ -25,6 +27,7 @@ export function AsNeededCard({ items, date, actions, children }: AsNeededCardPro
   const { t } = useTranslation('medications');
   const { getTime } = useServices();
   const { formatDose, formatMoment } = useMedicationFormat();
+  const canRecord = usePermissions().canWrite('med_dose');
   const isToday = date === useToday();
 
   function createDraft({ history, prescription }: AsNeededItem): DoseData {
@@ -41,7 +44,7 @@ export function AsNeededCard({ items, date, actions, children }: AsNeededCardPro
 
   return (
     <Card isFlush>
-      <SectionHeader title={t('checklist.asNeeded')} placement="list" />
+      <ListHeader title={t('checklist.asNeeded')} />
       {items.map((item) => {
         const { id, name } = item.history.medication;
         return (
@@ -50,16 +53,14 @@ export function AsNeededCard({ items, date, actions, children }: AsNeededCardPro
             title={name}
             subtitle={formatDetails(item)}
             hasDivider
-            onPress={() => actions.openDraft(createDraft(item))}
+            onPress={canRecord ? () => actions.openDraft(createDraft(item)) : undefined}
             action={
-              <Button
-                label={t(isToday ? 'checklist.take' : 'checklist.record')}
-                aria-label={t(isToday ? 'checklist.takeLabel' : 'checklist.recordLabel', {
+              <CheckCircle
+                label={t(isToday ? 'checklist.takeLabel' : 'checklist.recordLabel', {
                   name,
                   time: t('schedule.asNeeded'),
                 })}
-                variant={isToday ? 'tinted' : 'secondary'}
-                size="small"
+                isDisabled={!canRecord}
                 onPress={() => (isToday ? actions.saveDose : actions.openDraft)(createDraft(item))}
               />
             }

@@ -3,11 +3,16 @@ import { useWindowDimensions } from 'react-native';
 
 import { Column, ListRow, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { LocalTime } from '@/types/dates';
+import { toNonBreaking } from '@/utils/text';
 
 /** Below this width, in points of unscaled text, the time moves into the subtitle. */
 const MIN_WIDTH_FOR_TIME_COLUMN = 340;
 const TIME_COLUMN_WIDTH = 62;
+
+/** What starts a row: its time, an icon with the time in the subtitle, or both. */
+export type RowLayout = 'time' | 'icon' | 'timeline';
 
 interface ChecklistRowProps {
   time: LocalTime;
@@ -17,9 +22,11 @@ interface ChecklistRowProps {
   details: string;
   /** Follows `details` in a strong color. */
   alert?: { text: string; tone: 'warning' | 'danger' | 'accent' };
+  layout?: RowLayout;
+  icon?: ReactNode;
   statusIcon?: ReactNode;
   action?: ReactNode;
-  onPress(): void;
+  onPress?(): void;
 }
 
 export function ChecklistRow({
@@ -28,13 +35,16 @@ export function ChecklistRow({
   name,
   details,
   alert,
+  layout = 'time',
+  icon,
   statusIcon,
   action,
   onPress,
 }: ChecklistRowProps): ReactElement {
   const { formatTime } = useFormat();
   const { width, fontScale } = useWindowDimensions();
-  const hasTimeColumn = width / fontScale >= MIN_WIDTH_FOR_TIME_COLUMN;
+  const hasIcon = !useHasLargeText() && layout !== 'time';
+  const hasTimeColumn = layout !== 'icon' && width / fontScale >= MIN_WIDTH_FOR_TIME_COLUMN;
   const timeText = [dayLabel, formatTime(time)].filter(Boolean).join(' ');
 
   const timeColumn = (
@@ -44,9 +54,7 @@ export function ChecklistRow({
           {dayLabel}
         </Text>
       ) : null}
-      <Text variant="captionStrong" color="muted">
-        {formatTime(time)}
-      </Text>
+      <Text variant="captionStrong">{formatTime(time)}</Text>
     </Column>
   );
 
@@ -55,23 +63,24 @@ export function ChecklistRow({
       aria-label={[timeText, name, details, alert?.text].filter(Boolean).join(', ')}
       title={name}
       subtitle={
-        <Row gap="none" canWrap>
-          <Text variant="caption" color="muted">
-            {!hasTimeColumn && <Text variant="captionStrong">{`${timeText} · `}</Text>}
-            {alert && hasTimeColumn ? `${details} · ` : details}
-          </Text>
+        <Text variant="caption" color="muted">
+          {hasTimeColumn ? details : `${timeText} · ${details}`}
+          {alert && ' · '}
           {alert && (
-            <Text
-              variant="captionStrong"
-              color={alert.tone}
-              style={!hasTimeColumn && { width: '100%' }}
-            >
-              {alert.text}
+            <Text variant="captionStrong" color={alert.tone}>
+              {toNonBreaking(alert.text)}
             </Text>
           )}
-        </Row>
+        </Text>
       }
-      leading={hasTimeColumn && timeColumn}
+      leading={
+        (hasTimeColumn || hasIcon) && (
+          <Row gap="xs">
+            {hasTimeColumn && timeColumn}
+            {hasIcon && icon}
+          </Row>
+        )
+      }
       trailing={statusIcon}
       action={action}
       hasDivider

@@ -1,22 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, ListRow, SectionHeader } from '@/components/ui';
-import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
-import { findHistory } from '@/domain/medications/histories';
-import { compareOccurrences, getOccurrenceKey } from '@/domain/medications/occurrences';
+import { Card, Icon, ListRow } from '@/components/ui';
+import { compareOccurrences } from '@/domain/medications/occurrences';
 import type { Occurrence } from '@/domain/medications/types';
 import { useToday } from '@/hooks/useToday';
 import type { LocalDate } from '@/types/dates';
 import type { MedDose } from '@/types/records';
 
 import { AsNeededCard } from './AsNeededCard';
-import { ChecklistRow } from './ChecklistRow';
-import { DoseStatusIcon } from './DoseStatusIcon';
-import { DoseSlotRow } from './DoseSlotRow';
+import { ExtraDoseRow } from './ExtraDoseRow';
+import { ListHeader } from './ListHeader';
+import { SlotRow } from './SlotRow';
 import { useChecklist } from './useChecklist';
 import { useDoseActions } from './useDoseActions';
-import { useMedicationFormat } from './useMedicationFormat';
 
 interface DoseChecklistProps {
   date: LocalDate;
@@ -27,7 +24,6 @@ interface DoseChecklistProps {
 
 export function DoseChecklist({ date, now, initialOccurrence }: DoseChecklistProps): ReactElement {
   const { t } = useTranslation('medications');
-  const { formatDose, formatAuthor } = useMedicationFormat();
   const isToday = date === useToday();
   const { histories, slots, extraDoses, asNeededItems, scheduledCount, takenCount } = useChecklist(
     date,
@@ -44,43 +40,15 @@ export function DoseChecklist({ date, now, initialOccurrence }: DoseChecklistPro
   const isAsNeeded = (dose: MedDose): boolean =>
     asNeededItems.some(({ history }) => history.medication.id === dose.medicationId);
 
-  function isDoseFlagged(dose: MedDose): boolean {
-    const history = findHistory(histories, dose.medicationId);
-    return history !== undefined && isPossibleDoubleDose(history, dose, now);
-  }
-
   function renderExtraDose(dose: MedDose): ReactElement {
-    const history = findHistory(histories, dose.medicationId);
-    const isFlagged = isDoseFlagged(dose);
-    return (
-      <ChecklistRow
-        key={dose.id}
-        time={dose.localTime}
-        name={history?.medication.name ?? dose.medicationName}
-        details={t(isAsNeeded(dose) ? 'checklist.doseAndAuthor' : 'checklist.extra', {
-          dose: formatDose(dose.amount, dose.unit),
-          author: formatAuthor(dose),
-        })}
-        alert={isFlagged ? { text: t('doubleDose.title'), tone: 'danger' } : undefined}
-        statusIcon={<DoseStatusIcon status={dose.status} isFlagged={isFlagged} />}
-        onPress={() => actions.openRecord(dose)}
-      />
-    );
+    const view = actions.getRecordView(dose);
+    return <ExtraDoseRow key={dose.id} view={view} isAsNeeded={isAsNeeded(dose)} />;
   }
 
   const rows = [
-    ...slots.map((slot) => ({
-      moment: slot,
-      element: (
-        <DoseSlotRow
-          key={`${slot.medication.id}/${getOccurrenceKey(slot)}`}
-          slot={slot}
-          isFlagged={slot.takenDoses.some(isDoseFlagged)}
-          date={date}
-          now={now}
-          actions={actions}
-        />
-      ),
+    ...slots.map(actions.getSlotView).map((view) => ({
+      moment: view.slot,
+      element: <SlotRow key={view.key} view={view} date={date} now={now} />,
     })),
     ...extraDoses
       .filter((dose) => !isAsNeeded(dose))
@@ -94,10 +62,11 @@ export function DoseChecklist({ date, now, initialOccurrence }: DoseChecklistPro
     <>
       {(rows.length > 0 || asNeededItems.length === 0) && (
         <Card isFlush>
-          <SectionHeader
+          <ListHeader
             title={t(isToday ? 'checklist.todayTitle' : 'checklist.title')}
-            trailing={scheduledCount > 0 && t('checklist.progress', { takenCount, scheduledCount })}
-            placement="list"
+            caption={
+              scheduledCount > 0 ? t('checklist.progress', { takenCount, scheduledCount }) : ''
+            }
           />
           {rows.map((row) => row.element)}
           {rows.length === 0 && (

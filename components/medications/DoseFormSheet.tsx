@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, DateField, Row, Sheet, Text, TimeField } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
-import { createDoseSchema } from '@/domain/medications/doseForm';
+import { createDoseSchema, type DoseFormValues } from '@/domain/medications/doseForm';
 import type { DoseData } from '@/domain/medications/types';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
@@ -41,8 +41,9 @@ export function DoseFormSheet({
   const { formatMoment } = useMedicationFormat();
   const { displayName: name } = useActiveProfile();
   const today = useToday();
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createDoseSchema(dose, decimalSeparator, getTime)),
+  const form = useForm<DoseFormValues, unknown, DoseData>({
+    resolver: (values, ...rest) =>
+      zodResolver(createDoseSchema(dose, values.unit, decimalSeparator, getTime))(values, ...rest),
     defaultValues: {
       amount: formatInput(dose.amount),
       unit: dose.unit,
@@ -50,6 +51,7 @@ export function DoseFormSheet({
       time: dose.localTime,
     },
   });
+  const { control, formState, handleSubmit } = form;
   const occurrence = dose.scheduledOccurrence;
 
   async function closeAfter(write: Promise<boolean>): Promise<void> {
@@ -94,12 +96,9 @@ export function DoseFormSheet({
       onClose={onClose}
     >
       {note ? <Text color="muted">{note}</Text> : null}
-      <AmountFields
-        control={control}
-        amountName="amount"
-        unitName="unit"
-        amountLabel={t('dose.amount')}
-      />
+      <FormProvider {...form}>
+        <AmountFields amountLabel={t('dose.amount')} saved={dose} />
+      </FormProvider>
       <Row align="flex-start" canWrap>
         <DateField
           control={control}

@@ -5,7 +5,6 @@ import { FlatList } from 'react-native';
 
 import { SubScreen } from '@/components/navigation';
 import { Button, EmptyState, LoadingState, SectionHeader } from '@/components/ui';
-import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
 import { findHistory } from '@/domain/medications/histories';
 import { useNow } from '@/hooks/useNow';
 import { useActiveProfile } from '@/hooks/useProfiles';
@@ -50,14 +49,7 @@ export function DoseHistoryScreen(): ReactElement {
       <FlatList
         data={doses}
         keyExtractor={(dose) => dose.id}
-        renderItem={({ item }) => (
-          <DoseRecordRow
-            dose={item}
-            isFlagged={isPossibleDoubleDose(history, item, now)}
-            hasDivider
-            onPress={() => actions.openRecord(item)}
-          />
-        )}
+        renderItem={({ item }) => <DoseRecordRow view={actions.getRecordView(item)} hasDivider />}
         ListHeaderComponent={<SectionHeader title={history.medication.name} placement="list" />}
         ListEmptyComponent={
           isHistoryLoaded ? (

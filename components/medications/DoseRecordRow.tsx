@@ -4,34 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { Column, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
-import type { MedDose } from '@/types/records';
 import { isSameYear } from '@/utils/dates';
 
 import { DoseStatusIcon } from './DoseStatusIcon';
+import type { RecordView } from './slotView';
 import { useMedicationFormat } from './useMedicationFormat';
 
-interface DoseRecordRowProps {
-  dose: MedDose;
-  isFlagged: boolean;
-  hasDivider: boolean;
-  onPress(): void;
-}
-
-/** A recorded dose in a list of one medication's doses. */
+/** A recorded dose or feed in a list of one medication's or one plan's records. */
 export function DoseRecordRow({
-  dose,
-  isFlagged,
+  view: { record, entity, amount, isFlagged, open },
   hasDivider,
-  onPress,
-}: DoseRecordRowProps): ReactElement {
+}: {
+  view: RecordView;
+  hasDivider: boolean;
+}): ReactElement {
   const { t } = useTranslation('medications');
   const { formatDate, formatTime } = useFormat();
-  const { formatDose, formatAuthor } = useMedicationFormat();
-  const isCurrentYear = isSameYear(dose.localDate, useToday());
-  const isTaken = dose.status === 'taken';
-  const { date, time } = (!isTaken && dose.scheduledOccurrence) || {
-    date: dose.localDate,
-    time: dose.localTime,
+  const { formatAuthor } = useMedicationFormat();
+  const isCurrentYear = isSameYear(record.localDate, useToday());
+  const { date, time } = (record.status === 'skipped' && record.scheduledOccurrence) || {
+    date: record.localDate,
+    time: record.localTime,
   };
 
   return (
@@ -40,19 +33,19 @@ export function DoseRecordRow({
       subtitle={
         <Column gap="none">
           <Text variant="caption" color="muted">
-            {`${formatDose(dose.amount, dose.unit)} · ${formatAuthor(dose)}`}
+            {`${amount} · ${formatAuthor(record)}`}
           </Text>
           {isFlagged && (
             <Text variant="captionStrong" color="danger">
-              {t('doubleDose.title')}
+              {t(`double.${entity}.title`)}
             </Text>
           )}
         </Column>
       }
-      leading={<DoseStatusIcon status={dose.status} isFlagged={isFlagged} />}
-      hasChevron
+      leading={<DoseStatusIcon status={record.status} isFlagged={isFlagged} />}
+      hasChevron={open !== undefined}
       hasDivider={hasDivider}
-      onPress={onPress}
+      onPress={open}
     />
   );
 }

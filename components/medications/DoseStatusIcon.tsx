@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from '@/components/ui';
+import { CheckMark, Icon } from '@/components/ui';
 import type { MedDose } from '@/types/records';
+
+const ICON_SIZE = 34;
 
 interface DoseStatusIconProps {
   status: MedDose['status'];
@@ -10,7 +12,7 @@ interface DoseStatusIconProps {
 }
 
 export function DoseStatusIcon({ status, isFlagged }: DoseStatusIconProps): ReactElement {
-  if (isFlagged) return <Icon name="alert-circle" size={28} color="danger" />;
-  if (status === 'skipped') return <Icon name="remove-circle-outline" size={28} />;
-  return <Icon name="checkmark-circle" size={28} color="success" />;
+  if (isFlagged) return <Icon name="alert-circle" size={ICON_SIZE} color="danger" />;
+  if (status === 'skipped') return <Icon name="remove-circle-outline" size={ICON_SIZE} />;
+  return <CheckMark isChecked />;
 }

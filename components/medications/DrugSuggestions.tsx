@@ -6,13 +6,14 @@ import { getData } from '@/api/client';
 import { Banner, Card, Icon, ListRow, Text } from '@/components/ui';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useApi } from '@/hooks/useSession';
+import type { Schemas } from '@/types/records';
 
 const MIN_QUERY_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 5;
 
 interface DrugSuggestionsProps {
   text: string;
-  onSelect(drug: { name: string; labelSetId: string | null }): void;
+  onSelect(drug: Schemas['DrugMatch']): void;
 }
 
 export function DrugSuggestions({ text, onSelect }: DrugSuggestionsProps): ReactElement | null {

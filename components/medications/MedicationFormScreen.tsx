@@ -1,74 +1,87 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
-import { Banner, Button, SectionHeader, TextField } from '@/components/ui';
+import { Button, SectionHeader, TextField } from '@/components/ui';
 import { findHistory } from '@/domain/medications/histories';
 import type { MedicationHistory } from '@/domain/medications/types';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useToday } from '@/hooks/useToday';
 
-import { DoseFields } from './DoseFields';
+import { AmountFields } from './AmountFields';
+import { CourseFormNotices } from './CourseFormNotices';
 import { MedicationNameField } from './MedicationNameField';
 import { MissingMedicationScreen } from './MedicationStates';
 import { ScheduleFields } from './ScheduleFields';
-import { StartFields } from './StartFields';
+import { TimingFields } from './TimingFields';
 import { useMedicationForm } from './useMedicationForm';
-import { useMedicationFormat } from './useMedicationFormat';
 import { useMedicationHistories } from './useMedicationHistories';
+import { useMedicationView } from './useMedicationView';
 
-function MedicationEditor({ history }: { history: MedicationHistory | undefined }): ReactElement {
+interface MedicationEditorProps {
+  history: MedicationHistory | undefined;
+  change: string | undefined;
+}
+
+function MedicationEditor({ history, change }: MedicationEditorProps): ReactElement {
   const { t } = useTranslation('medications');
   const { displayName } = useActiveProfile();
-  const { formatDay } = useMedicationFormat();
-  const today = useToday();
-  const { form, medicationId, submitForm, discardDialog } = useMedicationForm(history);
-  const prescriptions = history?.prescriptions ?? [];
-  const latest = prescriptions.at(-1);
+  const getView = useMedicationView();
+  const { form, medicationId, basis, submitForm, dialogs } = useMedicationForm(history, change);
+  const { shown } = basis;
+  const isPlanning = history !== undefined && change !== undefined;
+  const title = isPlanning ? 'form.planTitle' : 'form.editTitle';
 
   return (
     <SubScreen
-      title={t(history ? 'form.editTitle' : 'form.addTitle')}
+      title={t(history ? title : 'form.addTitle')}
       profileName={displayName}
       footer={
         <Button
-          label={t('form.save')}
+          label={t(isPlanning ? 'form.saveChange' : 'form.save')}
           isLoading={form.formState.isSubmitting}
           onPress={submitForm}
         />
       }
     >
-      {latest?.isActive === false && <Banner message={t('form.stoppedNotice')} />}
-      {latest && prescriptions.length > 1 && latest.effectiveFrom > today && (
-        <Banner
-          message={t('form.upcomingNotice', { day: formatDay(latest.effectiveFrom, today) })}
+      <FormProvider {...form}>
+        {history && <CourseFormNotices view={getView(history)} basis={basis} />}
+        {isPlanning ? (
+          <SectionHeader title={history.medication.name} />
+        ) : (
+          <MedicationNameField form={form} medicationId={medicationId} />
+        )}
+        <AmountFields
+          amountLabel={t('form.dose')}
+          saved={shown && { amount: shown.dose, unit: shown.unit }}
+          hasUnitChips
+        />
+        <SectionHeader title={t('form.schedule')} />
+        <ScheduleFields />
+        <TimingFields entity="prescription" basis={basis} isPlanning={isPlanning} />
+      </FormProvider>
+      {!isPlanning && (
+        <TextField
+          control={form.control}
+          name="note"
+          label={t('form.note')}
+          placeholder={t('form.notePlaceholder')}
+          multiline
         />
       )}
-      <MedicationNameField form={form} medicationId={medicationId} />
-      <DoseFields form={form} />
-      <SectionHeader title={t('form.schedule')} />
-      <ScheduleFields form={form} />
-      <StartFields form={form} prescriptions={prescriptions} />
-      <TextField
-        control={form.control}
-        name="note"
-        label={t('form.note')}
-        placeholder={t('form.notePlaceholder')}
-        multiline
-      />
-      {discardDialog}
+      {dialogs}
     </SubScreen>
   );
 }
 
 /** Edits the medication of the `id` parameter, or adds one without it. */
 export function MedicationFormScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id, change } = useLocalSearchParams<{ id?: string; change?: string }>();
   const history = findHistory(useMedicationHistories(), id);
   return id !== undefined && !history ? (
     <MissingMedicationScreen />
   ) : (
-    <MedicationEditor history={history} />
+    <MedicationEditor history={history} change={change} />
   );
 }

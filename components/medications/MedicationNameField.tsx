@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Banner, TextField } from '@/components/ui';
+import { getIngredient } from '@/domain/medications/ingredients';
 import { useRecords } from '@/hooks/useRecords';
 
 import { DrugSuggestions } from './DrugSuggestions';
@@ -21,10 +22,14 @@ export function MedicationNameField({
 }: MedicationNameFieldProps): ReactElement {
   const { t } = useTranslation('medications');
   const { control, setValue } = form;
-  const [name, labelSetId] = useWatch({ control, name: ['name', 'labelSetId'] });
+  const [name, genericName, labelSetId] = useWatch({
+    control,
+    name: ['name', 'genericName', 'labelSetId'],
+  });
   const [isSearching, setIsSearching] = useState(false);
-  const isDuplicate = useRecords('medication').some(
-    (other) => other.id !== medicationId && other.name.toLowerCase() === name.trim().toLowerCase(),
+  const ingredient = getIngredient({ name, genericName });
+  const duplicate = useRecords('medication').find(
+    (other) => other.id !== medicationId && getIngredient(other) === ingredient,
   );
 
   return (
@@ -40,16 +45,20 @@ export function MedicationNameField({
         onChangeText={() => {
           // The label of one product must not stay attached to another name.
           setValue('labelSetId', null);
+          setValue('genericName', null);
           setIsSearching(true);
         }}
       />
-      {isDuplicate && <Banner tone="warning" message={t('form.duplicate')} />}
+      {duplicate && (
+        <Banner tone="warning" message={t('form.duplicate', { name: duplicate.name })} />
+      )}
       {isSearching && (
         <DrugSuggestions
           text={name}
           onSelect={(drug) => {
             setValue('name', drug.name, { shouldDirty: true, shouldValidate: true });
             setValue('labelSetId', drug.labelSetId, { shouldDirty: true });
+            setValue('genericName', drug.genericName, { shouldDirty: true });
             setIsSearching(false);
             Keyboard.dismiss();
           }}

@@ -3,26 +3,30 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
-import { Button, Card, ListRow, SectionHeader } from '@/components/ui';
+import { Button, Card, ListRow, SectionHeader, Text } from '@/components/ui';
 import { createDoseData } from '@/domain/medications/doseRecords';
-import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
 import { findHistory } from '@/domain/medications/histories';
 import { toOccurrence } from '@/domain/medications/occurrences';
 import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
 import { useNow } from '@/hooks/useNow';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
 import { addDays } from '@/utils/dates';
 
 import { AdherenceCard, MAX_ADHERENCE_DAY_COUNT } from './AdherenceCard';
+import { CourseCard } from './CourseCard';
+import { CourseControls } from './CourseControls';
 import { DoseRecordRow } from './DoseRecordRow';
-import { MedicationControls } from './MedicationControls';
+import { LabelLink } from './LabelLink';
 import { openDoseHistory, openMedicationForm } from './medicationRoutes';
 import { MissingMedicationScreen } from './MedicationStates';
-import { PrescriptionCard } from './PrescriptionCard';
+import { PlannedChangesCard } from './PlannedChangesCard';
 import { PrescriptionHistoryCard } from './PrescriptionHistoryCard';
+import { RevisionConflicts } from './RevisionConflicts';
 import { useDoseActions } from './useDoseActions';
 import { useDoses, useMedicationHistories } from './useMedicationHistories';
+import { useMedicationView } from './useMedicationView';
 
 const RECENT_DOSE_COUNT = 4;
 
@@ -36,12 +40,15 @@ export function MedicationScreen(): ReactElement {
   );
   const now = useNow();
   const actions = useDoseActions(histories, now);
+  const { canWrite } = usePermissions();
+  const getView = useMedicationView();
   const history = findHistory(histories, id);
   if (!history) return <MissingMedicationScreen />;
 
   const { medication, prescriptions, doses } = history;
   const status = getPrescriptionStatus(prescriptions, toOccurrence(now));
-  const editButton = (
+  const view = getView(history);
+  const editButton = canWrite('prescription') && (
     <Button
       label={t('detail.edit')}
       icon="pencil"
@@ -53,8 +60,15 @@ export function MedicationScreen(): ReactElement {
 
   return (
     <SubScreen title={t('detail.title')} profileName={displayName} headerRight={editButton}>
-      {status && <PrescriptionCard medication={medication} status={status} />}
-      <AdherenceCard history={history} now={now} />
+      <RevisionConflicts view={view} now={now} />
+      {status && (
+        <CourseCard view={view} status={status}>
+          {medication.note !== '' && <Text>{medication.note}</Text>}
+          {medication.labelSetId !== null && <LabelLink labelSetId={medication.labelSetId} />}
+        </CourseCard>
+      )}
+      {status && <PlannedChangesCard view={view} planned={status.planned} />}
+      <AdherenceCard entity="prescription" course={history} now={now} />
       <Card isFlush>
         <SectionHeader
           title={t('history.recent')}
@@ -65,13 +79,7 @@ export function MedicationScreen(): ReactElement {
           .slice(-RECENT_DOSE_COUNT)
           .reverse()
           .map((dose) => (
-            <DoseRecordRow
-              key={dose.id}
-              dose={dose}
-              isFlagged={isPossibleDoubleDose(history, dose, now)}
-              hasDivider
-              onPress={() => actions.openRecord(dose)}
-            />
+            <DoseRecordRow key={dose.id} view={actions.getRecordView(dose)} hasDivider />
           ))}
         <ListRow
           title={t('history.all')}
@@ -80,7 +88,7 @@ export function MedicationScreen(): ReactElement {
           hasDivider
           onPress={() => openDoseHistory(id)}
         />
-        {status && (
+        {status && canWrite('med_dose') && (
           <ListRow
             title={t(
               status.current.schedule.kind === 'as_needed'
@@ -102,8 +110,8 @@ export function MedicationScreen(): ReactElement {
           />
         )}
       </Card>
-      {status && <PrescriptionHistoryCard prescriptions={prescriptions} />}
-      <MedicationControls history={history} current={status?.current} />
+      {status && <PrescriptionHistoryCard view={view} now={now} />}
+      <CourseControls view={view} current={status?.current} />
       {actions.overlays}
     </SubScreen>
   );

@@ -4,21 +4,24 @@ import { useTranslation } from 'react-i18next';
 
 import { MissingRecordScreen } from '@/components/navigation';
 import { EmptyState } from '@/components/ui';
+import { usePermissions } from '@/hooks/usePermissions';
 
 import { openMedicationForm } from './medicationRoutes';
 
 export function NoMedications(): ReactElement {
   const { t } = useTranslation('medications');
+  const canAdd = usePermissions().canWrite('medication');
+  const action = {
+    label: t('list.addLabel'),
+    icon: 'add',
+    onPress: () => openMedicationForm(),
+  } as const;
   return (
     <EmptyState
       icon="medical"
       title={t('empty.title')}
       message={t('empty.message')}
-      action={{
-        label: t('list.addLabel'),
-        icon: 'add',
-        onPress: () => openMedicationForm(),
-      }}
+      action={canAdd ? action : undefined}
     />
   );
 }

@@ -4,47 +4,53 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ChoiceField, DateField, NumberField, Row } from '@/components/ui';
-import { FREQUENCIES } from '@/domain/medications/medicationForm';
+import { FREQUENCIES } from '@/domain/medications/scheduleForm';
 import { API_LIMITS } from '@/types/apiLimits';
 
 import { TimesField } from './TimesField';
-import type { MedicationForm } from './useMedicationForm';
+import { useTimingForm } from './useTimingForm';
 import { WeekdaysField } from './WeekdaysField';
 
-export function ScheduleFields({ form }: { form: MedicationForm }): ReactElement {
+/** Feeds are always at set times, and can be spread around the clock. */
+export function ScheduleFields({ isForFeeds = false }: { isForFeeds?: boolean }): ReactElement {
   const { t } = useTranslation('medications');
-  const { control } = form;
-  const frequency = useWatch({ control, name: 'schedule.frequency' });
+  const { control } = useTimingForm();
+  const { frequency, startDate } = useWatch({ control, name: 'timing.schedule' });
+  const frequencies = FREQUENCIES.filter(
+    (value) => !isForFeeds || value === 'daily' || value === 'weekly',
+  );
 
   return (
     <>
       <ChoiceField
         control={control}
-        name="schedule.frequency"
+        name="timing.schedule.frequency"
         label={t('form.frequency')}
-        options={FREQUENCIES.map((value) => ({ value, label: t(`form.frequencies.${value}`) }))}
+        options={frequencies.map((value) => ({ value, label: t(`form.frequencies.${value}`) }))}
       />
-      {frequency === 'weekly' && <WeekdaysField form={form} />}
+      {frequency === 'weekly' && <WeekdaysField />}
       {frequency === 'interval' && (
         <Row align="flex-start" canWrap>
           <NumberField
             control={control}
-            name="schedule.intervalDays"
+            name="timing.schedule.intervalDays"
             label={t('form.interval')}
             unit={t('form.intervalUnit')}
             keyboardType="number-pad"
             errorValues={{ max: API_LIMITS.maxIntervalDays }}
             style={styles.field}
           />
-          <DateField
-            control={control}
-            name="schedule.startDate"
-            label={t('form.intervalStart')}
-            style={styles.field}
-          />
+          {startDate !== null && (
+            <DateField
+              control={control}
+              name="timing.schedule.startDate"
+              label={t('form.intervalStart')}
+              style={styles.field}
+            />
+          )}
         </Row>
       )}
-      {frequency !== 'as_needed' && <TimesField form={form} />}
+      {frequency !== 'as_needed' && <TimesField hasPresets={isForFeeds} />}
     </>
   );
 }

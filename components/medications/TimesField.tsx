@@ -2,20 +2,38 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AddChip, FieldError, Row, TimeBox, useFormField } from '@/components/ui';
-import { getUnusedTime } from '@/domain/medications/medicationForm';
+import { AddChip, Chip, ChipRow, FieldError, Row, TimeBox, useFormField } from '@/components/ui';
+import { START_OF_DAY } from '@/domain/medications/occurrences';
+import { getUnusedTime, listTimesAroundClock } from '@/domain/medications/scheduleForm';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { LocalTime } from '@/types/dates';
 
-import type { MedicationForm } from './useMedicationForm';
+import { useTimingForm } from './useTimingForm';
 
-export function TimesField({ form }: { form: MedicationForm }): ReactElement {
+/** An infant's feeds, every so many hours. */
+const PRESET_HOUR_COUNTS = [2, 3, 4];
+
+export function TimesField({ hasPresets }: { hasPresets: boolean }): ReactElement {
   const { t } = useTranslation('medications');
-  const { field, error } = useFormField({ control: form.control, name: 'schedule.times' });
+  const { control } = useTimingForm();
+  const { field, error } = useFormField({ control, name: 'timing.schedule.times' });
   const times = field.value as LocalTime[];
 
   return (
     <>
+      {hasPresets && (
+        <ChipRow label={t('form.presets')}>
+          {PRESET_HOUR_COUNTS.map((hourCount) => (
+            <Chip
+              key={hourCount}
+              label={t('form.preset', { hourCount })}
+              onPress={() =>
+                field.onChange(listTimesAroundClock(times[0] ?? START_OF_DAY, hourCount))
+              }
+            />
+          ))}
+        </ChipRow>
+      )}
       <Row align="flex-end" canWrap>
         {times.map((time, index) => (
           <TimeBox

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Column, type ForegroundColor, Icon, type IconName, Row, Text } from '@/components/ui';
 import { COMPACT_MAX_FONT_SCALE } from '@/constants/theme';
@@ -15,11 +16,14 @@ const MARKS: Record<DayState, { name: IconName; color: ForegroundColor }> = {
   none: { name: 'remove-outline', color: 'muted' },
 };
 
-/** Decorative: its card's accessible name lists the same states. */
 export function WeekStrip({ days }: { days: readonly DaySummary[] }): ReactElement {
+  const { t } = useTranslation('medications');
   const { formatDate } = useFormat();
+  const labels = days.map(({ date, state }) =>
+    t(`strip.${state}`, { day: formatDate(date, 'weekday') }),
+  );
   return (
-    <Row aria-hidden gap="none">
+    <Row accessible role="img" aria-label={labels.join(', ')} gap="none">
       {days.map(({ date, state }, index) => {
         const isToday = index === days.length - 1;
         return (

@@ -7,15 +7,16 @@ import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/const
 import { createThemedStyles } from '@/context/ThemeContext';
 import { WEEKDAYS } from '@/domain/medications/medicationFormatter';
 
-import type { MedicationForm } from './useMedicationForm';
 import { useMedicationFormat } from './useMedicationFormat';
+import { useTimingForm } from './useTimingForm';
 
 /** Narrower than chips, so that the week fits one row. */
-export function WeekdaysField({ form }: { form: MedicationForm }): ReactElement {
+export function WeekdaysField(): ReactElement {
   const { t } = useTranslation('medications');
   const { formatWeekday } = useMedicationFormat();
   const styles = useStyles();
-  const { field, error } = useFormField({ control: form.control, name: 'schedule.weekdays' });
+  const { control } = useTimingForm();
+  const { field, error } = useFormField({ control, name: 'timing.schedule.weekdays' });
   const weekdays = field.value as number[];
 
   return (

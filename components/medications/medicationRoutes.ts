@@ -6,8 +6,8 @@ export function openMedication(id: string): void {
   router.push({ pathname: '/medications/[id]', params: { id } });
 }
 
-/** `id` edits that medication; without it, the form adds one. */
-export function openMedicationForm(params: { id?: string } = {}): void {
+/** `id` edits that medication; without it, the form adds one. `change` selects a planned change. */
+export function openMedicationForm(params: { id?: string; change?: string } = {}): void {
   router.push({ pathname: '/medications/edit', params });
 }
 

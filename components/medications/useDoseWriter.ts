@@ -1,72 +1,87 @@
-import { useRef, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
-import { type DoseConflict, findDoseConflict } from '@/domain/medications/doubleDoses';
+import { checkEarlyRecord } from '@/domain/medications/doseChecks';
+import { listDoseSlots } from '@/domain/medications/doseSlots';
+import { findDoseConflict } from '@/domain/medications/doubleDoses';
 import { findHistory } from '@/domain/medications/histories';
 import type { DoseData, MedicationHistory } from '@/domain/medications/types';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
-import type { MedDose } from '@/types/records';
+import type { MedDose, RecordEdit } from '@/types/records';
 
-export interface PendingConfirmation {
-  conflict: DoseConflict;
-  respond(isConfirmed: boolean): void;
-}
+import { useMedicationFormat } from './useMedicationFormat';
+import { useRecordConfirmation } from './useRecordConfirmation';
 
 /** Each function resolves to whether the write was stored. */
 export interface DoseWriter {
-  /** Replaces `record` if given. A dose that conflicts waits for `pendingConfirmation`. */
+  /** Replaces `record` if given. A dose that conflicts, or is hours early, is asked about first. */
   saveDose(data: DoseData, record?: MedDose): Promise<boolean>;
   deleteDose(record: MedDose): Promise<boolean>;
-  pendingConfirmation: PendingConfirmation | null;
+  confirmationDialogs: ReactElement;
 }
 
 export function useDoseWriter(histories: readonly MedicationHistory[]): DoseWriter {
   const { t } = useTranslation('medications');
   const { getTime } = useServices();
-  const { saveRecord } = useRecordWriter();
+  const { saveRecords } = useRecordWriter();
+  const { formatDose } = useMedicationFormat();
+  const { canEdit } = usePermissions();
+  const { confirmRecord, runExclusively, confirmationDialogs } = useRecordConfirmation();
   const deleteDose = useDeleteWithUndo('med_dose', t('toast.doseRemoved'));
   const toast = useToast();
-  const [pendingConfirmation, setPendingConfirmation] = useState<PendingConfirmation | null>(null);
-  // The second tap of a double tap arrives before the first dose is in `histories`.
-  const savingMedicationIds = useRef(new Set<string>());
 
-  async function confirmDose(data: DoseData): Promise<boolean> {
+  function confirmDose(data: DoseData): Promise<boolean> {
     const history = findHistory(histories, data.medicationId);
     const conflict = history && findDoseConflict(history, data, getTime());
-    if (!conflict) return true;
-    const isConfirmed = await new Promise<boolean>((respond) =>
-      setPendingConfirmation({ conflict, respond }),
+    return confirmRecord(
+      conflict
+        ? {
+            entity: 'prescription',
+            reason: conflict.reason,
+            record: conflict.dose,
+            name: conflict.dose.medicationName,
+            amount: formatDose(conflict.dose.amount, conflict.dose.unit),
+          }
+        : null,
+      checkEarlyRecord(data.medicationName, data),
     );
-    setPendingConfirmation(null);
-    return isConfirmed;
+  }
+
+  /** A dose that is taken after all replaces its skip. */
+  function createSkipDeletions(data: DoseData, record?: MedDose): RecordEdit[] {
+    const history = findHistory(histories, data.medicationId);
+    const occurrence = data.scheduledOccurrence;
+    if (!history || !occurrence || data.status !== 'taken') return [];
+    const skip = listDoseSlots(history, occurrence.date, getTime()).find(
+      (slot) => slot.time === occurrence.time,
+    )?.skippedDose;
+    return skip && skip.id !== record?.id && canEdit('med_dose', skip)
+      ? [{ entity: 'med_dose', data: null, id: skip.id }]
+      : [];
   }
 
   async function writeDose(data: DoseData, record?: MedDose): Promise<boolean> {
     const isCorrection = record?.status === 'taken' && data.status === 'taken';
     if (!isCorrection && !(await confirmDose(data))) return false;
-    const saved = await saveRecord('med_dose', data, { base: record });
+    const saved = await saveRecords([
+      { entity: 'med_dose', data, id: record?.id, base: record },
+      ...createSkipDeletions(data, record),
+    ]);
     if (!saved) return false;
-    toast.showSuccess(
-      t(`toast.${isCorrection ? 'corrected' : data.status}`, { name: data.medicationName }),
-      {
-        onUndo: saved.undo,
-      },
-    );
+    const message = t(`toast.${isCorrection ? 'corrected' : data.status}`, {
+      name: data.medicationName,
+    });
+    toast.showSuccess(message, { onUndo: saved.undo });
     return true;
   }
 
   return {
-    pendingConfirmation,
-    async saveDose(data, record) {
-      if (savingMedicationIds.current.has(data.medicationId)) return false;
-      savingMedicationIds.current.add(data.medicationId);
-      return writeDose(data, record).finally(() =>
-        savingMedicationIds.current.delete(data.medicationId),
-      );
-    },
+    saveDose: (data, record) => runExclusively(data.medicationId, () => writeDose(data, record)),
     deleteDose,
+    confirmationDialogs,
   };
 }

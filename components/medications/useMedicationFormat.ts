@@ -5,19 +5,20 @@ import {
   createMedicationFormatter,
   type MedicationFormatter,
 } from '@/domain/medications/medicationFormatter';
-import type { Occurrence } from '@/domain/medications/types';
+import type { Occurrence, SlotRecord } from '@/domain/medications/types';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile, useMemberName } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
 import type { LocalTime } from '@/types/dates';
-import type { MedDose } from '@/types/records';
 import { toNonBreaking } from '@/utils/text';
 
 export interface MedicationFormat extends MedicationFormatter {
   /** "today at 8:02 AM". */
   formatMoment(moment: Occurrence): string;
   /** "given by Dad", "taken" or "skipped by you". */
-  formatAuthor(dose: MedDose): string;
+  formatAuthor(dose: SlotRecord): string;
+  /** "Dad" or "you". Null for someone unknown. */
+  formatPerson(userId: string | null): string | null;
 }
 
 export function useMedicationFormat(): MedicationFormat {
@@ -31,17 +32,21 @@ export function useMedicationFormat(): MedicationFormat {
     // A line must not break between "5:30" and "PM".
     const formatTime = (time: LocalTime): string => toNonBreaking(format.formatTime(time));
     const formatter = createMedicationFormatter({ ...format, formatTime }, t);
+    function formatPerson(userId: string | null): string | null {
+      const member = getMemberName(userId);
+      return member && (member.isCurrentUser ? t('author.you') : member.name);
+    }
     return {
       ...formatter,
+      formatPerson,
       formatMoment: ({ date, time }) =>
         t('format.dayAndTime', {
           day: formatter.formatDay(date, today),
           time: formatTime(time),
         }),
       formatAuthor(dose) {
-        const member = getMemberName(dose.enteredBy);
-        if (member === null) return t(`author.${dose.status}`);
-        const name = member.isCurrentUser ? t('author.you') : member.name;
+        const name = formatPerson(dose.enteredBy);
+        if (name === null) return t(`author.${dose.status}`);
         if (dose.status === 'skipped') return t('author.skippedBy', { name });
         return t(relationship === 'self' ? 'author.recordedBy' : 'author.givenBy', { name });
       },

@@ -19,6 +19,7 @@ export interface DoseFormValues {
 /** Applies the form to `dose`, as a taken dose. */
 export function createDoseSchema(
   dose: DoseData,
+  typedUnit: string,
   decimalSeparator: DecimalSeparator,
   getTime: () => number,
 ): z.ZodType<DoseData, DoseFormValues> {
@@ -28,7 +29,7 @@ export function createDoseSchema(
     occurrence && date !== dose.localDate ? getDaysBetween(occurrence.date, date) : 0;
   return z
     .object({
-      amount: createAmountSchema(decimalSeparator),
+      amount: createAmountSchema(decimalSeparator, typedUnit),
       unit: unitSchema,
       date: z
         .string()

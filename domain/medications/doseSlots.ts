@@ -154,11 +154,6 @@ export function isCarriedOver(slot: Slot, today: LocalDate): boolean {
   return isSlotOpen(slot) || slot.takenDoses.some((dose) => dose.localDate === today);
 }
 
-/** True when a late dose could be of either amount, so that the user has to say which. */
-export function hasAmountChanged({ prescription, scheduledPrescription }: Slot): boolean {
-  return prescription.sourceIds.amount !== scheduledPrescription.sourceIds.amount;
-}
-
 /** The taken doses among `doses` that answer none of `slots`: as needed, extra or unscheduled. */
 export function listExtraDoses<D extends SlotRecord>(
   doses: readonly D[],

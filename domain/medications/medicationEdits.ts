@@ -21,7 +21,7 @@ export function toRecordEdits<E extends 'prescription' | 'formula_plan'>(
   entity: E,
   edits: readonly RevisionEdit<EntityData[E]>[],
 ): RecordEdit[] {
-  return edits.map(({ data, base }) => ({ entity, data, id: base?.id }) as RecordEdit);
+  return edits.map(({ data, base }) => ({ entity, data, base, id: base?.id }) as RecordEdit);
 }
 
 export function createRevisionDeletions(

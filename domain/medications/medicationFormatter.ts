@@ -23,6 +23,8 @@ export interface MedicationFormatter {
   formatSchedule(schedule: Schedule): string;
   /** "400 mg · every day at 8:00 AM". */
   formatPrescription(prescription: PrescriptionTerms): string;
+  /** The same, for an amount that is already text. */
+  formatTerms(amount: string, schedule: Schedule): string;
   formatWeekday(weekday: number): string;
   /** "today", "yesterday", "tomorrow", "Mon, Mar 1" or, in another year, "Mar 1, 2027". */
   formatDay(date: LocalDate, today: LocalDate): string;
@@ -62,6 +64,10 @@ export function createMedicationFormatter(
     return t('schedule.weekly', { weekdays: formatList(weekdays.map(formatWeekday)), times });
   }
 
+  function formatTerms(amount: string, schedule: Schedule): string {
+    return t('format.prescription', { dose: amount, schedule: formatSchedule(schedule) });
+  }
+
   function formatDay(date: LocalDate, today: LocalDate): string {
     const dayCount = getDaysBetween(today, date);
     if (dayCount === 0) return t('format.today');
@@ -72,11 +78,8 @@ export function createMedicationFormatter(
   return {
     formatDose,
     formatSchedule,
-    formatPrescription: ({ dose, unit, schedule }) =>
-      t('format.prescription', {
-        dose: formatDose(dose, unit),
-        schedule: formatSchedule(schedule),
-      }),
+    formatTerms,
+    formatPrescription: ({ dose, unit, schedule }) => formatTerms(formatDose(dose, unit), schedule),
     formatWeekday,
     formatDay,
     formatList,

@@ -124,9 +124,13 @@ function changeTerms<Data extends RevisionData>(
   const date = changeDate > toOccurrence(now).date ? changeDate : null;
   const inForce = date && findPrescriptionAt(prescriptions, { date, time: START_OF_DAY });
   const basis = editsShown || !inForce ? shown : inForce;
-  const changedTerms = listDifferentTerms<Data>(basis, { ...basis, ...terms }, kind.pickAmount)
-    // Only stopping and resuming change whether a course is active.
-    .filter((term) => term !== 'isActive');
+  // The form omits an end date that has passed.
+  const endDate = basis.endDate && basis.endDate < toOccurrence(now).date ? null : basis.endDate;
+  const changedTerms = listDifferentTerms<Data>(
+    { ...basis, endDate },
+    { ...basis, ...terms, isActive: basis.isActive },
+    kind.pickAmount,
+  );
 
   // One day has one planned change, so a second change for that day revises the first.
   const isRevised = editsShown || (basis.effectiveFrom === date && basis !== prescriptions[0]);
