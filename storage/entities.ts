@@ -97,12 +97,13 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
     fieldGroups: [['at', 'localDate', 'localTime']],
     getItemKeys: { symptoms: (symptom: string) => symptom },
   },
-  medication: { fieldGroups: [['name', 'labelSetId']] },
+  medication: { fieldGroups: [['name', 'labelSetId', 'genericName']] },
   prescription: {
     fieldGroups: [
       ['dose', 'unit'],
       ['effectiveFrom', 'effectiveTime'],
     ],
+    getItemKeys: { changedTerms: (term: string) => term },
     conflictAudience: 'both',
   },
   med_dose: {
@@ -113,6 +114,21 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
       ['takenAt', 'localDate', 'localTime'],
     ],
     conflictAudience: 'both',
+  },
+  formula_plan: {
+    fieldGroups: [['effectiveFrom', 'effectiveTime']],
+    getItemKeys: { changedTerms: (term: string) => term },
+    conflictAudience: 'both',
+  },
+  skipped_feed: {
+    getDate: (data) => data.localDate,
+    getNaturalKey: (data) => [data.planId, data.localDate, data.localTime],
+  },
+  supply: {
+    getNaturalKey: (data) => [data.itemId],
+    fieldGroups: [
+      ['packageCount', 'packageName', 'packageAmount', 'unit', 'countedOn', 'countedTime'],
+    ],
   },
   lab_result: {
     getDate: (data) => data.collectedAt,

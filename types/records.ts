@@ -23,6 +23,9 @@ export interface EntityData {
   medication: Schemas['MedicationData'];
   prescription: Schemas['PrescriptionData'];
   med_dose: Schemas['MedDoseData'];
+  formula_plan: Schemas['FormulaPlanData'];
+  skipped_feed: Schemas['SkippedFeedData'];
+  supply: Schemas['SupplyData'];
   lab_result: Schemas['LabResultData'];
   pending_sample: Schemas['PendingSampleData'];
   sample_schedule: Schemas['SampleScheduleData'];
@@ -48,6 +51,7 @@ export type DatedEntityName =
   | 'symptom_entry'
   | 'check_in'
   | 'med_dose'
+  | 'skipped_feed'
   | 'lab_result'
   | 'device_sample';
 
@@ -78,6 +82,9 @@ export type SymptomEntry = SyncedRecord<'symptom_entry'>;
 export type Medication = SyncedRecord<'medication'>;
 export type Prescription = SyncedRecord<'prescription'>;
 export type MedDose = SyncedRecord<'med_dose'>;
+export type FormulaPlan = SyncedRecord<'formula_plan'>;
+export type SkippedFeed = SyncedRecord<'skipped_feed'>;
+export type Supply = SyncedRecord<'supply'>;
 export type LabResult = SyncedRecord<'lab_result'>;
 export type PendingSample = SyncedRecord<'pending_sample'>;
 export type SampleSchedule = SyncedRecord<'sample_schedule'>;

@@ -5,6 +5,16 @@ import { createCheckInEdit, createStageEdit, NO_PROTEIN_STAGE } from '@/dev/seed
 const DATE = '2027-03-01';
 const MEDICATION_ID = '6f1d4c1e-5b0a-4d53-9c55-0f4f0c6f2a11';
 const PLANNED_ENTRY_ID = '2f0f6c1e-7a55-4d0b-8c3e-5b1d9e4a7c20';
+const REVISION = {
+  effectiveFrom: DATE,
+  effectiveTime: '00:00',
+  isActive: true,
+  schedule: { kind: 'weekly', weekdays: [1, 3], times: ['08:00'] },
+  endDate: null,
+  changedTerms: null,
+  basisIds: null,
+  enteredAt: `${DATE}T00:00:00.000Z`,
+};
 const MOMENT = { at: `${DATE}T08:00:00.000Z`, localDate: DATE, localTime: '08:00' };
 
 const { foodId, grams, serving, snapshot } = createSampleLog(DATE, 10);
@@ -79,18 +89,28 @@ export const SAMPLE_ENTITY_EDITS = [
   {
     entity: 'medication',
     id: MEDICATION_ID,
-    data: { name: 'Sapropterin', labelSetId: null, note: '' },
+    data: { name: 'Sapropterin', labelSetId: null, note: '', genericName: null },
   },
   {
     entity: 'prescription',
+    data: { ...REVISION, medicationId: MEDICATION_ID, dose: 200, unit: 'mg' },
+  },
+  {
+    entity: 'formula_plan',
+    data: { ...REVISION, planId: MEDICATION_ID, portion: { foodId, grams, serving, snapshot } },
+  },
+  { entity: 'skipped_feed', data: { planId: MEDICATION_ID, localDate: DATE, localTime: '08:00' } },
+  {
+    entity: 'supply',
     data: {
-      medicationId: MEDICATION_ID,
-      effectiveFrom: DATE,
-      effectiveTime: '00:00',
-      dose: 200,
+      itemId: MEDICATION_ID,
+      packageCount: 96,
+      packageName: 'tablet',
+      packageAmount: 100,
       unit: 'mg',
-      isActive: true,
-      schedule: { kind: 'weekly', weekdays: [1, 3], times: ['08:00'] },
+      countedOn: DATE,
+      countedTime: '07:00',
+      reorderDays: 7,
     },
   },
   {

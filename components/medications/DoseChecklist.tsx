@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Icon, ListRow } from '@/components/ui';
+import { findOnlySlotAt } from '@/domain/medications/doseSlots';
 import { compareOccurrences } from '@/domain/medications/occurrences';
 import type { Occurrence } from '@/domain/medications/types';
 import { useToday } from '@/hooks/useToday';
@@ -29,14 +30,7 @@ export function DoseChecklist({ date, now, initialOccurrence }: DoseChecklistPro
     date,
     now,
   );
-  const initialSlots = slots.filter(
-    (slot) => initialOccurrence && compareOccurrences(slot, initialOccurrence) === 0,
-  );
-  const actions = useDoseActions(
-    histories,
-    now,
-    initialSlots.length === 1 ? initialSlots[0] : undefined,
-  );
+  const actions = useDoseActions(histories, now, findOnlySlotAt(slots, initialOccurrence));
   const isAsNeeded = (dose: MedDose): boolean =>
     asNeededItems.some(({ history }) => history.medication.id === dose.medicationId);
 

@@ -2,18 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button, DateField, Row, Sheet, Text, TimeField } from '@/components/ui';
+import { Button, Sheet, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { createDoseSchema, type DoseFormValues } from '@/domain/medications/doseForm';
 import type { DoseData } from '@/domain/medications/types';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useToday } from '@/hooks/useToday';
 import type { MedDose } from '@/types/records';
 
 import { AmountFields } from './AmountFields';
+import { TakenAtFields } from './TakenAtFields';
 import type { DoseWriter } from './useDoseWriter';
 import { useMedicationFormat } from './useMedicationFormat';
 
@@ -40,7 +39,6 @@ export function DoseFormSheet({
   const { decimalSeparator, formatInput } = useFormat();
   const { formatMoment } = useMedicationFormat();
   const { displayName: name } = useActiveProfile();
-  const today = useToday();
   const form = useForm<DoseFormValues, unknown, DoseData>({
     resolver: (values, ...rest) =>
       zodResolver(createDoseSchema(dose, values.unit, decimalSeparator, getTime))(values, ...rest),
@@ -99,18 +97,7 @@ export function DoseFormSheet({
       <FormProvider {...form}>
         <AmountFields amountLabel={t('dose.amount')} saved={dose} />
       </FormProvider>
-      <Row align="flex-start" canWrap>
-        <DateField
-          control={control}
-          name="date"
-          label={t('dose.date')}
-          maximumDate={today}
-          style={styles.field}
-        />
-        <TimeField control={control} name="time" label={t('dose.time')} style={styles.field} />
-      </Row>
+      <TakenAtFields control={control} dateName="date" timeName="time" />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 148 } });

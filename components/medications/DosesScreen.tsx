@@ -2,8 +2,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FeedChecklist } from '@/components/formula/FeedChecklist';
+import { useFeedSlots } from '@/components/formula/useFeedCourses';
 import { SubScreen } from '@/components/navigation';
 import { Button, DateBar, LoadingState } from '@/components/ui';
+import { findOnlySlotAt } from '@/domain/medications/doseSlots';
+import type { Slot } from '@/domain/medications/types';
 import { useNow } from '@/hooks/useNow';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
@@ -13,6 +17,7 @@ import { getDaysBetween, isLocalDate } from '@/utils/dates';
 
 import { DoseChecklist } from './DoseChecklist';
 import { NoMedications } from './MedicationStates';
+import { useChecklist } from './useChecklist';
 import { useDoses } from './useMedicationHistories';
 
 /** Opens on the `date` parameter, else on Today's selected date. `time` comes from a reminder. */
@@ -34,11 +39,20 @@ export function DosesScreen(): ReactElement {
   const date = pinnedDate ?? today;
   // A deleted medication's doses remain.
   const hasDoses = useDoses(date, date).length > 0;
+  const feeds = useFeedSlots(date, now);
+  const hasPlans = feeds.courses.length > 0;
+  const tapped = params.time ? { date: initialDate, time: params.time } : undefined;
+  // A reminder for several things opens none of them.
+  const isSingle = findOnlySlotAt<Slot>([...useChecklist(date, now).slots, ...feeds.slots], tapped);
+  const listProps = { date, now, initialOccurrence: isSingle ? tapped : undefined };
   const isLoading = !isHistoryLoaded && getDaysBetween(date, today) > 1;
 
   return (
-    <SubScreen title={t('checklist.title')} profileName={displayName}>
-      {!hasMedications && !hasDoses && date === today ? (
+    <SubScreen
+      title={t(hasPlans ? 'checklist.titleWithFeeds' : 'checklist.title')}
+      profileName={displayName}
+    >
+      {!hasMedications && !hasDoses && !hasPlans && date === today ? (
         <NoMedications />
       ) : (
         <>
@@ -50,11 +64,10 @@ export function DosesScreen(): ReactElement {
           {isLoading ? (
             <LoadingState />
           ) : (
-            <DoseChecklist
-              date={date}
-              now={now}
-              initialOccurrence={params.time ? { date: initialDate, time: params.time } : undefined}
-            />
+            <>
+              {(hasMedications || hasDoses || !hasPlans) && <DoseChecklist {...listProps} />}
+              <FeedChecklist {...listProps} />
+            </>
           )}
           <Button
             label={t('checklist.manage')}

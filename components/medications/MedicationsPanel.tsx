@@ -1,23 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FormulaPlanList } from '@/components/formula/FormulaPlanList';
+import { useFeedCourses } from '@/components/formula/useFeedCourses';
 import { ReminderPermissionBanner } from '@/components/reminders/ReminderPermissionBanner';
 import { AddChip, Button, Card, SectionHeader } from '@/components/ui';
 import { getDoseDate } from '@/domain/medications/histories';
 import { toOccurrence } from '@/domain/medications/occurrences';
 import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
-import type { MedicationHistory } from '@/domain/medications/types';
+import type { Course, MedicationHistory, Revision } from '@/domain/medications/types';
 import { useNow } from '@/hooks/useNow';
+import { usePermissions } from '@/hooks/usePermissions';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useRecords } from '@/hooks/useRecords';
 import type { LocalDate } from '@/types/dates';
 import { addDays } from '@/utils/dates';
 
+import { CourseConflicts } from './CourseConflicts';
+import { CourseRow } from './CourseRow';
 import { DoseChecklist } from './DoseChecklist';
-import { MedicationCard, STRIP_DAY_COUNT } from './MedicationCard';
-import { openDoses, openMedicationForm } from './medicationRoutes';
+import { openDoses, openMedication, openMedicationForm } from './medicationRoutes';
 import { NoMedications } from './MedicationStates';
 import { useDoses, useMedicationHistories } from './useMedicationHistories';
+import { useMedicationView } from './useMedicationView';
 import { YesterdayBanner } from './YesterdayBanner';
 
 function EarlierDosesButton({ date }: { date: LocalDate }): ReactElement {
@@ -33,59 +38,81 @@ function EarlierDosesButton({ date }: { date: LocalDate }): ReactElement {
 }
 
 /** Keeps the doses of deleted medications reachable. */
-function EmptyPanel(): ReactElement {
+function DeletedDosesButton(): ReactElement | null {
   const lastDose = useRecords('med_dose').at(-1);
+  return lastDose ? <EarlierDosesButton date={getDoseDate(lastDose)} /> : null;
+}
+
+function MedicationList({
+  histories,
+  now,
+}: {
+  histories: readonly MedicationHistory[];
+  now: number;
+}): ReactElement {
+  const getView = useMedicationView();
   return (
-    <>
-      <Card>
-        <NoMedications />
-      </Card>
-      {lastDose && <EarlierDosesButton date={getDoseDate(lastDose)} />}
-    </>
+    <Card isFlush>
+      {histories.map((history, index) => (
+        <CourseRow
+          key={history.medication.id}
+          view={getView(history)}
+          now={now}
+          hasDivider={index > 0}
+          onPress={() => openMedication(history.medication.id)}
+        />
+      ))}
+    </Card>
   );
 }
 
 export function MedicationsPanel(): ReactElement {
   const { t } = useTranslation('medications');
   const { medicationRemindersEnabled } = usePreferences();
+  const canAdd = usePermissions().canWrite('medication');
   const now = useNow();
   const moment = toOccurrence(now);
-  const histories = useMedicationHistories(
-    useDoses(addDays(moment.date, 1 - STRIP_DAY_COUNT), moment.date),
-  );
-  if (histories.length === 0) return <EmptyPanel />;
+  const yesterday = addDays(moment.date, -1);
+  const histories = useMedicationHistories(useDoses(yesterday, moment.date));
+  const feedCourses = useFeedCourses(moment.date, moment.date);
 
-  const stopped = histories.filter(
-    ({ prescriptions }) => getPrescriptionStatus(prescriptions, moment)?.phase === 'stopped',
-  );
+  const getTerms = ({ prescriptions }: Course): Revision | undefined =>
+    getPrescriptionStatus(prescriptions, moment)?.current;
+  const stopped = histories.filter((history) => getTerms(history)?.isActive === false);
   const current = histories.filter((history) => !stopped.includes(history));
-  const asNeeded = current.filter(
-    ({ prescriptions }) => prescriptions.at(-1)?.schedule.kind === 'as_needed',
-  );
+  const asNeeded = current.filter((history) => getTerms(history)?.schedule.kind === 'as_needed');
   const scheduled = current.filter((history) => !asNeeded.includes(history));
-  const renderCard = (history: MedicationHistory): ReactElement => (
-    <MedicationCard key={history.medication.id} history={history} now={now} />
+  const hasReminders = scheduled.length > 0 || feedCourses.some((item) => getTerms(item)?.isActive);
+  const addChip = (
+    <AddChip
+      label={t('list.add')}
+      aria-label={t('list.addLabel')}
+      onPress={() => openMedicationForm()}
+    />
   );
 
   return (
     <>
-      <DoseChecklist date={moment.date} now={now} />
+      <CourseConflicts histories={histories} courses={feedCourses} now={now} />
+      {histories.length > 0 && <DoseChecklist date={moment.date} now={now} />}
       <YesterdayBanner histories={current} now={now} />
-      {medicationRemindersEnabled && scheduled.length > 0 && <ReminderPermissionBanner />}
-      <SectionHeader
-        title={t('list.title')}
-        trailing={
-          <AddChip
-            label={t('list.add')}
-            aria-label={t('list.addLabel')}
-            onPress={() => openMedicationForm()}
-          />
-        }
-      />
-      {[...scheduled, ...asNeeded].map(renderCard)}
+      {medicationRemindersEnabled && hasReminders && <ReminderPermissionBanner />}
+      {histories.length > 0 ? (
+        <SectionHeader title={t('list.title')} trailing={canAdd && addChip} />
+      ) : (
+        <Card>
+          <NoMedications />
+        </Card>
+      )}
+      {current.length > 0 && <MedicationList histories={[...scheduled, ...asNeeded]} now={now} />}
+      <FormulaPlanList courses={feedCourses} now={now} />
       {stopped.length > 0 && <SectionHeader title={t('list.stopped')} />}
-      {stopped.map(renderCard)}
-      <EarlierDosesButton date={addDays(moment.date, -1)} />
+      {stopped.length > 0 && <MedicationList histories={stopped} now={now} />}
+      {histories.length + feedCourses.length > 0 ? (
+        <EarlierDosesButton date={yesterday} />
+      ) : (
+        <DeletedDosesButton />
+      )}
     </>
   );
 }

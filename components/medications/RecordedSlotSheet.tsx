@@ -36,7 +36,7 @@ export function RecordedSlotSheet({ view, onTake, onClose }: RecordedSlotSheetPr
       }
       onClose={onClose}
     >
-      {records.some((record) => record.isFlagged) && (
+      {view.isFlagged && (
         <Banner
           tone="danger"
           title={t(`double.${entity}.title`)}

@@ -13,7 +13,7 @@ import {
 } from '@/domain/medications/revisionConflicts';
 import { createTermEdits } from '@/domain/medications/revisionEdits';
 import type { AmountPicker } from '@/domain/medications/revisions';
-import type { Term } from '@/domain/medications/types';
+import type { Revision, Term } from '@/domain/medications/types';
 import { useFormat } from '@/hooks/useFormat';
 import { useLocalState } from '@/hooks/useLocalState';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -33,11 +33,7 @@ const DISMISSED_CONFLICTS: LocalStateDefinition<string[]> = {
   defaultValue: [],
 };
 
-function getConflictKey({
-  term,
-  winner,
-  loser,
-}: RevisionConflict<CourseRevision<CourseEntity>>): string {
+function getConflictKey({ term, winner, loser }: RevisionConflict<Revision>): string {
   return [term, winner.id, loser.id].join('/');
 }
 

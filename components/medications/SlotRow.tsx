@@ -28,7 +28,7 @@ export function SlotRow({ view, date, now, layout = 'time' }: SlotRowProps): Rea
   const { formatDate, formatTime } = useFormat();
   const { formatAuthor } = useMedicationFormat();
   const formatDuration = useDurationFormat();
-  const { slot, name, entity, amount, records, canRecord } = view;
+  const { slot, name, entity, amount, records, isFlagged, canRecord } = view;
   const rowProps = {
     time: slot.time,
     dayLabel: slot.date < date ? t('checklist.lastNight') : undefined,
@@ -40,7 +40,6 @@ export function SlotRow({ view, date, now, layout = 'time' }: SlotRowProps): Rea
   const [first] = records;
   if (first) {
     const { record } = first;
-    const isFlagged = records.some((item) => item.isFlagged);
     const day = record.localDate === date ? '' : `${formatDate(record.localDate, 'weekday')} `;
     const details = t(record.status === 'taken' ? 'checklist.taken' : 'checklist.doseAndAuthor', {
       dose: first.amount,

@@ -19,6 +19,8 @@ export interface RecordView {
 export interface SlotView {
   /** Unique among a profile's doses and feeds. */
   key: string;
+  /** The ID of its medication or formula plan. */
+  courseId: string;
   entity: CourseEntity;
   slot: Slot;
   name: string;
@@ -28,6 +30,8 @@ export interface SlotView {
   scheduledAmount: string;
   /** The taken records, oldest first, or else the skip. */
   records: RecordView[];
+  /** True when any of `records` is. */
+  isFlagged: boolean;
   canRecord: boolean;
   /** Records the whole amount, or asks first where that is ambiguous. */
   take(): unknown;

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
-import { createSlotDoseData, toBackFill } from '@/domain/medications/doseRecords';
-import { listDoseSlots } from '@/domain/medications/doseSlots';
+import { createSlotDoseData } from '@/domain/medications/doseRecords';
+import { listDoseSlots, listSlotRecords } from '@/domain/medications/doseSlots';
 import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
 import { findHistory } from '@/domain/medications/histories';
 import { getOccurrenceKey } from '@/domain/medications/occurrences';
@@ -10,14 +10,11 @@ import type { DoseData, DoseSlot, MedicationHistory } from '@/domain/medications
 import { usePermissions } from '@/hooks/usePermissions';
 import type { MedDose } from '@/types/records';
 
-import { ChangedAmountSheet } from './ChangedAmountSheet';
 import { DoseFormSheet } from './DoseFormSheet';
-import { RecordedSlotSheet } from './RecordedSlotSheet';
 import type { RecordView, SlotView } from './slotView';
 import { useDoseWriter } from './useDoseWriter';
 import { useMedicationFormat } from './useMedicationFormat';
-
-type Selection = { slot: DoseSlot; isAsking?: boolean } | { dose: DoseData; record?: MedDose };
+import { useSlotSheet } from './useSlotSheet';
 
 export interface DoseActions {
   saveDose(dose: DoseData): Promise<boolean>;
@@ -38,13 +35,16 @@ export function useDoseActions(
   const { formatDose } = useMedicationFormat();
   const { canWrite, canEdit } = usePermissions();
   const writer = useDoseWriter(histories);
-  const [selection, setSelection] = useState<Selection | null>(
-    initialSlot ? { slot: initialSlot, isAsking: true } : null,
-  );
-  const closeSheet = (): void => setSelection(null);
+  const slotSheet = useSlotSheet(initialSlot);
+  const [draft, setDraft] = useState<{ dose: DoseData; record?: MedDose } | null>(null);
 
-  async function takeSlot(slot: DoseSlot): Promise<void> {
-    if (await writer.saveDose(createSlotDoseData(slot, 'taken', getTime()))) closeSheet();
+  function closeSheets(): void {
+    slotSheet.closeSheet();
+    setDraft(null);
+  }
+
+  function recordSlot(slot: DoseSlot): Promise<boolean> {
+    return writer.saveDose(createSlotDoseData(slot, 'taken', getTime()));
   }
 
   function getRecordView(dose: MedDose): RecordView {
@@ -55,27 +55,28 @@ export function useDoseActions(
       name: history?.medication.name ?? dose.medicationName,
       amount: formatDose(dose.amount, dose.unit),
       isFlagged: history !== undefined && isPossibleDoubleDose(history, dose, now),
-      open: canEdit('med_dose', dose) ? () => setSelection({ dose, record: dose }) : undefined,
+      open: canEdit('med_dose', dose) ? () => setDraft({ dose, record: dose }) : undefined,
     };
   }
 
   function getSlotView(slot: DoseSlot): SlotView {
-    const { medication, prescription, scheduledPrescription, takenDoses, skippedDose } = slot;
+    const { medication, prescription, scheduledPrescription } = slot;
     const amount = formatDose(prescription.dose, prescription.unit);
     const scheduledAmount = formatDose(scheduledPrescription.dose, scheduledPrescription.unit);
-    const open = (): void => setSelection({ slot, isAsking: true });
+    const records = listSlotRecords(slot).map(getRecordView);
+    const open = (): void => slotSheet.openSlot(slot);
     return {
       key: `${medication.id}/${getOccurrenceKey(slot)}`,
+      courseId: medication.id,
       entity: 'prescription',
       slot,
       name: medication.name,
       amount,
       scheduledAmount,
-      records: (takenDoses.length === 0 && skippedDose ? [skippedDose] : takenDoses).map(
-        getRecordView,
-      ),
+      records,
+      isFlagged: records.some((record) => record.isFlagged),
       canRecord: canWrite('med_dose'),
-      take: amount === scheduledAmount ? () => takeSlot(slot) : open,
+      take: amount === scheduledAmount ? () => recordSlot(slot) : open,
       open,
     };
   }
@@ -89,41 +90,33 @@ export function useDoseActions(
         record={record}
         note={findHistory(histories, dose.medicationId)?.medication.note}
         writer={writer}
-        onClose={closeSheet}
+        onClose={closeSheets}
       />
     );
   }
 
-  /** Reads the slot again, so that a dose that another caregiver records appears at once. */
-  function renderSlot(selected: DoseSlot, isAsking: boolean): ReactElement | null {
-    const history = findHistory(histories, selected.medication.id);
-    const slots = history ? listDoseSlots(history, selected.date, now) : [];
-    const slot = slots.find(({ time }) => time === selected.time);
-    if (!slot) return null;
-    const view = getSlotView(slot);
-    if (view.records.length > 0) {
-      return <RecordedSlotSheet view={view} onTake={() => takeSlot(slot)} onClose={closeSheet} />;
-    }
-    if (isAsking && view.amount !== view.scheduledAmount) {
-      const selectChoice = (choice: 'onTime' | 'now'): void =>
-        setSelection({ slot: choice === 'now' ? slot : toBackFill(slot) });
-      return <ChangedAmountSheet view={view} onSelect={selectChoice} onClose={closeSheet} />;
-    }
-    const isBackFill = !isAsking && selected.state === 'missed';
-    return renderForm(createSlotDoseData(isBackFill ? toBackFill(slot) : slot, 'taken', now));
+  function findSlot({ medication, date, time }: DoseSlot): DoseSlot | undefined {
+    const history = findHistory(histories, medication.id);
+    return history && listDoseSlots(history, date, now).find((slot) => slot.time === time);
   }
+
+  const sheet = draft
+    ? renderForm(draft.dose, draft.record)
+    : slotSheet.renderSheet({
+        findSlot,
+        getView: getSlotView,
+        recordSlot,
+        renderForm: (slot) => renderForm(createSlotDoseData(slot, 'taken', now)),
+      });
 
   return {
     saveDose: writer.saveDose,
-    openDraft: (dose) => setSelection({ dose }),
+    openDraft: (dose) => setDraft({ dose }),
     getSlotView,
     getRecordView,
     overlays: (
       <>
-        {selection &&
-          ('slot' in selection
-            ? renderSlot(selection.slot, selection.isAsking ?? false)
-            : renderForm(selection.dose, selection.record))}
+        {sheet}
         {writer.confirmationDialogs}
       </>
     ),

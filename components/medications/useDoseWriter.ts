@@ -47,7 +47,7 @@ export function useDoseWriter(histories: readonly MedicationHistory[]): DoseWrit
             amount: formatDose(conflict.dose.amount, conflict.dose.unit),
           }
         : null,
-      checkEarlyRecord(data.medicationName, data),
+      [checkEarlyRecord(data.medicationName, data)],
     );
   }
 

@@ -14,8 +14,8 @@ export interface RecordConflict extends Pick<RecordView, 'record' | 'entity' | '
 }
 
 export interface RecordConfirmation {
-  /** Asks about a conflict, or else about a slip. Resolves to whether the record may be saved. */
-  confirmRecord(conflict: RecordConflict | null, slip: SlipCheck): Promise<boolean>;
+  /** Asks about a conflict, or else about slips. Resolves to whether the record may be saved. */
+  confirmRecord(conflict: RecordConflict | null, checks: readonly SlipCheck[]): Promise<boolean>;
   /** Resolves to false, without calling `write`, while another write for `key` is running. */
   runExclusively(key: string, write: () => Promise<boolean>): Promise<boolean>;
   confirmationDialogs: ReactElement;
@@ -52,8 +52,8 @@ export function useRecordConfirmation(): RecordConfirmation {
   }
 
   return {
-    async confirmRecord(conflict, slip) {
-      if (conflict === null) return confirmPlausible([slip]);
+    async confirmRecord(conflict, checks) {
+      if (conflict === null) return confirmPlausible(checks);
       const isConfirmed = await new Promise<boolean>((respond) =>
         setPending({ conflict, respond }),
       );

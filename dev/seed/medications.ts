@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getDoseTimeFields } from '@/domain/medications/doseRecords';
 import { WEEKDAYS } from '@/domain/medications/medicationFormatter';
-import type { DoseData } from '@/domain/medications/types';
+import type { DoseData, RevisionData } from '@/domain/medications/types';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { EntityData, RecordEdit, Schedule } from '@/types/records';
 import {
@@ -30,6 +30,20 @@ export function createDailySchedule(...times: LocalTime[]): Schedule {
   return { kind: 'weekly', weekdays: [...WEEKDAYS].sort(), times };
 }
 
+/** Every day at 08:00, entered on its first day. */
+export function createFirstRevision(effectiveFrom: LocalDate = '2024-01-01'): RevisionData {
+  return {
+    effectiveFrom,
+    effectiveTime: '00:00',
+    isActive: true,
+    schedule: createDailySchedule('08:00'),
+    endDate: null,
+    changedTerms: null,
+    basisIds: null,
+    enteredAt: toWallClockDate(effectiveFrom, '00:00').toISOString(),
+  };
+}
+
 /** By default 400 mg every day at 08:00. */
 export function createSampleMedication(
   name: string,
@@ -38,19 +52,20 @@ export function createSampleMedication(
 ): SampleMedication {
   const id = randomUUID();
   const prescription: PrescriptionData = {
+    ...createFirstRevision(terms.effectiveFrom),
     medicationId: id,
-    effectiveFrom: '2024-01-01',
-    effectiveTime: '00:00',
     dose: 400,
     unit: 'mg',
-    isActive: true,
-    schedule: createDailySchedule('08:00'),
     ...terms,
   };
   return {
     id,
     edits: [
-      { entity: 'medication', id, data: { name, labelSetId: null, note: '', ...details } },
+      {
+        entity: 'medication',
+        id,
+        data: { name, genericName: null, labelSetId: null, note: '', ...details },
+      },
       { entity: 'prescription', data: prescription },
     ],
     createChangeEdit: (overrides) => ({

@@ -10,7 +10,14 @@ import type { Formatter } from '@/utils/format';
 
 import type { ProfileData } from './profileData';
 
-const EXPORT_NAMESPACES = ['settings', 'nutrition', 'labs', 'sickDays', 'growth'] as const;
+const EXPORT_NAMESPACES = [
+  'settings',
+  'nutrition',
+  'labs',
+  'formula',
+  'sickDays',
+  'growth',
+] as const;
 
 export type Column<Row> = [header: string, getCell: (row: Row) => CsvRow[number]];
 

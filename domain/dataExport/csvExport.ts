@@ -11,6 +11,7 @@ import {
   createSavedMealTable,
   createTypedValueTable,
 } from './foodTables';
+import { createFormulaPlanTable, createSkippedFeedTable, createSupplyTable } from './formulaTables';
 import {
   createDeviceTable,
   createLabTable,
@@ -54,6 +55,9 @@ const TABLE_BUILDERS: Record<EntityName, (context: ExportContext) => Iterable<Cs
   medication: createMedicationTable,
   prescription: createPrescriptionTable,
   med_dose: createDoseTable,
+  formula_plan: createFormulaPlanTable,
+  skipped_feed: createSkippedFeedTable,
+  supply: createSupplyTable,
   mood_entry: createMoodTable,
   symptom_entry: createSymptomTable,
   sick_day_stage: createStageTable,

@@ -1,6 +1,14 @@
 import type { CsvRow } from '@/domain/documents/csv';
+import { buildMedicationHistories } from '@/domain/medications/histories';
+import type { Course, Revision } from '@/domain/medications/types';
 
-import { createBooleanColumn, createTable, type ExportContext, sortByText } from './columns';
+import {
+  type Column,
+  createBooleanColumn,
+  createTable,
+  type ExportContext,
+  sortByText,
+} from './columns';
 
 export function createMedicationTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records } = context;
@@ -12,25 +20,38 @@ export function createMedicationTable(context: ExportContext): Iterable<CsvRow> 
   ]);
 }
 
-export function createPrescriptionTable(context: ExportContext): Iterable<CsvRow> {
-  const { t, records, medications } = context;
-  const names = new Map(records.medication.map(({ id, name }) => [id, name]));
-  const prescriptions = sortByText(
-    records.prescription,
+/** The stored revisions of `courses`, each with the terms in force from it, oldest first. */
+export function sortByStart<R extends Revision>(courses: readonly Course<R>[]): R[] {
+  return sortByText(
+    courses.flatMap(({ prescriptions }) => prescriptions.filter((item) => item.stored !== null)),
     ({ effectiveFrom, effectiveTime }) => effectiveFrom + effectiveTime,
   );
-  return createTable(context, prescriptions, [
-    [t('csv.from'), (prescription) => prescription.effectiveFrom],
-    [t('csv.time'), (prescription) => prescription.effectiveTime],
-    [t('csv.medication'), ({ medicationId }) => names.get(medicationId) ?? medicationId],
-    [t('csv.dose'), (prescription) => prescription.dose],
-    [t('csv.unit'), (prescription) => prescription.unit],
+}
+
+export function createTimingColumns(context: ExportContext): Column<Revision>[] {
+  const { t, medications } = context;
+  return [
     [t('csv.schedule'), ({ schedule }) => medications.formatSchedule(schedule)],
     [
       t('csv.intervalStart'),
       ({ schedule }) => (schedule.kind === 'interval' ? schedule.startDate : null),
     ],
-    createBooleanColumn(context, t('csv.isActive'), (prescription) => prescription.isActive),
+    createBooleanColumn(context, t('csv.isActive'), (revision) => revision.isActive),
+    [t('formula:csv.lastDay'), (revision) => revision.endDate],
+  ];
+}
+
+export function createPrescriptionTable(context: ExportContext): Iterable<CsvRow> {
+  const { t, records } = context;
+  const names = new Map(records.medication.map(({ id, name }) => [id, name]));
+  const histories = buildMedicationHistories(records.medication, records.prescription, []);
+  return createTable(context, sortByStart(histories), [
+    [t('csv.from'), (prescription) => prescription.effectiveFrom],
+    [t('csv.time'), (prescription) => prescription.effectiveTime],
+    [t('csv.medication'), ({ medicationId }) => names.get(medicationId) ?? medicationId],
+    [t('csv.dose'), (prescription) => prescription.dose],
+    [t('csv.unit'), (prescription) => prescription.unit],
+    ...createTimingColumns(context),
   ]);
 }
 

@@ -165,3 +165,17 @@ export function listExtraDoses<D extends SlotRecord>(
       !slots.some((slot) => slot.takenDoses.some(({ id }) => id === dose.id)),
   );
 }
+
+/** The taken records, oldest first, or else the skip. */
+export function listSlotRecords<D extends SlotRecord>(slot: Slot<Revision, D>): readonly D[] {
+  return slot.takenDoses.length === 0 && slot.skippedDose ? [slot.skippedDose] : slot.takenDoses;
+}
+
+/** Undefined when no slot, or more than one, is scheduled for `occurrence`. */
+export function findOnlySlotAt<S extends Slot>(
+  slots: readonly S[],
+  occurrence: Occurrence | undefined,
+): S | undefined {
+  const matches = slots.filter((slot) => occurrence && compareOccurrences(slot, occurrence) === 0);
+  return matches.length === 1 ? matches[0] : undefined;
+}

@@ -24,7 +24,7 @@ const INGREDIENTS = new Map(
 /** Equal for two names of one drug, such as "Sapropterin" and "Kuvan 100 mg". Works offline. */
 export function getIngredient({ name, genericName }: DrugName): string {
   const key = normalizeDrugName(genericName ?? name);
-  // "Kuvan (school)" is Kuvan, but "Vitamin B12 (hydroxocobalamin)" is looked up whole first.
+  // "Kuvan (school)" is Kuvan.
   const baseKey = normalizeDrugName((genericName ?? name).replace(/\(.*\)/, ''));
   return INGREDIENTS.get(key) ?? INGREDIENTS.get(baseKey) ?? key;
 }

@@ -1,5 +1,5 @@
 import { type Adherence, calculateAdherence } from '@/domain/medications/adherence';
-import { isSlotOpen, listDoseSlots, listExtraDoses } from '@/domain/medications/doseSlots';
+import { isSlotCounted, listDoseSlots, listExtraDoses } from '@/domain/medications/doseSlots';
 import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
 import { buildMedicationHistories, getDoseDate, sortDoses } from '@/domain/medications/histories';
 import { compareOccurrences, toOccurrence } from '@/domain/medications/occurrences';
@@ -54,13 +54,12 @@ function createCourse(history: MedicationHistory, { span, now }: ReportOptions):
     days: listDates(span.from, span.to).map((date) => {
       const slots = listDoseSlots(history, date, now);
       const extraDoses = listExtraDoses(history.dosesByDate.get(date) ?? [], slots);
-      return { date, slots: slots.filter((slot) => !isSlotOpen(slot)), extraDoses };
+      return { date, slots: slots.filter(isSlotCounted), extraDoses };
     }),
   };
 }
 
-function getSlotRemark(dose: MedDose, { takenDoses, prescription }: DoseSlot): DoseRemark | null {
-  if (takenDoses.length > 1) return 'double';
+function getSlotRemark(dose: MedDose, { prescription }: DoseSlot): DoseRemark | null {
   return dose.amount === prescription.dose && dose.unit === prescription.unit
     ? null
     : 'otherAmount';
@@ -75,7 +74,10 @@ function getRemarks(
   for (const { history, days } of courses) {
     for (const { slots, extraDoses } of days) {
       for (const slot of slots) {
-        for (const dose of slot.takenDoses) remarks.set(dose.id, getSlotRemark(dose, slot));
+        for (const dose of slot.takenDoses) {
+          const isDouble = isPossibleDoubleDose(history, dose, now);
+          remarks.set(dose.id, isDouble ? 'double' : getSlotRemark(dose, slot));
+        }
       }
       for (const dose of extraDoses) {
         remarks.set(dose.id, isPossibleDoubleDose(history, dose, now) ? 'double' : 'extra');

@@ -7,6 +7,7 @@ import devices from './devices.json';
 import diagnoses from './diagnoses.json';
 import errors from './errors.json';
 import food from './food.json';
+import formula from './formula.json';
 import growth from './growth.json';
 import labs from './labs.json';
 import medications from './medications.json';
@@ -36,6 +37,7 @@ export const en = {
   diagnoses,
   errors,
   food,
+  formula,
   growth,
   labs,
   medications,

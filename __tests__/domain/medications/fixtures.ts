@@ -1,4 +1,4 @@
-import { createDailySchedule } from '@/dev/seed/medications';
+import { createDailySchedule, createFirstRevision } from '@/dev/seed/medications';
 import { createDoseData } from '@/domain/medications/doseRecords';
 import { listDoseSlots } from '@/domain/medications/doseSlots';
 import { buildMedicationHistories } from '@/domain/medications/histories';
@@ -14,7 +14,13 @@ function createMetadata() {
   return { id: `id-${recordCount}`, profileId: 'mia', updatedAt: recordCount, enteredBy: 'dad' };
 }
 
-export const medication = { ...createMetadata(), name: 'Sapropterin', labelSetId: null, note: '' };
+export const medication = {
+  ...createMetadata(),
+  name: 'Sapropterin',
+  genericName: null,
+  labelSetId: null,
+  note: '',
+};
 
 export function getTime(date, time) {
   return toWallClockDate(date, time).getTime();
@@ -24,11 +30,9 @@ export function createPrescription(times, overrides = {}) {
   return {
     ...createMetadata(),
     medicationId: medication.id,
-    effectiveFrom: MONDAY,
-    effectiveTime: '00:00',
+    ...createFirstRevision(MONDAY),
     dose: 200,
     unit: 'mg',
-    isActive: true,
     schedule: createDailySchedule(...times),
     ...overrides,
   };

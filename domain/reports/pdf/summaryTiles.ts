@@ -84,7 +84,7 @@ function listDoseTiles({ courses }: MedicationReport, { t }: ReportText): Tile[]
   if (percent === null) return [];
   return [
     {
-      label: t('medications:adherence.title'),
+      label: t('medications:adherence.prescription.title'),
       value: t('percent', { percent }),
       unit: '',
       caption: t('tiles.dosesDue', { takenCount, expectedCount }),

@@ -16,11 +16,15 @@ from aminote.word_search.words import RELATED_WORDS_PATH, build_search_vector
 STARTER_LIST_PATH = Path(__file__).parent / "data" / "starter_drugs.toml"
 
 
+def read_starter_drugs() -> list[DrugEntry]:
+    entries = tomllib.loads(STARTER_LIST_PATH.read_text(encoding="utf-8"))["drugs"]
+    return [DrugEntry.model_validate(entry) for entry in entries]
+
+
 def load_starter_drugs(session: Session) -> None:
     if not claim_bundled_load(session, "starter_drugs", [STARTER_LIST_PATH, RELATED_WORDS_PATH]):
         return
-    entries = tomllib.loads(STARTER_LIST_PATH.read_text(encoding="utf-8"))["drugs"]
-    replace_drugs(session, map(DrugEntry.model_validate, entries), is_starter=True)
+    replace_drugs(session, read_starter_drugs(), is_starter=True)
 
 
 def import_drugs(session: Session, path: Path, on_progress: ProgressCallback | None = None) -> int:

@@ -1,9 +1,16 @@
+import re
 from collections.abc import Collection
 from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
 
 from aminote.word_search.models import SearchableRow, create_search_indexes
+from aminote.word_search.words import split_words
+
+# A name starts with its ingredient or brand. A strength, a form or a second name can follow.
+NAME_SUFFIX_PATTERN = re.compile(
+    r" (\d|\(|(oral|tablets?|capsules?|auto-injector)\b).*", re.IGNORECASE
+)
 
 
 class Drug(SearchableRow):
@@ -17,5 +24,6 @@ class Drug(SearchableRow):
     is_starter: Mapped[bool]
 
     def is_named_in(self, words: Collection[str]) -> bool:
-        """A drug's name starts with its ingredient or brand, and the strength and form follow."""
-        return any(name and name[0] in words for name in self.split_names())
+        """Every word of the ingredient or brand is required: "sodium" alone names no drug."""
+        names = (NAME_SUFFIX_PATTERN.sub("", name) for name in (self.name, *self.synonyms))
+        return any(name and set(name).issubset(words) for name in map(split_words, names))

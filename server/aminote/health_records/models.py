@@ -7,7 +7,7 @@ from datetime import date, datetime
 from typing import Annotated, Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Text
+from sqlalchemy import CheckConstraint, Text, Uuid
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -226,19 +226,57 @@ class Medication(HealthRecord):
     name: Mapped[str]
     label_set_id: Mapped[UUID | None]
     note: Mapped[str]
+    generic_name: Mapped[str | None]
 
 
-class Prescription(HealthRecord):
+class Revision(HealthRecord):
+    __abstract__ = True
+
+    effective_from: Mapped[date]
+    effective_time: Mapped[str]
+    is_active: Mapped[bool]
+    schedule: Mapped[JsonObject]
+    end_date: Mapped[date | None]
+    changed_terms: Mapped[list[str] | None] = mapped_column(ARRAY(Text))
+    basis_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
+    entered_at: Mapped[datetime | None]
+
+
+class Prescription(Revision):
     __tablename__ = "prescriptions"
     __table_args__ = (CheckConstraint("dose >= 0", name="dose"),)
 
     medication_id: Mapped[UUID]
-    effective_from: Mapped[date]
-    effective_time: Mapped[str]
     dose: Mapped[float]
     unit: Mapped[str]
-    is_active: Mapped[bool]
-    schedule: Mapped[JsonObject]
+
+
+class FormulaPlan(Revision):
+    __tablename__ = "formula_plans"
+
+    plan_id: Mapped[UUID]
+    portion: Mapped[JsonObject]
+
+
+class SkippedFeed(HealthRecord):
+    __tablename__ = "skipped_feeds"
+
+    plan_id: Mapped[UUID]
+    local_date: Mapped[date]
+    local_time: Mapped[str]
+
+
+class Supply(HealthRecord):
+    __tablename__ = "supplies"
+
+    item_id: Mapped[str]
+    package_count: Mapped[float]
+    package_name: Mapped[str]
+    package_amount: Mapped[float]
+    unit: Mapped[str]
+    counted_on: Mapped[date]
+    counted_time: Mapped[str]
+    reorder_days: Mapped[int]
 
 
 class MedDose(HealthRecord):

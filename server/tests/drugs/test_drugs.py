@@ -1,3 +1,6 @@
+import json
+from pathlib import Path
+
 import pytest
 
 from aminote.drugs.loading import load_starter_drugs
@@ -98,3 +101,9 @@ def test_failed_import_changes_nothing(import_rows, user):
     import_rows(ROWS)
     import_rows([ROWS[0], "truncated"])
     assert len(search_names(user, "testamine")) == 2
+
+
+def test_app_has_the_current_ingredient_table():
+    app_table_path = Path(__file__).parents[3] / "assets" / "drugIngredients.json"
+    printed_table = json.loads(run_command("drugs", "ingredients").stdout)
+    assert json.loads(app_table_path.read_text()) == printed_table

@@ -11,9 +11,8 @@ from aminote.diagnoses.code_loading import SYNONYMS_PATH
 from aminote.diagnoses.codes import format_code
 from aminote.diagnoses.models import DiagnosisCode
 from aminote.diagnoses.service import find_article, search_codes
-from aminote.drugs.models import Drug
+from aminote.drugs.service import find_drugs
 from aminote.settings import DatabaseSettings
-from aminote.word_search.service import search_rows
 from tests.support.databases import create_temporary_database
 from tests.support.imports import run_command
 
@@ -109,10 +108,30 @@ def test_one_shared_word_does_not_suggest_another_diagnosis(prepared_session, qu
         ("palynzik injection", "Palynziq"),
         ("adrenaline", "Epinephrine auto-injector"),
         ("valine", "Valine"),
+        ("ibuprofen", "Ibuprofen"),
+        ("calpol", "Acetaminophen (paracetamol)"),
+        ("amoxicilin", "Amoxicillin"),
+        ("kuvan t", "Kuvan"),
+        ("orfadin pills", "Orfadin capsules"),
     ],
 )
 def test_drug_query_ranks_the_expected_name_first(prepared_session, query, expected_name):
-    assert search_rows(prepared_session, Drug, query)[0].name == expected_name
+    assert find_drugs(prepared_session, query)[0].name == expected_name
+
+
+@pytest.mark.parametrize(
+    "query",
+    [
+        *("sodium valproate", "sodium chloride", "valproic acid", "potassium citrate"),
+        *("vitamin b3", "vitamin p", "glycerol suppository", "clonidine", "hydroxyzine"),
+    ],
+)
+def test_unlisted_drug_matches_no_other_drug(prepared_session, query):
+    assert [drug.name for drug in find_drugs(prepared_session, query)] == []
+
+
+def test_vitamin_letter_selects_only_that_vitamin(prepared_session):
+    assert [drug.name for drug in find_drugs(prepared_session, "vitamin c")] == ["Vitamin C"]
 
 
 @pytest.mark.parametrize(
