@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListHeader } from '@/components/medications/ListHeader';
 import { SlotRow } from '@/components/medications/SlotRow';
-import { Card } from '@/components/ui';
+import { DayCard } from '@/components/today/DayCard';
 import { findOnlySlotAt } from '@/domain/medications/doseSlots';
 import type { Occurrence } from '@/domain/medications/types';
 import type { LocalDate } from '@/types/dates';
@@ -31,18 +30,17 @@ export function FeedChecklist({
   const ownSlots = slots.filter((slot) => slot.date === date);
 
   return (
-    <Card isFlush>
-      <ListHeader
-        title={t('feed.title')}
-        caption={t('medications:checklist.progress', {
-          takenCount: ownSlots.filter((slot) => slot.state === 'taken').length,
-          scheduledCount: ownSlots.length,
-        })}
-      />
+    <DayCard
+      title={t('feed.title')}
+      summary={t('medications:checklist.progress', {
+        takenCount: ownSlots.filter((slot) => slot.state === 'taken').length,
+        scheduledCount: ownSlots.length,
+      })}
+    >
       {slots.map(actions.getSlotView).map((view) => (
         <SlotRow key={view.key} view={view} date={date} now={now} />
       ))}
       {actions.overlays}
-    </Card>
+    </DayCard>
   );
 }

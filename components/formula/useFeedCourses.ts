@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 
 import { buildFeedCourses, listFeedChecklist } from '@/domain/formula/feedCourses';
-import type { FeedCourse, FeedOverride, FeedSlot } from '@/domain/formula/types';
+import { listFeedOverrides } from '@/domain/formula/sickDayFeeds';
+import type { FeedCourse, FeedSlot } from '@/domain/formula/types';
 import { getDoseSpan } from '@/domain/medications/histories';
 import { useRecords, useRecordsInRange } from '@/hooks/useRecords';
+import { useSickPeriods } from '@/hooks/useSickPeriods';
 import type { LocalDate } from '@/types/dates';
-
-const NO_OVERRIDES: readonly FeedOverride[] = [];
 
 /** The active profile's formula plans, with the feeds that calculations for `from` to `to` need. */
 export function useFeedCourses(from: LocalDate, to: LocalDate): FeedCourse[] {
@@ -14,10 +14,10 @@ export function useFeedCourses(from: LocalDate, to: LocalDate): FeedCourse[] {
   const plans = useRecords('formula_plan');
   const logs = useRecordsInRange('food_log', span.from, span.to);
   const skips = useRecordsInRange('skipped_feed', span.from, span.to);
-  const overrides = NO_OVERRIDES;
+  const periods = useSickPeriods();
   return useMemo(
-    () => buildFeedCourses({ plans, logs, skips, overrides }),
-    [plans, logs, skips, overrides],
+    () => buildFeedCourses({ plans, logs, skips, overrides: listFeedOverrides(periods) }),
+    [plans, logs, skips, periods],
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, CheckCircle, ListRow } from '@/components/ui';
+import { DayCard } from '@/components/today/DayCard';
+import { CheckCircle, ListRow } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import type { AsNeededItem } from '@/domain/medications/checklist';
 import { createDoseData } from '@/domain/medications/doseRecords';
@@ -11,7 +12,6 @@ import { useToday } from '@/hooks/useToday';
 import type { LocalDate } from '@/types/dates';
 import { toWallClockDate } from '@/utils/dates';
 
-import { ListHeader } from './ListHeader';
 import type { DoseActions } from './useDoseActions';
 import { useMedicationFormat } from './useMedicationFormat';
 
@@ -43,8 +43,7 @@ export function AsNeededCard({ items, date, actions, children }: AsNeededCardPro
   }
 
   return (
-    <Card isFlush>
-      <ListHeader title={t('checklist.asNeeded')} />
+    <DayCard title={t('checklist.asNeeded')}>
       {items.map((item) => {
         const { id, name } = item.history.medication;
         return (
@@ -68,6 +67,6 @@ export function AsNeededCard({ items, date, actions, children }: AsNeededCardPro
         );
       })}
       {children}
-    </Card>
+    </DayCard>
   );
 }

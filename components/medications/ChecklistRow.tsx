@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Column, ListRow, Row, Text } from '@/components/ui';
+import { Column, ListRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import type { LocalTime } from '@/types/dates';
@@ -11,7 +11,7 @@ import { toNonBreaking } from '@/utils/text';
 const MIN_WIDTH_FOR_TIME_COLUMN = 340;
 const TIME_COLUMN_WIDTH = 62;
 
-/** What starts a row: its time, an icon with the time in the subtitle, or both. */
+/** What starts a row: its time, or an icon. A timeline supplies the time and the divider itself. */
 export type RowLayout = 'time' | 'icon' | 'timeline';
 
 interface ChecklistRowProps {
@@ -44,7 +44,7 @@ export function ChecklistRow({
   const { formatTime } = useFormat();
   const { width, fontScale } = useWindowDimensions();
   const hasIcon = !useHasLargeText() && layout !== 'time';
-  const hasTimeColumn = layout !== 'icon' && width / fontScale >= MIN_WIDTH_FOR_TIME_COLUMN;
+  const hasTimeColumn = layout === 'time' && width / fontScale >= MIN_WIDTH_FOR_TIME_COLUMN;
   const timeText = [dayLabel, formatTime(time)].filter(Boolean).join(' ');
 
   const timeColumn = (
@@ -64,7 +64,9 @@ export function ChecklistRow({
       title={name}
       subtitle={
         <Text variant="caption" color="muted">
-          {hasTimeColumn ? details : `${timeText} · ${details}`}
+          {[layout === 'timeline' ? dayLabel : !hasTimeColumn && timeText, details]
+            .filter(Boolean)
+            .join(' · ')}
           {alert && ' · '}
           {alert && (
             <Text variant="captionStrong" color={alert.tone}>
@@ -73,17 +75,10 @@ export function ChecklistRow({
           )}
         </Text>
       }
-      leading={
-        (hasTimeColumn || hasIcon) && (
-          <Row gap="xs">
-            {hasTimeColumn && timeColumn}
-            {hasIcon && icon}
-          </Row>
-        )
-      }
+      leading={hasTimeColumn ? timeColumn : hasIcon && icon}
       trailing={statusIcon}
       action={action}
-      hasDivider
+      hasDivider={layout !== 'timeline'}
       onPress={onPress}
     />
   );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Icon, ListRow } from '@/components/ui';
+import { DayCard } from '@/components/today/DayCard';
+import { Icon, ListRow } from '@/components/ui';
 import { findOnlySlotAt } from '@/domain/medications/doseSlots';
 import { compareOccurrences } from '@/domain/medications/occurrences';
 import type { Occurrence } from '@/domain/medications/types';
@@ -11,7 +12,6 @@ import type { MedDose } from '@/types/records';
 
 import { AsNeededCard } from './AsNeededCard';
 import { ExtraDoseRow } from './ExtraDoseRow';
-import { ListHeader } from './ListHeader';
 import { SlotRow } from './SlotRow';
 import { useChecklist } from './useChecklist';
 import { useDoseActions } from './useDoseActions';
@@ -55,13 +55,12 @@ export function DoseChecklist({ date, now, initialOccurrence }: DoseChecklistPro
   return (
     <>
       {(rows.length > 0 || asNeededItems.length === 0) && (
-        <Card isFlush>
-          <ListHeader
-            title={t(isToday ? 'checklist.todayTitle' : 'checklist.title')}
-            caption={
-              scheduledCount > 0 ? t('checklist.progress', { takenCount, scheduledCount }) : ''
-            }
-          />
+        <DayCard
+          title={t(isToday ? 'checklist.todayTitle' : 'checklist.title')}
+          summary={
+            scheduledCount > 0 ? t('checklist.progress', { takenCount, scheduledCount }) : ''
+          }
+        >
           {rows.map((row) => row.element)}
           {rows.length === 0 && (
             <ListRow
@@ -72,7 +71,7 @@ export function DoseChecklist({ date, now, initialOccurrence }: DoseChecklistPro
               hasDivider
             />
           )}
-        </Card>
+        </DayCard>
       )}
       {asNeededItems.length > 0 && (
         <AsNeededCard items={asNeededItems} date={date} actions={actions}>

@@ -70,8 +70,10 @@ export function SlotRow({ view, date, now, layout = 'time' }: SlotRowProps): Rea
 
   function formatDetails(): string {
     if (isClosed) return t('checklist.missed', { dose: amount });
-    const isExplained = slot.state === 'upcoming' && layout === 'time';
-    return isExplained ? t('checklist.upcoming', { dose: amount }) : amount;
+    if (slot.state !== 'upcoming' || layout === 'icon') return amount;
+    if (layout === 'time') return t('checklist.upcoming', { dose: amount });
+    const duration = toNonBreaking(formatDuration(-getMinutesSince(slot, now)));
+    return t('checklist.dueIn', { dose: amount, duration });
   }
 
   return (

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedActions } from '@/components/formula/useFeedActions';
 import { useFeedSlots } from '@/components/formula/useFeedCourses';
-import { Card, IconButton } from '@/components/ui';
+import { DayCard } from '@/components/today/DayCard';
+import { IconButton } from '@/components/ui';
 import { selectUpNext } from '@/domain/medications/upNext';
 import { useNow } from '@/hooks/useNow';
 import { toLocalDate } from '@/utils/dates';
 
 import { CourseConflicts } from './CourseConflicts';
-import { ListHeader } from './ListHeader';
 import { openDoses } from './medicationRoutes';
 import { SlotRow } from './SlotRow';
 import { useChecklist } from './useChecklist';
@@ -37,25 +37,24 @@ export function UpNextCard({ hidesFeeds = false }: { hidesFeeds?: boolean }): Re
     <>
       <CourseConflicts histories={doses.histories} courses={feeds.courses} now={now} />
       {views.length > 0 && (
-        <Card isFlush>
-          <ListHeader
-            title={t('upNext.title')}
-            caption={t('upNext.progress', {
-              doneCount: ownViews.filter(({ records }) => records.length > 0).length,
-              count: ownViews.length,
-            })}
-            action={
-              <IconButton
-                icon="chevron-forward"
-                label={t('upNext.all')}
-                onPress={() => openDoses({ date: today })}
-              />
-            }
-          />
+        <DayCard
+          title={t('upNext.title')}
+          summary={t('upNext.progress', {
+            doneCount: ownViews.filter(({ records }) => records.length > 0).length,
+            count: ownViews.length,
+          })}
+          actions={
+            <IconButton
+              icon="chevron-forward"
+              label={t('upNext.all')}
+              onPress={() => openDoses({ date: today })}
+            />
+          }
+        >
           {selectUpNext(views, now).map((view) => (
             <SlotRow key={view.key} view={view} date={today} now={now} layout="icon" />
           ))}
-        </Card>
+        </DayCard>
       )}
       {doseActions.overlays}
       {feedActions.overlays}

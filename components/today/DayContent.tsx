@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { UpNextCard } from '@/components/medications/UpNextCard';
 import { PlanActions } from '@/components/planning/PlanActions';
 import { WellbeingCard } from '@/components/wellbeing/WellbeingCard';
 import { MEALS } from '@/constants/nutrients';
@@ -28,6 +29,7 @@ export function DayContent({ date }: { date: LocalDate }): ReactElement {
       <DayBanners day={day} />
       <TargetsCard day={day} showsLastFeed={showsTimeline && day.tense === 'today'} />
       {isFuture ? <PlanActions date={date} /> : <QuickActions date={date} />}
+      {day.tense === 'today' && <UpNextCard hidesFeeds={showsTimeline} />}
       {showsTimeline ? (
         <TimelineCard day={day} />
       ) : (

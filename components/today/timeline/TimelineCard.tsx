@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFeedTimeline } from '@/components/formula/useFeedTimeline';
 import { PlannedRows } from '@/components/planning/PlannedRows';
 import { AddChip } from '@/components/ui';
 import { isInfant } from '@/domain/profiles/dayLayout';
@@ -17,7 +18,8 @@ import { useTimelineItems } from './useTimelineItems';
 
 export function TimelineCard({ day }: { day: ShownDay }): ReactElement {
   const { t } = useTranslation(['today', 'common']);
-  const items = useTimelineItems(day);
+  const feeds = useFeedTimeline(day.date);
+  const items = useTimelineItems(day, feeds.items);
   const openFoodSearch = useOpenFoodSearch(day.date);
   const canAdd = usePermissions().canWrite('food_log');
   const titleKey = isInfant(useActiveProfile().birthDate, day.date) ? 'feeds' : 'title';
@@ -28,6 +30,7 @@ export function TimelineCard({ day }: { day: ShownDay }): ReactElement {
   return (
     <DayCard
       title={t(`timeline.${titleKey}`)}
+      summary={feeds.summary}
       actions={
         canAdd && (
           <AddChip
@@ -46,6 +49,7 @@ export function TimelineCard({ day }: { day: ShownDay }): ReactElement {
       {items.map(({ key, ...item }) => (
         <TimelineRow key={key} {...item} />
       ))}
+      {feeds.overlays}
     </DayCard>
   );
 }

@@ -4,11 +4,11 @@ import type { ShownDay } from '../useShownDay';
 import { sortTimelineItems, type TimelineItem } from './timelineItem';
 
 /** Every kind of record that the timeline shows is one list here. */
-export function useTimelineItems(day: ShownDay): TimelineItem[] {
+export function useTimelineItems(day: ShownDay, feedItems: TimelineItem[]): TimelineItem[] {
   const foodItems = useEntryAmounts(day).map((entry) => ({
     key: entry.log.id,
     time: entry.log.localTime,
     row: <EntryRow {...entry} targets={day.targets} hasDivider={false} />,
   }));
-  return sortTimelineItems([...foodItems]);
+  return sortTimelineItems([...foodItems, ...feedItems]);
 }
