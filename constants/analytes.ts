@@ -54,6 +54,32 @@ export const ANALYTES: Record<AnalyteCode, AnalyteDefinition> = definitions;
 
 export const ANALYTE_CODES = Object.keys(ANALYTES) as AnalyteCode[];
 
+/**
+ * In the canonical unit. A level outside these is more often a wrong unit or digit than real, so
+ * the form asks about it. They are wide on purpose, and are never shown as a range.
+ */
+export const PLAUSIBLE_LEVELS: Record<AnalyteCode, readonly [min: number, max: number]> = {
+  phenylalanine: [20, 3500],
+  tyrosine: [15, 2000],
+  leucine: [20, 5000],
+  isoleucine: [10, 2000],
+  valine: [20, 2500],
+  methionine: [5, 2500],
+  lysine: [20, 1500],
+  glutamine: [150, 3500],
+  arginine: [10, 1500],
+  citrulline: [2, 5000],
+  glycine: [50, 2500],
+  homocysteine: [2, 600],
+  ammonia: [5, 3000],
+  succinylacetone: [0, 500],
+  alpha_fetoprotein: [0, 2_000_000],
+  methylmalonic_acid: [0, 20_000],
+  free_carnitine: [1, 500],
+  bicarbonate: [2, 60],
+  blood_ketones: [0, 15],
+};
+
 /** The analytes that clinics monitor for each disorder, the principal one first. */
 export const DISORDER_ANALYTES: Record<Disorder, readonly [AnalyteCode, ...AnalyteCode[]]> = {
   PKU: ['phenylalanine', 'tyrosine'],

@@ -132,10 +132,13 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   },
   lab_result: {
     getDate: (data) => data.collectedAt,
-    fieldGroups: [['value', 'comparator', 'unit', 'rangeLow', 'rangeHigh', 'analyte']],
+    fieldGroups: [
+      ['value', 'comparator', 'unit', 'rangeLow', 'rangeHigh', 'analyte'],
+      ['collectedAt', 'collectedTime'],
+    ],
   },
-  pending_sample: {},
-  sample_schedule: { getNaturalKey: () => [] },
+  pending_sample: { fieldGroups: [['collectedAt', 'collectedTime']] },
+  sample_schedule: { getNaturalKey: () => [], fieldGroups: [['startDate', 'intervalDays']] },
   growth_measurement: { getNaturalKey: (data) => [data.kind, data.measuredOn] },
   growth_reference: { getNaturalKey: () => [] },
   diagnosis: { fieldGroups: [['code', 'label']] },

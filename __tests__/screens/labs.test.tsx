@@ -4,7 +4,7 @@ import { createLabResultEdit } from '@/dev/seed/labs';
 import { createTargetEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 
 import { findChart, stepChart } from '../support/charts';
-import { pressControl, typeText } from '../support/controls';
+import { pickDate, pickTime, pressControl, typeText } from '../support/controls';
 import { createIntakeEdit } from '../support/intakeEdits';
 import { renderApp } from '../support/renderApp';
 
@@ -103,7 +103,7 @@ describe('form', () => {
     expect(getFieldValues('Test', 'Lowest', 'Highest')).toEqual(['Tyrosine', '', '']);
   });
 
-  test('keeps a typed range when the unit changes', async () => {
+  test('keeps a typed bound that only makes sense in the new unit', async () => {
     await openForm();
     await typeText('Highest', '6');
 
@@ -155,22 +155,59 @@ describe('form', () => {
     expect(getFieldValues('Result')).toEqual(['420']);
   });
 
-  test('"Save and add another" moves on to the next analyte with the same date', async () => {
+  test('converts the whole range when the unit changes after a bound was typed', async () => {
+    await openForm({ records: [createLabResultEdit(240, 7)] });
+    await typeText('Highest', '600');
+
+    await pressControl('radio', 'mg/dL');
+
+    expect(getFieldValues('Lowest', 'Highest')).toEqual(['1.98', '9.91']);
+  });
+
+  test('drops a typed range when the test changes', async () => {
+    await openForm();
+    await typeText('Highest', '360');
+
+    await pressControl('radio', 'Tyrosine');
+
+    expect(getFieldValues('Highest')).toEqual(['']);
+  });
+
+  test('saves several analytes of one sample, and shows their ratio', async () => {
     const app = await openForm();
     await typeText('Result', '420');
-    await pressControl('button', /^Collection date/);
-    await typeText('YYYY-MM-DD', getDateDaysAgo(3));
-    await pressControl('button', 'OK');
+    await pressControl('button', 'Add Tyrosine');
+    await typeText('Tyrosine', '60');
+    await pickDate(/^Collection date/, getDateDaysAgo(3));
+    await pickTime(/^Time/, '07:15');
 
-    await pressControl('button', 'Save and add another');
-    await screen.findByDisplayValue('Tyrosine');
-    await typeText('Result', '58');
     await pressControl('button', 'Save result');
 
-    await waitFor(() => expect(app.listRecords('lab_result')).toHaveLength(2));
-    expect(app.listRecords('lab_result')).toContainEqual(
-      expect.objectContaining({ analyte: 'tyrosine', value: 58, collectedAt: getDateDaysAgo(3) }),
+    const sample = { collectedAt: getDateDaysAgo(3), collectedTime: '07:15' };
+    expect(
+      within(await screen.findByLabelText('Phe to Tyr ratio')).getByText(/^7 /),
+    ).toBeOnTheScreen();
+    expect(app.listRecords('lab_result')).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ analyte: 'phenylalanine', value: 420, ...sample }),
+        expect.objectContaining({ analyte: 'tyrosine', value: 60, ...sample }),
+      ]),
     );
+  });
+
+  test('asks about 420 mg/dL, and saves it only when confirmed', async () => {
+    const app = await openForm();
+    await pressControl('radio', 'mg/dL');
+    await typeText('Result', '420');
+
+    await pressControl('button', 'Save result');
+    await screen.findByText(/Did you mean 420 µmol\/L\?/);
+    await pressControl('button', 'Go back and check');
+    expect(app.listRecords('lab_result')).toEqual([]);
+    await pressControl('button', 'Save result');
+    await pressControl('button', 'Yes, save it');
+
+    await waitFor(() => expect(app.listRecords('lab_result')).toMatchObject([{ value: 420 }]));
   });
 });
 
@@ -202,6 +239,18 @@ describe('result', () => {
     await waitFor(() => expect(app.listRecords('lab_result')).toMatchObject([{ value: 240 }]));
   });
 
+  test('correcting the unit of 8 to mg/dL converts the range, so the level reads high', async () => {
+    const app = await renderApp(LABS_URL, { records: [createLabResultEdit(8, 1)] });
+    await pressControl('button', /^3 days before this sample/);
+    await pressControl('button', 'Edit result');
+
+    await pressControl('radio', 'mg/dL');
+    await pressControl('button', 'Save result');
+
+    const expected = { value: 8, unit: 'mg/dL', rangeLow: 1.98, rangeHigh: 5.95 };
+    await waitFor(() => expect(app.listRecords('lab_result')).toMatchObject([expected]));
+  });
+
   test('Undo restores a deleted result', async () => {
     await openResult();
     await pressControl('button', 'Delete result');
@@ -223,4 +272,34 @@ test("a row's delete action removes only that result from the series", async () 
 
   expect(await screen.findByText('1 result')).toBeOnTheScreen();
   expect(app.listRecords('lab_result')).toMatchObject([{ value: 240 }]);
+});
+
+describe('blood spots', () => {
+  test('a sent sample gets its result later, with its own date and time', async () => {
+    const app = await renderApp(LABS_URL);
+    await pressControl('button', /^Record a sent sample/);
+    await pickDate(/^Collection date/, getDateDaysAgo(4));
+    await pickTime(/^Time/, '07:15');
+    await pressControl('button', 'Save as sent');
+
+    await pressControl('button', /^Enter the result of/);
+    await typeText('Result', '265');
+    await pressControl('button', 'Save result');
+
+    await waitFor(() => expect(app.listRecords('pending_sample')).toEqual([]));
+    expect(app.listRecords('lab_result')).toMatchObject([
+      { value: 265, collectedAt: getDateDaysAgo(4), collectedTime: '07:15' },
+    ]);
+  });
+
+  test('a weekly reminder is saved and shows its next date', async () => {
+    const app = await renderApp(LABS_URL);
+    await pressControl('button', /^Sample reminder/);
+    await pressControl('radio', 'Weekly');
+
+    await pressControl('button', 'Save reminder');
+
+    expect(await screen.findByText(/^Every 7 days · due today/)).toBeOnTheScreen();
+    expect(app.listRecords('sample_schedule')).toMatchObject([{ intervalDays: 7 }]);
+  });
 });

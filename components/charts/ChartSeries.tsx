@@ -35,8 +35,11 @@ export const ChartSeries = memo(function ChartSeries({
   hasBars,
 }: ChartSeriesProps): ReactElement {
   const { colors } = useTheme();
-  const { linePath, gapPath, targetPath, bands } = geometry;
-  const lineColor = getToneColor(colors, bands.length > 0 ? 'within' : 'neutral');
+  const { linePath, gapPath, targetPath } = geometry;
+  const lineColor = getToneColor(
+    colors,
+    geometry.points.every(({ point }) => point.tone === 'neutral') ? 'neutral' : 'plain',
+  );
   const canOutline = !hasBars || geometry.dayWidth >= MIN_OUTLINED_DAY_WIDTH;
 
   return (
@@ -50,7 +53,11 @@ export const ChartSeries = memo(function ChartSeries({
           key={`${tone}-${isPartial}`}
           testID={`chart-${tone}${isPartial ? '-partial' : ''}`}
           d={path}
-          {...getShapePaint(getToneColor(colors, tone), isPartial, canOutline)}
+          {...getShapePaint(
+            getToneColor(colors, !hasBars && tone === 'within' ? 'plain' : tone),
+            isPartial,
+            canOutline,
+          )}
         />
       ))}
       {targetPath ? <Path d={targetPath} {...getTargetPaint(colors)} /> : null}

@@ -3,7 +3,7 @@ import type { PathProps } from 'react-native-svg';
 import type { Colors, Tone } from '@/constants/theme';
 import type { ChartTone } from '@/domain/charts/chartTypes';
 
-const THEME_TONES: Record<ChartTone, Tone> = {
+const THEME_TONES: Record<Exclude<ChartTone, 'plain'>, Tone> = {
   neutral: 'info',
   within: 'success',
   near: 'warning',
@@ -12,7 +12,7 @@ const THEME_TONES: Record<ChartTone, Tone> = {
 };
 
 export function getToneColor(colors: Colors, tone: ChartTone): string {
-  return colors[THEME_TONES[tone]].fill;
+  return tone === 'plain' ? colors.text : colors[THEME_TONES[tone]].fill;
 }
 
 /** A partial value is hollow, so it differs by more than colour. */

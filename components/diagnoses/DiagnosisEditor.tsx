@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { goBack, SubScreen } from '@/components/navigation';
+import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
 import { Button, useDiscardGuard } from '@/components/ui';
 import {
   convertQueryToChoice,
@@ -11,9 +12,11 @@ import {
   type DiagnosisChoice,
   type DiagnosisData,
 } from '@/domain/diagnoses/diagnosisForm';
+import { checkDiagnosis } from '@/domain/diagnoses/diagnosisPlausibility';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecordId } from '@/hooks/useRecordId';
+import { useRecords } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
@@ -27,7 +30,7 @@ const EMPTY_DIAGNOSIS: DiagnosisData = { code: '', label: '', diagnosedOn: null 
 /** Two views of one form: the search that fills it, and its fields. A new one starts searching. */
 export function DiagnosisEditor({ diagnosis }: { diagnosis?: Diagnosis }): ReactElement {
   const { t } = useTranslation('diagnoses');
-  const { displayName } = useActiveProfile();
+  const { displayName, birthDate } = useActiveProfile();
   const { saveRecord } = useRecordWriter();
   const deleteDiagnosis = useDeleteWithUndo('diagnosis', t('deleted'));
   const toast = useToast();
@@ -39,6 +42,8 @@ export function DiagnosisEditor({ diagnosis }: { diagnosis?: Diagnosis }): React
     resolver: zodResolver(createDiagnosisSchema(useToday())),
   });
   const { discardDialog, allowLeaving } = useDiscardGuard(formState.isDirty);
+  const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
+  const otherDiagnoses = useRecords('diagnosis').filter(({ id }) => id !== recordId);
   const hasValues = diagnosis !== undefined || formState.isDirty;
 
   function applyChoice({ code, label }: DiagnosisChoice): void {
@@ -59,6 +64,8 @@ export function DiagnosisEditor({ diagnosis }: { diagnosis?: Diagnosis }): React
   }
 
   const submitForm = handleSubmit(async (data) => {
+    const checks = checkDiagnosis(data, { birthDate, otherDiagnoses, base: diagnosis });
+    if (!(await confirmPlausible(checks))) return;
     if (!(await saveRecord('diagnosis', data, { id: recordId, base: diagnosis }))) return;
     toast.showSuccess(t('saved'));
     leaveEditor();
@@ -111,6 +118,7 @@ export function DiagnosisEditor({ diagnosis }: { diagnosis?: Diagnosis }): React
         </>
       )}
       {discardDialog}
+      {plausibilityDialog}
     </SubScreen>
   );
 }

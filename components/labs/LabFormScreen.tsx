@@ -1,117 +1,74 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack, SubScreen } from '@/components/navigation';
-import { Button, DateField, TextField, useDiscardGuard } from '@/components/ui';
+import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
+import { Button, Card, SectionHeader, useDiscardGuard } from '@/components/ui';
 import { DISORDER_ANALYTES } from '@/constants/analytes';
-import type { LabResultData } from '@/domain/labs/labForm';
-import { getNextAnalyte } from '@/domain/labs/labSuggestions';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useRecordId } from '@/hooks/useRecordId';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
-import { useRecordWriter } from '@/hooks/useRecordWriter';
-import { useToast } from '@/hooks/useToast';
-import { useToday } from '@/hooks/useToday';
 
 import { LabMeasurementFields } from './LabMeasurementFields';
 import { LabRangeFields } from './LabRangeFields';
 import { MissingLabScreen } from './MissingLabScreen';
+import { OtherResults } from './OtherResults';
+import { SampleFields } from './SampleFields';
 import { type LabFormStart, useLabForm } from './useLabForm';
+import { useResultRow } from './useResultRow';
+import { useSaveLabResults } from './useSaveLabResults';
 
-interface LabFormProps {
-  start: LabFormStart;
-  onAddAnother(saved: LabResultData): void;
-}
-
-function LabForm({ start, onAddAnother }: LabFormProps): ReactElement {
+function LabForm({ start }: { start: LabFormStart }): ReactElement {
   const { t } = useTranslation('labs');
   const { displayName } = useActiveProfile();
-  const today = useToday();
-  const { saveRecord } = useRecordWriter();
-  const toast = useToast();
   const labForm = useLabForm(start);
+  const firstRow = useResultRow(labForm, 0, start.result);
   const { control, formState, handleSubmit } = labForm.form;
   const { discardDialog, allowLeaving } = useDiscardGuard(formState.isDirty);
-  const base = 'result' in start ? start.result : undefined;
-  const recordId = useRecordId(base?.id);
+  const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
+  const saveResults = useSaveLabResults(start, confirmPlausible);
 
-  function submitForm(onSaved: (data: LabResultData) => void): Promise<void> {
-    return handleSubmit(async (data) => {
-      if (!(await saveRecord('lab_result', data, { id: recordId, base }))) return;
-      toast.showSuccess(t('result.saved'));
-      onSaved(data);
-    })();
-  }
-
-  function leaveForm(): void {
+  const submitForm = handleSubmit(async (results) => {
+    if (!(await saveResults(results))) return;
     allowLeaving();
     goBack();
-  }
+  });
 
   return (
     <SubScreen
-      title={t(base ? 'result.edit' : 'add')}
+      title={t(start.result ? 'result.edit' : 'add')}
       profileName={displayName}
       footer={
-        <Button
-          label={t('form.save')}
-          isLoading={formState.isSubmitting}
-          onPress={() => submitForm(leaveForm)}
-        />
+        <Button label={t('form.save')} isLoading={formState.isSubmitting} onPress={submitForm} />
       }
     >
-      <LabMeasurementFields labForm={labForm} />
-      <DateField
-        control={control}
-        name="collectedAt"
-        label={t('form.collectedAt')}
-        maximumDate={today}
-      />
-      <LabRangeFields labForm={labForm} />
-      <TextField
-        control={control}
-        name="note"
-        multiline
-        label={t('form.note')}
-        placeholder={t('form.notePlaceholder')}
-      />
-      {!base && (
-        <Button
-          variant="text"
-          label={t('form.saveAndAdd')}
-          isDisabled={formState.isSubmitting}
-          onPress={() => submitForm(onAddAnother)}
-        />
-      )}
+      <LabMeasurementFields row={firstRow} />
+      <Card>
+        <LabRangeFields row={firstRow} />
+      </Card>
+      {!start.result && <OtherResults labForm={labForm} />}
+      <SectionHeader title={t('form.sample')} />
+      <SampleFields control={control} />
       {discardDialog}
+      {plausibilityDialog}
     </SubScreen>
   );
 }
 
-function LabFormSequence(): ReactElement {
-  const { id, analyte } = useLocalSearchParams<{ id?: string; analyte?: string }>();
+function LoadedLabForm(): ReactElement {
+  const params = useLocalSearchParams<{ id?: string; analyte?: string; sampleId?: string }>();
   const { disorder } = useActiveProfile();
-  const result = useEditedRecord('lab_result', id);
-  const [savedResults, setSavedResults] = useState<LabResultData[]>([]);
-  if (id && !result) return <MissingLabScreen subject="result" />;
+  const result = useEditedRecord('lab_result', params.id);
+  const pendingSample = useEditedRecord('pending_sample', params.sampleId);
+  if (params.id && !result) return <MissingLabScreen subject="result" />;
 
-  const previous = savedResults.at(-1);
-  const newStart = previous
-    ? { analyte: getNextAnalyte(disorder, savedResults), collectedAt: previous.collectedAt }
-    : { analyte: analyte ?? DISORDER_ANALYTES[disorder][0] };
-
-  return (
-    <LabForm
-      key={savedResults.length}
-      start={result ? { result } : newStart}
-      onAddAnother={(saved) => setSavedResults([...savedResults, saved])}
-    />
-  );
+  const analyte = params.analyte ?? DISORDER_ANALYTES[disorder][0];
+  return <LabForm start={result ? { result } : { analyte, pendingSample }} />;
 }
 
 /** Waits for the history, which holds the edited result and the remembered unit and range. */
 export function LabFormScreen(): ReactElement {
-  return useIsHistoryLoaded() ? <LabFormSequence /> : <MissingLabScreen subject="result" />;
+  const isHistoryLoaded = useIsHistoryLoaded(['lab_result']);
+  return isHistoryLoaded ? <LoadedLabForm /> : <MissingLabScreen subject="result" />;
 }

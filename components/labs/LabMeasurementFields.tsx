@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -10,17 +9,16 @@ import { getUnitSymbol } from '@/domain/labs/units';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecords } from '@/hooks/useRecords';
 
-import type { LabForm } from './useLabForm';
 import { useLabFormat } from './useLabFormat';
+import type { ResultRow } from './useResultRow';
 
-export function LabMeasurementFields({ labForm }: { labForm: LabForm }): ReactElement {
+export function LabMeasurementFields({ row }: { row: ResultRow }): ReactElement {
   const { t } = useTranslation('labs');
   const { formatAnalyte } = useLabFormat();
   const { disorder } = useActiveProfile();
   const results = useRecords('lab_result');
-  const { form, changeAnalyte, changeValue, changeUnit } = labForm;
-  const { control } = form;
-  const [analyte, unit] = useWatch({ control, name: ['analyte', 'unit'] });
+  const { control, getFieldName, changeAnalyte, changeValue, changeUnit } = row;
+  const { analyte, unit } = row.values;
   const analytes = suggestAnalytes(analyte, disorder, results);
 
   return (
@@ -28,7 +26,7 @@ export function LabMeasurementFields({ labForm }: { labForm: LabForm }): ReactEl
       <Column gap="xs">
         <TextField
           control={control}
-          name="analyte"
+          name={getFieldName('analyte')}
           label={t('form.analyte')}
           placeholder={t('form.analytePlaceholder')}
           autoCorrect={false}
@@ -48,14 +46,15 @@ export function LabMeasurementFields({ labForm }: { labForm: LabForm }): ReactEl
         <Row align="flex-start" gap="ms">
           <NumberField
             control={control}
-            name="value"
+            name={getFieldName('value')}
             label={t('form.value')}
+            syntax={{ unit }}
             onChangeText={changeValue}
             style={styles.half}
           />
           <TextField
             control={control}
-            name="unit"
+            name={getFieldName('unit')}
             label={t('form.unit')}
             autoCapitalize="none"
             autoCorrect={false}
@@ -74,7 +73,7 @@ export function LabMeasurementFields({ labForm }: { labForm: LabForm }): ReactEl
       </Column>
       <ChoiceField
         control={control}
-        name="comparator"
+        name={getFieldName('comparator')}
         variant="segments"
         label={t('form.comparator')}
         options={[

@@ -3,16 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Button,
-  Card,
-  Column,
-  Divider,
-  NumberField,
-  Row,
-  SectionHeader,
-  Text,
-} from '@/components/ui';
+import { Button, Column, Divider, NumberField, Row, SectionHeader, Text } from '@/components/ui';
 import { getPreviewStatus } from '@/domain/labs/labForm';
 import { suggestGuidelines } from '@/domain/labs/labSuggestions';
 import { getUnitSymbol } from '@/domain/labs/units';
@@ -20,36 +11,35 @@ import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
 
 import { LabStatusBadge } from './LabStatusBadge';
-import type { LabForm } from './useLabForm';
 import { useLabFormat } from './useLabFormat';
+import { BOUND_NAMES, type ResultRow } from './useResultRow';
 
-export function LabRangeFields({ labForm }: { labForm: LabForm }): ReactElement {
+export function LabRangeFields({ row }: { row: ResultRow }): ReactElement {
   const { t } = useTranslation('labs');
   const { decimalSeparator } = useFormat();
   const { formatRange } = useLabFormat();
   const profile = useActiveProfile();
-  const { form, applyRange, markRangeTyped } = labForm;
-  const { control } = form;
-  const values = { ...form.getValues(), ...useWatch({ control }) };
+  const { control, values, applyRange, changeBound } = row;
+  const collectedAt = useWatch({ control, name: 'collectedAt' });
   const unit = getUnitSymbol(values.unit);
   const status = getPreviewStatus(values, decimalSeparator);
-  const guidelines = suggestGuidelines(values, profile);
+  const guidelines = suggestGuidelines({ ...values, collectedAt }, profile);
 
   return (
-    <Card>
+    <>
       <SectionHeader
         placement="card"
         title={t('form.range')}
         trailing={status && <LabStatusBadge status={status} />}
       />
       <Row align="flex-start" gap="ms">
-        {(['rangeLow', 'rangeHigh'] as const).map((name) => (
+        {BOUND_NAMES.map((name) => (
           <NumberField
             key={name}
             control={control}
-            name={name}
+            name={row.getFieldName(name)}
             label={t(`form.${name}`)}
-            onChangeText={markRangeTyped}
+            onChangeText={(text) => changeBound(name, text)}
             style={styles.half}
           />
         ))}
@@ -81,7 +71,7 @@ export function LabRangeFields({ labForm }: { labForm: LabForm }): ReactElement 
           </Row>
         );
       })}
-    </Card>
+    </>
   );
 }
 

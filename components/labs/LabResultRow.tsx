@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/context/ThemeContext';
 import { isConverted, type LabReading } from '@/domain/labs/labSeries';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
+import { joinDetails } from '@/utils/text';
 
 import { openLabResult } from './labRoutes';
 import { LabRow } from './LabRow';
@@ -16,10 +17,13 @@ export function LabResultRow({ reading }: { reading: LabReading }): ReactElement
   const { t } = useTranslation('labs');
   const styles = useStyles();
   const { formatValue, formatMeasurement } = useLabFormat();
-  const { formatDate } = useFormat();
+  const { formatDate, formatTime } = useFormat();
   const deleteResult = useDeleteWithUndo('lab_result', t('result.deleted'));
   const { result, unit, status } = reading;
-  const date = formatDate(reading.date);
+  const date = joinDetails([
+    formatDate(reading.date),
+    result.collectedTime && formatTime(result.collectedTime),
+  ]);
 
   return (
     <SwipeableRow

@@ -8,6 +8,7 @@ import { isConverted, type LabReading } from '@/domain/labs/labSeries';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile, useMemberName } from '@/hooks/useProfiles';
+import { joinDetails } from '@/utils/text';
 
 import { LabHeadline } from './LabHeadline';
 import { openLabForm } from './labRoutes';
@@ -15,6 +16,7 @@ import { MissingLabScreen } from './MissingLabScreen';
 import { SampleIntakeDays } from './SampleIntakeDays';
 import { useLabFormat } from './useLabFormat';
 import { useLabSeries } from './useLabSeries';
+import { usePheTyrRatios } from './usePheTyrRatios';
 
 function Detail({ label, value }: { label: string; value: string }): ReactElement {
   return (
@@ -31,21 +33,29 @@ function Detail({ label, value }: { label: string; value: string }): ReactElemen
 
 function ResultCard({ reading }: { reading: LabReading }): ReactElement {
   const { t } = useTranslation('labs');
-  const { formatDate } = useFormat();
+  const { formatDate, formatNumber, formatTime } = useFormat();
   const { formatRange, formatMeasurement } = useLabFormat();
   const { result, unit } = reading;
   const author = useMemberName()(result.enteredBy);
   const range = formatRange(reading);
+  const ratio = usePheTyrRatios().find(({ resultIds }) => resultIds.includes(result.id));
 
   return (
     <Card>
       <LabHeadline reading={reading} />
       <Divider />
-      <Detail label={t('result.collected')} value={formatDate(reading.date, 'weekdayMedium')} />
+      <Detail
+        label={t('result.collected')}
+        value={joinDetails([
+          formatDate(reading.date, 'weekdayMedium'),
+          result.collectedTime && formatTime(result.collectedTime),
+        ])}
+      />
       <Detail label={t('result.range')} value={range ? `${range} ${unit}` : t('result.noRange')} />
       {isConverted(reading) && (
         <Detail label={t('result.enteredAs')} value={formatMeasurement(result)} />
       )}
+      {ratio && <Detail label={t('ratio.title')} value={formatNumber(ratio.value)} />}
       {author && !author.isCurrentUser && (
         <Detail label={t('result.enteredBy')} value={author.name} />
       )}

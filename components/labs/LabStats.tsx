@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Row, Stat } from '@/components/ui';
+import { Column, Row, Stat, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { LabReading } from '@/domain/labs/labSeries';
 import { summarizeReadings } from '@/domain/labs/labSummary';
@@ -18,28 +18,35 @@ interface LabStatsProps {
 export function LabStats({ readings, selectedIndex }: LabStatsProps): ReactElement {
   const { t } = useTranslation('labs');
   const { formatNumber, formatChange } = useLabFormat();
-  const { inRangeCount, judgedCount, average } = summarizeReadings(readings);
+  const { inRangeCount, evaluatedCount, average } = summarizeReadings(readings);
   const { change } = summarizeReadings(readings.slice(0, selectedIndex + 1));
   const none = t('chart.none');
 
   return (
-    <Row canWrap align="flex-start" style={styles.row}>
-      <Stat
-        style={styles.stat}
-        label={t('chart.inRange')}
-        value={judgedCount > 0 ? t('chart.inRangeCount', { inRangeCount, judgedCount }) : none}
-      />
-      <Stat
-        style={styles.stat}
-        label={t('chart.average')}
-        value={average === null ? none : formatNumber(average)}
-      />
-      <Stat
-        style={styles.stat}
-        label={t('chart.change')}
-        value={change === null ? none : formatChange(change)}
-      />
-    </Row>
+    <Column gap="xs" style={styles.row}>
+      <Text variant="captionStrong" color="muted" align="center">
+        {t('chart.coverage', { count: readings.length })}
+      </Text>
+      <Row canWrap align="flex-start">
+        <Stat
+          style={styles.stat}
+          label={t('chart.inRange')}
+          value={
+            evaluatedCount > 0 ? t('chart.inRangeCount', { inRangeCount, evaluatedCount }) : none
+          }
+        />
+        <Stat
+          style={styles.stat}
+          label={t('chart.average')}
+          value={average === null ? none : formatNumber(average)}
+        />
+        <Stat
+          style={styles.stat}
+          label={t('chart.change')}
+          value={change === null ? none : formatChange(change)}
+        />
+      </Row>
+    </Column>
   );
 }
 

@@ -2,7 +2,6 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
-  AddChip,
   Button,
   Card,
   EmptyState,
@@ -14,11 +13,15 @@ import { SPACING } from '@/constants/theme';
 import type { LabSeries } from '@/domain/labs/labSeries';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
 
+import { BloodSpotCard } from './BloodSpotCard';
 import { LabOverview } from './LabOverview';
 import { openLabForm, openLabSeries } from './labRoutes';
 import { LabRow } from './LabRow';
+import { PendingSampleList } from './PendingSampleList';
+import { RatioCard } from './RatioCard';
 import { useLabFormat } from './useLabFormat';
 import { useLabSeries } from './useLabSeries';
+import { usePheTyrRatios } from './usePheTyrRatios';
 import { useDateFormat } from '@/hooks/useDateFormat';
 
 const RECENT_RESULT_COUNT = 12;
@@ -57,40 +60,49 @@ function SeriesCard({ series: { key, analyte, latest } }: { series: LabSeries })
   );
 }
 
-/** The Labs section of the Health tab. Its cards are siblings, spaced by the parent. */
-export function LabsPanel(): ReactElement {
+function Results(): ReactElement {
   const { t } = useTranslation('labs');
-  const isHistoryLoaded = useIsHistoryLoaded();
   const [principalSeries, ...otherSeries] = useLabSeries();
+  const ratios = usePheTyrRatios();
+  const recentRatios = useMemo(() => ratios.slice(-RECENT_RESULT_COUNT), [ratios]);
 
-  if (!isHistoryLoaded) return <HistoryLoadingState />;
   if (!principalSeries) {
     return (
-      <Card>
-        <EmptyState
-          icon="flask-outline"
-          title={t('empty.title')}
-          message={t('empty.message')}
-          action={{ label: t('add'), icon: 'add', onPress: () => openLabForm() }}
-        />
-      </Card>
+      <>
+        <Card>
+          <EmptyState
+            icon="flask-outline"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{ label: t('add'), icon: 'add', onPress: () => openLabForm() }}
+          />
+        </Card>
+        <BloodSpotCard />
+      </>
     );
   }
 
   return (
     <>
       <PrincipalSeries series={principalSeries} />
-      {otherSeries.length > 0 ? (
-        <SectionHeader
-          title={t('otherResults')}
-          trailing={<AddChip label={t('add')} onPress={() => openLabForm()} />}
-        />
-      ) : (
-        <Button variant="tinted" icon="add" label={t('add')} onPress={() => openLabForm()} />
-      )}
+      <Button variant="tinted" icon="add" label={t('add')} onPress={() => openLabForm()} />
+      <BloodSpotCard />
+      {otherSeries.length > 0 && <SectionHeader title={t('otherResults')} />}
       {otherSeries.map((series) => (
         <SeriesCard key={series.key} series={series} />
       ))}
+      <RatioCard ratios={recentRatios} />
+    </>
+  );
+}
+
+/** The Labs section of the Health tab. Its cards are siblings, spaced by the parent. */
+export function LabsPanel(): ReactElement {
+  if (!useIsHistoryLoaded(['lab_result'])) return <HistoryLoadingState />;
+  return (
+    <>
+      <PendingSampleList />
+      <Results />
     </>
   );
 }

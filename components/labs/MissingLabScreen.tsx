@@ -7,7 +7,7 @@ import { useIsHistoryLoaded } from '@/hooks/useRecords';
 /** For a route whose record is still loading, or was deleted here or by another caregiver. */
 export function MissingLabScreen({ subject }: { subject: 'series' | 'result' }): ReactElement {
   const { t } = useTranslation('labs');
-  const isHistoryLoaded = useIsHistoryLoaded();
+  const isHistoryLoaded = useIsHistoryLoaded(['lab_result']);
   return (
     <MissingRecordScreen
       screenTitle={t(`${subject}.title`)}

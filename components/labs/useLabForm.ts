@@ -1,116 +1,88 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useFieldArray, useForm, type UseFormReturn } from 'react-hook-form';
 
+import { useServices } from '@/context/ServicesContext';
 import {
   createLabFormSchema,
-  formatRangeInputs,
+  type EnteredResult,
   type LabFormValues,
-  type LabResultData,
-  splitComparator,
+  type ResultValues,
 } from '@/domain/labs/labForm';
 import {
-  getRangeInUnit,
+  getInitialUnit,
   getRememberedRange,
-  type RangeWithUnit,
+  listCompanionAnalytes,
 } from '@/domain/labs/labSuggestions';
+import { createRangeSource, getBoundInUnit } from '@/domain/labs/unitChange';
 import { useFormat } from '@/hooks/useFormat';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
-import type { LocalDate } from '@/types/dates';
-import type { LabResult } from '@/types/records';
+import type { LabResult, PendingSample } from '@/types/records';
 
 import { useLabFormat } from './useLabFormat';
 
-export type LabFormStart = { result: LabResult } | { analyte: string; collectedAt?: LocalDate };
+export type LabFormStart =
+  { result: LabResult } | { result?: undefined; analyte: string; pendingSample?: PendingSample };
 
 export interface LabForm {
-  form: UseFormReturn<LabFormValues, unknown, LabResultData>;
-  changeAnalyte(analyte: string): void;
-  changeValue(text: string): void;
-  changeUnit(unit: string): void;
-  applyRange(range: RangeWithUnit): void;
-  /** Stops the range from following the analyte and the unit. */
-  markRangeTyped(): void;
+  form: UseFormReturn<LabFormValues, unknown, EnteredResult[]>;
+  /** A stable key for each of the form's `results`. */
+  rowKeys: string[];
+  addRow(analyte: string): void;
+  removeRow(index: number): void;
 }
 
-/**
- * A prefilled unit and range follow the analyte, and a prefilled range is converted when the unit
- * changes. What the user typed, or saved earlier, is never replaced.
- */
+/** A new sample starts with the analytes that the last one had, in their last units and ranges. */
 export function useLabForm(start: LabFormStart): LabForm {
   const today = useToday();
+  const { getTime } = useServices();
   const { decimalSeparator, formatInput } = useFormat();
   const { formatAnalyte } = useLabFormat();
   const { labUnit } = usePreferences();
   const results = useRecords('lab_result');
-  const saved = 'result' in start ? start.result : null;
-  const { analyte, collectedAt = today } = 'result' in start ? start.result : start;
-  const [initialRange] = useState(() => saved ?? getRememberedRange(analyte, results, labUnit));
-  const [prefilledRange, setPrefilledRange] = useState(saved ? null : initialRange);
-  const [isUnitTyped, setIsUnitTyped] = useState(saved !== null);
 
-  const form = useForm<LabFormValues, unknown, LabResultData>({
-    resolver: zodResolver(createLabFormSchema({ today, decimalSeparator })),
-    defaultValues: {
+  function createRow(analyte: string, saved?: LabResult): ResultValues {
+    const range = saved ?? getRememberedRange(analyte, results);
+    const unit = saved?.unit ?? getInitialUnit(analyte, range.unit, labUnit);
+    const { rangeLow, rangeHigh } = createRangeSource(range);
+    return {
       analyte: formatAnalyte(analyte),
       comparator: saved?.comparator ?? 'exact',
       value: formatInput(saved?.value ?? null),
-      unit: initialRange.unit,
-      collectedAt,
-      ...formatRangeInputs(initialRange, decimalSeparator),
-      note: saved?.note ?? '',
-    },
+      unit,
+      rangeLow: formatInput(getBoundInUnit(analyte, rangeLow, unit)),
+      rangeHigh: formatInput(getBoundInUnit(analyte, rangeHigh, unit)),
+    };
+  }
+
+  const [defaultValues] = useState((): LabFormValues => {
+    const sample = start.result ?? start.pendingSample;
+    return {
+      collectedAt: sample?.collectedAt ?? today,
+      collectedTime: sample?.collectedTime ?? null,
+      note: sample?.note ?? '',
+      results: start.result
+        ? [createRow(start.result.analyte, start.result)]
+        : [start.analyte, ...listCompanionAnalytes(start.analyte, results)].map((analyte) =>
+            createRow(analyte),
+          ),
+    };
   });
-
-  const { isSubmitted } = form.formState;
-
-  function setField(name: keyof LabFormValues, value: string): void {
-    form.setValue(name, value, { shouldDirty: true, shouldValidate: isSubmitted });
-  }
-
-  function applyRange(range: RangeWithUnit): void {
-    const values = form.getValues();
-    const convertedRange = getRangeInUnit(values.analyte, range, values.unit);
-    const { rangeLow, rangeHigh } = formatRangeInputs(convertedRange, decimalSeparator);
-    setPrefilledRange(range);
-    setField('rangeLow', rangeLow);
-    setField('rangeHigh', rangeHigh);
-  }
-
-  function changeAnalyte(name: string): void {
-    const rememberedRange = getRememberedRange(name, results, labUnit);
-    setField('analyte', name);
-    if (!isUnitTyped) setField('unit', rememberedRange.unit);
-    if (prefilledRange) applyRange(rememberedRange);
-  }
-
-  function changeUnit(unit: string): void {
-    setIsUnitTyped(true);
-    setField('unit', unit);
-    if (prefilledRange) applyRange(prefilledRange);
-  }
-
-  function markRangeTyped(): void {
-    setPrefilledRange(null);
-    // The order of the bounds is reported on the upper one, whichever was edited.
-    if (isSubmitted) void form.trigger('rangeHigh');
-  }
-
-  function changeValue(text: string): void {
-    const { comparator, rest } = splitComparator(text);
-    if (comparator === null) return;
-    setField('comparator', comparator);
-    setField('value', rest);
-  }
+  const form = useForm<LabFormValues, unknown, EnteredResult[]>({
+    resolver: zodResolver(createLabFormSchema({ getTime, decimalSeparator })),
+    defaultValues,
+  });
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'results' });
 
   return {
     form,
-    changeAnalyte,
-    changeValue,
-    changeUnit,
-    applyRange,
-    markRangeTyped,
+    rowKeys: fields.map((field) => field.id),
+    addRow: (analyte) =>
+      append(createRow(analyte), {
+        focusName: `results.${fields.length}.${analyte === '' ? 'analyte' : 'value'}`,
+      }),
+    removeRow: remove,
   };
 }

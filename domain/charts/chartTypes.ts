@@ -1,7 +1,8 @@
 import type { DateSpan, LocalDate } from '@/types/dates';
 
-/** How a value relates to its limit or range. `neutral` has none, or has a goal. */
-export type ChartTone = 'neutral' | 'within' | 'near' | 'above' | 'below';
+/** How a value relates to its limit or range. `neutral` has none, or has a goal. `plain` is a
+ * sample that needs no emphasis. */
+export type ChartTone = 'plain' | 'neutral' | 'within' | 'near' | 'above' | 'below';
 
 export interface ChartPoint {
   date: LocalDate;

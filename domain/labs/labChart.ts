@@ -9,8 +9,8 @@ const STATUS_TONES: Record<LabStatus, ChartTone> = {
   in_range: 'within',
   above: 'above',
   below: 'below',
-  indeterminate: 'neutral',
-  no_range: 'neutral',
+  indeterminate: 'plain',
+  no_range: 'plain',
 };
 
 /** A changed range takes over halfway between two samples, so each lies inside its own span. */

@@ -1,38 +1,42 @@
 import { z } from 'zod';
 
-import { createRequiredTextSchema, noteSchema } from '@/domain/textSchemas';
+import { createRequiredTextSchema } from '@/domain/textSchemas';
 import { API_LIMITS } from '@/types/apiLimits';
-import type { LocalDate } from '@/types/dates';
 import type { EntityData } from '@/types/records';
 import {
-  createNumberSchema,
   createOptionalNumberSchema,
   type DecimalSeparator,
-  formatNumberInput,
   parseNumber,
 } from '@/utils/parseNumber';
 
-import { findAnalyteCode } from './analyteNames';
+import { findAnalyteCode, getAnalyteKey } from './analyteNames';
 import { getLabStatus, type LabStatus } from './labStatus';
+import { refuseFutureSample, SAMPLE_FIELDS, type SampleData } from './sampleFields';
 import { getUnitSymbol, type LabRange } from './units';
 
 export type LabResultData = EntityData['lab_result'];
+export type EnteredResult = Omit<LabResultData, 'enteredAt'>;
 
-export interface LabFormValues {
+export interface ResultValues {
   analyte: string;
   comparator: 'exact' | '<' | '>';
   value: string;
   unit: string;
-  collectedAt: LocalDate;
   rangeLow: string;
   rangeHigh: string;
-  note: string;
+}
+
+/** One sample, with a row for each analyte. A row without a value is not saved. */
+export interface LabFormValues extends SampleData {
+  results: ResultValues[];
 }
 
 interface LabFormContext {
-  today: LocalDate;
+  getTime(): number;
   decimalSeparator: DecimalSeparator;
 }
+
+type ParsedResult = Omit<EnteredResult, keyof SampleData | 'value'> & { value: number | null };
 
 /** A pasted result may begin with its comparator, as in "<5". */
 export function splitComparator(text: string): { comparator: '<' | '>' | null; rest: string } {
@@ -41,22 +45,17 @@ export function splitComparator(text: string): { comparator: '<' | '>' | null; r
   return { comparator, rest: comparator ? trimmedText.slice(1).trimStart() : text };
 }
 
-export function formatRangeInputs(
-  { rangeLow, rangeHigh }: LabRange,
-  decimalSeparator: DecimalSeparator,
-): Pick<LabFormValues, 'rangeLow' | 'rangeHigh'> {
-  return {
-    rangeLow: formatNumberInput(rangeLow, decimalSeparator),
-    rangeHigh: formatNumberInput(rangeHigh, decimalSeparator),
-  };
+function isRangeOrdered({ rangeLow, rangeHigh }: LabRange): boolean {
+  return rangeLow === null || rangeHigh === null || rangeLow <= rangeHigh;
 }
 
-/** The status that the form's current numbers would get; null until there is one to show. */
+/** The status that a row's current numbers would get; null until there is one to show. */
 export function getPreviewStatus(
-  values: LabFormValues,
+  values: ResultValues,
   decimalSeparator: DecimalSeparator,
 ): LabStatus | null {
-  const parseText = (text: string): number | null => parseNumber(text, { decimalSeparator });
+  const parseText = (text: string): number | null =>
+    parseNumber(text, { decimalSeparator, unit: values.unit });
   const value = parseText(values.value);
   const range = { rangeLow: parseText(values.rangeLow), rangeHigh: parseText(values.rangeHigh) };
   if (value === null || !isRangeOrdered(range)) return null;
@@ -66,35 +65,68 @@ export function getPreviewStatus(
   return status === 'no_range' ? null : status;
 }
 
-function isRangeOrdered({ rangeLow, rangeHigh }: LabRange): boolean {
-  return rangeLow === null || rangeHigh === null || rangeLow <= rangeHigh;
-}
-
 /** Stores a known analyte as its code and a known unit as its symbol; numbers stay as typed. */
-export function createLabFormSchema({
-  today,
-  decimalSeparator,
-}: LabFormContext): z.ZodType<LabResultData, LabFormValues> {
-  const numberRules = { decimalSeparator, max: API_LIMITS.maxQuantity };
+function createResultSchema(
+  unit: string,
+  decimalSeparator: DecimalSeparator,
+): z.ZodType<ParsedResult, ResultValues> {
+  const numberSchema = createOptionalNumberSchema({
+    decimalSeparator,
+    unit,
+    max: API_LIMITS.maxQuantity,
+  });
   return z
     .object({
       analyte: createRequiredTextSchema('labs:errors.analyteRequired').transform(
         (name) => findAnalyteCode(name) ?? name,
       ),
       comparator: z.enum(['exact', '<', '>']).transform((sign) => (sign === 'exact' ? null : sign)),
-      value: createNumberSchema(numberRules),
+      value: numberSchema,
       unit: createRequiredTextSchema('labs:errors.unitRequired').transform(getUnitSymbol),
-      collectedAt: z.string().refine((date) => date <= today, 'labs:errors.futureDate'),
-      rangeLow: createOptionalNumberSchema(numberRules),
-      rangeHigh: createOptionalNumberSchema(numberRules),
-      note: noteSchema,
-      collectedTime: z.string().nullable().default(null),
-      enteredAt: z.string().nullable().default(null),
+      rangeLow: numberSchema,
+      rangeHigh: numberSchema,
     })
     .refine(isRangeOrdered, {
       path: ['rangeHigh'],
       message: 'labs:errors.invertedRange',
       // By default an error in any other field would postpone this one.
       when: ({ issues }) => issues.every(({ path }) => !String(path?.[0]).startsWith('range')),
+    });
+}
+
+/** Each row is parsed by a schema of its own, because its unit may follow its numbers. */
+function parseRows(
+  rows: readonly ResultValues[],
+  decimalSeparator: DecimalSeparator,
+  context: z.RefinementCtx,
+): (ParsedResult & { value: number })[] {
+  const addIssue = (path: PropertyKey[], message: string): void =>
+    context.addIssue({ code: 'custom', path: ['results', ...path], message });
+  const isBlank = (row: ResultValues): boolean => row.value.trim() === '';
+  const isFormBlank = rows.every(isBlank);
+  if (isFormBlank) addIssue([0, 'value'], 'nutrition:number.required');
+
+  const analyteKeys = new Set<string>();
+  return rows.flatMap((row, index) => {
+    if (isBlank(row) && !(isFormBlank && index === 0)) return [];
+    const { data, error } = createResultSchema(row.unit, decimalSeparator).safeParse(row);
+    error?.issues.forEach(({ path, message }) => addIssue([index, ...path], message));
+    if (!data || data.value === null) return [];
+    const key = getAnalyteKey(data.analyte);
+    if (analyteKeys.has(key)) addIssue([index, 'value'], 'labs:errors.repeatedAnalyte');
+    analyteKeys.add(key);
+    return { ...data, value: data.value };
+  });
+}
+
+export function createLabFormSchema({
+  getTime,
+  decimalSeparator,
+}: LabFormContext): z.ZodType<EnteredResult[], LabFormValues> {
+  return z
+    .object({ ...SAMPLE_FIELDS, results: z.array(z.custom<ResultValues>()) })
+    .transform(({ results, ...sample }, context) => {
+      refuseFutureSample(sample, getTime(), context);
+      return parseRows(results, decimalSeparator, context).map((row) => ({ ...row, ...sample }));
     });
 }

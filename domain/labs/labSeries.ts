@@ -17,6 +17,8 @@ import {
   type LabRange,
 } from './units';
 
+type SampleTime = Pick<LabResult, 'collectedAt' | 'collectedTime'>;
+
 /** A result in its series' unit. `result` keeps the values as they were typed. */
 export interface LabReading extends LabRange {
   result: LabResult;
@@ -24,7 +26,7 @@ export interface LabReading extends LabRange {
   value: number;
   comparator: LabResult['comparator'];
   unit: string;
-  /** Judged on the typed values, so a rounded conversion cannot change it. */
+  /** Evaluated on the typed values, so a rounded conversion cannot change it. */
   status: LabStatus;
 }
 
@@ -39,9 +41,25 @@ export interface LabSeries {
   latest: LabReading;
 }
 
-/** Oldest first. Results of one date keep the order in which they were last saved. */
+/** Oldest first. A sample without a time comes before those of its date that have one. */
+export function compareSamples(left: SampleTime, right: SampleTime): number {
+  return (
+    compareText(left.collectedAt, right.collectedAt) ||
+    compareText(left.collectedTime ?? '', right.collectedTime ?? '')
+  );
+}
+
+function getEntryTime({ enteredAt, updatedAt }: LabResult): number {
+  return enteredAt === null ? updatedAt : Date.parse(enteredAt);
+}
+
+/** Oldest first, then in the order of entry, which no edit changes. */
 export function compareLabResults(left: LabResult, right: LabResult): number {
-  return compareText(left.collectedAt, right.collectedAt) || left.updatedAt - right.updatedAt;
+  return (
+    compareSamples(left, right) ||
+    getEntryTime(left) - getEntryTime(right) ||
+    compareText(left.id, right.id)
+  );
 }
 
 export function isConverted({ result, unit }: LabReading): boolean {
@@ -52,15 +70,19 @@ function getSeriesKey({ analyte, unit }: Pick<LabResult, 'analyte' | 'unit'>): s
   return `${getAnalyteKey(analyte)}|${getUnitFamily(findAnalyteCode(analyte), unit)}`;
 }
 
-/** The analyte's usual unit of the preferred kind, if it has one. */
+/** The analyte's usual unit of the preferred kind, if `fromUnit` converts to one. */
 export function findPreferredUnit(
   code: AnalyteCode | null,
+  fromUnit: string,
   preference: LabUnitPreference,
 ): string | undefined {
   if (code === null) return undefined;
   const { canonicalUnit, alternativeUnit } = ANALYTES[code];
   return [canonicalUnit, alternativeUnit].find(
-    (unit) => unit !== undefined && getUnitDimension(unit) === preference,
+    (unit) =>
+      unit !== undefined &&
+      getUnitDimension(unit) === preference &&
+      getConversionFactor(code, fromUnit, unit) !== null,
   );
 }
 
@@ -73,11 +95,8 @@ function createSeries(
   if (!latestResult) return [];
 
   const code = findAnalyteCode(latestResult.analyte);
-  const preferredUnit = findPreferredUnit(code, preference);
   const unit =
-    preferredUnit && getConversionFactor(code, latestResult.unit, preferredUnit) !== null
-      ? preferredUnit
-      : getUnitSymbol(latestResult.unit);
+    findPreferredUnit(code, latestResult.unit, preference) ?? getUnitSymbol(latestResult.unit);
 
   function createReading(result: LabResult): LabReading {
     const factor = getConversionFactor(code, result.unit, unit);

@@ -5,7 +5,7 @@ export type LabStatus = 'in_range' | 'above' | 'below' | 'indeterminate' | 'no_r
 
 type Measurement = Pick<LabResult, 'value' | 'comparator' | 'rangeLow' | 'rangeHigh'>;
 
-/** Judges a result by its own range, whose bounds are inclusive. */
+/** Evaluates a result by its own range, whose bounds are inclusive. */
 export function getLabStatus({ value, comparator, rangeLow, rangeHigh }: Measurement): LabStatus {
   if (rangeLow === null && rangeHigh === null) return 'no_range';
   const low = rangeLow ?? 0;

@@ -13,16 +13,18 @@ import type { LabUnitPreference } from '@/types/preferences';
 import type { Disorder, LabResult } from '@/types/records';
 
 import { findAnalyteCode, getAnalyteKey, matchesAnalyteQuery } from './analyteNames';
-import { compareLabResults, findPreferredUnit } from './labSeries';
-import { convertLabRange, getConversionFactor, getUnitSymbol, type LabRange } from './units';
+import { compareLabResults, compareSamples, findPreferredUnit } from './labSeries';
+import {
+  convertLabRange,
+  getConversionFactor,
+  getUnitSymbol,
+  type LabRange,
+  type RangeWithUnit,
+} from './units';
 
 const MAX_ANALYTE_SUGGESTION_COUNT = 8;
 const COMMON_UNITS = ['µmol/L', 'mmol/L', 'mg/dL', 'ng/mL'];
 const NO_RANGE: LabRange = { rangeLow: null, rangeHigh: null };
-
-export interface RangeWithUnit extends LabRange {
-  unit: string;
-}
 
 export interface GuidelineSuggestion {
   source: GuidelineSource;
@@ -63,11 +65,7 @@ export function suggestAnalytes(
 }
 
 /** The unit and range of the analyte's latest result; without one, its usual unit and no range. */
-export function getRememberedRange(
-  analyte: string,
-  results: readonly LabResult[],
-  preference: LabUnitPreference,
-): RangeWithUnit {
+export function getRememberedRange(analyte: string, results: readonly LabResult[]): RangeWithUnit {
   const key = getAnalyteKey(analyte);
   const latest = listResultsNewestFirst(results).find(
     (result) => getAnalyteKey(result.analyte) === key,
@@ -78,8 +76,16 @@ export function getRememberedRange(
   }
 
   const code = findAnalyteCode(analyte);
-  const unit = code ? (findPreferredUnit(code, preference) ?? ANALYTES[code].canonicalUnit) : '';
-  return { ...NO_RANGE, unit };
+  return { ...NO_RANGE, unit: code ? ANALYTES[code].canonicalUnit : '' };
+}
+
+/** The unit chosen in Settings, where `rememberedUnit` converts to it. */
+export function getInitialUnit(
+  analyte: string,
+  rememberedUnit: string,
+  preference: LabUnitPreference,
+): string {
+  return findPreferredUnit(findAnalyteCode(analyte), rememberedUnit, preference) ?? rememberedUnit;
 }
 
 /** The analyte's usual units, and the one of its latest result. */
@@ -88,23 +94,20 @@ export function suggestUnits(analyte: string, results: readonly LabResult[]): st
   const usualUnits = code
     ? [ANALYTES[code].canonicalUnit, ANALYTES[code].alternativeUnit ?? '']
     : COMMON_UNITS;
-  const rememberedUnit = getRememberedRange(analyte, results, 'as_entered').unit;
+  const rememberedUnit = getRememberedRange(analyte, results).unit;
   return [...new Set([...usualUnits, rememberedUnit])].filter((unit) => unit !== '');
 }
 
-/** The first of the disorder's analytes that is not among `savedResults`, else blank. */
-export function getNextAnalyte(
-  disorder: Disorder,
-  savedResults: readonly Pick<LabResult, 'analyte'>[],
-): string {
-  const savedAnalytes = savedResults.map((result) => result.analyte);
-  return DISORDER_ANALYTES[disorder].find((code) => !savedAnalytes.includes(code)) ?? '';
-}
-
-/** Both bounds are null when the units don't convert, so a range never outlives its unit. */
-export function getRangeInUnit(analyte: string, range: RangeWithUnit, unit: string): LabRange {
-  const factor = getConversionFactor(findAnalyteCode(analyte), range.unit, unit);
-  return factor === null ? NO_RANGE : convertLabRange(range, factor);
+/** The known analytes that were collected together with the latest result of `analyte`. */
+export function listCompanionAnalytes(analyte: string, results: readonly LabResult[]): string[] {
+  const key = getAnalyteKey(analyte);
+  const latest = listResultsNewestFirst(results).find(
+    (result) => getAnalyteKey(result.analyte) === key,
+  );
+  const sampleKeys = results
+    .filter((result) => latest && compareSamples(result, latest) === 0)
+    .map((result) => getAnalyteKey(result.analyte));
+  return ANALYTE_CODES.filter((code) => code !== key && sampleKeys.includes(code));
 }
 
 /** The published ranges for this disorder and the age on `collectedAt`. */

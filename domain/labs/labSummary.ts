@@ -8,7 +8,7 @@ import { roundLabValue } from './units';
 export interface LabSummary {
   inRangeCount: number;
   /** The results whose range decides their status. */
-  judgedCount: number;
+  evaluatedCount: number;
   /** Of the exact results: "<5" has no value to average. */
   average: number | null;
   /** From the previous result to the last; null unless both are exact. */
@@ -24,7 +24,7 @@ export function summarizeReadings(readings: readonly LabReading[]): LabSummary {
 
   return {
     inRangeCount: readings.filter(({ status }) => status === 'in_range').length,
-    judgedCount: readings.filter(({ status }) => !['no_range', 'indeterminate'].includes(status))
+    evaluatedCount: readings.filter(({ status }) => !['no_range', 'indeterminate'].includes(status))
       .length,
     average: average === null ? null : roundLabValue(average),
     change:

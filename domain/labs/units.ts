@@ -105,6 +105,10 @@ export function convertLabValue(value: number, factor: number): number {
 
 export type LabRange = Pick<LabResult, 'rangeLow' | 'rangeHigh'>;
 
+export interface RangeWithUnit extends LabRange {
+  unit: string;
+}
+
 export function convertLabRange({ rangeLow, rangeHigh }: LabRange, factor: number): LabRange {
   return {
     rangeLow: rangeLow === null ? null : convertLabValue(rangeLow, factor),

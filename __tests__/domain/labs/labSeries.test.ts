@@ -79,7 +79,7 @@ describe('summary', () => {
       { rangeLow: null, rangeHigh: null },
     );
 
-    expect(summarizeReadings(readings)).toMatchObject({ inRangeCount: 1, judgedCount: 2 });
+    expect(summarizeReadings(readings)).toMatchObject({ inRangeCount: 1, evaluatedCount: 2 });
   });
 
   test('leaves a result such as "<5" out of the average and the change', () => {

@@ -1,5 +1,5 @@
 import {
-  getRangeInUnit,
+  getInitialUnit,
   getRememberedRange,
   suggestAnalytes,
   suggestGuidelines,
@@ -29,7 +29,7 @@ describe('remembered unit and range', () => {
       createLabResult({ collectedAt: '2027-03-01' }),
     ];
 
-    expect(getRememberedRange('Phe', results, 'molar')).toEqual({
+    expect(getRememberedRange('Phe', results)).toEqual({
       unit: 'mg/dL',
       rangeLow: 2,
       rangeHigh: 6,
@@ -37,27 +37,24 @@ describe('remembered unit and range', () => {
   });
 
   test.each([
-    ['phenylalanine', 'as_entered', 'µmol/L'],
-    ['phenylalanine', 'mass', 'mg/dL'],
-    ['Ferritin', 'mass', ''],
-  ])('a first %s result under the %s preference has unit "%s" and no range', (...row) => {
-    const [analyte, preference, unit] = row;
-
-    expect(getRememberedRange(analyte, [], preference)).toEqual({
-      unit,
-      rangeLow: null,
-      rangeHigh: null,
-    });
+    ['phenylalanine', 'µmol/L'],
+    ['Ferritin', ''],
+  ])('a first %s result has unit "%s" and no range', (analyte, unit) => {
+    expect(getRememberedRange(analyte, [])).toEqual({ unit, rangeLow: null, rangeHigh: null });
   });
 
   test.each([
-    ['mg/dL', { rangeLow: 1.98, rangeHigh: 5.95 }],
-    ['ratio', { rangeLow: null, rangeHigh: null }],
-  ])('120–360 µmol/L in %s is %j', (unit, expectedRange) => {
-    const range = { unit: 'µmol/L', rangeLow: 120, rangeHigh: 360 };
-
-    expect(getRangeInUnit('Phe', range, unit)).toEqual(expectedRange);
-  });
+    ['Phe', 'µmol/L', 'as_entered', 'µmol/L'],
+    ['Phe', 'µmol/L', 'mass', 'mg/dL'],
+    ['Phe', 'mg/dL', 'molar', 'µmol/L'],
+    ['Phe', 'ratio', 'mass', 'ratio'],
+    ['Ferritin', 'pmol/L', 'mass', 'pmol/L'],
+  ])(
+    '%s last in %s starts under the %s preference in %s',
+    (analyte, unit, preference, expected) => {
+      expect(getInitialUnit(analyte, unit, preference)).toBe(expected);
+    },
+  );
 });
 
 describe('guidelines', () => {

@@ -1,0 +1,50 @@
+import { v5 as deriveUuid } from 'uuid';
+
+import type { LabResult, PendingSample, RecordEdit } from '@/types/records';
+import { toInstant } from '@/utils/dates';
+
+import { getAnalyteKey } from './analyteNames';
+import type { EnteredResult } from './labForm';
+
+interface NewSampleOptions {
+  /** A pending sample's ID, or a new one for the lifetime of the form. */
+  sampleId: string;
+  /** The sample that these results answer, which is deleted with the same save. */
+  pendingSample: PendingSample | undefined;
+  /** Epoch milliseconds. */
+  now: number;
+}
+
+/** IDs derive from the sample's, so two phones that enter its results write the same records. */
+export function createSampleEdits(
+  results: readonly EnteredResult[],
+  { sampleId, pendingSample, now }: NewSampleOptions,
+): RecordEdit[] {
+  const edits = results.map((result): RecordEdit => ({
+    entity: 'lab_result',
+    id: deriveUuid(getAnalyteKey(result.analyte), sampleId),
+    data: { ...result, enteredAt: toInstant(now) },
+  }));
+  return pendingSample
+    ? [...edits, { entity: 'pending_sample', id: pendingSample.id, data: null }]
+    : edits;
+}
+
+/** A result from before `enteredAt` existed is ordered by its last save, which this pins. */
+export function createCorrectionEdit(result: EnteredResult, base: LabResult): RecordEdit {
+  const enteredAt = base.enteredAt ?? toInstant(base.updatedAt);
+  return { entity: 'lab_result', id: base.id, base, data: { ...result, enteredAt } };
+}
+
+/** The sent sample that results of `principalAnalyte` with the same date and time answer. */
+export function findAnsweredSample(
+  results: readonly EnteredResult[],
+  pendingSamples: readonly PendingSample[],
+  principalAnalyte: string,
+): PendingSample | undefined {
+  const result = results.find(({ analyte }) => analyte === principalAnalyte);
+  return pendingSamples.find(
+    ({ collectedAt, collectedTime }) =>
+      collectedAt === result?.collectedAt && [null, collectedTime].includes(result.collectedTime),
+  );
+}
