@@ -119,3 +119,6 @@ export const DISORDER_SYMPTOMS: Record<Disorder, DisorderSymptoms> = {
     urgent: [...CRISIS_SYMPTOMS, 'slurred_speech', 'seizure'],
   },
 };
+
+/** An ordinary illness is the emergency in these, so Today always offers sick days and the card. */
+export const CRISIS_DISORDERS: readonly Disorder[] = ['MSUD', 'OA', 'UCD'];

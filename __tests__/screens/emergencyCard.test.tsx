@@ -40,7 +40,7 @@ test('only the prescriptions in force are listed', async () => {
     ...createSampleMedication('Iron', { effectiveFrom: getDateDaysAgo(-2) }).edits,
   );
 
-  expect(await screen.findByText(/\d mg/)).toHaveTextContent(/^500 mg · every day/);
+  expect(await screen.findByText(/\d mg · every/)).toHaveTextContent(/^500 mg · every day/);
   expect(screen.queryByText(/Amoxicillin|Iron/)).toBeNull();
 });
 

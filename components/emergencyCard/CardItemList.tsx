@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow, SectionHeader } from '@/components/ui';
-import type { CardItem } from '@/domain/emergencyCard/emergencyCard';
+import type { CardItem } from '@/domain/emergencyCard/cardText';
 
 interface CardItemListProps {
   title: string;
@@ -14,8 +14,8 @@ export function CardItemList({ title, items }: CardItemListProps): ReactElement 
   return (
     <Card isFlush>
       <SectionHeader placement="list" title={title} />
-      {items.map((item) => (
-        <ListRow key={item.id} hasDivider title={item.title} subtitle={item.detail} />
+      {items.map((item, index) => (
+        <ListRow key={index} hasDivider title={item.title} subtitle={item.detail} />
       ))}
       {items.length === 0 && (
         <ListRow hasDivider title={t('card.none')} titleVariant="body" titleColor="muted" />

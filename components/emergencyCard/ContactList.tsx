@@ -1,22 +1,18 @@
-import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, IconCircle, ListRow, SectionHeader, Text } from '@/components/ui';
 import { getDialUrl } from '@/domain/emergencyCard/phoneNumber';
 import type { EmergencyContact } from '@/domain/emergencyCard/planForm';
-import { useToast } from '@/hooks/useToast';
+
+import { useStartCall } from './useStartCall';
 
 function ContactRow({ contact }: { contact: EmergencyContact }): ReactElement {
   const { t } = useTranslation('wellbeing');
-  const toast = useToast();
+  const startCall = useStartCall();
   const { phone } = contact;
   const label = contact.label || t('card.defaultContact');
   const dialUrl = getDialUrl(phone);
-
-  function startCall(url: string): void {
-    openURL(url).catch(() => toast.showError(t('card.callFailed', { phone })));
-  }
 
   return (
     <ListRow
@@ -31,7 +27,7 @@ function ContactRow({ contact }: { contact: EmergencyContact }): ReactElement {
       {...(dialUrl && {
         'aria-label': t('card.call', { label, phone }),
         trailing: <IconCircle icon="call" tone="success" />,
-        onPress: () => startCall(dialUrl),
+        onPress: () => startCall(phone),
       })}
     />
   );

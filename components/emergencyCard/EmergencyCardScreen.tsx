@@ -3,14 +3,18 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HeaderIconButton, SubScreen } from '@/components/navigation';
+import { SickDayRow } from '@/components/sickDays/SickDayRow';
 import { Button, Card, EmptyState, Text } from '@/components/ui';
+import { renderCardDocument } from '@/domain/emergencyCard/cardDocument';
 import { usePermissions } from '@/hooks/usePermissions';
 
 import { CardItemList } from './CardItemList';
 import { ContactList } from './ContactList';
 import { IdentityCard } from './IdentityCard';
 import { InstructionsCard } from './InstructionsCard';
-import { ShareCardButton } from './ShareCardButton';
+import { SharePdfButton } from './SharePdfButton';
+import { SubtypePrompt } from './SubtypePrompt';
+import { useCardText } from './useCardText';
 import { useEmergencyCard } from './useEmergencyCard';
 
 function openPlanForm(): void {
@@ -20,7 +24,9 @@ function openPlanForm(): void {
 export function EmergencyCardScreen(): ReactElement {
   const { t } = useTranslation('wellbeing');
   const card = useEmergencyCard();
-  const canEdit = usePermissions().canWrite('emergency_plan');
+  const text = useCardText();
+  const { canWrite } = usePermissions();
+  const canEdit = canWrite('emergency_plan');
   const hasContacts = card.contacts.length > 0;
   const hasInstructions = card.instructions !== '';
 
@@ -37,9 +43,16 @@ export function EmergencyCardScreen(): ReactElement {
           />
         )
       }
-      footer={<ShareCardButton card={card} />}
+      footer={
+        <SharePdfButton
+          label={t('card.share')}
+          title={t('card.title')}
+          renderHtml={() => renderCardDocument(card, text)}
+        />
+      }
     >
       <IdentityCard card={card} />
+      {canWrite('profile') && <SubtypePrompt />}
       {hasContacts && <ContactList contacts={card.contacts} />}
       {hasInstructions && <InstructionsCard instructions={card.instructions} />}
       {canEdit && !hasContacts && !hasInstructions && (
@@ -60,8 +73,10 @@ export function EmergencyCardScreen(): ReactElement {
           onPress={openPlanForm}
         />
       )}
-      <CardItemList title={t('card.medications')} items={card.medications} />
-      <CardItemList title={t('card.diagnoses')} items={card.diagnoses} />
+      <SickDayRow />
+      {card.sections.map(({ name, items }) => (
+        <CardItemList key={name} title={t(`card.${name}`)} items={items} />
+      ))}
       <Text variant="caption" color="muted" align="center">
         {t('card.offline')}
       </Text>

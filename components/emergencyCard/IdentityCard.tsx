@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Card, Column, IconCircle, Row, Text } from '@/components/ui';
+import { Card, Column, IconCircle, ListRow, Row, Text } from '@/components/ui';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { EmergencyCard } from '@/domain/emergencyCard/emergencyCard';
@@ -10,7 +9,6 @@ import type { EmergencyCard } from '@/domain/emergencyCard/emergencyCard';
 const MAX_LARGE_NAME_LENGTH = 24;
 
 export function IdentityCard({ card }: { card: EmergencyCard }): ReactElement {
-  const { t } = useTranslation('wellbeing');
   const styles = useStyles();
   return (
     <Card isFlush>
@@ -30,11 +28,21 @@ export function IdentityCard({ card }: { card: EmergencyCard }): ReactElement {
         </Column>
       </Row>
       <Column gap="xs" style={styles.disorder}>
-        <Text variant="overline">{t('card.disorder')}</Text>
+        <Text variant="overline">{card.diseaseGroup}</Text>
         <Text variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {card.disorder}
+          {card.disease}
         </Text>
       </Column>
+      {card.facts.map(({ title, detail }) => (
+        <ListRow
+          key={title}
+          hasDivider
+          title={title}
+          titleVariant="label"
+          titleColor="muted"
+          subtitle={<Text weight="bold">{detail}</Text>}
+        />
+      ))}
     </Card>
   );
 }

@@ -1,25 +1,31 @@
-import { useTranslation } from 'react-i18next';
-
-import { useMedicationFormat } from '@/components/medications/useMedicationFormat';
+import { useLabSeries } from '@/components/labs/useLabSeries';
 import { useMedicationHistories } from '@/components/medications/useMedicationHistories';
 import { buildEmergencyCard, type EmergencyCard } from '@/domain/emergencyCard/emergencyCard';
 import { toOccurrence } from '@/domain/medications/occurrences';
-import { useFormat } from '@/hooks/useFormat';
+import { useLatestWeight } from '@/hooks/useLatestWeight';
 import { useNow } from '@/hooks/useNow';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useRecords } from '@/hooks/useRecords';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
+import { useStandingTargets } from '@/hooks/useTargetSchedule';
 
+import { useCardText } from './useCardText';
 import { useEmergencyPlan } from './useEmergencyPlan';
 
 export function useEmergencyCard(): EmergencyCard {
-  const { t } = useTranslation(['wellbeing', 'nutrition']);
-  const { formatDate } = useFormat();
-  const { formatPrescription } = useMedicationFormat();
+  const { canRead } = usePermissions();
+  const weight = useLatestWeight();
+  const labSeries = useLabSeries();
+  const hasAllLabs = useIsHistoryLoaded(['lab_result']) && canRead('lab_result');
+  const diagnoses = useRecords('diagnosis');
   const records = {
     profile: useActiveProfile(),
     plan: useEmergencyPlan(),
     histories: useMedicationHistories(),
-    diagnoses: useRecords('diagnosis'),
+    standingTargets: useStandingTargets(),
+    weight: canRead('growth_measurement') ? weight : undefined,
+    labSeries: hasAllLabs ? labSeries : undefined,
+    diagnoses: canRead('diagnosis') ? diagnoses : undefined,
   };
-  return buildEmergencyCard(records, toOccurrence(useNow()), { t, formatDate, formatPrescription });
+  return buildEmergencyCard(records, toOccurrence(useNow()), useCardText());
 }

@@ -6,6 +6,7 @@ import { ContactList } from '@/components/emergencyCard/ContactList';
 import { InstructionsCard } from '@/components/emergencyCard/InstructionsCard';
 import { useEmergencyPlan } from '@/components/emergencyCard/useEmergencyPlan';
 import { goBack } from '@/components/navigation';
+import { useSickDay } from '@/components/sickDays/useSickDay';
 import { Banner, Button, Sheet, Text } from '@/components/ui';
 
 interface UrgentSymptomSheetProps {
@@ -22,6 +23,7 @@ export function UrgentSymptomSheet({
 }: UrgentSymptomSheetProps): ReactElement {
   const { t } = useTranslation('wellbeing');
   const { contacts, instructions } = useEmergencyPlan();
+  const { stages, runningPeriod, canChange } = useSickDay();
 
   function closeSheet(): void {
     onClose();
@@ -40,12 +42,22 @@ export function UrgentSymptomSheet({
       subtitle={isSaved ? t('urgent.saved') : undefined}
       onClose={closeSheet}
       footer={
-        <Button
-          variant="tinted"
-          icon="medkit-outline"
-          label={t('urgent.openCard')}
-          onPress={() => openScreen('/emergency-card')}
-        />
+        <>
+          {stages.length > 0 && (
+            <Button
+              tone="sick"
+              icon="thermometer-outline"
+              label={t(runningPeriod || !canChange ? 'urgent.openPlan' : 'urgent.startSickDay')}
+              onPress={() => openScreen('/sick-day')}
+            />
+          )}
+          <Button
+            variant="tinted"
+            icon="medkit-outline"
+            label={t('urgent.openCard')}
+            onPress={() => openScreen('/emergency-card')}
+          />
+        </>
       }
     >
       <Banner

@@ -56,7 +56,7 @@ export function getContribution(
 }
 
 /** The sum of the rounded contributions of all `portions`, counted or not. */
-function sumContributions(portions: readonly Portion[], nutrient: IntakeNutrient): Amount {
+export function sumContributions(portions: readonly Portion[], nutrient: IntakeNutrient): Amount {
   return sumAmounts(
     portions.map(({ snapshot, grams }) => getContribution(snapshot, grams, nutrient)),
   );

@@ -58,7 +58,10 @@ export function getStandingTargets(schedule: TargetSchedule, date: LocalDate): A
 }
 
 /** The periods that cover any part of `date`, oldest first. */
-export function listDayPeriods(schedule: TargetSchedule, date: LocalDate): TargetPeriod[] {
+export function listDayPeriods<Period extends TargetPeriod>(
+  schedule: { periods: readonly Period[] },
+  date: LocalDate,
+): Period[] {
   return schedule.periods.filter(
     ({ startDate, endDate }) => startDate <= date && (endDate === null || date <= endDate),
   );

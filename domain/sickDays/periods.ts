@@ -7,6 +7,7 @@ import { isJsonEqual } from '@/utils/isJsonEqual';
 import { compareText } from '@/utils/text';
 
 export type StageData = EntityData['sick_day_stage'];
+export type StageFeed = StageData['feeds'][number];
 export type StageSnapshot = NonNullable<SickDayEvent['stage']>;
 
 /** The time during which one stage applied. */

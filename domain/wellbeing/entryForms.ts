@@ -11,20 +11,20 @@ export type MoodData = EntityData['mood_entry'];
 export type SymptomData = EntityData['symptom_entry'];
 export type MoodFormValues = Omit<MoodData, 'at'>;
 export type SymptomFormValues = Omit<SymptomData, 'at'>;
-/** The fields that both forms have. */
+/** The fields that every entry's form has. */
 export type EntryDetails = Pick<MoodData, 'localDate' | 'localTime' | 'note'>;
 
 const ratingSchema = z.number().int().min(MIN_RATING).max(MAX_RATING);
 
-const detailsSchema = z.object({
+export const detailsSchema = z.object({
   localDate: z.string(),
   localTime: z.string(),
   note: noteSchema,
 });
 
 /** Returns a transform that adds `at`, and rejects an edited time after `getTime()`. */
-function createInstantTransform(initialTime: EntryTime, getTime: () => number) {
-  return <Values extends EntryDetails>(
+export function createInstantTransform(initialTime: EntryTime, getTime: () => number) {
+  return <Values extends Omit<EntryTime, 'at'>>(
     values: Values,
     context: z.RefinementCtx,
   ): Values & EntryTime => {

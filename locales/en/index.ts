@@ -3,6 +3,7 @@ import account from './account.json';
 import careTeam from './careTeam.json';
 import common from './common.json';
 import customFoods from './customFoods.json';
+import daySheet from './daySheet.json';
 import devices from './devices.json';
 import diagnoses from './diagnoses.json';
 import errors from './errors.json';
@@ -33,6 +34,7 @@ export const en = {
   careTeam,
   common,
   customFoods,
+  daySheet,
   devices,
   diagnoses,
   errors,

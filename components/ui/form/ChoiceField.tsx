@@ -17,12 +17,15 @@ export function ChoiceField<Values extends FieldValues, Output>({
   options,
   variant = 'chips',
   dependentField,
+  isClearable = false,
   onSelect,
   ...frameProps
 }: FormFieldProps<Values, Output> & {
   options: readonly ChoiceOption<ChoiceValue>[];
   variant?: keyof typeof CONTROLS;
   isLabelHidden?: boolean;
+  /** Choosing the selected option again sets the value to null. */
+  isClearable?: boolean;
   /** Called with the chosen value, before the form has it. */
   onSelect?(value: ChoiceValue): void;
 } & FieldDependency<Values>): ReactElement {
@@ -36,7 +39,7 @@ export function ChoiceField<Values extends FieldValues, Output>({
         value={field.value}
         onChange={(value) => {
           onSelect?.(value);
-          field.onChange(value);
+          field.onChange(isClearable && value === field.value ? null : value);
         }}
       />
     </Field>

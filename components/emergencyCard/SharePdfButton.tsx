@@ -3,29 +3,37 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui';
+import type { ButtonProps } from '@/components/ui/Button';
 import { useServices } from '@/context/ServicesContext';
 import { createFileName } from '@/domain/documents/fileName';
-import { renderCardDocument } from '@/domain/emergencyCard/cardDocument';
-import type { EmergencyCard } from '@/domain/emergencyCard/emergencyCard';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useToast } from '@/hooks/useToast';
 import type { DocumentKey } from '@/types/documents';
 
-export function ShareCardButton({ card }: { card: EmergencyCard }): ReactElement {
+interface SharePdfButtonProps extends Omit<ButtonProps, 'onPress'> {
+  /** Names the file and the share sheet. */
+  title: string;
+  renderHtml(): string;
+}
+
+export function SharePdfButton({
+  title,
+  renderHtml,
+  ...buttonProps
+}: SharePdfButtonProps): ReactElement {
   const { t } = useTranslation('wellbeing');
   const { documents } = useServices();
-  const profileId = useActiveProfile().id;
+  const { id: profileId, displayName } = useActiveProfile();
   const toast = useToast();
 
-  async function shareCard(): Promise<void> {
-    const title = t('card.title');
-    const key: DocumentKey = { profileId, name: createFileName(card.name, title), type: 'pdf' };
-    await documents.savePdf(key, renderCardDocument(card, t));
+  async function sharePdf(): Promise<void> {
+    const key: DocumentKey = { profileId, name: createFileName(displayName, title), type: 'pdf' };
+    await documents.savePdf(key, renderHtml());
     await documents.shareDocument(key, title);
   }
 
   const { mutate, isPending } = useMutation({
-    mutationFn: shareCard,
+    mutationFn: sharePdf,
     onError: () => toast.showError(t('card.shareFailed')),
   });
 
@@ -33,7 +41,7 @@ export function ShareCardButton({ card }: { card: EmergencyCard }): ReactElement
     <Button
       variant="tinted"
       icon="share-outline"
-      label={t('card.share')}
+      {...buttonProps}
       isLoading={isPending}
       onPress={mutate}
     />

@@ -1,0 +1,1 @@
+export { SickDayScreen as default } from '@/components/sickDays/SickDayScreen';
