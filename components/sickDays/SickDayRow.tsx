@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, IconTile, ListRow } from '@/components/ui';
+import { useSession } from '@/hooks/useSession';
 
 import { openSickDay } from './sickDayRoutes';
 import { useSickDay } from './useSickDay';
@@ -13,10 +14,12 @@ export function SickDayRow(): ReactElement {
   const { t } = useTranslation('sickDays');
   const formatTime = useTimeFormat();
   const { stages, runningPeriod: period } = useSickDay();
+  // After a session has expired, only the card itself opens.
+  const canOpen = useSession().user !== null;
   return (
     <Card isFlush>
       <ListRow
-        hasChevron
+        hasChevron={canOpen}
         leading={<IconTile icon={Thermometer} hue="purple" />}
         title={period ? t('banner.title', { stage: period.stage.name }) : t('plan.row')}
         subtitle={
@@ -24,7 +27,7 @@ export function SickDayRow(): ReactElement {
             ? t('banner.since', { time: formatTime(period.startDate, period.startTime) })
             : stages.map(({ name }) => name).join(', ') || t('plan.noStages')
         }
-        onPress={openSickDay}
+        onPress={canOpen ? openSickDay : undefined}
       />
     </Card>
   );

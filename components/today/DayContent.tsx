@@ -28,19 +28,19 @@ export function DayContent({ date }: { date: LocalDate }): ReactElement {
     <>
       <DayBanners day={day} />
       <TargetsCard day={day} showsLastFeed={showsTimeline && day.tense === 'today'} />
-      {isFuture ? <PlanActions date={date} /> : <QuickActions date={date} />}
+      {isFuture ? <PlanActions date={date} /> : <QuickActions date={date} isSickDay={isSickDay} />}
       {day.tense === 'today' && <UpNextCard hidesFeeds={showsTimeline} />}
       {showsTimeline ? (
-        <TimelineCard day={day} />
+        <TimelineCard day={day} isSickDay={isSickDay} />
       ) : (
         <>
           {isEmpty && !isFuture && <FirstFoodCard date={date} isToday={day.tense === 'today'} />}
           {MEALS.map((meal) => (
             <MealCard key={meal} meal={meal} day={day} />
           ))}
+          <WellbeingCard date={date} />
         </>
       )}
-      <WellbeingCard date={date} />
     </>
   );
 }

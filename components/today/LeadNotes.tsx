@@ -5,6 +5,7 @@ import { Text } from '@/components/ui';
 import { listUnlimitedAminoAcids } from '@/domain/nutrition/targets';
 import {
   getTargetStatus,
+  isInTargetSpan,
   isUndetermined,
   type TargetStatus,
 } from '@/domain/nutrition/targetStatus';
@@ -17,7 +18,7 @@ import { useShortfallText } from './useShortfallText';
 
 /** What qualifies the large figure. A day without any of it has no note. */
 export function LeadNotes({ day, status }: { day: ShownDay; status: TargetStatus }): ReactElement {
-  const { t } = useTranslation(['today', 'nutrition']);
+  const { t } = useTranslation(['today', 'nutrition', 'sickDays']);
   const { formatDifference } = useNutrientFormat();
   const { disorder } = useActiveProfile();
   const hasBreastfeeds = useRecordsOnDate('breastfeed', day.date).length > 0;
@@ -26,6 +27,8 @@ export function LeadNotes({ day, status }: { day: ShownDay; status: TargetStatus
   const [unlimitedAminoAcid] = listUnlimitedAminoAcids(disorder, day.targets);
   const notes = [
     shortfallText,
+    day.logs.some((log) => !isInTargetSpan(log, status.target)) &&
+      t('sickDays:timeline.countedSince'),
     hasBreastfeeds && t('notes.breastfeeds'),
     unlimitedAminoAcid &&
       t('notes.noLimit', { nutrient: t(`nutrition:nutrientsInSentence.${unlimitedAminoAcid}`) }),

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import Activity from 'lucide-react-native/icons/activity';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import FaceSlightlySmiling from 'lucide-react-native/icons/face-slightly-smiling';
 
+import { openCheckInForm } from '@/components/sickDays/sickDayRoutes';
 import { Badge } from '@/components/ui';
 import { MoodFace } from '@/components/wellbeing/MoodFace';
 import { openMoodForm, openSymptomForm } from '@/components/wellbeing/wellbeingRoutes';
@@ -17,8 +19,14 @@ import { ACTION_ICON_SIZE, ActionRow, ActionTile } from './ActionTile';
 import { useDueDoses } from './useDueDoses';
 import { useOpenFoodSearch } from './useOpenFoodSearch';
 
-export function QuickActions({ date }: { date: LocalDate }): ReactElement {
-  const { t } = useTranslation('today');
+export function QuickActions({
+  date,
+  isSickDay,
+}: {
+  date: LocalDate;
+  isSickDay: boolean;
+}): ReactElement {
+  const { t } = useTranslation(['today', 'sickDays']);
   const { canWrite } = usePermissions();
   const openFoodSearch = useOpenFoodSearch(date);
   const latestMood = useRecordsOnDate('mood_entry', date).at(-1);
@@ -36,7 +44,14 @@ export function QuickActions({ date }: { date: LocalDate }): ReactElement {
       {canWrite('food_log') && (
         <ActionTile isPrimary icon={Plus} label={t('actions.food')} onPress={openFoodSearch} />
       )}
-      {canWrite('mood_entry') && (
+      {isSickDay && canWrite('check_in') && (
+        <ActionTile
+          icon={ClipboardList}
+          label={t('sickDays:checkIn.open')}
+          onPress={() => openCheckInForm({ date })}
+        />
+      )}
+      {!isSickDay && canWrite('mood_entry') && (
         <ActionTile
           icon={FaceSlightlySmiling}
           state={latestMood && <MoodFace score={latestMood.score} size={ACTION_ICON_SIZE} />}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { TabScreen } from '@/components/navigation';
 import { UnconfirmedPlansBanner } from '@/components/planning/UnconfirmedPlansBanner';
+import { SickDayHeader, SickDayShortcuts } from '@/components/sickDays/SickDayHeader';
 import { DateBar, HistoryLoadingState } from '@/components/ui';
 import { UrgentSymptomBanner } from '@/components/wellbeing/UrgentSymptomBanner';
 import { getLastPlanningDate } from '@/domain/planning/plans';
@@ -28,7 +29,9 @@ export function TodayScreen(): ReactElement {
       title={getDayName(date, 'short')}
       titleAction={isToday && <CalendarButton {...dateProps} />}
     >
-      {isToday && <UrgentSymptomBanner />}
+      <SickDayHeader date={date} />
+      <UrgentSymptomBanner />
+      {isToday && <SickDayShortcuts />}
       <WeekStrip {...dateProps} />
       {isToday ? <UnconfirmedPlansBanner /> : <DateBar {...dateProps} />}
       {isLoaded ? (

@@ -1,105 +1,112 @@
+import Activity from 'lucide-react-native/icons/activity';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge, IconCircle, ListRow, Row, SwipeableRow, Text } from '@/components/ui';
+import { openCheckInForm } from '@/components/sickDays/sickDayRoutes';
+import { useSickDayFormat } from '@/components/sickDays/useSickDayFormat';
+import { Badge, IconTile, ListRow, Row, SwipeableRow, Text } from '@/components/ui';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
-import { useActiveProfile, useMemberName } from '@/hooks/useProfiles';
-import type { MoodEntry, SymptomEntry } from '@/types/records';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useActiveProfile } from '@/hooks/useProfiles';
+import type { CheckIn, MoodEntry, SymptomEntry } from '@/types/records';
 import { joinDetails } from '@/utils/text';
 
 import { MoodFace } from './MoodFace';
+import { useAuthorFormat } from './useAuthorFormat';
+import { ENTRY_ENTITIES, type EntryKind } from './useEntryEditor';
 import { useWellbeingFormat } from './useWellbeingFormat';
 import { openMoodForm, openSymptomForm } from './wellbeingRoutes';
 
-const ICON_SIZE = 40;
+const MOOD_FACE_SIZE = 38;
+const FORM_OPENERS = { mood: openMoodForm, symptom: openSymptomForm, checkIn: openCheckInForm };
+
+export type WellbeingEntry = MoodEntry | SymptomEntry | CheckIn;
+
+interface RowContent {
+  kind: EntryKind;
+  icon: ReactNode;
+  title: string;
+  details: string[];
+}
+
+function useRowContent(entry: WellbeingEntry): RowContent {
+  const { t } = useTranslation('wellbeing');
+  const { formatMood, formatSymptoms, formatSeverity } = useWellbeingFormat();
+  const { listFindings } = useSickDayFormat();
+  if ('score' in entry) {
+    const title = t('day.mood', { mood: formatMood(entry.score) });
+    return {
+      kind: 'mood',
+      icon: <MoodFace score={entry.score} size={MOOD_FACE_SIZE} />,
+      title,
+      details: [],
+    };
+  }
+  if ('symptoms' in entry) {
+    const icon = <IconTile icon={Activity} hue="purple" />;
+    return {
+      kind: 'symptom',
+      icon,
+      title: formatSymptoms(entry),
+      details: [formatSeverity(entry.severity)],
+    };
+  }
+  const [title = t('checkIn.title'), ...details] = listFindings(entry);
+  return { kind: 'checkIn', icon: <IconTile icon={Thermometer} hue="purple" />, title, details };
+}
 
 interface WellbeingRowProps {
-  entry: MoodEntry | SymptomEntry;
-  title: string;
-  icon: ReactNode;
-  severity?: string;
-  badge?: ReactNode;
-  onPress(): void;
-  onDelete(): unknown;
+  entry: WellbeingEntry;
+  /** The timeline draws the time and the divider itself. */
+  isInTimeline?: boolean;
 }
 
-function WellbeingRow({
-  entry,
-  title,
-  icon,
-  severity,
-  badge,
-  onPress,
-  onDelete,
-}: WellbeingRowProps): ReactElement {
+export function WellbeingRow({ entry, isInTimeline = false }: WellbeingRowProps): ReactElement {
   const { t } = useTranslation('wellbeing');
   const { formatTime } = useFormat();
-  const author = useMemberName()(entry.enteredBy);
-  const details = [
-    severity,
-    formatTime(entry.localTime),
-    author && (author.isCurrentUser ? t('day.authorSelf') : t('day.author', { name: author.name })),
-  ];
-
-  return (
-    <SwipeableRow actionLabel={t('day.delete', { name: title })} onAction={onDelete}>
-      <ListRow
-        leading={icon}
-        title={<Text weight="semibold">{title}</Text>}
-        subtitle={
-          <>
-            <Row gap="xs" canWrap>
-              <Text variant="caption" color="muted" style={{ flexShrink: 1 }}>
-                {joinDetails(details)}
-              </Text>
-              {badge}
-            </Row>
-            {entry.note !== '' && (
-              <Text variant="caption" numberOfLines={2}>
-                {entry.note}
-              </Text>
-            )}
-          </>
-        }
-        hasDivider
-        hasChevron
-        onPress={onPress}
-      />
-    </SwipeableRow>
-  );
-}
-
-export function MoodRow({ entry }: { entry: MoodEntry }): ReactElement {
-  const { t } = useTranslation('wellbeing');
-  const { formatMood } = useWellbeingFormat();
-  const deleteEntry = useDeleteWithUndo('mood_entry', t('mood.deleted'));
-  return (
-    <WellbeingRow
-      entry={entry}
-      title={t('day.mood', { mood: formatMood(entry.score) })}
-      icon={<MoodFace score={entry.score} size={ICON_SIZE} />}
-      onPress={() => openMoodForm({ id: entry.id })}
-      onDelete={() => deleteEntry(entry)}
-    />
-  );
-}
-
-export function SymptomRow({ entry }: { entry: SymptomEntry }): ReactElement {
-  const { t } = useTranslation('wellbeing');
-  const { formatSymptoms, formatSeverity, listUrgentNames } = useWellbeingFormat();
+  const { kind, icon, title, details } = useRowContent(entry);
+  const author = useAuthorFormat()(entry);
+  const hasLargeText = useHasLargeText();
   const { disorder } = useActiveProfile();
-  const deleteEntry = useDeleteWithUndo('symptom_entry', t('symptom.deleted'));
-  const isUrgent = listUrgentNames(entry, disorder).length > 0;
-  return (
-    <WellbeingRow
-      entry={entry}
-      title={formatSymptoms(entry)}
-      icon={<IconCircle icon="pulse" tone={isUrgent ? 'warning' : 'neutral'} size={ICON_SIZE} />}
-      severity={formatSeverity(entry.severity)}
-      badge={isUrgent && <Badge tone="warning" label={t('day.urgent')} />}
-      onPress={() => openSymptomForm({ id: entry.id })}
-      onDelete={() => deleteEntry(entry)}
+  const isUrgent = useWellbeingFormat().listUrgentNames(entry, disorder).length > 0;
+  const canEdit = usePermissions().canEdit(ENTRY_ENTITIES[kind], entry);
+  const deleteEntry = useDeleteWithUndo(ENTRY_ENTITIES[kind], t(`${kind}.deleted`));
+
+  const row = (
+    <ListRow
+      leading={!hasLargeText && icon}
+      title={<Text weight="semibold">{title}</Text>}
+      subtitle={
+        <>
+          <Row gap="xs" canWrap>
+            <Text variant="caption" color="muted" style={{ flexShrink: 1 }}>
+              {joinDetails([...details, !isInTimeline && formatTime(entry.localTime), author])}
+            </Text>
+            {isUrgent && <Badge tone="warning" label={t('day.urgent')} />}
+          </Row>
+          {entry.note !== '' && (
+            <Text variant="caption" numberOfLines={canEdit ? 2 : undefined}>
+              {entry.note}
+            </Text>
+          )}
+        </>
+      }
+      hasDivider={!isInTimeline}
+      hasChevron={canEdit && !isInTimeline}
+      onPress={canEdit ? () => FORM_OPENERS[kind]({ id: entry.id }) : undefined}
     />
+  );
+  if (!canEdit) return row;
+
+  return (
+    <SwipeableRow
+      actionLabel={t('day.delete', { name: title })}
+      onAction={() => deleteEntry(entry)}
+    >
+      {row}
+    </SwipeableRow>
   );
 }

@@ -75,7 +75,9 @@ export function getDayTargets(schedule: TargetSchedule, date: LocalDate): Active
   const standingTargets = getStandingTargets(schedule, date);
   const period = listDayPeriods(schedule, date).at(-1);
   if (!period || period.endDate === date) return standingTargets;
-  const span = { startedAt: period.startedAt, endedAt: period.endedAt };
+  // Only the first day has a bound: an entry added later, without a time, is dated by its logging.
+  const span =
+    period.startDate === date ? { startedAt: period.startedAt, endedAt: null } : undefined;
   return listLatestTargets([
     ...standingTargets,
     ...period.targets.map((target) => ({ ...target, span })),

@@ -2,7 +2,7 @@ import type { CardText } from '@/domain/emergencyCard/cardText';
 import type { EntryTime } from '@/domain/wellbeing/entryTime';
 import type { Instant, LocalDate, LocalTime } from '@/types/dates';
 import type { Disorder, FoodLog, SyncedRecord } from '@/types/records';
-import { MILLISECONDS_PER_HOUR, toInstant } from '@/utils/dates';
+import { MILLISECONDS_PER_HOUR, toInstant, toLocalDate, toWallClockInstant } from '@/utils/dates';
 import { compareText, joinDetails } from '@/utils/text';
 
 import type { SickPeriod } from './periods';
@@ -32,8 +32,12 @@ export function isInHours(at: Instant, now: number, fromHour: number, toHour = 0
   return at > getBound(fromHour) && (toHour === 0 || at <= getBound(toHour));
 }
 
-export function getEatenInstant(log: FoodLog): Instant {
-  return log.eatenAt ?? log.loggedAt;
+/** Food without a time, which was added on another day, is placed at noon. */
+export function getEatenInstant({ eatenAt, loggedAt, localDate }: FoodLog): Instant {
+  return (
+    eatenAt ??
+    (toLocalDate(loggedAt) === localDate ? loggedAt : toWallClockInstant(localDate, '12:00'))
+  );
 }
 
 function createLine(

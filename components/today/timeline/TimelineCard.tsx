@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedTimeline } from '@/components/formula/useFeedTimeline';
 import { PlannedRows } from '@/components/planning/PlannedRows';
-import { AddChip } from '@/components/ui';
+import { HospitalButton } from '@/components/sickDays/HospitalButton';
+import { AddChip, ListRow } from '@/components/ui';
 import { isInfant } from '@/domain/profiles/dayLayout';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
@@ -16,14 +17,19 @@ import type { ShownDay } from '../useShownDay';
 import { TimelineRow } from './TimelineRow';
 import { useTimelineItems } from './useTimelineItems';
 
-export function TimelineCard({ day }: { day: ShownDay }): ReactElement {
-  const { t } = useTranslation(['today', 'common']);
+interface TimelineCardProps {
+  day: ShownDay;
+  isSickDay: boolean;
+}
+
+export function TimelineCard({ day, isSickDay }: TimelineCardProps): ReactElement {
+  const { t } = useTranslation(['today', 'common', 'sickDays']);
   const feeds = useFeedTimeline(day.date);
   const items = useTimelineItems(day, feeds.items);
   const openFoodSearch = useOpenFoodSearch(day.date);
   const canAdd = usePermissions().canWrite('food_log');
   const titleKey = isInfant(useActiveProfile().birthDate, day.date) ? 'feeds' : 'title';
-  if (items.length === 0 && day.plans.length === 0) {
+  if (items.length === 0 && day.plans.length === 0 && !isSickDay) {
     return <FirstFoodCard date={day.date} isToday={day.tense === 'today'} />;
   }
 
@@ -32,12 +38,16 @@ export function TimelineCard({ day }: { day: ShownDay }): ReactElement {
       title={t(`timeline.${titleKey}`)}
       summary={feeds.summary}
       actions={
-        canAdd && (
-          <AddChip
-            label={t('common:add')}
-            aria-label={t('timeline.add')}
-            onPress={openFoodSearch}
-          />
+        isSickDay && day.tense === 'today' ? (
+          <HospitalButton />
+        ) : (
+          canAdd && (
+            <AddChip
+              label={t('common:add')}
+              aria-label={t('timeline.add')}
+              onPress={openFoodSearch}
+            />
+          )
         )
       }
     >
@@ -46,6 +56,14 @@ export function TimelineCard({ day }: { day: ShownDay }): ReactElement {
         nutrient={getLeadNutrient(day)}
         rule={day.leadStatus?.target}
       />
+      {items.length === 0 && day.plans.length === 0 && (
+        <ListRow
+          hasDivider
+          title={t('sickDays:timeline.empty')}
+          titleVariant="body"
+          titleColor="muted"
+        />
+      )}
       {items.map(({ key, ...item }) => (
         <TimelineRow key={key} {...item} />
       ))}

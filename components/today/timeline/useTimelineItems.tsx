@@ -1,3 +1,5 @@
+import { useHealthTimelineItems } from '@/components/sickDays/useHealthTimelineItems';
+
 import { EntryRow } from '../EntryRow';
 import { useEntryAmounts } from '../useEntryAmounts';
 import type { ShownDay } from '../useShownDay';
@@ -10,5 +12,5 @@ export function useTimelineItems(day: ShownDay, feedItems: TimelineItem[]): Time
     time: entry.log.localTime,
     row: <EntryRow {...entry} targets={day.targets} hasDivider={false} />,
   }));
-  return sortTimelineItems([...foodItems, ...feedItems]);
+  return sortTimelineItems([...useHealthTimelineItems(day.date), ...foodItems, ...feedItems]);
 }
