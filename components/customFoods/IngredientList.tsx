@@ -92,8 +92,8 @@ export function IngredientList({
           ingredient={editedIngredient}
           submitLabel={t('ingredients.confirmEdit')}
           onClose={() => setEditedIndex(null)}
-          onSubmit={(ingredient) => {
-            actions.replaceIngredient(editedIndex, ingredient);
+          onSubmit={(ingredient, foodEdits) => {
+            actions.replaceIngredient(editedIndex, ingredient, foodEdits);
             setEditedIndex(null);
           }}
         />

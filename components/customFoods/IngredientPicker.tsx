@@ -10,16 +10,17 @@ import { NO_FILTERS } from '@/domain/foodSearch/foodFilters';
 import type { FoodSearch } from '@/domain/foodSearch/foodSearch';
 import { getInitialAmount } from '@/domain/nutrition/portionForm';
 import { createSnapshot } from '@/domain/nutrition/portions';
+import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { usePreferences } from '@/hooks/usePreferences';
 import type { Food } from '@/types/food';
-import type { Portion } from '@/types/records';
+import type { Portion, RecordEdit } from '@/types/records';
 
 import { IngredientSheet } from './IngredientSheet';
 
 interface IngredientPickerProps {
   /** The mix being edited, which cannot be its own ingredient. */
   excludedFoodId: string | undefined;
-  onAdd(ingredient: Portion): void;
+  onAdd(ingredient: Portion, foodEdits: RecordEdit[]): void;
   onClose(): void;
 }
 
@@ -31,6 +32,7 @@ export function IngredientPicker({
   const { t } = useTranslation('customFoods');
   const { weightUnit } = usePreferences();
   const searchAllFoods = useFoodSearch();
+  const { getFood } = useFoodLookup();
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [food, setFood] = useState<Food | null>(null);
@@ -63,7 +65,7 @@ export function IngredientPicker({
         searchFoods={searchFoods}
         query={query}
         filters={filters}
-        onSelect={setFood}
+        onSelect={(result) => setFood(getFood(result.id) ?? result)}
         onClearFilters={() => setFilters(NO_FILTERS)}
       />
       {food && (
@@ -73,6 +75,7 @@ export function IngredientPicker({
             foodId: food.id,
             snapshot: createSnapshot(food, true),
           }}
+          isNew
           submitLabel={t('ingredients.confirmAdd')}
           onSubmit={onAdd}
           onClose={() => setFood(null)}

@@ -1,80 +1,69 @@
-import type { ReactElement, ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NutrientGrid } from '@/components/nutrition/NutrientGrid';
+import { AmountField } from '@/components/portion/AmountField';
 import { FoodNotices } from '@/components/portion/FoodNotices';
-import { QuantityStepper } from '@/components/portion/QuantityStepper';
-import { UnitChips } from '@/components/portion/UnitChips';
-import { useAmountSetter } from '@/components/portion/useAmountSetter';
-import { useCustomServings } from '@/components/portion/useCustomServings';
-import { usePortionForm } from '@/components/portion/usePortionForm';
+import { NutrientSummary } from '@/components/portion/NutrientSummary';
+import { useAmountForm } from '@/components/portion/useAmountForm';
+import { usePortionUnits } from '@/components/portion/usePortionUnits';
 import { useSnapshotDraft } from '@/components/portion/useSnapshotDraft';
-import { Banner, Button, Card, Sheet } from '@/components/ui';
-import { convertQuantity } from '@/domain/nutrition/portionForm';
-import { type PortionUnit } from '@/domain/nutrition/portionUnits';
+import { Banner, Card, FormSheet } from '@/components/ui';
 import { getValueBasis } from '@/domain/nutrition/valueBasis';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
-import { useMealSlotParams } from '@/hooks/useMealSlotParams';
-import type { Portion } from '@/types/records';
+import { useToday } from '@/hooks/useToday';
+import type { Portion, RecordEdit } from '@/types/records';
 
 interface IngredientSheetProps {
   ingredient: Portion;
+  /** True when the amount is only a prefilled suggestion. */
+  isNew?: boolean;
   submitLabel: string;
-  onSubmit(ingredient: Portion): void;
+  /** `foodEdits` are the values typed for the food. Save them with the record that holds it. */
+  onSubmit(ingredient: Portion, foodEdits: RecordEdit[]): void;
   onClose(): void;
-  children?: ReactNode;
 }
 
+/** Chooses the amount of a food that goes into another record, such as a mix or a formula plan. */
 export function IngredientSheet({
   ingredient,
+  isNew = false,
   submitLabel,
   onSubmit,
   onClose,
-  children,
 }: IngredientSheetProps): ReactElement {
   const { t } = useTranslation('customFoods');
-  const { foodId } = ingredient;
+  const { foodId, serving } = ingredient;
   const lookup = useFoodLookup();
-  const ownServings = useCustomServings(foodId);
-  const { form, localDate, eatenAmount: amount } = usePortionForm(ingredient, useMealSlotParams());
-  const setAmount = useAmountSetter(form);
-  const { targets } = useDayStatus(localDate);
-  const unit = useWatch({ control: form.control, name: 'unit' });
-  const draft = useSnapshotDraft(ingredient.snapshot, lookup.getFood(foodId));
+  const day = useDayStatus(useToday());
+  const draft = useSnapshotDraft(ingredient);
   const { snapshot } = draft;
-
-  function selectUnit(nextUnit: PortionUnit): void {
-    setAmount(convertQuantity(amount?.grams ?? null, nextUnit), nextUnit);
-  }
-
-  const submitForm = form.handleSubmit(({ grams, serving }) =>
-    onSubmit({ foodId, grams, serving, snapshot }),
-  );
+  const food = { foodId, snapshot };
+  const units = usePortionUnits(food, [...lookup.listServings(foodId), serving], day);
+  const amountForm = useAmountForm(ingredient, units, !isNew);
+  const { formState, handleSubmit } = amountForm.form;
 
   return (
-    <Sheet
+    <FormSheet
       title={snapshot.name}
       subtitle={snapshot.description}
-      hasUnsavedChanges={form.formState.isDirty || draft.hasChanges}
+      formState={{ isSubmitting: formState.isSubmitting, isDirty: formState.isDirty || draft.hasChanges }}
+      submitLabel={submitLabel}
+      onSubmit={handleSubmit((amount) => onSubmit({ ...food, ...amount }, draft.foodEdits))}
       onClose={onClose}
-      footer={
-        <Button label={submitLabel} isDisabled={form.formState.isSubmitting} onPress={submitForm} />
-      }
     >
       <Card>
-        <QuantityStepper form={form} autoFocus />
-        <UnitChips
-          servings={[...ownServings, ...(lookup.getFood(foodId)?.servings ?? [])]}
-          selectedUnit={unit}
-          onSelect={selectUnit}
+        <AmountField amountForm={amountForm} food={food} day={day} autoFocus />
+      </Card>
+      <FoodNotices basis={getValueBasis(ingredient)} draft={draft} targets={day.targets} />
+      {snapshot.isCounted && !lookup.isCounted(foodId) && <Banner message={t('ingredients.uncounted')} />}
+      <Card isFlush>
+        <NutrientSummary
+          food={snapshot}
+          grams={amountForm.eatenAmount?.grams ?? 0}
+          primaryNutrient={day.primaryNutrient}
         />
       </Card>
-      <FoodNotices basis={getValueBasis(ingredient)} draft={draft} targets={targets} />
-      {!lookup.isCounted(foodId) && <Banner message={t('ingredients.uncounted')} />}
-      <NutrientGrid food={snapshot} grams={amount?.grams ?? 0} />
-      {children}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,24 +3,23 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Card, NumberField, Text, TextField, useFormField } from '@/components/ui';
+import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
+import { Banner, TextField, useFormField } from '@/components/ui';
 import {
   createBlankMixInput,
   createMixFormSchema,
   createMixInput,
-  MAX_SERVING_COUNT,
 } from '@/domain/customFoods/mixForm';
-import { sumGrams } from '@/domain/nutrition/combinePortions';
+import { checkFinishedAmounts } from '@/domain/customFoods/mixSlips';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useFormat } from '@/hooks/useFormat';
-import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import type { CustomFood } from '@/types/records';
 
-import { FieldGrid } from './FieldGrid';
 import { FoodEditorFrame } from './FoodEditorFrame';
 import { IngredientList } from './IngredientList';
 import { IngredientPicker } from './IngredientPicker';
 import { MixPreview } from './MixPreview';
+import { MixYieldCard } from './MixYieldCard';
 import { useFoodEditor } from './useFoodEditor';
 import { useIngredientActions } from './useIngredientActions';
 import { useWatchedValues } from './useWatchedValues';
@@ -32,9 +31,7 @@ interface MixEditorProps {
 
 export function MixEditor({ initialName, record }: MixEditorProps): ReactElement {
   const { t } = useTranslation('customFoods');
-  const { t: tNutrition } = useTranslation('nutrition');
-  const { decimalSeparator, formatNumber } = useFormat();
-  const { formatGrams } = useNutrientFormat();
+  const { decimalSeparator } = useFormat();
   const { renewPortion } = useFoodLookup();
   const schema = useMemo(() => createMixFormSchema(decimalSeparator, t), [decimalSeparator, t]);
   const form = useForm({
@@ -54,14 +51,22 @@ export function MixEditor({ initialName, record }: MixEditorProps): ReactElement
   const [isPicking, setIsPicking] = useState(false);
   const [hasPicked, setHasPicked] = useState(false);
 
+  const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
+
+  const submitForm = form.handleSubmit(async (food) => {
+    if (await confirmPlausible(checkFinishedAmounts(food, record))) {
+      await editor.saveFood(food, actions.foodEdits);
+    }
+  });
+
   if (isPicking) {
     return (
       <>
         <IngredientPicker
           excludedFoodId={record?.id}
           onClose={() => setIsPicking(false)}
-          onAdd={(ingredient) => {
-            actions.addIngredient(ingredient);
+          onAdd={(ingredient, foodEdits) => {
+            actions.addIngredient(ingredient, foodEdits);
             setIsPicking(false);
           }}
         />
@@ -70,7 +75,6 @@ export function MixEditor({ initialName, record }: MixEditorProps): ReactElement
     );
   }
 
-  const ingredientGrams = sumGrams(input.ingredients);
   // The preview does not wait for a name.
   const { data: mix } = schema.safeParse({ ...input, name: t('titles.newMix') });
 
@@ -78,7 +82,7 @@ export function MixEditor({ initialName, record }: MixEditorProps): ReactElement
     <FoodEditorFrame
       editor={editor}
       newTitle={t('titles.newMix')}
-      onSubmit={form.handleSubmit(editor.saveFood)}
+      onSubmit={submitForm}
     >
       <TextField
         control={control}
@@ -96,32 +100,10 @@ export function MixEditor({ initialName, record }: MixEditorProps): ReactElement
           setHasPicked(true);
         }}
       />
-      {input.ingredients.length > 0 && (
-        <Card>
-          <FieldGrid>
-            <NumberField
-              control={control}
-              name="finishedGrams"
-              label={t('mix.finishedGrams')}
-              unit={tNutrition('units.g')}
-              placeholder={formatNumber(ingredientGrams, 2)}
-            />
-            <NumberField
-              control={control}
-              name="servingCount"
-              label={t('mix.servingCount')}
-              keyboardType="number-pad"
-              placeholder={formatNumber(1)}
-              errorValues={{ max: MAX_SERVING_COUNT }}
-            />
-          </FieldGrid>
-          <Text variant="caption" color="muted">
-            {t('mix.finishedGramsHint', { amount: formatGrams(ingredientGrams) })}
-          </Text>
-        </Card>
-      )}
+      {input.ingredients.length > 0 && <MixYieldCard control={control} ingredients={input.ingredients} />}
       {mix && <MixPreview mix={mix} />}
       {!mix && input.ingredients.length > 0 && <Banner message={t('preview.needsValidAmounts')} />}
+      {plausibilityDialog}
     </FoodEditorFrame>
   );
 }

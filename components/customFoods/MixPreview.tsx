@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AmountText } from '@/components/nutrition/AmountText';
 import { FoodBadges } from '@/components/nutrition/FoodBadges';
-import { NutrientGrid } from '@/components/nutrition/NutrientGrid';
+import { NutrientSummary } from '@/components/portion/NutrientSummary';
 import { Banner, Card, Row, SectionHeader, SegmentedControl } from '@/components/ui';
 import type { CustomFoodData } from '@/domain/customFoods/labelForm';
 import { getMixGrams } from '@/domain/customFoods/mixComposition';
-import { getContribution } from '@/domain/nutrition/contribution';
+import { getPrimaryAmount } from '@/domain/nutrition/portionPreview';
 import { createSnapshot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
@@ -15,21 +15,29 @@ import { useToday } from '@/hooks/useToday';
 
 import { useRestrictedAminoAcids } from './useRestrictedAminoAcids';
 
-type PreviewAmount = 'serving' | 'per100g' | 'batch';
+type PreviewAmount = 'serving' | 'per100g' | 'per100mL' | 'batch';
 
 export function MixPreview({ mix }: { mix: CustomFoodData }): ReactElement {
   const { t } = useTranslation(['customFoods', 'nutrition']);
-  const { formatGrams } = useNutrientFormat();
-  const { primaryNutrient } = useDayStatus(useToday());
+  const { formatGrams, formatMilliliters } = useNutrientFormat();
+  const day = useDayStatus(useToday());
+  const { primaryNutrient } = day;
   const unknownAminoAcids = useRestrictedAminoAcids().filter((key) => mix.per100g[key] === null);
   const [chosenAmount, setChosenAmount] = useState<PreviewAmount>('serving');
 
   const totalGrams = getMixGrams(mix);
   const share = mix.servings.find(({ grams }) => grams < totalGrams);
-  const amounts: PreviewAmount[] = share ? ['serving', 'per100g', 'batch'] : ['per100g', 'batch'];
-  const shownAmount = amounts.includes(chosenAmount) ? chosenAmount : 'per100g';
-  const grams = { serving: share?.grams ?? 100, per100g: 100, batch: totalGrams }[shownAmount];
-  const primaryAmount = getContribution(mix, grams, primaryNutrient);
+  const referenceAmount = mix.density ? 'per100mL' : 'per100g';
+  const amounts: PreviewAmount[] = [...(share ? ['serving' as const] : []), referenceAmount, 'batch'];
+  const shownAmount = amounts.includes(chosenAmount) ? chosenAmount : referenceAmount;
+  const grams = {
+    serving: share?.grams ?? totalGrams,
+    per100g: 100,
+    per100mL: 100 * (mix.density ?? 1),
+    batch: totalGrams,
+  }[shownAmount];
+  const snapshot = createSnapshot({ ...mix, description: '' }, true);
+  const primaryAmount = getPrimaryAmount({ foodId: '', grams, serving: null, snapshot }, day);
 
   return (
     <Card>
@@ -42,14 +50,11 @@ export function MixPreview({ mix }: { mix: CustomFoodData }): ReactElement {
       <SectionHeader
         placement="card"
         title={t(`nutrition:nutrients.${primaryNutrient}`)}
-        trailing={t('preview.weight', { amount: formatGrams(grams) })}
+        trailing={t('preview.weight', { amount: mix.density ? formatMilliliters(grams / mix.density) : formatGrams(grams) })}
       />
       <Row canWrap>
         <AmountText variant="figure" nutrient={primaryNutrient} amount={primaryAmount} />
-        <FoodBadges
-          snapshot={createSnapshot({ ...mix, description: '' }, true)}
-          isEstimated={primaryAmount.isEstimated}
-        />
+        <FoodBadges snapshot={snapshot} isEstimated={primaryAmount.isEstimated} />
       </Row>
       {unknownAminoAcids.map((aminoAcid) => (
         <Banner
@@ -61,7 +66,7 @@ export function MixPreview({ mix }: { mix: CustomFoodData }): ReactElement {
           })}
         />
       ))}
-      <NutrientGrid food={mix} grams={grams} omittedNutrient={primaryNutrient} />
+      <Card isFlush><NutrientSummary food={mix} grams={grams} primaryNutrient={primaryNutrient} /></Card>
     </Card>
   );
 }

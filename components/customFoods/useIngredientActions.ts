@@ -1,16 +1,19 @@
+import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { CustomFoodData } from '@/domain/customFoods/labelForm';
 import type { MixFormInput } from '@/domain/customFoods/mixForm';
 import { useToast } from '@/hooks/useToast';
-import type { Portion } from '@/types/records';
+import type { Portion, RecordEdit } from '@/types/records';
 
 export type MixForm = UseFormReturn<MixFormInput, unknown, CustomFoodData>;
 
 export interface IngredientActions {
-  addIngredient(ingredient: Portion): void;
-  replaceIngredient(index: number, ingredient: Portion): void;
+  /** The values typed for ingredients, to save with the mix. */
+  foodEdits: readonly RecordEdit[];
+  addIngredient(ingredient: Portion, foodEdits: RecordEdit[]): void;
+  replaceIngredient(index: number, ingredient: Portion, foodEdits: RecordEdit[]): void;
   /** Offers Undo. */
   removeIngredient(index: number): void;
 }
@@ -18,6 +21,7 @@ export interface IngredientActions {
 export function useIngredientActions(form: MixForm): IngredientActions {
   const { t } = useTranslation('customFoods');
   const toast = useToast();
+  const [foodEdits, setFoodEdits] = useState<RecordEdit[]>([]);
 
   /** `mutate` receives a copy of the current list. */
   function editIngredients(mutate: (ingredients: Portion[]) => unknown): void {
@@ -36,9 +40,15 @@ export function useIngredientActions(form: MixForm): IngredientActions {
   }
 
   return {
-    addIngredient: (ingredient) => editIngredients((list) => list.push(ingredient)),
-    replaceIngredient: (index, ingredient) =>
-      editIngredients((list) => list.splice(index, 1, ingredient)),
+    foodEdits,
+    addIngredient(ingredient, newEdits) {
+      editIngredients((list) => list.push(ingredient));
+      setFoodEdits([...foodEdits, ...newEdits]);
+    },
+    replaceIngredient(index, ingredient, newEdits) {
+      editIngredients((list) => list.splice(index, 1, ingredient));
+      setFoodEdits([...foodEdits, ...newEdits]);
+    },
     removeIngredient,
   };
 }

@@ -1,112 +1,65 @@
-import { type ReactElement, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Chip, ChipRow, Column, NumberField } from '@/components/ui';
-import type { Allowance } from '@/domain/nutrition/allowance';
-import { convertQuantity } from '@/domain/nutrition/portionForm';
-import { type PortionUnit } from '@/domain/nutrition/portionUnits';
-import { useNutrientFormat } from '@/hooks/useNutrientFormat';
-import type { Serving } from '@/types/records';
+import { Banner, Card, Text } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
+import { getAllowance } from '@/domain/nutrition/allowance';
+import { previewPortion } from '@/domain/nutrition/portionPreview';
+import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
+import type { LoggedDay } from '@/hooks/useDayStatus';
+import { useExcessFormat } from '@/hooks/useLimitWarning';
+import type { LocalDate } from '@/types/dates';
+import type { Portion } from '@/types/records';
 
-import { QuantityStepper } from './QuantityStepper';
-import { ServingSheet } from './ServingSheet';
-import { UnitChips } from './UnitChips';
-import { useAmountSetter } from './useAmountSetter';
-import { useCustomServings } from './useCustomServings';
-import type { PortionForm } from './usePortionForm';
+import { AmountField } from './AmountField';
+import { AmountShortcuts } from './AmountShortcuts';
+import { DayEffect } from './DayEffect';
+import type { AmountForm } from './useAmountForm';
 
 interface AmountCardProps {
-  form: PortionForm;
-  foodId: string;
-  foodServings: readonly Serving[];
-  eatenGrams: number | null;
-  allowance: Allowance;
+  amountForm: AmountForm;
+  food: Pick<Portion, 'foodId' | 'snapshot'>;
+  day: LoggedDay;
+  date: LocalDate;
   autoFocus: boolean;
 }
 
-export function AmountCard({
-  form,
-  foodId,
-  foodServings,
-  eatenGrams,
-  allowance,
-  autoFocus,
-}: AmountCardProps): ReactElement {
-  const { t } = useTranslation(['food', 'nutrition']);
-  const { formatGrams } = useNutrientFormat();
-  const ownServings = useCustomServings(foodId);
-  const [unit, leftoverText] = useWatch({ control: form.control, name: ['unit', 'leftoverGrams'] });
-  const [hasLeftovers, setHasLeftovers] = useState(false);
-  const [isAddingServing, setIsAddingServing] = useState(false);
-  const setAmount = useAmountSetter(form);
-
-  function showLeftovers(isShown: boolean): void {
-    setHasLeftovers(isShown);
-    form.setValue('leftoverGrams', '', {
-      shouldDirty: true,
-      shouldValidate: form.formState.isSubmitted,
-    });
-  }
-
-  /** A new amount replaces what was eaten, so leftovers no longer apply. */
-  function replaceAmount(quantity: number | null, nextUnit: PortionUnit): void {
-    showLeftovers(false);
-    setAmount(quantity, nextUnit);
-  }
+/** The amount, what it holds, and what it does to the day. It fits above the keypad. */
+export function AmountCard({ date, ...fieldProps }: AmountCardProps): ReactElement {
+  const { t } = useTranslation(['food', 'recipes']);
+  const formatExcesses = useExcessFormat();
+  const { amountForm, food, day } = fieldProps;
+  const { snapshot } = food;
+  const { eatenAmount } = amountForm;
+  const preview = eatenAmount && previewPortion({ ...food, ...eatenAmount }, day);
+  const passedLimits = preview?.passedLimits ?? [];
+  const status = day.primaryStatus;
 
   return (
-    <Card>
-      <QuantityStepper form={form} autoFocus={autoFocus} />
-      <Column gap="none">
-        <UnitChips
-          servings={[...ownServings, ...foodServings]}
-          selectedUnit={unit}
-          onSelect={(nextUnit) => replaceAmount(convertQuantity(eatenGrams, nextUnit), nextUnit)}
-          onAddServing={() => setIsAddingServing(true)}
+    <>
+      <Card aria-label={t('preview.title')} contentStyle={{ gap: SPACING.ms }}>
+        <AmountField {...fieldProps} />
+        {status && <DayEffect before={status} after={preview?.statusAfter ?? status} date={date} />}
+        <AmountShortcuts
+          amountForm={amountForm}
+          snapshot={snapshot}
+          allowance={getAllowance(snapshot, day.statuses, snapshot.isCounted)}
         />
-        <ChipRow>
-          {allowance.kind === 'grams' && allowance.grams > 0 && (
-            <Chip
-              icon="speedometer-outline"
-              label={t(
-                allowance.isEstimated ? 'amount.allThatFitsEstimated' : 'amount.allThatFits',
-                { amount: formatGrams(allowance.grams) },
-              )}
-              onPress={() => replaceAmount(allowance.grams, null)}
-            />
-          )}
-          <Chip
-            icon="remove-circle-outline"
-            label={t('leftovers.subtract')}
-            isSelected={hasLeftovers}
-            onPress={() => showLeftovers(!hasLeftovers)}
-          />
-        </ChipRow>
-      </Column>
-      {hasLeftovers && (
-        <NumberField
-          control={form.control}
-          name="leftoverGrams"
-          label={t('leftovers.label')}
-          unit={t('nutrition:units.g')}
-          hint={
-            leftoverText !== '' && eatenGrams !== null
-              ? t('leftovers.eaten', { amount: formatGrams(eatenGrams) })
-              : t('leftovers.hint')
-          }
-          autoFocus
+        {isRecipeFoodId(food.foodId) && (
+          <Text variant="caption" color="muted">
+            {t('recipes:entry.servingsOnly')}
+          </Text>
+        )}
+      </Card>
+      {passedLimits.length > 0 && (
+        <Banner
+          tone="danger"
+          message={t('preview.over', {
+            count: passedLimits.length,
+            excesses: formatExcesses(passedLimits),
+          })}
         />
       )}
-      {isAddingServing && (
-        <ServingSheet
-          foodId={foodId}
-          initialGrams={eatenGrams}
-          ownServings={ownServings}
-          onSaved={(serving) => replaceAmount(1, serving)}
-          onClose={() => setIsAddingServing(false)}
-        />
-      )}
-    </Card>
+    </>
   );
 }

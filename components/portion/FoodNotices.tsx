@@ -30,6 +30,7 @@ export function FoodNotices({ basis, draft, targets }: FoodNoticesProps): ReactE
       {needsAspartameWarning(snapshot, targets) && (
         <Banner tone="warning" title={t('aspartame.title')} message={t('aspartame.message')} />
       )}
+      {!snapshot.isCounted && <Banner icon="leaf-outline" message={t('options.uncountedNotice')} />}
       {listMissingValues(draft, targets).map((aminoAcid) => (
         <Banner
           key={aminoAcid}

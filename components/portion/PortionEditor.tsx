@@ -1,160 +1,92 @@
-import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { goBack, SubScreen } from '@/components/navigation';
-import { LimitPreview } from '@/components/nutrition/LimitPreview';
-import { Button, Card, DateField, SegmentedControl, Text, useDiscardGuard } from '@/components/ui';
-import { MEALS } from '@/constants/nutrients';
-import { getAllowance } from '@/domain/nutrition/allowance';
+import { Banner } from '@/components/ui';
 import { listMissingValues, needsAspartameWarning } from '@/domain/nutrition/dayStatus';
-import type { PortionFormOutput } from '@/domain/nutrition/portionForm';
-import type { MealSlot } from '@/domain/nutrition/portions';
+import type { EntrySlot } from '@/domain/nutrition/portions';
 import { getValueBasis } from '@/domain/nutrition/valueBasis';
-import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
 import { useDayStatus } from '@/hooks/useDayStatus';
-import { useFoodLogger } from '@/hooks/useFoodLogger';
-import { useFormat } from '@/hooks/useFormat';
-import { useActiveProfile } from '@/hooks/useProfiles';
-import { useSelectedDate, useToday } from '@/hooks/useToday';
+import { usePermissions } from '@/hooks/usePermissions';
 import type { Food } from '@/types/food';
 import type { FoodLog, Portion } from '@/types/records';
-import { getLastPlanningDate, isPlanningSlot } from '@/domain/planning/plans';
-import { usePermissions } from '@/hooks/usePermissions';
 
 import { AmountCard } from './AmountCard';
-import { CompactPreview } from './CompactPreview';
+import { EntryFrame } from './EntryFrame';
 import { FavoriteButton } from './FavoriteButton';
-import { FoodHeading } from './FoodHeading';
 import { FoodNotices } from './FoodNotices';
-import { FoodOptions } from './FoodOptions';
-import { RecipeAmountCard } from './RecipeAmountCard';
-import { usePortionForm } from './usePortionForm';
+import { FoodOptionsButton } from './FoodOptionsButton';
+import { NutrientSummary } from './NutrientSummary';
+import { useAmountForm } from './useAmountForm';
+import { useEntryEditor, useEntrySlot } from './useEntryEditor';
+import { useEntryRenewal } from './useEntryRenewal';
+import { usePortionUnits } from './usePortionUnits';
 import { useSnapshotDraft } from './useSnapshotDraft';
 
 interface PortionEditorProps {
   portion: Portion;
-  slot: MealSlot;
-  /** Absent for an entry of a recipe or of a deleted food. */
+  slot: EntrySlot;
+  /** Absent for a recipe, a quick add or a deleted food. */
   food: Food | undefined;
   /** The entry being edited. */
   log?: FoodLog;
 }
 
-export function PortionEditor({ portion, slot, food, log }: PortionEditorProps): ReactElement {
-  const { t } = useTranslation(['food', 'nutrition', 'planning']);
-  const profile = useActiveProfile();
-  const { formatDate } = useFormat();
-  const today = useToday();
-  const [, selectDate] = useSelectedDate();
-  const logger = useFoodLogger();
-  const { form, meal, localDate, eatenAmount } = usePortionForm(portion, slot);
-  const draft = useSnapshotDraft(portion.snapshot, food);
-  const day = useDayStatus(localDate, log?.id);
-  const [isSaved, setIsSaved] = useState(false);
-  const { isDirty, isSubmitting } = form.formState;
-  const { discardDialog, allowLeaving } = useDiscardGuard(isDirty || draft.hasChanges);
-
-  const isPlan = isPlanningSlot({ ...slot, localDate }, today);
-  const lastDate =
-    usePermissions().canWrite('planned_entry') && !log ? getLastPlanningDate(today) : today;
-  const { foodId } = portion;
+export function PortionEditor({ food, log, ...initial }: PortionEditorProps): ReactElement {
+  const { t } = useTranslation('food');
+  const { canWrite } = usePermissions();
+  const slotState = useEntrySlot(initial.slot);
+  const [slot] = slotState;
+  const day = useDayStatus(slot.localDate, log?.id);
+  const { portion, servings, isOutdated, isRenewed, renewEntry } = useEntryRenewal(initial.portion);
+  const draft = useSnapshotDraft(portion);
   const { snapshot } = draft;
+  const draftFood = { foodId: portion.foodId, snapshot };
+  const amountForm = useAmountForm(portion, usePortionUnits(draftFood, servings, day), !!log);
+  const { isDirty } = amountForm.form.formState;
+  const editor = useEntryEditor(log, slotState, isDirty || isRenewed || draft.hasChanges);
   const hasWarning =
-    needsAspartameWarning(snapshot, day.targets) ||
-    listMissingValues(draft, day.targets).length > 0;
-  const eatenPortion = eatenAmount && { ...eatenAmount, foodId, snapshot };
-
-  async function savePortion({ grams, serving, ...chosenSlot }: PortionFormOutput): Promise<void> {
-    const chosenPortion = { foodId, grams, serving, snapshot };
-    const isStored = log
-      ? await logger.updateLog(log, chosenPortion, chosenSlot)
-      : await logger.logPortions([chosenPortion], { ...slot, ...chosenSlot });
-    if (!isStored) return;
-    setIsSaved(true);
-    selectDate(chosenSlot.localDate);
-    allowLeaving();
-    router.dismissTo('/');
-  }
-
-  function deleteEntry(entry: FoodLog): void {
-    // Leaving first keeps the "no longer here" state from showing during the transition.
-    allowLeaving();
-    goBack();
-    void logger.deleteLog(entry);
-  }
+    needsAspartameWarning(snapshot, day.targets) || listMissingValues(draft, day.targets).length > 0;
 
   return (
-    <SubScreen
-      title={t(log ? 'editTitle' : 'title')}
-      profileName={
-        localDate === today
-          ? profile.displayName
-          : `${profile.displayName} · ${formatDate(localDate, 'weekdayShort')}`
-      }
-      headerRight={food && <FavoriteButton foodId={foodId} />}
-      footer={
+    <EntryFrame
+      editor={editor}
+      title={snapshot.name}
+      subtitle={snapshot.description}
+      headerRight={
         <>
-          {eatenPortion && <CompactPreview portion={eatenPortion} day={day} />}
-          <Button
-            label={
-              log
-                ? t('saveChanges')
-                : t(isPlan ? 'planning:planFor' : 'addTo', { meal: t(`nutrition:meals.${meal}`) })
-            }
-            isDisabled={isSubmitting || isSaved}
-            onPress={form.handleSubmit(savePortion)}
-          />
+          {food && canWrite('favorite_food') && <FavoriteButton foodId={food.id} />}
+          {canWrite('custom_food') && (
+            <FoodOptionsButton food={food} canCopy={!log} draft={draft} slot={slot} />
+          )}
         </>
       }
+      summary={
+        <NutrientSummary
+          food={snapshot}
+          grams={amountForm.eatenAmount?.grams ?? 0}
+          primaryNutrient={day.primaryNutrient}
+        />
+      }
+      onSubmit={amountForm.form.handleSubmit((amount) =>
+        editor.saveEntry({ ...draftFood, ...amount }, draft.foodEdits),
+      )}
     >
-      <FoodHeading snapshot={snapshot} source={food?.source} log={log} />
+      <AmountCard
+        amountForm={amountForm}
+        food={draftFood}
+        day={day}
+        date={slot.localDate}
+        // The keypad would cover a notice on a small phone.
+        autoFocus={!hasWarning && !isOutdated}
+      />
+      {isOutdated && (
+        <Banner
+          icon="refresh"
+          message={t('outdated.message')}
+          action={{ label: t('outdated.action'), onPress: renewEntry }}
+        />
+      )}
       <FoodNotices basis={getValueBasis(portion)} draft={draft} targets={day.targets} />
-      {isRecipeFoodId(foodId) ? (
-        <RecipeAmountCard form={form} />
-      ) : (
-        <AmountCard
-          form={form}
-          foodId={foodId}
-          foodServings={food?.servings ?? []}
-          eatenGrams={eatenAmount?.grams ?? null}
-          // A warning pushes the field down, where the keyboard would cover it on a small phone.
-          autoFocus={!hasWarning}
-          allowance={getAllowance(snapshot, day.statuses, snapshot.isCounted)}
-        />
-      )}
-      <SegmentedControl
-        label={t('meal')}
-        options={MEALS.map((value) => ({ value, label: t(`nutrition:meals.${value}`) }))}
-        value={meal}
-        onChange={(value) => form.setValue('meal', value, { shouldDirty: true })}
-      />
-      {eatenPortion ? (
-        <LimitPreview portion={eatenPortion} date={localDate} editedLogId={log?.id} />
-      ) : (
-        <Card>
-          <Text color="muted" align="center">
-            {t('preview.needsAmount')}
-          </Text>
-        </Card>
-      )}
-      <DateField control={form.control} name="localDate" label={t('date')} maximumDate={lastDate} />
-      <FoodOptions
-        foodId={foodId}
-        canCopy={!log && food?.source === 'library'}
-        draft={draft}
-        slot={{ ...slot, meal, localDate }}
-      />
-      {log && (
-        <Button
-          variant="secondary"
-          tone="danger"
-          icon="trash-outline"
-          label={t('deleteEntry')}
-          onPress={() => deleteEntry(log)}
-        />
-      )}
-      {discardDialog}
-    </SubScreen>
+    </EntryFrame>
   );
 }

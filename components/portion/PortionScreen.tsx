@@ -31,19 +31,12 @@ export function PortionScreen(): ReactElement {
   const renewedPortion = lastPortion && lookup.refreshPortion(lastPortion);
 
   if (food) {
-    return (
-      <PortionEditor
-        key={food.id}
-        food={food}
-        portion={{
-          ...getInitialAmount(food, weightUnit === 'oz'),
-          foodId: food.id,
-          // The last entry carries the values that were typed for unknown amino acids.
-          snapshot: renewedPortion?.snapshot ?? createSnapshot(food, lookup.isCounted(food.id)),
-        }}
-        slot={slot}
-      />
-    );
+    const newPortion = lookup.refreshPortion({
+      ...getInitialAmount(food, weightUnit === 'oz', renewedPortion?.serving),
+      foodId: food.id,
+      snapshot: renewedPortion?.snapshot ?? createSnapshot(food, true),
+    });
+    return <PortionEditor key={food.id} food={food} portion={newPortion} slot={slot} />;
   }
 
   if (renewedPortion && isRecipeFoodId(foodId)) {

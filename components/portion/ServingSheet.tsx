@@ -13,41 +13,46 @@ import {
   TextField,
 } from '@/components/ui';
 import { createServingSchema } from '@/domain/nutrition/foodForms';
+import { convertQuantity } from '@/domain/nutrition/portionForm';
+import { listMeasureUnits, toPortionAmount } from '@/domain/nutrition/portionUnits';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { useRecords } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { playSuccessHaptic } from '@/hooks/useToast';
-import type { CustomServing, Serving } from '@/types/records';
+import type { Portion, Serving } from '@/types/records';
 
 interface ServingSheetProps {
-  foodId: string;
+  food: Pick<Portion, 'foodId' | 'snapshot'>;
   initialGrams: number | null;
-  ownServings: readonly CustomServing[];
   onSaved(serving: Serving): void;
   onClose(): void;
 }
 
 export function ServingSheet({
-  foodId,
+  food: { foodId, snapshot },
   initialGrams,
-  ownServings,
   onSaved,
   onClose,
 }: ServingSheetProps): ReactElement {
   const { t } = useTranslation(['food', 'nutrition']);
   const { decimalSeparator, formatInput } = useFormat();
-  const { formatGrams } = useNutrientFormat();
+  const { formatPortion } = useNutrientFormat();
+  const ownServings = useRecords('custom_serving').filter((serving) => serving.foodId === foodId);
+  const [unit = null] = listMeasureUnits(snapshot);
+  const symbol = unit ? 'mL' : 'g';
   const { saveRecord } = useRecordWriter();
   const deleteServing = useDeleteWithUndo('custom_serving', ({ label }) =>
     t('toast.deleted', { name: label }),
   );
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createServingSchema(decimalSeparator)),
-    defaultValues: { label: '', grams: formatInput(initialGrams) },
+    resolver: zodResolver(createServingSchema(decimalSeparator, symbol)),
+    defaultValues: { label: '', grams: formatInput(initialGrams && convertQuantity(initialGrams, unit)) },
   });
 
-  async function saveServing(serving: Serving): Promise<void> {
+  async function saveServing({ label, grams: quantity }: Serving): Promise<void> {
+    const serving = { label, grams: toPortionAmount(quantity, unit).grams };
     if (!(await saveRecord('custom_serving', { ...serving, foodId }))) return;
     playSuccessHaptic();
     onSaved(serving);
@@ -71,8 +76,8 @@ export function ServingSheet({
       <NumberField
         control={control}
         name="grams"
-        label={t('serving.weight')}
-        unit={t('nutrition:units.g')}
+        label={t(unit ? 'serving.volume' : 'serving.weight')}
+        unit={t(`nutrition:portionUnits.${symbol}`)}
       />
       {ownServings.length > 0 && (
         <>
@@ -82,7 +87,7 @@ export function ServingSheet({
               <ListRow
                 key={serving.id}
                 title={serving.label}
-                subtitle={formatGrams(serving.grams)}
+                subtitle={formatPortion(toPortionAmount(convertQuantity(serving.grams, unit), unit))}
                 hasDivider={index > 0}
                 action={
                   <IconButton

@@ -1,30 +1,35 @@
 import { z } from 'zod';
 
-import { MEALS } from '@/constants/nutrients';
-import type { LocalDate } from '@/types/dates';
 import type { Food } from '@/types/food';
-import type { Meal } from '@/types/records';
 import {
   createNumberSchema,
   createOptionalNumberSchema,
   type DecimalSeparator,
+  splitNumber,
 } from '@/utils/parseNumber';
-import { floorDecimal } from '@/utils/rounding';
+import { floorDecimal, roundDecimal } from '@/utils/rounding';
+import { convertUnit } from '@/utils/units';
 
-import { subtractExactly } from './amounts';
+import { EXACT_DECIMAL_COUNT, subtractExactly } from './amounts';
 import { isPortionWeight, MAX_PORTION_GRAMS, MIN_PORTION_GRAMS } from './portions';
 import {
+  EXCHANGE_LABEL,
+  getMeasureSymbol,
   isSameUnit,
-  OUNCE,
+  listMeasureUnits,
   type PortionAmount,
   type PortionUnit,
   toPortionAmount,
 } from './portionUnits';
+import { findPresentUnit } from './renewAmount';
 
-const GRAMS_RANGE_MESSAGE = 'nutrition:number.gramsRange';
-const DEFAULT_GRAMS = 100;
-const GRAM_STEP = 5;
-const SERVING_STEP = 0.5;
+const DEFAULT_QUANTITY = 100;
+
+export interface AmountInput {
+  quantity: string;
+  unit: PortionUnit;
+  leftovers: string;
+}
 
 export function createGramsSchema(
   decimalSeparator: DecimalSeparator,
@@ -35,65 +40,102 @@ export function createGramsSchema(
     unit,
     min: MIN_PORTION_GRAMS,
     max: MAX_PORTION_GRAMS,
-    rangeMessage: GRAMS_RANGE_MESSAGE,
+    rangeMessage: `nutrition:number.${unit === 'g' ? 'gramsRange' : 'millilitersRange'}`,
   });
 }
 
-/** Always a weight, so that a number typed straight away is never read as servings. */
-export function getInitialAmount(food: Food, prefersOunces: boolean): PortionAmount {
-  if (prefersOunces) return toPortionAmount(1, OUNCE);
+/**
+ * Always a weight or a volume, so that a number typed straight away is never read as servings.
+ * `lastUnit` is the unit that the food was last logged in.
+ */
+export function getInitialAmount(
+  food: Food,
+  prefersOunces: boolean,
+  lastUnit?: PortionUnit,
+): PortionAmount {
+  const measures = listMeasureUnits(food);
+  const [baseUnit, ounce] = measures;
+  if (baseUnit === undefined) return toPortionAmount(1, food.servings[0] ?? null);
+  const lastMeasure = measures.find((unit) => lastUnit !== undefined && isSameUnit(unit, lastUnit));
+  const unit = [lastMeasure, prefersOunces ? ounce : baseUnit].find((it) => it !== undefined) ?? null;
+  if (unit === ounce) return toPortionAmount(1, unit);
   const labelServing = food.source === 'custom' ? food.servings[0] : undefined;
-  return toPortionAmount(labelServing?.grams ?? DEFAULT_GRAMS, null);
+  const quantity = labelServing ? convertQuantity(labelServing.grams, unit) : DEFAULT_QUANTITY;
+  return toPortionAmount(quantity, unit);
 }
 
-/** The quantity to show after choosing `unit`: the same weight in grams or ounces, else one. */
-export function convertQuantity(grams: number | null, unit: PortionUnit): number | null {
+/** `grams` in `unit`. Rounding down keeps an amount that fits from going over. */
+export function convertQuantity(grams: number, unit: PortionUnit): number {
   if (unit === null) return grams;
-  // Rounding down keeps an amount that fits from going over.
-  return isSameUnit(unit, OUNCE) && grams !== null ? floorDecimal(grams / unit.grams, 2) : 1;
+  // A stored weight has two decimals, so it can be this much below the quantity that gave it.
+  const gramsTolerance = 0.005;
+  return floorDecimal((grams + gramsTolerance) / unit.grams, unit.label === 'mL' ? 1 : 2);
 }
 
-/** The next multiple of the unit's step, or `quantity` when that would leave the valid range. */
-export function stepQuantity(quantity: number, unit: PortionUnit, direction: 1 | -1): number {
-  const step = unit === null ? GRAM_STEP : SERVING_STEP;
-  const stepCount = direction === 1 ? Math.floor(quantity / step) : Math.ceil(quantity / step);
-  const nextQuantity = (stepCount + direction) * step;
-  return isPortionWeight(toPortionAmount(nextQuantity, unit).grams) ? nextQuantity : quantity;
+/** What may be typed after a number to mean `unit`: "g", "mL", or "slice" for "1 slice". */
+export function getUnitName(unit: PortionUnit): string {
+  return getMeasureSymbol(unit) ?? unit?.label.replace(/^1 (?=\D)/, '') ?? '';
 }
 
-export interface PortionFormInput {
-  quantity: string;
-  unit: PortionUnit;
-  leftoverGrams: string;
-  meal: Meal;
-  localDate: LocalDate;
+/** The unit that is typed after the number in `text`, else `chosenUnit` as it is now. */
+export function findAmountUnit(
+  text: string,
+  chosenUnit: PortionUnit,
+  units: readonly PortionUnit[],
+): PortionUnit {
+  const typedName = splitNumber(text).unit;
+  const getFactor = (unit: PortionUnit): number | null =>
+    typedName === '' ? null : convertUnit(1, typedName, getUnitName(unit));
+  const candidates = [
+    ...units.filter((unit) => getFactor(unit) === 1),
+    ...units.filter((unit) => getFactor(unit) !== null),
+  ];
+  if (candidates[0] !== undefined) return candidates[0];
+  return chosenUnit && (findPresentUnit(chosenUnit, units) ?? chosenUnit);
 }
 
-export type PortionFormOutput = PortionAmount & Pick<PortionFormInput, 'meal' | 'localDate'>;
+/** Leftovers are weighed or measured: in `unit` if it is a measure, else in the food's first. */
+export function getMeasureUnit(unit: PortionUnit, units: readonly PortionUnit[]): PortionUnit {
+  const measure = [unit, ...units].find((candidate) => getMeasureSymbol(candidate) !== undefined);
+  return measure === undefined ? unit : measure;
+}
 
 /** The output is what was eaten: the amount served, less the leftovers. */
-export function createPortionFormSchema(
+export function createAmountFormSchema(
   decimalSeparator: DecimalSeparator,
-): z.ZodType<PortionFormOutput, PortionFormInput> {
-  return z
-    .object({
-      quantity: createNumberSchema({ decimalSeparator, allowsFraction: true }),
-      unit: z.object({ label: z.string(), grams: z.number() }).nullable(),
-      leftoverGrams: createOptionalNumberSchema({ decimalSeparator }),
-      meal: z.enum(MEALS),
-      localDate: z.iso.date(),
-    })
-    .transform(({ quantity, unit, leftoverGrams, meal, localDate }, context) => {
-      const served = toPortionAmount(quantity, unit);
-      const eaten = leftoverGrams
-        ? toPortionAmount(subtractExactly(served.grams, leftoverGrams), null)
-        : served;
-      if (!isPortionWeight(served.grams)) {
-        context.addIssue({ code: 'custom', path: ['quantity'], message: GRAMS_RANGE_MESSAGE });
-      } else if (eaten.grams < MIN_PORTION_GRAMS) {
-        const message = 'food:leftovers.tooLarge';
-        context.addIssue({ code: 'custom', path: ['leftoverGrams'], message });
-      }
-      return { ...eaten, meal, localDate };
-    });
+  units: readonly PortionUnit[],
+): z.ZodType<PortionAmount, AmountInput> {
+  return z.custom<AmountInput>().transform((input, context) => {
+    function addIssue(field: keyof AmountInput, message: string | undefined): never {
+      context.addIssue({ code: 'custom', path: [field], message });
+      return z.NEVER;
+    }
+
+    const unit = findAmountUnit(input.quantity, input.unit, units);
+    const measureUnit = getMeasureUnit(unit, units);
+    const leftoverUnit = findAmountUnit(input.leftovers, measureUnit, units);
+    const syntax = { decimalSeparator, allowsFraction: true };
+    const quantitySchema = createNumberSchema({ ...syntax, unit: getUnitName(unit) });
+    const leftoverSchema = createOptionalNumberSchema({ ...syntax, unit: getUnitName(leftoverUnit) });
+    const quantity = quantitySchema.safeParse(input.quantity);
+    const leftovers = leftoverSchema.safeParse(input.leftovers);
+    if (!quantity.success) return addIssue('quantity', quantity.error.issues[0]?.message);
+    if (!leftovers.success) return addIssue('leftovers', leftovers.error.issues[0]?.message);
+
+    const served = toPortionAmount(roundDecimal(quantity.data, EXACT_DECIMAL_COUNT), unit);
+    if (!isPortionWeight(served.grams)) return addIssue('quantity', getRangeMessage(measureUnit));
+    // An exchange is a way to choose an amount. Its size follows the clinic, so it is not stored.
+    if (!leftovers.data && unit?.label !== EXCHANGE_LABEL) return served;
+
+    const leftoverGrams = (leftovers.data ?? 0) * (leftoverUnit?.grams ?? 1);
+    const eatenGrams = subtractExactly(quantity.data * (unit?.grams ?? 1), leftoverGrams);
+    if (eatenGrams < MIN_PORTION_GRAMS) return addIssue('leftovers', 'food:leftovers.tooLarge');
+    return toPortionAmount(roundDecimal(eatenGrams / (measureUnit?.grams ?? 1), 2), measureUnit);
+  });
+}
+
+function getRangeMessage(measureUnit: PortionUnit): string {
+  const symbol = getMeasureSymbol(measureUnit);
+  if (symbol === undefined) return 'nutrition:number.servingsRange';
+  return `nutrition:number.${symbol === 'g' || symbol === 'oz' ? 'gramsRange' : 'millilitersRange'}`;
 }

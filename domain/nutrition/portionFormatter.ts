@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 
 import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
+import type { Serving } from '@/types/records';
 import type { Formatter } from '@/utils/format';
+import { floorDecimal } from '@/utils/rounding';
 
 import {
   type FoodMeasure,
@@ -16,6 +18,8 @@ type FormattedPortion = PortionAmount & { foodId?: string; snapshot?: FoodMeasur
 export interface PortionFormatter {
   formatGrams(grams: number): string;
   formatMilliliters(milliliters: number): string;
+  /** "1 exchange = 21 g", rounded down, for a unit from `createExchangeUnit`. */
+  formatExchangeWeight(exchange: Serving, food: FoodMeasure): string;
   /** "80 g", "45 mL", "4 fl oz · 118 mL", "3 scoops · 15 g" or "2 × 1 cup · 244 g". */
   formatPortion(portion: FormattedPortion): string;
 }
@@ -53,5 +57,11 @@ export function createPortionFormatter(
     return size === null ? formatServing(serving) : `${formatServing(serving)} · ${size}`;
   }
 
-  return { formatGrams, formatMilliliters, formatPortion };
+  function formatExchangeWeight({ grams }: Serving, { density }: FoodMeasure): string {
+    const size = grams / (density ?? 1);
+    const quantity = floorDecimal(size, size < 10 ? 1 : 0);
+    return t('exchangeWeight', { amount: (density ? formatMilliliters : formatGrams)(quantity) });
+  }
+
+  return { formatGrams, formatMilliliters, formatPortion, formatExchangeWeight };
 }

@@ -3,6 +3,7 @@ import type { Portion, TargetNutrient } from '@/types/records';
 import type { Amount } from './amounts';
 import { type CountingRule, getContribution, getCountedNutrient } from './contribution';
 import type { DayStatus } from './dayStatus';
+import type { ActiveTarget } from './targets';
 import { getTargetStatus, type TargetStatus } from './targetStatus';
 
 export interface PortionPreview {
@@ -28,6 +29,20 @@ export function getPrimaryAmount(portion: Portion, day: DayStatus): Amount {
   return getPortionAmount(portion, day.primaryNutrient, day.primaryStatus?.target);
 }
 
+/** The limits that a change from `before` to `after` takes over, or further over. */
+export function listPassedLimits(
+  before: readonly Portion[],
+  after: readonly Portion[],
+  targets: readonly ActiveTarget[],
+): TargetStatus[] {
+  return targets
+    .map((target) => getTargetStatus(after, target))
+    .filter(
+      ({ band, consumed, target }) =>
+        band === 'over' && consumed.value > getTargetStatus(before, target).consumed.value,
+    );
+}
+
 export function previewPortion(
   portion: Portion,
   day: DayStatus & { portions: readonly Portion[] },
@@ -36,9 +51,6 @@ export function previewPortion(
   return {
     amount: getPrimaryAmount(portion, day),
     statusAfter: day.primaryStatus && getTargetStatus(portions, day.primaryStatus.target),
-    passedLimits: day.statuses.flatMap((before) => {
-      const after = getTargetStatus(portions, before.target);
-      return after.band === 'over' && after.consumed.value > before.consumed.value ? after : [];
-    }),
+    passedLimits: listPassedLimits(day.logs, portions, day.statuses.map(({ target }) => target)),
   };
 }

@@ -1,5 +1,5 @@
 import type { Composition, Portion, Serving } from '@/types/records';
-import { roundDecimal } from '@/utils/rounding';
+import { floorDecimal, roundDecimal } from '@/utils/rounding';
 import { GRAMS_PER_OUNCE, MILLILITERS_PER_FLUID_OUNCE } from '@/utils/units';
 
 import { isPortionWeight, MIN_PORTION_GRAMS } from './portions';
@@ -17,6 +17,7 @@ const MEASURE_SYMBOLS = ['oz', 'mL', 'fl oz'] as const;
 export type MeasureSymbol = 'g' | (typeof MEASURE_SYMBOLS)[number];
 
 export const SCOOP_LABEL = '1 scoop';
+export const EXCHANGE_LABEL = 'exchange';
 export const OUNCE: Serving = { label: 'oz', grams: GRAMS_PER_OUNCE };
 
 export function isSameUnit(left: PortionUnit, right: PortionUnit): boolean {
@@ -44,6 +45,12 @@ export function toPortionAmount(quantity: number, unit: PortionUnit): PortionAmo
     grams: roundDecimal(quantity * unit.grams, 2),
     serving: { label: unit.label, grams: unit.grams, quantity },
   };
+}
+
+/** The most of `unit` within `grams`: whole grams or mL, or tenths of an ounce. */
+export function getFittingQuantity(grams: number, unit: PortionUnit): number {
+  const isFine = unit === null || getMeasureSymbol(unit) === 'mL';
+  return floorDecimal(grams / (unit?.grams ?? 1), isFine ? 0 : 1);
 }
 
 /** The volume to 0.1 mL, or null for a food that is not a liquid. */

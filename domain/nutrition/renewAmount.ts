@@ -1,29 +1,29 @@
-import type { Food } from '@/types/food';
 import type { Portion, Serving } from '@/types/records';
 
 import { isPortionWeight } from './portions';
 import {
+  type FoodMeasure,
   getMeasureSymbol,
   isSameUnit,
   listMeasureUnits,
   type PortionAmount,
+  type PortionUnit,
   toPortionAmount,
 } from './portionUnits';
 
-/** The label of a mix's share, whose count is part of its text. */
+/** The stored labels of a mix's servings. A share's count is part of its text. */
 const SHARE_LABEL = /^1 of \d+ servings$/;
+const BATCH_LABEL = 'Whole batch';
 
-/** What `serving` has become. A mix's first serving is its share, or the batch if it has none. */
-function findPresentUnit(
-  serving: Serving,
-  food: Food,
-  servings: readonly Serving[],
-): Serving | undefined {
-  const units = [...listMeasureUnits(food).filter((unit) => unit !== null), ...servings];
+/** What `serving` has become among `units`: reweighed, shared differently, or renamed. */
+export function findPresentUnit(serving: Serving, units: readonly PortionUnit[]): Serving | undefined {
+  const servings = units.filter((unit) => unit !== null);
+  const shares = SHARE_LABEL.test(serving.label) ? servings : [];
   return (
-    units.find((unit) => isSameUnit(unit, serving)) ??
-    units.find(({ label }) => label === serving.label) ??
-    (SHARE_LABEL.test(serving.label) ? food.servings[0] : undefined) ??
+    servings.find((unit) => isSameUnit(unit, serving)) ??
+    servings.find(({ label }) => label === serving.label) ??
+    shares.find(({ label }) => SHARE_LABEL.test(label)) ??
+    shares.find(({ label }) => label === BATCH_LABEL) ??
     servings.find(({ grams }) => grams === serving.grams)
   );
 }
@@ -34,11 +34,11 @@ function findPresentUnit(
  */
 export function renewAmount(
   { grams, serving }: Portion,
-  food: Food,
+  food: FoodMeasure,
   servings: readonly Serving[],
 ): PortionAmount {
   if (!serving || getMeasureSymbol(serving) === 'oz') return { grams, serving };
-  const unit = findPresentUnit(serving, food, servings);
+  const unit = findPresentUnit(serving, [...listMeasureUnits(food), ...servings]);
   if (unit && isSameUnit(unit, serving)) return { grams, serving };
   const amount = unit && toPortionAmount(serving.quantity, unit);
   return amount && isPortionWeight(amount.grams) ? amount : toPortionAmount(grams, null);

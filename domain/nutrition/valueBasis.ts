@@ -4,13 +4,15 @@ import { roundDecimal } from '@/utils/rounding';
 
 /** The amount of a food for which the user types a missing value. */
 export interface ValueBasis {
-  kind: 'weight' | 'serving';
+  kind: 'weight' | 'volume' | 'serving';
   grams: number;
 }
 
-/** A recipe's grams are its raw weight, so a value per 100 g of the cooked dish would be wrong. */
-export function getValueBasis({ foodId, serving }: Portion): ValueBasis {
-  return isRecipeFoodId(foodId) && serving
+/** A nominal weight, such as a recipe's raw one, is not what a value per 100 g would be for. */
+export function getValueBasis({ foodId, serving, snapshot }: Portion): ValueBasis {
+  const { density, isWeightNominal } = snapshot;
+  if (isWeightNominal && density) return { kind: 'volume', grams: 100 * density };
+  return (isWeightNominal || isRecipeFoodId(foodId)) && serving
     ? { kind: 'serving', grams: serving.grams }
     : { kind: 'weight', grams: 100 };
 }

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { useStores } from '@/context/StoresContext';
+import { listPassedLimits } from '@/domain/nutrition/portionPreview';
+import { getDayTargets } from '@/domain/nutrition/targetSchedule';
+import type { TargetStatus } from '@/domain/nutrition/targetStatus';
+import type { EntityData } from '@/types/records';
+
+import { useNutrientFormat } from './useNutrientFormat';
+import { useActiveProfile } from './useProfiles';
+import { useTargetSchedule } from './useTargetSchedule';
+
+/** Returns a function that gives "phenylalanine by 5 mg, protein by 0.2 g". */
+export function useExcessFormat(): (statuses: readonly TargetStatus[]) => string {
+  const { t } = useTranslation(['food', 'nutrition']);
+  const { formatDifference } = useNutrientFormat();
+  return (statuses) =>
+    statuses
+      .map((status) =>
+        t('preview.excess', {
+          nutrient: t(`nutrition:nutrientsInSentence.${status.target.nutrient}`),
+          amount: formatDifference(status),
+        }),
+      )
+      .join(', ');
+}
+
+/**
+ * Returns a function to call before `newLogs`, all of one date on screen, are saved. It names the
+ * limits that they pass, or gives null. `replacedLogId` is the entry that they replace.
+ */
+export function useLimitWarning(): (
+  newLogs: readonly EntityData['food_log'][],
+  replacedLogId?: string,
+) => string | null {
+  const { t } = useTranslation('food');
+  const { data } = useStores();
+  const profileId = useActiveProfile().id;
+  const schedule = useTargetSchedule();
+  const formatExcesses = useExcessFormat();
+
+  return (newLogs, replacedLogId) => {
+    const date = newLogs[0]?.localDate;
+    if (date === undefined) return null;
+    const logs = data.getState().index.getEntityIndex(profileId, 'food_log')?.listRecordsOnDate(date) ?? [];
+    const logsAfter = [...logs.filter(({ id }) => id !== replacedLogId), ...newLogs];
+    const limits = listPassedLimits(logs, logsAfter, getDayTargets(schedule, date));
+    return limits.length > 0 ? t('toast.overLimit', { excesses: formatExcesses(limits) }) : null;
+  };
+}
