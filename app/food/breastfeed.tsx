@@ -1,0 +1,1 @@
+export { BreastfeedScreen as default } from '@/components/breastfeeds/BreastfeedScreen';
