@@ -27,12 +27,12 @@ export function useExcessFormat(): (statuses: readonly TargetStatus[]) => string
 
 /**
  * Returns a function to call before `newLogs`, all of one date on screen, are saved. It names the
- * limits that they pass, or gives null. `replacedLogId` is the entry that they replace.
+ * limits that they pass, if any. `replacedLogId` is the entry that they replace.
  */
 export function useLimitWarning(): (
   newLogs: readonly EntityData['food_log'][],
   replacedLogId?: string,
-) => string | null {
+) => string | undefined {
   const { t } = useTranslation('food');
   const { data } = useStores();
   const profileId = useActiveProfile().id;
@@ -41,10 +41,13 @@ export function useLimitWarning(): (
 
   return (newLogs, replacedLogId) => {
     const date = newLogs[0]?.localDate;
-    if (date === undefined) return null;
-    const logs = data.getState().index.getEntityIndex(profileId, 'food_log')?.listRecordsOnDate(date) ?? [];
+    if (date === undefined) return undefined;
+    const logs =
+      data.getState().index.getEntityIndex(profileId, 'food_log')?.listRecordsOnDate(date) ?? [];
     const logsAfter = [...logs.filter(({ id }) => id !== replacedLogId), ...newLogs];
     const limits = listPassedLimits(logs, logsAfter, getDayTargets(schedule, date));
-    return limits.length > 0 ? t('toast.overLimit', { excesses: formatExcesses(limits) }) : null;
+    return limits.length > 0
+      ? t('toast.overLimit', { excesses: formatExcesses(limits) })
+      : undefined;
   };
 }

@@ -10,12 +10,12 @@ export interface ToastOptions {
 }
 
 export interface ToastMessage extends MessageOptions, ToastOptions {
-  type: 'success' | 'info' | 'danger';
+  type: 'success' | 'info' | 'warning' | 'danger';
 }
 
 export interface Toast {
-  /** Also plays the success haptic. */
-  showSuccess(message: string, options?: ToastOptions): void;
+  /** Also plays a haptic. A `warning` follows the message, and makes the toast amber. */
+  showSuccess(message: string, options?: ToastOptions & { warning?: string }): void;
   showInfo(message: string, options?: ToastOptions): void;
   showError(message: string): void;
 }
@@ -32,9 +32,10 @@ export function playSuccessHaptic(): void {
 }
 
 const toast: Toast = {
-  showSuccess(message, options) {
-    playSuccessHaptic();
-    showToast({ type: 'success', message, ...options });
+  showSuccess(message, { warning, ...options } = {}) {
+    void notificationAsync(NotificationFeedbackType[warning ? 'Warning' : 'Success']);
+    if (warning) showToast({ type: 'warning', message: `${message}. ${warning}`, ...options });
+    else showToast({ type: 'success', message, ...options });
   },
   showInfo(message, options) {
     showToast({ type: 'info', message, ...options });

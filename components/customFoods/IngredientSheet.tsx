@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '@/components/portion/AmountField';
@@ -22,6 +22,7 @@ interface IngredientSheetProps {
   /** `foodEdits` are the values typed for the food. Save them with the record that holds it. */
   onSubmit(ingredient: Portion, foodEdits: RecordEdit[]): void;
   onClose(): void;
+  children?: ReactNode;
 }
 
 /** Chooses the amount of a food that goes into another record, such as a mix or a formula plan. */
@@ -31,6 +32,7 @@ export function IngredientSheet({
   submitLabel,
   onSubmit,
   onClose,
+  children,
 }: IngredientSheetProps): ReactElement {
   const { t } = useTranslation('customFoods');
   const { foodId, serving } = ingredient;
@@ -47,7 +49,10 @@ export function IngredientSheet({
     <FormSheet
       title={snapshot.name}
       subtitle={snapshot.description}
-      formState={{ isSubmitting: formState.isSubmitting, isDirty: formState.isDirty || draft.hasChanges }}
+      formState={{
+        isSubmitting: formState.isSubmitting,
+        isDirty: formState.isDirty || draft.hasChanges,
+      }}
       submitLabel={submitLabel}
       onSubmit={handleSubmit((amount) => onSubmit({ ...food, ...amount }, draft.foodEdits))}
       onClose={onClose}
@@ -56,7 +61,9 @@ export function IngredientSheet({
         <AmountField amountForm={amountForm} food={food} day={day} autoFocus />
       </Card>
       <FoodNotices basis={getValueBasis(ingredient)} draft={draft} targets={day.targets} />
-      {snapshot.isCounted && !lookup.isCounted(foodId) && <Banner message={t('ingredients.uncounted')} />}
+      {snapshot.isCounted && !lookup.isCounted(foodId) && (
+        <Banner message={t('ingredients.uncounted')} />
+      )}
       <Card isFlush>
         <NutrientSummary
           food={snapshot}
@@ -64,6 +71,7 @@ export function IngredientSheet({
           primaryNutrient={day.primaryNutrient}
         />
       </Card>
+      {children}
     </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { router, useNavigation } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,7 @@ import { useMealSlotParams } from '@/hooks/useMealSlotParams';
 import { useRecordId } from '@/hooks/useRecordId';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
-import type { CustomFood } from '@/types/records';
+import type { CustomFood, RecordEdit } from '@/types/records';
 import { toSlotParams } from '@/components/foodSearch/foodRoutes';
 
 export interface FoodEditor {
@@ -18,8 +18,8 @@ export interface FoodEditor {
   record: CustomFood | undefined;
   discardDialog: ReactElement;
   isBusy: boolean;
-  /** Continues to Portion after a new food, and goes back after an edit. */
-  saveFood(data: CustomFoodData): Promise<void>;
+  /** Continues to Portion after a new food. Goes back after an edit, or if the route gave `newId`. */
+  saveFood(data: CustomFoodData, otherEdits?: readonly RecordEdit[]): Promise<void>;
   deleteFood(food: CustomFood): Promise<void>;
 }
 
@@ -27,13 +27,14 @@ export function useFoodEditor(record: CustomFood | undefined, isDirty: boolean):
   const { t } = useTranslation(['customFoods', 'food']);
   const navigation = useNavigation();
   const slot = useMealSlotParams();
-  const { saveRecord } = useRecordWriter();
+  const { saveRecords } = useRecordWriter();
   const deleteWithUndo = useDeleteWithUndo('custom_food', ({ name }) =>
     t('food:toast.deleted', { name }),
   );
   const toast = useToast();
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty);
-  const recordId = useRecordId(record?.id);
+  const { newId } = useLocalSearchParams<{ newId?: string }>();
+  const recordId = useRecordId(record?.id ?? newId);
   const [isBusy, setIsBusy] = useState(false);
 
   /** Stays busy after a successful write, since the screen then closes. */
@@ -45,11 +46,14 @@ export function useFoodEditor(record: CustomFood | undefined, isDirty: boolean):
     return isStored;
   }
 
-  async function saveFood(data: CustomFoodData): Promise<void> {
-    if (!(await awaitWrite(saveRecord('custom_food', data, { id: recordId, base: record }))))
-      return;
+  async function saveFood(
+    data: CustomFoodData,
+    otherEdits: readonly RecordEdit[] = [],
+  ): Promise<void> {
+    const edit = { entity: 'custom_food', data, id: recordId, base: record } as const;
+    if (!(await awaitWrite(saveRecords([edit, ...otherEdits])))) return;
     toast.showSuccess(t('saved', { name: data.name }));
-    if (record) return goBack();
+    if (record || newId) return goBack();
     router.replace({
       pathname: '/food/portion',
       params: { foodId: recordId, ...toSlotParams(slot) },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { SubScreen } from '@/components/navigation';
+import { QuickAddCard } from '@/components/quickAdd/QuickAddCard';
 import { Banner, Column, IconButton, SegmentedControl } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { hasActiveFilter, NO_FILTERS } from '@/domain/foodSearch/foodFilters';
@@ -79,6 +80,7 @@ export function FoodSearchScreen(): ReactElement {
         {...searchProps}
         date={slot.localDate}
         onSelect={selectFood}
+        fallback={<QuickAddCard name={query} slot={slot} />}
         onClearFilters={() => setFilters(NO_FILTERS)}
         onCreate={canCreate ? (isFormula) => createFood('custom', isFormula) : undefined}
       />

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { FoodIcon } from '@/components/nutrition/FoodIcon';
+import { QuickEntryButtons } from '@/components/quickAdd/QuickEntryButtons';
 import { EmptyState, ListRow, SectionHeader } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import type { MealSlot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
@@ -70,6 +73,11 @@ export function ShortcutList({ slot, onBrowseLowProtein }: ShortcutListProps): R
           </CardRow>
         </>
       )}
+      ListHeaderComponent={
+        <View style={styles.buttons}>
+          <QuickEntryButtons slot={slot} />
+        </View>
+      }
       ListEmptyComponent={
         <EmptyState
           icon="nutrition-outline"
@@ -81,3 +89,7 @@ export function ShortcutList({ slot, onBrowseLowProtein }: ShortcutListProps): R
     />
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.md },
+});

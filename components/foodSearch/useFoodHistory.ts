@@ -13,8 +13,9 @@ const HISTORY_DAY_COUNT = 90;
  */
 export function useFoodHistory(): readonly FoodLog[] {
   const today = useToday();
-  const logs = useRecordsInRange('food_log', addDays(today, -HISTORY_DAY_COUNT), today);
-  const isHistoryLoaded = useIsHistoryLoaded();
+  const from = addDays(today, -HISTORY_DAY_COUNT);
+  const logs = useRecordsInRange('food_log', from, today);
+  const isHistoryLoaded = useIsHistoryLoaded(['food_log'], { from, to: today });
   const [snapshot, setSnapshot] = useState({ logs, isHistoryLoaded });
   if (isHistoryLoaded !== snapshot.isHistoryLoaded) setSnapshot({ logs, isHistoryLoaded });
   return snapshot.logs;

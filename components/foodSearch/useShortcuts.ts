@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { getLastPortions } from '@/domain/foodSearch/foodHistory';
 import { sortByName } from '@/domain/foodSearch/nameLists';
+import { isQuickAddFoodId } from '@/domain/quickAdd/quickAddFoodId';
 import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useRecords } from '@/hooks/useRecords';
@@ -33,7 +34,8 @@ export function useShortcuts(): Shortcut[] {
     const recentIds = [...lastPortions.keys()].filter((foodId) => !favoriteIds.has(foodId));
     // A recipe comes from its last entry, so it is listed on a phone that has never loaded recipes.
     const findFood = (id: string): ShortcutFood | undefined => {
-      const food = isRecipeFoodId(id) ? lastPortions.get(id)?.snapshot : lookup.getFood(id);
+      const hasOnlyEntries = isRecipeFoodId(id) || isQuickAddFoodId(id);
+      const food = hasOnlyEntries ? lastPortions.get(id)?.snapshot : lookup.getFood(id);
       return (
         food && { id, name: food.name, description: food.description, isFormula: food.isFormula }
       );

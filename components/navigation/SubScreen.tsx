@@ -14,6 +14,8 @@ import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
 interface SubScreenProps extends Omit<ScreenFrameProps, 'header'> {
   title: string;
+  /** Shown before the profile's name. */
+  subtitle?: string;
   /** Names the profile under the title. Pass it on screens that write to a profile. */
   profileName?: string;
   headerRight?: ReactNode;
@@ -24,6 +26,7 @@ interface SubScreenProps extends Omit<ScreenFrameProps, 'header'> {
 
 export function SubScreen({
   title,
+  subtitle,
   profileName,
   headerRight,
   headerBottom,
@@ -49,11 +52,18 @@ export function SubScreen({
           <Text role="heading" variant={isNarrow ? 'heading' : 'title'} numberOfLines={2}>
             {title}
           </Text>
-          {profileName ? (
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              {t('forProfile', { name: profileName })}
-            </Text>
-          ) : null}
+          <Row gap="none" canWrap>
+            {subtitle ? (
+              <Text variant="caption" color="muted" numberOfLines={2} style={styles.caption}>
+                {profileName ? `${subtitle} ·\u00a0` : subtitle}
+              </Text>
+            ) : null}
+            {profileName ? (
+              <Text variant="caption" color="muted" numberOfLines={1} style={styles.caption}>
+                {t('forProfile', { name: profileName })}
+              </Text>
+            ) : null}
+          </Row>
         </Column>
         {headerRight}
       </Row>
@@ -79,5 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
+  caption: { flexShrink: 1 },
   titles: { paddingVertical: 2, paddingRight: SPACING.sm },
 }));

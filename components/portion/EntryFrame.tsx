@@ -5,6 +5,7 @@ import { SubScreen } from '@/components/navigation';
 import { Button, Card, Divider, SegmentedControl, Text } from '@/components/ui';
 import { MEALS } from '@/constants/nutrients';
 import { SPACING } from '@/constants/theme';
+import { getLastPlanningDate } from '@/domain/planning/plans';
 import { useFormat } from '@/hooks/useFormat';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile, useMemberName } from '@/hooks/useProfiles';
@@ -12,6 +13,7 @@ import { useToday } from '@/hooks/useToday';
 import type { FoodLog } from '@/types/records';
 
 import { EntryTimeRow } from './EntryTimeRow';
+import { useAddLabel } from './useAddLabel';
 import type { EntryEditor } from './useEntryEditor';
 
 function EntryAuthor({ log: { enteredBy, loggedAt } }: { log: FoodLog }): ReactElement {
@@ -50,8 +52,8 @@ export function EntryFrame({
   const { canEdit, canWrite } = usePermissions();
   const today = useToday();
   const canSave = log ? canEdit('food_log', log) : canWrite('food_log');
-  const meal = t(`nutrition:meals.${slot.meal}`);
-  const addLabel = t(slot.localDate > today ? 'planFor' : 'addTo', { meal });
+  const addLabel = useAddLabel(slot);
+  const canPlan = !log && canWrite('planned_entry');
 
   return (
     <SubScreen
@@ -60,7 +62,11 @@ export function EntryFrame({
       contentStyle={{ paddingTop: SPACING.ms, gap: SPACING.sm }}
       footer={
         canSave && (
-          <Button label={log ? t('saveChanges') : addLabel} isDisabled={isSaved} onPress={onSubmit} />
+          <Button
+            label={log ? t('saveChanges') : addLabel}
+            isDisabled={isSaved}
+            onPress={onSubmit}
+          />
         )
       }
     >
@@ -74,8 +80,9 @@ export function EntryFrame({
       <Card isFlush>
         <EntryTimeRow
           value={slot}
-          maximumDate={today}
-          onChange={(time) => changeSlot({ meal: slot.meal, ...time })}
+          isPlanned={slot.isPlanned}
+          maximumDate={canPlan ? getLastPlanningDate(today) : today}
+          onChange={(time) => changeSlot({ ...slot, localTime: undefined, ...time })}
         />
         {summary && <Divider />}
         {summary}

@@ -6,8 +6,11 @@ import { Keyboard } from 'react-native';
 
 import { DateField, FormSheet, Text, TimeField } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
-import { createEntryTimeSchema, type EntryTime } from '@/domain/nutrition/entryTimeForm';
-import type { EntrySlot } from '@/domain/nutrition/portions';
+import {
+  createEntryTimeSchema,
+  type EntryTime,
+  type SlotTime,
+} from '@/domain/nutrition/entryTimeForm';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
@@ -18,17 +21,17 @@ import { toLocalTime } from '@/utils/dates';
 
 import { DetailRow } from './DetailRow';
 
-type SlotTime = Omit<EntrySlot, 'meal'>;
-
 interface EntryTimeRowProps {
   value: SlotTime;
-  /** After today for an entry that can become a plan, which has no time. */
+  /** A plan has a date and no time. A date after today is always a plan. */
+  isPlanned?: boolean;
   maximumDate: LocalDate;
   onChange(value: SlotTime): void;
 }
 
 function EntryTimeSheet({
   value,
+  isPlanned,
   maximumDate,
   onChange,
   onClose,
@@ -41,7 +44,8 @@ function EntryTimeSheet({
     resolver: zodResolver(createEntryTimeSchema(value, getTime)),
     defaultValues: value,
   });
-  const isPlanned = useWatch({ control, name: 'localDate' }) > today;
+  const date = useWatch({ control, name: 'localDate' });
+  const hasTime = date < today || (date === today && !isPlanned);
 
   return (
     <FormSheet
@@ -49,12 +53,12 @@ function EntryTimeSheet({
       formState={formState}
       submitLabel={t('common:done')}
       onSubmit={handleSubmit((time) => {
-        onChange(isPlanned ? { localDate: time.localDate } : time);
+        onChange(hasTime ? time : { localDate: time.localDate });
         onClose();
       })}
       onClose={onClose}
     >
-      {!isPlanned && <TimeField control={control} name="localTime" label={t('time.label')} />}
+      {hasTime && <TimeField control={control} name="localTime" label={t('time.label')} />}
       <DateField
         control={control}
         name="localDate"
@@ -74,7 +78,8 @@ export function EntryTimeRow(props: EntryTimeRowProps): ReactElement {
   const today = useToday();
   const now = useNow();
   const [isOpen, setIsOpen] = useState(false);
-  const { localDate, localTime = localDate === today ? toLocalTime(now) : null } = props.value;
+  const isNow = props.value.localDate === today && !props.isPlanned;
+  const { localDate, localTime = isNow ? toLocalTime(now) : null } = props.value;
   const day = localDate === today ? t('common:today') : formatDate(localDate, 'weekdayShort');
   const text = localTime ? t('time.dayAndTime', { day, time: formatTime(localTime) }) : day;
 
@@ -92,7 +97,11 @@ export function EntryTimeRow(props: EntryTimeRowProps): ReactElement {
         <Text>{text}</Text>
       </DetailRow>
       {isOpen && (
-        <EntryTimeSheet {...props} value={{ localDate, localTime }} onClose={() => setIsOpen(false)} />
+        <EntryTimeSheet
+          {...props}
+          value={{ localDate, localTime }}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

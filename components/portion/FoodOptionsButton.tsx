@@ -4,8 +4,10 @@ import { Keyboard } from 'react-native';
 
 import { openFoodCopy, openFoodEditor } from '@/components/foodSearch/foodRoutes';
 import { HeaderIconButton } from '@/components/navigation';
-import { Card, Icon, ListRow, Sheet, SwitchRow } from '@/components/ui';
+import { Card, Icon, ListRow, Sheet, SwitchRow, Text } from '@/components/ui';
+import { canBeFree } from '@/domain/nutrition/freeFoods';
 import type { MealSlot } from '@/domain/nutrition/portions';
+import { useProfileAminoAcids } from '@/hooks/useProfileAminoAcids';
 import { useRecord } from '@/hooks/useRecords';
 import type { Food } from '@/types/food';
 import { joinDetails } from '@/utils/text';
@@ -20,9 +22,15 @@ interface FoodOptionsButtonProps {
   slot: MealSlot;
 }
 
-export function FoodOptionsButton({ food, canCopy, draft, slot }: FoodOptionsButtonProps): ReactElement {
+export function FoodOptionsButton({
+  food,
+  canCopy,
+  draft,
+  slot,
+}: FoodOptionsButtonProps): ReactElement {
   const { t } = useTranslation('food');
   const customFood = useRecord('custom_food', food?.id);
+  const aminoAcids = useProfileAminoAcids();
   const [isOpen, setIsOpen] = useState(false);
   const { snapshot } = draft;
   const link = customFood
@@ -48,12 +56,16 @@ export function FoodOptionsButton({ food, canCopy, draft, slot }: FoodOptionsBut
         onClose={() => setIsOpen(false)}
       >
         <Card>
-          <SwitchRow
-            label={t('options.uncounted')}
-            description={t('options.uncountedHint')}
-            value={!snapshot.isCounted}
-            onChange={(isUncounted) => draft.setIsCounted(!isUncounted)}
-          />
+          {canBeFree(snapshot, aminoAcids) || !snapshot.isCounted ? (
+            <SwitchRow
+              label={t('options.uncounted')}
+              description={t('options.uncountedHint')}
+              value={!snapshot.isCounted}
+              onChange={(isUncounted) => draft.setIsCounted(!isUncounted)}
+            />
+          ) : (
+            <Text color="muted">{t('options.alwaysCounted')}</Text>
+          )}
         </Card>
         {link && (
           <Card isFlush>

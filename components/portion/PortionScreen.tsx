@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useFoodHistory } from '@/components/foodSearch/useFoodHistory';
 import { MissingRecordScreen } from '@/components/navigation';
+import { QuickAddEditor } from '@/components/quickAdd/QuickAddEditor';
 import { getLastPortions } from '@/domain/foodSearch/foodHistory';
 import { getInitialAmount } from '@/domain/nutrition/portionForm';
 import { createSnapshot } from '@/domain/nutrition/portions';
+import { isQuickAddFoodId } from '@/domain/quickAdd/quickAddFoodId';
 import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
@@ -25,6 +27,9 @@ export function PortionScreen(): ReactElement {
   const log = useEditedRecord('food_log', logId);
   const food = lookup.getFood(log?.foodId ?? foodId);
 
+  if (log && isQuickAddFoodId(log.foodId)) {
+    return <QuickAddEditor key={log.id} name={log.snapshot.name} slot={log} log={log} />;
+  }
   if (log) return <PortionEditor key={log.id} portion={log} slot={log} food={food} log={log} />;
 
   const lastPortion = getLastPortions(history).get(foodId);
@@ -36,10 +41,12 @@ export function PortionScreen(): ReactElement {
       foodId: food.id,
       snapshot: renewedPortion?.snapshot ?? createSnapshot(food, true),
     });
-    return <PortionEditor key={food.id} food={food} portion={newPortion} slot={slot} />;
+    // The form holds its unit, which a food that became a liquid no longer has.
+    const key = `${food.id} ${food.density === null}`;
+    return <PortionEditor key={key} food={food} portion={newPortion} slot={slot} />;
   }
 
-  if (renewedPortion && isRecipeFoodId(foodId)) {
+  if (renewedPortion && (isRecipeFoodId(foodId) || isQuickAddFoodId(foodId))) {
     return <PortionEditor key={foodId} food={undefined} portion={renewedPortion} slot={slot} />;
   }
 

@@ -20,11 +20,14 @@ export interface EntryEditor {
   deleteEntry(log: FoodLog): void;
 }
 
-export function useEntrySlot(initialSlot: EntrySlot): [EntrySlot, (slot: EntrySlot) => void, boolean] {
+export function useEntrySlot(
+  initialSlot: EntrySlot,
+): [EntrySlot, (slot: EntrySlot) => void, boolean] {
   const [chosenSlot, setChosenSlot] = useState<EntrySlot | null>(null);
-  const [{ meal, localDate, localTime }] = useState(initialSlot);
-  const slot = chosenSlot ?? { meal, localDate, localTime };
-  const isChanged = slot.meal !== meal || slot.localDate !== localDate || slot.localTime !== localTime;
+  const [{ meal, localDate, localTime, isPlanned }] = useState(initialSlot);
+  const slot = chosenSlot ?? { meal, localDate, localTime, isPlanned };
+  const isChanged =
+    slot.meal !== meal || slot.localDate !== localDate || slot.localTime !== localTime;
   return [slot, setChosenSlot, isChanged];
 }
 

@@ -37,7 +37,7 @@ export function useSnapshotDraft({ foodId, snapshot: baseSnapshot }: Portion): S
     const data = { ...getTypedValueBasis(baseSnapshot), foodId, nutrient, milligrams };
     return [{ entity: 'typed_value', data }];
   });
-  const countingEdits = isCountingChanged ? lookup.listCountingEdits(foodId, isCounted) : [];
+  const countingEdits = isCountingChanged ? lookup.createCountingEdits(foodId, isCounted) : [];
 
   return {
     snapshot: applyTypedValues({ ...baseSnapshot, isCounted }, newValues),

@@ -13,7 +13,7 @@ type FoodTraits = Pick<CustomFood, 'group' | 'isFormula' | 'containsAspartame'>;
 export type LabelEntry = FoodLabel & FoodTraits;
 
 /** The food being copied or edited, whose estimates and unknown values carry over. */
-export type SourceFood = Composition & FoodTraits;
+export type SourceFood = Composition & FoodTraits & Partial<Pick<CustomFood, 'label'>>;
 
 export interface LabelValue {
   /** For `basisGrams` of the food. Null when unknown. */
@@ -67,8 +67,10 @@ function getRatio(entry: LabelEntry, aminoAcid: AminoAcid, source?: SourceFood):
   if (!canEstimate(entry, aminoAcid)) return null;
   if (source && hasSameTraits(source, entry)) {
     const { [aminoAcid]: milligrams, protein } = source.per100g;
-    if (milligrams === null) return null;
-    if (source.provenance[aminoAcid] === 'estimated' && protein > 0) return milligrams / protein;
+    // A label saved before an amino acid was counted lacks it, although it can be estimated.
+    if (milligrams === null && (!source.label || source.per100g.phe === null)) return null;
+    const isEstimated = source.provenance[aminoAcid] === 'estimated';
+    if (milligrams !== null && isEstimated && protein > 0) return milligrams / protein;
   }
   return getEstimationRatio(aminoAcid, entry.group);
 }

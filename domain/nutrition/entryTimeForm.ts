@@ -3,10 +3,15 @@ import { z } from 'zod';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import { toLocalDate, toLocalTime } from '@/utils/dates';
 
+import type { EntrySlot } from './portions';
+
 export interface EntryTime {
   localDate: LocalDate;
   localTime: LocalTime | null;
 }
+
+/** Without `localTime`, an entry for today takes the time at which it is saved. */
+export type SlotTime = Pick<EntrySlot, 'localDate' | 'localTime'>;
 
 /** Refuses a time later today, unless it is `initial`, which another time zone may have saved. */
 export function createEntryTimeSchema(

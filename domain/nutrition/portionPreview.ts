@@ -51,6 +51,10 @@ export function previewPortion(
   return {
     amount: getPrimaryAmount(portion, day),
     statusAfter: day.primaryStatus && getTargetStatus(portions, day.primaryStatus.target),
-    passedLimits: listPassedLimits(day.logs, portions, day.statuses.map(({ target }) => target)),
+    passedLimits: listPassedLimits(
+      day.portions,
+      portions,
+      day.statuses.map(({ target }) => target),
+    ),
   };
 }

@@ -16,7 +16,10 @@ const SHARE_LABEL = /^1 of \d+ servings$/;
 const BATCH_LABEL = 'Whole batch';
 
 /** What `serving` has become among `units`: reweighed, shared differently, or renamed. */
-export function findPresentUnit(serving: Serving, units: readonly PortionUnit[]): Serving | undefined {
+export function findPresentUnit(
+  serving: Serving,
+  units: readonly PortionUnit[],
+): Serving | undefined {
   const servings = units.filter((unit) => unit !== null);
   const shares = SHARE_LABEL.test(serving.label) ? servings : [];
   return (
@@ -37,8 +40,11 @@ export function renewAmount(
   food: FoodMeasure,
   servings: readonly Serving[],
 ): PortionAmount {
-  if (!serving || getMeasureSymbol(serving) === 'oz') return { grams, serving };
-  const unit = findPresentUnit(serving, [...listMeasureUnits(food), ...servings]);
+  if (!serving) return { grams, serving };
+  const measures = listMeasureUnits(food);
+  // An entry from before the food had a density has ounces of weight, and a liquid's are fluid.
+  const isOunce = getMeasureSymbol(serving) === 'oz';
+  const unit = isOunce ? measures[1] : findPresentUnit(serving, [...measures, ...servings]);
   if (unit && isSameUnit(unit, serving)) return { grams, serving };
   const amount = unit && toPortionAmount(serving.quantity, unit);
   return amount && isPortionWeight(amount.grams) ? amount : toPortionAmount(grams, null);

@@ -7,6 +7,7 @@ import daySheet from './daySheet.json';
 import devices from './devices.json';
 import diagnoses from './diagnoses.json';
 import errors from './errors.json';
+import feeds from './feeds.json';
 import food from './food.json';
 import formula from './formula.json';
 import growth from './growth.json';
@@ -38,6 +39,7 @@ export const en = {
   devices,
   diagnoses,
   errors,
+  feeds,
   food,
   formula,
   growth,
