@@ -8,7 +8,9 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { Overlay, OVERLAY_DURATION_MS } from '@/components/ui/Overlay';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { usePermissions } from '@/hooks/usePermissions';
 
+import { canOpenRoute } from './routeAccess';
 import { TAB_BAR_HEIGHT } from './tabBarMetrics';
 
 const MENU_ITEMS = [
@@ -24,6 +26,8 @@ export function MoreMenu({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const permissions = usePermissions();
+  const items = MENU_ITEMS.filter(({ href }) => canOpenRoute(permissions, href.slice(1)));
 
   return (
     <Overlay onDismiss={onClose}>
@@ -33,7 +37,7 @@ export function MoreMenu({ onClose }: { onClose(): void }): ReactElement {
         entering={FadeInDown.duration(OVERLAY_DURATION_MS)}
         style={[styles.menu, { bottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.sm }]}
       >
-        {MENU_ITEMS.map(({ href, labelKey, icon }, index) => (
+        {items.map(({ href, labelKey, icon }, index) => (
           <Touchable
             key={href}
             role="menuitem"

@@ -2,8 +2,11 @@ import { Stack, useSitemap } from 'expo-router';
 import { type ReactElement, useDeferredValue } from 'react';
 
 import { useDeferredLink } from '@/components/signIn/useDeferredLink';
+import { getPermissions } from '@/domain/careTeam/permissions';
 import { useOptionalActiveProfile, useProfiles } from '@/hooks/useProfiles';
 import { type SessionStatus, useSession } from '@/hooks/useSession';
+
+import { canOpenRoute } from './routeAccess';
 
 /**
  * The session statuses in which a route exists; an unlisted route needs a profile. When the
@@ -37,8 +40,9 @@ function useHasLostActiveProfile(): boolean {
 }
 
 export function RootNavigator(): ReactElement {
-  const { status, expiredUser } = useSession();
-  const hasProfile = useOptionalActiveProfile() !== null;
+  const { status, user, expiredUser } = useSession();
+  const profile = useOptionalActiveProfile();
+  const permissions = profile && getPermissions(profile, user?.id ?? null);
   useDeferredLink();
   const routeNames = useRouteNames();
   const listedRoutes = Object.entries(ROUTE_STATUSES).filter(([name]) => routeNames.includes(name));
@@ -47,8 +51,9 @@ export function RootNavigator(): ReactElement {
   const hasLostActiveProfile = useHasLostActiveProfile();
 
   function isProfileRouteOpen(name: string): boolean {
-    if (expiredUser) return hasProfile && name === EXPIRED_SESSION_ROUTE;
-    return status === 'ready' && !hasLostActiveProfile;
+    if (!permissions) return false;
+    if (expiredUser) return name === EXPIRED_SESSION_ROUTE;
+    return status === 'ready' && !hasLostActiveProfile && canOpenRoute(permissions, name);
   }
 
   return (

@@ -7,12 +7,14 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { applyOpacity, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/context/ThemeContext';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { usePermissions } from '@/hooks/usePermissions';
 
 import { MoreMenu } from './MoreMenu';
+import { canOpenRoute } from './routeAccess';
 import { TAB_PILL_HEIGHT, TAB_PILL_MARGIN } from './tabBarMetrics';
 import { TabButton } from './TabButton';
 
-const TABS = [
+export const TABS = [
   { routeName: 'index', labelKey: 'tabs.today', icon: 'today' },
   { routeName: 'health', labelKey: 'tabs.health', icon: 'medkit' },
   { routeName: 'trends', labelKey: 'tabs.trends', icon: 'stats-chart' },
@@ -27,6 +29,8 @@ export function TabPill({ state, navigation, insets }: BottomTabBarProps): React
   const { isDark } = useTheme();
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const permissions = usePermissions();
+  const tabs = TABS.filter(({ routeName }) => canOpenRoute(permissions, routeName));
   const sideMargin = useIsNarrowWindow() ? SPACING.md : SPACING.xl;
 
   function selectTab(routeName: string): void {
@@ -45,7 +49,7 @@ export function TabPill({ state, navigation, insets }: BottomTabBarProps): React
     >
       {HAS_BLUR && <BlurView intensity={80} tint={isDark ? 'dark' : 'light'} style={styles.blur} />}
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ routeName, labelKey, icon }) => {
+        {tabs.map(({ routeName, labelKey, icon }) => {
           const isSelected = !isMenuOpen && state.routes[state.index]?.name === routeName;
           return (
             <TabButton

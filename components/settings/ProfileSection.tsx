@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTargetFormat } from '@/components/targets/useTargetFormat';
 import { Avatar, Card, Column, IconCircle, Row, Text } from '@/components/ui';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useStandingTargets } from '@/hooks/useTargetSchedule';
 import { useToday } from '@/hooks/useToday';
@@ -15,14 +16,16 @@ export function ProfileSection(): ReactElement {
   const { t } = useTranslation(['settings', 'account', 'nutrition', 'common']);
   const { displayName, disorder, birthDate, members } = useActiveProfile();
   const { formatTargets } = useTargetFormat();
+  const { can, canWrite } = usePermissions();
+  const canEdit = canWrite('profile');
   const today = useToday();
   const targets = useStandingTargets();
 
   return (
     <>
       <Card
-        aria-label={t('menu.editProfile', { name: displayName })}
-        onPress={() => router.push('/settings/profile')}
+        aria-label={canEdit ? t('menu.editProfile', { name: displayName }) : undefined}
+        onPress={canEdit ? () => router.push('/settings/profile') : undefined}
       >
         <Row gap="ms">
           <Avatar name={displayName} size={60} />
@@ -37,7 +40,7 @@ export function ProfileSection(): ReactElement {
               })}
             </Text>
           </Column>
-          <IconCircle icon="create-outline" tone="neutral" size={36} />
+          {canEdit && <IconCircle icon="create-outline" tone="neutral" size={36} />}
         </Row>
       </Card>
       <SettingsGroup>
@@ -46,7 +49,8 @@ export function ProfileSection(): ReactElement {
           icon="speedometer-outline"
           title={t('account:targets.title')}
           subtitle={formatTargets(targets) || t('menu.noTargets')}
-          onPress={() => router.push('/targets')}
+          hasChevron={can('view_history')}
+          onPress={can('view_history') ? () => router.push('/targets') : undefined}
         />
         <SettingsRow
           icon="people-outline"
@@ -54,12 +58,14 @@ export function ProfileSection(): ReactElement {
           subtitle={t('menu.careTeam', { count: members.length })}
           onPress={() => router.push('/care-team')}
         />
-        <SettingsRow
-          icon="download-outline"
-          title={t('export.title')}
-          subtitle={t('menu.exportHint')}
-          onPress={() => router.push('/settings/export')}
-        />
+        {can('view_history') && (
+          <SettingsRow
+            icon="download-outline"
+            title={t('export.title')}
+            subtitle={t('menu.exportHint')}
+            onPress={() => router.push('/settings/export')}
+          />
+        )}
       </SettingsGroup>
     </>
   );

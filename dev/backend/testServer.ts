@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { type ApiClient, createApiClient, getData } from '@/api/client';
+import type { InvitedRole } from '@/domain/careTeam/forms';
 import type { Credentials } from '@/storage/sessionStorage';
 import type { DataServices } from '@/types/services';
 
@@ -68,11 +69,12 @@ export async function addCaregiver(
   owner: TestAccount,
   caregiver: TestAccount,
   profileId: string,
+  role: InvitedRole = 'caregiver',
 ): Promise<void> {
   const { code } = await getData(
     owner.api.POST('/profiles/{profileId}/invites', {
       params: { path: { profileId } },
-      body: { email: caregiver.user.email },
+      body: { email: caregiver.user.email, role },
     }),
   );
   await caregiver.api.POST('/invites/accept', { body: { code } });

@@ -1,6 +1,6 @@
 import { type ApiClient, getData } from '@/api/client';
 import { createStores, type Stores } from '@/stores/createStores';
-import type { EntityData, RecordEdit } from '@/types/records';
+import type { EntityData, RecordEdit, Schemas } from '@/types/records';
 
 import { MemoryPhone, type Transport } from '../backend/memoryPhone';
 import { getSignInCode, receiveEmail } from './mailInbox';
@@ -61,11 +61,15 @@ export class Account {
     return ids;
   }
 
-  async addCaregiver(profileId: string, caregiver: Account): Promise<void> {
+  async addCaregiver(
+    profileId: string,
+    caregiver: Account,
+    terms: Omit<Schemas['InviteRequest'], 'email'> = {},
+  ): Promise<void> {
     const { code } = await getData(
       this.api.POST('/profiles/{profileId}/invites', {
         params: { path: { profileId } },
-        body: { email: caregiver.email },
+        body: { email: caregiver.email, ...terms },
       }),
     );
     await caregiver.api.POST('/invites/accept', { body: { code } });

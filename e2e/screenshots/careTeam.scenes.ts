@@ -15,7 +15,11 @@ const pressButton = (page, name) => page.getByRole('button', { name, exact: true
 function createInvite(email, status, emailStatus) {
   const dayCount = status === 'expired' ? -2 : 5;
   const expiresAt = new Date(Date.now() + dayCount * MILLISECONDS_PER_DAY).toISOString();
-  return { id: email, email, code: 'W7MWQ2XM', status, emailStatus, expiresAt };
+  const terms =
+    status === 'expired'
+      ? { role: 'caregiver', accessEndsAt: null }
+      : { role: 'sitter', accessEndsAt: expiresAt };
+  return { id: email, email, code: 'W7MWQ2XM', status, emailStatus, expiresAt, ...terms };
 }
 
 test('care team as the owner', async ({ createFamily, createAccount, openPhone }) => {
@@ -83,7 +87,8 @@ test('care team as a caregiver', async ({ createFamily, createAccount, openPhone
   await captureScreen(page, 'care-team-leave');
 
   await page.context().setOffline(false);
-  await pressButton(page, 'Leave');
+  await pressButton(page, 'Cancel');
+  await owner.api.DELETE('/profiles/{profileId}', { params: { path: { profileId } } });
   await expect(page.getByText(/profile has ended$/)).toBeVisible();
   await captureScreen(page, 'care-team-access-ended');
 });
