@@ -13,6 +13,7 @@ from aminote.diagnoses.commands import commands as diagnoses_commands
 from aminote.drugs.commands import commands as drugs_commands
 from aminote.logs import configure_logging
 from aminote.places.commands import commands as places_commands
+from aminote.products.commands import commands as products_commands
 from aminote.provisioning import create_database_if_missing, migrate_database
 from aminote.recipes.commands import commands as recipes_commands
 from aminote.reference_data import load_bundled_data
@@ -31,6 +32,7 @@ cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 cli.add_typer(drugs_commands, name="drugs")
 cli.add_typer(diagnoses_commands, name="diagnoses")
 cli.add_typer(places_commands, name="places")
+cli.add_typer(products_commands, name="products")
 cli.add_typer(recipes_commands, name="recipes")
 
 

@@ -1,5 +1,6 @@
 """What the CLI's commands share."""
 
+import json
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import NoReturn, TypeVar
@@ -12,6 +13,8 @@ from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from aminote.database import create_database_engine
+from aminote.errors import NotFoundError
+from aminote.schemas import Schema
 from aminote.settings import DatabaseSettings, EnvironmentSettings
 
 SettingsType = TypeVar("SettingsType", bound=EnvironmentSettings)
@@ -46,3 +49,17 @@ def open_engine() -> Iterator[Engine]:
 def open_transaction() -> Iterator[Session]:
     with open_engine() as engine, Session(engine) as session, session.begin():
         yield session
+
+
+@contextmanager
+def open_moderation_session() -> Iterator[Session]:
+    try:
+        with open_transaction() as session:
+            yield session
+    except NotFoundError as error:
+        exit_with_error(str(error))
+
+
+def print_record(record: Schema) -> None:
+    # JSON escapes control characters, which a terminal would execute.
+    typer.echo(json.dumps(record.model_dump(mode="json"), ensure_ascii=False))

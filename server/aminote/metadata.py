@@ -9,6 +9,7 @@ import aminote.health_records.models
 import aminote.importing.models
 import aminote.installation
 import aminote.places.models
+import aminote.products.models
 import aminote.profiles.models
 import aminote.rate_limits
 import aminote.recipes.models

@@ -6,6 +6,7 @@ from aminote.care_team.transfer_router import router as transfer_router
 from aminote.diagnoses.router import router as diagnoses_router
 from aminote.drugs.router import router as drugs_router
 from aminote.places.router import router as places_router
+from aminote.products.router import router as products_router
 from aminote.profiles.router import router as profiles_router
 from aminote.recipes.router import router as recipes_router
 from aminote.research.router import router as research_router
@@ -24,6 +25,7 @@ ROUTERS = [
     drugs_router,
     diagnoses_router,
     places_router,
+    products_router,
     recipes_router,
     research_router,
 ]

@@ -1,44 +1,16 @@
-import json
 import math
-from collections.abc import Iterator
-from contextlib import contextmanager
 from typing import Annotated
 from uuid import UUID
 
 import typer
-from sqlalchemy.orm import Session
 
-from aminote.command_support import exit_with_error, open_transaction
-from aminote.errors import NotFoundError
-from aminote.importing.command_support import FileArgument, run_import
+from aminote.command_support import open_moderation_session, print_record
+from aminote.importing.command_support import EncodingOption, FileArgument, run_import
 from aminote.importing.import_file import DEFAULT_ENCODING
 from aminote.places import loading, search, suggestions
 from aminote.places.schemas import PendingPlace
-from aminote.schemas import Schema
 
 commands = typer.Typer(no_args_is_help=True, help="Stores and restaurants for Nearby.")
-
-
-@contextmanager
-def open_moderation_session() -> Iterator[Session]:
-    try:
-        with open_transaction() as session:
-            yield session
-    except NotFoundError as error:
-        exit_with_error(str(error))
-
-
-def print_record(record: Schema) -> None:
-    # JSON escapes control characters, which a terminal would execute.
-    typer.echo(json.dumps(record.model_dump(mode="json"), ensure_ascii=False))
-
-
-def check_encoding(encoding: str) -> str:
-    try:
-        "".encode(encoding)
-    except LookupError:
-        raise typer.BadParameter(f"unknown text encoding {encoding!r}") from None
-    return encoding
 
 
 def check_coordinate(degrees: float) -> float:
@@ -52,9 +24,7 @@ def check_coordinate(degrees: float) -> float:
 def import_places_file(
     path: FileArgument,
     default_city: Annotated[str, typer.Option(help="For places that name no city.")] = "",
-    encoding: Annotated[
-        str, typer.Option(help="Such as cp1252 or utf-16.", callback=check_encoding)
-    ] = DEFAULT_ENCODING,
+    encoding: EncodingOption = DEFAULT_ENCODING,
     replace: Annotated[
         bool, typer.Option("--replace", help="First remove all imported places.")
     ] = False,

@@ -8,6 +8,7 @@ from uuid import uuid4
 import pytest
 
 from aminote.app import create_openapi_document
+from tests.support.products import PRODUCT_LABEL
 from tests.support.records import create_write
 
 
@@ -36,6 +37,7 @@ class Operation:
             "acceptInvite": {"code": "ABCD2345"},
             "updateConsent": {"status": "active", "categories": ["diet"], "isConfirmed": True},
             "searchNearbyPlaces": {"latitude": 52.5, "longitude": 13.4, "type": None},
+            "suggestProduct": PRODUCT_LABEL,
             "suggestPlace": {
                 "name": "Shop",
                 "type": "store",

@@ -1,0 +1,17 @@
+import re
+
+SCIENTIFIC_NOTATION = re.compile(r"\d[.,]?\d*e\+?\d+", re.IGNORECASE)
+BARCODE_PATTERN = re.compile(r"[0-9]{5,14}")
+
+
+def normalize_barcode(text: str) -> str | None:
+    """Return the digits without leading zeros, so that UPC, EAN and GTIN-14 forms are equal."""
+    digits = text.replace(" ", "").replace("-", "").removeprefix("'")
+    return (digits.lstrip("0") or None) if BARCODE_PATTERN.fullmatch(digits) else None
+
+
+def parse_barcode_cell(text: str) -> str | None:
+    barcode = normalize_barcode(text)
+    if barcode is None and SCIENTIFIC_NOTATION.fullmatch(text.strip()):
+        raise ValueError(f"barcode {text!r} has lost its digits; format the column as text")
+    return barcode

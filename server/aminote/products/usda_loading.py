@@ -1,0 +1,156 @@
+"""Replaces the USDA products. The files are joined in PostgreSQL, so memory stays flat."""
+
+import json
+from collections.abc import Callable, Iterator
+from dataclasses import dataclass
+from pathlib import Path
+from typing import NamedTuple, cast
+
+import psycopg
+from sqlalchemy import text
+from sqlalchemy.orm import Session
+
+from aminote.health_records.enums import AminoAcid
+from aminote.importing.csv_table import CsvTable
+from aminote.importing.errors import ImportFileError
+from aminote.importing.import_file import ProgressCallback
+from aminote.products import usda_files
+
+SOURCE = "USDA FoodData Central"
+# Per 100 g. Pure fat has 900, and labels round up.
+MAX_KCAL = 950
+# A label's 0 g of protein in a smaller serving could hide over half of the product's weight.
+MIN_ROUNDED_SERVING_SIZE = 1
+PRODUCTS_QUERY_PATH = Path(__file__).with_name("usda_products.sql")
+IMPORTED_COLUMNS = (
+    "key, name, brand, label, serving, contains_aspartame, added_amino_acids, is_prepared, "
+    "source_date, name_words, search_vector"
+)
+
+
+class StagedFile(NamedTuple):
+    name: str
+    columns: tuple[str, ...]
+    read_rows: Callable[[CsvTable], Iterator[usda_files.Row]]
+    table_name: str
+    table_columns: str
+
+
+STAGED_FILES = (
+    StagedFile(
+        "food.csv",
+        usda_files.FOOD_COLUMNS,
+        usda_files.read_foods,
+        "usda_foods",
+        "fdc_id int4, name text, name_words text, published_on date",
+    ),
+    StagedFile(
+        "branded_food.csv",
+        usda_files.BRANDED_COLUMNS,
+        usda_files.read_branded_foods,
+        "usda_branded_foods",
+        "fdc_id int4, key text, brand text, brand_words text, basis_unit text, "
+        "serving_size float8, serving_label text, contains_aspartame bool, "
+        "added_amino_acids text[], is_prepared bool, is_discontinued bool",
+    ),
+    StagedFile(
+        "food_nutrient.csv",
+        usda_files.NUTRIENT_COLUMNS,
+        usda_files.read_nutrients,
+        "usda_nutrients",
+        "fdc_id int4, nutrient text, amount float8",
+    ),
+)
+
+
+@dataclass(frozen=True)
+class UsdaCounts:
+    stored_count: int
+    older_version_count: int
+    exclusion_counts: dict[str, int]
+
+
+def list_paths(directory: Path) -> list[Path]:
+    return [usda_files.find_file(directory, file.name) for file in STAGED_FILES]
+
+
+def stage_file(
+    session: Session, file: StagedFile, path: Path, on_progress: ProgressCallback | None
+) -> int:
+    """Return the row count."""
+    definition = f"{file.table_name} ({file.table_columns})"
+    session.execute(text(f"CREATE TEMPORARY TABLE {definition} ON COMMIT DROP"))
+    connection = cast(psycopg.Connection, session.connection().connection.driver_connection)
+    with connection.cursor() as cursor:
+        with (
+            cursor.copy(f"COPY {file.table_name} FROM STDIN (FORMAT BINARY)") as copy,
+            usda_files.open_table(path, file.columns, on_progress) as table,
+        ):
+            copy.set_types([column.split()[1] for column in file.table_columns.split(", ")])
+            for row in file.read_rows(table):
+                copy.write_row(row)
+        row_count = cursor.rowcount
+    session.execute(text(f"ANALYZE {file.table_name} (fdc_id)"))
+    return row_count
+
+
+def store_products(session: Session) -> None:
+    """Writes only the products that changed, so a repeated import leaves no dead rows."""
+    stored_row = ", ".join(f"products.{column}" for column in IMPORTED_COLUMNS.split(", "))
+    session.execute(
+        text(f"""
+            DELETE FROM products WHERE origin = 'usda' AND NOT EXISTS (
+                SELECT FROM usda_products WHERE key = products.key AND exclusion IS NULL
+                AND ({IMPORTED_COLUMNS}) IS NOT DISTINCT FROM ({stored_row}))
+        """)
+    )
+    session.execute(
+        text(f"""
+            INSERT INTO products (origin, source, is_formula, {IMPORTED_COLUMNS})
+            SELECT 'usda', :source, false, {IMPORTED_COLUMNS} FROM usda_products
+            WHERE exclusion IS NULL AND key IN (
+                SELECT key FROM usda_products EXCEPT SELECT key FROM products WHERE origin = 'usda')
+        """),
+        {"source": SOURCE},
+    )
+    # Until they are merged into the index, every search reads all pending entries.
+    session.execute(text("SELECT gin_clean_pending_list('products_search_idx')"))
+    session.execute(text("ANALYZE products (key, origin, name_words)"))
+
+
+def import_usda_products(
+    session: Session, directory: Path, on_progress: ProgressCallback | None = None
+) -> UsdaCounts:
+    session.execute(
+        text(
+            "SET LOCAL work_mem = '128MB'; SET LOCAL gin_pending_list_limit = '64MB'; "
+            "SET LOCAL jit = off"
+        )
+    )
+    _, version_count, _ = (
+        stage_file(session, file, path, on_progress)
+        for file, path in zip(STAGED_FILES, list_paths(directory), strict=True)
+    )
+    orphan_id = session.scalar(
+        text("SELECT fdc_id FROM usda_branded_foods EXCEPT SELECT fdc_id FROM usda_foods LIMIT 1")
+    )
+    if orphan_id is not None:
+        raise ImportFileError(f"food.csv lacks fdc_id {orphan_id} of branded_food.csv")
+    session.execute(
+        text(PRODUCTS_QUERY_PATH.read_text(encoding="utf-8")),
+        {
+            "max_kcal": MAX_KCAL,
+            "min_rounded_serving_size": MIN_ROUNDED_SERVING_SIZE,
+            "blank_values": json.dumps(dict.fromkeys(AminoAcid)),
+        },
+    )
+    rows = session.execute(
+        text("SELECT exclusion, count(*) FROM usda_products GROUP BY 1 ORDER BY 1")
+    )
+    counts: dict[str, int] = {exclusion or "": count for exclusion, count in rows}
+    older_version_count = version_count - sum(counts.values())
+    stored_count = counts.pop("", 0)
+    if stored_count == 0:
+        raise ImportFileError("the files hold no product with a plausible protein value")
+    store_products(session)
+    return UsdaCounts(stored_count, older_version_count, counts)

@@ -1,0 +1,58 @@
+"""The product catalog and the labels that families suggest for it."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0011"
+down_revision = "0010"
+
+
+def upgrade() -> None:
+    origin_type = sa.Enum(
+        "usda",
+        "operator",
+        "family",
+        name="productorigin",
+        native_enum=False,
+        create_constraint=True,
+        length=32,
+    )
+    op.create_table(
+        "products",
+        sa.Column("key", sa.Text(collation="C"), primary_key=True),
+        sa.Column("origin", origin_type, primary_key=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("brand", sa.Text()),
+        sa.Column("label", postgresql.JSONB(), nullable=False),
+        sa.Column("serving", postgresql.JSONB()),
+        sa.Column("is_formula", sa.Boolean(), nullable=False),
+        sa.Column("contains_aspartame", sa.Boolean()),
+        sa.Column("added_amino_acids", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_prepared", sa.Boolean(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("source_date", sa.Date(), nullable=False),
+        sa.Column("name_words", sa.Text(collation="C"), nullable=False, index=True),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+    )
+    op.create_index("products_search_idx", "products", ["search_vector"], postgresql_using="gin")
+    op.create_index(
+        "products_curated_search_idx",
+        "products",
+        ["search_vector"],
+        postgresql_using="gin",
+        postgresql_where=sa.text("origin <> 'usda'"),
+    )
+    op.create_table(
+        "product_suggestions",
+        sa.Column("id", sa.Uuid(), primary_key=True),
+        sa.Column(
+            "user_id",
+            sa.Uuid(),
+            sa.ForeignKey("users.id", ondelete="CASCADE"),
+            nullable=False,
+            index=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("data", postgresql.JSONB(), nullable=False),
+    )
