@@ -2,18 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { goBack, SubScreen } from '@/components/navigation';
 import { Button, TextField, useDiscardGuard } from '@/components/ui';
 import { type EmergencyPlanData, planSchema } from '@/domain/emergencyCard/planForm';
-import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import { API_LIMITS } from '@/types/apiLimits';
 
 import { ContactFields } from './ContactFields';
+import { InstructionsField } from './InstructionsField';
 import { useEmergencyPlan } from './useEmergencyPlan';
 
 const BLANK_CONTACT = { label: '', phone: '' };
@@ -24,7 +23,6 @@ export function EmergencyPlanScreen(): ReactElement {
   const [base] = useState(useEmergencyPlan());
   const { contacts, instructions, allergies } = base;
   const { saveRecord } = useRecordWriter();
-  const { formatNumber } = useFormat();
   const toast = useToast();
   const { control, formState, handleSubmit } = useForm<EmergencyPlanData>({
     defaultValues: {
@@ -71,20 +69,9 @@ export function EmergencyPlanScreen(): ReactElement {
         label={t('card.allergies')}
         hint={t('plan.allergiesHint')}
       />
-      {/* Autocorrect would rewrite the names of medicines. */}
-      <TextField
-        control={control}
-        name="instructions"
-        multiline
-        autoCorrect={false}
-        label={t('card.instructions')}
-        hint={t('plan.instructionsHint')}
-        errorValues={{ maxLength: formatNumber(API_LIMITS.maxInstructionsLength) }}
-        inputStyle={styles.instructions}
-      />
+      <InstructionsField control={control} name="instructions" hint={t('plan.instructionsHint')} />
       {discardDialog}
     </SubScreen>
   );
 }
 
-const styles = StyleSheet.create({ instructions: { minHeight: 180 } });

@@ -21,7 +21,7 @@ export interface ScheduleValues {
   times: LocalTime[];
 }
 
-const timesSchema = z
+export const timesSchema = z
   .array(z.string())
   .min(1, 'medications:errors.noTime')
   .refine((times) => new Set(times).size === times.length, 'medications:errors.duplicateTime')

@@ -6,6 +6,7 @@ import {
   type EntryDetails,
 } from '@/domain/wellbeing/entryForms';
 import type { EntryTime } from '@/domain/wellbeing/entryTime';
+import { parseNested } from '@/utils/parseNested';
 import {
   createOptionalNumberSchema,
   type DecimalSeparator,
@@ -71,10 +72,7 @@ function createReadingSchema<Unit extends keyof typeof POSSIBLE_RANGES>(
     .object({ text: z.string(), unit: z.enum(units) })
     .transform(({ text, unit }, context) => {
       const rules = { ...POSSIBLE_RANGES[unit], unit, rangeMessage, decimalSeparator };
-      const { data: value, error } = createOptionalNumberSchema(rules).safeParse(text);
-      error?.issues.forEach(({ message }) =>
-        context.addIssue({ code: 'custom', path: ['text'], message }),
-      );
+      const value = parseNested(createOptionalNumberSchema(rules), ['text', text], context);
       return typeof value === 'number' ? { value, unit } : null;
     });
 }
