@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { DaySheetButton } from '@/components/daySheet/DaySheetButton';
 import { UpNextCard } from '@/components/medications/UpNextCard';
 import { PlanActions } from '@/components/planning/PlanActions';
 import { WellbeingCard } from '@/components/wellbeing/WellbeingCard';
 import { MEALS } from '@/constants/nutrients';
 import { listDayPeriods } from '@/domain/nutrition/targetSchedule';
 import { useDayLayout } from '@/hooks/useDayLayout';
+import { useActiveProfile } from '@/hooks/useProfiles';
 import { useTargetSchedule } from '@/hooks/useTargetSchedule';
 import type { LocalDate } from '@/types/dates';
 
@@ -23,6 +25,8 @@ export function DayContent({ date }: { date: LocalDate }): ReactElement {
   const isFuture = day.tense === 'future';
   const showsTimeline = (useDayLayout() === 'timeline' || isSickDay) && !isFuture;
   const isEmpty = day.logs.length === 0 && day.plans.length === 0;
+  const isDependent = useActiveProfile().relationship === 'dependent';
+  const offersDaySheet = day.tense !== 'past' && (isDependent || day.plans.length > 0);
 
   return (
     <>
@@ -41,6 +45,7 @@ export function DayContent({ date }: { date: LocalDate }): ReactElement {
           <WellbeingCard date={date} />
         </>
       )}
+      {offersDaySheet && <DaySheetButton date={date} plans={day.plans} />}
     </>
   );
 }

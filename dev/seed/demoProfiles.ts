@@ -7,6 +7,7 @@ import { createSampleCustomFoods, SAMPLE_FOODS } from './foods';
 import { createLabHistoryEdits, createLabResultEdit } from './labs';
 import { createMedicationHistoryEdits, createSampleMedication } from './medications';
 import { createTargetEdit, getDateDaysAgo, SAMPLE_PROFILE } from './sampleRecords';
+import { createPastIllnessEdits } from './sickDays';
 import { createDeviceHistoryEdits, createMoodHistoryEdits } from './trends';
 import { createEmergencyPlanEdit, createSymptomHistoryEdits } from './wellbeing';
 
@@ -127,6 +128,7 @@ export function createDemoProfile(disorder: Disorder, dayCount: number): DemoPro
         createLabResultEdit(value, 2 + index * LAB_INTERVAL_DAYS, labFields),
       ),
       ...createMoodHistoryEdits(dayCount),
+      ...(disorder === 'MSUD' ? createPastIllnessEdits() : []),
     ],
   };
 }
