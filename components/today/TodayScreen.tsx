@@ -6,6 +6,7 @@ import { SickDayHeader, SickDayShortcuts } from '@/components/sickDays/SickDayHe
 import { DateBar, HistoryLoadingState } from '@/components/ui';
 import { UrgentSymptomBanner } from '@/components/wellbeing/UrgentSymptomBanner';
 import { getLastPlanningDate } from '@/domain/planning/plans';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useIsDateLoaded } from '@/hooks/useRecords';
 import { useShownDate, useToday } from '@/hooks/useToday';
@@ -21,18 +22,19 @@ export function TodayScreen(): ReactElement {
   const [date, selectDate] = useShownDate();
   const isLoaded = useIsDateLoaded(date);
   const getDayName = useDayName();
+  const canViewHistory = usePermissions().can('view_history');
   const isToday = date === today;
   const dateProps = { date, today, lastDate: getLastPlanningDate(today), onChange: selectDate };
 
   return (
     <TabScreen
       title={getDayName(date, 'short')}
-      titleAction={isToday && <CalendarButton {...dateProps} />}
+      titleAction={isToday && canViewHistory && <CalendarButton {...dateProps} />}
     >
       <SickDayHeader date={date} />
       <UrgentSymptomBanner />
       {isToday && <SickDayShortcuts />}
-      <WeekStrip {...dateProps} />
+      {canViewHistory && <WeekStrip {...dateProps} />}
       {isToday ? <UnconfirmedPlansBanner /> : <DateBar {...dateProps} />}
       {isLoaded ? (
         <DayContent key={`${profile.id} ${date}`} date={date} />

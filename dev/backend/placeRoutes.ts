@@ -5,6 +5,7 @@ import { API_LIMITS } from '@/types/apiLimits';
 import type { Coordinates } from '@/types/location';
 import type { Schemas } from '@/types/records';
 import type { User } from '@/types/sync';
+import { isJsonEqual } from '@/utils/isJsonEqual';
 
 import { SAMPLE_PLACES } from '../seed/samplePlaces';
 import { BackendError, defineRoute, type Route } from './routing';
@@ -49,6 +50,10 @@ export const placeRoutes: Route[] = [
   ),
   defineRoute('get', '/places/suggestions', ({ user }) => listSuggestions(user)),
   defineRoute('post', '/places/suggestions', ({ user, body }) => {
+    const earlier = listSuggestions(user).find((other) =>
+      isJsonEqual(other, { ...body, id: other.id }),
+    );
+    if (earlier) return earlier;
     if (listSuggestions(user).length >= API_LIMITS.maxPendingSuggestions) {
       throw new BackendError(409, 'suggestion_limit_reached');
     }
