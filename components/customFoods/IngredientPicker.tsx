@@ -20,12 +20,17 @@ import { IngredientSheet } from './IngredientSheet';
 interface IngredientPickerProps {
   /** The mix being edited, which cannot be its own ingredient. */
   excludedFoodId: string | undefined;
+  /** Both default to the wording of a mix. */
+  title?: string;
+  submitLabel?: string;
   onAdd(ingredient: Portion, foodEdits: RecordEdit[]): void;
   onClose(): void;
 }
 
 export function IngredientPicker({
   excludedFoodId,
+  title,
+  submitLabel,
   onAdd,
   onClose,
 }: IngredientPickerProps): ReactElement {
@@ -48,7 +53,7 @@ export function IngredientPicker({
 
   return (
     <SubScreen
-      title={t('ingredients.add')}
+      title={title ?? t('ingredients.add')}
       isScrollable={false}
       onBack={onClose}
       footer={
@@ -76,7 +81,7 @@ export function IngredientPicker({
             snapshot: createSnapshot(food, true),
           }}
           isNew
-          submitLabel={t('ingredients.confirmAdd')}
+          submitLabel={submitLabel ?? t('ingredients.confirmAdd')}
           onSubmit={onAdd}
           onClose={() => setFood(null)}
         />

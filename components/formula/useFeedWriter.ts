@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useRecordConfirmation } from '@/components/medications/useRecordConfirmation';
 import { useServices } from '@/context/ServicesContext';
+import { checkLargerFeed } from '@/domain/formula/feedChecks';
 import type { FeedInput } from '@/domain/formula/feedForm';
 import { createFeedLog } from '@/domain/formula/feedLogs';
 import type { FeedSlot } from '@/domain/formula/types';
 import { checkEarlyRecord } from '@/domain/medications/doseChecks';
-import { getMeasureSymbol } from '@/domain/nutrition/portionUnits';
-import { checkJump } from '@/domain/plausibility/rules';
+import { useLimitWarning } from '@/hooks/useLimitWarning';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
@@ -32,18 +32,22 @@ export function useFeedWriter(): FeedWriter {
   const { canEdit } = usePermissions();
   const { formatName, formatAmount } = useFeedFormat();
   const { confirmRecord, runExclusively, confirmationDialogs } = useRecordConfirmation();
+  const getLimitWarning = useLimitWarning();
   const toast = useToast();
 
-  async function saveEdits(edits: RecordEdit[], message: string): Promise<boolean> {
+  async function saveEdits(
+    edits: RecordEdit[],
+    message: string,
+    warning?: string,
+  ): Promise<boolean> {
     const saved = await saveRecords(edits);
-    if (saved) toast.showSuccess(message, { onUndo: saved.undo });
+    if (saved) toast.showSuccess(message, { onUndo: saved.undo, warning });
     return saved !== null;
   }
 
   function confirmFeed(slot: FeedSlot, { portion, takenTime }: FeedInput): Promise<boolean> {
     const { name } = portion.snapshot;
     const record = slot.takenDoses.at(-1);
-    const planned = slot.prescription.portion;
     const timing = {
       status: 'taken',
       takenAt: toInstant(takenTime),
@@ -61,15 +65,7 @@ export function useFeedWriter(): FeedWriter {
         : null,
       [
         checkEarlyRecord(name, timing),
-        // A few sips are usual, so only a larger amount than planned is questioned.
-        portion.grams > planned.grams
-          ? checkJump({
-              subject: t('feed.amount'),
-              value: portion.serving?.quantity ?? portion.grams,
-              previous: planned.serving?.quantity ?? planned.grams,
-              unit: getMeasureSymbol(portion.serving) ?? '',
-            })
-          : null,
+        checkLargerFeed(t('feed.amount'), portion, slot.prescription.portion),
       ],
     );
   }
@@ -78,14 +74,17 @@ export function useFeedWriter(): FeedWriter {
     if (!(await confirmFeed(slot, input))) return false;
     const { portion, takenTime } = input;
     const skip = slot.skippedDose;
-    const edits: RecordEdit[] = [
-      { entity: 'food_log', data: createFeedLog(slot, portion, takenTime, getTime()) },
-    ];
+    const log = createFeedLog(slot, portion, takenTime, getTime());
+    const edits: RecordEdit[] = [{ entity: 'food_log', data: log }];
     if (skip && canEdit('skipped_feed', skip)) {
       edits.push({ entity: 'skipped_feed', data: null, id: skip.id });
     }
     const { name } = portion.snapshot;
-    return saveEdits(edits, t('toast.logged', { name, amount: formatAmount(portion) }));
+    return saveEdits(
+      edits,
+      t('toast.logged', { name, amount: formatAmount(portion) }),
+      getLimitWarning([log]),
+    );
   }
 
   return {

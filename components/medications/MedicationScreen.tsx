@@ -2,10 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openFormulaPlanForm } from '@/components/formula/formulaRoutes';
 import { SubScreen } from '@/components/navigation';
-import { Button, Card, ListRow, SectionHeader, Text } from '@/components/ui';
+import { SupplyList } from '@/components/supplies/SupplyList';
+import { Card, ListRow, SectionHeader, Text } from '@/components/ui';
 import { createDoseData } from '@/domain/medications/doseRecords';
 import { findHistory } from '@/domain/medications/histories';
+import { couldBeFormula } from '@/domain/medications/ingredients';
 import { toOccurrence } from '@/domain/medications/occurrences';
 import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
 import { useNow } from '@/hooks/useNow';
@@ -17,9 +20,11 @@ import { addDays } from '@/utils/dates';
 import { AdherenceCard, MAX_ADHERENCE_DAY_COUNT } from './AdherenceCard';
 import { CourseCard } from './CourseCard';
 import { CourseControls } from './CourseControls';
+import { CourseIcon } from './CourseIcon';
 import { DoseRecordRow } from './DoseRecordRow';
+import { EditCourseButton } from './EditCourseButton';
 import { LabelLink } from './LabelLink';
-import { openDoseHistory, openMedicationForm } from './medicationRoutes';
+import { openDoseHistory } from './medicationRoutes';
 import { MissingMedicationScreen } from './MedicationStates';
 import { PlannedChangesCard } from './PlannedChangesCard';
 import { PrescriptionHistoryCard } from './PrescriptionHistoryCard';
@@ -31,7 +36,7 @@ import { useMedicationView } from './useMedicationView';
 const RECENT_DOSE_COUNT = 4;
 
 export function MedicationScreen(): ReactElement {
-  const { t } = useTranslation('medications');
+  const { t } = useTranslation(['medications', 'formula']);
   const { id } = useLocalSearchParams<{ id: string }>();
   const { displayName } = useActiveProfile();
   const today = useToday();
@@ -48,18 +53,13 @@ export function MedicationScreen(): ReactElement {
   const { medication, prescriptions, doses } = history;
   const status = getPrescriptionStatus(prescriptions, toOccurrence(now));
   const view = getView(history);
-  const editButton = canWrite('prescription') && (
-    <Button
-      label={t('detail.edit')}
-      icon="pencil"
-      variant="tinted"
-      size="small"
-      onPress={() => openMedicationForm({ id })}
-    />
-  );
 
   return (
-    <SubScreen title={t('detail.title')} profileName={displayName} headerRight={editButton}>
+    <SubScreen
+      title={t('detail.title')}
+      profileName={displayName}
+      headerRight={<EditCourseButton view={view} />}
+    >
       <RevisionConflicts view={view} now={now} />
       {status && (
         <CourseCard view={view} status={status}>
@@ -68,6 +68,7 @@ export function MedicationScreen(): ReactElement {
         </CourseCard>
       )}
       {status && <PlannedChangesCard view={view} planned={status.planned} />}
+      <SupplyList courseId={id} now={now} />
       <AdherenceCard entity="prescription" course={history} now={now} />
       <Card isFlush>
         <SectionHeader
@@ -111,6 +112,19 @@ export function MedicationScreen(): ReactElement {
         )}
       </Card>
       {status && <PrescriptionHistoryCard view={view} now={now} />}
+      {status?.current.isActive &&
+        canWrite('formula_plan') &&
+        couldBeFormula(medication, status.current) && (
+          <Card isFlush>
+            <ListRow
+              title={t('formula:convert.title')}
+              subtitle={t('formula:convert.hint')}
+              leading={<CourseIcon entity="formula_plan" />}
+              hasChevron
+              onPress={() => openFormulaPlanForm({ medicationId: id })}
+            />
+          </Card>
+        )}
       <CourseControls view={view} current={status?.current} />
       {actions.overlays}
     </SubScreen>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormulaPlanList } from '@/components/formula/FormulaPlanList';
 import { useFeedCourses } from '@/components/formula/useFeedCourses';
 import { ReminderPermissionBanner } from '@/components/reminders/ReminderPermissionBanner';
+import { SupplyList } from '@/components/supplies/SupplyList';
 import { AddChip, Button, Card, SectionHeader } from '@/components/ui';
 import { getDoseDate } from '@/domain/medications/histories';
 import { toOccurrence } from '@/domain/medications/occurrences';
@@ -97,6 +98,7 @@ export function MedicationsPanel(): ReactElement {
       {histories.length > 0 && <DoseChecklist date={moment.date} now={now} />}
       <YesterdayBanner histories={current} now={now} />
       {medicationRemindersEnabled && hasReminders && <ReminderPermissionBanner />}
+      <SupplyList now={now} />
       {histories.length > 0 ? (
         <SectionHeader title={t('list.title')} trailing={canAdd && addChip} />
       ) : (

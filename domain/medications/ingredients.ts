@@ -1,5 +1,5 @@
 import INGREDIENTS_BY_NAME from '@/assets/drugIngredients.json';
-import type { Medication } from '@/types/records';
+import type { Medication, Prescription } from '@/types/records';
 
 type DrugName = Pick<Medication, 'name' | 'genericName'>;
 
@@ -7,6 +7,7 @@ type DrugName = Pick<Medication, 'name' | 'genericName'>;
 const STRENGTH_PATTERN = /\s\d[\d.,]*\s*(mg|mcg|g|ml|iu|%).*$/;
 const FORM_PATTERN =
   /\b(oral|tablets?|capsules?|powder|sachets?|packets?|solution|suspension|syrup|liquid|drops|chewable|soluble|infants?|childrens?)\b/g;
+const DRUG_UNITS = ['mg', 'mcg', 'iu', 'drop'];
 
 /** The words that identify a drug, in lower case. */
 function normalizeDrugName(name: string): string {
@@ -27,4 +28,13 @@ export function getIngredient({ name, genericName }: DrugName): string {
   // "Kuvan (school)" is Kuvan.
   const baseKey = normalizeDrugName((genericName ?? name).replace(/\(.*\)/, ''));
   return INGREDIENTS.get(key) ?? INGREDIENTS.get(baseKey) ?? key;
+}
+
+/** False for a drug that the lookup knows, and for a unit that no formula is measured in. */
+export function couldBeFormula(
+  medication: DrugName,
+  { unit }: Pick<Prescription, 'unit'>,
+): boolean {
+  const isKnownDrug = medication.genericName !== null || INGREDIENTS.has(getIngredient(medication));
+  return !isKnownDrug && !DRUG_UNITS.includes(unit.toLowerCase());
 }

@@ -8,6 +8,8 @@ import type { Formatter } from '@/utils/format';
 export const MEASURE_UNITS = ['mg', 'g', 'mcg', 'mL', 'IU'] as const;
 /** These take a plural. Any other unit is shown as it was typed. */
 export const COUNT_UNITS = ['tablet', 'capsule', 'packet', 'scoop', 'drop'] as const;
+/** Only supplies are counted in these. */
+const PACKAGE_UNITS = ['bottle', 'can', 'pouch'] as const;
 /** Monday first. 0 is Sunday. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
@@ -46,7 +48,7 @@ export function createMedicationFormatter(
   }
 
   function formatDose(amount: number, unit: string): string {
-    const countUnit = COUNT_UNITS.find((item) => item === unit);
+    const countUnit = [...COUNT_UNITS, ...PACKAGE_UNITS].find((item) => item === unit);
     return t('format.dose', {
       amount: format.formatNumber(amount, MAX_DOSE_DECIMAL_COUNT),
       unit: countUnit ? t(`units.${countUnit}`, { count: Math.ceil(amount) }) : unit,

@@ -24,6 +24,7 @@ import search from './search.json';
 import settings from './settings.json';
 import sickDays from './sickDays.json';
 import startup from './startup.json';
+import supplies from './supplies.json';
 import today from './today.json';
 import trends from './trends.json';
 import urgency from './urgency.json';
@@ -56,6 +57,7 @@ export const en = {
   settings,
   sickDays,
   startup,
+  supplies,
   today,
   trends,
   urgency,

@@ -1,0 +1,1 @@
+export { FormulaPlanScreen as default } from '@/components/formula/FormulaPlanScreen';

@@ -1,0 +1,1 @@
+export { FormulaPlanFormScreen as default } from '@/components/formula/FormulaPlanFormScreen';
