@@ -23,14 +23,14 @@ export function FormulaChoices({
   onSearch,
 }: FormulaChoicesProps): ReactElement {
   const { t } = useTranslation('formula');
-  const { createId } = useServices();
+  const { createUuid } = useServices();
   const { getFood } = useFoodLookup();
   const formulas = useRecords('custom_food')
     .filter((food) => food.isFormula || food.formulaProtein > 0 || food.density !== null)
     .sort((left, right) => right.updatedAt - left.updatedAt);
 
   function openNewFood(pathname: '/food/custom' | '/food/mix', name: string): void {
-    router.navigate({ pathname, params: { name, isFormula: '1', newId: createId() } });
+    router.navigate({ pathname, params: { name, isFormula: '1', newId: createUuid() } });
   }
 
   const actions: { name: 'label' | 'mix' | 'search'; icon: IconName; onPress(): void }[] = [
