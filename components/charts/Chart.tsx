@@ -11,7 +11,7 @@ import {
   selectAdjacentPoint,
   selectPosition,
 } from '@/domain/charts/chartSelection';
-import type { ChartData } from '@/domain/charts/chartTypes';
+import type { ChartData, ChartLabels } from '@/domain/charts/chartTypes';
 
 import { ChartAxes } from './ChartAxes';
 import { ChartBands } from './ChartBands';
@@ -26,6 +26,9 @@ export interface ChartProps {
   data: ChartData;
   height: number;
   edgeInset?: number;
+  labels?: ChartLabels;
+  /** Joins two charts with the same dates, which only the lower one labels. */
+  stacking?: 'upper' | 'lower';
   /** The accessible name. */
   label: string;
   /** What a screen reader says for `selection`, or the headline without one. */
@@ -36,15 +39,18 @@ export interface ChartProps {
 
 /** Fills its parent's width. Screen readers step through the points as they would a slider. */
 export function Chart(props: ChartProps): ReactElement {
-  const { data, height, edgeInset, label, valueText, selection, onSelect } = props;
+  const { data, height, edgeInset, labels, stacking, label, valueText, selection, onSelect } =
+    props;
   const { fontScale } = useWindowDimensions();
   const labelSize = TYPOGRAPHY.micro.fontSize * Math.min(fontScale, COMPACT_MAX_FONT_SCALE);
   const hasBars = data.kind === 'dailyBars';
   const [width, setWidth] = useState(0);
-  const geometry = useMemo(
-    () => (width > 0 ? createChartGeometry(data, { width, height, labelSize, edgeInset }) : null),
-    [data, width, height, labelSize, edgeInset],
-  );
+  const hasCaption = labels?.caption !== undefined;
+  const hidesDates = stacking === 'upper';
+  const geometry = useMemo(() => {
+    const frame = { width, height, labelSize, edgeInset, hasCaption, hidesDates };
+    return width > 0 ? createChartGeometry(data, frame) : null;
+  }, [data, width, height, labelSize, edgeInset, hasCaption, hidesDates]);
 
   function selectTouchedValue(position: { x: number; y: number }): void {
     if (!geometry) return;
@@ -85,8 +91,14 @@ export function Chart(props: ChartProps): ReactElement {
       >
         {geometry && (
           <Svg width={width} height={height}>
-            <ChartBands geometry={geometry} />
-            <ChartAxes geometry={geometry} labelSize={labelSize} />
+            <ChartBands
+              geometry={geometry}
+              shadeEdges={{
+                top: stacking === 'lower' ? 0 : geometry.plot.y,
+                bottom: hidesDates ? height : geometry.plot.y + geometry.plot.height,
+              }}
+            />
+            <ChartAxes geometry={geometry} labelSize={labelSize} labels={labels} />
             {selection && (
               <ChartCursor geometry={geometry} selection={selection} hasBars={hasBars} />
             )}

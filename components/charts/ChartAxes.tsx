@@ -3,7 +3,7 @@ import { G, Line, Text as SvgText } from 'react-native-svg';
 
 import { FONTS } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
-import type { ChartGeometry } from '@/domain/charts/chartTypes';
+import type { ChartGeometry, ChartLabels } from '@/domain/charts/chartTypes';
 import { createTickFormatter } from '@/domain/charts/tickFormatter';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -12,11 +12,13 @@ const LABEL_GAP = 6;
 interface ChartAxesProps {
   geometry: ChartGeometry;
   labelSize: number;
+  labels?: ChartLabels;
 }
 
 export const ChartAxes = memo(function ChartAxes({
   geometry,
   labelSize,
+  labels,
 }: ChartAxesProps): ReactElement {
   const { colors } = useTheme();
   const format = useFormat();
@@ -50,9 +52,19 @@ export const ChartAxes = memo(function ChartAxes({
           y={baselineY + LABEL_GAP + labelSize}
           textAnchor="middle"
         >
-          {format.formatDate(date, dateStyle)}
+          {labels?.formatDate?.(date) ?? format.formatDate(date, dateStyle)}
         </SvgText>
       ))}
+      {geometry.curves?.labels.map(({ name, x, y }) => (
+        <SvgText {...labelProps} key={name} x={x + LABEL_GAP} y={y + labelSize / 3}>
+          {labels?.formatCurve?.(name)}
+        </SvgText>
+      ))}
+      {labels?.caption ? (
+        <SvgText {...labelProps} x={plot.x} y={labelSize * 1.3}>
+          {labels.caption}
+        </SvgText>
+      ) : null}
     </G>
   );
 });

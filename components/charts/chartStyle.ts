@@ -9,6 +9,7 @@ const THEME_TONES: Record<Exclude<ChartTone, 'plain'>, Tone> = {
   near: 'warning',
   above: 'danger',
   below: 'danger',
+  short: 'info',
 };
 
 export function getToneColor(colors: Colors, tone: ChartTone): string {
@@ -31,4 +32,12 @@ export function getTargetPaint(colors: Colors): PathProps {
     strokeWidth: 1.5,
     strokeDasharray: '4 3',
   };
+}
+
+export function getSickPaint(colors: Colors): PathProps {
+  return { fill: colors.sick.fill, fillOpacity: 0.18 };
+}
+
+export function getChangePaint(colors: Colors): PathProps {
+  return { fill: colors.muted, stroke: colors.muted, strokeWidth: 1, strokeOpacity: 0.6 };
 }

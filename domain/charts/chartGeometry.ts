@@ -1,23 +1,13 @@
 import { line } from 'd3-shape';
 
-import type { DateSpan } from '@/types/dates';
-import { getDaysBetween, listDates } from '@/utils/dates';
+import { getDaysBetween } from '@/utils/dates';
 import { clamp } from '@/utils/math';
 
-import type {
-  ChartData,
-  ChartFrame,
-  ChartGeometry,
-  ChartPoint,
-  PlottedPoint,
-  Rectangle,
-} from './chartTypes';
+import type { ChartData, ChartFrame, ChartGeometry, ChartPoint, PlottedPoint } from './chartTypes';
+import { createLayout, getSpanEdges, type Layout } from './layout';
+import { createChangePath, createCurves, createShades } from './overlays';
 import { createBarPath, createHorizontalPath, createMarkPath } from './shapes';
-import { createTimeAxis, type TimeAxis } from './timeAxis';
-import { createValueAxis, type ValueAxis } from './valueAxis';
 
-/** As multiples of the label size. */
-const MARGINS = { top: 1.2, right: 0.6, bottom: 2.2, left: 3.3 };
 const BAR_WIDTH_RATIO = 0.62;
 const MAX_BAR_WIDTH = 28;
 /** A logged zero keeps a visible bar, which distinguishes it from a gap. */
@@ -27,19 +17,9 @@ const MAX_MARK_RADIUS = 4.2;
 const MAX_GAP_DASH_WIDTH = 7;
 const GAP_DASH_OFFSET = 7;
 
-type Layout = TimeAxis & ValueAxis & { data: ChartData; plot: Rectangle };
 type Position = [x: number, y: number];
 
 const createLinePath = line<Position>().digits(2);
-
-function getPlot({ width, height, labelSize }: ChartFrame): Rectangle {
-  return {
-    x: MARGINS.left * labelSize,
-    y: MARGINS.top * labelSize,
-    width: width - (MARGINS.left + MARGINS.right) * labelSize,
-    height: height - (MARGINS.top + MARGINS.bottom) * labelSize,
-  };
-}
 
 function getMarkRadius({ data, plot, dayWidth }: Layout): number {
   const spacing = data.kind === 'samples' ? plot.width / data.points.length : dayWidth;
@@ -61,7 +41,9 @@ function plotPoint(point: ChartPoint, layout: Layout): PlottedPoint {
   const width = Math.min(MAX_BAR_WIDTH, dayWidth * BAR_WIDTH_RATIO);
   const barPath = createBarPath({ x: x - width / 2, y, width, height: baselineY - y });
   const markPath =
-    point.tone === 'above' ? createMarkPath('above', x, y - radius - 3, radius * 0.7) : null;
+    point.tone === 'above' || point.tone === 'short'
+      ? createMarkPath(point.tone, x, y - radius - 3, radius * 0.7)
+      : null;
   return { point, x, y, barPath, markPath };
 }
 
@@ -91,15 +73,6 @@ function createValueLinePath(points: readonly PlottedPoint[], { kind }: ChartDat
       kind === 'samples' || getDaysBetween(previous.point.date, point.date) === 1,
     ({ x, y }) => [[x, y]],
   );
-}
-
-/** A span that reaches the end of the axis also covers the edge inset. */
-function getSpanEdges(span: DateSpan, layout: Layout): { left: number; right: number } {
-  const { data, plot, dayWidth } = layout;
-  return {
-    left: span.from <= data.from ? plot.x : layout.getDateX(span.from) - dayWidth / 2,
-    right: span.to >= data.to ? plot.x + plot.width : layout.getDateX(span.to) + dayWidth / 2,
-  };
 }
 
 function createTargetPath(layout: Layout): string {
@@ -133,31 +106,30 @@ function createBands(layout: Layout): Pick<ChartGeometry, 'bands' | 'bandEdgePat
 
 function createGapPath({ data, plot, dayWidth, getDateX }: Layout): string {
   if (data.kind !== 'dailyBars') return '';
-  const plottedDates = new Set(data.points.map((point) => point.date));
+  const plottedDays = new Set(data.points.map((point) => getDaysBetween(data.from, point.date)));
   const halfWidth = Math.min(MAX_GAP_DASH_WIDTH, dayWidth * BAR_WIDTH_RATIO) / 2;
+  const firstX = getDateX(data.from);
   const y = plot.y + plot.height - GAP_DASH_OFFSET;
-  return listDates(data.from, data.to)
-    .filter((date) => !plottedDates.has(date))
-    .map((date) => createHorizontalPath(getDateX(date) - halfWidth, getDateX(date) + halfWidth, y))
-    .join('');
+  return Array.from({ length: getDaysBetween(data.from, data.to) + 1 }, (_, dayIndex) => {
+    const x = firstX + dayIndex * dayWidth;
+    return plottedDays.has(dayIndex) ? '' : createHorizontalPath(x - halfWidth, x + halfWidth, y);
+  }).join('');
 }
 
 /** Lays out `data` in `frame`. Screens and the report draw the same result. */
 export function createChartGeometry(data: ChartData, frame: ChartFrame): ChartGeometry {
-  const plot = getPlot(frame);
-  const timeAxis = createTimeAxis(data, frame, plot);
-  const valueAxis = createValueAxis(data, frame, plot);
-  const layout = { ...timeAxis, ...valueAxis, data, plot };
+  const layout = createLayout(data, frame);
   const points = data.points.map((point) => plotPoint(point, layout));
 
   return {
-    ...timeAxis,
+    ...layout,
     ...createBands(layout),
-    plot,
     points,
-    valueTicks: valueAxis.valueTicks,
     linePath: createValueLinePath(points, data),
     targetPath: createTargetPath(layout),
     gapPath: createGapPath(layout),
+    shades: createShades(layout),
+    changePath: createChangePath(layout),
+    curves: createCurves(layout),
   };
 }

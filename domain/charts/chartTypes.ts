@@ -1,8 +1,8 @@
 import type { DateSpan, LocalDate } from '@/types/dates';
 
 /** How a value relates to its limit or range. `neutral` has none, or has a goal. `plain` is a
- * sample that needs no emphasis. */
-export type ChartTone = 'plain' | 'neutral' | 'within' | 'near' | 'above' | 'below';
+ * sample that needs no emphasis. `short` is a day under its limit's minimum. */
+export type ChartTone = 'plain' | 'neutral' | 'within' | 'near' | 'above' | 'below' | 'short';
 
 export interface ChartPoint {
   date: LocalDate;
@@ -22,6 +22,17 @@ export interface RangeSpan extends DateSpan {
   high: number | null;
 }
 
+export type CurveName = 'low' | 'median' | 'high';
+export type PercentileSample = Record<CurveName, number> & { date: LocalDate };
+
+/** Text that replaces or adds to the default labels. */
+export interface ChartLabels {
+  /** Above the plot. */
+  caption?: string;
+  formatDate?(date: LocalDate): string;
+  formatCurve?(name: CurveName): string;
+}
+
 /** What a chart shows, independent of its size. `from` and `to` bound the time axis. */
 export interface ChartData extends DateSpan {
   /**
@@ -33,6 +44,13 @@ export interface ChartData extends DateSpan {
   points: readonly ChartPoint[];
   targets?: readonly TargetSpan[];
   ranges?: readonly RangeSpan[];
+  sickSpans?: readonly DateSpan[];
+  /** The dates on which a prescription changed. */
+  changeDates?: readonly LocalDate[];
+  /** Sorted by date. */
+  percentiles?: readonly PercentileSample[];
+  /** Replaces the evenly spaced labels of the time axis. */
+  tickDates?: readonly LocalDate[];
   /** The default is `fromZero`; `fitted` surrounds the values. */
   valueAxis?: 'fromZero' | 'fitted' | { min: number; max: number };
 }
@@ -45,6 +63,9 @@ export interface ChartFrame {
   labelSize: number;
   /** Extra space before the first date and after the last. */
   edgeInset?: number;
+  hasCaption?: boolean;
+  /** For a chart that is stacked on another with the same dates. */
+  hidesDates?: boolean;
 }
 
 export interface Rectangle {
@@ -93,6 +114,15 @@ export interface ChartGeometry {
   bandEdgePath: string;
   /** A dash on the baseline for each day without a bar. */
   gapPath: string;
+  /** The columns of the sick spans. */
+  shades: Pick<Rectangle, 'x' | 'width'>[];
+  changePath: string;
+  /** Each label is at the right end of its curve. */
+  curves: {
+    areaPath: string;
+    medianPath: string;
+    labels: { name: CurveName; x: number; y: number }[];
+  } | null;
   dateTicks: DateTick[];
   /** The `formatDate` style that suits `dateTicks`. */
   dateStyle: 'weekday' | 'short' | 'month';

@@ -33,10 +33,12 @@ export function createTimeAxis(data: ChartData, frame: ChartFrame, plot: Rectang
     dayCount === DAYS_PER_WEEK &&
     edgeInset === 0 &&
     dayWidth >= LABEL_WIDTHS.weekday * frame.labelSize;
-  const dateStyle = showsWeekdays ? 'weekday' : dayCount > DAYS_PER_YEAR ? 'month' : 'short';
+  const dateStyle = showsWeekdays ? 'weekday' : dayCount >= DAYS_PER_YEAR ? 'month' : 'short';
   const labelWidth = LABEL_WIDTHS[dateStyle] * frame.labelSize;
 
   function listTickDays(): number[] {
+    if (frame.hidesDates) return [];
+    if (data.tickDates) return data.tickDates.map(toDayNumber);
     const minStep = showsWeekdays ? 1 : Math.ceil((labelWidth * LABEL_SPACING_FACTOR) / dayWidth);
     const maxIntervalCount = showsWeekdays ? DAYS_PER_WEEK : MAX_DATE_TICK_COUNT - 1;
     const intervalCount = Math.min(maxIntervalCount, Math.floor((dayCount - 1) / minStep));

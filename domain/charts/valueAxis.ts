@@ -3,6 +3,7 @@ import { type ScaleLinear, scaleLinear } from 'd3-scale';
 import type { ChartData, ChartFrame, Rectangle, ValueTick } from './chartTypes';
 
 const HEADROOM = 0.15;
+const CURVE_PADDING = 0.05;
 /** Between tick labels, as multiples of the label size. */
 const MIN_TICK_SPACING = 1.6;
 const PREFERRED_TICK_SPACING = 4.5;
@@ -20,6 +21,7 @@ function getDomain({
   points,
   targets = [],
   ranges = [],
+  percentiles = [],
   valueAxis = 'fromZero',
 }: ChartData): [number, number] {
   if (typeof valueAxis === 'object') return [valueAxis.min, valueAxis.max];
@@ -28,13 +30,15 @@ function getDomain({
     ...points.map((point) => point.value),
     ...targets.map((target) => target.value),
     ...ranges.flatMap((range) => [range.low, range.high]).filter(isNumber),
+    ...percentiles.flatMap((sample) => [sample.low, sample.high]),
   ];
   const max = Math.max(0, ...values);
   if (max === 0) return [0, 1];
   if (valueAxis === 'fromZero') return [0, max * (1 + HEADROOM)];
 
   const min = Math.min(...values);
-  const padding = Math.max(max - min, max * HEADROOM) / 2;
+  const padding =
+    percentiles.length > 0 ? (max - min) * CURVE_PADDING : Math.max(max - min, max * HEADROOM) / 2;
   return [Math.max(0, min - padding), max + padding];
 }
 

@@ -7,11 +7,9 @@ import { getDaysBetween } from '@/utils/dates';
 import type { Formatter } from '@/utils/format';
 
 import type { GrowthData, GrowthKind } from './growthTypes';
-import { getGrowthUnit, splitPounds } from './growthUnits';
+import { getGrowthUnit, MAX_INFANT_KILOGRAMS, splitPounds } from './growthUnits';
 import { CDC_START_DAYS } from './lms';
 
-/** Below this, a weight in US units is given in pounds and ounces. */
-const MAX_INFANT_KILOGRAMS = 13;
 const MONTHS_PER_YEAR = 12;
 
 type Measurement = Pick<GrowthData, 'kind' | 'value'>;

@@ -3,6 +3,8 @@ import { GRAMS_PER_OUNCE } from '@/utils/units';
 
 import type { GrowthKind } from './growthTypes';
 
+/** Below this, a weight in US units is given in pounds and ounces. */
+export const MAX_INFANT_KILOGRAMS = 13;
 export const OUNCES_PER_POUND = 16;
 const KILOGRAMS_PER_POUND = (OUNCES_PER_POUND * GRAMS_PER_OUNCE) / 1000;
 const CENTIMETERS_PER_INCH = 2.54;

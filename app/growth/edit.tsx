@@ -1,0 +1,1 @@
+export { GrowthFormScreen as default } from '@/components/growth/GrowthFormScreen';

@@ -1,0 +1,1 @@
+export { GrowthSeriesScreen as default } from '@/components/growth/GrowthSeriesScreen';
