@@ -40,7 +40,7 @@ test('a day is shown against the limit of that day', async () => {
   expect(chart).toHaveAccessibilityValue({ text: /240 of 250 mg, Near limit$/ });
 });
 
-test('the average counts a formula-only zero, and neither unlogged days nor today', async () => {
+test('the average leaves out a formula-only day, unlogged days and today, and says so', async () => {
   await renderApp('/trends', {
     profile: { disorder: 'MSUD' },
     targets: [createTargetEdit('leu', 700)],
@@ -52,10 +52,11 @@ test('the average counts a formula-only zero, and neither unlogged days nor toda
   });
 
   expect(await findChart('Leucine chart')).toHaveAccessibilityValue({
-    text: '300 mg daily average',
+    text: '600 mg daily average',
   });
   const card = within(screen.getByLabelText('Leucine'));
-  expect(card.getByText('2 of 6 days logged')).toBeOnTheScreen();
+  expect(card.getByText('From 1 of 29 days')).toBeOnTheScreen();
+  expect(card.getByText(/1 day with only formula is left out.*leave out today/)).toBeOnTheScreen();
   expect(card.getByText('1 incomplete day')).toBeOnTheScreen();
 });
 
@@ -113,11 +114,33 @@ test('figures are in exchanges when the profile counts in them', async () => {
 
 test('a longer period brings in older lab results', async () => {
   await renderApp('/trends', {
-    records: [createLabResultEdit(420, 2), createLabResultEdit(240, 20)],
+    records: [...TWO_DAYS, createLabResultEdit(420, 2), createLabResultEdit(240, 200)],
   });
-  await screen.findByText(/^A line needs two results/);
+  await screen.findByText(/A line needs two results/);
 
-  fireEvent.press(screen.getByRole('tab', { name: '30 days' }));
+  fireEvent.press(screen.getByRole('tab', { name: '1 year' }));
 
   expect(await findChart('Phenylalanine level chart')).toBeOnTheScreen();
+});
+
+test('a card with one point follows the selected day', async () => {
+  await renderApp('/trends', {
+    records: [
+      ...TWO_DAYS,
+      createLabResultEdit(58, 1, { analyte: 'tyrosine' }),
+      createLabResultEdit(265, 1),
+    ],
+  });
+
+  stepChart(await findChart('Phenylalanine chart'), 'increment');
+
+  expect(within(screen.getByLabelText('Tyrosine level')).getByText('No sample')).toBeOnTheScreen();
+});
+
+test('the legend accounts for today’s red bar', async () => {
+  await renderApp('/trends', {
+    records: [createIntakeEdit(1, { phe: 350 }), createIntakeEdit(0, { phe: 350 })],
+  });
+
+  expect(await screen.findByText('1 day over, and today')).toBeOnTheScreen();
 });

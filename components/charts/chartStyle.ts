@@ -34,7 +34,7 @@ export function getTargetPaint(colors: Colors): PathProps {
   };
 }
 
-export function getSickPaint(colors: Colors): PathProps {
+export function getSickPaint(colors: Colors): Pick<PathProps, 'fill' | 'fillOpacity'> {
   return { fill: colors.sick.fill, fillOpacity: 0.18 };
 }
 

@@ -3,14 +3,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DiagnosesPanel } from '@/components/diagnoses/DiagnosesPanel';
+import { GrowthPanel } from '@/components/growth/GrowthPanel';
 import { LabsPanel } from '@/components/labs/LabsPanel';
 import { MedicationsPanel } from '@/components/medications/MedicationsPanel';
 import { TabScreen } from '@/components/navigation';
 import { SegmentedControl } from '@/components/ui';
 import { useActiveProfile } from '@/hooks/useProfiles';
 
-const SECTIONS = ['medications', 'labs', 'diagnoses'] as const;
-const PANELS = { medications: MedicationsPanel, labs: LabsPanel, diagnoses: DiagnosesPanel };
+const SECTIONS = ['medications', 'labs', 'growth', 'diagnoses'] as const;
+const PANELS = {
+  medications: MedicationsPanel,
+  labs: LabsPanel,
+  growth: GrowthPanel,
+  diagnoses: DiagnosesPanel,
+};
 
 /** The `section` parameter selects the panel. */
 export function HealthScreen(): ReactElement {

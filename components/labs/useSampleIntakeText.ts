@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isAminoAcid } from '@/constants/nutrients';
 import type { SampleIntake } from '@/domain/labs/sampleIntake';
+import { isAveraged } from '@/domain/nutrition/intakeSummary';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { joinDetails } from '@/utils/text';
 
@@ -10,22 +11,29 @@ export function useSampleIntakeText({ nutrient, points, summary }: SampleIntake)
   const { t } = useTranslation(['labs', 'nutrition']);
   const { formatAmount } = useNutrientFormat();
   const { average, averageTarget, loggedDayCount, dayCount, incompleteDayCount } = summary;
-  if (average === null) return t('intake.nothingLogged');
+  const { sickAverage, sickDayCount, formulaOnlyDayCount } = summary;
+  if (loggedDayCount === 0) return t('intake.nothingLogged');
 
-  const targetKind = points.flatMap((point) => point.target?.kind ?? []).at(-1);
-  const loggedLimits = points.flatMap(({ amount, target }) => (amount && target?.dailyLimit) ?? []);
+  const wellPoints = points.filter(isAveraged);
+  const targetKind = wellPoints.flatMap((point) => point.target?.kind ?? []).at(-1);
+  const loggedLimits = wellPoints.flatMap(({ target }) => target?.dailyLimit ?? []);
   // The mean of two limits is a number that the clinic never prescribed, so the text says so.
   const targetStyle = new Set(loggedLimits).size > 1 ? 'averageTarget' : 'target';
   const nameStyle = isAminoAcid(nutrient) ? 'nutrientsShort' : 'nutrientsInSentence';
   return joinDetails([
-    t('intake.average', {
-      amount: formatAmount(nutrient, average),
-      nutrient: t(`nutrition:${nameStyle}.${nutrient}`),
-    }),
+    average &&
+      t('intake.average', {
+        amount: formatAmount(nutrient, average),
+        nutrient: t(`nutrition:${nameStyle}.${nutrient}`),
+      }),
     targetKind &&
       averageTarget !== null &&
       t(`intake.${targetStyle}.${targetKind}`, { amount: formatAmount(nutrient, averageTarget) }),
     loggedDayCount < dayCount && t('intake.loggedDays', { loggedDayCount, dayCount }),
-    incompleteDayCount > 0 && t('intake.incompleteDays', { incompleteDayCount }),
+    sickAverage &&
+      t('intake.sickAverage', { count: sickDayCount, amount: formatAmount(nutrient, sickAverage) }),
+    formulaOnlyDayCount > 0 && t('intake.formulaOnly', { count: formulaOnlyDayCount }),
+    incompleteDayCount > formulaOnlyDayCount &&
+      t('intake.incompleteDays', { incompleteDayCount: incompleteDayCount - formulaOnlyDayCount }),
   ]);
 }

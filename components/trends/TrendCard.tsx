@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Chart } from '@/components/charts/Chart';
 import { ChartHeader } from '@/components/charts/ChartHeader';
-import { Card, Column, Figure } from '@/components/ui';
+import { Card, Column, Figure, Row } from '@/components/ui';
 import { type ChartSelection, selectDate } from '@/domain/charts/chartSelection';
-import type { ChartData } from '@/domain/charts/chartTypes';
+import type { ChartData, ChartLabels } from '@/domain/charts/chartTypes';
 import { hasEnoughPoints } from '@/domain/trends/trends';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import type { LocalDate } from '@/types/dates';
 
 import { TrendPrompt, type TrendPromptProps } from './TrendPrompt';
 
-export const CHART_HEIGHTS = { large: 176, regular: 124 };
+export const CHART_HEIGHTS = { large: 160, regular: 124 };
 
 /** The day that is selected on every chart at once. */
 export interface DaySelectionProps {
@@ -30,26 +30,40 @@ export interface Headline {
   isEmpty?: boolean;
 }
 
-interface TrendCardProps extends DaySelectionProps {
+export interface TrendCardContent {
   title: string;
   chart: ChartData;
-  size?: keyof typeof CHART_HEIGHTS;
   /** The figure of the whole period; null without any data. */
   summary: Headline | null;
   getDayHeadline(selection: ChartSelection): Headline;
   prompt: TrendPromptProps;
+}
+
+interface TrendCardProps extends DaySelectionProps, TrendCardContent {
+  size?: keyof typeof CHART_HEIGHTS;
+  labels?: ChartLabels;
+  /** The figure of `upperChart`, shown before the card's own. */
+  leadingHeadline?: Headline;
+  /** Stacked on the card's chart, with the same time axis. */
+  upperChart?: ReactNode;
   /** Below the chart. */
   children?: ReactNode;
 }
 
+function HeadlineFigure({ value, unit, isEmpty }: Headline): ReactElement {
+  return <Figure variant="figure" value={value} unit={unit} color={isEmpty ? 'muted' : 'text'} />;
+}
+
 export function TrendCard(props: TrendCardProps): ReactElement {
   const { title, chart, size = 'regular', selectedDate, onSelectDate, prompt, children } = props;
+  const { labels, leadingHeadline, upperChart } = props;
   const { t } = useTranslation('trends');
   const formatDate = useDateFormat();
   // Tells apart the samples of one date, which the shared date cannot.
   const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
   const hasChart = hasEnoughPoints(chart);
-  const selection = hasChart && selectedDate ? selectDate(chart, selectedDate, touchedIndex) : null;
+  const selection =
+    chart.points.length > 0 && selectedDate ? selectDate(chart, selectedDate, touchedIndex) : null;
   const headline = selection ? props.getDayHeadline(selection) : props.summary;
   const valueText = [
     selection && formatDate(selection.date, 'long'),
@@ -66,30 +80,33 @@ export function TrendCard(props: TrendCardProps): ReactElement {
     <Card aria-label={title}>
       <Column gap="none">
         <ChartHeader title={title} trailing={headline?.trailing} />
-        {headline && (
-          <Figure
-            variant="figure"
-            value={headline.value}
-            unit={headline.unit}
-            color={headline.isEmpty ? 'muted' : 'text'}
-          />
-        )}
+        <Row align="flex-start" gap="xs">
+          {[leadingHeadline, headline].map(
+            (item, index) =>
+              item && (
+                <Column key={index} isFlexible>
+                  <HeadlineFigure {...item} />
+                </Column>
+              ),
+          )}
+        </Row>
       </Column>
-      {hasChart ? (
-        <>
+      <Column gap="none">
+        {upperChart}
+        {hasChart && (
           <Chart
             data={chart}
             height={CHART_HEIGHTS[size]}
+            labels={labels}
+            stacking={upperChart ? 'lower' : undefined}
             label={t('chartLabel', { title })}
             valueText={valueText.filter(Boolean).join(', ')}
             selection={selection}
             onSelect={selectPoint}
           />
-          {children}
-        </>
-      ) : (
-        <TrendPrompt {...prompt} />
-      )}
+        )}
+      </Column>
+      {hasChart ? children : <TrendPrompt {...prompt} />}
     </Card>
   );
 }

@@ -1,11 +1,11 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TabScreen } from '@/components/navigation';
 import { HistoryLoadingState, SegmentedControl } from '@/components/ui';
-import { TREND_DAY_COUNTS, type TrendDayCount } from '@/domain/trends/trends';
-import { useIsHistoryLoaded } from '@/hooks/useRecords';
+import { getTrendSpan, TREND_DAY_COUNTS, type TrendDayCount } from '@/domain/trends/trends';
+import { useToday } from '@/hooks/useToday';
 import type { LocalDate } from '@/types/dates';
 
 import { SELECTED_DAY_BAR_HEIGHT, SelectedDayBar } from './SelectedDayBar';
@@ -14,11 +14,11 @@ import { useTrends } from './useTrends';
 
 export function TrendsScreen(): ReactElement {
   const { t } = useTranslation('trends');
-  const isHistoryLoaded = useIsHistoryLoaded();
-  const [dayCount, setDayCount] = useState<TrendDayCount>(7);
+  const today = useToday();
+  const [dayCount, setDayCount] = useState<TrendDayCount>(30);
   const [touchedDate, setTouchedDate] = useState<LocalDate | null>(null);
-  const trends = useTrends(dayCount);
-  const { span } = trends;
+  const span = useMemo(() => getTrendSpan(today, dayCount), [today, dayCount]);
+  const trends = useTrends(span);
   const selectedDate = touchedDate !== null && touchedDate >= span.from ? touchedDate : null;
 
   return (
@@ -29,12 +29,12 @@ export function TrendsScreen(): ReactElement {
           label={t('period')}
           options={TREND_DAY_COUNTS.map((count) => ({
             value: count,
-            label: t('dayCount', { count }),
+            label: t(`periods.${count}`),
           }))}
           value={dayCount}
           onChange={(value) => setDayCount(value)}
         />
-        {isHistoryLoaded ? (
+        {trends ? (
           <TrendCards trends={trends} selectedDate={selectedDate} onSelectDate={setTouchedDate} />
         ) : (
           <HistoryLoadingState />

@@ -15,10 +15,13 @@ export function useIntakeStatus(): (point: IntakePoint) => IntakeStatus | null {
   const { t } = useTranslation('trends');
   const today = useToday();
 
-  return ({ date, band, isIncomplete }) => {
+  return ({ date, band, isIncomplete, isSick, isBelowRange }) => {
+    if (isSick)
+      return { label: t(band === 'over' ? 'intake.sickOver' : 'intake.sick'), tone: 'sick' };
     const isSettled = band === 'over' || band === 'reached';
     if (!isSettled && date === today) return { label: t('intake.soFar'), tone: 'neutral' };
     if (!isSettled && isIncomplete) return { label: t('intake.incomplete'), tone: 'neutral' };
+    if (isBelowRange) return { label: t('intake.belowRange'), tone: 'info' };
     return band && { label: t(`intake.bands.${band}`), tone: BAND_STYLES[band].tone };
   };
 }

@@ -1,48 +1,46 @@
 import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import { getTrends, getTrendSpan, type TrendDayCount, type Trends } from '@/domain/trends/trends';
+import { getTrends, type TrendRecords, type Trends } from '@/domain/trends/trends';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useRecords, useRecordsInRange } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
+import { useIsHistoryLoaded, useRecords, useRecordsInRange } from '@/hooks/useRecords';
 import { useTargetSchedule } from '@/hooks/useTargetSchedule';
+import { useToday } from '@/hooks/useToday';
+import type { DateSpan } from '@/types/dates';
 
-export function useTrends(dayCount: TrendDayCount): Trends {
+const DATED_ENTITIES = [
+  'food_log',
+  'breastfeed',
+  'mood_entry',
+  'lab_result',
+  'device_sample',
+] as const;
+
+/** Null while the entries of `span` are loading. */
+export function useTrends(span: DateSpan): Trends | null {
   const today = useToday();
   const { disorder } = useActiveProfile();
   const { labUnit } = usePreferences();
-  const span = useMemo(() => getTrendSpan(today, dayCount), [today, dayCount]);
-  const logs = useRecordsInRange('food_log', span.from, span.to);
-  const moods = useRecordsInRange('mood_entry', span.from, span.to);
-  const labResults = useRecordsInRange('lab_result', span.from, span.to);
-  const deviceSamples = useRecordsInRange('device_sample', span.from, span.to);
-  const targetSchedule = useTargetSchedule();
-  const exchangeUnits = useRecords('exchange_unit');
+  const { from, to } = span;
+  const isLoaded = useIsHistoryLoaded(DATED_ENTITIES, span);
+  const keepIdentity = useShallow((records: TrendRecords) => records);
+  const records = keepIdentity({
+    food_log: useRecordsInRange('food_log', from, to),
+    breastfeed: useRecordsInRange('breastfeed', from, to),
+    mood_entry: useRecordsInRange('mood_entry', from, to),
+    lab_result: useRecordsInRange('lab_result', from, to),
+    device_sample: useRecordsInRange('device_sample', from, to),
+    exchange_unit: useRecords('exchange_unit'),
+    growth_measurement: useRecords('growth_measurement'),
+    medication: useRecords('medication'),
+    prescription: useRecords('prescription'),
+    formula_plan: useRecords('formula_plan'),
+    targetSchedule: useTargetSchedule(),
+  });
 
   return useMemo(
-    () =>
-      getTrends(
-        {
-          food_log: logs,
-          mood_entry: moods,
-          lab_result: labResults,
-          device_sample: deviceSamples,
-          targetSchedule,
-          exchange_unit: exchangeUnits,
-        },
-        { span, today, disorder, labUnit },
-      ),
-    [
-      logs,
-      moods,
-      labResults,
-      deviceSamples,
-      targetSchedule,
-      exchangeUnits,
-      span,
-      today,
-      disorder,
-      labUnit,
-    ],
+    () => (isLoaded ? getTrends(records, { span, today, disorder, labUnit }) : null),
+    [isLoaded, records, span, today, disorder, labUnit],
   );
 }

@@ -3,9 +3,8 @@ import {
   getIntakeSeries,
   type IntakeDay,
   type IntakePoint,
-  type IntakeSummary,
-  summarizeIntake,
 } from '@/domain/nutrition/intakeSeries';
+import { type IntakeSummary, summarizeIntake } from '@/domain/nutrition/intakeSummary';
 import { getPrimaryNutrient } from '@/domain/nutrition/targets';
 import type { DateSpan, LocalDate } from '@/types/dates';
 import type { AminoAcid, Disorder, EntityData, LabResult, TargetNutrient } from '@/types/records';

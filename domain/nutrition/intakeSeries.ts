@@ -1,14 +1,12 @@
 import type { LocalDate } from '@/types/dates';
 import type { EntityData, TargetNutrient } from '@/types/records';
 import { listDates } from '@/utils/dates';
-import { getSum } from '@/utils/math';
-import { roundDecimal } from '@/utils/rounding';
 
-import { type Amount, getDecimalCount, sumAmounts } from './amounts';
-import { getCountedTotal, getUncountedTotal } from './contribution';
+import { type Amount, ZERO_AMOUNT } from './amounts';
+import { getCountedTotal, getUncountedTotal, isRestrictedNutrient } from './contribution';
 import type { ActiveTarget } from './targets';
-import { getDayTargets, type TargetSchedule } from './targetSchedule';
-import { type Band, getBand, getTargetStatus } from './targetStatus';
+import { getDayTargets, listDayPeriods, type TargetSchedule } from './targetSchedule';
+import { type Band, getBand, getShortfall, getTargetStatus } from './targetStatus';
 
 type FoodLogData = EntityData['food_log'];
 
@@ -16,34 +14,31 @@ export interface IntakeDay<Log extends FoodLogData = FoodLogData> {
   date: LocalDate;
   logs: Log[];
   targets: ActiveTarget[];
+  /** A sick-day stage applied for some of the day. */
+  isSick: boolean;
+  /** Something was logged, and all of it is medical formula. */
+  hasOnlyFormula: boolean;
+  hasUncountedFood: boolean;
 }
 
 export interface IntakePoint {
   date: LocalDate;
-  /** Null on a day with no entries: a gap, not a zero. */
+  /** By the day's own target. Null on a day with no entries: a gap, not a zero. */
   amount: Amount | null;
+  /** `amount`, except that protein includes formula on every day of the series or on none. */
+  comparableAmount: Amount | null;
   /** From foods that the clinic does not count. */
   uncountedAmount: Amount;
   target: ActiveTarget | null;
   /** Null without entries or without a target. */
   band: Band | null;
-  /** The day has only formula, or an unknown value of this nutrient. */
+  isSick: boolean;
+  /** A well day with only formula, for a limited nutrient: its food was probably not logged. */
+  isFoodMissing: boolean;
+  /** `isFoodMissing`, or the day has an unknown value of this nutrient. */
   isIncomplete: boolean;
-}
-
-export interface IntakeSummary {
-  dayCount: number;
-  loggedDayCount: number;
-  incompleteDayCount: number;
-  overDayCount: number;
-  /** The logged days that ended below a goal. */
-  underGoalDayCount: number;
-  /** Over the logged days, incomplete ones included. Null when none is logged. */
-  average: Amount | null;
-  /** The mean target of the logged days that have one. */
-  averageTarget: number | null;
-  /** The part of the intake that comes from estimates, from 0 to 1. */
-  estimatedShare: number;
+  /** A complete well day's total is under the target's minimum. */
+  isBelowRange: boolean;
 }
 
 /** One item for every date from `from` to `to`, with its entries and the targets in force. */
@@ -53,67 +48,86 @@ export function getIntakeDays<Log extends FoodLogData>(
   from: LocalDate,
   to: LocalDate,
 ): IntakeDay<Log>[] {
-  const days = new Map<LocalDate, IntakeDay<Log>>();
-  for (const date of listDates(from, to)) {
-    days.set(date, { date, logs: [], targets: getDayTargets(schedule, date) });
-  }
-  for (const log of logs) days.get(log.localDate)?.logs.push(log);
-  return [...days.values()];
+  const logsByDate = new Map(listDates(from, to).map((date) => [date, [] as Log[]]));
+  for (const log of logs) logsByDate.get(log.localDate)?.push(log);
+
+  // Targets change on few days, and resolving them takes a pass over the whole schedule.
+  const changeDates = new Set(schedule.changes.map((target) => target.effectiveFrom));
+  let targets: ActiveTarget[] | undefined;
+  return [...logsByDate].map(([date, dayLogs]) => {
+    const isSick = listDayPeriods(schedule, date).length > 0;
+    if (!targets || isSick || changeDates.has(date)) targets = getDayTargets(schedule, date);
+    return {
+      date,
+      targets,
+      isSick,
+      logs: dayLogs,
+      hasOnlyFormula: dayLogs.length > 0 && dayLogs.every((log) => log.snapshot.isFormula),
+      hasUncountedFood: dayLogs.some((log) => !log.snapshot.isCounted),
+    };
+  });
 }
 
-function getIntakePoint(day: IntakeDay, nutrient: TargetNutrient): IntakePoint {
-  const { date, logs } = day;
-  const target = day.targets.find((candidate) => candidate.nutrient === nutrient) ?? null;
+export function hasFormulaIntake(days: readonly IntakeDay[]): boolean {
+  return days.some(({ logs }) => logs.some((log) => log.snapshot.formulaProtein > 0));
+}
+
+function findTarget(day: IntakeDay, nutrient: TargetNutrient): ActiveTarget | null {
+  return day.targets.find((candidate) => candidate.nutrient === nutrient) ?? null;
+}
+
+/** The last prescription of `nutrient` on any of `days`; a sick-day stage's only without one. */
+export function findLatestTarget(
+  days: readonly IntakeDay[],
+  nutrient: TargetNutrient,
+): ActiveTarget | null {
+  let latest: ActiveTarget | null = null;
+  for (const day of days) {
+    const target = findTarget(day, nutrient);
+    if (target && (!target.span || !latest || latest.span)) latest = target;
+  }
+  return latest;
+}
+
+function getIntakePoint(
+  day: IntakeDay,
+  nutrient: TargetNutrient,
+  includesFormula: boolean,
+): IntakePoint {
+  const { date, logs, isSick } = day;
+  const target = findTarget(day, nutrient);
   const amount = logs.length === 0 ? null : getCountedTotal(logs, nutrient, target);
+  const isComparable =
+    nutrient !== 'protein' || Boolean(target?.includesFormula) === includesFormula;
+  const isLimited = isRestrictedNutrient(nutrient) || target?.kind === 'limit';
+  const isFoodMissing = day.hasOnlyFormula && isLimited && !isSick;
+  const isIncomplete = isFoodMissing || Boolean(amount?.hasUnknown);
   return {
     date,
     amount,
-    uncountedAmount: getUncountedTotal(logs, nutrient, target),
     target,
+    isSick,
+    isFoodMissing,
+    isIncomplete,
+    comparableAmount:
+      !amount || isComparable
+        ? amount
+        : getCountedTotal(logs, nutrient, { kind: 'limit', includesFormula }),
+    uncountedAmount: day.hasUncountedFood ? getUncountedTotal(logs, nutrient, target) : ZERO_AMOUNT,
     band:
       amount &&
       target &&
       (target.span ? getTargetStatus(logs, target).band : getBand(amount.value, target)),
-    isIncomplete:
-      amount !== null && (amount.hasUnknown || logs.every((log) => log.snapshot.isFormula)),
+    isBelowRange:
+      !!amount && !!target && !isIncomplete && !isSick && getShortfall(amount, target) > 0,
   };
 }
 
+/** `includesFormula` chooses the measure of protein's `comparableAmount`. */
 export function getIntakeSeries(
   days: readonly IntakeDay[],
   nutrient: TargetNutrient,
+  includesFormula = findLatestTarget(days, nutrient)?.includesFormula ?? false,
 ): IntakePoint[] {
-  return days.map((day) => getIntakePoint(day, nutrient));
-}
-
-/** `unfinishedDate` is today: its partial total stays out of every figure. */
-export function summarizeIntake(
-  series: readonly IntakePoint[],
-  nutrient: TargetNutrient,
-  unfinishedDate: LocalDate | null,
-): IntakeSummary {
-  const points = series.filter((point) => point.date !== unfinishedDate);
-  const amounts = points.flatMap((point) => point.amount ?? []);
-  const limits = points.flatMap(({ amount, target }) => (amount && target?.dailyLimit) ?? []);
-  const total = sumAmounts(amounts);
-  const getRoundedMean = (sum: number, count: number): number =>
-    roundDecimal(sum / count, getDecimalCount(nutrient));
-
-  return {
-    dayCount: points.length,
-    loggedDayCount: amounts.length,
-    incompleteDayCount: points.filter((point) => point.isIncomplete).length,
-    overDayCount: points.filter((point) => point.band === 'over').length,
-    underGoalDayCount: points.filter((point) => point.band === 'toGo').length,
-    average:
-      amounts.length === 0
-        ? null
-        : {
-            ...total,
-            value: getRoundedMean(total.value, amounts.length),
-            estimatedValue: getRoundedMean(total.estimatedValue, amounts.length),
-          },
-    averageTarget: limits.length === 0 ? null : getRoundedMean(getSum(limits), limits.length),
-    estimatedShare: total.value === 0 ? 0 : total.estimatedValue / total.value,
-  };
+  return days.map((day) => getIntakePoint(day, nutrient, includesFormula));
 }

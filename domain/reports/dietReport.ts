@@ -22,11 +22,10 @@ export function createDietReport(
 ): DietReport | null {
   const days = getIntakeDays(logs, targetSchedule, span.from, span.to);
   const currentTargets = getStandingTargets(targetSchedule, today);
-  const hasFormula = days.some((day) => day.logs.some((log) => log.snapshot.formulaProtein > 0));
   const nutrients = new Set([
     ...listTrendNutrients(days, profile.disorder),
     ...currentTargets.map((target) => target.nutrient),
-    ...(hasFormula ? (['kcal', 'formula_protein'] as const) : (['kcal'] as const)),
+    'kcal' as const,
   ]);
   const [primaryNutrient] = nutrients;
   if (!primaryNutrient || days.every((day) => day.logs.length === 0)) return null;

@@ -1,17 +1,18 @@
 import { TARGET_NUTRIENTS } from '@/constants/nutrients';
-import type { ChartData, ChartTone, TargetSpan } from '@/domain/charts/chartTypes';
+import type { ChartData, ChartPoint, ChartTone, TargetSpan } from '@/domain/charts/chartTypes';
+import { getExchangeSize } from '@/domain/nutrition/exchanges';
 import {
+  findLatestTarget,
   getIntakeSeries,
+  hasFormulaIntake,
   type IntakeDay,
   type IntakePoint,
-  type IntakeSummary,
-  summarizeIntake,
 } from '@/domain/nutrition/intakeSeries';
+import { type IntakeSummary, summarizeIntake } from '@/domain/nutrition/intakeSummary';
 import { type ActiveTarget, getPrimaryNutrient } from '@/domain/nutrition/targets';
 import type { Band } from '@/domain/nutrition/targetStatus';
 import type { DateSpan, LocalDate } from '@/types/dates';
 import type { Disorder, EntityData, TargetNutrient } from '@/types/records';
-import { getExchangeSize } from '@/domain/nutrition/exchanges';
 
 const BAND_TONES: Record<Band, ChartTone> = {
   within: 'within',
@@ -26,7 +27,7 @@ export interface IntakeTrend {
   /** One for each date of the span, gaps included. */
   points: IntakePoint[];
   summary: IntakeSummary;
-  /** The last target in the span. */
+  /** The last prescription in the span. It decides whether protein's average includes formula. */
   latestTarget: ActiveTarget | null;
   /** In exchanges when the profile counts the nutrient in them, else in its own unit. */
   chart: ChartData;
@@ -49,16 +50,37 @@ function getTargetSpans(points: readonly IntakePoint[], unitSize: number): Targe
   return spans;
 }
 
-/** The primary nutrient, then protein and every other nutrient with a target on any of `days`. */
+function listChartPoints(
+  points: readonly IntakePoint[],
+  unitSize: number,
+  today: LocalDate,
+): ChartPoint[] {
+  const chartPoints: ChartPoint[] = [];
+  for (const { date, amount, band, isIncomplete, isBelowRange } of points) {
+    if (amount === null) continue;
+    const isUnfinished = date === today;
+    const bandTone = band === null ? 'neutral' : BAND_TONES[band];
+    chartPoints.push({
+      date,
+      value: amount.value / unitSize,
+      tone: isBelowRange && !isUnfinished ? 'short' : bandTone,
+      isPartial: isIncomplete || isUnfinished,
+    });
+  }
+  return chartPoints;
+}
+
+/** The primary nutrient, then protein, formula if any was taken, and whatever has a target. */
 export function listTrendNutrients(
   days: readonly IntakeDay[],
   disorder: Disorder,
-): TargetNutrient[] {
+): [TargetNutrient, ...TargetNutrient[]] {
   const primaryNutrient = getPrimaryNutrient(days.at(-1)?.targets ?? [], disorder);
-  const targeted = new Set(days.flatMap((day) => day.targets.map((target) => target.nutrient)));
+  const nutrients = new Set<TargetNutrient>(['protein']);
+  for (const day of days) for (const target of day.targets) nutrients.add(target.nutrient);
+  if (hasFormulaIntake(days)) nutrients.add('formula_protein');
   const otherNutrients = TARGET_NUTRIENTS.filter(
-    (nutrient) =>
-      nutrient !== primaryNutrient && (nutrient === 'protein' || targeted.has(nutrient)),
+    (nutrient) => nutrient !== primaryNutrient && nutrients.has(nutrient),
   );
   return [primaryNutrient, ...otherNutrients];
 }
@@ -75,21 +97,12 @@ export function getIntakeTrend(
     nutrient,
     points,
     summary: summarizeIntake(points, nutrient, today),
-    latestTarget: points.flatMap((point) => point.target ?? []).at(-1) ?? null,
+    latestTarget: findLatestTarget(days, nutrient),
     chart: {
       ...span,
       kind: 'dailyBars',
       targets: getTargetSpans(points, unitSize),
-      points: points.flatMap(({ date, amount, band, isIncomplete }) =>
-        amount === null
-          ? []
-          : {
-              date,
-              value: amount.value / unitSize,
-              tone: band === null ? 'neutral' : BAND_TONES[band],
-              isPartial: isIncomplete || date === today,
-            },
-      ),
+      points: listChartPoints(points, unitSize, today),
     },
   };
 }

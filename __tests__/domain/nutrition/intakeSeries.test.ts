@@ -5,7 +5,8 @@ import {
   createPortion,
   createTarget,
 } from '@/__tests__/support/nutritionFixtures';
-import { getIntakeDays, getIntakeSeries, summarizeIntake } from '@/domain/nutrition/intakeSeries';
+import { getIntakeDays, getIntakeSeries } from '@/domain/nutrition/intakeSeries';
+import { summarizeIntake } from '@/domain/nutrition/intakeSummary';
 import { createTargetSchedule } from '@/domain/nutrition/targetSchedule';
 
 const [MONDAY, TUESDAY, WEDNESDAY] = ['2027-03-08', '2027-03-09', '2027-03-10'];
@@ -21,19 +22,21 @@ function getSeries(logs, targets = [createTarget('leu', 500)]) {
   );
 }
 
-describe('a sick day with only formula, then an unlogged day', () => {
+describe('a day with only formula, then an unlogged day', () => {
   const series = getSeries([
     logLeucine(MONDAY, 600),
     createLog(TUESDAY, createPortion(createFormula({ protein: 20 }), 100)),
   ]);
 
-  test('the sick day is a zero and the unlogged day is a gap', () => {
+  test('the formula day is a zero and the unlogged day is a gap', () => {
     expect(series.map(({ amount }) => amount && amount.value)).toEqual([600, 0, null]);
   });
 
-  test('the mean covers 2 of 3 days', () => {
+  test('the mean leaves out both', () => {
     expect(summarizeIntake(series, 'leu', null)).toMatchObject({
-      average: { value: 300 },
+      average: { value: 600 },
+      averagedDayCount: 1,
+      formulaOnlyDayCount: 1,
       averageTarget: 500,
       loggedDayCount: 2,
       dayCount: 3,
@@ -79,4 +82,60 @@ test('the estimated share is by amount', () => {
 
 test('a range without entries has no average', () => {
   expect(summarizeIntake(getSeries([]), 'leu', null).average).toBeNull();
+});
+
+function summarize(logs, nutrient, targets, periods) {
+  const days = getIntakeDays(logs, createTargetSchedule(targets, periods), MONDAY, WEDNESDAY);
+  return summarizeIntake(getIntakeSeries(days, nutrient), nutrient, null);
+}
+
+const logFormula = (date) =>
+  createLog(date, createPortion(createFormula({ protein: 20, kcal: 400 }), 100));
+
+test('a formula-only day still counts toward the average of a goal', () => {
+  const targets = [createTarget('kcal', 1000, { kind: 'goal' })];
+  expect(summarize([logFormula(MONDAY)], 'kcal', targets).average.value).toBe(400);
+});
+
+test('sick days are averaged apart, with their formula-only zeros', () => {
+  const period = {
+    startedAt: `${TUESDAY}T00:00:00.000Z`,
+    startDate: TUESDAY,
+    endedAt: null,
+    endDate: null,
+    targets: [],
+  };
+  const logs = [logLeucine(MONDAY, 500), logLeucine(TUESDAY, 200), logFormula(WEDNESDAY)];
+  expect(summarize(logs, 'leu', [], [period])).toMatchObject({
+    average: { value: 500 },
+    sickAverage: { value: 100 },
+    sickDayCount: 2,
+  });
+});
+
+test.each([
+  [true, 26.3, 30],
+  [false, 6.3, 7],
+])(
+  'protein is averaged by one measure when includesFormula becomes %s',
+  (includesFormula, average, limit) => {
+    const targets = [
+      createTarget('protein', 37 - limit, { includesFormula: !includesFormula }),
+      createTarget('protein', limit, { includesFormula, effectiveFrom: TUESDAY }),
+    ];
+    const logs = [MONDAY, TUESDAY].flatMap((date) => [
+      createLog(date, createPortion(createFood({ protein: 6.3 }), 100)),
+      logFormula(date),
+    ]);
+    expect(summarize(logs, 'protein', targets)).toMatchObject({
+      average: { value: average },
+      averageTarget: limit,
+    });
+  },
+);
+
+test('only a complete day under the minimum is below range', () => {
+  const logs = [logLeucine(MONDAY, 300), logLeucine(TUESDAY, null), logFormula(WEDNESDAY)];
+  const series = getSeries(logs, [createTarget('leu', 500, { dailyMinimum: 400 })]);
+  expect(series.map((point) => point.isBelowRange)).toEqual([true, false, false]);
 });

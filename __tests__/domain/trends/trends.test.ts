@@ -1,3 +1,5 @@
+import { createSampleMedication } from '@/dev/seed/medications';
+import { toProfileRecords } from '@/dev/seed/reports';
 import { getTrends, getTrendSpan } from '@/domain/trends/trends';
 import { getNearestRating } from '@/domain/wellbeing/ratings';
 import { createTargetSchedule } from '@/domain/nutrition/targetSchedule';
@@ -27,6 +29,7 @@ function getWeekTrends(
 ) {
   return getTrends(
     {
+      ...toProfileRecords([]),
       food_log: logs,
       targetSchedule: createTargetSchedule(targets),
       exchange_unit: exchangeUnits,
@@ -85,7 +88,7 @@ describe('intake', () => {
     });
   });
 
-  test('a logged zero is a point in the mean, and an unlogged day is a gap', () => {
+  test('a formula-only day is drawn as a zero outside the mean, and an unlogged day is a gap', () => {
     const logs = [
       createMealLog('2027-03-08', { leu: 600 }),
       createLog('2027-03-09', createPortion(createFormula({ protein: 15 }), 100)),
@@ -96,7 +99,7 @@ describe('intake', () => {
       { disorder: 'MSUD', span: { from: '2027-03-08', to: '2027-03-10' } },
     ).intake;
 
-    expect(summary).toMatchObject({ average: { value: 300 }, loggedDayCount: 2, dayCount: 3 });
+    expect(summary).toMatchObject({ average: { value: 600 }, loggedDayCount: 2, dayCount: 3 });
     expect(chart.points).toMatchObject([
       { date: '2027-03-08', value: 600, isPartial: false },
       { date: '2027-03-09', value: 0, isPartial: true },
@@ -207,5 +210,48 @@ describe('devices', () => {
     expect(getDeviceTrend('sleep_min', [480, 'tracker'], [540, 'tracker', TODAY]).average).toBe(
       8.5,
     );
+  });
+});
+
+describe('the overview', () => {
+  const period = {
+    startedAt: '2027-03-07T09:00:00.000Z',
+    startDate: '2027-03-07',
+    endedAt: '2027-03-08T09:00:00.000Z',
+    endDate: '2027-03-08',
+    targets: [],
+  };
+
+  test('sick days are marked on every chart', () => {
+    const { intake, labs, mood, devices } = getWeekTrends({
+      targetSchedule: createTargetSchedule([], [period]),
+    });
+    for (const { chart } of [...intake, ...labs, mood, ...devices]) {
+      expect(chart.sickSpans).toEqual([{ from: '2027-03-07', to: '2027-03-08' }]);
+    }
+  });
+
+  test('a changed limit or dose is marked, and the first prescription of setup is not', () => {
+    const medication = createSampleMedication('Sapropterin');
+    const { medication: medications, prescription } = toProfileRecords([
+      ...medication.edits,
+      medication.createChangeEdit({ effectiveFrom: '2027-03-09', dose: 400 }),
+    ]);
+    const targets = [
+      createTarget('phe', 300, { effectiveFrom: '2027-03-06', isInitial: true }),
+      createTarget('phe', 250, { effectiveFrom: '2027-03-10', isInitial: false }),
+    ];
+
+    const { overview } = getWeekTrends({ targets, medication: medications, prescription });
+
+    expect(overview.intake.chart.changeDates).toEqual(['2027-03-09', '2027-03-10']);
+  });
+
+  test.each([
+    ['phenylalanine', 'phenylalanine'],
+    ['Ferritin', undefined],
+  ])('a %s result makes the level above the intake %s', (analyte, expected) => {
+    const labResults = [createLabResult({ analyte, collectedAt: '2027-03-09' })];
+    expect(getWeekTrends({ labResults }).overview.level?.analyte).toBe(expected);
   });
 });
