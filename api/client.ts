@@ -1,6 +1,7 @@
 import createClient, { type Client } from 'openapi-fetch';
 import { z } from 'zod';
 
+import { API_LIMITS } from '@/types/apiLimits';
 import type { paths } from '@/types/apiSchema';
 import type { DataServices } from '@/types/services';
 
@@ -71,7 +72,10 @@ export function createApiClient(
 ): ApiClient {
   return createClient<paths>({
     baseUrl: apiUrl,
-    headers: authorization && { Authorization: `Bearer ${authorization.token}` },
+    headers: {
+      'Aminote-Schema-Version': API_LIMITS.schemaVersion,
+      ...(authorization && { Authorization: `Bearer ${authorization.token}` }),
+    },
     fetch: async (request) => {
       const response = await fetchWithTimeout(fetch, request);
       const receipt = response.headers.get(RECEIPT_HEADER);
@@ -88,7 +92,10 @@ export function createApiClient(
 
 /** Resolves to the body of a call: `await getData(api.GET('/account'))`. */
 export async function getData<T>(call: Promise<{ data?: T; response: Response }>): Promise<T> {
-  const { data, response } = await call;
+  const { data, response } = await call.catch((error: Error) => {
+    // A captive portal answers 200 with a page that is not JSON.
+    throw error.name === 'SyntaxError' ? new ApiError(SERVER_ERROR_CODE, 200) : error;
+  });
   if (data === undefined) throw new ApiError(SERVER_ERROR_CODE, response.status);
   return data;
 }

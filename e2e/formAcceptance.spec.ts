@@ -64,7 +64,7 @@ async function listRefusals(entity, values) {
   ];
   await database.saveEdits(randomUUID(), edits, { createsProfile: true });
   await synchronizer.synchronize();
-  return database.replica.checkpoint.refusals;
+  return phone.listRefusals();
 }
 
 test('the server accepts the foods that the label form accepts', async () => {

@@ -1,4 +1,4 @@
-import type { EntityName, SyncedRecord } from '@/types/records';
+import type { EntityName, RecordEdit, SyncedRecord } from '@/types/records';
 
 import { useRecordWriter } from './useRecordWriter';
 import { useToast } from './useToast';
@@ -11,11 +11,13 @@ export function useDeleteWithUndo<E extends Exclude<EntityName, 'profile'>>(
   entity: E,
   message: string | ((record: SyncedRecord<E>) => string),
 ): (record: SyncedRecord<E>) => Promise<boolean> {
-  const { deleteRecord } = useRecordWriter();
+  const { saveRecords } = useRecordWriter();
   const toast = useToast();
 
   return async (record) => {
-    const saved = await deleteRecord(entity, record.id);
+    const saved = await saveRecords([
+      { entity, id: record.id, data: null, base: record } as RecordEdit,
+    ]);
     if (!saved) return false;
     const text = typeof message === 'string' ? message : message(record);
     toast.showInfo(text, { onUndo: saved.undo });

@@ -3,14 +3,13 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useStores } from '@/context/StoresContext';
+import { DATED_ENTITY_NAMES } from '@/storage/entities';
 import { type EntityIndex, NO_RECORDS } from '@/storage/entityIndex';
-import { LAUNCH_DAY_COUNT } from '@/storage/userDatabase';
 import type { DataState } from '@/stores/dataStore';
 import type { DateSpan, LocalDate } from '@/types/dates';
 import type { DatedEntityName, EntityName, SyncedRecord } from '@/types/records';
-import { getDaysBetween } from '@/utils/dates';
 
-import { useToday } from './useToday';
+import { useHistoryRequest, useProfilesHistoryRequest } from './useHistoryRequest';
 
 /** A list keeps its identity until a record in it changes, so it is a safe memo dependency. */
 type RecordList<E extends EntityName> = readonly SyncedRecord<E>[];
@@ -24,6 +23,7 @@ function selectIndex<E extends EntityName>(
 
 /** All of the active profile's records. For a dated entity, prefer a date or a range. */
 export function useRecords<E extends EntityName>(entity: E): RecordList<E> {
+  useHistoryRequest([entity]);
   return useStore(
     useStores().data,
     (state) => selectIndex(state, entity)?.listRecords() ?? NO_RECORDS,
@@ -34,9 +34,12 @@ export function useRecord<E extends EntityName>(
   entity: E,
   id: string | null | undefined,
 ): SyncedRecord<E> | undefined {
-  return useStore(useStores().data, (state) =>
+  const record = useStore(useStores().data, (state) =>
     id ? selectIndex(state, entity)?.getRecord(id) : undefined,
   );
+  // An ID names no date, so a record that no list has loaded can be anywhere in the history.
+  useHistoryRequest(id && !record ? [entity] : []);
+  return record;
 }
 
 /** Oldest first. */
@@ -44,6 +47,7 @@ export function useRecordsOnDate<E extends DatedEntityName>(
   entity: E,
   date: LocalDate,
 ): RecordList<E> {
+  useHistoryRequest([entity], { from: date, to: date });
   return useStore(
     useStores().data,
     (state) => selectIndex(state, entity)?.listRecordsOnDate(date) ?? NO_RECORDS,
@@ -56,6 +60,7 @@ export function useRecordsInRange<E extends DatedEntityName>(
   from: LocalDate,
   to: LocalDate,
 ): RecordList<E> {
+  useHistoryRequest([entity], { from, to });
   return useStore(
     useStores().data,
     (state) => selectIndex(state, entity)?.listRecordsInRange(from, to) ?? NO_RECORDS,
@@ -67,6 +72,11 @@ export function useRecordsOfAllProfiles<E extends EntityName>(
   entity: E,
   range?: DateSpan,
 ): RecordList<E> {
+  const profileIds = useStore(
+    useStores().data,
+    useShallow(({ profiles }) => profiles.map(({ id }) => id)),
+  );
+  useProfilesHistoryRequest(profileIds, [entity], range);
   const lists = useStore(
     useStores().data,
     useShallow(({ index, profiles }) =>
@@ -87,14 +97,20 @@ export function useRecordsOfAllProfiles<E extends EntityName>(
  * default to everything, which is slow with a long history.
  */
 export function useIsHistoryLoaded(
-  _entities?: readonly DatedEntityName[],
-  _span?: DateSpan,
+  entities: readonly DatedEntityName[] = DATED_ENTITY_NAMES,
+  span?: DateSpan,
 ): boolean {
-  return useStore(useStores().data, (state) => state.isHistoryLoaded);
+  const profileId = useHistoryRequest(entities, span);
+  return useStore(useStores().data, ({ isHistoryLoaded, downloads }) => {
+    if (profileId === undefined) return false;
+    const completeFrom = downloads[profileId];
+    if (completeFrom === null || (completeFrom && (!span || span.from < completeFrom)))
+      return false;
+    return entities.every((entity) => isHistoryLoaded({ profileId, entity }, span));
+  });
 }
 
-/** For a recent date it is true from the start, so the end of the history load renders nothing. */
+/** Whether everything that Today shows for `date` is there. */
 export function useIsDateLoaded(date: LocalDate): boolean {
-  const isPreloaded = getDaysBetween(date, useToday()) < LAUNCH_DAY_COUNT;
-  return useStore(useStores().data, (state) => isPreloaded || state.isHistoryLoaded);
+  return useIsHistoryLoaded(DATED_ENTITY_NAMES, { from: date, to: date });
 }

@@ -4,11 +4,12 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useStores } from '@/context/StoresContext';
 import type { DataState } from '@/stores/dataStore';
+import type { Refusal } from '@/types/sync';
 
 import { useUserSession } from './useSession';
 import { useStorageAction } from './useStorageAction';
 
-export type SyncStatus = 'synced' | 'pending' | 'offline' | 'failed';
+export type SyncStatus = 'synced' | 'syncing' | 'pending' | 'offline' | 'failed';
 
 export interface SyncState extends Pick<
   DataState,
@@ -17,12 +18,14 @@ export interface SyncState extends Pick<
   status: SyncStatus;
   /** Resolves to whether a sync that started after this call succeeded. It never rejects. */
   syncNow(): Promise<boolean>;
-  dismissRefusals(): Promise<unknown>;
+  retryRefusals(refusals: readonly Refusal[]): Promise<unknown>;
+  discardRefusals(refusals: readonly Refusal[]): Promise<unknown>;
 }
 
-function getSyncStatus({ failure, pendingCount }: DataState): SyncStatus {
+function getSyncStatus({ failure, pendingCount, isUpToDate }: DataState): SyncStatus {
   if (failure) return failure === 'offline' ? 'offline' : 'failed';
-  return pendingCount > 0 ? 'pending' : 'synced';
+  if (pendingCount > 0) return 'pending';
+  return isUpToDate ? 'synced' : 'syncing';
 }
 
 export function useSyncState(): SyncState {
@@ -45,7 +48,10 @@ export function useSyncState(): SyncState {
   const actions = useMemo(
     () => ({
       syncNow: () => session.syncNow(),
-      dismissRefusals: () => runStorageAction(session.dismissRefusals()),
+      retryRefusals: (refusals: readonly Refusal[]) =>
+        runStorageAction(session.retryRefusals(refusals)),
+      discardRefusals: (refusals: readonly Refusal[]) =>
+        runStorageAction(session.discardRefusals(refusals)),
     }),
     [session, runStorageAction],
   );

@@ -1,38 +1,53 @@
 import { z } from 'zod';
 
+import type { LocalDate } from '@/types/dates';
 import type { EntityName } from '@/types/records';
-import type { Change } from '@/types/sync';
+import type { Change, RecordAddress } from '@/types/sync';
+import { fromDayNumber, isLocalDate, MILLISECONDS_PER_DAY } from '@/utils/dates';
 
-import { isEntityName } from './entities';
+import { getRecordDate, isDatedEntity } from './entities';
 
-export interface RecordAddress {
-  profileId: string;
-  entity: EntityName;
-  id: string;
-}
+const LATEST_TIME = Date.UTC(2999, 0);
 
-type Version = Pick<Change, 'updatedAt' | 'writeId'>;
-
-const envelopeSchema = z.object({
-  entity: z.custom(isEntityName),
+export const addressSchema = z.object({
+  // A record of an entity that this release does not know is stored like any other.
+  entity: z.custom<EntityName>((value) => typeof value === 'string'),
   profileId: z.string(),
   id: z.string(),
+});
+
+const envelopeSchema = addressSchema.extend({
   writeId: z.string(),
   updatedAt: z.number(),
   enteredBy: z.string().nullable(),
   data: z.object({}).nullable(),
 });
 
-/** Checks the envelope. The rules for each entity's `data` are the server's. */
+/** Checks the envelope. `readRecordData` checks the data, when a screen needs it. */
 export const changeSchema = z.custom<Change>((value) => envelopeSchema.safeParse(value).success);
 
 export function getRecordKey({ profileId, entity, id }: RecordAddress): string {
   return `${profileId}/${entity}/${id}`;
 }
 
-/** Last writer wins, by `(updatedAt, writeId)`, as on the server. */
-export function isNewerVersion(candidate: Version, current: Version): boolean {
-  return candidate.updatedAt === current.updatedAt
-    ? candidate.writeId > current.writeId
-    : candidate.updatedAt > current.updatedAt;
+/** Undefined for an undated entity, and for data without a valid date. */
+export function findRecordDate(entity: EntityName, data: object | null): LocalDate | undefined {
+  const date = data && getRecordDate<EntityName>(entity, data as never);
+  return isLocalDate(date) ? date : undefined;
+}
+
+/** A tombstone is filed under its record's last date or, from format 1, the day of its deletion. */
+export function getFiledDate({ entity, data, history, updatedAt }: Change): LocalDate | undefined {
+  if (!isDatedEntity(entity)) return undefined;
+  return (
+    findRecordDate(entity, data) ??
+    history?.dates.at(-1) ??
+    fromDayNumber(Math.floor(Math.min(updatedAt, LATEST_TIME) / MILLISECONDS_PER_DAY))
+  );
+}
+
+/** Every date under which a phone may hold this version of the record or an earlier one. */
+export function listFiledDates(change: Change): LocalDate[] {
+  const date = getFiledDate(change);
+  return [...(change.history?.dates ?? []), ...(date ? [date] : [])];
 }

@@ -1,75 +1,46 @@
 import { z } from 'zod';
 
-import type { EntityName } from '@/types/records';
-import type { Change, Membership, Refusal } from '@/types/sync';
-
-import { changeSchema } from './changes';
-import { isEntityName } from './entities';
+import { addressSchema } from './changes';
 import { membershipSchema } from './memberships';
 
-const MAX_REFUSAL_COUNT = 50;
+const conflictNoticeSchema = z.object({
+  address: addressSchema,
+  record: z.record(z.string(), z.unknown()),
+  conflict: z.object({
+    id: z.string(),
+    resolvedAt: z.number(),
+    keptBy: z.string().nullable(),
+    keptValues: z.string().nullable(),
+    lostBy: z.string().nullable(),
+    lostValues: z.string().nullable(),
+  }),
+});
 
-/** A profile whose records the phone has yet to upload to a restored server. */
-export interface PendingRestore {
-  profileId: string;
-  /** Until this server time, the profile is kept, hidden, even if the server does not list it. */
-  expiresAt: number;
-}
+/** Every field has a default, so a release can add one without a migration. */
+export const checkpointSchema = z.object({
+  cursor: z.string().nullable().default(null),
+  epoch: z.string().nullable().default(null),
+  /** A partition was discarded, so the next pull starts over. */
+  isRefetchNeeded: z.boolean().default(false),
+  /** The changes after the cursor may come from format 1, and not name their earlier dates. */
+  isCursorFromFormat1: z.boolean().default(false),
+  /** When a pull last reached the end of the server's changes, in epoch milliseconds. */
+  lastPulledAt: z.number().nullable().default(null),
+  /** The server's clock minus the phone's, in milliseconds. */
+  clockOffset: z.number().default(0),
+  memberships: z.array(membershipSchema).default([]),
+  /** By profile ID, each unfinished first download's `completeFrom`. */
+  downloads: z.record(z.string(), z.string().nullable()).default({}),
+  /**
+   * The profiles that the phone has yet to upload to a restored server. Until the server time
+   * `expiresAt`, each is kept, hidden, even if the server does not list it.
+   */
+  pendingRestores: z.array(z.object({ profileId: z.string(), expiresAt: z.number() })).default([]),
+  conflictNotices: z.array(conflictNoticeSchema).default([]),
+  dismissedConflictIds: z.array(z.string()).default([]),
+});
 
 /** The state of sync. It is stored after the records that its cursor covers. */
-export interface Checkpoint {
-  cursor: string | null;
-  epoch: string | null;
-  /** When a pull last reached the end of the server's changes, in epoch milliseconds. */
-  lastPulledAt: number | null;
-  /** The server's clock minus the phone's, in milliseconds. */
-  clockOffset: number;
-  memberships: Membership[];
-  pendingRestores: PendingRestore[];
-  refusals: Refusal[];
-}
+export type Checkpoint = z.infer<typeof checkpointSchema>;
 
-export const EMPTY_CHECKPOINT: Checkpoint = {
-  cursor: null,
-  epoch: null,
-  lastPulledAt: null,
-  clockOffset: 0,
-  memberships: [],
-  pendingRestores: [],
-  refusals: [],
-};
-
-const refusalSchema = z.object({
-  writeId: z.string(),
-  code: z.string(),
-  refusedAt: z.number(),
-  entity: z.custom<EntityName>(isEntityName).nullable(),
-  change: changeSchema.nullable(),
-});
-
-export const checkpointSchema: z.ZodType<Checkpoint> = z.object({
-  cursor: z.string().nullable(),
-  epoch: z.string().nullable(),
-  lastPulledAt: z.number().nullable(),
-  clockOffset: z.number(),
-  memberships: z.array(membershipSchema),
-  pendingRestores: z.array(z.object({ profileId: z.string(), expiresAt: z.number() })),
-  refusals: z.array(refusalSchema),
-});
-
-export function createRefusal(change: Change, code: string, refusedAt: number): Refusal {
-  return { writeId: change.writeId, code, refusedAt, entity: change.entity, change };
-}
-
-/** A write that is resent after a crash is refused twice, and listed once. */
-export function addRefusal(checkpoint: Checkpoint, refusal: Refusal): Checkpoint {
-  const otherRefusals = checkpoint.refusals.filter(({ writeId }) => writeId !== refusal.writeId);
-  return { ...checkpoint, refusals: [...otherRefusals, refusal].slice(-MAX_REFUSAL_COUNT) };
-}
-
-export function redactRefusals(checkpoint: Checkpoint, profileId: string): Checkpoint {
-  const refusals = checkpoint.refusals.map((refusal) =>
-    refusal.change?.profileId === profileId ? { ...refusal, change: null } : refusal,
-  );
-  return { ...checkpoint, refusals };
-}
+export const EMPTY_CHECKPOINT: Checkpoint = checkpointSchema.parse({});

@@ -170,27 +170,34 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
 
 export const ENTITY_NAMES = Object.keys(ENTITIES) as EntityName[];
 
+export const DATED_ENTITY_NAMES = ENTITY_NAMES.filter(isDatedEntity);
+
 export function isEntityName(value: unknown): value is EntityName {
   return typeof value === 'string' && value in ENTITIES;
 }
 
+/** A stored record can be of an entity that only a newer release knows. */
+function getRules<E extends EntityName>(entity: E): EntityRules<EntityData[E]> {
+  return ENTITIES[entity] ?? {};
+}
+
 export function isDatedEntity(entity: EntityName): entity is DatedEntityName {
-  return ENTITIES[entity].getDate !== undefined;
+  return getRules(entity).getDate !== undefined;
 }
 
 export function getMergeRules(entity: EntityName): MergeRules<Record<string, unknown>> {
-  return ENTITIES[entity] as MergeRules<Record<string, unknown>>;
+  return getRules(entity) as MergeRules<Record<string, unknown>>;
 }
 
 export function getRecordDate<E extends EntityName>(
   entity: E,
   data: EntityData[E],
 ): LocalDate | undefined {
-  return ENTITIES[entity].getDate?.(data);
+  return getRules(entity).getDate?.(data);
 }
 
 export function getRecordInstant<E extends EntityName>(entity: E, data: EntityData[E]): string {
-  return ENTITIES[entity].getInstant?.(data) ?? '';
+  return getRules(entity).getInstant?.(data) ?? '';
 }
 
 /** Returns undefined for an entity without a natural key, whose IDs are random. */
@@ -200,6 +207,6 @@ export function deriveRecordId<E extends EntityName>(
   data: EntityData[E],
 ): string | undefined {
   if (entity === 'profile') return profileId;
-  const naturalKey = ENTITIES[entity].getNaturalKey?.(data);
+  const naturalKey = getRules(entity).getNaturalKey?.(data);
   return naturalKey && deriveUuid([entity, ...naturalKey].join('/'), profileId);
 }

@@ -1,11 +1,9 @@
 import type { EntityName } from '@/types/records';
+import type { Fields } from '@/types/sync';
 import { isJsonEqual } from '@/utils/isJsonEqual';
 
 import { getMergeRules } from './entities';
 import { mergeLists } from './mergeLists';
-
-/** A record's data, including the fields that only a newer release knows. */
-export type Fields = Record<string, unknown>;
 
 export interface MergeInput {
   /** What the user saw when the edit began; null if there was no record. */
@@ -44,7 +42,7 @@ export function listFieldGroups(entity: EntityName, ...versions: Fields[]): stri
 }
 
 /** A form rebuilds the objects that it edits, without the fields that this release lacks. */
-function keepNestedFields(base: Fields, mine: Fields): Fields {
+export function keepNestedFields(base: Fields, mine: Fields): Fields {
   const entries = Object.entries(mine).map(([name, value]) => {
     const baseValue = base[name];
     // Objects of different kinds are variants of a union, which share no fields.

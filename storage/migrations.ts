@@ -1,15 +1,18 @@
 import type { KeyValueStore } from '@/types/services';
 
 import { getVersionPrefix } from './keys';
+import { migrateToFormat2 } from './migrateToFormat2';
 import { ScopedStore, type StoredEntry } from './scopedStore';
 
 const FORMAT_VERSION_KEY = 'formatVersion';
+/** Exists from before a switch of the version until the old copy is removed. */
+const UPGRADE_MARKER_KEY = 'isUpgrading';
 
 /** Converts every entry of one format version to the entries of the next. */
 export type Migration = (entries: StoredEntry[]) => StoredEntry[];
 
 /** The migration at index N upgrades format version N + 1. */
-const MIGRATIONS: readonly Migration[] = [];
+const MIGRATIONS: readonly Migration[] = [migrateToFormat2];
 
 /**
  * Upgrades the stored format and returns the scope of the current version. A migration writes a
@@ -26,6 +29,9 @@ export async function openStorage(
     throw new Error(`Stored format version ${storedVersion} is not in 1..${currentVersion}.`);
   }
 
+  const scope = root.createScope(getVersionPrefix(currentVersion));
+  if (storedVersion === currentVersion && !(await root.readValue(UPGRADE_MARKER_KEY))) return scope;
+
   for (const [index, migrate] of migrations.entries()) {
     const version = index + 1;
     const source = root.createScope(getVersionPrefix(version));
@@ -35,10 +41,12 @@ export async function openStorage(
       // An interrupted attempt may have left a partial copy.
       await destination.removeKeys(await destination.listKeys());
       await destination.writeEntries(migratedEntries);
+      await root.writeJson(UPGRADE_MARKER_KEY, true);
       await root.writeJson(FORMAT_VERSION_KEY, version + 1);
     }
     // Also for an earlier upgrade, in case a crash came between its switch and this removal.
     await source.removeKeys(await source.listKeys());
   }
-  return root.createScope(getVersionPrefix(currentVersion));
+  await root.removeKeys([UPGRADE_MARKER_KEY]);
+  return scope;
 }

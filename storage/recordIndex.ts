@@ -1,16 +1,32 @@
-import type { EntityName } from '@/types/records';
-import type { Change } from '@/types/sync';
+import type { LocalDate } from '@/types/dates';
+import type { EntityName, RecordMetadata } from '@/types/records';
+import type { Change, RecordAddress } from '@/types/sync';
 import { isJsonEqual } from '@/utils/isJsonEqual';
 
-import type { RecordAddress } from './changes';
-import { EntityIndex } from './entityIndex';
+import { findRecordDate, getRecordKey } from './changes';
+import { EntityIndex, NO_RECORDS } from './entityIndex';
 import { readRecordData } from './recordData';
+import { findLastChange } from './recordHistory';
 
 type ProfileIndexes = { [E in EntityName]?: EntityIndex<E> };
 
-/** The records that screens read: confirmed records with the pending writes laid over them. */
+/** A record that only a newer release can read. */
+export interface UnreadableRecord extends RecordAddress {
+  date: LocalDate | undefined;
+}
+
+function getMetadata(change: Change): RecordMetadata {
+  const { id, profileId, updatedAt, enteredBy } = change;
+  const revision = findLastChange(change);
+  const lastChange = revision && { userId: revision.userId, madeAt: revision.madeAt };
+  return { id, profileId, updatedAt, enteredBy, ...(lastChange && { lastChange }) };
+}
+
+/** The records that screens read: confirmed records with the pending edits merged into them. */
 export class RecordIndex {
   private readonly profiles = new Map<string, ProfileIndexes>();
+  private readonly unreadableRecords = new Map<string, UnreadableRecord>();
+  private unreadableList: readonly UnreadableRecord[] | undefined = NO_RECORDS;
 
   getEntityIndex<E extends EntityName>(profileId: string, entity: E): EntityIndex<E> | undefined {
     return this.profiles.get(profileId)?.[entity];
@@ -21,23 +37,42 @@ export class RecordIndex {
     return [...this.profiles.keys()];
   }
 
+  /** Of all profiles. The list keeps its identity until it changes. */
+  listUnreadableRecords(): readonly UnreadableRecord[] {
+    return (this.unreadableList ??= [...this.unreadableRecords.values()]);
+  }
+
   /** Shows `change` at `address`. A tombstone or `undefined` removes the record there. */
   showChange<E extends EntityName>(
-    { profileId, entity, id }: RecordAddress & { entity: E },
+    address: RecordAddress & { entity: E },
     change: Change | undefined,
   ): void {
+    const { profileId, entity, id } = address;
     const indexes: { [Name in E]?: EntityIndex<Name> } = this.getProfileIndexes(profileId);
     const index = (indexes[entity] ??= new EntityIndex(entity));
     const data = change?.data && readRecordData(entity, change.data);
+    if (change?.data && !data) {
+      const date = findRecordDate(entity, change.data);
+      this.unreadableRecords.set(getRecordKey(address), { profileId, entity, id, date });
+      this.unreadableList = undefined;
+    } else if (this.unreadableRecords.size > 0) {
+      this.forgetUnreadableRecord(address);
+    }
     if (!data) return index.deleteRecord(id);
-    const { updatedAt, enteredBy } = change;
-    const record = { ...data, id, profileId, updatedAt, enteredBy };
-    // A write arrives three times: saved, acknowledged and pulled. Only the first should render.
+    const record = { ...data, ...getMetadata(change) };
+    // A write arrives twice, saved and acknowledged. Only the first should render.
     if (!isJsonEqual(record, index.getRecord(id))) index.setRecord(record);
   }
 
   removeProfile(profileId: string): void {
     this.profiles.delete(profileId);
+    for (const record of this.listUnreadableRecords()) {
+      if (record.profileId === profileId) this.forgetUnreadableRecord(record);
+    }
+  }
+
+  private forgetUnreadableRecord(address: RecordAddress): void {
+    if (this.unreadableRecords.delete(getRecordKey(address))) this.unreadableList = undefined;
   }
 
   private getProfileIndexes(profileId: string): ProfileIndexes {

@@ -1,23 +1,21 @@
-import { isOwner } from '@/domain/careTeam/members';
-import type { Change, Membership, PullResponse, PushResponse, User } from '@/types/sync';
-import { MILLISECONDS_PER_DAY } from '@/utils/dates';
+import type {
+  Change,
+  Conflict,
+  Edit,
+  Membership,
+  PullResponse,
+  RecordAddress,
+  User,
+  WriteResult,
+} from '@/types/sync';
 
-import { isNewerVersion, type RecordAddress } from './changes';
-import {
-  addRefusal,
-  type Checkpoint,
-  createRefusal,
-  EMPTY_CHECKPOINT,
-  redactRefusals,
-} from './checkpoint';
+import { type Checkpoint, EMPTY_CHECKPOINT } from './checkpoint';
 import { ConfirmedRecords } from './confirmedRecords';
-import { isEntityName } from './entities';
+import { addConflictNotice, listUserConflicts } from './conflictNotices';
 import { createOwnerMembership, membershipSchema } from './memberships';
+import { mergeEdit } from './mergeEdit';
 import type { Outbox } from './outbox';
 import { RecordIndex } from './recordIndex';
-
-/** The time that an owner has to invite a caregiver again whose membership a restore undid. */
-const RESTORE_TIMEOUT_MS = 30 * MILLISECONDS_PER_DAY;
 
 /** One user's data in memory, and the rules that merge the server's answers into it. */
 export class Replica {
@@ -28,7 +26,12 @@ export class Replica {
   constructor(
     readonly user: User,
     readonly outbox: Outbox,
+    private readonly getTime: () => number,
   ) {}
+
+  getServerTime(): number {
+    return Math.max(0, Math.round(this.getTime() + this.checkpoint.clockOffset));
+  }
 
   /** The memberships that the server listed, and those of profiles created here since. */
   listMemberships(): Membership[] {
@@ -44,117 +47,91 @@ export class Replica {
     return this.listMemberships().some(({ id }) => id === profileId);
   }
 
+  /** The confirmed version with the pending edits merged into it. */
   getVisibleChange(address: RecordAddress): Change | undefined {
-    const confirmed = this.confirmedRecords.getChange(address);
-    const pending = this.outbox.getLatestChange(address);
-    if (!confirmed || !pending) return confirmed ?? pending;
-    return isNewerVersion(pending, confirmed) ? pending : confirmed;
+    let change = this.confirmedRecords.getChange(address);
+    for (const edit of this.outbox.listRecordEdits(address)) {
+      change = mergeEdit(change, edit, this.getServerTime());
+    }
+    return change;
   }
 
-  refreshIndex(addresses: readonly RecordAddress[]): void {
-    for (const address of addresses) this.index.showChange(address, this.getVisibleChange(address));
+  refreshIndex(addresses: Iterable<RecordAddress>): void {
+    for (const address of addresses) {
+      const change = this.getVisibleChange(address);
+      this.index.showChange(address, change);
+      if (!change?.history || this.outbox.listRecordEdits(address).length === 0) continue;
+      // A pending edit that loses is reported at once. One that wins may yet be refused.
+      this.addNotices(change, ({ lostBy }) => lostBy === this.user.id);
+    }
   }
 
   updateCheckpoint(fields: Partial<Checkpoint>): void {
     this.checkpoint = { ...this.checkpoint, ...fields };
   }
 
-  /** Settles by write ID, so an edit made during the upload stays queued. */
-  applyPushResponse({ epoch, results }: PushResponse, time: number): void {
-    const memberships = this.listMemberships();
-    for (const result of results) {
-      const change = this.outbox.getPendingChange(result.writeId);
-      if (!change) continue;
-      this.outbox.settleChange(change);
-      const serverChange = result.outcome === 'applied' ? change : result.record;
-      if (serverChange) this.confirmedRecords.applyChange(serverChange);
-      if (result.outcome === 'refused') {
-        this.checkpoint = addRefusal(this.checkpoint, createRefusal(change, result.code, time));
-      }
-      this.refreshIndex([change]);
-    }
-    // A profile that was just uploaded stays accessible until the next pull lists it.
-    this.updateCheckpoint({ epoch, memberships });
+  confirmChange(change: Change): void {
+    this.confirmedRecords.setChange(change);
+    this.addNotices(change);
+    this.refreshIndex([change]);
   }
 
-  applyPullResponse(response: PullResponse, time: number): void {
-    const { epoch, cursor, hasMore, changes, profiles, serverTime } = response;
-    // A newer server may send entities that this release does not know.
-    const knownChanges = changes.filter(({ entity }) => isEntityName(entity));
-    for (const change of knownChanges) this.confirmedRecords.applyChange(this.keepAuthor(change));
-    this.refreshIndex(knownChanges);
+  /** A stale edit stays pending, and the next push merges it into the server's version. */
+  settleEdit(edit: Edit, sentChange: Change, result: WriteResult): void {
+    if (result.outcome === 'applied') {
+      // A profile that was just uploaded stays accessible until a pull lists it.
+      if (edit.createsProfile) this.updateCheckpoint({ memberships: this.listMemberships() });
+      this.outbox.removeEdit(edit.editId);
+      return this.confirmChange(sentChange);
+    }
+    if (result.outcome === 'refused') this.outbox.setRefusalCode(edit, result.code);
+    if (result.record) this.confirmChange(result.record);
+    else this.refreshIndex([edit]);
+  }
+
+  mergePage(page: PullResponse): void {
+    const { epoch, cursor, hasMore, changes, profiles, serverTime } = page;
+    const time = this.getTime();
+    const { downloads, lastPulledAt, isCursorFromFormat1 } = this.checkpoint;
+    // A profile that the phone already holds stays complete while it is fetched again.
+    const incompleteIds = profiles
+      .map(({ id }) => id)
+      .filter((id) => id in downloads || !this.hasAccess(id));
     this.updateCheckpoint({
       epoch,
       cursor,
       clockOffset: serverTime - time,
-      lastPulledAt: hasMore ? this.checkpoint.lastPulledAt : time,
+      lastPulledAt: hasMore ? lastPulledAt : time,
+      isCursorFromFormat1: isCursorFromFormat1 && hasMore,
       memberships: profiles.map((profile) => membershipSchema.parse(profile)),
-      pendingRestores: this.checkpoint.pendingRestores.filter(
-        ({ profileId, expiresAt }) =>
-          expiresAt > serverTime || profiles.some(({ id }) => id === profileId),
+      downloads: Object.fromEntries(incompleteIds.map((id) => [id, null])),
+    });
+    for (const change of changes) this.confirmChange(change);
+    this.updateCheckpoint({
+      downloads: Object.fromEntries(
+        page.downloads
+          .filter(({ profileId }) => incompleteIds.includes(profileId))
+          .map(({ profileId, completeFrom }) => [profileId, completeFrom]),
       ),
     });
   }
 
-  /** The server was restored from a backup, so it may lack any record and any membership. */
-  beginRestore(time: number): void {
-    const { memberships, pendingRestores, clockOffset } = this.checkpoint;
-    const expiresAt = time + clockOffset + RESTORE_TIMEOUT_MS;
-    this.updateCheckpoint({
-      cursor: null,
-      epoch: null,
-      pendingRestores: [
-        ...pendingRestores.filter(({ profileId }) => !this.hasAccess(profileId)),
-        ...memberships.map(({ id }) => ({ profileId: id, expiresAt })),
-      ],
-    });
-  }
-
-  finishRestore(profileId: string): void {
-    const { pendingRestores } = this.checkpoint;
-    this.updateCheckpoint({
-      pendingRestores: pendingRestores.filter((restore) => restore.profileId !== profileId),
-    });
-  }
-
-  isRestorePending(profileId: string): boolean {
-    return this.checkpoint.pendingRestores.some((restore) => restore.profileId === profileId);
-  }
-
-  /**
-   * Whoever uploads a profile that the server lacks becomes its owner, so a caregiver waits until
-   * a pull from the restored server has listed it.
-   */
-  listRestorableProfileIds(): string[] {
-    const { memberships, cursor } = this.checkpoint;
-    return memberships
-      .filter(
-        (membership) =>
-          this.isRestorePending(membership.id) && (isOwner(membership) || cursor !== null),
-      )
-      .map(({ id }) => id);
-  }
-
-  listInaccessibleProfileIds(): string[] {
-    return this.index
-      .listProfileIds()
-      .filter((profileId) => !this.hasAccess(profileId) && !this.isRestorePending(profileId));
-  }
-
-  removeProfile(profileId: string, time: number): void {
-    for (const change of this.outbox.listPendingChanges()) {
-      if (change.profileId !== profileId) continue;
-      this.outbox.settleChange(change);
-      this.checkpoint = addRefusal(this.checkpoint, createRefusal(change, 'not_a_member', time));
+  /** The user's unsent entries are their own work, and stay as refusals. */
+  removeProfile(profileId: string): void {
+    for (const edit of [...this.outbox.getPendingEdits()]) {
+      if (edit.profileId === profileId) this.outbox.setRefusalCode(edit, 'not_a_member');
     }
-    this.checkpoint = redactRefusals(this.checkpoint, profileId);
+    const { conflictNotices } = this.checkpoint;
+    this.updateCheckpoint({
+      conflictNotices: conflictNotices.filter(({ address }) => address.profileId !== profileId),
+    });
     this.confirmedRecords.removeProfile(profileId);
     this.index.removeProfile(profileId);
   }
 
-  /** A restored server may lack a record's author, which this phone has yet to report. */
-  private keepAuthor(change: Change): Change {
-    if (change.enteredBy !== null || !this.isRestorePending(change.profileId)) return change;
-    return { ...change, enteredBy: this.confirmedRecords.getChange(change)?.enteredBy ?? null };
+  private addNotices(change: Change, isDue: (conflict: Conflict) => boolean = () => true): void {
+    for (const conflict of listUserConflicts(change, this.user.id).filter(isDue)) {
+      this.checkpoint = addConflictNotice(this.checkpoint, change, conflict, this.getServerTime());
+    }
   }
 }

@@ -2,6 +2,7 @@ import type { ZodType } from 'zod';
 
 import type { KeyValueStore } from '@/types/services';
 
+import { ChunkedStore } from './chunkedStore';
 import { StorageError } from './errors';
 
 export type StoredEntry = readonly [key: string, value: string];
@@ -12,10 +13,14 @@ function throwStorageError(cause: unknown): never {
 
 /** The keys of a key-value store under one prefix. Failed writes reject with `StorageError`. */
 export class ScopedStore {
+  private readonly store: ChunkedStore;
+
   constructor(
-    private readonly store: KeyValueStore,
+    store: KeyValueStore | ChunkedStore,
     private readonly prefix: string = '',
-  ) {}
+  ) {
+    this.store = store instanceof ChunkedStore ? store : new ChunkedStore(store);
+  }
 
   createScope(prefix: string): ScopedStore {
     return new ScopedStore(this.store, this.prefix + prefix);
@@ -43,7 +48,7 @@ export class ScopedStore {
   }
 
   writeJson(key: string, value: unknown): Promise<void> {
-    return this.store.setItem(this.prefix + key, JSON.stringify(value)).catch(throwStorageError);
+    return this.writeEntries([[key, JSON.stringify(value)]]);
   }
 
   /** Not atomic: a crash can leave any subset of `entries` written. */

@@ -1,11 +1,12 @@
+import type { DateSpan } from '@/types/dates';
 import type { RecordEdit } from '@/types/records';
 import type { DataServices } from '@/types/services';
-import type { Change, User } from '@/types/sync';
+import type { Change, Edit, User } from '@/types/sync';
 import { addDays, toLocalDate } from '@/utils/dates';
 
-import { addRefusal, checkpointSchema, EMPTY_CHECKPOINT } from './checkpoint';
-import { getKeyLowerBound } from './confirmedRecords';
-import { createChanges } from './createChanges';
+import { findRecordDate, listFiledDates } from './changes';
+import { checkpointSchema, EMPTY_CHECKPOINT } from './checkpoint';
+import { type CreatedEdit, createEdits } from './createEdits';
 import { AccessEndedError } from './errors';
 import {
   CHECKPOINT_KEY,
@@ -17,14 +18,16 @@ import {
 } from './keys';
 import { LocalState, type LocalStateDefinition } from './localState';
 import { Outbox } from './outbox';
+import type { Collection } from './partitionKeys';
+import { type FiledDates, PartitionLoader } from './partitionLoader';
 import { Replica } from './replica';
 import { parseStoredJson, type ScopedStore } from './scopedStore';
 import { SerialQueue } from './serialQueue';
 
 /** The days before today whose records load before the first paint. The rest is the history. */
 export const LAUNCH_DAY_COUNT = 7;
-/** Small enough that parsing one batch does not stall an animation. */
-const HISTORY_BATCH_KEY_COUNT = 7;
+/** Small enough that parsing one batch does not stall an animation or delay a save. */
+const HISTORY_BATCH_KEY_COUNT = 16;
 
 export interface DatabaseOptions {
   storage: ScopedStore;
@@ -34,89 +37,102 @@ export interface DatabaseOptions {
   onProfilePurged(profileId: string): void;
 }
 
+function locateEdit(profileId: string, { entity, base, data }: Edit | RecordEdit): FiledDates {
+  const dates = [base ?? null, data].flatMap((side) => findRecordDate(entity, side) ?? []);
+  return { profileId, entity, dates };
+}
+
 /** Keeps one user's replica in the key-value store. Its mutations run one at a time. */
 export class UserDatabase {
   readonly replica: Replica;
   readonly localState: LocalState;
-  isHistoryLoaded = false;
 
   private readonly store: ScopedStore;
+  private readonly loader: PartitionLoader;
   private readonly queue = new SerialQueue();
-  /** The dated partitions that sort before this key are the history. */
-  private readonly firstRecentKey: string;
-  private historyKeys: string[] | undefined;
   private isClosed = false;
 
   constructor(private readonly options: DatabaseOptions) {
-    this.store = options.storage.createScope(getUserPrefix(options.user.id));
-    this.replica = new Replica(options.user, new Outbox(this.store));
+    const { storage, user, services } = options;
+    this.store = storage.createScope(getUserPrefix(user.id));
+    this.replica = new Replica(user, new Outbox(this.store), services.getTime);
     this.localState = new LocalState(this.store);
-    const today = toLocalDate(options.services.getTime());
-    this.firstRecentKey = getKeyLowerBound(addDays(today, -LAUNCH_DAY_COUNT));
+    const firstRecentDate = addDays(toLocalDate(services.getTime()), -LAUNCH_DAY_COUNT);
+    this.loader = new PartitionLoader(this.store, this.replica, firstRecentDate);
   }
 
   /** Loads what the first screen needs: all but the dated records of earlier weeks. */
   async loadRecentData(): Promise<void> {
-    const { replica, store } = this;
-    const time = this.options.services.getTime();
-    const keys = await store.listKeys(this.firstRecentKey);
+    const { replica, store, loader } = this;
+    const keys = await store.listKeys(loader.firstRecentKey);
     const filterKeys = (prefix: string): string[] => keys.filter((key) => key.startsWith(prefix));
 
     replica.checkpoint =
       parseStoredJson(await store.readValue(CHECKPOINT_KEY), checkpointSchema) ?? EMPTY_CHECKPOINT;
-    for (const writeId of await replica.outbox.loadEntries(filterKeys(OUTBOX_PREFIX))) {
-      const refusal = {
-        writeId,
-        code: 'unreadable_write',
-        refusedAt: time,
-        entity: null,
-        change: null,
-      };
-      replica.checkpoint = addRefusal(replica.checkpoint, refusal);
-    }
+    await replica.outbox.loadEntries(filterKeys(OUTBOX_PREFIX));
     await this.localState.loadEntries(filterKeys(LOCAL_STATE_PREFIX));
-    await this.loadPartitions([
-      ...filterKeys(DATED_RECORDS_PREFIX),
-      ...filterKeys(UNDATED_RECORDS_PREFIX),
-    ]);
-    replica.refreshIndex(replica.outbox.listPendingChanges());
+    await loader.loadKeys([DATED_RECORDS_PREFIX, UNDATED_RECORDS_PREFIX].flatMap(filterKeys));
+    await this.showEdits([...replica.outbox.getPendingEdits()]);
   }
 
-  /** Must finish before sync starts, so that a pulled change finds the version it replaces. */
-  async loadHistory(): Promise<void> {
-    if (this.isHistoryLoaded) return;
-    const keys = (this.historyKeys ??= await this.store.listKeys(
-      DATED_RECORDS_PREFIX,
-      this.firstRecentKey,
-    ));
-    while (keys.length > 0) {
-      await this.runTask(async () => {
-        await this.loadPartitions(keys.slice(0, HISTORY_BATCH_KEY_COUNT));
-        keys.splice(0, HISTORY_BATCH_KEY_COUNT);
-      });
+  /** Without `span`, asks about every date. */
+  isHistoryLoaded(collection: Collection, span?: DateSpan): boolean {
+    return this.loader.isLoaded(collection, span);
+  }
+
+  /** Loads one profile's records of one entity. Without `span`, loads every date. */
+  async loadHistory(collection: Collection, span?: DateSpan): Promise<void> {
+    if (this.loader.isLoaded(collection, span)) return;
+    await this.loadInBatches(await this.loader.listSpanKeys(collection, span));
+    await this.runMutation(() => this.loader.markLoaded(collection, span));
+  }
+
+  async loadAllHistory(): Promise<void> {
+    if (this.loader.isEverythingLoaded) return;
+    await this.loadInBatches(await this.loader.listHistoryKeys());
+    await this.runMutation(() => void (this.loader.isEverythingLoaded = true));
+  }
+
+  /** Queues all of `recordEdits` or, if it rejects, none of them. */
+  async saveEdits(
+    profileId: string,
+    recordEdits: readonly RecordEdit[],
+    { createsProfile = false } = {},
+  ): Promise<CreatedEdit[]> {
+    const { replica, loader } = this;
+    for (const { entity, id = '', data, base } of recordEdits) {
+      // A deletion by ID alone names no date.
+      if (data || base || replica.getVisibleChange({ profileId, entity, id })) continue;
+      await this.loadHistory({ profileId, entity });
     }
-    await this.updateReplica(() => {
-      this.isHistoryLoaded = true;
+    return this.runMutation(async () => {
+      if (!createsProfile) this.assertAccess(profileId);
+      await loader.loadDates(recordEdits.map((edit) => locateEdit(profileId, edit)));
+      const created = createEdits(
+        this.options.services.createUuid,
+        replica,
+        profileId,
+        recordEdits,
+      );
+      const edits = created.map(({ edit }) =>
+        createsProfile && edit.entity === 'profile' ? { ...edit, createsProfile } : edit,
+      );
+      await replica.outbox.appendEdits(edits);
+      replica.refreshIndex(edits);
+      return created;
     });
   }
 
-  /** Queues all of `edits` or, if it rejects, none of them. */
-  saveEdits(
-    profileId: string,
-    edits: readonly RecordEdit[],
-    { createsProfile = false } = {},
-  ): Promise<Change[]> {
-    const { replica } = this;
-    const { services, user } = this.options;
+  /** Stores edits that already have their `refusalCode`. */
+  keepRefusedEdits(edits: readonly Edit[]): Promise<void> {
+    return this.runMutation(() => this.replica.outbox.appendEdits(edits));
+  }
+
+  retryRefusedEdits(edits: readonly Edit[]): Promise<void> {
     return this.runMutation(async () => {
-      if (!createsProfile) this.assertAccess(profileId);
-      const changes = createChanges({ ...services, replica, userId: user.id }, profileId, edits);
-      await replica.outbox.appendEntry({
-        changes,
-        createdProfileId: createsProfile ? profileId : null,
-      });
-      replica.refreshIndex(changes);
-      return changes;
+      for (const edit of edits) this.replica.outbox.setRefusalCode(edit, undefined);
+      await this.showEdits(edits);
+      await this.writeReplica();
     });
   }
 
@@ -132,27 +148,38 @@ export class UserDatabase {
     });
   }
 
-  /** Changes the replica in memory. `flushReplica` stores the result. */
-  updateReplica(update: (replica: Replica) => void): Promise<void> {
-    return this.runMutation(() => update(this.replica));
+  /**
+   * Changes the replica in memory; `flushReplica` stores the result. `incomingChanges` are the
+   * versions that `update` may confirm, whose partitions are loaded first.
+   */
+  updateReplica(
+    update: (replica: Replica) => void,
+    incomingChanges: readonly Change[] = [],
+  ): Promise<void> {
+    return this.runMutation(async () => {
+      await this.loader.loadDates(
+        incomingChanges.map((change) => ({ ...change, dates: listFiledDates(change) })),
+      );
+      update(this.replica);
+    });
   }
 
   flushReplica(): Promise<void> {
     return this.runTask(() => this.writeReplica());
   }
 
-  /** Call after a pull, whose cursor no longer covers these profiles. */
-  async purgeInaccessibleProfiles(): Promise<void> {
-    for (const profileId of this.replica.listInaccessibleProfileIds()) {
-      await this.runMutation(async () => {
-        // If a crash left the old cursor, rejoining the profile would skip its purged records.
-        await this.store.writeJson(CHECKPOINT_KEY, this.replica.checkpoint);
-        await this.localState.removeProfile(profileId);
-        this.options.onProfilePurged(profileId);
-        this.replica.removeProfile(profileId, this.options.services.getTime());
-        await this.writeReplica();
-      });
-    }
+  /** Call after a pull, whose cursor no longer covers the profile. */
+  purgeProfile(profileId: string): Promise<void> {
+    return this.runMutation(async () => {
+      // If a crash left the old cursor, rejoining the profile would skip its purged records.
+      await this.store.writeJson(CHECKPOINT_KEY, this.replica.checkpoint);
+      await this.localState.removeProfile(profileId);
+      const historyKeys = await this.loader.listHistoryKeys();
+      await this.store.removeKeys(historyKeys.filter((key) => key.includes(profileId)));
+      this.options.onProfilePurged(profileId);
+      this.replica.removeProfile(profileId);
+      await this.writeReplica();
+    });
   }
 
   /** Resolves when the earlier mutations have ended. Later ones reject. */
@@ -164,27 +191,21 @@ export class UserDatabase {
 
   /** After a crash between these steps, the phone pulls or pushes the same changes again. */
   private async writeReplica(): Promise<void> {
-    await this.replica.confirmedRecords.flushPartitions(async (entries, emptyKeys) => {
-      await this.store.writeEntries(entries);
-      await this.store.removeKeys(emptyKeys);
-    });
+    await this.replica.confirmedRecords.flushPartitions(this.store);
     await this.store.writeJson(CHECKPOINT_KEY, this.replica.checkpoint);
-    await this.replica.outbox.removeSettledEntries();
+    await this.replica.outbox.flushEntries();
   }
 
-  private async loadPartitions(keys: readonly string[]): Promise<void> {
-    for (const entry of await this.store.readEntries(keys)) {
-      const changes = this.replica.confirmedRecords.loadPartition(entry);
-      if (changes) this.replica.refreshIndex(changes);
-      else await this.discardPartition(entry[0]);
+  private async showEdits(edits: readonly Edit[]): Promise<void> {
+    await this.loader.loadDates(edits.map((edit) => locateEdit(edit.profileId, edit)));
+    this.replica.refreshIndex(edits);
+  }
+
+  private async loadInBatches(keys: readonly string[]): Promise<void> {
+    for (let start = 0; start < keys.length; start += HISTORY_BATCH_KEY_COUNT) {
+      const batch = keys.slice(start, start + HISTORY_BATCH_KEY_COUNT);
+      await this.runTask(() => this.loader.loadKeys(batch));
     }
-  }
-
-  /** The server holds every confirmed record, so a pull from the start replaces the partition. */
-  private async discardPartition(key: string): Promise<void> {
-    this.replica.updateCheckpoint({ cursor: null });
-    await this.store.writeJson(CHECKPOINT_KEY, this.replica.checkpoint);
-    await this.store.removeKeys([key]);
   }
 
   private assertAccess(profileId: string | null): void {

@@ -19,7 +19,7 @@ export interface Stores {
    * storage cannot be read or upgraded.
    */
   load(): Promise<void>;
-  /** Loads the history, then keeps in sync. The app calls it after the first paint. */
+  /** Keeps in sync. The app calls it after the first paint. */
   startSync(): void;
   /** `load` and then `startSync`, for a caller without screens. */
   start(): Promise<void>;

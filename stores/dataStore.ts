@@ -2,11 +2,14 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { LocalStateDefinition } from '@/storage/localState';
+import type { Collection } from '@/storage/partitionKeys';
 import { RecordIndex } from '@/storage/recordIndex';
 import type { Replica } from '@/storage/replica';
-import type { UserDatabase } from '@/storage/userDatabase';
+import { LAUNCH_DAY_COUNT, type UserDatabase } from '@/storage/userDatabase';
 import type { SyncActivity } from '@/sync/engine';
-import type { AccessibleProfile, Refusal } from '@/types/sync';
+import type { DateSpan, LocalDate } from '@/types/dates';
+import type { AccessibleProfile, ConflictNotice, Refusal } from '@/types/sync';
+import { addDays, toLocalDate } from '@/utils/dates';
 import { isJsonEqual } from '@/utils/isJsonEqual';
 
 export const ACTIVE_PROFILE_ID: LocalStateDefinition<string | null> = {
@@ -22,9 +25,13 @@ export interface DataState extends SyncActivity {
   index: RecordIndex;
   profiles: readonly AccessibleProfile[];
   activeProfile: AccessibleProfile | null;
-  isHistoryLoaded: boolean;
-  /** The first pull is part-way, or has not started and no profile was created on this phone. */
+  /** Whether a collection's stored records are in `index`. Without `span`, asks about all dates. */
+  isHistoryLoaded(collection: Collection, span?: DateSpan): boolean;
+  /** No profile can open yet, because the first pull has not brought its recent records. */
   isDownloading: boolean;
+  /** By ID, the profiles whose first download is unfinished, and the date they are complete from. */
+  downloads: Readonly<Record<string, LocalDate | null>>;
+  conflictNotices: readonly ConflictNotice[];
   pendingCount: number;
   lastPulledAt: number | null;
   refusals: readonly Refusal[];
@@ -37,7 +44,10 @@ export function createDataStore(): DataStore {
     index: new RecordIndex(),
     profiles: [],
     activeProfile: null,
-    isHistoryLoaded: false,
+    isHistoryLoaded: () => false,
+    downloads: {},
+    conflictNotices: [],
+    isUpToDate: false,
     isDownloading: true,
     pendingCount: 0,
     lastPulledAt: null,
@@ -52,6 +62,14 @@ function reuseIfEqual<T>(value: T, previous: T | undefined): T {
   return previous !== undefined && isJsonEqual(value, previous) ? previous : value;
 }
 
+/** A profile opens once its plan, targets, medications and last week have arrived. */
+function hasRecentRecords(replica: Replica, profileId: string): boolean {
+  const completeFrom = replica.checkpoint.downloads[profileId];
+  if (completeFrom === undefined) return true;
+  const firstRecentDate = addDays(toLocalDate(replica.getServerTime()), -LAUNCH_DAY_COUNT);
+  return completeFrom !== null && completeFrom <= firstRecentDate;
+}
+
 function listProfiles(
   replica: Replica,
   previous: readonly AccessibleProfile[],
@@ -60,7 +78,7 @@ function listProfiles(
     .listMemberships()
     .flatMap(({ id, ...membership }) => {
       const profile = replica.index.getEntityIndex(id, 'profile')?.getRecord(id);
-      if (!profile) return [];
+      if (!profile || !hasRecentRecords(replica, id)) return [];
       return [
         reuseIfEqual(
           { ...profile, ...membership },
@@ -75,12 +93,10 @@ function listProfiles(
   return reuseIfEqual<readonly AccessibleProfile[]>(profiles, previous);
 }
 
-export function publishDatabase(
-  store: DataStore,
-  { replica, localState, isHistoryLoaded }: UserDatabase,
-): void {
+export function publishDatabase(store: DataStore, database: UserDatabase): void {
+  const { replica, localState } = database;
   const previous = store.getState();
-  const { cursor, lastPulledAt, refusals } = replica.checkpoint;
+  const { downloads, lastPulledAt, conflictNotices } = replica.checkpoint;
   const profiles = listProfiles(replica, previous.profiles);
   const findProfile = (profileId: string | null | undefined): AccessibleProfile | undefined =>
     profiles.find(({ id }) => id === profileId);
@@ -94,10 +110,13 @@ export function publishDatabase(
       findProfile(previous.activeProfile?.id) ??
       profiles[0] ??
       null,
-    isHistoryLoaded,
-    isDownloading: lastPulledAt === null && (cursor !== null || profiles.length === 0),
+    isHistoryLoaded: (collection, span) => database.isHistoryLoaded(collection, span),
+    isDownloading:
+      profiles.length === 0 && (lastPulledAt === null || Object.keys(downloads).length > 0),
+    downloads: reuseIfEqual(downloads, previous.downloads),
+    conflictNotices,
     pendingCount: replica.outbox.pendingCount,
     lastPulledAt,
-    refusals,
+    refusals: replica.outbox.listRefusals(),
   });
 }

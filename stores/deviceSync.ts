@@ -14,7 +14,6 @@ import { getNextPullTime, getPullSpan } from '@/domain/devices/pullSchedule';
 import { createSampleEdits, normalizeAggregates } from '@/domain/devices/sampleEdits';
 import type { LocalStateDefinition } from '@/storage/localState';
 import type { DailyAggregate, HealthStore, Tracker } from '@/types/deviceSource';
-import type { DeviceSample } from '@/types/records';
 
 import type { UserSession } from './userSession';
 
@@ -62,7 +61,7 @@ export class DeviceSync {
     await this.syncRecords();
     const now = this.getTime();
     const source = this.healthStore.createSource(target.tracker?.id);
-    const recentConnection = this.findRecentConnection(target, now);
+    const recentConnection = await this.findRecentConnection(target, now);
     if (recentConnection) {
       if ((await this.readStore(() => source.connect())) === null) return false;
       await this.updateState(() => ({ connection: recentConnection, problem: null }));
@@ -114,29 +113,25 @@ export class DeviceSync {
   }
 
   /** The ended connection to `target`, if its next pull is not due and its samples still exist. */
-  private findRecentConnection(target: ConnectionTarget, now: number): Connection | null {
+  private async findRecentConnection(
+    target: ConnectionTarget,
+    now: number,
+  ): Promise<Connection | null> {
     const { endedConnection } = this.getState();
     const isRecent =
       endedConnection?.profileId === target.profileId &&
       endedConnection.tracker?.id === target.tracker?.id &&
-      getNextPullTime(endedConnection.lastPulledAt, now) !== null &&
-      this.listSamples(target.profileId).some(({ source }) => source === this.kind);
-    return isRecent ? endedConnection : null;
+      getNextPullTime(endedConnection.lastPulledAt, now) !== null;
+    if (!isRecent) return null;
+    const samples = await this.session.readRecords(target.profileId, 'device_sample');
+    return samples.some(({ source }) => source === this.kind) ? endedConnection : null;
   }
 
-  private listSamples(profileId: string): readonly DeviceSample[] {
-    const { index } = this.session.database.replica;
-    return index.getEntityIndex(profileId, 'device_sample')?.listRecords() ?? [];
-  }
-
-  /** Loads the saved samples, and ends a connection whose profile the user can no longer access. */
+  /** Pulls the saved samples, and ends a connection whose profile the user can no longer access. */
   private async syncRecords(): Promise<void> {
     if (!(await this.session.syncNow())) throw new ApiError(OFFLINE_CODE, 0);
     const { connection } = this.getState();
-    const memberships = this.session.database.replica.listMemberships();
-    if (connection && !memberships.some(({ id }) => id === connection.profileId)) {
-      await this.disconnect();
-    }
+    if (connection && !this.session.hasAccess(connection.profileId)) await this.disconnect();
   }
 
   /** Resolves to null after a problem. Losing access to the store also ends the connection. */
@@ -154,7 +149,11 @@ export class DeviceSync {
   }
 
   private async saveSamples(profileId: string, aggregates: DailyAggregate[]): Promise<void> {
-    const edits = createSampleEdits(aggregates, this.kind, this.listSamples(profileId));
+    const dates = aggregates.map(({ localDate }) => localDate).sort();
+    const [from, to] = [dates[0], dates.at(-1)];
+    if (!from || !to) return;
+    const samples = await this.session.readRecords(profileId, 'device_sample', { from, to });
+    const edits = createSampleEdits(aggregates, this.kind, samples);
     await this.session.saveEdits(profileId, edits);
   }
 

@@ -1,14 +1,18 @@
 import { type ApiClient, type Authorization, createApiClient } from '@/api/client';
 import { ApiError, OFFLINE_CODE, SERVER_ERROR_CODE } from '@/api/errors';
 import { isOwner } from '@/domain/careTeam/members';
-import { deriveRecordId } from '@/storage/entities';
+import { createRestoringEdit, dismissConflictNotice } from '@/storage/conflictNotices';
+import { recordError } from '@/storage/errorLog';
+import type { Collection } from '@/storage/partitionKeys';
 import type { ScopedStore } from '@/storage/scopedStore';
 import type { Credentials } from '@/storage/sessionStorage';
 import { UserDatabase } from '@/storage/userDatabase';
 import { createSyncEngine, type SyncEngine } from '@/sync/engine';
 import { API_LIMITS } from '@/types/apiLimits';
+import type { DateSpan } from '@/types/dates';
 import type { EntityData, EntityName, RecordEdit, SyncedRecord } from '@/types/records';
 import type { DataServices } from '@/types/services';
+import type { ConflictNotice, Refusal } from '@/types/sync';
 
 import { ACTIVE_PROFILE_ID, type DataStore, publishDatabase } from './dataStore';
 
@@ -60,7 +64,6 @@ export class UserSession {
     publishDatabase(this.options.dataStore, this.database);
   }
 
-  /** Loads the history and then keeps in sync. */
   startSync(): void {
     this.engine.start();
   }
@@ -81,10 +84,7 @@ export class UserSession {
 
   /** Resolves to the records' IDs once the edits are stored, without waiting for the network. */
   async saveEdits(profileId: string, edits: readonly RecordEdit[]): Promise<string[]> {
-    if (edits.length === 0) return [];
-    const changes = await this.database.saveEdits(profileId, edits);
-    void this.syncNow();
-    return changes.map(({ id }) => id);
+    return (await this.saveReversibleEdits(profileId, edits)).ids;
   }
 
   /** Like `saveEdits`, and also returns the edits that revert what these changed. */
@@ -92,27 +92,34 @@ export class UserSession {
     profileId: string,
     edits: readonly RecordEdit[],
   ): Promise<{ ids: string[]; undoEdits: RecordEdit[] }> {
-    const getRecord = (entity: EntityName, id = ''): object | null =>
-      this.database.replica.index.getEntityIndex(profileId, entity)?.getRecord(id) ?? null;
-    const previousRecords = edits.map(({ entity, data, id }) =>
-      getRecord(entity, (data && deriveRecordId(profileId, entity, data)) ?? id),
-    );
-    const ids = await this.saveEdits(profileId, edits);
-    const undoEdits = edits.map(({ entity }, index) => {
-      const id = ids[index];
-      const base = getRecord(entity, id);
-      return { entity, id, base, data: previousRecords[index], isUndo: true } as RecordEdit;
-    });
-    return { ids, undoEdits };
+    const created = edits.length > 0 ? await this.database.saveEdits(profileId, edits) : [];
+    if (created.length > 0) void this.syncNow();
+    return {
+      ids: created.map(({ edit }) => edit.id),
+      undoEdits: created.map(({ undoEdit }) => undoEdit).reverse(),
+    };
   }
 
-  /** Resolves to all of a profile's records of `entity`, oldest first. */
+  /** Resolves to a profile's records of `entity`, oldest first. `span` applies to dated ones. */
   async readRecords<E extends EntityName>(
     profileId: string,
     entity: E,
+    span?: DateSpan,
   ): Promise<readonly SyncedRecord<E>[]> {
-    await this.database.loadHistory();
-    return this.database.replica.index.getEntityIndex(profileId, entity)?.listRecords() ?? [];
+    await this.loadHistory({ profileId, entity }, span);
+    const index = this.database.replica.index.getEntityIndex(profileId, entity);
+    return (span ? index?.listRecordsInRange(span.from, span.to) : index?.listRecords()) ?? [];
+  }
+
+  /** The data store publishes the records once they have loaded. */
+  requestHistory(collection: Collection, span?: DateSpan): void {
+    this.loadHistory(collection, span).catch((error: unknown) => {
+      if (this.isOpen) void recordError(this.options.services, 'request', error);
+    });
+  }
+
+  hasAccess(profileId: string): boolean {
+    return this.database.replica.hasAccess(profileId);
   }
 
   /** Saves a new profile with its first records, makes it active and resolves to its ID. */
@@ -159,9 +166,44 @@ export class UserSession {
     await this.dropMembership(profileId);
   }
 
-  async dismissRefusals(): Promise<void> {
-    await this.database.updateReplica((replica) => replica.updateCheckpoint({ refusals: [] }));
+  /** Queues refused edits again, with the refused profile that they belong to. */
+  async retryRefusals(refusals: readonly Refusal[]): Promise<void> {
+    const ids = new Set(refusals.map(({ id }) => id));
+    const profileIds = new Set(refusals.map(({ edit }) => edit?.profileId));
+    const edits = this.database.replica.outbox
+      .listRefusals()
+      .flatMap(({ edit }) => edit ?? [])
+      .filter((edit) => ids.has(edit.editId) || (edit.createsProfile && profileIds.has(edit.id)));
+    await this.database.retryRefusedEdits(edits);
+    void this.syncNow();
+  }
+
+  async discardRefusals(refusals: readonly Refusal[]): Promise<void> {
+    await this.database.updateReplica(({ outbox }) => {
+      const refusedIds = new Set(outbox.listRefusals().map(({ id }) => id));
+      for (const { id } of refusals) if (refusedIds.has(id)) outbox.removeEdit(id);
+    });
     await this.database.flushReplica();
+  }
+
+  async dismissConflict({ conflict }: ConflictNotice): Promise<void> {
+    await this.database.updateReplica((replica) =>
+      replica.updateCheckpoint(dismissConflictNotice(replica.checkpoint, conflict.id)),
+    );
+    await this.database.flushReplica();
+  }
+
+  /** Saves the values that lost a conflict as a new edit, and dismisses its notice. */
+  async restoreLostValues(notice: ConflictNotice): Promise<void> {
+    await this.loadHistory(notice.address);
+    const current = this.database.replica.getVisibleChange(notice.address);
+    await this.saveEdits(notice.address.profileId, [createRestoringEdit(notice, current)]);
+    await this.dismissConflict(notice);
+  }
+
+  private async loadHistory(collection: Collection, span?: DateSpan): Promise<void> {
+    await this.database.loadHistory(collection, span);
+    if (this.database.replica.checkpoint.isRefetchNeeded) void this.syncNow();
   }
 
   /** Keeps the next launch on the same child. If the write fails, the next sync tries again. */

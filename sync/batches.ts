@@ -1,3 +1,4 @@
+import { getFiledDate } from '@/storage/changes';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { Change, Write } from '@/types/sync';
 
@@ -6,19 +7,25 @@ export const MAX_BATCH_BYTE_COUNT = 256 * 1024;
 
 const textEncoder = new TextEncoder();
 
-function toWrite({ writeId, entity, profileId, id, updatedAt, data }: Change): Write {
-  return { writeId, entity, profileId, id, updatedAt, data } as Write;
+/** A version to upload, and the version that it replaces. */
+export interface Upload {
+  change: Change;
+  baseWriteId: string | null;
 }
 
-/** The longest prefix of `changes` that fits in one request. It has at least one write. */
-export function takeBatch(changes: readonly Change[]): Write[] {
-  const writes: Write[] = [];
+export function toWrite({ change, baseWriteId }: Upload): Write {
+  const { enteredBy: _enteredBy, ...version } = change;
+  return { ...version, baseWriteId, filedOn: getFiledDate(change) } as Write;
+}
+
+/** The longest prefix of `uploads` that fits in one request. It has at least one. */
+export function takeBatch<T extends Upload>(uploads: Iterable<T>): T[] {
+  const batch: T[] = [];
   let byteCount = 0;
-  for (const change of changes.slice(0, API_LIMITS.maxWritesPerBatch)) {
-    const write = toWrite(change);
-    byteCount += textEncoder.encode(JSON.stringify(write)).length;
-    if (byteCount > MAX_BATCH_BYTE_COUNT && writes.length > 0) break;
-    writes.push(write);
+  for (const upload of uploads) {
+    byteCount += textEncoder.encode(JSON.stringify(toWrite(upload))).length;
+    if (byteCount > MAX_BATCH_BYTE_COUNT && batch.length > 0) break;
+    if (batch.push(upload) === API_LIMITS.maxWritesPerBatch) break;
   }
-  return writes;
+  return batch;
 }

@@ -1,5 +1,6 @@
 import type { ApiClient } from '@/api/client';
-import { hasErrorCode, OFFLINE_CODE } from '@/api/errors';
+import { ApiError, OFFLINE_CODE } from '@/api/errors';
+import { recordError } from '@/storage/errorLog';
 import { StorageError } from '@/storage/errors';
 import type { UserDatabase } from '@/storage/userDatabase';
 import type { DataServices } from '@/types/services';
@@ -8,10 +9,16 @@ import { LiveUpdates } from './liveUpdates';
 import { SyncScheduler } from './scheduler';
 import { Synchronizer } from './synchronizer';
 
-export type SyncFailure = 'offline' | 'server' | 'storage';
+/** A round that takes longer may be stalled, over totals that are out of date. */
+const STALL_TIMEOUT_MS = 2000;
+
+/** `outdated`: the server needs a newer app. `unexpected`: a defect of the app itself. */
+export type SyncFailure = 'offline' | 'server' | 'storage' | 'outdated' | 'unexpected';
 
 export interface SyncActivity {
   isSyncing: boolean;
+  /** A sync has succeeded since the app came to the foreground, and none is stalled. */
+  isUpToDate: boolean;
   /** Why the last sync failed; null after a success. */
   failure: SyncFailure | null;
 }
@@ -33,7 +40,9 @@ interface EngineOptions {
 
 function classifyFailure(error: unknown): SyncFailure {
   if (error instanceof StorageError) return 'storage';
-  return hasErrorCode(error, OFFLINE_CODE) ? 'offline' : 'server';
+  if (!(error instanceof ApiError)) return 'unexpected';
+  if (error.code === 'update_required') return 'outdated';
+  return error.code === OFFLINE_CODE ? 'offline' : 'server';
 }
 
 /** Syncs on start, on a live update, on foreground, on reconnect and on a timer. */
@@ -44,17 +53,27 @@ export function createSyncEngine({
   token,
   onActivity,
 }: EngineOptions): SyncEngine {
-  const synchronizer = new Synchronizer(database, api, services.getTime);
+  const synchronizer = new Synchronizer(database, api, services.createUuid);
+  let stallTimer: ReturnType<typeof setTimeout> | undefined;
   const scheduler = new SyncScheduler({
     synchronize: () => synchronizer.synchronize(),
-    onStart: () => onActivity({ isSyncing: true }),
-    onFinish: (error) =>
-      onActivity({ isSyncing: false, failure: error === null ? null : classifyFailure(error) }),
+    isTransient: (error) => !['outdated', 'unexpected'].includes(classifyFailure(error)),
+    onStart() {
+      stallTimer = setTimeout(() => onActivity({ isUpToDate: false }), STALL_TIMEOUT_MS);
+      onActivity({ isSyncing: true });
+    },
+    onFinish(error) {
+      clearTimeout(stallTimer);
+      const failure = error === null ? null : classifyFailure(error);
+      if (failure === 'unexpected') void recordError(services, 'sync', error);
+      onActivity({ isSyncing: false, isUpToDate: failure === null, failure });
+    },
   });
   const liveUpdates = new LiveUpdates(services, token, () => void scheduler.requestSync());
   let unsubscribers: (() => void)[] = [];
 
-  function catchUp(): void {
+  function reconnectAndSync(): void {
+    onActivity({ isUpToDate: false });
     liveUpdates.connect();
     void scheduler.requestSync();
   }
@@ -62,17 +81,18 @@ export function createSyncEngine({
   return {
     start() {
       if (unsubscribers.length > 0) return;
-      catchUp();
+      reconnectAndSync();
       unsubscribers = [
-        services.deviceEvents.subscribeToForeground(catchUp),
+        services.deviceEvents.subscribeToForeground(reconnectAndSync),
         services.deviceEvents.subscribeToConnectivity((isConnected) =>
-          isConnected ? catchUp() : onActivity({ failure: 'offline' }),
+          isConnected ? reconnectAndSync() : onActivity({ failure: 'offline' }),
         ),
       ];
     },
     syncNow: () => scheduler.requestSync(),
     stop() {
       for (const unsubscribe of unsubscribers) unsubscribe();
+      clearTimeout(stallTimer);
       scheduler.stop();
       liveUpdates.disconnect();
     },

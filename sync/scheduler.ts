@@ -5,12 +5,14 @@ export const POLL_INTERVAL_MS = 120_000;
 
 export interface SchedulerOptions {
   synchronize(): Promise<void>;
+  /** Whether a failure can pass by itself. Any other waits for the next request. */
+  isTransient(error: unknown): boolean;
   onStart(): void;
   /** `error` is null after a success. */
   onFinish(error: unknown): void;
 }
 
-/** Runs one sync at a time, retries a failure without end, and polls while all is well. */
+/** Runs one sync at a time, retries a transient failure without end, and polls while all is well. */
 export class SyncScheduler {
   private currentRun: Promise<unknown> = Promise.resolve();
   private nextRun: Promise<boolean> | null = null;
@@ -49,7 +51,9 @@ export class SyncScheduler {
 
     this.failureCount = error === null ? 0 : this.failureCount + 1;
     const delay = error === null ? POLL_INTERVAL_MS : getRetryDelay(this.failureCount);
-    this.timer = setTimeout(() => void this.requestSync(), delay);
+    if (error === null || this.options.isTransient(error)) {
+      this.timer = setTimeout(() => void this.requestSync(), delay);
+    }
     this.options.onFinish(error);
     return error === null;
   }

@@ -1,112 +1,111 @@
 import { type ApiClient, getData } from '@/api/client';
-import { ApiError, hasErrorCode, SERVER_ERROR_CODE } from '@/api/errors';
+import { ApiError, hasErrorCode } from '@/api/errors';
+import { getRecordKey } from '@/storage/changes';
+import { mergeEdit } from '@/storage/mergeEdit';
 import type { UserDatabase } from '@/storage/userDatabase';
-import type { Change, PushResponse, Write } from '@/types/sync';
+import type { Change, Edit, PullResponse } from '@/types/sync';
 
-import { takeBatch } from './batches';
+import { BackupRecovery } from './backupRecovery';
+import { takeBatch, type Upload } from './batches';
+import { pushBatch } from './pushBatch';
 
-/** One round of sync: push the outbox, then pull. The scheduler decides when it runs. */
+/** One round of sync: push the outbox and pull. The scheduler decides when it runs. */
 export class Synchronizer {
-  /** By profile ID, what a restore has yet to upload. It outlives a failed round. */
-  private readonly restoreBacklogs = new Map<string, Change[]>();
+  private readonly recovery: BackupRecovery;
 
   constructor(
     private readonly database: UserDatabase,
     private readonly api: ApiClient,
-    private readonly getTime: () => number,
-  ) {}
+    createUuid: () => string,
+  ) {
+    this.recovery = new BackupRecovery(database, api, createUuid);
+  }
 
   async synchronize(): Promise<void> {
-    await this.database.loadHistory();
+    if (this.database.replica.checkpoint.isCursorFromFormat1) await this.database.loadAllHistory();
     try {
       await this.exchangeChanges();
     } catch (error) {
       if (!hasErrorCode(error, 'epoch_changed')) throw error;
-      this.restoreBacklogs.clear();
-      await this.database.updateReplica((replica) => replica.beginRestore(this.getTime()));
+      await this.recovery.begin();
       await this.exchangeChanges();
     }
   }
 
-  /** Acknowledgements are stored with the pull that follows, so a partition is written once. */
+  /** An entry saved during a long download is pushed before the next page. */
   private async exchangeChanges(): Promise<void> {
     const { replica } = this.database;
-    do {
-      for (const profileId of replica.listRestorableProfileIds()) {
-        await this.restoreProfile(profileId);
+    for (;;) {
+      if (replica.checkpoint.isRefetchNeeded) {
+        await this.database.updateReplica(() =>
+          replica.updateCheckpoint({ cursor: null, isRefetchNeeded: false }),
+        );
       }
-      await this.pushOutbox();
-      await this.pullChanges();
-    } while (replica.listRestorableProfileIds().length > 0);
+      await this.recovery.restoreProfiles();
+      const page = (await this.pushOutbox()) ?? (await this.pullPage());
+      await this.storePage(page);
+      const hasRestores = this.recovery.listRestorableProfileIds().length > 0;
+      if (!page.hasMore && !hasRestores && !replica.checkpoint.isRefetchNeeded) return;
+    }
   }
 
-  private async pushOutbox(): Promise<void> {
+  /** Merges each pending edit into the version before it, as the server will hold it. */
+  private *createUploads(): Generator<Upload & { edit: Edit }> {
+    const { replica } = this.database;
+    const latestChanges = new Map<string, Change>();
+    for (const edit of replica.outbox.getPendingEdits()) {
+      if (this.recovery.isPending(edit.profileId)) continue;
+      const key = getRecordKey(edit);
+      const current = latestChanges.get(key) ?? replica.confirmedRecords.getChange(edit);
+      const change = mergeEdit(current, edit, replica.getServerTime());
+      latestChanges.set(key, change);
+      yield { edit, change, baseWriteId: current?.writeId ?? null };
+    }
+  }
+
+  /** Resolves to the page that came with the last batch, if it asked for one. */
+  private async pushOutbox(): Promise<PullResponse | null> {
     const { replica } = this.database;
     for (;;) {
-      const writes = takeBatch(
-        replica.outbox
-          .listPendingChanges()
-          .filter(({ profileId }) => !replica.isRestorePending(profileId)),
-      );
-      if (writes.length === 0) return;
-      const response = await this.sendWrites(writes);
-      await this.database.updateReplica(() => replica.applyPushResponse(response, this.getTime()));
+      const batch = takeBatch(this.createUploads());
+      if (batch.length === 0) return null;
+      const { epoch, cursor } = replica.checkpoint;
+      const since = batch.length === replica.outbox.pendingCount ? cursor : null;
+      const outcome = await pushBatch(this.api, batch, { epoch, since });
+      const rejectedKeys = new Set<string>();
+      await this.database.updateReplica(() => {
+        replica.updateCheckpoint({ epoch: outcome.epoch });
+        for (const { edit, change, result } of outcome.answers) {
+          // This write included the refused edit before it, so it gets another try without that.
+          if (result.outcome === 'refused' && rejectedKeys.has(getRecordKey(edit))) continue;
+          if (result.outcome !== 'applied') rejectedKeys.add(getRecordKey(edit));
+          replica.settleEdit(edit, change, result);
+        }
+      }, outcome.changes);
+      if (outcome.page && rejectedKeys.size === 0) return outcome.page;
+      // A long upload keeps its progress. With full storage it goes on, and `storePage` fails.
+      if (!since) await this.database.flushReplica().catch(() => undefined);
     }
   }
 
-  private async pullChanges(): Promise<void> {
-    const { replica } = this.database;
-    let hasMore = true;
-    while (hasMore) {
-      const { cursor, epoch } = replica.checkpoint;
-      const response = await getData(
-        this.api.GET('/sync', { params: { query: { since: cursor ?? undefined } } }),
-      );
-      // Without a cursor the server cannot tell that it was restored since the last push.
-      if (epoch !== null && epoch !== response.epoch) throw new ApiError('epoch_changed', 409);
-      const time = this.getTime();
-      await this.database.updateReplica(() => replica.applyPullResponse(response, time));
-      await this.database.purgeInaccessibleProfiles();
-      await this.database.flushReplica();
-      hasMore = response.hasMore;
-    }
-  }
-
-  /** Uploads every confirmed version with its original stamp. */
-  private async restoreProfile(profileId: string): Promise<void> {
-    const backlog = this.restoreBacklogs.get(profileId) ?? this.listConfirmedChanges(profileId);
-    this.restoreBacklogs.set(profileId, backlog);
-    const userId = this.database.replica.user.id;
-    while (backlog.length > 0) {
-      const writes = takeBatch(backlog);
-      const authoredWriteIds = backlog
-        .slice(0, writes.length)
-        .flatMap(({ writeId, enteredBy }) => (enteredBy === userId ? [writeId] : []));
-      const { epoch } = await this.sendWrites(writes, authoredWriteIds);
-      await this.database.updateReplica((replica) => replica.updateCheckpoint({ epoch }));
-      backlog.splice(0, writes.length);
-    }
-    await this.database.updateReplica((replica) => replica.finishRestore(profileId));
-  }
-
-  /** The profile's own record comes first, since its write creates the profile. */
-  private listConfirmedChanges(profileId: string): Change[] {
-    return this.database.replica.confirmedRecords
-      .listChanges()
-      .filter((change) => change.profileId === profileId)
-      .sort((left, right) => Number(right.id === profileId) - Number(left.id === profileId));
-  }
-
-  private async sendWrites(writes: Write[], authoredWriteIds?: string[]): Promise<PushResponse> {
-    const { epoch } = this.database.replica.checkpoint;
-    const response = await getData(
-      this.api.POST('/sync', { body: { epoch, writes, authoredWriteIds } }),
+  private async pullPage(): Promise<PullResponse> {
+    const { cursor, epoch } = this.database.replica.checkpoint;
+    const page = await getData(
+      this.api.GET('/sync', { params: { query: { since: cursor ?? undefined } } }),
     );
-    // An unanswered write would be resent in a tight loop.
-    const isComplete = writes.every(
-      ({ writeId }, index) => response.results[index]?.writeId === writeId,
-    );
-    if (!isComplete) throw new ApiError(SERVER_ERROR_CODE, 200);
-    return response;
+    // Without a cursor the server cannot tell that it was restored since the last push.
+    if (epoch !== null && epoch !== page.epoch) throw new ApiError('epoch_changed', 409);
+    return page;
+  }
+
+  private async storePage(receivedPage: PullResponse): Promise<void> {
+    const { database, recovery } = this;
+    const page = await recovery.preparePage(receivedPage);
+    await database.updateReplica((replica) => replica.mergePage(page), page.changes);
+    for (const profileId of database.replica.index.listProfileIds()) {
+      const isKept = database.replica.hasAccess(profileId) || recovery.isPending(profileId);
+      if (!isKept) await database.purgeProfile(profileId);
+    }
+    await database.flushReplica();
   }
 }

@@ -41,7 +41,7 @@ export interface EntityData {
 
 export type EntityName = keyof EntityData;
 
-/** The entities that are filed under a date. Their history loads after the first paint. */
+/** The entities that are filed under a date. Their history loads on demand. */
 export type DatedEntityName =
   | 'food_log'
   | 'breastfeed'
@@ -62,6 +62,8 @@ export interface RecordMetadata {
   updatedAt: number;
   /** The user who created the record; null after that account's deletion. */
   enteredBy: string | null;
+  /** Absent while the record is as it was created. `madeAt` is in epoch milliseconds. */
+  lastChange?: { userId: string | null; madeAt: number };
 }
 
 export type SyncedRecord<E extends EntityName> = EntityData[E] & RecordMetadata;

@@ -19,14 +19,53 @@ export type Role = Membership['role'];
 /** A profile, with the signed-in user's role in it and its care team. */
 export type AccessibleProfile = Profile & Omit<Membership, 'id'>;
 
-/** A write that was dropped, kept until the user dismisses it. */
+export type RecordHistory = Schemas['RecordHistory'];
+export type Revision = Schemas['Revision'];
+export type Conflict = Schemas['Conflict'];
+
+/** A record's data, including the fields that only a newer release knows. */
+export type Fields = Record<string, unknown>;
+
+export interface RecordAddress {
+  profileId: string;
+  entity: EntityName;
+  id: string;
+}
+
+/** What a user did to one record, as the outbox keeps it. */
+export interface Edit extends RecordAddress {
+  editId: string;
+  userId: string | null;
+  /** By the server's clock, in epoch milliseconds. */
+  madeAt: number;
+  /** The values that the user saw. */
+  base: Fields | null;
+  /** Null deletes the record. */
+  data: Fields | null;
+  /** Whether `base` is of this record, so that the edit cannot bring it back after a deletion. */
+  isUpdate: boolean;
+  /** An Undo gives way to any change that it did not see. */
+  isUndo?: boolean;
+  /** The last revision of the record that this phone had. */
+  seenEditId?: string;
+  createsProfile?: boolean;
+  /** The server's error code, while the edit is refused. */
+  refusalCode?: string;
+}
+
+/** An edit that the server refused, kept until the user retries or discards it. */
 export interface Refusal {
-  writeId: string;
+  id: string;
   /** The server's error code, or `unreadable_write` for a corrupt outbox entry. */
   code: string;
-  /** Epoch milliseconds. */
-  refusedAt: number;
-  entity: EntityName | null;
-  /** The write itself; null once the user has lost access to its profile. */
-  change: Change | null;
+  /** Null if it is unreadable. */
+  edit: Edit | null;
+}
+
+/** Tells the user of a conflict between their edit and another, until they dismiss it. */
+export interface ConflictNotice {
+  address: RecordAddress;
+  conflict: Conflict;
+  /** The record's data after the conflict, or before its deletion. */
+  record: Fields;
 }

@@ -2,6 +2,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { showMessage } from 'react-native-flash-message';
 
+import { ServicesContext } from '@/context/ServicesContext';
 import { StoresContext } from '@/context/StoresContext';
 import { createLogEdit, createSampleLog } from '@/dev/backend/sampleData';
 import { SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
@@ -30,7 +31,9 @@ installFakeClock();
 function renderDataHook(app, useHook) {
   const wrapper = ({ children }) => (
     <I18nextProvider i18n={i18n}>
-      <StoresContext value={app.stores}>{children}</StoresContext>
+      <ServicesContext value={app.phone.services}>
+        <StoresContext value={app.stores}>{children}</StoresContext>
+      </ServicesContext>
     </I18nextProvider>
   );
   return renderHook(useHook, { wrapper }).result;

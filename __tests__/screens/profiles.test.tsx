@@ -165,7 +165,7 @@ describe('losing access to the active one of two profiles', () => {
 });
 
 describe('banners', () => {
-  test('a refused write is listed with its reason until it is cleared', async () => {
+  test('a refused write is listed with its reason until it is discarded', async () => {
     const app = await renderApp('/');
     const data = { ...SAMPLE_PROFILE, relationship: 'self', birthDate: getDateDaysAgo(900) };
     await saveEdit(app, app.profileId, { entity: 'profile', data });
@@ -173,7 +173,8 @@ describe('banners', () => {
     expect(screen.getByText('Profile: Mia')).toBeOnTheScreen();
     expect(screen.getByText(/^A parent or guardian has to/)).toBeOnTheScreen();
 
-    await pressControl('button', 'Clear this list');
+    await pressControl('button', 'Discard Profile: Mia');
+    await pressControl('button', 'Discard');
     expect(screen.queryByText('1 change wasn’t saved')).toBeNull();
   });
 

@@ -103,7 +103,7 @@ test('asks for at least one section', async () => {
 test('waits for the history before a report can be made', async () => {
   const { stores } = await renderApp('/reports');
   await screen.findByRole('button', { name: 'Share PDF report' });
-  act(() => stores.data.setState({ isHistoryLoaded: false }));
+  act(() => stores.data.setState({ isHistoryLoaded: () => false }));
 
   expect(screen.getByRole('button', { name: 'Loading earlier entries' })).toBeDisabled();
 });

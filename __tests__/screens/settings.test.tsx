@@ -145,7 +145,7 @@ describe('export', () => {
   test('it is not offered before the history has loaded', async () => {
     const app = await renderApp('/settings/export');
     await screen.findByText('Data file (JSON)');
-    act(() => app.stores.data.setState({ isHistoryLoaded: false }));
+    act(() => app.stores.data.setState({ isHistoryLoaded: () => false }));
     expect(screen.queryByText('Data file (JSON)')).toBeNull();
   });
 

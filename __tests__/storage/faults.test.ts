@@ -76,6 +76,7 @@ test.each(['/dated/', '/undated/', '/checkpoint'])(
     corruptValue(app, keyPart);
 
     await app.launch();
+    await app.session.readRecords(profileId, 'food_log');
     await advanceTime();
 
     expect(app.data.activeProfile.id).toBe(profileId);

@@ -34,7 +34,7 @@ describe('a phone that was left in format 1', () => {
     }
     await app.phone.services.tokenStore.setToken('token');
     await app.load();
-    await app.session.database.loadHistory();
+    await app.session.database.loadAllHistory();
     return app;
   }
 
@@ -74,7 +74,7 @@ test('an upgrade keeps 400 days of logs and uploads the three queued writes', as
   await app.stores.stop();
   app.phone.setOnline(true);
 
-  const storage = await openStorage(app.phone.keyValueStore, [copyEntries]);
+  const storage = await openStorage(app.phone.keyValueStore, [copyEntries, copyEntries]);
   const database = new UserDatabase({
     storage,
     user: owner,
@@ -82,11 +82,11 @@ test('an upgrade keeps 400 days of logs and uploads the three queued writes', as
     onChange: jest.fn(),
   });
   await database.loadRecentData();
-  await database.loadHistory();
+  await database.loadAllHistory();
   expect(database.replica.index.getEntityIndex(profileId, 'food_log').listRecords()).toEqual(
     expectedRecords,
   );
-  await new Synchronizer(database, api, Date.now).synchronize();
+  await new Synchronizer(database, api, app.phone.services.createUuid).synchronize();
 
   expect((await startApp(backend, CAREGIVER_EMAIL)).listRecords(profileId)).toEqual(
     expectedRecords,

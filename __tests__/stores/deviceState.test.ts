@@ -26,7 +26,7 @@ describe('preferences', () => {
   test('replace only an invalid stored value with its default', async () => {
     const { app } = await createFamily();
     app.phone.keyValueStore.entries.set(
-      'v1/preferences',
+      'v2/preferences',
       '{"appearance":"sepia","distanceUnit":"mi"}',
     );
 

@@ -74,7 +74,10 @@ describe('sign-out', () => {
 
     await app.stores.session.actions.signOut();
 
-    expect([...app.phone.keyValueStore.entries.keys()]).toEqual(['v1/preferences']);
+    expect([...app.phone.keyValueStore.entries.keys()]).toEqual([
+      'formatVersion',
+      'v2/preferences',
+    ]);
     expect(onSignedOut).toHaveBeenCalledTimes(1);
   });
 
@@ -230,6 +233,7 @@ describe('account deletion', () => {
     await advanceTime();
 
     expect([...app.phone.keyValueStore.entries.keys()]).toEqual([
+      'formatVersion',
       expect.stringMatching(/receipts$/),
     ]);
     expect(app.stores.session.getState()).toMatchObject({ user: null, expiredUser: null });
@@ -245,7 +249,7 @@ describe('account deletion', () => {
     otherApp.phone.setOnline(true);
     await advanceTime();
 
-    expect(otherApp.storedText).toBe('[]');
+    expect([...otherApp.phone.keyValueStore.entries.keys()]).toEqual(['formatVersion']);
     expect(otherApp.stores.session.getState()).toMatchObject({
       expiredUser: null,
       isRevoked: true,

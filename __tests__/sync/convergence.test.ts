@@ -165,16 +165,16 @@ test('a refused edit gives way to the server’s record and is listed with its r
 
   expect(app.listGrams(profileId)).toEqual([10, 60]);
   expect(app.data.refusals).toMatchObject([
-    { code: 'invalid_input', entity: 'food_log', change: { data: { grams: 9000 } } },
+    { code: 'invalid_input', edit: { entity: 'food_log', data: { grams: 9000 } } },
   ]);
 });
 
-test('dismissed refusals stay dismissed after a restart', async () => {
+test('discarded refusals stay discarded after a restart', async () => {
   const { app, profileId } = await createFamily();
   await app.session.saveEdits(profileId, [createLogEdit(TODAY, 9000)]);
   await advanceTime();
 
-  await app.session.dismissRefusals();
+  await app.session.discardRefusals(app.data.refusals);
   await app.launch();
 
   expect(app.data.refusals).toEqual([]);

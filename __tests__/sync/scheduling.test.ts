@@ -9,7 +9,8 @@ import { advanceTime, createFamily, installFakeClock, TODAY } from '../support/s
 installFakeClock();
 
 describe('batches', () => {
-  const createChanges = (count, note) => Array.from({ length: count }, () => ({ data: { note } }));
+  const createChanges = (count, note) =>
+    Array.from({ length: count }, () => ({ change: { data: { note } } }));
 
   test('hold at most 500 writes', () => {
     expect(takeBatch(createChanges(501, ''))).toHaveLength(500);

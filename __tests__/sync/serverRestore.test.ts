@@ -141,8 +141,10 @@ describe('a caregiver who joined after the backup', () => {
     jest.setSystemTime(Date.now() + 31 * 86_400_000);
     await app.session.syncNow();
 
-    expect(app.storedText).not.toContain('Potatoes');
-    expect(app.data.refusals).toMatchObject([{ code: 'not_a_member' }]);
+    expect(app.storedText).not.toContain('"grams\\":10');
+    expect(app.data.refusals).toMatchObject([
+      { code: 'not_a_member', edit: { data: { grams: 20 } } },
+    ]);
   });
 });
 

@@ -1,11 +1,12 @@
 import { router, useNavigation } from 'expo-router';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack, SubScreen } from '@/components/navigation';
 import { SyncFailureState } from '@/components/signIn/SyncFailureState';
 import { EmptyState, LoadingState } from '@/components/ui';
 import { useProfileActions } from '@/hooks/useProfileActions';
+import { useProfiles } from '@/hooks/useProfiles';
 import { useSyncState } from '@/hooks/useSyncState';
 import { useToast } from '@/hooks/useToast';
 import type { Schemas } from '@/types/records';
@@ -17,15 +18,14 @@ interface JoinedProfileLoadingProps {
   onBack(): void;
 }
 
-/** Opens a joined profile once its whole history has arrived: part of it gives wrong totals. */
+/** Opens a joined profile once its plan and its recent days have arrived. */
 export function JoinedProfileLoading({ invite, onBack }: JoinedProfileLoadingProps): ReactElement {
   const { t } = useTranslation('careTeam');
   const navigation = useNavigation();
   const { failure, syncNow } = useSyncState();
   const { setActiveProfile } = useProfileActions();
   const toast = useToast();
-  const [hasAttemptedSync, setHasAttemptedSync] = useState(false);
-  const isDownloaded = hasAttemptedSync && failure === null;
+  const isDownloaded = useProfiles().some(({ id }) => id === invite.profileId);
   const name = invite.displayName;
 
   const openProfile = useEffectEvent(async (): Promise<void> => {
@@ -38,9 +38,8 @@ export function JoinedProfileLoading({ invite, onBack }: JoinedProfileLoadingPro
     await setActiveProfile(invite.profileId);
     router.dismissTo('/');
   });
-  const downloadProfile = useEffectEvent(() => syncNow().then(() => setHasAttemptedSync(true)));
 
-  useEffect(() => void downloadProfile(), []);
+  useEffect(() => void syncNow(), [syncNow]);
   useEffect(() => {
     if (isDownloaded) void openProfile();
   }, [isDownloaded]);

@@ -9,12 +9,12 @@ import { createThemedStyles } from '@/context/ThemeContext';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { type SyncStatus, useSyncState } from '@/hooks/useSyncState';
 
-const STATUS_ICONS: Record<SyncStatus | 'refused', IconName> = {
+const STATUS_ICONS: Record<SyncStatus, IconName> = {
   synced: 'cloud-done-outline',
+  syncing: 'sync-outline',
   pending: 'cloud-upload-outline',
   offline: 'cloud-offline-outline',
   failed: 'cloud-offline-outline',
-  refused: 'alert-circle',
 };
 
 /** The active profile and the sync state. It opens the profile switcher. */
@@ -22,15 +22,16 @@ export function ProfileCapsule(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { displayName } = useActiveProfile();
-  const { status: syncStatus, pendingCount, refusals } = useSyncState();
-  const status = refusals.length > 0 ? 'refused' : syncStatus;
+  const { status, pendingCount, refusals } = useSyncState();
+  const hasRefusals = refusals.length > 0;
+  const statusText = t(`capsule.${status}`);
   const labelKey = pendingCount > 0 ? 'capsule.labelWithPending' : 'capsule.label';
 
   return (
     <Touchable
       aria-label={t(labelKey, {
         name: displayName,
-        status: t(`capsule.${status}`),
+        status: hasRefusals ? t('capsule.refused', { status: statusText }) : statusText,
         count: pendingCount,
       })}
       onPress={() => router.push('/profiles')}
@@ -46,11 +47,8 @@ export function ProfileCapsule(): ReactElement {
         >
           {displayName}
         </Text>
-        <Icon
-          name={STATUS_ICONS[status]}
-          size={17}
-          color={status === 'refused' ? 'warning' : 'muted'}
-        />
+        <Icon name={STATUS_ICONS[status]} size={17} color="muted" />
+        {hasRefusals && <Icon name="alert-circle" size={17} color="warning" />}
         {pendingCount > 0 && (
           <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {pendingCount}

@@ -1,55 +1,80 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Share } from 'react-native';
 
-import { ListRow, Text } from '@/components/ui';
-import { summarizeChange } from '@/domain/careTeam/changeSummary';
+import { Button, Card, Column, Row, Text } from '@/components/ui';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
-import { useFormat } from '@/hooks/useFormat';
-import { useProfiles } from '@/hooks/useProfiles';
 import type { Refusal } from '@/types/sync';
 import { joinDetails } from '@/utils/text';
 
+import { useRecordDescription } from './useRecordDescription';
+
 interface RefusalRowProps {
   refusal: Refusal;
-  hasDivider: boolean;
+  onRetry(): unknown;
+  onDiscard(): void;
 }
 
-export function RefusalRow({ refusal, hasDivider }: RefusalRowProps): ReactElement {
-  const { t } = useTranslation(['careTeam', 'common']);
-  const { formatDate, formatNumber } = useFormat();
+export function RefusalRow({ refusal, onRetry, onDiscard }: RefusalRowProps): ReactElement {
+  const { t } = useTranslation('careTeam');
   const getErrorMessage = useErrorMessage();
-  const { entity, change } = refusal;
-  const profile = useProfiles().find(({ id }) => id === change?.profileId);
-  const summary = change && summarizeChange(change);
+  const { edit, code } = refusal;
+  const { title: name, details } = useRecordDescription(edit, edit?.data ?? edit?.base ?? null);
+  const title = edit?.data === null ? t('refusals.deletion', { kind: name }) : name;
+  // A dose that the family never hears of can be given twice.
+  const hasLostAccess = code === 'not_a_member';
 
-  function getTitle(): string {
-    const kind = entity ? t(`refusals.kinds.${entity}`) : t('refusals.unknownKind');
-    if (change?.data === null) return t('refusals.deletion', { kind });
-    return summary?.name ? t('refusals.named', { kind, name: summary.name }) : kind;
+  function shareDescription(): Promise<unknown> {
+    const message = t('refusals.shareMessage', { description: joinDetails([title, details]) });
+    // Closing the share sheet rejects on some platforms.
+    return Share.share({ message }).catch(() => undefined);
   }
 
-  const details = joinDetails([
-    profile && t('common:forProfile', { name: profile.displayName }),
-    summary?.amount && `${formatNumber(summary.amount.value)} ${summary.amount.unit}`,
-    summary?.date && formatDate(summary.date),
-  ]);
-
   return (
-    <ListRow
-      title={getTitle()}
-      hasDivider={hasDivider}
-      subtitle={
-        <>
-          {details !== '' && (
-            <Text variant="caption" color="muted">
-              {details}
-            </Text>
-          )}
-          <Text variant="caption" weight="semibold" color="warning">
-            {getErrorMessage(refusal)}
+    <Card>
+      <Column accessible gap="none">
+        <Text variant="label" weight="bold">
+          {title}
+        </Text>
+        {details !== '' && (
+          <Text variant="caption" color="muted">
+            {details}
           </Text>
-        </>
-      }
-    />
+        )}
+        <Text variant="caption" weight="semibold" color="warning">
+          {getErrorMessage(refusal)}
+        </Text>
+        {hasLostAccess && <Text variant="caption">{t('refusals.tellFamily')}</Text>}
+      </Column>
+      <Row canWrap gap="sm">
+        {hasLostAccess && (
+          <Button
+            variant="tinted"
+            size="small"
+            icon="share-outline"
+            label={t('refusals.share')}
+            aria-label={t('refusals.shareNamed', { title })}
+            onPress={shareDescription}
+          />
+        )}
+        {edit && (
+          <Button
+            variant={hasLostAccess ? 'secondary' : 'tinted'}
+            size="small"
+            label={t('refusals.retry')}
+            aria-label={t('refusals.retryNamed', { title })}
+            onPress={onRetry}
+          />
+        )}
+        <Button
+          variant="secondary"
+          size="small"
+          tone="danger"
+          label={t('refusals.discard')}
+          aria-label={t('refusals.discardNamed', { title })}
+          onPress={onDiscard}
+        />
+      </Row>
+    </Card>
   );
 }

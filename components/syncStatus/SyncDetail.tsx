@@ -25,16 +25,19 @@ const STATE_STYLES = {
   offline: { icon: 'cloud-offline-outline', tone: 'neutral' },
   server: { icon: 'cloud-offline-outline', tone: 'warning' },
   storage: { icon: 'alert-circle-outline', tone: 'warning' },
+  syncing: { icon: 'sync-outline', tone: 'info' },
+  outdated: { icon: 'arrow-up-circle-outline', tone: 'warning' },
+  unexpected: { icon: 'alert-circle-outline', tone: 'warning' },
 } as const;
 
 export function SyncDetail(): ReactElement {
   const { t } = useTranslation('careTeam');
   const { formatInstant } = useFormat();
-  const { failure, pendingCount, lastPulledAt, refusals, syncNow } = useSyncState();
+  const { status, failure, pendingCount, lastPulledAt, refusals, syncNow } = useSyncState();
   // `isSyncing` would also disable the button during every background retry.
   const manualSync = useMutation({ mutationFn: syncNow });
   const idleState = refusals.length > 0 ? 'refused' : 'synced';
-  const state = failure ?? (pendingCount > 0 ? 'pending' : idleState);
+  const state = failure ?? (status === 'pending' || status === 'syncing' ? status : idleState);
 
   return (
     <>

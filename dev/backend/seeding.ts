@@ -2,10 +2,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { deriveRecordId } from '@/storage/entities';
+import { mergeEdit } from '@/storage/mergeEdit';
+import { listRevisions } from '@/storage/recordHistory';
 import { createStores } from '@/stores/createStores';
+import { toWrite } from '@/sync/batches';
 import type { EntityData, RecordEdit } from '@/types/records';
 import type { DataServices } from '@/types/services';
-import type { User, Write } from '@/types/sync';
+import type { Edit, Fields, User } from '@/types/sync';
 
 import { createSession } from './accountRoutes';
 import type { MemoryBackend } from './memoryBackend';
@@ -32,15 +35,18 @@ export function seedRecords(
     const id = (data && deriveRecordId(profileId, entity, data)) ?? editedId ?? randomUUID();
     const previous =
       state.tables.profiles[profileId]?.records[`${profileId}/${entity}/${id}`]?.change;
-    const updatedAt = Math.max(state.getTime(), (previous?.updatedAt ?? 0) + 1);
-    const result = applyWrite(state, user, {
-      writeId: randomUUID(),
-      entity,
-      profileId,
-      id,
-      updatedAt,
-      data,
-    } as Write);
+    const base = (previous?.data ?? null) as Fields | null;
+    const edit: Edit = {
+      ...{ entity, profileId, id, base, data: data as Fields | null, isUpdate: base !== null },
+      ...{ editId: randomUUID(), userId: user.id, madeAt: state.getTime() },
+      seenEditId: previous && listRevisions(previous).at(-1)?.editId,
+    };
+    const change = mergeEdit(previous, edit, edit.madeAt);
+    const result = applyWrite(
+      state,
+      user,
+      toWrite({ change, baseWriteId: previous?.writeId ?? null }),
+    );
     if (result.outcome === 'refused')
       throw new Error(`Seeding ${entity} was refused with ${result.code}.`);
     return id;

@@ -33,7 +33,7 @@ export interface StoredProfile {
   terms?: Record<string, MemberTerms>;
   transferredAt?: number;
   /** By record key. */
-  records: Record<string, { sequenceNumber: number; change: Change }>;
+  records: Record<string, { sequenceNumber: number; filedOn: string; change: Change }>;
   invites: Schemas['Invite'][];
 }
 

@@ -1,22 +1,11 @@
-import { getBundledPermissions } from '@/domain/careTeam/permissions';
-import { getRecordKey, isNewerVersion } from '@/storage/changes';
+import { getRecordKey } from '@/storage/changes';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { Change, User, Write, WriteResult } from '@/types/sync';
 import { getAgeInYears, toLocalDate } from '@/utils/dates';
 
 import { BackendError, defineRoute } from './routing';
 import type { BackendState, StoredProfile } from './state';
-
-const PAGE_CHANGE_COUNT = 500;
-
-interface Cursor {
-  epoch: string;
-  sequenceNumbers: Record<string, number>;
-}
-
-function assertEpoch(state: BackendState, epoch: string | null | undefined): void {
-  if (epoch && epoch !== state.epoch) throw new BackendError(409, 'epoch_changed');
-}
+import { assertEpoch, parseCursor, readPage, UNDATED } from './syncPages';
 
 /** Checks the rules that tests use to provoke a refusal. The server checks every field. */
 function assertValidWrite(state: BackendState, write: Write): void {
@@ -55,29 +44,43 @@ function createProfileIfNew(state: BackendState, user: User, id: string): void {
   };
 }
 
-function storeChange(state: BackendState, profile: StoredProfile, change: Change): void {
+function storeChange(
+  state: BackendState,
+  profile: StoredProfile,
+  change: Change,
+  filedOn: string,
+): void {
   profile.sequenceNumber += 1;
-  profile.records[getRecordKey(change)] = { sequenceNumber: profile.sequenceNumber, change };
+  profile.records[getRecordKey(change)] = {
+    sequenceNumber: profile.sequenceNumber,
+    filedOn,
+    change,
+  };
   state.notifyMembers(profile);
 }
 
 function storeWrite(
   state: BackendState,
   user: User,
-  write: Write,
+  { baseWriteId, filedOn, ...version }: Write,
   authoredWriteIds?: readonly string[] | null,
 ): WriteResult {
-  const { writeId } = write;
-  const profile = state.requireProfile(write.profileId, user);
-  const current = profile.records[getRecordKey(write)]?.change;
+  const { writeId } = version;
+  const profile = state.requireProfile(version.profileId, user);
+  const stored = profile.records[getRecordKey(version)];
+  const current = stored?.change;
   const isAuthor = authoredWriteIds ? authoredWriteIds.includes(writeId) : !current;
   const enteredBy = current?.enteredBy ?? (isAuthor ? user.id : null);
-  const winner = current && !isNewerVersion(write, current) ? current : write;
-  const record = { ...winner, enteredBy } as Change;
-  if (winner !== current || enteredBy !== current.enteredBy) storeChange(state, profile, record);
+  if (!current || (current.writeId === baseWriteId && current.writeId !== writeId)) {
+    const change = { ...version, history: version.history ?? null, enteredBy } as Change;
+    storeChange(state, profile, change, filedOn ?? UNDATED);
+    return { outcome: 'applied', writeId };
+  }
+  const record = { ...current, enteredBy };
+  if (enteredBy !== current.enteredBy) storeChange(state, profile, record, stored.filedOn);
   return record.writeId === writeId
     ? { outcome: 'applied', writeId }
-    : { outcome: 'superseded', writeId, record };
+    : { outcome: 'stale', writeId, record };
 }
 
 export function applyWrite(
@@ -109,44 +112,19 @@ export function applyWrite(
 export const syncRoutes = [
   defineRoute('post', '/sync', ({ state, user, body }) => {
     assertEpoch(state, body.epoch);
+    const cursor = parseCursor(state, body.since);
     const results = body.writes.map((write) =>
       applyWrite(state, user, write, body.authoredWriteIds),
     );
-    return { epoch: state.epoch, serverTime: state.getTime(), results };
+    const page = cursor ? readPage(state, user, cursor) : null;
+    const appliedIds = new Set(
+      results.flatMap(({ outcome, writeId }) => (outcome === 'applied' ? writeId : [])),
+    );
+    if (page) page.changes = page.changes.filter(({ writeId }) => !appliedIds.has(writeId));
+    return { epoch: state.epoch, results, page };
   }),
 
-  defineRoute('get', '/sync', ({ state, user, query }) => {
-    const since: Cursor | undefined = query.since ? JSON.parse(query.since) : undefined;
-    assertEpoch(state, since?.epoch);
-    const profiles = state.listProfiles(user.id);
-    const cursor: Cursor = { epoch: state.epoch, sequenceNumbers: {} };
-    const changes: Change[] = [];
-    let hasMore = false;
-
-    for (const profile of profiles) {
-      const lastSeen = since?.sequenceNumbers[profile.id] ?? 0;
-      const unseenRecords = Object.values(profile.records)
-        .filter(({ sequenceNumber }) => sequenceNumber > lastSeen)
-        .sort((left, right) => left.sequenceNumber - right.sequenceNumber);
-      const page = unseenRecords.slice(0, PAGE_CHANGE_COUNT - changes.length);
-      changes.push(...page.map(({ change }) => change));
-      cursor.sequenceNumbers[profile.id] = page.at(-1)?.sequenceNumber ?? lastSeen;
-      hasMore ||= page.length < unseenRecords.length;
-    }
-
-    return {
-      epoch: state.epoch,
-      serverTime: state.getTime(),
-      cursor: JSON.stringify(cursor),
-      hasMore,
-      changes,
-      profiles: profiles.map((profile) => ({
-        id: profile.id,
-        role: profile.roles[user.id] ?? 'caregiver',
-        permissions: getBundledPermissions(profile.roles[user.id] ?? 'caregiver'),
-        data: state.getProfileData(profile),
-        members: state.listMembers(profile),
-      })),
-    };
-  }),
+  defineRoute('get', '/sync', ({ state, user, query }) =>
+    readPage(state, user, parseCursor(state, query.since)),
+  ),
 ];

@@ -3,7 +3,12 @@ import { parseArgs } from 'node:util';
 
 import { connectToStack } from '../backend/testServer';
 import { startTestStack } from '../stack/testStack';
-import { runMemorySimulation, runSimulation, type SimulationCounts } from './simulation';
+import {
+  createCounts,
+  runMemorySimulation,
+  runSimulation,
+  type SimulationCounts,
+} from './simulation';
 
 function parsePositiveInteger(optionName: string, text: string): number {
   if (!/^[1-9]\d*$/.test(text))
@@ -22,12 +27,7 @@ async function runSeeds(): Promise<void> {
   const seedCount = parsePositiveInteger('seeds', options.seeds);
   const firstSeed = parsePositiveInteger('first-seed', options['first-seed']);
   const stack = options['real-server'] ? await startTestStack() : undefined;
-  const totals: SimulationCounts = {
-    saveCount: 0,
-    crashCount: 0,
-    failedSyncCount: 0,
-    restoreCount: 0,
-  };
+  const totals = createCounts();
 
   try {
     for (let seed = firstSeed; seed < firstSeed + seedCount; seed += 1) {

@@ -3,14 +3,23 @@ import fc from 'fast-check';
 import { MILLISECONDS_PER_DAY } from '@/utils/dates';
 
 const PHONE_COUNT = 3;
-const STEP_COUNT = 80;
+const STEP_COUNT = 100;
+
+const editArbitrary = fc.oneof(
+  { weight: 3, arbitrary: fc.constant('create') },
+  { weight: 7, arbitrary: fc.constant('edit') },
+  { weight: 1, arbitrary: fc.constant('edit_invalid') },
+  { weight: 2, arbitrary: fc.constant('open_form') },
+  { weight: 2, arbitrary: fc.constant('save_form') },
+  { weight: 2, arbitrary: fc.constant('delete') },
+  { weight: 1, arbitrary: fc.constant('undo') },
+  { weight: 2, arbitrary: fc.constant('set_target') },
+);
 
 const actionArbitrary = fc.oneof(
-  { weight: 5, arbitrary: fc.constant('create') },
-  { weight: 5, arbitrary: fc.constant('edit') },
-  { weight: 2, arbitrary: fc.constant('delete') },
-  { weight: 2, arbitrary: fc.constant('set_target') },
+  { weight: 16, arbitrary: fc.constant('save') },
   { weight: 10, arbitrary: fc.constant('sync') },
+  { weight: 1, arbitrary: fc.constant('load_history') },
   { weight: 1, arbitrary: fc.constant('restart') },
   { weight: 1, arbitrary: fc.constant('skew_clock') },
   { weight: 1, arbitrary: fc.constant('deliver_delayed_request') },
@@ -29,12 +38,14 @@ const faultArbitrary = fc.constantFrom(
 
 const stepArbitrary = fc.record({
   action: actionArbitrary,
+  editAction: editArbitrary,
   phoneIndex: fc.nat(PHONE_COUNT - 1),
   /** Selects the record to edit or delete. */
   recordIndex: fc.nat(1000),
   /** Spans several partitions, on both sides of the launch window. */
   dayOffset: fc.nat(30),
-  amount: fc.integer({ min: 1, max: 5000 }),
+  /** Selects the one field group that an edit changes. */
+  groupIndex: fc.nat(2),
   clockSkew: fc.integer({ min: -2 * MILLISECONDS_PER_DAY, max: 2 * MILLISECONDS_PER_DAY }),
   /** One for each of the step's requests, in order. */
   faults: fc.array(faultArbitrary, { maxLength: 3 }),
@@ -46,6 +57,7 @@ const stepArbitrary = fc.record({
 });
 
 export type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
+export type EditAction = Step['editAction'];
 export type Fault = Step['faults'][number];
 
 export function generateSteps(seed: number): Step[] {

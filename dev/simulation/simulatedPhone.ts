@@ -5,6 +5,7 @@ import { UserDatabase } from '@/storage/userDatabase';
 import { Synchronizer } from '@/sync/synchronizer';
 import type { EntityName, SyncedRecord } from '@/types/records';
 import type { DataServices } from '@/types/services';
+import type { ConflictNotice, Refusal } from '@/types/sync';
 
 import { MemoryKeyValueStore } from '../backend/memoryKeyValueStore';
 import type { TestServer } from '../backend/testServer';
@@ -36,7 +37,7 @@ export class SimulatedPhone {
     return this.runningApp;
   }
 
-  /** Discards everything in memory. As in the app, the history loads with the first sync. */
+  /** Discards everything in memory. As in the app, the history is not loaded. */
   async launch(): Promise<void> {
     const { user, token } = this.credentials;
     const getTime = (): number => this.services.getTime() + this.clockSkew;
@@ -54,7 +55,18 @@ export class SimulatedPhone {
       { token, onUnauthorized: ignoreEvent },
     );
     await database.loadRecentData();
-    this.runningApp = { database, synchronizer: new Synchronizer(database, api, getTime) };
+    this.runningApp = {
+      database,
+      synchronizer: new Synchronizer(database, api, this.services.createUuid),
+    };
+  }
+
+  listRefusals(): readonly Refusal[] {
+    return this.app.database.replica.outbox.listRefusals();
+  }
+
+  listNotices(): readonly ConflictNotice[] {
+    return this.app.database.replica.checkpoint.conflictNotices;
   }
 
   listRecords<E extends EntityName>(profileId: string, entity: E): readonly SyncedRecord<E>[] {

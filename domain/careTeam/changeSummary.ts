@@ -1,5 +1,9 @@
 import type { LocalDate } from '@/types/dates';
-import type { Change } from '@/types/sync';
+import type { EntityData, EntityName } from '@/types/records';
+
+export type RecordContents = {
+  [E in EntityName]: { entity: E; data: EntityData[E] | null };
+}[EntityName];
 
 /** What lets a user recognize a change, beyond its entity. */
 export interface ChangeSummary {
@@ -9,7 +13,7 @@ export interface ChangeSummary {
 }
 
 /** A deletion carries no data, so its summary is empty. */
-export function summarizeChange({ entity, data }: Change): ChangeSummary {
+export function summarizeChange({ entity, data }: RecordContents): ChangeSummary {
   if (data === null) return {};
   switch (entity) {
     case 'food_log':

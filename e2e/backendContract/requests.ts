@@ -8,7 +8,7 @@ import { deriveRecordId } from '@/storage/entities';
 
 export function createWrite(profileId, { entity, data, id }, updatedAt = 1000) {
   const recordId = id ?? deriveRecordId(profileId, entity, data) ?? randomUUID();
-  return { writeId: randomUUID(), entity, profileId, id: recordId, updatedAt, data };
+  return { writeId: randomUUID(), entity, profileId, id: recordId, updatedAt, data, history: null };
 }
 
 export const createLogWrite = (profileId, grams = 10, id?, updatedAt?) =>

@@ -5,6 +5,7 @@ import { expect } from '@playwright/test';
 import { SAMPLE_ENTITY_EDITS } from '@/__tests__/support/sampleEntities';
 import { SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
 import { LiveUpdates } from '@/sync/liveUpdates';
+import { addDays } from '@/utils/dates';
 
 import { describeEachBackend, test } from './fixtures';
 import { createLogWrite, createWrite, expectError, pullChanges, pushWrites } from './requests';
@@ -31,15 +32,12 @@ describeEachBackend(() => {
     expect((await pullChanges(owner, cursor)).changes).toEqual([]);
   });
 
-  test('answers an older write with the tombstone that superseded it', async ({
-    owner,
-    profileId,
-  }) => {
+  test('answers a stale write with the current record', async ({ owner, profileId }) => {
     const write = createLogWrite(profileId);
     await pushWrites(owner, [{ ...write, writeId: randomUUID(), updatedAt: 2000, data: null }]);
 
     expect(await pushWrites(owner, [write])).toMatchObject([
-      { outcome: 'superseded', record: { updatedAt: 2000, data: null } },
+      { outcome: 'stale', record: { updatedAt: 2000, data: null } },
     ]);
   });
 
@@ -51,10 +49,13 @@ describeEachBackend(() => {
     const write = createLogWrite(profileId);
     await pushWrites(owner, [write]);
 
-    await pushWrites(caregiver, [{ ...write, writeId: randomUUID(), updatedAt: 2000, data: null }]);
-    await pushWrites(caregiver, [createLogWrite(profileId, 10, write.id, 3000)]);
+    const deletion = { ...write, writeId: randomUUID(), baseWriteId: write.writeId, data: null };
+    await pushWrites(caregiver, [
+      deletion,
+      { ...createLogWrite(profileId, 10, write.id, 3000), baseWriteId: deletion.writeId },
+    ]);
 
-    expect((await pullChanges(owner)).changes.at(-1)).toMatchObject({
+    expect((await pullChanges(owner)).changes[0]).toMatchObject({
       updatedAt: 3000,
       enteredBy: owner.user.id,
     });
@@ -83,6 +84,20 @@ describeEachBackend(() => {
       'not_a_member',
       'applied',
     ]);
+  });
+
+  test('sends undated records and the latest days first', async ({ owner, profileId }) => {
+    const writes = Array.from({ length: 500 }, (_, index) => ({
+      ...createLogWrite(profileId),
+      filedOn: addDays('2027-03-01', -index),
+    }));
+    await pushWrites(owner, writes);
+
+    const page = await pullChanges(owner);
+
+    expect(page.changes.slice(0, 2).map(({ id }) => id)).toEqual([profileId, writes[0].id]);
+    expect(page.downloads).toEqual([{ profileId, completeFrom: addDays('2027-03-01', -497) }]);
+    expect((await pullChanges(owner, page.cursor)).changes).toMatchObject([{ id: writes[499].id }]);
   });
 
   test('applies nothing of a push from another epoch', async ({ owner, profileId }) => {

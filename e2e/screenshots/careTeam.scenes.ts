@@ -148,7 +148,7 @@ test('profiles and sync', async ({ createFamily, createAccount, openPhone }) => 
     }),
   );
   await neighbor.addCaregiver(await neighbor.createProfile(sharedProfile), owner);
-  await expect(page.getByRole('button', { name: 'Clear this list' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Discard/ }).first()).toBeVisible();
   await expect(page.getByText(LONG_NAME)).toBeVisible();
   await captureScreen(page, 'profiles-refused', { height: 1050 });
 

@@ -18,6 +18,7 @@ from aminote.restore.receipts import RECEIPT_HEADER
 from aminote.routers import ROUTERS
 from aminote.settings import ApiSettings
 from aminote.sync.broker import ChangeBroker
+from aminote.sync.compatibility import SCHEMA_VERSION_HEADER
 
 
 @asynccontextmanager
@@ -62,7 +63,7 @@ def create_app(settings: ApiSettings) -> FastAPI:
         allow_origins=settings.cors_origins,
         allow_methods=["*"],
         expose_headers=[RECEIPT_HEADER],
-        allow_headers=["Authorization"],
+        allow_headers=["Authorization", SCHEMA_VERSION_HEADER],
     )
     app.add_middleware(AccessLogMiddleware)
     return app

@@ -27,6 +27,7 @@ class ErrorCode(StrEnum):
     GUARDIAN_REQUIRED = auto()
     PROFILE_LIMIT_REACHED = auto()
     EPOCH_CHANGED = auto()
+    UPDATE_REQUIRED = auto()
     MEMBER_LIMIT_REACHED = auto()
     ALREADY_MEMBER = auto()
     ALREADY_INVITED = auto()

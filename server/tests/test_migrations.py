@@ -1,4 +1,5 @@
 import json
+from operator import itemgetter
 from pathlib import Path
 
 import pytest
@@ -67,6 +68,9 @@ def test_database_of_an_earlier_release_still_opens(settings, fixture_path):
             consent = get_consent(user, page["profiles"][0]["id"])
             incremental_page = user.pull(release["cursor"])
 
-    expected = {"changes": release["changes"], "profiles": release["profiles"]}
+    # A first download is ordered by date, and the release's was not.
+    page["changes"].sort(key=itemgetter("writeId"))
+    released_changes = sorted(release["changes"], key=itemgetter("writeId"))
+    expected = {"changes": released_changes, "profiles": release["profiles"]}
     assert select_released_fields(page, expected) == expected
     assert (consent, incremental_page["changes"]) == (release["consent"], [])

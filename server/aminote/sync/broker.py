@@ -24,7 +24,8 @@ CLOSE_UNAUTHENTICATED = 4401
 class Subscription:
     """Coalesces changes, so that a slow socket holds at most one entry for each profile."""
 
-    def __init__(self) -> None:
+    def __init__(self, session_id: UUID) -> None:
+        self.session_id = str(session_id)
         self.close_code: int | None = None
         self._changed_profile_ids: set[str] = set()
         self._has_update = asyncio.Event()
@@ -53,7 +54,7 @@ class ChangeBroker:
 
     @contextmanager
     def subscribe(self, caller: Caller) -> Iterator[Subscription]:
-        subscription = Subscription()
+        subscription = Subscription(caller.session_id)
         keys = (caller.user_id, caller.session_id)
         for key in keys:
             self._subscriptions[key].add(subscription)
@@ -91,9 +92,10 @@ class ChangeBroker:
                 self._dispatch(notification)
 
     def _dispatch(self, notification: psycopg.Notify) -> None:
-        recipient_id, _, profile_id = notification.payload.partition(" ")
+        recipient_id, _, details = notification.payload.partition(" ")
+        profile_id, _, informed_session_id = details.partition(" ")
         for subscription in self._subscriptions.get(UUID(recipient_id), ()):
             if notification.channel == SESSION_ENDED_CHANNEL:
                 subscription.close(CLOSE_UNAUTHENTICATED)
-            else:
+            elif subscription.session_id != informed_session_id:
                 subscription.add_change(profile_id)

@@ -1,37 +1,60 @@
-"""The opaque cursor of `GET /sync`: an epoch, then a sequence number for each profile."""
+"""The opaque cursor of a pull: an epoch, then each profile's position."""
 
 import base64
 import struct
-from dataclasses import dataclass
+from dataclasses import dataclass, field
+from datetime import date
+from typing import NamedTuple
 from uuid import UUID
 
 from aminote.errors import InvalidInputError
 
 UUID_BYTES = 16
-POSITION_FORMAT = struct.Struct(f">{UUID_BYTES}sQ")
+SEQUENCE_FORMAT = struct.Struct(f">{UUID_BYTES}sq")
+DOWNLOAD_FORMAT = struct.Struct(f">{UUID_BYTES}sqiq")
+
+
+class DownloadPosition(NamedTuple):
+    """A first download covers the versions up to `last_sequence`, latest date first."""
+
+    last_sequence: int
+    filed_on: date
+    sequence: int
 
 
 @dataclass(frozen=True)
 class Cursor:
     epoch: UUID
-    sequences: dict[UUID, int]
+    sequences: dict[UUID, int] = field(default_factory=dict)
+    downloads: dict[UUID, DownloadPosition] = field(default_factory=dict)
 
 
 def encode_cursor(cursor: Cursor) -> str:
-    positions = b"".join(
-        POSITION_FORMAT.pack(profile_id.bytes, sequence)
+    sequences = b"".join(
+        SEQUENCE_FORMAT.pack(profile_id.bytes, sequence)
         for profile_id, sequence in cursor.sequences.items()
     )
-    return base64.urlsafe_b64encode(cursor.epoch.bytes + positions).decode()
+    downloads = b"".join(
+        DOWNLOAD_FORMAT.pack(profile_id.bytes, last_sequence, filed_on.toordinal(), sequence)
+        for profile_id, (last_sequence, filed_on, sequence) in cursor.downloads.items()
+    )
+    parts = (cursor.epoch.bytes + sequences, downloads)
+    return ".".join(base64.urlsafe_b64encode(part).decode() for part in parts if part)
 
 
 def decode_cursor(text: str) -> Cursor:
+    head_text, _, downloads_text = text.partition(".")
     try:
-        payload = base64.urlsafe_b64decode(text)
-        positions = POSITION_FORMAT.iter_unpack(payload[UUID_BYTES:])
+        head = base64.urlsafe_b64decode(head_text)
+        sequences = SEQUENCE_FORMAT.iter_unpack(head[UUID_BYTES:])
+        downloads = DOWNLOAD_FORMAT.iter_unpack(base64.urlsafe_b64decode(downloads_text))
         return Cursor(
-            epoch=UUID(bytes=payload[:UUID_BYTES]),
-            sequences={UUID(bytes=id_bytes): sequence for id_bytes, sequence in positions},
+            epoch=UUID(bytes=head[:UUID_BYTES]),
+            sequences={UUID(bytes=id_bytes): sequence for id_bytes, sequence in sequences},
+            downloads={
+                UUID(bytes=id_bytes): DownloadPosition(last, date.fromordinal(ordinal), sequence)
+                for id_bytes, last, ordinal, sequence in downloads
+            },
         )
     except (ValueError, struct.error):
         raise InvalidInputError(fields={"since": "cursor_parsing"}) from None

@@ -12,13 +12,16 @@ PROFILE_CHANGED_CHANNEL = "profile_changed"
 SESSION_ENDED_CHANNEL = "session_ended"
 
 
-def notify_profiles_changed(session: Session, profile_ids: Collection[UUID]) -> None:
+def notify_profiles_changed(
+    session: Session, profile_ids: Collection[UUID], informed_session_id: UUID | None = None
+) -> None:
     """Addresses each current member, so that API processes need no copy of the memberships.
 
-    The payload is "<user ID> <profile ID>".
+    The payload is "<user ID> <profile ID> <informed_session_id>". That session is not prompted.
     """
     if profile_ids:
         payload = cast(Membership.user_id, Text) + " " + cast(Membership.profile_id, Text)
+        payload += f" {informed_session_id}"
         session.execute(
             select(func.pg_notify(PROFILE_CHANGED_CHANNEL, payload)).where(
                 Membership.profile_id.in_(profile_ids)

@@ -1,3 +1,4 @@
+from collections.abc import Container
 from uuid import UUID
 
 from sqlalchemy import select
@@ -13,10 +14,9 @@ from aminote.profiles.schemas import ProfileSummary
 from aminote.profiles.service import get_members
 from aminote.sync.cursor import Cursor, encode_cursor
 from aminote.sync.errors import EpochChangedError
-from aminote.sync.records import Version, get_changes, list_versions_after
+from aminote.sync.pages import describe_downloads, read_page
+from aminote.sync.records import get_changes
 from aminote.sync.schemas import PullResponse
-
-PAGE_SIZE = 500
 
 
 def start_snapshot(session: Session) -> None:
@@ -25,10 +25,12 @@ def start_snapshot(session: Session) -> None:
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
 
-def pull_changes(session: Session, user_id: UUID, cursor: Cursor | None) -> PullResponse:
+def pull_changes(
+    session: Session, user_id: UUID, cursor: Cursor | None, known_write_ids: Container[UUID] = ()
+) -> PullResponse:
     start_snapshot(session)
     epoch = get_epoch(session)
-    cursor = cursor or Cursor(epoch, {})
+    cursor = cursor or Cursor(epoch)
     if cursor.epoch != epoch:
         raise EpochChangedError
 
@@ -41,28 +43,17 @@ def pull_changes(session: Session, user_id: UUID, cursor: Cursor | None) -> Pull
         .order_by(Profile.created_at)
     ).all()
 
-    versions: list[Version] = []
-    next_sequences: dict[UUID, int] = {}
-    has_more = False
-    for profile_id, latest_sequence, _details in profile_rows:
-        sequence = cursor.sequences.get(profile_id, 0)
-        if sequence > latest_sequence:
-            # Only a restore moves a sequence backward; the epoch was not rotated after it.
-            raise EpochChangedError
-        if sequence < latest_sequence and len(versions) < PAGE_SIZE:
-            versions += list_versions_after(
-                session, profile_id, sequence, PAGE_SIZE - len(versions)
-            )
-            sequence = versions[-1].sequence
-        next_sequences[profile_id] = sequence
-        has_more = has_more or sequence < latest_sequence
-
+    latest_sequences = {profile_id: sequence for profile_id, sequence, _details in profile_rows}
+    versions, next_cursor = read_page(session, cursor, latest_sequences)
     return PullResponse(
         epoch=epoch,
         server_time=get_epoch_milliseconds(),
-        cursor=encode_cursor(Cursor(epoch, next_sequences)),
-        has_more=has_more,
-        changes=get_changes(session, versions),
+        cursor=encode_cursor(next_cursor),
+        has_more=bool(next_cursor.downloads) or next_cursor.sequences != latest_sequences,
+        changes=get_changes(
+            session, [version for version in versions if version.write_id not in known_write_ids]
+        ),
+        downloads=describe_downloads(next_cursor),
         profiles=[
             ProfileSummary(
                 id=profile_id,

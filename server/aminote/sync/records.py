@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
+from datetime import date
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -11,6 +12,7 @@ from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from aminote.bulk import upsert_rows
 from aminote.health_records.registry import ENTITIES
+from aminote.sync.history import RecordHistory
 from aminote.sync.models import RecordVersion
 from aminote.sync.schemas import BaseWrite, RecordKey
 
@@ -25,6 +27,8 @@ class Version(NamedTuple):
     updated_at: int
     write_id: UUID
     entered_by: UUID | None
+    filed_on: date
+    history: RecordHistory | dict[str, Any] | None
 
     @property
     def key(self) -> RecordKey:

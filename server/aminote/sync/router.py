@@ -1,22 +1,26 @@
-from fastapi import APIRouter, WebSocket
+from fastapi import APIRouter, Depends, WebSocket
 
 from aminote.auth.dependencies import CurrentCaller
 from aminote.database import DatabaseSession, DatabaseSessionPool
 from aminote.settings import Settings
 from aminote.sync import live, pull, push
+from aminote.sync.compatibility import check_schema_version
 from aminote.sync.cursor import decode_cursor
 from aminote.sync.schemas import PullResponse, PushRequest, PushResponse
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
 
-@router.post("")
+@router.post("", dependencies=[Depends(check_schema_version)])
 def push_writes(body: PushRequest, caller: CurrentCaller, session: DatabaseSession) -> PushResponse:
-    """Answers each write, in order. A refused write does not affect the others."""
-    return push.push_writes(session, caller.user_id, body)
+    """Answers each write, in order. A refused write does not affect the others.
+
+    Both sync routes require the header `Aminote-Schema-Version`.
+    """
+    return push.push_writes(session, caller, body)
 
 
-@router.get("")
+@router.get("", dependencies=[Depends(check_schema_version)])
 def pull_changes(
     caller: CurrentCaller, session: DatabaseSession, since: str | None = None
 ) -> PullResponse:

@@ -1,6 +1,7 @@
 import operator
 from contextlib import suppress
 from dataclasses import dataclass
+from datetime import date
 from functools import reduce
 from typing import Annotated, Any, Literal, NamedTuple
 from uuid import UUID
@@ -20,10 +21,8 @@ from aminote import limits
 from aminote.errors import ErrorCode, get_field_violations
 from aminote.health_records.registry import ENTITIES
 from aminote.profiles.schemas import ProfileSummary
-from aminote.schemas import Schema
-
-# JavaScript's Number.MAX_SAFE_INTEGER.
-MAX_UPDATED_AT = 2**53 - 1
+from aminote.schemas import LocalDate, Schema
+from aminote.sync.history import RecordHistory, Timestamp
 
 
 class RecordKey(NamedTuple):
@@ -46,16 +45,25 @@ class RecordIdentity(Schema):
         return RecordKey(self.profile_id, self.entity, self.id)
 
 
-class BaseWrite(RecordIdentity, WriteIdentity):
-    updated_at: Annotated[int, Field(strict=True, ge=0, le=MAX_UPDATED_AT)]
+class BaseVersion(RecordIdentity, WriteIdentity):
+    updated_at: Timestamp
     data: Schema | None
+    history: RecordHistory | None = None
 
 
-class BaseChange(BaseWrite):
+class BaseWrite(BaseVersion):
+    base_write_id: UUID | None = None
+    """The version that this write replaces; null for a new record."""
+    filed_on: LocalDate | None = None
+    """The date of a dated record or its tombstone, which orders a first download."""
+
+
+class BaseChange(BaseVersion):
     entered_by: UUID | None
+    history: RecordHistory | None
 
 
-def create_entity_union(name: str, base: type[BaseWrite]) -> GetPydanticSchema:
+def create_entity_union(name: str, base: type[BaseVersion]) -> GetPydanticSchema:
     """Derives a subclass of `base` for each entity, in a union discriminated by `entity`."""
     variants = []
     for entity_name, entity in ENTITIES.items():
@@ -103,11 +111,14 @@ Write = Annotated[
 class PushRequest(Schema):
     """`epoch` is the last one that the phone received, or null if it has none.
 
+    With the cursor `since`, the response also holds the page that a pull would return.
+
     After a restore, a phone also uploads other members' records. `authoredWriteIds` then lists the
     writes to the caller's own; the others have no author until their author uploads them.
     """
 
     epoch: UUID | None = None
+    since: str | None = None
     writes: Annotated[list[Write], Field(max_length=limits.MAX_WRITES_PER_BATCH)]
     authored_write_ids: (
         Annotated[list[UUID], Field(max_length=limits.MAX_WRITES_PER_BATCH)] | None
@@ -118,8 +129,10 @@ class AppliedWrite(WriteIdentity):
     outcome: Literal["applied"]
 
 
-class SupersededWrite(WriteIdentity):
-    outcome: Literal["superseded"]
+class StaleWrite(WriteIdentity):
+    """`baseWriteId` is not the current version. The phone merges its edit into `record`."""
+
+    outcome: Literal["stale"]
     record: Change
 
 
@@ -135,14 +148,19 @@ class RefusedWrite(WriteIdentity):
 
 WriteResult = TypeAliasType(
     "WriteResult",
-    Annotated[AppliedWrite | SupersededWrite | RefusedWrite, Field(discriminator="outcome")],
+    Annotated[AppliedWrite | StaleWrite | RefusedWrite, Field(discriminator="outcome")],
 )
 
 
-class PushResponse(Schema):
-    epoch: UUID
-    server_time: int
-    results: list[WriteResult]
+class Download(Schema):
+    """A profile whose first download is unfinished.
+
+    All its undated records, and the dated ones from `completeFrom`, have been sent. It is null
+    until the undated ones have.
+    """
+
+    profile_id: UUID
+    complete_from: date | None
 
 
 class PullResponse(Schema):
@@ -152,3 +170,12 @@ class PullResponse(Schema):
     has_more: bool
     changes: list[Change]
     profiles: list[ProfileSummary]
+    downloads: list[Download]
+
+
+class PushResponse(Schema):
+    """`page` omits the versions that this request wrote."""
+
+    epoch: UUID
+    results: list[WriteResult]
+    page: PullResponse | None

@@ -219,6 +219,7 @@ def create_write(entity, profile_id, **fields):
         "profileId": profile_id,
         "id": profile_id if entity == "profile" else str(uuid4()),
         "updatedAt": 1000,
+        "history": None,
         "data": RECORD_DATA[entity] | fields,
     }
 

@@ -5,8 +5,10 @@ from uuid import uuid4
 from fastapi.testclient import TestClient
 from sqlalchemy.orm import Session
 
+from aminote import limits
 from aminote.auth.sessions import start_session
 from aminote.auth.users import get_or_create_user
+from aminote.sync.compatibility import SCHEMA_VERSION_HEADER
 from tests.support.records import create_write
 
 
@@ -20,7 +22,11 @@ class SignedInUser:
     token: str
 
     def request(self, method, url, headers=None, **options):
-        headers = {"Authorization": f"Bearer {self.token}", **(headers or {})}
+        headers = {
+            "Authorization": f"Bearer {self.token}",
+            SCHEMA_VERSION_HEADER: str(limits.SCHEMA_VERSION),
+            **(headers or {}),
+        }
         return self.client.request(method, url, headers=headers, **options)
 
     get = partialmethod(request, "GET")
@@ -33,9 +39,12 @@ class SignedInUser:
         return self.post("/sync", json={"writes": writes}).raise_for_status().json()["results"]
 
     def save(self, *writes):
-        """Pushes writes that must all be applied."""
-        results = self.push(*writes)
-        assert [result for result in results if result["outcome"] != "applied"] == []
+        """Pushes writes that must all be applied. Like a phone, it resends a stale one."""
+        for write, result in zip(writes, self.push(*writes), strict=True):
+            if result["outcome"] == "stale":
+                self.save(write | {"baseWriteId": result["record"]["writeId"]})
+            else:
+                assert result["outcome"] == "applied", result
 
     def pull(self, cursor=None):
         return self.get("/sync", params={"since": cursor}).raise_for_status().json()

@@ -67,7 +67,7 @@ def test_commit_between_two_reads_of_a_pull_arrives_whole_in_the_next(
     first_page = user.pull()
     second_page = user.pull(first_page["cursor"])
 
-    assert first_page["changes"][-1]["data"]["score"] == 1
+    assert first_page["changes"][0]["data"]["score"] == 1
     assert second_page["changes"][-1]["data"]["score"] == 5
 
 

@@ -77,3 +77,12 @@ def test_updates_resume_after_the_listener_loses_its_connection(client, user, se
     with connect_socket(client, user) as socket:
         profile_id = user.create_profile()
         assert socket.receive_json()["profileId"] == profile_id
+
+
+def test_session_that_received_a_page_with_its_push_is_not_prompted(user, profile_id, settings):
+    body = {"writes": [create_write("food_log", profile_id)], "since": user.pull()["cursor"]}
+    with TestClient(create_app(settings)) as client, connect_socket(client, user) as socket:
+        user.post("/sync", json=body).raise_for_status()
+        other_profile_id = user.create_profile()
+
+        assert socket.receive_json()["profileId"] == other_profile_id

@@ -60,7 +60,7 @@ def test_restored_entry_has_no_author_until_its_author_uploads_it(user, caregive
 
     restore_write(user, write, is_author=True)
 
-    assert page["changes"][-1] == write | {"enteredBy": None}
+    assert page["changes"][0] == write | {"enteredBy": None}
     assert caregiver.pull(page["cursor"])["changes"] == [write | {"enteredBy": user.id}]
 
 

@@ -1,0 +1,23 @@
+from typing import Annotated
+
+from fastapi import Header
+
+from aminote import limits
+from aminote.auth.dependencies import CurrentCaller
+from aminote.errors import ServiceUnavailableError
+from aminote.sync.errors import UpdateRequiredError
+
+SCHEMA_VERSION_HEADER = "Aminote-Schema-Version"
+# Raise it when a change is more than an added entity, enum value or field with a default.
+MIN_SCHEMA_VERSION = 2
+
+
+async def check_schema_version(
+    _caller: CurrentCaller,
+    version: Annotated[int, Header(alias=SCHEMA_VERSION_HEADER, include_in_schema=False)] = 1,
+) -> None:
+    """The first release sends no version. An app that is ahead would lose its new fields here."""
+    if version < MIN_SCHEMA_VERSION:
+        raise UpdateRequiredError
+    if version > limits.SCHEMA_VERSION:
+        raise ServiceUnavailableError("The server must be upgraded before it can serve this app.")
