@@ -1,7 +1,5 @@
 import type { AminoAcid, Disorder } from '@/types/records';
 
-import { AMINO_ACIDS } from './nutrients';
-
 export const DISORDERS = [
   'PKU',
   'HCU',
@@ -12,9 +10,9 @@ export const DISORDERS = [
 ] as const satisfies readonly Disorder[];
 
 export interface DisorderRules {
-  /** The limits that setup asks for. The first takes the large ring. */
+  /** What the disorder restricts. A limit on one of them takes the large ring. */
   requiredAminoAcids: readonly AminoAcid[];
-  /** The limits that setup offers. */
+  /** Further limits that setup offers. An organic acidemia offers those of its subtype. */
   optionalAminoAcids: readonly AminoAcid[];
   /** Eating too little can start a metabolic crisis, so calories start as a goal at any age. */
   hasCalorieGoal: boolean;
@@ -41,7 +39,6 @@ export const DISORDER_RULES: Record<Disorder, DisorderRules> = {
   TYR: { ...NO_RULES, requiredAminoAcids: ['phe', 'tyr'] },
   OA: {
     ...NO_RULES,
-    optionalAminoAcids: AMINO_ACIDS,
     hasCalorieGoal: true,
     asksIncludesFormula: true,
   },

@@ -34,6 +34,7 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   // A change on the day of setup must not replace the initial target, which covers earlier days.
   target: {
     getNaturalKey: (data) => [data.nutrient, data.isInitial ? 'initial' : data.effectiveFrom],
+    fieldGroups: [['dailyLimit', 'dailyMinimum', 'kind']],
     isStopped: (values) => values.dailyLimit === null,
     conflictAudience: 'both',
   },

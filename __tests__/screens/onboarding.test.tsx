@@ -122,7 +122,7 @@ describe('setup', () => {
     phone.setOnline(false);
     await typeText('Leucine', '450');
     await typeText('Calories', '1,400');
-    expect(screen.getByText('Understood as 1400 kcal a day')).toBeOnTheScreen();
+    expect(screen.getByText('Understood as 1400 kcal')).toBeOnTheScreen();
     await pressControl('button', 'Finish');
 
     await screen.findByText('Log your first food');
@@ -142,6 +142,44 @@ describe('setup', () => {
     await pressControl('button', 'Back');
     await pressControl('button', 'Continue');
     expect(await screen.findByLabelText('Phenylalanine')).toHaveDisplayValue('300');
+  });
+
+  test('going back a step keeps the chosen kind of calories', async () => {
+    await launchSetup();
+    await openTargetsStep(/PKU/);
+    await pressControl('radio', 'Limit');
+    await pressControl('button', 'Back');
+    await pressControl('button', 'Continue');
+    await pressControl('button', 'Back');
+    await pressControl('button', 'Continue');
+    expect(await screen.findByRole('radio', { name: 'Limit' })).toBeChecked();
+  });
+
+  test('a prescription in exchanges is counted in exchanges', async () => {
+    await launchSetup();
+    await openTargetsStep(/PKU/);
+    await pressControl('switch', 'My clinic counts in exchanges');
+    await pressControl('radio', 'Protein');
+    await typeText('One exchange', '1');
+    await typeText('Exchanges a day', '6');
+    await pressControl('button', 'Finish');
+    expect(await screen.findByRole('button', { name: /^Protein: 0 of 6 exch/ })).toBeOnTheScreen();
+  });
+
+  test('an unlikely limit is questioned', async () => {
+    await launchSetup();
+    await openTargetsStep(/PKU/);
+    await typeText('Phenylalanine', '30000');
+    await pressControl('button', 'Finish');
+    expect(await screen.findByText(/30,000 mg is unusually high/)).toBeOnTheScreen();
+  });
+
+  test('a second profile with the same name and birth date is questioned', async () => {
+    await renderApp('/add-profile', {
+      profile: { displayName: 'leo', birthDate: getDateDaysAgo(3000) },
+    });
+    await submitPerson('Someone I care for');
+    expect(await screen.findByText(/with this birth date is already saved/)).toBeOnTheScreen();
   });
 
   test('signing out returns to sign-in', async () => {

@@ -69,7 +69,7 @@ describe('profile', () => {
     await pressControl('radio', /MSUD/);
     await pressControl('button', 'Save');
     await pressControl('button', 'Save and review targets');
-    expect(await screen.findByText('In force today')).toBeOnTheScreen();
+    expect(await screen.findByText('From your clinic')).toBeOnTheScreen();
     expect(app.listRecords('profile')[0].disorder).toBe('MSUD');
     expect(app.listRecords('target')).toEqual(targets);
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTargetFormat } from '@/components/targets/useTargetFormat';
 import { Banner, ConfirmDialog } from '@/components/ui';
-import { listRequiredNutrients } from '@/domain/profiles/setupTargetsForm';
+import { listMissingLimits } from '@/domain/nutrition/targets';
 import { useStandingTargets } from '@/hooks/useTargetSchedule';
 import type { Disorder } from '@/types/records';
 
@@ -20,9 +20,9 @@ export function DisorderChangeDialog({
   const { t } = useTranslation(['settings', 'nutrition']);
   const { formatTargets } = useTargetFormat();
   const targets = useStandingTargets();
-  const missingNames = listRequiredNutrients(disorder)
-    .filter((nutrient) => targets.every((target) => target.nutrient !== nutrient))
-    .map((nutrient) => t(`nutrition:nutrientsInSentence.${nutrient}`));
+  const missingNames = listMissingLimits(disorder, targets).map((nutrient) =>
+    t(`nutrition:nutrientsInSentence.${nutrient}`),
+  );
 
   return (
     <ConfirmDialog

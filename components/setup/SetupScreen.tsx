@@ -9,21 +9,25 @@ import { SignOutButton } from '@/components/signIn/SignOutButton';
 import { SyncBanners } from '@/components/syncStatus/SyncBanners';
 import { Button, useDiscardGuard } from '@/components/ui';
 import { useHardwareBack } from '@/components/ui/useHardwareBack';
-import type { TargetData } from '@/domain/nutrition/targets';
+import { checkDuplicate } from '@/domain/plausibility/rules';
 import {
   createPersonSchema,
   disorderFormSchema,
   EMPTY_PERSON_FORM,
+  isSamePerson,
   type Person,
 } from '@/domain/profiles/profileForm';
 import { useProfileActions } from '@/hooks/useProfileActions';
 import { playSuccessHaptic } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
-import type { EntityData } from '@/types/records';
+import type { EntityData, RecordEdit } from '@/types/records';
+import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
+import type { Prescription } from '@/domain/profiles/setupTargetsForm';
+import { useProfiles } from '@/hooks/useProfiles';
 
 import { AccountFooter } from './AccountFooter';
 import { DisorderField, PersonFields } from './ProfileFields';
-import { TargetsStep, type TypedAmounts } from './TargetsStep';
+import { TargetsStep, type TargetsDraft } from './TargetsStep';
 import { WizardStep } from './WizardStep';
 
 type WizardState =
@@ -33,11 +37,13 @@ type WizardState =
 
 /** The route guard closes the first profile's wizard as soon as a profile exists. */
 export function SetupScreen({ isFirstProfile }: { isFirstProfile: boolean }): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'targets', 'common']);
   const today = useToday();
   const { createProfile } = useProfileActions();
+  const profiles = useProfiles();
+  const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
   const [state, setState] = useState<WizardState>({ step: 'person' });
-  const [typedAmounts, setTypedAmounts] = useState<TypedAmounts>();
+  const [targetsDraft, setTargetsDraft] = useState<TargetsDraft>({});
   const personForm = useForm({
     resolver: zodResolver(createPersonSchema(today)),
     defaultValues: EMPTY_PERSON_FORM,
@@ -51,8 +57,19 @@ export function SetupScreen({ isFirstProfile }: { isFirstProfile: boolean }): Re
   const showPersonStep = (): void => setState({ step: 'person' });
   useHardwareBack(state.step === 'disorder' ? showPersonStep : undefined);
 
-  async function saveProfile(profile: EntityData['profile'], targets: TargetData[]): Promise<void> {
-    const edits = targets.map((data) => ({ entity: 'target' as const, data }));
+  async function submitPerson(person: Person): Promise<void> {
+    const existingProfile = profiles.find((profile) => isSamePerson(profile, person));
+    const subject =
+      existingProfile && t('targets:setup.duplicateProfile', { name: existingProfile.displayName });
+    if (await confirmPlausible([checkDuplicate(subject)])) setState({ step: 'disorder', person });
+  }
+
+  async function saveProfile(
+    profile: EntityData['profile'],
+    { targets, exchangeUnit }: Prescription,
+  ): Promise<void> {
+    const edits = targets.map((data): RecordEdit => ({ entity: 'target', data }));
+    if (exchangeUnit) edits.push({ entity: 'exchange_unit', data: exchangeUnit });
     if ((await createProfile(profile, edits)) === null) return;
     playSuccessHaptic();
     allowLeaving();
@@ -67,10 +84,7 @@ export function SetupScreen({ isFirstProfile }: { isFirstProfile: boolean }): Re
           onBack={isFirstProfile ? undefined : goBack}
           headerRight={isFirstProfile && <SignOutButton />}
           footer={
-            <Button
-              label={t('common:continue')}
-              onPress={personForm.handleSubmit((person) => setState({ step: 'disorder', person }))}
-            />
+            <Button label={t('common:continue')} onPress={personForm.handleSubmit(submitPerson)} />
           }
         >
           {isFirstProfile && <SyncBanners />}
@@ -103,15 +117,16 @@ export function SetupScreen({ isFirstProfile }: { isFirstProfile: boolean }): Re
       {state.step === 'targets' && (
         <TargetsStep
           patient={state.profile}
-          typedAmounts={typedAmounts}
-          onBack={(amounts) => {
-            setTypedAmounts(amounts);
+          draft={targetsDraft}
+          onBack={(draft) => {
+            setTargetsDraft(draft);
             setState({ step: 'disorder', person: state.profile });
           }}
-          onSubmit={(targets) => saveProfile(state.profile, targets)}
+          onSubmit={(prescription) => saveProfile(state.profile, prescription)}
         />
       )}
       {discardDialog}
+      {plausibilityDialog}
     </>
   );
 }

@@ -1,68 +1,86 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
 import { IncludesFormulaField, KindField } from '@/components/targets/TargetOptionFields';
-import { Button, Card, NumberField, SectionHeader } from '@/components/ui';
+import { useTargetFormat } from '@/components/targets/useTargetFormat';
+import { Button, Card, NumberField, SectionHeader, SwitchField, Text } from '@/components/ui';
 import { useHardwareBack } from '@/components/ui/useHardwareBack';
 import { DISORDER_RULES } from '@/constants/disorders';
-import { NUTRIENT_UNITS } from '@/constants/nutrients';
 import { SPACING } from '@/constants/theme';
-import type { TargetData } from '@/domain/nutrition/targets';
+import { listMainLimits, listOfferedLimits } from '@/domain/profiles/setupNutrients';
 import {
   createSetupTargetsSchema,
   createSetupTargetsValues,
-  listRequiredNutrients,
+  listSetupGoals,
+  type Prescription,
+  type SetupPatient,
   type SetupTargetsValues,
 } from '@/domain/profiles/setupTargetsForm';
-import type { Patient } from '@/domain/profiles/targetRules';
+import { checkDailyAmount } from '@/domain/profiles/targetPlausibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import type { TargetNutrient } from '@/types/records';
 
+import { ExchangeFields } from './ExchangeFields';
 import { WizardStep } from './WizardStep';
 
 const CARD_CONTENT_STYLE = { gap: SPACING.ms };
 
-export type TypedAmounts = SetupTargetsValues['amounts'];
+export type TargetsDraft = Partial<SetupTargetsValues>;
 
 interface TargetsStepProps {
-  patient: Patient;
-  /** What was typed before the user went back a step. */
-  typedAmounts: TypedAmounts | undefined;
-  onBack(typedAmounts: TypedAmounts): void;
-  onSubmit(targets: TargetData[]): Promise<void>;
+  patient: SetupPatient;
+  /** What was entered before the user went back a step. */
+  draft: TargetsDraft;
+  onBack(draft: TargetsDraft): void;
+  onSubmit(prescription: Prescription): Promise<void>;
 }
 
-export function TargetsStep({
-  patient,
-  typedAmounts,
-  onBack,
-  onSubmit,
-}: TargetsStepProps): ReactElement {
-  const { t } = useTranslation(['account', 'nutrition']);
+export function TargetsStep({ patient, draft, onBack, onSubmit }: TargetsStepProps): ReactElement {
+  const { t } = useTranslation(['account', 'targets']);
   const today = useToday();
   const { decimalSeparator } = useFormat();
-  const initialValues = createSetupTargetsValues(patient, today);
-  const { control, handleSubmit, getValues, formState } = useForm({
+  const { getName, getUnit } = useTargetFormat();
+  const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
+  const { control, handleSubmit, getValues, getFieldState, formState } = useForm({
     resolver: zodResolver(createSetupTargetsSchema(patient, today, decimalSeparator)),
-    defaultValues: { ...initialValues, amounts: typedAmounts ?? initialValues.amounts },
+    defaultValues: createSetupTargetsValues(patient, today, draft),
   });
-  const rules = DISORDER_RULES[patient.disorder];
-  const leaveStep = (): void => onBack(getValues('amounts'));
+  const [usesExchanges, exchangeNutrient] = useWatch({
+    control,
+    name: ['usesExchanges', 'exchangeNutrient'],
+  });
+  const limits = listOfferedLimits(patient);
+  const isKindChanged = getFieldState('calorieKind', formState).isDirty;
+
+  /** A calorie kind that the user never chose follows the disorder and the age. */
+  function leaveStep(): void {
+    const { calorieKind, ...values } = getValues();
+    onBack({ ...values, calorieKind: isKindChanged ? calorieKind : draft.calorieKind });
+  }
   useHardwareBack(leaveStep);
 
-  function renderAmountField(nutrient: TargetNutrient): ReactElement {
-    const isRequired = listRequiredNutrients(patient.disorder).includes(nutrient);
+  async function submitPrescription(prescription: Prescription): Promise<void> {
+    const checks = prescription.targets.map(({ nutrient, dailyLimit }) =>
+      checkDailyAmount({ subject: getName(nutrient), nutrient, value: dailyLimit ?? 0 }),
+    );
+    if (await confirmPlausible(checks)) await onSubmit(prescription);
+  }
+
+  function renderAmountField(nutrient: TargetNutrient): ReactElement | null {
+    if (usesExchanges && nutrient === exchangeNutrient) return null;
     return (
       <NumberField
         key={nutrient}
         control={control}
         name={`amounts.${nutrient}`}
-        label={t(`nutrition:nutrients.${nutrient}`)}
-        unit={t('setup.perDay', { unit: t(`nutrition:units.${NUTRIENT_UNITS[nutrient]}`) })}
-        placeholder={isRequired ? undefined : t('setup.optional')}
+        label={getName(nutrient)}
+        unit={t('setup.perDay', { unit: getUnit(nutrient) })}
+        syntax={{ unit: getUnit(nutrient) }}
+        placeholder={nutrient === limits[0] && !usesExchanges ? undefined : t('setup.optional')}
         hint={nutrient === 'formula_protein' ? t('targets.formulaHint') : undefined}
       />
     );
@@ -76,25 +94,34 @@ export function TargetsStep({
         <Button
           label={t('setup.finish')}
           isLoading={formState.isSubmitting}
-          onPress={handleSubmit(onSubmit)}
+          onPress={handleSubmit(submitPrescription)}
         />
       }
     >
       <Card contentStyle={CARD_CONTENT_STYLE}>
         <SectionHeader placement="card" title={t('setup.limits')} />
-        {rules.requiredAminoAcids.map(renderAmountField)}
-        {renderAmountField('protein')}
-        {rules.asksIncludesFormula && (
+        <Text variant="caption" color="muted">
+          {t('targets:setup.oneIsEnough')}
+        </Text>
+        <SwitchField
+          control={control}
+          name="usesExchanges"
+          label={t('targets:setup.usesExchanges')}
+        />
+        {usesExchanges && <ExchangeFields control={control} nutrients={listMainLimits(patient)} />}
+        {listMainLimits(patient).map(renderAmountField)}
+        {DISORDER_RULES[patient.disorder].asksIncludesFormula && (
           <IncludesFormulaField control={control} name="includesFormula" />
         )}
-        {rules.optionalAminoAcids.map(renderAmountField)}
+        {limits.slice(listMainLimits(patient).length).map(renderAmountField)}
       </Card>
       <Card contentStyle={CARD_CONTENT_STYLE}>
         <SectionHeader placement="card" title={t('setup.energy')} />
         {renderAmountField('kcal')}
         <KindField control={control} name="calorieKind" label={t('setup.calorieKind')} />
-        {renderAmountField('formula_protein')}
+        {listSetupGoals(patient, today).map(renderAmountField)}
       </Card>
+      {plausibilityDialog}
     </WizardStep>
   );
 }

@@ -2,53 +2,56 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, IconCircle, ListRow, SectionHeader } from '@/components/ui';
-import { AMINO_ACIDS } from '@/constants/nutrients';
+import { TARGET_NUTRIENTS } from '@/constants/nutrients';
 import type { ActiveTarget } from '@/domain/nutrition/targets';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useRecords } from '@/hooks/useRecords';
-import type { AminoAcid } from '@/types/records';
+import type { ExchangeNutrient } from '@/types/records';
+import { getExchangeSize, isExchangeNutrient } from '@/domain/nutrition/exchanges';
+import { usePermissions } from '@/hooks/usePermissions';
 
 import { ExchangeSheet } from './ExchangeSheet';
 import { useTargetFormat } from './useTargetFormat';
 
-/** Lists each amino acid that has a target or an exchange size. */
+/** Lists each restricted nutrient that has a target or an exchange size. */
 export function ExchangeSection({
   targets,
 }: {
   targets: readonly ActiveTarget[];
 }): ReactElement | null {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'targets']);
   const hasLargeText = useHasLargeText();
-  const { getName, formatAmount } = useTargetFormat();
+  const { getName, getUnit, formatAmount } = useTargetFormat();
   const exchangeUnits = useRecords('exchange_unit');
-  const [editedNutrient, setEditedNutrient] = useState<AminoAcid | null>(null);
-  const aminoAcids = AMINO_ACIDS.filter((aminoAcid) =>
-    [...targets, ...exchangeUnits].some(({ nutrient }) => nutrient === aminoAcid),
+  const [editedNutrient, setEditedNutrient] = useState<ExchangeNutrient | null>(null);
+  const nutrients = TARGET_NUTRIENTS.filter(isExchangeNutrient).filter((nutrient) =>
+    [...targets, ...exchangeUnits].some(({ nutrient: other }) => other === nutrient),
   );
-  if (aminoAcids.length === 0) return null;
+  const canEdit = usePermissions().canWrite('exchange_unit');
+  if (nutrients.length === 0 || !canEdit) return null;
 
-  function describeExchange(aminoAcid: AminoAcid): string {
-    const unit = exchangeUnits.find(({ nutrient }) => nutrient === aminoAcid);
-    if (!unit) return t('exchanges.off');
-    return t('exchanges.on', { amount: formatAmount(aminoAcid, unit.milligrams) });
+  function describeExchange(nutrient: ExchangeNutrient): string {
+    const size = getExchangeSize(exchangeUnits, nutrient);
+    if (size === null) return t('targets:exchanges.off', { unit: getUnit(nutrient) });
+    return t('exchanges.on', { amount: formatAmount(nutrient, size) });
   }
 
   return (
     <>
       <SectionHeader title={t('exchanges.title')} />
       <Card isFlush>
-        {aminoAcids.map((aminoAcid, index) => (
+        {nutrients.map((nutrient, index) => (
           <ListRow
-            key={aminoAcid}
+            key={nutrient}
             leading={
               !hasLargeText && <IconCircle icon="swap-horizontal" tone="neutral" size={36} />
             }
-            title={t('exchanges.name', { nutrient: getName(aminoAcid) })}
-            subtitle={describeExchange(aminoAcid)}
+            title={t('exchanges.name', { nutrient: getName(nutrient) })}
+            subtitle={describeExchange(nutrient)}
             hasDivider={index > 0}
             hasChevron
             isTransparent
-            onPress={() => setEditedNutrient(aminoAcid)}
+            onPress={() => setEditedNutrient(nutrient)}
           />
         ))}
       </Card>

@@ -2,60 +2,67 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
+import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
 import { FormSheet, NumberField } from '@/components/ui';
-import { createExchangeSchema } from '@/domain/profiles/targetForm';
+import { createExchangeUnit } from '@/domain/nutrition/exchanges';
+import { checkExchangeSize } from '@/domain/profiles/targetPlausibility';
+import { getExchangeSizeRules } from '@/domain/profiles/targetRules';
+import { useExchangeSize } from '@/hooks/useExchangeSize';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecords } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
-import type { AminoAcid } from '@/types/records';
+import type { ExchangeNutrient, RecordEdit } from '@/types/records';
+import { createOptionalNumberSchema } from '@/utils/parseNumber';
 
 import { useTargetFormat } from './useTargetFormat';
 
 interface ExchangeSheetProps {
-  nutrient: AminoAcid;
+  nutrient: ExchangeNutrient;
   onClose(): void;
 }
 
 export function ExchangeSheet({ nutrient, onClose }: ExchangeSheetProps): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
+  const { t } = useTranslation(['account', 'targets', 'common']);
   const { displayName } = useActiveProfile();
   const toast = useToast();
   const { decimalSeparator, formatInput } = useFormat();
   const { getName, getUnit } = useTargetFormat();
-  const { saveRecord, deleteRecord } = useRecordWriter();
-  const [exchangeUnit] = useState(
+  const { saveRecords } = useRecordWriter();
+  const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
+  const [base = null] = useState(
     useRecords('exchange_unit').find((unit) => unit.nutrient === nutrient),
   );
+  const sizeSchema = createOptionalNumberSchema(getExchangeSizeRules(nutrient, decimalSeparator));
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createExchangeSchema(decimalSeparator)),
-    defaultValues: { milligrams: formatInput(exchangeUnit?.milligrams ?? null) },
+    resolver: zodResolver(z.object({ size: sizeSchema })),
+    defaultValues: { size: formatInput(useExchangeSize(nutrient)) },
   });
+  const title = t('exchanges.name', { nutrient: getName(nutrient) });
 
-  async function storeSize(milligrams: number | null): Promise<boolean> {
-    if (milligrams !== null) {
-      return (
-        (await saveRecord(
-          'exchange_unit',
-          { nutrient, milligrams },
-          { base: exchangeUnit ?? null },
-        )) !== null
-      );
-    }
-    return !exchangeUnit || (await deleteRecord('exchange_unit', exchangeUnit.id)) !== null;
+  /** A blank size returns the nutrient to its own unit. */
+  function createEdit(size: number | null): RecordEdit | null {
+    if (size === null) return base && { entity: 'exchange_unit', id: base.id, data: null };
+    return { entity: 'exchange_unit', data: createExchangeUnit(nutrient, size), base };
   }
 
-  const submitSize = handleSubmit(async ({ milligrams }) => {
-    if (!(await storeSize(milligrams))) return;
-    toast.showSuccess(t('exchanges.saved'));
+  const submitSize = handleSubmit(async ({ size }) => {
+    const edit = createEdit(size);
+    if (!edit) return onClose();
+    const check =
+      size === null ? null : checkExchangeSize({ subject: title, nutrient, value: size });
+    const saved = (await confirmPlausible([check])) && (await saveRecords([edit]));
+    if (!saved) return;
     onClose();
+    toast.showSuccess(t('exchanges.saved'), { onUndo: saved.undo });
   });
 
   return (
     <FormSheet
-      title={t('exchanges.name', { nutrient: getName(nutrient) })}
+      title={title}
       subtitle={t('common:forProfile', { name: displayName })}
       formState={formState}
       submitLabel={t('common:save')}
@@ -64,12 +71,13 @@ export function ExchangeSheet({ nutrient, onClose }: ExchangeSheetProps): ReactE
     >
       <NumberField
         control={control}
-        name="milligrams"
+        name="size"
         label={t('exchanges.size')}
         unit={getUnit(nutrient)}
-        hint={t('exchanges.hint')}
+        hint={t('targets:exchanges.hint', { unit: getUnit(nutrient) })}
         variant="heading"
       />
+      {plausibilityDialog}
     </FormSheet>
   );
 }

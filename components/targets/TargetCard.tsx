@@ -2,24 +2,37 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, Card, Column, Figure, Icon, Row, Text } from '@/components/ui';
-import type { ActiveTarget, TargetData } from '@/domain/nutrition/targets';
+import type { TargetData } from '@/domain/nutrition/targets';
+import { useExchangeSize } from '@/hooks/useExchangeSize';
 import { useFormat } from '@/hooks/useFormat';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { useToday } from '@/hooks/useToday';
+import { joinDetails } from '@/utils/text';
 
 import { useTargetFormat } from './useTargetFormat';
 
 interface TargetCardProps {
-  target: ActiveTarget;
-  nextChange: TargetData | undefined;
-  onPress(): void;
+  /** From your clinic, or starting later. */
+  target: TargetData;
+  laterChanges: readonly TargetData[];
+  onPress?(): void;
 }
 
-export function TargetCard({ target, nextChange, onPress }: TargetCardProps): ReactElement {
-  const { t } = useTranslation('account');
+export function TargetCard({ target, laterChanges, onPress }: TargetCardProps): ReactElement {
+  const { t } = useTranslation(['account', 'targets']);
   const { formatDate } = useFormat();
-  const { getName, getUnit, formatValue, formatAmount } = useTargetFormat();
+  const { getName, getUnit, formatRange, formatAmount } = useTargetFormat();
+  const nutrientFormat = useNutrientFormat();
   const hasLargeText = useHasLargeText();
   const { nutrient, dailyLimit, kind, includesFormula, effectiveFrom } = target;
+  const hasExchanges = useExchangeSize(nutrient) !== null;
+  const isUpcoming = effectiveFrom > useToday();
+  const details = [
+    hasExchanges && nutrientFormat.formatAmount(nutrient, dailyLimit ?? 0),
+    includesFormula && t('targets:includesFormula'),
+    t(isUpcoming ? 'targets:starts' : 'targets.since', { date: formatDate(effectiveFrom) }),
+  ];
 
   function describeChange(change: TargetData): string {
     const date = formatDate(change.effectiveFrom);
@@ -34,22 +47,21 @@ export function TargetCard({ target, nextChange, onPress }: TargetCardProps): Re
           <Text variant="overline">{getName(nutrient)}</Text>
           <Figure
             variant="figure"
-            value={formatValue(dailyLimit)}
+            color={isUpcoming ? 'muted' : 'text'}
+            value={formatRange(target)}
             unit={t('setup.perDay', { unit: getUnit(nutrient) })}
           />
           <Text variant="caption" color="muted">
-            {t(includesFormula ? 'targets.sinceWithFormula' : 'targets.since', {
-              date: formatDate(effectiveFrom),
-            })}
+            {joinDetails(details)}
           </Text>
-          {nextChange && (
-            <Text variant="captionStrong" color="info">
-              {describeChange(nextChange)}
+          {laterChanges.map((change) => (
+            <Text key={change.effectiveFrom} variant="captionStrong" color="info">
+              {describeChange(change)}
             </Text>
-          )}
+          ))}
         </Column>
         <Badge label={t(`targets.kinds.${kind}`)} tone={kind === 'goal' ? 'info' : 'success'} />
-        <Icon name="chevron-forward" size={18} />
+        {onPress && <Icon name="chevron-forward" size={18} />}
       </Row>
     </Card>
   );

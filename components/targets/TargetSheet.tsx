@@ -1,124 +1,135 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner, Button, DateField, FormSheet, NumberField } from '@/components/ui';
-import type { TargetData } from '@/domain/nutrition/targets';
-import { createTargetFormValues, createTargetSchema } from '@/domain/profiles/targetForm';
+import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
+import { Banner, Button, ConfirmDialog, DateField, FormSheet } from '@/components/ui';
+import { isDietLimit, type TargetData } from '@/domain/nutrition/targets';
 import { findNextChange } from '@/domain/profiles/targetHistory';
+import { checkDailyAmount } from '@/domain/profiles/targetPlausibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useRecords } from '@/hooks/useRecords';
+import { useTargetSchedule } from '@/hooks/useTargetSchedule';
 import { useToday } from '@/hooks/useToday';
 import type { TargetNutrient } from '@/types/records';
-import { parseNumber } from '@/utils/parseNumber';
-import { useStandingTargets, useTargetSchedule } from '@/hooks/useTargetSchedule';
 
-import { IncludesFormulaField, KindField } from './TargetOptionFields';
+import { TargetAmountFields } from './TargetAmountFields';
+import { IncludesFormulaField } from './TargetOptionFields';
 import { useSaveTarget } from './useSaveTarget';
+import { useTargetForm } from './useTargetForm';
 import { useTargetFormat } from './useTargetFormat';
 
-interface TargetSheetProps {
+export interface TargetSelection {
   nutrient: TargetNutrient;
-  onClose(): void;
+  /** The record that prefills the form. */
+  target?: TargetData;
+  /** Rewrites `target` for all the days that it covers, in place of adding a change. */
+  isCorrection?: boolean;
 }
 
-export function TargetSheet({ nutrient, onClose }: TargetSheetProps): ReactElement {
-  const { t } = useTranslation(['account', 'common']);
-  const { decimalSeparator, formatDate, formatNumber } = useFormat();
-  const { getName, getUnit, formatAmount } = useTargetFormat();
+export function TargetSheet({
+  nutrient,
+  target,
+  isCorrection = false,
+  onClose,
+}: TargetSelection & { onClose(): void }): ReactElement {
+  const { t } = useTranslation(['account', 'targets', 'common', 'nutrition']);
+  const { formatDate } = useFormat();
+  const { getName } = useTargetFormat();
   const today = useToday();
-  const patient = useActiveProfile();
-  const { changes } = useTargetSchedule();
-  const exchangeUnit = useRecords('exchange_unit').find((unit) => unit.nutrient === nutrient);
-  const saveTarget = useSaveTarget();
-  const currentTarget = useStandingTargets().find((target) => target.nutrient === nutrient);
-  const [initial] = useState({ changes, currentTarget });
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createTargetSchema(nutrient, decimalSeparator)),
-    defaultValues: createTargetFormValues({
-      nutrient,
-      currentTarget,
-      patient,
-      today,
-      decimalSeparator,
-    }),
-  });
-  const [amountText, effectiveFrom] = useWatch({ control, name: ['amount', 'effectiveFrom'] });
+  const { displayName } = useActiveProfile();
+  const { changes, initialTargets } = useTargetSchedule();
+  const saveTarget = useSaveTarget(target, isCorrection);
+  const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
+  const [isEnding, setIsEnding] = useState(false);
+  const targetForm = useTargetForm(
+    nutrient,
+    target,
+    isCorrection && target ? target.effectiveFrom : today,
+  );
+  const { control, handleSubmit, formState } = targetForm.form;
+  const effectiveFrom = useWatch({ control, name: 'effectiveFrom' });
   const nextChange = findNextChange(changes, nutrient, effectiveFrom);
+  const date = formatDate(effectiveFrom);
 
-  /** A family that counts in exchanges could type 6 for a limit of 300 mg. */
-  function getAmountHint(): string | undefined {
-    if (nutrient === 'formula_protein') return t('targets.formulaHint');
-    if (!exchangeUnit) return undefined;
-    const { milligrams } = exchangeUnit;
-    const amount = parseNumber(amountText, { decimalSeparator }) ?? 0;
-    return t('targets.exchangeHint', {
-      exchanges: formatNumber(amount / milligrams, 2),
-      size: formatAmount(nutrient, milligrams),
-    });
+  async function saveAndClose(change: TargetData): Promise<void> {
+    if (await saveTarget(change)) onClose();
   }
 
-  async function saveAndClose(target: TargetData): Promise<void> {
-    const replacedTarget = initial.changes.find(
-      (change) => change.nutrient === nutrient && change.effectiveFrom === target.effectiveFrom,
-    );
-    if (await saveTarget(target, replacedTarget ?? initial.currentTarget ?? null)) onClose();
+  async function submitChange(change: TargetData): Promise<void> {
+    const amount = { subject: getName(nutrient), nutrient, value: change.dailyLimit ?? 0 };
+    // A correction often undoes a tenfold slip, so it is not compared with the value that it fixes.
+    const check = checkDailyAmount(amount, isCorrection ? null : target?.dailyLimit);
+    if (await confirmPlausible([check])) await saveAndClose(change);
+  }
+
+  function endTarget({ kind, includesFormula }: TargetData): Promise<void> {
+    const amounts = { dailyLimit: null, dailyMinimum: null };
+    return saveAndClose({
+      ...amounts,
+      nutrient,
+      kind,
+      includesFormula,
+      effectiveFrom,
+      isInitial: false,
+    });
   }
 
   return (
     <FormSheet
       title={getName(nutrient)}
-      subtitle={t('common:forProfile', { name: patient.displayName })}
+      subtitle={t('common:forProfile', { name: displayName })}
       formState={formState}
       submitLabel={t('common:save')}
-      onSubmit={handleSubmit(saveAndClose)}
+      onSubmit={handleSubmit(submitChange)}
       onClose={onClose}
     >
-      <NumberField
-        control={control}
-        name="amount"
-        label={t('targets.amount')}
-        unit={getUnit(nutrient)}
-        hint={getAmountHint()}
-        variant="heading"
-      />
-      {nutrient !== 'formula_protein' && (
-        <KindField control={control} name="kind" label={t('targets.kind')} />
+      {isCorrection && target && (
+        <Banner
+          message={t(
+            `targets:correction.${initialTargets.includes(target) ? 'initial' : 'change'}`,
+            { date },
+          )}
+        />
       )}
+      <TargetAmountFields {...targetForm} />
       {nutrient === 'protein' && <IncludesFormulaField control={control} name="includesFormula" />}
-      <DateField
-        control={control}
-        name="effectiveFrom"
-        label={t('targets.effectiveFrom')}
-        hint={t('targets.effectiveFromHint')}
-      />
-      {nextChange && (
+      {!isCorrection && (
+        <DateField
+          control={control}
+          name="effectiveFrom"
+          label={t('targets.effectiveFrom')}
+          hint={t('targets.effectiveFromHint')}
+        />
+      )}
+      {nextChange && !isCorrection && (
         <Banner
           tone="warning"
           message={t('targets.superseded', { date: formatDate(nextChange.effectiveFrom) })}
         />
       )}
-      {currentTarget && (
+      {target && !isCorrection && (
         <Button
           variant="text"
           tone="danger"
           label={t('targets.end')}
-          onPress={() => {
-            const { kind, includesFormula } = currentTarget;
-            void saveAndClose({
-              nutrient,
-              kind,
-              includesFormula,
-              effectiveFrom,
-              dailyLimit: null,
-              dailyMinimum: null,
-              isInitial: false,
-            });
-          }}
+          onPress={() => (isDietLimit(target) ? setIsEnding(true) : endTarget(target))}
         />
       )}
+      {target && isEnding && (
+        <ConfirmDialog
+          isDestructive
+          isCancelPreferred
+          title={t('targets:end.title', {
+            nutrient: t(`nutrition:nutrientsInSentence.${nutrient}`),
+          })}
+          message={t('targets:end.message', { date })}
+          confirmLabel={t('targets:end.confirm')}
+          onConfirm={() => endTarget(target)}
+          onCancel={() => setIsEnding(false)}
+        />
+      )}
+      {plausibilityDialog}
     </FormSheet>
   );
 }

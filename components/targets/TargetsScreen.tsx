@@ -2,36 +2,36 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
-import { AddChip, Card, EmptyState, ListRow, SectionHeader, Sheet, Text } from '@/components/ui';
+import { AddChip, EmptyState, SectionHeader, Text } from '@/components/ui';
 import { TARGET_NUTRIENTS } from '@/constants/nutrients';
 import { SPACING } from '@/constants/theme';
-import { findNextChange } from '@/domain/profiles/targetHistory';
+import { listTargetOutlooks } from '@/domain/profiles/targetHistory';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useRecords } from '@/hooks/useRecords';
+import { useStandingTargets, useTargetSchedule } from '@/hooks/useTargetSchedule';
 import { useToday } from '@/hooks/useToday';
-import type { TargetNutrient } from '@/types/records';
-import { useStandingTargets } from '@/hooks/useTargetSchedule';
 
+import { DietSettingsSection } from './DietSettingsSection';
 import { ExchangeSection } from './ExchangeSection';
+import { NutrientSheet } from './NutrientSheet';
 import { TargetCard } from './TargetCard';
 import { TargetHistory } from './TargetHistory';
-import { TargetSheet } from './TargetSheet';
-import { useTargetFormat } from './useTargetFormat';
+import { type TargetSelection, TargetSheet } from './TargetSheet';
 
 export function TargetsScreen(): ReactElement {
-  const { t } = useTranslation('account');
-  const { getName } = useTargetFormat();
+  const { t } = useTranslation(['account', 'targets']);
   const { displayName } = useActiveProfile();
   const today = useToday();
-  const targets = useRecords('target');
-  const [isChoosing, setIsChoosing] = useState(false);
-  const [editedNutrient, setEditedNutrient] = useState<TargetNutrient | null>(null);
-
+  const canEdit = usePermissions().canWrite('target');
   const currentTargets = useStandingTargets();
+  const outlooks = listTargetOutlooks(useTargetSchedule(), today);
+  const [selection, setSelection] = useState<TargetSelection | 'nutrient' | null>(null);
+
   const unusedNutrients = TARGET_NUTRIENTS.filter((nutrient) =>
     currentTargets.every((target) => target.nutrient !== nutrient),
   );
-  const addAction = { label: t('targets.add'), onPress: () => setIsChoosing(true) };
+  const addAction = canEdit && { label: t('targets.add'), onPress: () => setSelection('nutrient') };
+  const closeSheet = (): void => setSelection(null);
 
   return (
     <SubScreen
@@ -39,54 +39,51 @@ export function TargetsScreen(): ReactElement {
       profileName={displayName}
       contentStyle={{ gap: SPACING.sm, paddingTop: SPACING.sm }}
     >
-      {currentTargets.length === 0 ? (
+      {outlooks.length === 0 ? (
         <EmptyState
           icon="speedometer-outline"
           title={t('targets.empty.title')}
           message={t('targets.empty.message')}
-          action={addAction}
+          action={addAction || undefined}
         />
       ) : (
         <SectionHeader
-          title={t('targets.current')}
-          trailing={unusedNutrients.length > 0 && <AddChip {...addAction} />}
+          title={t('targets:prescription')}
+          trailing={addAction && unusedNutrients.length > 0 && <AddChip {...addAction} />}
         />
       )}
-      {currentTargets.map((target) => (
-        <TargetCard
-          key={target.nutrient}
-          target={target}
-          nextChange={findNextChange(targets, target.nutrient, today)}
-          onPress={() => setEditedNutrient(target.nutrient)}
-        />
-      ))}
+      {outlooks.map(({ target, laterChanges }) => {
+        const { nutrient } = target;
+        const isCorrection = target.effectiveFrom > today;
+        return (
+          <TargetCard
+            key={nutrient}
+            target={target}
+            laterChanges={laterChanges}
+            onPress={canEdit ? () => setSelection({ nutrient, target, isCorrection }) : undefined}
+          />
+        );
+      })}
       <ExchangeSection targets={currentTargets} />
-      {targets.length > 0 && <TargetHistory targets={targets} />}
+      <DietSettingsSection />
+      <TargetHistory
+        onCorrect={
+          canEdit
+            ? (target) => setSelection({ nutrient: target.nutrient, target, isCorrection: true })
+            : undefined
+        }
+      />
       <Text variant="caption" color="muted" align="center" style={{ padding: SPACING.sm }}>
         {t('targets.note')}
       </Text>
-      <Sheet
-        isVisible={isChoosing}
-        title={t('targets.choose')}
-        onClose={() => setIsChoosing(false)}
-      >
-        <Card isFlush>
-          {unusedNutrients.map((nutrient, index) => (
-            <ListRow
-              key={nutrient}
-              title={getName(nutrient)}
-              hasDivider={index > 0}
-              hasChevron
-              onPress={() => {
-                setIsChoosing(false);
-                setEditedNutrient(nutrient);
-              }}
-            />
-          ))}
-        </Card>
-      </Sheet>
-      {editedNutrient && (
-        <TargetSheet nutrient={editedNutrient} onClose={() => setEditedNutrient(null)} />
+      {selection === 'nutrient' ? (
+        <NutrientSheet
+          nutrients={unusedNutrients}
+          onSelect={(nutrient) => setSelection({ nutrient })}
+          onClose={closeSheet}
+        />
+      ) : (
+        selection && <TargetSheet {...selection} onClose={closeSheet} />
       )}
     </SubScreen>
   );

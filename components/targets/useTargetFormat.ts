@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { NUTRIENT_UNITS } from '@/constants/nutrients';
-import type { ActiveTarget } from '@/domain/nutrition/targets';
+import type { ActiveTarget, TargetData } from '@/domain/nutrition/targets';
 import { useFormat } from '@/hooks/useFormat';
 import type { TargetNutrient } from '@/types/records';
 import { joinDetails, toNonBreaking } from '@/utils/text';
@@ -11,7 +11,8 @@ const MAX_DECIMAL_COUNT = 3;
 interface TargetFormat {
   getName(nutrient: TargetNutrient): string;
   getUnit(nutrient: TargetNutrient): string;
-  formatValue(value: number): string;
+  /** "300", or "200–300" with a minimum. */
+  formatRange(target: TargetData): string;
   formatAmount(nutrient: TargetNutrient, value: number): string;
   /** "Phe 300 mg · Protein 7 g". */
   formatTargets(targets: readonly ActiveTarget[]): string;
@@ -26,15 +27,23 @@ export function useTargetFormat(): TargetFormat {
   const formatAmount = (nutrient: TargetNutrient, value: number): string =>
     `${formatValue(value)} ${getUnit(nutrient)}`;
 
-  function formatTarget({ nutrient, dailyLimit }: ActiveTarget): string {
-    const amount = formatAmount(nutrient, dailyLimit);
+  function formatRange({ dailyMinimum, dailyLimit }: TargetData): string {
+    return [dailyMinimum, dailyLimit]
+      .filter((value) => value !== null)
+      .map(formatValue)
+      .join('–');
+  }
+
+  function formatTarget(target: ActiveTarget): string {
+    const { nutrient } = target;
+    const amount = `${formatRange(target)} ${getUnit(nutrient)}`;
     return nutrient === 'kcal' ? amount : `${t(`nutrientsShort.${nutrient}`)} ${amount}`;
   }
 
   return {
     getName: (nutrient) => t(`nutrients.${nutrient}`),
     getUnit,
-    formatValue,
+    formatRange,
     formatAmount,
     formatTargets: (targets) => joinDetails(targets.map(formatTarget).map(toNonBreaking)),
   };

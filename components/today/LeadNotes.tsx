@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui';
-import { listUnlimitedAminoAcids } from '@/domain/nutrition/targets';
+import { listMissingLimits } from '@/domain/nutrition/targets';
 import {
   getTargetStatus,
   isInTargetSpan,
@@ -24,14 +24,14 @@ export function LeadNotes({ day, status }: { day: ShownDay; status: TargetStatus
   const hasBreastfeeds = useRecordsOnDate('breastfeed', day.date).length > 0;
   const shortfallText = useShortfallText(status, day);
   const plannedStatus = getTargetStatus([...day.logs, ...day.plannedPortions], status.target);
-  const [unlimitedAminoAcid] = listUnlimitedAminoAcids(disorder, day.targets);
+  const [missingLimit] = listMissingLimits(disorder, day.targets);
   const notes = [
     shortfallText,
     day.logs.some((log) => !isInTargetSpan(log, status.target)) &&
       t('sickDays:timeline.countedSince'),
     hasBreastfeeds && t('notes.breastfeeds'),
-    unlimitedAminoAcid &&
-      t('notes.noLimit', { nutrient: t(`nutrition:nutrientsInSentence.${unlimitedAminoAcid}`) }),
+    missingLimit &&
+      t('notes.noLimit', { nutrient: t(`nutrition:nutrientsInSentence.${missingLimit}`) }),
   ];
 
   return (

@@ -23,6 +23,18 @@ export interface TargetSchedule {
   periods: readonly TargetPeriod[];
 }
 
+/** Release 1.0 set no flag: there, the targets with the earliest date are the initial ones. */
+function listInitialTargets(changes: readonly TargetData[]): TargetData[] {
+  const flaggedTargets = changes.filter((target) => target.isInitial === true);
+  const unflaggedTargets = changes.filter((target) => target.isInitial === null);
+  const inferredTargets = unflaggedTargets.filter(
+    ({ nutrient, effectiveFrom }) =>
+      effectiveFrom === unflaggedTargets[0]?.effectiveFrom &&
+      flaggedTargets.every((target) => target.nutrient !== nutrient),
+  );
+  return [...flaggedTargets, ...inferredTargets];
+}
+
 export function createTargetSchedule(
   targets: readonly TargetData[],
   periods: readonly TargetPeriod[] = [],
@@ -32,12 +44,9 @@ export function createTargetSchedule(
       compareText(left.effectiveFrom, right.effectiveFrom) ||
       Number(right.isInitial) - Number(left.isInitial),
   );
-  const firstUnflaggedDate = changes.find((target) => target.isInitial === null)?.effectiveFrom;
   return {
     changes,
-    initialTargets: changes.filter(
-      (target) => target.isInitial ?? target.effectiveFrom === firstUnflaggedDate,
-    ),
+    initialTargets: listInitialTargets(changes),
     periods: [...periods].sort((left, right) => compareText(left.startedAt, right.startedAt)),
   };
 }

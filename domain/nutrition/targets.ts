@@ -20,13 +20,17 @@ export function isDietLimit({ kind, nutrient }: Pick<TargetData, 'kind' | 'nutri
   return kind === 'limit' && isRestrictedNutrient(nutrient);
 }
 
-/** The disorder's amino acids, if none of them has a limit. */
-export function listUnlimitedAminoAcids(
+/** What the disorder usually limits, if none of it has a limit: its amino acids, or else protein. */
+export function listMissingLimits(
   disorder: Disorder,
   targets: readonly ActiveTarget[],
-): readonly AminoAcid[] {
+): readonly TargetNutrient[] {
   const { requiredAminoAcids } = DISORDER_RULES[disorder];
-  const limitedAminoAcids = listTargetAminoAcids(targets.filter(isDietLimit));
+  const limits = targets.filter(isDietLimit);
+  if (requiredAminoAcids.length === 0) {
+    return limits.some((limit) => limit.nutrient === 'protein') ? [] : ['protein'];
+  }
+  const limitedAminoAcids = listTargetAminoAcids(limits);
   const hasLimit = requiredAminoAcids.some((aminoAcid) => limitedAminoAcids.includes(aminoAcid));
   return hasLimit ? [] : requiredAminoAcids;
 }

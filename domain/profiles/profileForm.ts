@@ -24,6 +24,12 @@ export const EMPTY_PERSON_FORM: PersonFormValues = {
   birthDate: null,
 };
 
+export function isSamePerson(left: Person, right: Person): boolean {
+  const isSameName =
+    left.displayName.localeCompare(right.displayName, undefined, { sensitivity: 'base' }) === 0;
+  return isSameName && left.birthDate === right.birthDate;
+}
+
 function requiresGuardian(birthDate: LocalDate, today: LocalDate): boolean {
   return getAgeInYears(birthDate, today) < API_LIMITS.minSelfManagedAge;
 }

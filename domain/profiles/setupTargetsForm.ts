@@ -1,100 +1,139 @@
 import { z } from 'zod';
 
 import { DISORDER_RULES } from '@/constants/disorders';
-import { mapAminoAcids } from '@/constants/nutrients';
+import { TARGET_NUTRIENTS } from '@/constants/nutrients';
+import type { Disease } from '@/domain/emergencyCard/subtypes';
+import { createExchangeUnit, type ExchangeUnitData } from '@/domain/nutrition/exchanges';
 import type { TargetData } from '@/domain/nutrition/targets';
 import type { LocalDate } from '@/types/dates';
-import type { AminoAcid, Disorder, TargetKind, TargetNutrient } from '@/types/records';
-import { createOptionalNumberSchema, type DecimalSeparator } from '@/utils/parseNumber';
+import type { ExchangeNutrient, TargetKind, TargetNutrient } from '@/types/records';
+import {
+  createNumberSchema,
+  createOptionalNumberSchema,
+  type DecimalSeparator,
+} from '@/utils/parseNumber';
 
-import { getAmountRules, getDefaultKind, type Patient, TARGET_KINDS } from './targetRules';
+import { isInfant } from './dayLayout';
+import { listMainLimits, listOfferedLimits } from './setupNutrients';
+import {
+  convertExchanges,
+  getAmountRules,
+  getDefaultKind,
+  getExchangeCountRules,
+  getExchangeSizeRules,
+  type Patient,
+} from './targetRules';
+
+export type SetupPatient = Patient & Disease;
 
 export interface SetupTargetsValues {
   amounts: Record<TargetNutrient, string>;
+  usesExchanges: boolean;
+  exchangeNutrient: ExchangeNutrient;
+  exchangeSize: string;
+  exchangeCount: string;
   calorieKind: TargetKind;
   includesFormula: boolean | null;
 }
 
-/** Every amount starts blank: the app never suggests a limit. */
-export function createSetupTargetsValues(patient: Patient, today: LocalDate): SetupTargetsValues {
+export interface Prescription {
+  targets: TargetData[];
+  exchangeUnit: ExchangeUnitData | null;
+}
+
+/** Every amount starts blank: the app never suggests a limit. `draft` is from before going back. */
+export function createSetupTargetsValues(
+  patient: SetupPatient,
+  today: LocalDate,
+  draft: Partial<SetupTargetsValues> = {},
+): SetupTargetsValues {
+  const mainLimits = listMainLimits(patient);
+  const blankAmounts = Object.fromEntries(TARGET_NUTRIENTS.map((nutrient) => [nutrient, '']));
   return {
-    amounts: {
-      ...mapAminoAcids(() => ''),
-      protein: '',
-      kcal: '',
-      formula_protein: '',
-      fluid: '',
-      phe_tyr: '',
-    },
-    calorieKind: getDefaultKind('kcal', patient, today),
+    amounts: blankAmounts as SetupTargetsValues['amounts'],
+    usesExchanges: false,
+    exchangeSize: '',
+    exchangeCount: '',
     includesFormula: null,
+    ...draft,
+    calorieKind: draft.calorieKind ?? getDefaultKind('kcal', patient, today),
+    exchangeNutrient:
+      mainLimits.find((nutrient) => nutrient === draft.exchangeNutrient) ??
+      mainLimits[0] ??
+      'protein',
   };
 }
 
-function listSetupAminoAcids(disorder: Disorder): AminoAcid[] {
-  const { requiredAminoAcids, optionalAminoAcids } = DISORDER_RULES[disorder];
-  return [...requiredAminoAcids, ...optionalAminoAcids];
+/** Setup offers a fluid goal only for an infant. Any profile can add one later. */
+export function listSetupGoals({ birthDate }: Patient, today: LocalDate): TargetNutrient[] {
+  return isInfant(birthDate, today) ? ['formula_protein', 'fluid'] : ['formula_protein'];
 }
 
-/** A disorder without a required amino acid limit is managed by protein. */
-export function listRequiredNutrients(disorder: Disorder): readonly TargetNutrient[] {
-  const { requiredAminoAcids } = DISORDER_RULES[disorder];
-  return requiredAminoAcids.length > 0 ? requiredAminoAcids : ['protein'];
-}
-
-/** Outputs a target from `today` for each amount that the disorder asks for and is not blank. */
+/**
+ * Outputs an initial target for each offered amount that is not blank. Only the visible fields are
+ * read: text that was typed for another disorder, or before choosing exchanges, stays in the form.
+ */
 export function createSetupTargetsSchema(
-  patient: Patient,
+  patient: SetupPatient,
   today: LocalDate,
   decimalSeparator: DecimalSeparator,
-): z.ZodType<TargetData[], SetupTargetsValues> {
-  const { disorder } = patient;
-  const { asksIncludesFormula } = DISORDER_RULES[disorder];
-  const nutrients: TargetNutrient[] = [
-    ...listSetupAminoAcids(disorder),
-    'protein',
-    'kcal',
-    'formula_protein',
-  ];
+): z.ZodType<Prescription, SetupTargetsValues> {
+  const limits = listOfferedLimits(patient);
+  const nutrients = [...limits, 'kcal' as const, ...listSetupGoals(patient, today)];
 
-  function createAmountSchema(nutrient: TargetNutrient): z.ZodType<number | null, string> {
-    // Text typed for a previously chosen disorder stays in the form, and is ignored.
-    if (!nutrients.includes(nutrient)) return z.string().transform(() => null);
-    const isRequired = listRequiredNutrients(disorder).includes(nutrient);
-    return createOptionalNumberSchema(getAmountRules(nutrient, decimalSeparator)).refine(
-      (amount) => !isRequired || amount !== null,
-      'account:setup.amountRequired',
-    );
-  }
+  return z.custom<SetupTargetsValues>().transform((values, context) => {
+    const { usesExchanges, exchangeNutrient, includesFormula } = values;
+    const addIssue = (path: string[], message: string): void =>
+      context.addIssue({ code: 'custom', path, message });
 
-  return z
-    .object({
-      amounts: z.object({
-        ...mapAminoAcids(createAmountSchema),
-        protein: createAmountSchema('protein'),
-        kcal: createAmountSchema('kcal'),
-        fluid: createAmountSchema('fluid'),
-        phe_tyr: createAmountSchema('phe_tyr'),
-        formula_protein: createAmountSchema('formula_protein'),
-      }),
-      calorieKind: z.enum(TARGET_KINDS),
-      includesFormula: z
-        .boolean()
-        .nullable()
-        .refine((answer) => !asksIncludesFormula || answer !== null, 'errors:chooseOne'),
-    })
-    .transform(({ amounts, calorieKind, includesFormula }) =>
-      nutrients
-        .filter((nutrient) => amounts[nutrient] !== null)
-        .map((nutrient) => ({
-          nutrient,
-          dailyLimit: amounts[nutrient],
-          kind: nutrient === 'kcal' ? calorieKind : getDefaultKind(nutrient, patient, today),
-          includesFormula:
-            nutrient === 'protein' && asksIncludesFormula && includesFormula === true,
-          effectiveFrom: today,
-          dailyMinimum: null,
-          isInitial: true,
-        })),
-    );
+    function parseField(
+      schema: z.ZodType<number | null>,
+      text: string,
+      path: string[],
+    ): number | null {
+      const { data = null, error } = schema.safeParse(text);
+      for (const issue of error?.issues ?? []) addIssue(path, issue.message);
+      return data;
+    }
+
+    const sizeSchema = createNumberSchema(getExchangeSizeRules(exchangeNutrient, decimalSeparator));
+    const size = usesExchanges
+      ? parseField(sizeSchema, values.exchangeSize, ['exchangeSize'])
+      : null;
+
+    function parseAmount(nutrient: TargetNutrient): number | null {
+      if (usesExchanges && nutrient === exchangeNutrient) {
+        const countSchema = createNumberSchema(getExchangeCountRules(decimalSeparator));
+        const count = parseField(countSchema, values.exchangeCount, ['exchangeCount']);
+        return count === null || size === null ? null : convertExchanges(count, size);
+      }
+      const schema = createOptionalNumberSchema(getAmountRules(nutrient, decimalSeparator));
+      return parseField(schema, values.amounts[nutrient], ['amounts', nutrient]);
+    }
+
+    const asksIncludesFormula = DISORDER_RULES[patient.disorder].asksIncludesFormula;
+    const targets = nutrients
+      .map((nutrient) => ({
+        nutrient,
+        dailyLimit: parseAmount(nutrient),
+        dailyMinimum: null,
+        kind: nutrient === 'kcal' ? values.calorieKind : getDefaultKind(nutrient, patient, today),
+        includesFormula: nutrient === 'protein' && asksIncludesFormula && includesFormula === true,
+        effectiveFrom: today,
+        isInitial: true,
+      }))
+      .filter((target) => target.dailyLimit !== null);
+
+    const lacksLimit =
+      !usesExchanges && limits.every((limit) => values.amounts[limit].trim() === '');
+    if (lacksLimit) addIssue(['amounts', limits[0] ?? 'protein'], 'account:setup.amountRequired');
+    const needsAnswer = lacksLimit || targets.some((target) => target.nutrient === 'protein');
+    if (asksIncludesFormula && needsAnswer && includesFormula === null) {
+      addIssue(['includesFormula'], 'errors:chooseOne');
+    }
+    return {
+      targets,
+      exchangeUnit: size === null ? null : createExchangeUnit(exchangeNutrient, size),
+    };
+  });
 }

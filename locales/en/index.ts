@@ -25,6 +25,7 @@ import settings from './settings.json';
 import sickDays from './sickDays.json';
 import startup from './startup.json';
 import supplies from './supplies.json';
+import targets from './targets.json';
 import today from './today.json';
 import trends from './trends.json';
 import urgency from './urgency.json';
@@ -58,6 +59,7 @@ export const en = {
   sickDays,
   startup,
   supplies,
+  targets,
   today,
   trends,
   urgency,

@@ -8,8 +8,8 @@ import {
 const TODAY = '2026-06-15';
 const ADULT_BIRTH_DATE = '2008-06-15';
 
-function parseTargets(disorder, amounts, overrides = {}) {
-  const patient = { disorder, birthDate: ADULT_BIRTH_DATE };
+function parseTargets(disorder, amounts, { subtype = null, ...overrides } = {}) {
+  const patient = { disorder, subtype, birthDate: ADULT_BIRTH_DATE };
   const values = createSetupTargetsValues(patient, TODAY);
   return createSetupTargetsSchema(patient, TODAY, '.').safeParse({
     ...values,
@@ -42,7 +42,7 @@ test.each([
 
 test.each([
   ['PKU', ['phe']],
-  ['TYR', ['phe']],
+  ['TYR', ['phe_tyr']],
   ['HCU', ['met']],
   ['MSUD', ['leu']],
   ['OA', ['protein', 'includesFormula']],
@@ -52,36 +52,68 @@ test.each([
 });
 
 test.each([
-  ['PKU', ['phe']],
-  ['TYR', ['phe']],
-  ['HCU', ['met']],
-  ['MSUD', ['leu', 'ile', 'val']],
-  ['OA', ['phe', 'tyr', 'leu', 'met', 'ile', 'lys', 'val', 'thr', 'trp']],
-  ['UCD', []],
-])('%s saves only the amino acids %j', (disorder, aminoAcids) => {
+  ['PKU', null, ['phe', 'protein']],
+  ['TYR', null, ['phe_tyr', 'phe', 'tyr', 'protein']],
+  ['HCU', null, ['met', 'protein']],
+  ['MSUD', null, ['leu', 'protein', 'ile', 'val']],
+  ['OA', 'ga1', ['protein', 'lys', 'trp']],
+  ['OA', 'mma', ['protein', 'met', 'ile', 'val', 'thr']],
+  ['OA', null, ['protein', 'leu', 'met', 'ile', 'lys', 'val', 'thr', 'trp']],
+  ['UCD', null, ['protein']],
+])('%s of subtype %s saves only the limits %j', (disorder, subtype, limits) => {
   const amounts = Object.fromEntries(TARGET_NUTRIENTS.map((nutrient) => [nutrient, '10']));
-  const { data } = parseTargets(disorder, amounts, { includesFormula: false });
-  expect(data.map((target) => target.nutrient)).toEqual([
-    ...aminoAcids,
-    'protein',
+  const { data } = parseTargets(disorder, amounts, { subtype, includesFormula: false });
+  expect(data.targets.map(({ nutrient }) => nutrient)).toEqual([
+    ...limits,
     'kcal',
     'formula_protein',
   ]);
 });
 
-test('a limit of 0 is saved, and blank amounts are not', () => {
-  expect(parseTargets('PKU', { phe: '0' }).data).toEqual([
-    { nutrient: 'phe', dailyLimit: 0, kind: 'limit', includesFormula: false, effectiveFrom: TODAY },
+test.each([
+  ['PKU', 'protein'],
+  ['TYR', 'tyr'],
+  ['TYR', 'phe_tyr'],
+  ['OA', 'lys'],
+])('%s needs no limit but %s', (disorder, nutrient) => {
+  expect(parseTargets(disorder, { [nutrient]: '6' }).data.targets).toMatchObject([{ nutrient }]);
+});
+
+test.each([
+  ['phe', '50', '6', 300, 50],
+  ['protein', '1', '5½', 5.5, 1000],
+])(
+  'exchanges of %s, size %s, count %s are a limit of %d',
+  (nutrient, size, count, dailyLimit, milligrams) => {
+    const exchanges = {
+      usesExchanges: true,
+      exchangeNutrient: nutrient,
+      exchangeSize: size,
+      exchangeCount: count,
+    };
+    expect(parseTargets('PKU', { [nutrient]: 'hidden' }, exchanges).data).toMatchObject({
+      targets: [{ nutrient, dailyLimit }],
+      exchangeUnit: { nutrient, milligrams },
+    });
+  },
+);
+
+test('exchanges need a size and a count', () => {
+  const result = parseTargets('PKU', {}, { usesExchanges: true });
+  expect(listInvalidFields(result)).toEqual(['exchangeSize', 'exchangeCount']);
+});
+
+test('a limit of 0 is saved as an initial target, and blank amounts are not', () => {
+  expect(parseTargets('PKU', { phe: '0' }).data.targets).toMatchObject([
+    { nutrient: 'phe', dailyLimit: 0, kind: 'limit', effectiveFrom: TODAY, isInitial: true },
   ]);
 });
 
 test('only the protein target includes formula', () => {
-  const { data } = parseTargets(
-    'UCD',
-    { protein: '12,5', formula_protein: '5' },
-    { includesFormula: true },
-  );
-  expect(data).toMatchObject([
+  const {
+    data: { targets },
+  } = parseTargets('UCD', { protein: '12,5', formula_protein: '5' }, { includesFormula: true });
+  expect(targets).toMatchObject([
     { nutrient: 'protein', dailyLimit: 12.5, kind: 'limit', includesFormula: true },
     { nutrient: 'formula_protein', dailyLimit: 5, kind: 'goal', includesFormula: false },
   ]);
