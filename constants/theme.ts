@@ -72,7 +72,7 @@ const BASE_COLORS: Record<ColorScheme, Omit<Colors, 'accent'>> = {
     muted: '#A3A3A7',
     onFill: '#1C1C1E',
     line: '#3F3F42',
-    track: '#1C1C1E',
+    track: '#48484A',
     frosted: '#2C2C2E',
     scrim: '#00000099',
     success: createTone('#58B75C', '#1A3D20'),

@@ -7,8 +7,11 @@ import { usePendingPlans } from '@/hooks/usePendingPlans';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useShownDate, useToday } from '@/hooks/useToday';
 import { addDays } from '@/utils/dates';
+import { useIsHistoryLoaded } from '@/hooks/useRecords';
 
-const LOOKBACK_DAY_COUNT = 6;
+/** An older plan stays on its own day. The bound keeps Today from loading the whole history. */
+const LOOKBACK_DAY_COUNT = 28;
+const ENTITIES = ['planned_entry', 'skipped_plan', 'food_log'] as const;
 
 /** Asks about the latest past day whose planned food nobody has confirmed. */
 export function UnconfirmedPlansBanner(): ReactElement | null {
@@ -18,9 +21,11 @@ export function UnconfirmedPlansBanner(): ReactElement | null {
   const [, selectDate] = useShownDate();
   // A role without history cannot see the earlier logs that confirm a plan.
   const canViewHistory = usePermissions().can('view_history');
-  const plans = usePendingPlans(addDays(today, -LOOKBACK_DAY_COUNT), addDays(today, -1));
+  const span = { from: addDays(today, -LOOKBACK_DAY_COUNT), to: addDays(today, -1) };
+  const isLoaded = useIsHistoryLoaded(ENTITIES, span);
+  const plans = usePendingPlans(span.from, span.to);
   const date = plans.at(-1)?.localDate;
-  if (!date || !canViewHistory) return null;
+  if (!date || !isLoaded || !canViewHistory) return null;
 
   const count = plans.filter((plan) => plan.localDate === date).length;
   return (

@@ -6,6 +6,7 @@ import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import type { PlannedEntry, Portion, RecordEdit } from '@/types/records';
 import { toInstant } from '@/utils/dates';
+import { useLimitWarning } from '@/hooks/useLimitWarning';
 
 /** Each function shows a toast with Undo, and resolves to false when nothing was written. */
 interface PlanActions {
@@ -18,6 +19,7 @@ export function usePlanActions(): PlanActions {
   const { t } = useTranslation(['planning', 'food']);
   const { getTime } = useServices();
   const { saveRecords } = useRecordWriter();
+  const getLimitWarning = useLimitWarning();
   const toast = useToast();
 
   function getName(plans: readonly PlannedEntry[]): string {
@@ -28,8 +30,11 @@ export function usePlanActions(): PlanActions {
   }
 
   async function saveWithUndo(edits: RecordEdit[], message: string): Promise<boolean> {
+    const warning = getLimitWarning(
+      edits.flatMap((edit) => (edit.entity === 'food_log' && edit.data ? edit.data : [])),
+    );
     const saved = await saveRecords(edits);
-    if (saved) toast.showSuccess(message, { onUndo: saved.undo });
+    if (saved) toast.showSuccess(message, { onUndo: saved.undo, warning });
     return saved !== null;
   }
 

@@ -13,6 +13,7 @@ interface TargetFormat {
   getUnit(nutrient: TargetNutrient): string;
   /** "300", or "200–300" with a minimum. */
   formatRange(target: TargetData): string;
+  formatValue(value: number): string;
   formatAmount(nutrient: TargetNutrient, value: number): string;
   /** "Phe 300 mg · Protein 7 g". */
   formatTargets(targets: readonly ActiveTarget[]): string;
@@ -44,6 +45,7 @@ export function useTargetFormat(): TargetFormat {
     getName: (nutrient) => t(`nutrients.${nutrient}`),
     getUnit,
     formatRange,
+    formatValue,
     formatAmount,
     formatTargets: (targets) => joinDetails(targets.map(formatTarget).map(toNonBreaking)),
   };

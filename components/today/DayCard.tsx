@@ -28,7 +28,7 @@ export function DayCard({ title, summary, actions, children }: DayCardProps): Re
           canWrap
           style={[styles.titles, hasLargeText ? styles.fullWidth : styles.flexible]}
         >
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" style={styles.title}>
             {title}
           </Text>
           {summary && (
@@ -51,7 +51,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingRight: SPACING.ms,
     backgroundColor: colors.surface,
   },
-  titles: { columnGap: SPACING.sm, paddingVertical: SPACING.xs },
+  titles: { paddingVertical: SPACING.xs },
+  title: { marginRight: SPACING.sm },
   flexible: { flex: 1 },
   fullWidth: { width: '100%' },
 }));

@@ -46,9 +46,9 @@ export const EntryRow = memo(function EntryRow({
   const author = useMemberName()(log.enteredBy);
   const { snapshot } = log;
   const details = [
-    snapshot.description,
     formatPortion(log),
     author && !author.isCurrentUser && t('entry.author', { name: author.name }),
+    snapshot.description,
   ];
 
   const row = (
@@ -57,7 +57,12 @@ export const EntryRow = memo(function EntryRow({
       title={<Text weight="semibold">{snapshot.name}</Text>}
       subtitle={
         <Row gap="xs" canWrap>
-          <Text variant="caption" color="muted" style={{ flexShrink: 1 }}>
+          <Text
+            variant="caption"
+            color="muted"
+            numberOfLines={hasLargeText ? undefined : 2}
+            style={{ flexShrink: 1 }}
+          >
             {joinDetails(details)}
           </Text>
           {!snapshot.isCounted && <Badge label={t('nutrition:labels.uncounted')} />}

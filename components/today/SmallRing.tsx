@@ -8,6 +8,7 @@ import { isAminoAcid } from '@/constants/nutrients';
 import type { TargetStatus } from '@/domain/nutrition/targetStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { toNonBreaking } from '@/utils/text';
+import { SPACING } from '@/constants/theme';
 
 import { getRingProps } from './ringProps';
 import { useRingLabel } from './useRingLabel';
@@ -17,10 +18,11 @@ import type { ShownDay } from './useShownDay';
 interface SmallRingProps {
   status: TargetStatus;
   day: ShownDay;
+  minWidth: `${number}%`;
   onPress(): void;
 }
 
-export function SmallRing({ status, day, onPress }: SmallRingProps): ReactElement {
+export function SmallRing({ status, day, minWidth, onPress }: SmallRingProps): ReactElement {
   const { t } = useTranslation(['today', 'nutrition']);
   const { formatValue, formatAmount, formatRemaining } = useNutrientFormat();
   const shortfallText = useShortfallText(status, day);
@@ -38,7 +40,7 @@ export function SmallRing({ status, day, onPress }: SmallRingProps): ReactElemen
       aria-label={shortfallText ? `${label}, ${shortfallText}` : label}
       accessibilityHint={t('rings.hint')}
       onPress={onPress}
-      style={styles.item}
+      style={[styles.item, { minWidth }]}
     >
       <Ring
         {...getRingProps(status, [...day.logs, ...day.plannedPortions])}
@@ -73,7 +75,7 @@ export function SmallRing({ status, day, onPress }: SmallRingProps): ReactElemen
 const styles = StyleSheet.create({
   item: {
     flexGrow: 1,
-    minWidth: '29%',
+    paddingRight: SPACING.xs,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',

@@ -15,6 +15,9 @@ import { SmallRing } from './SmallRing';
 import { LastFeedNote } from './timeline/LastFeedNote';
 import type { ShownDay } from './useShownDay';
 
+/** More small rings than this form two columns. */
+const MAX_ROW_RING_COUNT = 3;
+
 interface TargetsCardProps {
   day: ShownDay;
   showsLastFeed: boolean;
@@ -55,12 +58,13 @@ export function TargetsCard({ day, showsLastFeed }: TargetsCardProps): ReactElem
         {showsLastFeed && <LastFeedNote />}
       </LeadRing>
       {otherStatuses.length > 0 && (
-        <Row gap="none" canWrap style={styles.smallRings}>
+        <Row gap="none" canWrap>
           {otherStatuses.map((status) => (
             <SmallRing
               key={status.target.nutrient}
               status={status}
               day={day}
+              minWidth={otherStatuses.length > MAX_ROW_RING_COUNT ? '50%' : '30%'}
               onPress={() => setOpenNutrient(status.target.nutrient)}
             />
           ))}
@@ -85,5 +89,4 @@ export function TargetsCard({ day, showsLastFeed }: TargetsCardProps): ReactElem
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACING.ms, gap: SPACING.xs },
-  smallRings: { columnGap: SPACING.sm },
 });

@@ -1,7 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Ring, Text, Touchable } from '@/components/ui';
+import { getStatusStyle } from '@/components/nutrition/bandStyles';
+import { Icon, Ring, Text, Touchable } from '@/components/ui';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
@@ -38,6 +40,7 @@ export const WeekStripDay = memo(function WeekStripDay({
   const isToday = date === useToday();
   const { logs, plans, plannedPortions, primaryStatus, statuses } = useShownDay(date);
   const status = statuses.find(({ band }) => band === 'over') ?? primaryStatus;
+  const bandStyle = status && getStatusStyle(status);
   const description = [
     formatDate(date, 'long'),
     logs.length > 0 && status && formatRemaining(status),
@@ -69,6 +72,11 @@ export const WeekStripDay = memo(function WeekStripDay({
           {Number(date.slice(8))}
         </Text>
       </Ring>
+      {bandStyle?.icon && (bandStyle.tone === 'warning' || bandStyle.tone === 'danger') && (
+        <View style={styles.mark}>
+          <Icon name={bandStyle.icon} size={14} color={bandStyle.tone} />
+        </View>
+      )}
     </Touchable>
   );
 });
@@ -80,6 +88,14 @@ const useStyles = createThemedStyles((colors) => ({
     gap: 2,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.md,
+  },
+  mark: {
+    position: 'absolute',
+    bottom: 1,
+    left: '50%',
+    marginLeft: 6,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.page,
   },
   selected: { backgroundColor: colors.surface, boxShadow: SHADOWS.medium },
 }));
