@@ -74,7 +74,7 @@ test('a bottle of formula and milk reaches a second phone through the server', a
   const { owner } = await createFamily({ records: [createSampleFoodEdit(formulaPowder)] });
   const page = await openPhone(owner, { path: '/food/mix?name=Bottle&meal=breakfast' });
   await addIngredient(page, 'pku formula', /^PKU formula powder/, '50');
-  await addIngredient(page, 'whole milk', /163/, '100');
+  await addIngredient(page, 'whole milk', /163/, '100 g');
   await getField(page, 'Finished weight').fill('400');
   await getField(page, 'Servings it makes').fill('4');
   await getButton(page, 'Save food').click();
@@ -96,6 +96,7 @@ test('deleting a food from its Portion screen returns to search', async ({
   const page = await openPhone(owner, { path: '/food/search?meal=lunch' });
   await page.getByRole('tab', { name: 'My foods' }).click();
   await getButton(page, /^Rice crackers/).click();
+  await getButton(page, 'Food options').click();
   await getButton(page, /^Edit this food/).click();
 
   await getButton(page, 'Delete food').click();

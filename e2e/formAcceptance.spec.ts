@@ -23,6 +23,7 @@ const pastedText = fc.oneof(
   fc.constantFrom('Rice', '哮'.repeat(200), '😀'.repeat(100), 'x'.repeat(201)),
 );
 const numberText = fc.constantFrom('0', '0.1', '0.33', '1', '7', '30', '100', '499.9', '5000');
+const boundText = fc.constantFrom('<0', '<0.5', '<10', 'trace');
 const optionalNumberText = fc.oneof(fc.constant(''), numberText);
 
 function listAcceptedValues(schema, fields) {
@@ -39,12 +40,15 @@ function listLabelFoods() {
     name: pastedText,
     brand: pastedText,
     group: fc.constant(null),
-    basis: fc.constantFrom('serving', 'per100g'),
+    basis: fc.constantFrom('serving', 'per100g', 'per100mL'),
     servingGrams: numberText,
+    servingUnit: fc.constantFrom('g', 'mL'),
+    hasSavedServing: fc.boolean(),
+    scoopGrams: optionalNumberText,
     servingLabel: pastedText,
-    kcal: numberText,
-    protein: numberText,
-    ...mapAminoAcids(() => optionalNumberText),
+    kcal: optionalNumberText,
+    protein: fc.oneof(numberText, boundText),
+    ...mapAminoAcids(() => fc.oneof(optionalNumberText, boundText)),
     zeroProtein: fc.constantFrom('none', 'trace'),
     isFormula: fc.boolean(),
     containsAspartame: fc.boolean(),
@@ -87,6 +91,7 @@ test('the server accepts the mixes that the mix form accepts', async () => {
       name: pastedText,
       ingredients: fc.array(portion, { maxLength: 3 }),
       finishedGrams: optionalNumberText,
+      finishedMilliliters: optionalNumberText,
       servingCount: optionalNumberText,
     },
   );

@@ -5,10 +5,13 @@ import {
   type FoodRecords,
   type FoodResolver,
 } from '@/domain/nutrition/foodResolver';
+import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
+import type { Recipe } from '@/types/recipes';
 import type { Portion } from '@/types/records';
 import { memoizeByIdentity } from '@/utils/memoizeByIdentity';
 
 import { type FoodCounting, useFoodCounting } from './useFoodCounting';
+import { useRecipeCache } from './useRecipeCache';
 import { useRecords } from './useRecords';
 
 /** The first lookup of a library food loads the table. */
@@ -21,16 +24,22 @@ export interface FoodLookup extends FoodResolver, FoodCounting {
 const getResolver = memoizeByIdentity((customFoods: FoodRecords['customFoods']) =>
   memoizeByIdentity((customServings: FoodRecords['customServings']) =>
     memoizeByIdentity((typedValues: FoodRecords['typedValues']) =>
-      createFoodResolver({ customFoods, customServings, typedValues }),
+      memoizeByIdentity((recipes: readonly Recipe[]) =>
+        createFoodResolver({ customFoods, customServings, typedValues, recipes }),
+      ),
     ),
   ),
 );
 
-export function useFoodLookup(): FoodLookup {
+const NO_RECIPES: readonly Recipe[] = [];
+
+/** Pass the `portions` that will be logged again: a recipe among them loads the collection. */
+export function useFoodLookup(portions: readonly Pick<Portion, 'foodId'>[] = []): FoodLookup {
   const customFoods = useRecords('custom_food');
   const customServings = useRecords('custom_serving');
   const typedValues = useRecords('typed_value');
-  const resolver = getResolver(customFoods)(customServings)(typedValues);
+  const { data: cache } = useRecipeCache(portions.some(({ foodId }) => isRecipeFoodId(foodId)));
+  const resolver = getResolver(customFoods)(customServings)(typedValues)(cache?.recipes ?? NO_RECIPES);
   const counting = useFoodCounting(resolver);
 
   return useMemo(() => {

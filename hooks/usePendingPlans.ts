@@ -12,7 +12,7 @@ export function usePendingPlans(from: LocalDate, to: LocalDate = from): PlannedE
   const entries = useRecordsInRange('planned_entry', from, to);
   const skippedPlans = useRecordsInRange('skipped_plan', from, to);
   const logs = useRecordsInRange('food_log', from, to);
-  const { refreshPortion } = useFoodLookup();
+  const { refreshPortion } = useFoodLookup(entries.map(({ portion }) => portion));
 
   return useMemo(
     () =>

@@ -74,9 +74,29 @@ describe('from a label', () => {
     expect(await screen.findByText(/^0.05 mg of phenylalanine/)).toBeOnTheScreen();
     expect(app.listRecords('custom_food')).toEqual([]);
 
-    await pressControl('button', 'Save as typed');
+    await pressControl('button', 'Yes, save it');
 
     await waitFor(() => expect(app.listRecords('custom_food')).toHaveLength(1));
+  });
+
+  test('only the protein is required', async () => {
+    const app = await openLabelForm();
+    await typeText('Calories', '');
+
+    expect(await saveFood(app)).toMatchObject([{ per100g: { kcal: null } }]);
+  });
+
+  test('a formula opened from search is logged in scoops', async () => {
+    const app = await renderApp('/food/custom?name=Powder&isFormula=1');
+    await pressControl('radio', 'Per 100 g');
+    await typeText('Protein', '40');
+    await typeText('One scoop', '5');
+    await typeText('Phenylalanine', '0');
+    await saveFood(app);
+
+    await typeText('Amount', '3 scoops');
+
+    expect(screen.getByText('3 scoops · 15 g')).toBeOnTheScreen();
   });
 
   test('aspartame without a phenylalanine value warns', async () => {
@@ -130,6 +150,15 @@ describe('from ingredients', () => {
     expect(await screen.findByText('Add at least one ingredient.')).toBeOnTheScreen();
   });
 
+  test('a finished weight far above the ingredients’ is questioned', async () => {
+    await renderApp(`/food/mix?id=${soup.id}`, { records: [createSampleFoodEdit(soup)] });
+    await typeText('Finished weight', '8800');
+
+    await pressControl('button', 'Save food');
+
+    expect(await screen.findByText(/^8,800 g is far more than the 1,074 g/)).toBeOnTheScreen();
+  });
+
   test('a removed ingredient returns to its position with Undo', async () => {
     const app = await renderApp(`/food/mix?id=${soup.id}`, {
       records: [createSampleFoodEdit(soup)],
@@ -159,7 +188,7 @@ describe('from ingredients', () => {
     ]);
   });
 
-  test('an ingredient that was edited since can be updated', async () => {
+  test('an ingredient that was edited since is saved with its new values', async () => {
     const mix = createMixFood(soup.id, {
       name: 'Crumbs',
       ingredients: [createSamplePortion(crackers, 28)],
@@ -172,8 +201,6 @@ describe('from ingredients', () => {
     });
     const records = [mix, corrected].map(createSampleFoodEdit);
     const app = await renderApp(`/food/mix?id=${mix.id}`, { records });
-
-    await pressControl('button', 'Use the new values');
 
     expect((await saveFood(app)).find(({ id }) => id === mix.id).per100g.phe).toBe(350);
   });

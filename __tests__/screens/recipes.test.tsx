@@ -44,7 +44,7 @@ describe('the list', () => {
   test('a profile that counts exchanges sees exchanges', async () => {
     const records = [{ entity: 'exchange_unit', data: { nutrient: 'phe', milligrams: 50 } }];
     await renderApp('/discover', { records });
-    expect(await findCard('Baked apples')).toHaveTextContent(/0\.7 exch\./);
+    expect(await findCard('Baked apples')).toHaveTextContent(/0\.74 exch\./);
   });
 
   test.each([
@@ -169,7 +169,7 @@ describe('logging', () => {
     await screen.findByText('recipe · 1 serving');
     await pressControl('button', /^Baked apples/);
     await typeText('Amount', '2');
-    expect(screen.queryByRole('radio', { name: 'Grams' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Unit, / })).toBeNull();
     await pressControl('button', 'Save changes');
     await waitFor(() => expect(app.listRecords('food_log')).toMatchObject([{ grams: 500 }]));
   });

@@ -11,9 +11,8 @@ import { getPrimaryAmount } from '@/domain/nutrition/portionPreview';
 import { createSnapshot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { useProfileAminoAcids } from '@/hooks/useProfileAminoAcids';
 import { useToday } from '@/hooks/useToday';
-
-import { useRestrictedAminoAcids } from './useRestrictedAminoAcids';
 
 type PreviewAmount = 'serving' | 'per100g' | 'per100mL' | 'batch';
 
@@ -22,13 +21,17 @@ export function MixPreview({ mix }: { mix: CustomFoodData }): ReactElement {
   const { formatGrams, formatMilliliters } = useNutrientFormat();
   const day = useDayStatus(useToday());
   const { primaryNutrient } = day;
-  const unknownAminoAcids = useRestrictedAminoAcids().filter((key) => mix.per100g[key] === null);
+  const unknownAminoAcids = useProfileAminoAcids().filter((key) => mix.per100g[key] === null);
   const [chosenAmount, setChosenAmount] = useState<PreviewAmount>('serving');
 
   const totalGrams = getMixGrams(mix);
   const share = mix.servings.find(({ grams }) => grams < totalGrams);
   const referenceAmount = mix.density ? 'per100mL' : 'per100g';
-  const amounts: PreviewAmount[] = [...(share ? ['serving' as const] : []), referenceAmount, 'batch'];
+  const amounts: PreviewAmount[] = [
+    ...(share ? ['serving' as const] : []),
+    referenceAmount,
+    'batch',
+  ];
   const shownAmount = amounts.includes(chosenAmount) ? chosenAmount : referenceAmount;
   const grams = {
     serving: share?.grams ?? totalGrams,
@@ -50,7 +53,9 @@ export function MixPreview({ mix }: { mix: CustomFoodData }): ReactElement {
       <SectionHeader
         placement="card"
         title={t(`nutrition:nutrients.${primaryNutrient}`)}
-        trailing={t('preview.weight', { amount: mix.density ? formatMilliliters(grams / mix.density) : formatGrams(grams) })}
+        trailing={t('preview.weight', {
+          amount: mix.density ? formatMilliliters(grams / mix.density) : formatGrams(grams),
+        })}
       />
       <Row canWrap>
         <AmountText variant="figure" nutrient={primaryNutrient} amount={primaryAmount} />
@@ -66,7 +71,9 @@ export function MixPreview({ mix }: { mix: CustomFoodData }): ReactElement {
           })}
         />
       ))}
-      <Card isFlush><NutrientSummary food={mix} grams={grams} primaryNutrient={primaryNutrient} /></Card>
+      <Card isFlush>
+        <NutrientSummary food={mix} grams={grams} primaryNutrient={primaryNutrient} />
+      </Card>
     </Card>
   );
 }

@@ -13,10 +13,10 @@ import {
 } from '@/domain/customFoods/labelInput';
 import { convertSavedValues } from '@/domain/customFoods/savedLabelValues';
 import { useFormat } from '@/hooks/useFormat';
+import { useProfileAminoAcids } from '@/hooks/useProfileAminoAcids';
 import type { AminoAcid, Nutrient } from '@/types/records';
 import { parseNumber } from '@/utils/parseNumber';
 
-import { useRestrictedAminoAcids } from './useRestrictedAminoAcids';
 import { useWatchedValues } from './useWatchedValues';
 
 export interface LabelForm {
@@ -49,7 +49,7 @@ function useSavedValues(
 export function useLabelForm(defaultValues: LabelFormInput, source?: SourceFood): LabelForm {
   const { t } = useTranslation('customFoods');
   const { decimalSeparator } = useFormat();
-  const restrictedAminoAcids = useRestrictedAminoAcids();
+  const restrictedAminoAcids = useProfileAminoAcids();
   const defaultServingLabel = t('label.defaultServingLabel');
   const schema = useMemo(
     () =>

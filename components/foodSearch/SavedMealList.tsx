@@ -31,7 +31,7 @@ export function SavedMealList({ query, slot, onSearchFoods }: SavedMealListProps
   const { t } = useTranslation('search');
   const records = useRecords('saved_meal');
   const day = useDayStatus(slot.localDate);
-  const { refreshPortion } = useFoodLookup();
+  const { refreshPortion } = useFoodLookup(records.flatMap((meal) => meal.portions));
   const { logPortions } = useFoodLogger();
   const [openMealId, setOpenMealId] = useState<string | null>(null);
 

@@ -26,7 +26,7 @@ export interface Shortcut {
 export function useShortcuts(): Shortcut[] {
   const favorites = useRecords('favorite_food');
   const logs = useFoodHistory();
-  const lookup = useFoodLookup();
+  const lookup = useFoodLookup(logs);
 
   return useMemo(() => {
     const lastPortions = getLastPortions(logs);

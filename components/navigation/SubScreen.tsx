@@ -14,7 +14,7 @@ import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 
 interface SubScreenProps extends Omit<ScreenFrameProps, 'header'> {
   title: string;
-  /** Shown before the profile's name. */
+  /** Shown before `profileName`. */
   subtitle?: string;
   /** Names the profile under the title. Pass it on screens that write to a profile. */
   profileName?: string;
@@ -52,18 +52,11 @@ export function SubScreen({
           <Text role="heading" variant={isNarrow ? 'heading' : 'title'} numberOfLines={2}>
             {title}
           </Text>
-          <Row gap="none" canWrap>
-            {subtitle ? (
-              <Text variant="caption" color="muted" numberOfLines={2} style={styles.caption}>
-                {profileName ? `${subtitle} ·\u00a0` : subtitle}
-              </Text>
-            ) : null}
-            {profileName ? (
-              <Text variant="caption" color="muted" numberOfLines={1} style={styles.caption}>
-                {t('forProfile', { name: profileName })}
-              </Text>
-            ) : null}
-          </Row>
+          {profileName ? (
+            <Text variant="caption" color="muted" numberOfLines={subtitle ? 4 : 1}>
+              {t(subtitle ? 'subtitleForProfile' : 'forProfile', { subtitle, name: profileName })}
+            </Text>
+          ) : null}
         </Column>
         {headerRight}
       </Row>
@@ -89,6 +82,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
-  caption: { flexShrink: 1 },
   titles: { paddingVertical: 2, paddingRight: SPACING.sm },
 }));

@@ -87,7 +87,7 @@ const useStyles = createThemedStyles((colors) => ({
   box: { minHeight: 60, paddingLeft: SPACING.ms, paddingRight: 6 },
   input: { flex: 1, minHeight: 54 },
   unit: {
-    maxWidth: '55%',
+    maxWidth: '60%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

@@ -19,7 +19,7 @@ import { UnitSheet } from './UnitSheet';
 import type { AmountForm } from './useAmountForm';
 
 /** At the default text size. With less room, the result moves below the box. */
-const MIN_BOX_WIDTH = 150;
+const MIN_BOX_WIDTHS = { measure: 150, serving: 200 };
 
 interface AmountFieldProps {
   amountForm: AmountForm;
@@ -53,7 +53,7 @@ export function AmountField({ amountForm, food, day, autoFocus }: AmountFieldPro
   return (
     <Column gap="xs">
       <Row gap="ms" justify="flex-end" canWrap>
-        <View style={{ flexGrow: 1, flexBasis: MIN_BOX_WIDTH * fontScale }}>
+        <View style={{ flexGrow: 1, flexBasis: MIN_BOX_WIDTHS[symbol ? 'measure' : 'serving'] * fontScale }}>
           <AmountBox
             amountForm={amountForm}
             autoFocus={autoFocus}

@@ -22,6 +22,15 @@ import { useEntryRenewal } from './useEntryRenewal';
 import { usePortionUnits } from './usePortionUnits';
 import { useSnapshotDraft } from './useSnapshotDraft';
 
+/** Leaves room for the profile's name. The food's options show the whole description. */
+const MAX_SUBTITLE_LENGTH = 60;
+
+function toSubtitle(description: string): string {
+  const isLong = description.length > MAX_SUBTITLE_LENGTH;
+  const text = isLong ? `${description.slice(0, MAX_SUBTITLE_LENGTH).trim()}…` : description;
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 interface PortionEditorProps {
   portion: Portion;
   slot: EntrySlot;
@@ -51,7 +60,7 @@ export function PortionEditor({ food, log, ...initial }: PortionEditorProps): Re
     <EntryFrame
       editor={editor}
       title={snapshot.name}
-      subtitle={snapshot.description}
+      subtitle={toSubtitle(snapshot.description)}
       headerRight={
         <>
           {food && canWrite('favorite_food') && <FavoriteButton foodId={food.id} />}

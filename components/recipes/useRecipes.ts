@@ -1,9 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { getData } from '@/api/client';
 import { useServices } from '@/context/ServicesContext';
+import { RECIPE_CACHE_QUERY_KEY, useRecipeCache } from '@/hooks/useRecipeCache';
 import { useApi } from '@/hooks/useSession';
-import { readRecipeCache, writeRecipeCache } from '@/storage/recipeCache';
+import { writeRecipeCache } from '@/storage/recipeCache';
 import type { Recipe } from '@/types/recipes';
 import { MILLISECONDS_PER_HOUR } from '@/utils/dates';
 
@@ -19,11 +20,8 @@ interface RecipesState {
 export function useRecipes(): RecipesState {
   const services = useServices();
   const api = useApi();
-  const cacheQuery = useQuery({
-    queryKey: ['recipes', 'cache'],
-    queryFn: () => readRecipeCache(services),
-    staleTime: Infinity,
-  });
+  const queryClient = useQueryClient();
+  const cacheQuery = useRecipeCache(true);
   const cache = cacheQuery.data;
   // The absolute value expires a cache that was written while the clock was ahead.
   const isCacheExpired = (): boolean =>
@@ -34,6 +32,7 @@ export function useRecipes(): RecipesState {
       const recipes = await getData(api.GET('/recipes'));
       // On a full phone the downloaded list is still shown, and the previous cache stays.
       await writeRecipeCache(services, recipes).catch(() => undefined);
+      queryClient.setQueryData(RECIPE_CACHE_QUERY_KEY, { recipes, downloadedAt: services.getTime() });
       return recipes;
     },
     enabled: () => !cacheQuery.isPending && isCacheExpired(),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { DaySheetButton } from '@/components/daySheet/DaySheetButton';
+import { BreastfeedCard } from '@/components/breastfeeds/BreastfeedCard';
 import { UpNextCard } from '@/components/medications/UpNextCard';
 import { PlanActions } from '@/components/planning/PlanActions';
 import { WellbeingCard } from '@/components/wellbeing/WellbeingCard';
@@ -42,6 +43,7 @@ export function DayContent({ date }: { date: LocalDate }): ReactElement {
           {MEALS.map((meal) => (
             <MealCard key={meal} meal={meal} day={day} />
           ))}
+          <BreastfeedCard date={date} />
           <WellbeingCard date={date} />
         </>
       )}

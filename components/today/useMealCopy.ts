@@ -18,7 +18,6 @@ interface MealCopy {
 /** Logs the same meal of the day before `slot` again. A future day also copies what is planned. */
 export function useMealCopy(slot: MealSlot): MealCopy {
   const { t } = useTranslation(['today', 'nutrition']);
-  const { refreshPortion } = useFoodLookup();
   const { logPortions } = useFoodLogger();
   const today = useToday();
   const previousDate = addDays(slot.localDate, -1);
@@ -26,6 +25,7 @@ export function useMealCopy(slot: MealSlot): MealCopy {
   const plans = usePendingPlans(previousDate);
   const [previousDay] = listCopyableDays(logs, slot.localDate > today ? plans : []);
   const entries = previousDay?.entries.filter((entry) => entry.meal === slot.meal) ?? [];
+  const { refreshPortion } = useFoodLookup(entries.map(({ portion }) => portion));
   const source = slot.localDate === today ? 'yesterday' : 'dayBefore';
 
   return {

@@ -1,10 +1,8 @@
-import { DISORDER_RULES } from '@/constants/disorders';
 import { AMINO_ACIDS, NUTRIENT_UNITS, NUTRIENTS } from '@/constants/nutrients';
 import { subtractExactly } from '@/domain/nutrition/amounts';
 import { MILLIGRAMS_PER_GRAM } from '@/domain/nutrition/foodForms';
-import type { ActiveTarget } from '@/domain/nutrition/targets';
 import { API_LIMITS } from '@/types/apiLimits';
-import type { AminoAcid, Disorder, Nutrient, NutrientValues } from '@/types/records';
+import type { AminoAcid, Nutrient, NutrientValues } from '@/types/records';
 import { sumBy } from '@/utils/math';
 
 import { canEstimate, type LabelEntry, needsZeroProteinAnswer } from './labelComposition';
@@ -17,18 +15,6 @@ export interface LabelIssue {
 
 /** The most that one gram of food can hold. */
 const MAX_AMOUNTS_PER_GRAM = { kcal: API_LIMITS.maxKcalPerGram, g: 1, mg: MILLIGRAMS_PER_GRAM };
-
-/** The amino acids that the disorder restricts or that the profile has a target for. */
-export function listRestrictedAminoAcids(
-  disorder: Disorder,
-  targets: readonly ActiveTarget[],
-): AminoAcid[] {
-  return AMINO_ACIDS.filter(
-    (aminoAcid) =>
-      DISORDER_RULES[disorder].requiredAminoAcids.includes(aminoAcid) ||
-      targets.some((target) => target.nutrient === aminoAcid),
-  );
-}
 
 /** The nutrients of `values` that `grams` of any food cannot contain. */
 export function listImpossibleNutrients(values: NutrientValues, grams: number): Nutrient[] {

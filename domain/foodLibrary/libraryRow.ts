@@ -1,5 +1,4 @@
 import { mapAminoAcids } from '@/constants/nutrients';
-import { getLibraryDensity } from '@/domain/nutrition/libraryDensity';
 import type { Food } from '@/types/food';
 import type { Provenance } from '@/types/records';
 
@@ -22,6 +21,8 @@ export type LibraryRow = [
   provenanceCodes: string,
   containsAspartame: boolean,
   servings: [label: string, grams: number][],
+  /** Grams per mL. Only a liquid has it. */
+  density?: number,
 ];
 
 export const ROW_COLUMNS = { id: 0, group: 5, protein: 8 } as const;
@@ -46,13 +47,13 @@ export function encodeFood(food: Food): LibraryRow {
     [...ROW_AMINO_ACIDS, 'protein' as const].map((key) => food.provenance[key][0]).join(''),
     food.containsAspartame,
     food.servings.map(({ label, grams }) => [label, grams]),
+    ...((food.density === null ? [] : [food.density]) satisfies [number?]),
   ];
 }
 
 export function decodeFood(row: LibraryRow): Food {
   const [id, usdaName, name, description, brand, group, isRetired, ...nutrition] = row;
-  const [kcal, protein, milligrams, provenanceCodes, containsAspartame, servingRows] = nutrition;
-  const servings = servingRows.map(([label, grams]) => ({ label, grams }));
+  const [kcal, protein, milligrams, provenanceCodes, containsAspartame, servings, density] = nutrition;
   return {
     id,
     name,
@@ -60,7 +61,7 @@ export function decodeFood(row: LibraryRow): Food {
     brand,
     group,
     source: 'library',
-    servings,
+    servings: servings.map(([label, grams]) => ({ label, grams })),
     usdaName,
     isRetired,
     per100g: {
@@ -75,7 +76,7 @@ export function decodeFood(row: LibraryRow): Food {
     formulaProtein: 0,
     isFormula: false,
     containsAspartame,
-    density: getLibraryDensity(usdaName, group, servings),
+    density: density ?? null,
     isWeightNominal: false,
   };
 }

@@ -1,12 +1,15 @@
 import { createMixComposition, getMixGrams } from '@/domain/customFoods/mixComposition';
 import { convertCustomFood } from '@/domain/foodLibrary/customFood';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
+import { isRecipeFoodId, toRecipeFoodId } from '@/domain/recipes/recipeFoodId';
+import { renewRecipePortion } from '@/domain/recipes/recipePortion';
 import type { Food } from '@/types/food';
+import type { Recipe } from '@/types/recipes';
 import type { CustomFood, EntityData, Portion, Serving } from '@/types/records';
 import { groupBy } from '@/utils/groupBy';
 import { roundDecimal } from '@/utils/rounding';
 
-import { createSnapshot } from './portions';
+import { createSnapshot, toPortion } from './portions';
 import { renewAmount } from './renewAmount';
 import {
   applyTypedValues,
@@ -19,6 +22,8 @@ export interface FoodRecords {
   customFoods: readonly CustomFood[];
   customServings: readonly EntityData['custom_serving'][];
   typedValues: readonly TypedValueData[];
+  /** The collection, once it has loaded. Until then a recipe keeps its earlier values. */
+  recipes?: readonly Recipe[];
 }
 
 /** Foods as they are now. Whatever is logged next goes through it; history keeps its snapshots. */
@@ -73,14 +78,23 @@ export function createFoodResolver(records: FoodRecords): FoodResolver {
     return [...(servingsByFoodId.get(foodId) ?? []), ...(getBaseFood(foodId)?.servings ?? [])];
   }
 
+  /** A recipe of the collection, a quick add or a deleted food. */
+  function renewUnlistedPortion(portion: Portion): Portion {
+    const recipe = isRecipeFoodId(portion.foodId)
+      ? records.recipes?.find(({ id }) => toRecipeFoodId(id) === portion.foodId)
+      : undefined;
+    const renewed = (recipe && renewRecipePortion(portion, recipe)) ?? toPortion(portion);
+    const values = {
+      ...getTypedValues(portion.snapshot, renewed.snapshot),
+      ...selectTypedValues(typedValuesByFoodId.get(portion.foodId) ?? [], renewed.snapshot),
+    };
+    return { ...renewed, snapshot: applyTypedValues(renewed.snapshot, values) };
+  }
+
   function renewPortion(portion: Portion): Portion {
     const { foodId, snapshot } = portion;
     const food = getFood(foodId);
-    if (!food) {
-      const values = selectTypedValues(typedValuesByFoodId.get(foodId) ?? [], snapshot);
-      const { grams, serving } = portion;
-      return { foodId, grams, serving, snapshot: applyTypedValues(snapshot, values) };
-    }
+    if (!food) return renewUnlistedPortion(portion);
     return {
       ...renewAmount(portion, food, listServings(foodId)),
       foodId,

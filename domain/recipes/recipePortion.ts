@@ -1,6 +1,6 @@
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { combinePortions, sumGrams } from '@/domain/nutrition/combinePortions';
-import { toPortionAmount } from '@/domain/nutrition/portionUnits';
+import { scalePortion, toPortionAmount } from '@/domain/nutrition/portionUnits';
 import { createSnapshot } from '@/domain/nutrition/portions';
 import type { Recipe } from '@/types/recipes';
 import type { Composition, Portion } from '@/types/records';
@@ -34,6 +34,19 @@ interface RecipePortionOptions {
   servingLabel: string;
   description: string;
   isCounted(foodId: string): boolean;
+}
+
+/** The same servings of `recipe` as it is now. Null when the library lacks an ingredient. */
+export function renewRecipePortion(portion: Portion, recipe: Recipe): Portion | null {
+  const { serving, snapshot } = portion;
+  const renewed =
+    serving &&
+    createRecipePortion(recipe, {
+      servingLabel: serving.label,
+      description: snapshot.description,
+      isCounted: () => snapshot.isCounted,
+    });
+  return renewed && scalePortion(renewed, serving.quantity);
 }
 
 /** One serving. Null when the library lacks an ingredient, since every sum would be too low. */

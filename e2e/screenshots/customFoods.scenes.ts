@@ -38,7 +38,7 @@ test('a new food from a label', async ({ createFamily, openPhone }) => {
   await pressButton(page, 'Save food');
   await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(page, 'custom-food-low-value');
-  await pressButton(page, 'Check again');
+  await pressButton(page, 'Go back and check');
 
   await fillField(page, 'Phenylalanine', '');
   await fillField(page, 'Protein', '0');
@@ -55,7 +55,7 @@ test('a new food from a label', async ({ createFamily, openPhone }) => {
 test('a copy of a library food', async ({ createFamily, openPhone }) => {
   const path = `/food/custom?copyFrom=${POTATO_WEDGES}`;
   const page = await openPhone((await createFamily()).owner, { path });
-  await pressButton(page, 'Show all six');
+  await pressButton(page, 'More amino acids');
   await pressButton(page, 'Add a serving size');
   await captureScreen(page, 'custom-food-copy', { height: 1600 });
 });
@@ -64,7 +64,6 @@ test('editing a medical formula', async ({ createFamily, openPhone }) => {
   const path = `/food/custom?id=${SAMPLE_FOODS.formulaPowder.id}`;
   const page = await openPhone((await createFamily({ records })).owner, { path });
   await fillField(page, 'Phenylalanine', '');
-  await fillField(page, 'Valine', '');
   await captureScreen(page, 'custom-food-formula', { height: 1600 });
 });
 
@@ -98,22 +97,18 @@ test('editing a recipe', async ({ createFamily, openPhone }) => {
   await pressButton(page, 'Add an ingredient');
   await pressButton(page, /^Low-protein pasta/);
   await pressButton(page, 'Add ingredient');
-  await expect(page.getByText('Finished weight', { exact: true })).toBeInViewport();
+  await expect(page.getByText('Water to', { exact: true })).toBeInViewport();
   await captureScreen(page, 'mix-added');
 });
 
-test('a mix with an unknown value and an edited ingredient', async ({
-  createFamily,
-  openPhone,
-}) => {
+test('a mix with an unknown value', async ({ createFamily, openPhone }) => {
   const { crackers, soup } = SAMPLE_FOODS;
-  const earlierCrackers = { ...crackers, per100g: { ...crackers.per100g, kcal: 400 } };
   const mix = createMixFood(soup.id, {
     name: 'Grandma’s birthday cola cake with the crunchy cracker base',
-    ingredients: [createSamplePortion(DIET_COLA, 200), createSamplePortion(earlierCrackers, 56)],
+    ingredients: [createSamplePortion(DIET_COLA, 200), createSamplePortion(crackers, 56)],
   });
   const family = await createFamily({ records: [mix, crackers].map(createSampleFoodEdit) });
   const page = await openPhone(family.owner, { path: `/food/mix?id=${mix.id}` });
-  await expect(page.getByText(/^Changed since you added it/)).toBeVisible();
+  await expect(page.getByText(/is unknown, so this food’s is too/)).toBeVisible();
   await captureScreen(page, 'mix-notices', { height: 1400 });
 });

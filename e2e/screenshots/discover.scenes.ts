@@ -35,7 +35,7 @@ test('browsing and logging recipes', async ({ createFamily, openPhone }) => {
   await captureScreen(page, 'recipe-detail-full', { height: 1900 });
 
   await page.getByRole('button', { name: 'Log a serving' }).click();
-  await page.getByRole('button', { name: 'More', exact: true }).click();
+  await page.getByRole('button', { name: '1½', exact: true }).click();
   await captureScreen(page, 'recipe-log');
 });
 

@@ -106,28 +106,6 @@ test('today without an amino acid limit', async ({ createFamily, openPhone }) =>
   await captureScreen(page, 'today-protein');
 });
 
-test('portion', async ({ createFamily, openPhone }) => {
-  const { owner } = await createFamily({ targets, records });
-  const page = await openPhone(owner, { path: `/food/portion?foodId=${POTATO}&meal=dinner` });
-  const amountField = page.getByRole('textbox', { name: 'Amount' });
-  await amountField.fill('80');
-  await captureScreen(page, 'portion');
-
-  await page.getByRole('radio', { name: '1 potato · 156 g' }).click();
-  await amountField.fill('1 1/2');
-  await page.getByRole('checkbox', { name: 'Subtract leftovers' }).click();
-  await page.getByRole('textbox', { name: 'Leftovers' }).fill('30');
-  await captureScreen(page, 'portion-over', { height: 1300 });
-
-  await page.getByRole('button', { name: 'My serving' }).click();
-  await captureScreen(page, 'portion-own-serving');
-  await page.getByRole('button', { name: 'Close' }).click();
-
-  await amountField.fill('1,5,2');
-  await page.getByRole('button', { name: 'Add to Dinner' }).click();
-  await captureScreen(page, 'portion-invalid');
-});
-
 test('an entry with an unknown value', async ({ createFamily, openPhone }) => {
   const { owner } = await createFamily({
     targets,
@@ -136,11 +114,4 @@ test('an entry with an unknown value', async ({ createFamily, openPhone }) => {
   const page = await openPhone(owner);
   await expect(page.getByText('184+')).toBeVisible();
   await captureScreen(page, 'today-unknown');
-
-  await page.getByRole('button', { name: 'Enter a value', exact: true }).click();
-  await expect(page.getByText('Edit entry')).toBeVisible();
-  await captureScreen(page, 'portion-unknown', { height: 1400 });
-
-  await page.getByRole('button', { name: 'Enter a value', exact: true }).click();
-  await captureScreen(page, 'portion-enter-value');
 });

@@ -7,6 +7,7 @@ import { encodeFood } from '@/domain/foodLibrary/libraryRow';
 import type { Food } from '@/types/food';
 
 import { completeComposition } from './composition';
+import { getLibraryDensity } from './density';
 import { createDisplayName } from './displayName';
 import { removeDuplicates } from './duplicates';
 import { fitEstimator } from './estimator';
@@ -26,6 +27,7 @@ function createFoods(sourceFoods: SourceFood[]): Food[] {
   const estimators = mapAminoAcids((aminoAcid) => fitEstimator(sourceFoods, aminoAcid));
   return sourceFoods.map((food) => {
     const { name, description, brand } = createDisplayName(food.usdaName);
+    const servings = cleanServings(food.servings);
     return {
       ...completeComposition(food, estimators),
       id: food.id,
@@ -34,7 +36,8 @@ function createFoods(sourceFoods: SourceFood[]): Food[] {
       brand,
       group: food.group,
       source: 'library',
-      servings: cleanServings(food.servings),
+      servings,
+      density: getLibraryDensity(food.usdaName, food.group, servings),
       usdaName: food.usdaName,
       isRetired: food.release !== 'SR28',
     };

@@ -3,15 +3,13 @@ import fc from 'fast-check';
 import customFoodCases from '@/__tests__/fixtures/customFoodCases.json';
 import { createTarget } from '@/__tests__/support/nutritionFixtures';
 import { AMINO_ACIDS, mapAminoAcids, NUTRIENTS } from '@/constants/nutrients';
-import {
-  listOutdatedAminoAcids,
-  listRestrictedAminoAcids,
-  listValuesToConfirm,
-} from '@/domain/customFoods/labelChecks';
-import { readLabelEntry } from '@/domain/customFoods/labelForm';
+import { listOutdatedAminoAcids } from '@/domain/customFoods/labelChecks';
+import { readLabelEntry } from '@/domain/customFoods/labelInput';
+import { listLabelSlips } from '@/domain/customFoods/labelSlips';
 import { getAminoAcidRatios } from '@/domain/foodLibrary/aminoAcidRatios';
 import { getContribution } from '@/domain/nutrition/contribution';
 import { needsAspartameWarning } from '@/domain/nutrition/dayStatus';
+import { listProfileAminoAcids } from '@/domain/nutrition/targets';
 
 import { createInput, createSchema, getErrors, parseFood } from './fixtures';
 
@@ -132,7 +130,7 @@ describe('medical formula', () => {
   test('the restricted amino acids are the disorder’s and those with a target', () => {
     const targets = [createTarget('val', 500), createTarget('protein', 20)];
 
-    expect(listRestrictedAminoAcids('MSUD', targets)).toEqual(['leu', 'val']);
+    expect(listProfileAminoAcids('MSUD', targets)).toEqual(['leu', 'val']);
   });
 });
 
@@ -204,6 +202,11 @@ describe('validation', () => {
 });
 
 describe('confirmation', () => {
+  function listValuesToConfirm(entry, initialEntry) {
+    const translate = (key) => key.split('.').at(-1);
+    return listLabelSlips(entry, initialEntry, translate).map(({ values }) => values.nutrient);
+  }
+
   test.each([
     [{ phe: '0.05' }, ['phe']],
     [{ phe: '14.9' }, ['phe']],
@@ -211,6 +214,11 @@ describe('confirmation', () => {
     [{ leu: '0.08' }, ['leu']],
     [{ phe: '0', isFormula: true }, []],
     [{ phe: '0', protein: '0' }, []],
+    [{ phe: '500' }, ['phe']],
+    [{ phe: '0', protein: '0', containsAspartame: true }, ['phe']],
+    [{ phe: '0.027', protein: '15', isFormula: true }, ['phe']],
+    [{ phe: '27', leu: '1.9', protein: '15', isFormula: true }, ['leu']],
+    [{ phe: '<0.5', protein: '15', isFormula: true }, []],
   ])('%j asks about %j', (overrides, expectedAminoAcids) => {
     expect(listValuesToConfirm(readEntry(overrides), readEntry())).toEqual(expectedAminoAcids);
   });

@@ -1,3 +1,4 @@
+import { useBreastfeedItems } from '@/components/breastfeeds/useBreastfeedItems';
 import { useHealthTimelineItems } from '@/components/sickDays/useHealthTimelineItems';
 
 import { EntryRow } from '../EntryRow';
@@ -12,5 +13,10 @@ export function useTimelineItems(day: ShownDay, feedItems: TimelineItem[]): Time
     time: entry.log.localTime,
     row: <EntryRow {...entry} targets={day.targets} hasDivider={false} />,
   }));
-  return sortTimelineItems([...useHealthTimelineItems(day.date), ...foodItems, ...feedItems]);
+  return sortTimelineItems([
+    ...useHealthTimelineItems(day.date),
+    ...foodItems,
+    ...useBreastfeedItems(day.date),
+    ...feedItems,
+  ]);
 }

@@ -1,0 +1,178 @@
+import { createFood } from '@/__tests__/support/nutritionFixtures';
+import { createLabelFood, createMixFood } from '@/dev/seed/foods';
+import { createSamplePortion } from '@/dev/seed/sampleRecords';
+import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
+import { getContribution } from '@/domain/nutrition/contribution';
+import { createFoodResolver } from '@/domain/nutrition/foodResolver';
+import { getMilliliters, OUNCE, scalePortion, toPortionAmount } from '@/domain/nutrition/portionUnits';
+import { applyTypedValues, getTypedValueBasis } from '@/domain/nutrition/typedValues';
+import { createRecipePortion } from '@/domain/recipes/recipePortion';
+
+const COLA = getLibraryFood('14416');
+
+function createPasta(input = {}) {
+  return createLabelFood('pasta', {
+    name: 'Pasta',
+    basis: 'per100g',
+    protein: '2',
+    phe: '30',
+    ...input,
+  });
+}
+
+function createMix(id, ingredients, input = {}) {
+  return createMixFood(id, { name: id, ingredients, ...input });
+}
+
+function createServingPortion(food, quantity, serving = food.servings[0]) {
+  return { ...createSamplePortion(food, 1), ...toPortionAmount(quantity, serving) };
+}
+
+function renewPortion(portion, records) {
+  const emptyRecords = { customFoods: [], customServings: [], typedValues: [] };
+  return createFoodResolver({ ...emptyRecords, ...records }).renewPortion(portion);
+}
+
+function getRenewedValue(portion, customFoods, nutrient = 'phe') {
+  const { snapshot, grams } = renewPortion(portion, { customFoods });
+  return getContribution(snapshot, grams, nutrient).value;
+}
+
+describe('a corrected ingredient', () => {
+  const bake = createMix('bake', [createSamplePortion(createPasta(), 200)], { servingCount: '4' });
+
+  test('reaches a serving of the mix', () => {
+    expect(getRenewedValue(createServingPortion(bake, 1), [bake, createPasta({ phe: '90' })])).toBe(
+      45,
+    );
+  });
+
+  test('reaches a mix inside a mix', () => {
+    const lunch = createMix('lunch', [createServingPortion(bake, 2)]);
+    const foods = [lunch, bake, createPasta({ phe: '90' })];
+
+    expect(getRenewedValue(createServingPortion(lunch, 1), foods)).toBe(90);
+  });
+
+  test('keeps its saved values once it is deleted', () => {
+    expect(getRenewedValue(createServingPortion(bake, 1), [bake])).toBe(15);
+  });
+});
+
+test('two slices in a mix follow the slice from 25 to 50 g', () => {
+  const createBread = (grams) =>
+    createPasta({ phe: '80', otherServings: [{ label: '1 slice', grams }] });
+  const toast = createMix('toast', [createServingPortion(createBread('25'), 2)]);
+
+  expect(getRenewedValue(createServingPortion(toast, 1), [toast, createBread('50')])).toBe(80);
+});
+
+test('mixes that contain each other still resolve', () => {
+  const first = createMix('first', [createSamplePortion(createPasta(), 100)]);
+  const second = createMix('second', [createSamplePortion(first, 100)]);
+  const cyclicFirst = createMix('first', [createSamplePortion(second, 100)]);
+
+  expect(getRenewedValue(createSamplePortion(first, 100), [cyclicFirst, second])).toBe(30);
+});
+
+describe('one of three servings of a mix', () => {
+  const formula = createLabelFood('formula', {
+    name: 'Formula',
+    basis: 'per100g',
+    protein: '40',
+    phe: '0',
+    isFormula: true,
+  });
+  const createBottle = (input) => createMix('bottle', [createSamplePortion(formula, 75)], input);
+  const portion = createServingPortion(
+    createBottle({ finishedGrams: '300', servingCount: '3' }),
+    1,
+  );
+
+  test.each([
+    [{ finishedGrams: '500', servingCount: '2' }, 15],
+    [{ finishedMilliliters: '600', servingCount: '3' }, 10],
+    [{ finishedGrams: '300' }, 30],
+  ])('has, once the mix is %j, %d g of formula protein', (input, expected) => {
+    expect(getRenewedValue(portion, [createBottle(input)], 'formula_protein')).toBe(expected);
+  });
+});
+
+describe('half of a 600 g serving, logged again,', () => {
+  const pot = { label: 'Pot', grams: 600 };
+  const portion = createServingPortion(createPasta(), 0.5, pot);
+
+  test.each([
+    ['follows the serving’s new weight', [{ ...pot, grams: 700 }], 350, 'Pot'],
+    ['follows its new name', [{ ...pot, label: 'Pan' }], 300, 'Pan'],
+    ['keeps its weight when the serving is gone', [{ label: '1 cup', grams: 240 }], 300, undefined],
+    ['keeps its weight beside another of that name', [{ ...pot, grams: 700 }, pot], 300, 'Pot'],
+    ['keeps its weight when the new one is out of range', [{ ...pot, grams: 0.1 }], 300, undefined],
+  ])('%s', (_, servings, expectedGrams, expectedLabel) => {
+    const { grams, serving } = renewPortion(portion, {
+      customFoods: [{ ...createPasta(), servings }],
+    });
+
+    expect([grams, serving?.label]).toEqual([expectedGrams, expectedLabel]);
+  });
+});
+
+test('ounces of a liquid, logged by weight before, become fluid ounces', () => {
+  const portion = createServingPortion(getLibraryFood('01107'), 4, OUNCE);
+
+  expect(getMilliliters(renewPortion(portion))).toBe(118.3);
+});
+
+describe('a typed value', () => {
+  const typedValues = [
+    { ...getTypedValueBasis(COLA), foodId: COLA.id, nutrient: 'phe', milligrams: 30 },
+  ];
+  const earlierPortion = createSamplePortion(applyTypedValues(COLA, { phe: 3 }), 100);
+
+  test('replaces the one in a saved portion', () => {
+    expect(renewPortion(earlierPortion, { typedValues }).snapshot.per100g.phe).toBe(30);
+  });
+
+  test('reaches a mix', () => {
+    const float = createMix('float', [createSamplePortion(COLA, 200)]);
+    const { snapshot } = renewPortion(createSamplePortion(float, 100), {
+      customFoods: [float],
+      typedValues,
+    });
+
+    expect(snapshot.per100g.phe).toBe(30);
+  });
+
+  test.each([
+    ['gives way to the food’s own value', createFood({ phe: 90 }), 90],
+    ['stays while the food lacks one', createFood({ phe: null }), 30],
+    [
+      'is dropped once aspartame is marked',
+      createFood({ phe: null }, { containsAspartame: true }),
+      null,
+    ],
+    ['is dropped once the protein changed', createFood({ phe: null, protein: 2 }), null],
+  ])('%s', (_, food, expected) => {
+    const typedFood = { ...createFood({ phe: 30 }), id: 'food' };
+    const records = {
+      customFoods: [{ ...food, id: 'food', servings: [], ingredients: [] }],
+      typedValues: [
+        { ...getTypedValueBasis(typedFood), foodId: 'food', nutrient: 'phe', milligrams: 30 },
+      ],
+    };
+
+    expect(renewPortion(createSamplePortion(typedFood, 100), records).snapshot.per100g.phe).toBe(
+      expected,
+    );
+  });
+});
+
+test('two servings of a recipe follow the collection from four servings to two', () => {
+  const recipe = { id: 'mash', title: 'Mash', servings: 4, ingredients: [{ foodId: '11363', grams: 400 }] };
+  const options = { servingLabel: '1 serving', description: '', isCounted: () => true };
+  const portion = scalePortion(createRecipePortion(recipe, options), 2);
+
+  const { snapshot, grams } = renewPortion(portion, { recipes: [{ ...recipe, servings: 2 }] });
+
+  expect(getContribution(snapshot, grams, 'phe').value).toBe(348);
+});
