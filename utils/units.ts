@@ -14,7 +14,7 @@ interface Dimension {
 
 const OUNCE_SPELLINGS = /^(oz|ounces?)$/;
 
-/** "oz" has two dimensions, and takes the one of the unit that it is converted to. */
+/** A typed "oz" takes the dimension of the field. A field in "oz" holds a weight. */
 const DIMENSIONS: Dimension[] = [
   {
     decimalCount: 8,
@@ -85,11 +85,10 @@ function isSameSpelling(left: string, right: string): boolean {
 /** Returns null when `fromUnit` and `toUnit` measure different things. */
 export function convertUnit(value: number, fromUnit: string, toUnit: string): number | null {
   if (isSameSpelling(fromUnit, toUnit)) return value;
-  for (const dimension of DIMENSIONS) {
-    const [fromSize, toSize] = [findUnitSize(dimension, fromUnit), findUnitSize(dimension, toUnit)];
-    if (fromSize === undefined || toSize === undefined) continue;
-    if (fromSize === toSize) return value;
-    return roundDecimal((value * fromSize) / toSize, dimension.decimalCount);
-  }
-  return null;
+  const dimension = DIMENSIONS.find((other) => findUnitSize(other, toUnit) !== undefined);
+  const fromSize = dimension && findUnitSize(dimension, fromUnit);
+  const toSize = dimension && findUnitSize(dimension, toUnit);
+  if (!dimension || !fromSize || !toSize) return null;
+  if (fromSize === toSize) return value;
+  return roundDecimal((value * fromSize) / toSize, dimension.decimalCount);
 }

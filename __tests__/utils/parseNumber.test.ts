@@ -107,6 +107,7 @@ test.each([
   ['420 umol/l', 'µmol/L', 420],
   ['7 mg/dL', 'µmol/L', null],
   ['5 mL', 'mg', null],
+  ['45 ml', 'oz', null],
   ['12abc', 'g', null],
   ['5 g 3', 'g', null],
   ['g', 'g', null],

@@ -13,7 +13,7 @@ const VEGETABLES = createFood({ phe: 60, protein: 1.5, kcal: 40 });
 
 function createInput(overrides = {}) {
   const ingredients = [createPortion(VEGETABLES, 1000)];
-  return { name: 'Stew', ingredients, finishedGrams: '', servingCount: '', ...overrides };
+  return { name: 'Stew', ingredients, finishedGrams: '', finishedMilliliters: '', servingCount: '', ...overrides };
 }
 
 function parseMix(overrides = {}) {
@@ -74,7 +74,7 @@ test.each([
     { ingredients: 'tooManyIngredients' },
   ],
   [{ finishedGrams: '0' }, { finishedGrams: 'tooSmall' }],
-  [{ finishedGrams: '0.6' }, { finishedGrams: 'finishedTooLight' }],
+  [{ finishedGrams: '0.6' }, { finishedGrams: 'finishedGrams' }],
   [{ servingCount: '0' }, { servingCount: 'servingCountRange' }],
   [{ servingCount: '2.5' }, { servingCount: 'notInteger' }],
   [{ finishedGrams: '20000', servingCount: '2' }, { servingCount: 'servingWeightRange' }],

@@ -6,13 +6,17 @@ import { MILLILITERS_PER_FLUID_OUNCE } from '@/utils/units';
 const BEVERAGE_GROUP = '1400';
 /** Milk-based foods and frozen desserts have fluid-ounce measures too, and are weighed. */
 const LIQUID_NAME =
-  /^(milk|soymilk|rice (drink|milk)|buttermilk|goat milk|kefir|eggnog|water|cream, fluid|(infant|child|toddler) formula|lemonade|limeade)\b|\b(juices?|nectar|beverage|drink|smoothie|shakes?|broth|bouillon|coconut (milk|water))(,|$| \(| (drink|blend|cocktail|beverage))/i;
+  /^(milk|soymilk|rice (drink|milk)|buttermilk|goat milk|kefir|eggnog|water|cream, fluid|(infant|child|toddler) formula|lemonade|limeade)\b|\b(juices?|soymilk|nectar|beverage|drink|smoothie|shakes?|broth|bouillon|coconut (milk|water))(,|$| \(| (drink|blend|cocktail|beverage))/i;
 const SOLID_NAME =
-  /\b(powder|dry|dried|dehydrated|cubes?|granules|instant|bars?|undiluted|condensed|ice|pops?|in (\w+ )*(juice|broth)|with (\w+ )*broth|juice pack|solids|chocolate (bar|candy))\b/i;
+  /\b(powder|dry|dried|dehydrated|cubes?|granules|bars?|undiluted|condensed|ice|pops?|in (\w+ )*(juice|broth)|with (\w+ )*broth|juice pack|chocolate (bar|candy))\b/i;
 const PREPARED_NAME = /\b(prepared|(?<!not )reconstituted|diluted|ready.to.(drink|feed))\b/i;
-const FLUID_OUNCES = /([\d.]+) fl oz/;
-const CUPS = /^([\d./]+) cup\b/i;
-const FLUID_OUNCES_PER_CUP = 8;
+/** USDA's volume measures, the most exact first, with their sizes in mL. */
+const MEASURES: [quantity: RegExp, milliliters: number][] = [
+  [/([\d.]+) (?:fl|fluid) oz/, MILLILITERS_PER_FLUID_OUNCE],
+  [/^([\d.]+) ml\b/i, 1],
+  [/^([\d./]+) cup\b/i, 8 * MILLILITERS_PER_FLUID_OUNCE],
+  [/^([\d./]+) tbsp\b/, MILLILITERS_PER_FLUID_OUNCE / 2],
+];
 /** From spirits to liquid concentrates, in g per mL. Any other figure describes a powder or foam. */
 const DENSITY_RANGE = { min: 0.9, max: 1.25 };
 
@@ -21,24 +25,23 @@ function isLiquid(usdaName: string, group: string | null): boolean {
   return !SOLID_NAME.test(usdaName) || PREPARED_NAME.test(usdaName);
 }
 
-function listDensities(servings: readonly Serving[], measure: RegExp, ounces: number): number[] {
+function listDensities(servings: readonly Serving[], measure: RegExp, milliliters: number): number[] {
   return servings.flatMap(({ label, grams }) => {
     const text = measure.exec(label)?.[1] ?? '';
     const quantity = parseNumber(text, { decimalSeparator: '.', allowsFraction: true });
-    return quantity ? grams / (quantity * ounces * MILLILITERS_PER_FLUID_OUNCE) : [];
+    return quantity ? grams / (quantity * milliliters) : [];
   });
 }
 
-/** Grams per mL of a library liquid, from USDA's fluid-ounce or cup measure. Null for a solid. */
+/** Grams per mL of a library liquid, from USDA's volume measures. Null for a solid. */
 export function getLibraryDensity(
   usdaName: string,
   group: string | null,
   servings: readonly Serving[],
 ): number | null {
   if (!isLiquid(usdaName, group)) return null;
-  const density = [
-    ...listDensities(servings, FLUID_OUNCES, 1),
-    ...listDensities(servings, CUPS, FLUID_OUNCES_PER_CUP),
-  ].find((value) => value >= DENSITY_RANGE.min && value <= DENSITY_RANGE.max);
+  const density = MEASURES.flatMap((measure) => listDensities(servings, ...measure)).find(
+    (value) => value >= DENSITY_RANGE.min && value <= DENSITY_RANGE.max,
+  );
   return density === undefined ? null : roundDecimal(density, 4);
 }
