@@ -16,6 +16,9 @@ const OUNCE_SPELLINGS = /^(oz|ounces?)$/;
 
 /** A typed "oz" takes the dimension of the field. A field in "oz" holds a weight. */
 const DIMENSIONS: Dimension[] = [
+  // The two scales have different zeros, so neither converts to the other by a factor.
+  { decimalCount: 8, units: [[1, /^([°º]c?|c|celsius)$/]] },
+  { decimalCount: 8, units: [[1, /^([°º]f?|f|fahrenheit)$/]] },
   {
     decimalCount: 8,
     units: [

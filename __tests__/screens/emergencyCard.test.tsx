@@ -2,6 +2,7 @@ import { openURL } from 'expo-linking';
 import { screen } from 'expo-router/testing-library';
 
 import { createDiagnosisEdit } from '@/dev/seed/diagnoses';
+import { createLabResultEdit } from '@/dev/seed/labs';
 import { createSampleMedication } from '@/dev/seed/medications';
 import { getDateDaysAgo } from '@/dev/seed/sampleRecords';
 import { createEmergencyPlanEdit } from '@/dev/seed/wellbeing';
@@ -26,6 +27,40 @@ test('the card opens after an offline start', async () => {
   for (const text of ['Mia', /^10 days old/, 'Phenylketonuria (PKU)', 'Asthma', /^Call the on/]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
+});
+
+test('the card asks for the subtype, and then names the disease', async () => {
+  await renderApp('/emergency-card', { profile: { disorder: 'OA' } });
+  await pressControl('button', 'Choose the type');
+  await pressControl('radio', /^Glutaric/);
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText('Glutaric aciduria type I (GA1)')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Choose the type' })).toBeNull();
+});
+
+test('the card has the weight, allergies, usual diet and latest level', async () => {
+  await openCard(
+    createEmergencyPlanEdit({ allergies: 'Penicillin' }),
+    {
+      entity: 'growth_measurement',
+      data: { kind: 'weight', value: 19.4, measuredOn: '2026-01-05' },
+    },
+    createLabResultEdit(200, 400),
+    createLabResultEdit(420, 300),
+  );
+
+  for (const text of [/^19.4\skg · /, 'Penicillin', 'up to 300 mg a day', /^420\sµmol\/L · /]) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
+
+test('a clinic’s whole letter is saved', async () => {
+  const app = await renderApp('/emergency-plan');
+  await typeText('Clinic’s instructions', 'Call first. '.repeat(1000));
+  await pressControl('button', 'Save');
+
+  expect(app.listRecords('emergency_plan')[0].instructions).toHaveLength(11_999);
 });
 
 test('only the prescriptions in force are listed', async () => {

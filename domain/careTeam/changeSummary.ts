@@ -36,14 +36,18 @@ export function summarizeChange({ entity, data }: RecordContents): ChangeSummary
     case 'breastfeed':
     case 'mood_entry':
     case 'symptom_entry':
+    case 'check_in':
     case 'device_sample':
       return { date: data.localDate };
+    case 'sick_day_event':
+      return { name: data.stage?.name, date: data.localDate };
     case 'planned_entry':
       return { name: data.portion.snapshot.name, date: data.localDate };
     case 'target':
       return { date: data.effectiveFrom };
     case 'custom_food':
     case 'saved_meal':
+    case 'sick_day_stage':
     case 'medication':
       return { name: data.name };
     case 'custom_serving':

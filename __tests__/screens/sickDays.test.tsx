@@ -1,0 +1,186 @@
+import { act, screen, within } from 'expo-router/testing-library';
+
+import { seedRecords } from '@/dev/backend/seeding';
+import { createTargetEdit } from '@/dev/seed/sampleRecords';
+import {
+  createCheckInEdit,
+  createSickDayEventEdit,
+  createSickDayPlanEdits,
+  HALF_PROTEIN_STAGE,
+  NO_PROTEIN_STAGE,
+} from '@/dev/seed/sickDays';
+
+import { pickTime, pressControl, typeText } from '../support/controls';
+import { renderApp } from '../support/renderApp';
+
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  useCalendars: () => [{ uses24hourClock: false }],
+}));
+
+/** `createRecords` runs on the fake clock, at 10:50. */
+function openApp(url, createRecords = () => [], disorder = 'MSUD') {
+  jest.useFakeTimers({ now: new Date(2027, 2, 2, 10, 50) });
+  const targets = [createTargetEdit('leu', 450), createTargetEdit('kcal', 1200)];
+  return renderApp(url, { profile: { disorder }, targets, records: createRecords() });
+}
+
+function startedAt(stage, daysAgo, time) {
+  return () => [...createSickDayPlanEdits(), createSickDayEventEdit(stage, daysAgo, time)];
+}
+
+describe('an illness', () => {
+  test('starts offline in two taps, offers the call, and leaves the prescription', async () => {
+    const app = await openApp('/', createSickDayPlanEdits);
+    const targets = app.listRecords('target');
+    await act(async () => app.phone.setOnline(false));
+    await pressControl('button', 'Sick day');
+    await pressControl('button', 'Start Half protein');
+    expect(await screen.findByRole('button', { name: /^Call Metabolic clinic/ })).toBeOnTheScreen();
+
+    await pressControl('button', 'Done');
+    expect(await screen.findByText('of 250 mg')).toBeOnTheScreen();
+    expect(app.listRecords('target')).toEqual(targets);
+  });
+
+  test('is offered by the urgent prompt', async () => {
+    await openApp('/symptom', createSickDayPlanEdits);
+    await pressControl('checkbox', 'Vomiting');
+    await pressControl('button', 'Save symptom');
+    await pressControl('button', 'Start a sick day');
+
+    expect(await screen.findByRole('button', { name: 'Start No protein' })).toBeOnTheScreen();
+  });
+
+  test('ends in two taps, and Undo resumes it', async () => {
+    await openApp('/', startedAt(HALF_PROTEIN_STAGE, 1, '09:00'));
+    await pressControl('button', /^Sick day · Half protein/);
+    await pressControl('button', 'End sick day');
+    expect(await screen.findByText('of 450 mg')).toBeOnTheScreen();
+
+    await pressControl('button', 'Undo');
+    expect(await screen.findByText('of 250 mg')).toBeOnTheScreen();
+  });
+
+  test('still runs after a month, and asks once a day whether it applies', async () => {
+    await openApp('/', startedAt(HALF_PROTEIN_STAGE, 30, '09:00'));
+    await pressControl('button', 'Yes, it does');
+    expect(screen.queryByText(/still apply today/)).toBeNull();
+
+    jest.setSystemTime(new Date(2027, 2, 3, 7));
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    expect(await screen.findByText('Does “Half protein” still apply today?')).toBeOnTheScreen();
+  });
+
+  test('puts the stage’s feed on the timeline, to be logged in one tap', async () => {
+    const app = await openApp('/', startedAt(NO_PROTEIN_STAGE, 0, '09:00'));
+    await pressControl('button', 'Mark as taken: Sick-day mix, 11:00 AM');
+
+    expect(app.listRecords('food_log')).toMatchObject([
+      { grams: 150, feedOccurrence: { time: '11:00' } },
+    ]);
+  });
+
+  test('keeps a start before its end', async () => {
+    await openApp('/sick-day', () => [
+      ...startedAt(HALF_PROTEIN_STAGE, 0, '07:00')(),
+      createSickDayEventEdit('end', 0, '09:00'),
+    ]);
+    await pressControl('button', /^Half protein started/);
+    await pickTime(/^Time/, '09:30');
+    await pressControl('button', 'Save');
+
+    expect(await screen.findByText(/^This is after the next change/)).toBeOnTheScreen();
+  });
+
+  test('is not on Today for PKU', async () => {
+    await openApp('/', undefined, 'PKU');
+    await screen.findByRole('button', { name: 'Log food' });
+    expect(screen.queryByRole('button', { name: /Sick day|Emergency card/ })).toBeNull();
+  });
+});
+
+describe('a stage', () => {
+  test('starts blank, and saves only what was typed', async () => {
+    const app = await openApp('/sick-day/stage');
+    await typeText('Name of the stage', 'No protein');
+    await typeText('Leucine limit', '0');
+    await typeText('Fluid goal', '1.2 l');
+    await pressControl('button', 'Save stage');
+
+    expect(app.listRecords('sick_day_stage')).toMatchObject([
+      {
+        targets: [
+          { nutrient: 'leu', dailyLimit: 0, kind: 'limit' },
+          { nutrient: 'fluid', dailyLimit: 1200, kind: 'goal' },
+        ],
+      },
+    ]);
+  });
+
+  test('with a limit above the usual one is asked about', async () => {
+    await openApp('/sick-day/stage');
+    await typeText('Name of the stage', 'Half protein');
+    await typeText('Leucine limit', '2250');
+    await pressControl('button', 'Save stage');
+
+    expect(await screen.findByText(/2,250 mg is above the usual 450 mg/)).toBeOnTheScreen();
+  });
+
+  test('that is corrected while it runs changes today’s target', async () => {
+    await openApp('/', startedAt(HALF_PROTEIN_STAGE, 1, '09:00'));
+    await pressControl('button', /^Sick day · Half protein/);
+    await pressControl('button', 'Edit Half protein');
+    await typeText('Leucine limit', '225');
+    await pressControl('button', 'Save stage');
+    await pressControl('button', 'Back');
+
+    expect(await screen.findByText('of 225 mg')).toBeOnTheScreen();
+  });
+
+  test('that another phone started from an older plan offers the edited one', async () => {
+    const app = await openApp('/sick-day', createSickDayPlanEdits);
+    const olderStage = { ...HALF_PROTEIN_STAGE, instructions: 'An older letter.' };
+    await act(async () =>
+      seedRecords(app.backend, app.user, app.profileId, [
+        createSickDayEventEdit(olderStage, 0, '09:00'),
+      ]),
+    );
+    await pressControl('button', 'Use the edited plan');
+
+    expect(await screen.findByText(HALF_PROTEIN_STAGE.instructions)).toBeOnTheScreen();
+    expect(screen.queryByText(/has been edited/)).toBeNull();
+  });
+});
+
+describe('a check-in', () => {
+  test('shows on the timeline', async () => {
+    await openApp('/', startedAt(HALF_PROTEIN_STAGE, 0, '09:00'));
+    await pressControl('button', 'Check-in');
+    await pressControl('radio', '°C');
+    await typeText('Temperature', '37,2');
+    await pressControl('radio', 'Small');
+    await pressControl('button', 'Save check-in');
+
+    const timeline = within(await screen.findByLabelText('Timeline'));
+    expect(timeline.getByText('37.2 °C')).toBeOnTheScreen();
+    expect(timeline.getByText(/^Urine ketones small/)).toBeOnTheScreen();
+  });
+
+  test('with a fever prompts a call', async () => {
+    await openApp('/sick-day/check-in');
+    await typeText('Temperature', '101');
+    await pressControl('radio', '°F');
+    await pressControl('button', 'Save check-in');
+
+    expect(await screen.findByText(/^Please call your clinic/)).toBeOnTheScreen();
+  });
+
+  test('converts a saved temperature when its unit changes', async () => {
+    await openApp('/', () => [createCheckInEdit({ temperature: { value: 37, unit: '°C' } })]);
+    await pressControl('button', /^37\s°C/);
+    await pressControl('radio', '°F');
+
+    expect(screen.getByLabelText('Temperature')).toHaveDisplayValue('98.6');
+  });
+});
