@@ -74,6 +74,7 @@ describe('an illness', () => {
 
   test('puts the stage’s feed on the timeline, to be logged in one tap', async () => {
     const app = await openApp('/', startedAt(NO_PROTEIN_STAGE, 0, '09:00'));
+    expect(await screen.findByText('Next feed at 11:00 AM, in 10 min')).toBeOnTheScreen();
     await pressControl('button', 'Mark as taken: Sick-day mix, 11:00 AM');
 
     expect(app.listRecords('food_log')).toMatchObject([
@@ -125,6 +126,33 @@ describe('a stage', () => {
     await pressControl('button', 'Save stage');
 
     expect(await screen.findByText(/2,250 mg is above the usual 450 mg/)).toBeOnTheScreen();
+  });
+
+  test('without protein asks about a blank amino acid', async () => {
+    await openApp('/sick-day/stage');
+    await typeText('Name of the stage', 'No protein');
+    await typeText('Protein limit', '0');
+    await pressControl('button', 'Save stage');
+
+    expect(await screen.findByText(/^Leucine is blank, so the usual 450 mg/)).toBeOnTheScreen();
+  });
+
+  test('takes a mix with its amount, and needs its times', async () => {
+    const app = await openApp('/sick-day/stage', createSickDayPlanEdits);
+    await typeText('Name of the stage', 'Sips');
+    await pressControl('button', 'Add a feed or mix');
+    await pressControl('button', /^Sick-day mix/);
+    await typeText('Amount', '60');
+    await pressControl('button', 'Use this amount');
+    await pressControl('button', 'Save stage');
+    expect(app.listRecords('sick_day_stage')).toHaveLength(2);
+
+    await pressControl('button', 'Every 4 hours');
+    await pressControl('button', 'Save stage');
+    const { feeds } = app.listRecords('sick_day_stage').find(({ name }) => name === 'Sips');
+    expect(feeds).toMatchObject([
+      { portion: { grams: 60 }, times: ['00:00', '04:00', '08:00', '12:00', '16:00', '20:00'] },
+    ]);
   });
 
   test('that is corrected while it runs changes today’s target', async () => {

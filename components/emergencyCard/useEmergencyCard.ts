@@ -1,3 +1,4 @@
+import { useFeedCourses } from '@/components/formula/useFeedCourses';
 import { useLabSeries } from '@/components/labs/useLabSeries';
 import { useMedicationHistories } from '@/components/medications/useMedicationHistories';
 import { buildEmergencyCard, type EmergencyCard } from '@/domain/emergencyCard/emergencyCard';
@@ -18,14 +19,16 @@ export function useEmergencyCard(): EmergencyCard {
   const labSeries = useLabSeries();
   const hasAllLabs = useIsHistoryLoaded(['lab_result']) && canRead('lab_result');
   const diagnoses = useRecords('diagnosis');
+  const moment = toOccurrence(useNow());
   const records = {
     profile: useActiveProfile(),
     plan: useEmergencyPlan(),
     histories: useMedicationHistories(),
     standingTargets: useStandingTargets(),
+    feedCourses: useFeedCourses(moment.date, moment.date),
     weight: canRead('growth_measurement') ? weight : undefined,
     labSeries: hasAllLabs ? labSeries : undefined,
     diagnoses: canRead('diagnosis') ? diagnoses : undefined,
   };
-  return buildEmergencyCard(records, toOccurrence(useNow()), useCardText());
+  return buildEmergencyCard(records, moment, useCardText());
 }

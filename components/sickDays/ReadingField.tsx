@@ -1,16 +1,15 @@
 import { type ReactElement, useRef } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Field, NumberField, Row, SegmentedControl } from '@/components/ui';
+import { NumberField, SegmentedControl } from '@/components/ui';
 import type { CheckInFormValues } from '@/domain/sickDays/checkInForm';
 import { convertReading, type Reading } from '@/domain/sickDays/readings';
 import { useFormat } from '@/hooks/useFormat';
 
 /** At the default text size. The number and its units stack when they do not fit side by side. */
-const MIN_NUMBER_WIDTH = 110;
-const MIN_UNITS_WIDTH = 136;
+const MIN_UNITS_WIDTH = 148;
 
 interface ReadingFieldProps {
   name: 'temperature' | 'glucose';
@@ -40,27 +39,23 @@ export function ReadingField({ name, units, savedReading }: ReadingFieldProps): 
   }
 
   return (
-    <Row align="flex-start" canWrap>
-      <NumberField
-        control={control}
-        name={`${name}.text`}
-        label={label}
-        syntax={{ unit: unit.value }}
-        errorValues={{ unit: unit.value }}
-        style={{ flexGrow: 1, flexBasis: MIN_NUMBER_WIDTH * fontScale }}
-        onChangeText={() => (isTyped.current = true)}
-      />
-      <Field
-        label={t('checkIn.unit')}
-        style={{ flexGrow: 1, flexBasis: MIN_UNITS_WIDTH * fontScale }}
-      >
-        <SegmentedControl
-          label={t('checkIn.unitOf', { label })}
-          options={units.map((value) => ({ value, label: value }))}
-          value={unit.value}
-          onChange={selectUnit}
-        />
-      </Field>
-    </Row>
+    <NumberField
+      control={control}
+      name={`${name}.text`}
+      label={label}
+      syntax={{ unit: unit.value }}
+      errorValues={{ unit: unit.value }}
+      onChangeText={() => (isTyped.current = true)}
+      sideControl={
+        <View style={{ flexGrow: 1, flexShrink: 1, flexBasis: MIN_UNITS_WIDTH * fontScale }}>
+          <SegmentedControl
+            label={t('checkIn.unitOf', { label })}
+            options={units.map((value) => ({ value, label: value }))}
+            value={unit.value}
+            onChange={selectUnit}
+          />
+        </View>
+      }
+    />
   );
 }

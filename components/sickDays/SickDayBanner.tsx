@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Button, Column, Icon, Row, Text, Touchable } from '@/components/ui';
-import { RADIUS, SPACING } from '@/constants/theme';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { SickPeriod } from '@/domain/sickDays/periods';
 
@@ -14,7 +14,7 @@ import { useSickDay } from './useSickDay';
 import { useTimeFormat } from './useTimeFormat';
 
 /** At the default text size. The two buttons stack when they do not fit side by side. */
-const MIN_BUTTON_WIDTH = 150;
+const MIN_BUTTON_WIDTH = 124;
 
 /** Tells every caregiver which stage is running, and asks each day whether it still applies. */
 export function SickDayBanner({ period }: { period: SickPeriod }): ReactElement {
@@ -33,7 +33,7 @@ export function SickDayBanner({ period }: { period: SickPeriod }): ReactElement 
       <Touchable onPress={openSickDay} style={styles.header}>
         <Icon name="thermometer-outline" size={26} color="sick" />
         <Column gap="none" isFlexible>
-          <Text variant="heading" color="sick">
+          <Text variant="heading" color="sick" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {t('banner.title', { stage })}
           </Text>
           <Text variant="caption">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTargetFormat } from '@/components/targets/useTargetFormat';
 import { Card, Column, Divider, Figure, IconButton, Row, Text } from '@/components/ui';
+import { COMPACT_MAX_FONT_SCALE } from '@/constants/theme';
 import type { StageSnapshot } from '@/domain/sickDays/periods';
 
 import { FeedSummary } from './FeedSummary';
@@ -25,7 +26,12 @@ export function StageCard({ stage, status, onEdit, children }: StageCardProps): 
     <Card tone={status ? 'sick' : undefined} aria-label={name}>
       <Row>
         <Column gap="none" isFlexible>
-          <Text role="heading" variant="title" color={status ? 'sick' : 'text'}>
+          <Text
+            role="heading"
+            variant="title"
+            color={status ? 'sick' : 'text'}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {name}
           </Text>
           {status !== undefined && <Text variant="caption">{status}</Text>}

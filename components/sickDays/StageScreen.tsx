@@ -4,12 +4,13 @@ import { type ReactElement, useRef, useState } from 'react';
 import { FormProvider, useFieldArray, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { IngredientPicker } from '@/components/customFoods/IngredientPicker';
 import { InstructionsField } from '@/components/emergencyCard/InstructionsField';
 import { goBack, HeaderIconButton, MissingRecordScreen, SubScreen } from '@/components/navigation';
 import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
+import { useTargetFormat } from '@/components/targets/useTargetFormat';
 import { Button, SectionHeader, Text, TextField, useDiscardGuard } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
+import { checkStageTargets } from '@/domain/sickDays/stageChecks';
 import { createStageFormValues, createStageSchema } from '@/domain/sickDays/stageForm';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useEditedRecord } from '@/hooks/useEditedRecord';
@@ -19,9 +20,9 @@ import { useStandingTargets } from '@/hooks/useTargetSchedule';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { RecordEdit, SickDayStage } from '@/types/records';
 
-import { StageFeedCard } from './StageFeedCard';
+import { FeedPicker } from './FeedPicker';
+import { StageFeedFields } from './StageFeedFields';
 import { StageTargetFields } from './StageTargetFields';
-import { useStageChecks } from './useStageChecks';
 import { useStageSaver } from './useStageSaver';
 
 function StageForm({ stage }: { stage: SickDayStage | undefined }): ReactElement {
@@ -30,14 +31,19 @@ function StageForm({ stage }: { stage: SickDayStage | undefined }): ReactElement
   const { displayName, disorder } = useActiveProfile();
   const { decimalSeparator } = useFormat();
   const context = { stage, disorder, decimalSeparator, standingTargets: useStandingTargets() };
-  const form = useForm({ defaultValues: createStageFormValues(context), resolver: zodResolver(createStageSchema(context)) });
+  const form = useForm({
+    defaultValues: createStageFormValues(context),
+    resolver: zodResolver(createStageSchema(context)),
+  });
   const { control, formState } = form;
   const feeds = useFieldArray({ control, name: 'feeds', keyName: 'key' });
   const foodEdits = useRef<RecordEdit[]>([]);
   const [isPicking, setIsPicking] = useState(false);
-  const listChecks = useStageChecks(stage);
+  const { getName } = useTargetFormat();
   const saveStage = useStageSaver(stage);
-  const deleteStage = useDeleteWithUndo('sick_day_stage', ({ name }) => t('form.deleted', { name }));
+  const deleteStage = useDeleteWithUndo('sick_day_stage', ({ name }) =>
+    t('form.deleted', { name }),
+  );
   const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
   const { discardDialog, allowLeaving } = useDiscardGuard(formState.isDirty);
 
@@ -49,15 +55,19 @@ function StageForm({ stage }: { stage: SickDayStage | undefined }): ReactElement
 
   const submitForm = (): Promise<void> =>
     form.handleSubmit(async (terms) => {
-      if (await confirmPlausible(listChecks(terms))) await leaveAfter(saveStage(terms, foodEdits.current));
+      const checks = checkStageTargets(terms.targets, {
+        ...context,
+        getName,
+        savedTargets: stage?.targets ?? [],
+      });
+      if (await confirmPlausible(checks)) await leaveAfter(saveStage(terms, foodEdits.current));
     })();
 
   if (isPicking) {
     return (
       <>
-        <IngredientPicker
-          excludedFoodId={undefined}
-          onAdd={(portion, edits) => {
+        <FeedPicker
+          onPick={(portion, edits) => {
             feeds.append({ id: createUuid(), portion, times: [] });
             foodEdits.current.push(...edits);
             setIsPicking(false);
@@ -75,18 +85,33 @@ function StageForm({ stage }: { stage: SickDayStage | undefined }): ReactElement
         title={t(stage ? 'form.editTitle' : 'plan.addStage')}
         profileName={displayName}
         headerRight={
-          stage && <HeaderIconButton icon="trash-outline" color="danger" label={t('form.delete')} onPress={() => leaveAfter(deleteStage(stage))} />
+          stage && (
+            <HeaderIconButton
+              icon="trash-outline"
+              color="danger"
+              label={t('form.delete')}
+              onPress={() => leaveAfter(deleteStage(stage))}
+            />
+          )
         }
-        footer={<Button label={t('form.save')} isLoading={formState.isSubmitting} onPress={submitForm} />}
+        footer={
+          <Button label={t('form.save')} isLoading={formState.isSubmitting} onPress={submitForm} />
+        }
       >
-        <TextField control={control} name="name" label={t('form.name')} placeholder={t('form.namePlaceholder')} returnKeyType="done" />
+        <TextField
+          control={control}
+          name="name"
+          label={t('form.name')}
+          placeholder={t('form.namePlaceholder')}
+          returnKeyType="done"
+        />
         <StageTargetFields />
         <SectionHeader title={t('form.feeds')} />
         <Text variant="caption" color="muted">
           {t('form.feedsHint')}
         </Text>
         {feeds.fields.map(({ key }, index) => (
-          <StageFeedCard
+          <StageFeedFields
             key={key}
             index={index}
             onChangePortion={(portion, edits) => {
@@ -97,9 +122,18 @@ function StageForm({ stage }: { stage: SickDayStage | undefined }): ReactElement
           />
         ))}
         {feeds.fields.length < API_LIMITS.maxFeedsPerStage && (
-          <Button variant="secondary" icon="add" label={t('form.addFeed')} onPress={() => setIsPicking(true)} />
+          <Button
+            variant="secondary"
+            icon="add"
+            label={t('form.addFeed')}
+            onPress={() => setIsPicking(true)}
+          />
         )}
-        <InstructionsField control={control} name="instructions" hint={t('form.instructionsHint')} />
+        <InstructionsField
+          control={control}
+          name="instructions"
+          hint={t('form.instructionsHint')}
+        />
         {plausibilityDialog}
         {discardDialog}
       </SubScreen>
@@ -112,5 +146,11 @@ export function StageScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const stage = useEditedRecord('sick_day_stage', id);
   if (!id || stage) return <StageForm stage={stage} />;
-  return <MissingRecordScreen screenTitle={t('form.editTitle')} icon="trash-outline" title={t('form.missing')} />;
+  return (
+    <MissingRecordScreen
+      screenTitle={t('form.editTitle')}
+      icon="trash-outline"
+      title={t('form.missing')}
+    />
+  );
 }

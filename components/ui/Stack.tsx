@@ -20,7 +20,7 @@ export function Column({
   ...viewProps
 }: StackProps): ReactElement {
   const layout: ViewStyle = {
-    gap: gap === 'none' ? 0 : SPACING[gap],
+    gap: gap === 'none' ? undefined : SPACING[gap],
     alignItems: align,
     justifyContent: justify,
   };

@@ -3,12 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
+import { getRunningPeriod } from '@/domain/sickDays/periods';
 import { listRecentUrgentEntries, type UrgentEntry } from '@/domain/wellbeing/urgentEntries';
 import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useProfileActions } from '@/hooks/useProfileActions';
 import { useActiveProfile, useProfiles } from '@/hooks/useProfiles';
 import { useRecordsOfAllProfiles } from '@/hooks/useRecords';
+import { useSickPeriods } from '@/hooks/useSickPeriods';
 import { useToday } from '@/hooks/useToday';
 import { addDays } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
@@ -22,6 +24,7 @@ export function UrgentSymptomBanner(): ReactElement {
   const { listUrgentNames } = useWellbeingFormat();
   const { setActiveProfile } = useProfileActions();
   const activeProfileId = useActiveProfile().id;
+  const isSickDay = getRunningPeriod(useSickPeriods()) !== undefined;
   const today = useToday();
   const now = useNow();
   const span = { from: addDays(today, -2), to: addDays(today, 1) };
@@ -56,10 +59,15 @@ export function UrgentSymptomBanner(): ReactElement {
         icon="pulse"
         title={isActive ? symptoms : t('urgent.otherProfile', { name, symptoms })}
         message={t('urgent.bannerMessage')}
-        action={{
-          label: isActive ? t('urgent.openCard') : t('urgent.openOtherCard', { name }),
-          onPress: () => openCard(id),
-        }}
+        // The sick-day banner above it already opens the card.
+        action={
+          isActive && isSickDay
+            ? undefined
+            : {
+                label: isActive ? t('urgent.openCard') : t('urgent.openOtherCard', { name }),
+                onPress: () => openCard(id),
+              }
+        }
       />
     );
   });

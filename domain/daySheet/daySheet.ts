@@ -7,8 +7,13 @@ import type { Meal, PlannedEntry, Portion } from '@/types/records';
 import { compareText } from '@/utils/text';
 
 /** Only orders the meals among the timed feeds, and is never printed. */
-const MEAL_SORT_TIMES: Record<Meal, LocalTime> = { breakfast: '07:30', lunch: '12:00', snack: '15:00', dinner: '18:00' };
-const OPEN_STATES: readonly DoseState[] = ['upcoming', 'due', 'overdue'];
+const MEAL_SORT_TIMES: Record<Meal, LocalTime> = {
+  breakfast: '07:30',
+  lunch: '12:00',
+  snack: '15:00',
+  dinner: '18:00',
+};
+export const OPEN_STATES: readonly DoseState[] = ['upcoming', 'due', 'overdue'];
 
 export interface DaySheetRow {
   when: string;
@@ -25,25 +30,42 @@ export interface DayRecords {
 }
 
 /** What has been given, skipped or missed is left out, so that nobody gives it again. */
-function listOpenSlots<Slot extends FeedSlot | DoseSlot>(slots: readonly Slot[], date: LocalDate): Slot[] {
+function listOpenSlots<Slot extends FeedSlot | DoseSlot>(
+  slots: readonly Slot[],
+  date: LocalDate,
+): Slot[] {
   return slots.filter((slot) => slot.date === date && OPEN_STATES.includes(slot.state));
 }
 
-export function listFoodRows({ date, plans, feedSlots }: DayRecords, text: CardText): DaySheetRow[] {
+export function listFoodRows(
+  { date, plans, feedSlots }: DayRecords,
+  text: CardText,
+): DaySheetRow[] {
   const { format, nutrients, labels } = text;
-  const createRow = (time: LocalTime, when: string, portion: Portion): DaySheetRow & { time: LocalTime } => ({
+  const createRow = (
+    time: LocalTime,
+    when: string,
+    portion: Portion,
+  ): DaySheetRow & { time: LocalTime } => ({
     time,
     when,
     name: joinFoodName(portion.snapshot.name, portion.snapshot.description),
     amount: nutrients.formatPortion(portion),
   });
   return [
-    ...plans.map(({ meal, portion }) => createRow(MEAL_SORT_TIMES[meal], labels.meals[meal], portion)),
-    ...listOpenSlots(feedSlots, date).map(({ time, prescription }) => createRow(time, format.formatTime(time), prescription.portion)),
+    ...plans.map(({ meal, portion }) =>
+      createRow(MEAL_SORT_TIMES[meal], labels.meals[meal], portion),
+    ),
+    ...listOpenSlots(feedSlots, date).map(({ time, prescription }) =>
+      createRow(time, format.formatTime(time), prescription.portion),
+    ),
   ].sort((left, right) => compareText(left.time, right.time));
 }
 
-export function listDoseRows({ date, doseSlots }: DayRecords, { format, medications }: CardText): DaySheetRow[] {
+export function listDoseRows(
+  { date, doseSlots }: DayRecords,
+  { format, medications }: CardText,
+): DaySheetRow[] {
   return listOpenSlots(doseSlots, date).map(({ time, medication, prescription }) => ({
     when: format.formatTime(time),
     name: medication.name,

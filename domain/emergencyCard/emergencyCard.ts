@@ -1,4 +1,5 @@
 import { sortDiagnoses } from '@/domain/diagnoses/diagnosisOrder';
+import type { FeedCourse } from '@/domain/formula/types';
 import type { LabSeries } from '@/domain/labs/labSeries';
 import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
 import type { MedicationHistory, Occurrence } from '@/domain/medications/types';
@@ -41,6 +42,7 @@ interface CardRecords {
   plan: EmergencyPlanData;
   histories: readonly MedicationHistory[];
   standingTargets: readonly ActiveTarget[];
+  feedCourses: readonly FeedCourse[];
   weight: GrowthMeasurement | null | undefined;
   labSeries: readonly LabSeries[] | undefined;
   diagnoses: readonly Diagnosis[] | undefined;
@@ -55,6 +57,24 @@ function listFacts({ weight, plan }: CardRecords, { t, format, growth }: CardTex
   return [{ title: t('card.weight'), detail }, allergies];
 }
 
+function listUsualFeeds(
+  courses: readonly FeedCourse[],
+  moment: Occurrence,
+  { nutrients, medications }: CardText,
+): CardItem[] {
+  return courses.flatMap(({ isStanding, prescriptions }) => {
+    const status = getPrescriptionStatus(prescriptions, moment);
+    if (!isStanding || status?.phase !== 'active') return [];
+    const { portion, schedule } = status.current;
+    return [
+      {
+        title: portion.snapshot.name,
+        detail: medications.formatTerms(nutrients.formatPortion(portion), schedule),
+      },
+    ];
+  });
+}
+
 function listSections(records: CardRecords, moment: Occurrence, text: CardText): CardSection[] {
   const { format, labs, medications } = text;
   const sections: { name: CardSection['name']; items: CardItem[] | undefined }[] = [
@@ -66,7 +86,13 @@ function listSections(records: CardRecords, moment: Occurrence, text: CardText):
         return [{ title: medication.name, detail: medications.formatPrescription(status.current) }];
       }),
     },
-    { name: 'diet', items: records.standingTargets.map((target) => formatTarget(target, text)) },
+    {
+      name: 'diet',
+      items: [
+        ...records.standingTargets.map((target) => formatTarget(target, text)),
+        ...listUsualFeeds(records.feedCourses, moment, text),
+      ],
+    },
     {
       name: 'levels',
       items: records.labSeries?.slice(0, MAX_LEVEL_COUNT).map(({ analyte, latest }) => ({

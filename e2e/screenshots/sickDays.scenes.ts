@@ -1,7 +1,9 @@
+import path from 'node:path';
+
 import type { Page } from '@playwright/test';
 
 import { createDemoProfile } from '@/dev/seed/demoProfiles';
-import { createTargetEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
+import { createPlannedEntryEdit, createTargetEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 import {
   createIllnessEdits,
   createSickDayEventEdit,
@@ -13,6 +15,7 @@ import { toWallClockDate } from '@/utils/dates';
 import { getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { emulateFontScale } from '../support/largeText';
+import { readSharedDocument } from '../support/pdf';
 import { captureScreen } from './captureScreen';
 
 const { data: profile, edits: history } = createDemoProfile('MSUD', 3);
@@ -101,4 +104,31 @@ test('the daily question, with a long name and text at 200%', async ({
   await getButton(page, 'Back').click();
   await getButton(page, 'Change or end').click();
   await captureScreen(page, 'sick-large-running', { height: 1900 });
+});
+
+test('the printed pages', async ({ createFamily, openPhone }) => {
+  const weight = { kind: 'weight', value: 17.4, measuredOn: getDateDaysAgo(20) } as const;
+  const { owner } = await createFamily({
+    profile,
+    targets: [],
+    records: [
+      ...history,
+      ...createIllnessEdits(0),
+      { entity: 'growth_measurement', data: weight },
+      createPlannedEntryEdit('09003', 80, 'snack'),
+    ],
+  });
+  const page = await openPhone(owner, { prepare: setAfternoon });
+  const documents = {
+    hospital: await readSharedDocument(getButton(page, 'For the hospital')),
+    'day-sheet': await readSharedDocument(getButton(page, 'Print a day sheet')),
+    card: await getButton(page, 'Emergency card')
+      .click()
+      .then(() => readSharedDocument(getButton(page, 'Share as PDF'))),
+  };
+  for (const [name, html] of Object.entries(documents)) {
+    await page.setContent(html);
+    await expect(page.getByRole('heading', { name: 'Leo' })).toBeVisible();
+    await page.pdf({ path: path.join(process.env.SCREENSHOT_DIRECTORY!, `sick-${name}.pdf`) });
+  }
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useNextFeedText } from '@/components/sickDays/useNextFeedText';
 import { Text } from '@/components/ui';
 import { getMinutesSinceLastFeed } from '@/domain/nutrition/lastFeed';
 import { useDurationFormat } from '@/hooks/useDurationFormat';
@@ -20,6 +21,13 @@ export function LastFeedNote(): ReactElement | null {
     useRecordsInRange('breastfeed', yesterday, today),
     useNow(),
   );
+  const nextFeedText = useNextFeedText();
+  if (nextFeedText)
+    return (
+      <Text variant="caption" color="muted">
+        {nextFeedText}
+      </Text>
+    );
   if (minuteCount === null) return null;
 
   return (

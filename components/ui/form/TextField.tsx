@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
 
 import { Input, type InputProps } from '../Input';
+import { Row } from '../Stack';
 import { Text } from '../Text';
 import {
   Field,
@@ -21,6 +22,8 @@ export interface TextBoxProps extends FieldFrameProps, FieldFocusProps, Omit<Inp
   inputStyle?: InputProps['style'];
   /** Shown between the input and its error or hint. */
   accessory?: ReactNode;
+  /** Shown beside the input, such as a choice of units. It wraps below if there is no room. */
+  sideControl?: ReactNode;
 }
 
 /** A labelled text input that is not bound to a form. */
@@ -32,6 +35,7 @@ export function TextBox({
   style,
   inputStyle,
   accessory,
+  sideControl,
   focusRef,
   onFocus,
   onBlur,
@@ -40,31 +44,54 @@ export function TextBox({
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
 
+  const box = (
+    <View
+      style={[
+        fieldStyles.box,
+        isFocused && fieldStyles.focused,
+        !!error && fieldStyles.invalid,
+        !!sideControl && styles.besideControl,
+      ]}
+    >
+      <Input
+        aria-label={label}
+        accessibilityHint={error ?? unit}
+        {...inputProps}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[fieldStyles.content, inputProps.multiline && styles.multiline, inputStyle]}
+      />
+      {unit ? (
+        <Text variant="label" color="muted" style={styles.unit}>
+          {unit}
+        </Text>
+      ) : null}
+    </View>
+  );
+
   return (
-    <Field label={label} hint={hint} error={error} isErrorAbove={inputProps.multiline} style={style} focusRef={focusRef}>
-      <View
-        style={[fieldStyles.box, isFocused && fieldStyles.focused, !!error && fieldStyles.invalid]}
-      >
-        <Input
-          aria-label={label}
-          accessibilityHint={error ?? unit}
-          {...inputProps}
-          onFocus={(event) => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setIsFocused(false);
-            onBlur?.(event);
-          }}
-          style={[fieldStyles.content, inputProps.multiline && styles.multiline, inputStyle]}
-        />
-        {unit ? (
-          <Text variant="label" color="muted" style={styles.unit}>
-            {unit}
-          </Text>
-        ) : null}
-      </View>
+    <Field
+      label={label}
+      hint={hint}
+      error={error}
+      isErrorAbove={inputProps.multiline}
+      style={style}
+      focusRef={focusRef}
+    >
+      {sideControl ? (
+        <Row canWrap>
+          {box}
+          {sideControl}
+        </Row>
+      ) : (
+        box
+      )}
       {accessory}
     </Field>
   );
@@ -99,6 +126,7 @@ export function TextField<Values extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
+  besideControl: { flexGrow: 1, flexBasis: 96 },
   multiline: { minHeight: 96, paddingVertical: SPACING.ms, verticalAlign: 'top' },
   unit: { paddingRight: SPACING.ms },
 });
