@@ -16,7 +16,7 @@ import {
   NO_PROTEIN_STAGE,
 } from '@/dev/seed/sickDays';
 import { createEmergencyPlanEdit } from '@/dev/seed/wellbeing';
-import { toWallClockDate } from '@/utils/dates';
+import { MILLISECONDS_PER_MINUTE, toWallClockDate } from '@/utils/dates';
 
 import { getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -26,8 +26,10 @@ const BANANA_ID = '09040';
 const { data: profile, edits: history } = createDemoProfile('MSUD', 3);
 const targets = [createTargetEdit('leu', 450), createTargetEdit('kcal', 1200)];
 
-function setTime(page: Page, daysAgo: number, time: string) {
-  return page.clock.setSystemTime(toWallClockDate(getDateDaysAgo(daysAgo), time));
+async function setTime(page: Page, daysAgo: number, time: string) {
+  await page.clock.setSystemTime(toWallClockDate(getDateDaysAgo(daysAgo), time));
+  // The app reads the date once a minute.
+  await page.clock.fastForward(MILLISECONDS_PER_MINUTE);
 }
 
 function getBanner(page: Page, stage = '') {
@@ -72,7 +74,7 @@ test('a three-day illness on two phones, one offline for a day', async ({
     await getButton(first, 'Yes, it does').click();
     await getButton(second, 'Change or end').click();
     await chooseStage(second, 'Change to No protein');
-    await getButton(second, /^(Mark|Log).*Sick-day mix/).click();
+    await getButton(second, 'Mark as taken: Sick-day mix, 8:00 AM').click();
     await getButton(second, 'Check-in').click();
     await getField(second, 'Temperature').fill('38.6');
     await second.getByRole('radio', { name: '°C' }).click();

@@ -143,7 +143,7 @@ describe('a stage', () => {
     await pressControl('button', 'Add a feed or mix');
     await pressControl('button', /^Sick-day mix/);
     await typeText('Amount', '60');
-    await pressControl('button', 'Use this amount');
+    await pressControl('button', 'Use this for each feed');
     await pressControl('button', 'Save stage');
     expect(app.listRecords('sick_day_stage')).toHaveLength(2);
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFeedSlots } from '@/components/formula/useFeedCourses';
-import { OPEN_STATES } from '@/domain/daySheet/daySheet';
+import { isSlotOpen } from '@/domain/medications/doseSlots';
 import { getRunningPeriod } from '@/domain/sickDays/periods';
 import { useDurationFormat } from '@/hooks/useDurationFormat';
 import { useFormat } from '@/hooks/useFormat';
@@ -16,9 +16,7 @@ export function useNextFeedText(): string | null {
   const formatDuration = useDurationFormat();
   const now = useNow();
   const isSickDay = getRunningPeriod(useSickPeriods()) !== undefined;
-  const slot = useFeedSlots(toLocalDate(now), now).slots.find(({ state }) =>
-    OPEN_STATES.includes(state),
-  );
+  const slot = useFeedSlots(toLocalDate(now), now).slots.find(isSlotOpen);
   if (!isSickDay || !slot) return null;
   const minuteCount = Math.ceil(
     (toWallClockDate(slot.date, slot.time).getTime() - now) / MILLISECONDS_PER_MINUTE,

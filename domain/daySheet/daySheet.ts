@@ -1,7 +1,8 @@
 import { joinFoodName } from '@/domain/documents/foodName';
 import type { CardText } from '@/domain/emergencyCard/cardText';
 import type { FeedSlot } from '@/domain/formula/types';
-import type { DoseSlot, DoseState } from '@/domain/medications/types';
+import { isSlotOpen } from '@/domain/medications/doseSlots';
+import type { DoseSlot } from '@/domain/medications/types';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { Meal, PlannedEntry, Portion } from '@/types/records';
 import { compareText } from '@/utils/text';
@@ -13,7 +14,6 @@ const MEAL_SORT_TIMES: Record<Meal, LocalTime> = {
   snack: '15:00',
   dinner: '18:00',
 };
-export const OPEN_STATES: readonly DoseState[] = ['upcoming', 'due', 'overdue'];
 
 export interface DaySheetRow {
   when: string;
@@ -34,7 +34,7 @@ function listOpenSlots<Slot extends FeedSlot | DoseSlot>(
   slots: readonly Slot[],
   date: LocalDate,
 ): Slot[] {
-  return slots.filter((slot) => slot.date === date && OPEN_STATES.includes(slot.state));
+  return slots.filter((slot) => slot.date === date && isSlotOpen(slot));
 }
 
 export function listFoodRows(
