@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { location } from '@/adapters/location';
 import { createPhoneServices } from '@/adapters/phoneServices';
 import { AppRoot } from '@/AppRoot';
+import { createStores } from '@/stores/createStores';
 import type { Services } from '@/types/services';
 
 import { getBrowserApiUrl, getPhoneApiUrl } from './apiUrl';
@@ -38,5 +39,6 @@ function createExpoGoServices(): Services {
 }
 
 const services = Platform.OS === 'web' ? createBrowserServices() : createExpoGoServices();
+const stores = createStores(services);
 
-registerRootComponent(() => <AppRoot services={services} />);
+registerRootComponent(() => <AppRoot services={services} stores={stores} />);

@@ -11,7 +11,7 @@ const STACK_FRAME_PATTERN = /^\s+at /;
 
 const entrySchema = z.object({
   time: z.number(),
-  source: z.enum(['startup', 'render', 'save', 'request', 'sync', 'uncaught']),
+  source: z.enum(['startup', 'render', 'save', 'request', 'sync', 'reminders', 'uncaught']),
   name: z.string(),
   frames: z.array(z.string()),
   count: z.number(),

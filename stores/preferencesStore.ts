@@ -25,6 +25,8 @@ export interface Preferences {
   medicationRemindersEnabled: boolean;
   loggingReminderEnabled: boolean;
   loggingReminderTime: LocalTime;
+  /** What Android last reported. The app cannot read this permission without opening its screen. */
+  hasExactAlarms: boolean;
 }
 
 /** Each field falls back on its own, so one bad value does not reset the others. */
@@ -38,6 +40,7 @@ const preferencesSchema: z.ZodType<Preferences> = z.object({
   medicationRemindersEnabled: z.boolean().catch(true),
   loggingReminderEnabled: z.boolean().catch(false),
   loggingReminderTime: z.iso.time({ precision: -1 }).catch('20:00'),
+  hasExactAlarms: z.boolean().catch(false),
 });
 
 export interface PreferencesStore extends StoreApi<Preferences> {

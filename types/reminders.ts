@@ -4,10 +4,14 @@ export type ReminderTrigger =
   | { kind: 'weekly'; weekday: number; time: string }
   | { kind: 'date'; date: string; time: string };
 
-/** What a tapped notification hands back to the app. */
+export const REMINDER_SECTIONS = ['medications', 'labs'] as const;
+
+/** What a tapped notification hands back to the app. iOS cannot store a null in it. */
 export interface ReminderPayload {
-  /** The profile whose doses are due, or null for a reminder that is not about a dose. */
-  profileId: string | null;
+  /** Absent for a reminder that is about no profile. */
+  profileId?: string;
+  /** The section of Health that a tap opens. Absent for a dose or a feed, which opens itself. */
+  section?: (typeof REMINDER_SECTIONS)[number];
   trigger: ReminderTrigger;
 }
 
@@ -16,6 +20,15 @@ export interface Reminder extends ReminderPayload {
   id: string;
   title: string;
   body: string;
+  /** Breaks through iOS Focus and Sleep. */
+  isTimeSensitive: boolean;
+}
+
+/** A time at which a profile has a dose or a feed that is due or overdue. */
+export interface DueOccurrence {
+  profileId: string;
+  date: string;
+  time: string;
 }
 
 /** `blocked` means that only the phone's settings can grant the permission. */
@@ -26,9 +39,19 @@ export interface ReminderScheduler {
   getPermission(): Promise<ReminderPermission>;
   requestPermission(): Promise<ReminderPermission>;
   openSettings(): Promise<void>;
-  /** Makes `reminders` the complete pending set. Calls take effect in call order. */
-  replaceReminders(reminders: readonly Reminder[]): Promise<void>;
-  /** Removes delivered dose notifications of every profile that is not in `profileIds`. */
+  /** True where reminders can be an hour late unless the user allows exact alarms. */
+  needsExactAlarmPermission: boolean;
+  /** Opens the system's switch, and resolves to whether it is on when the user returns. */
+  requestExactAlarms(): Promise<boolean>;
+  /**
+   * Makes `reminders` the complete pending set, and dismisses each delivered dose notification
+   * that is not about one of `dueOccurrences`. Calls take effect in call order.
+   */
+  replaceReminders(
+    reminders: readonly Reminder[],
+    dueOccurrences: readonly DueOccurrence[],
+  ): Promise<void>;
+  /** Removes the delivered notifications of every profile that is not in `profileIds`. */
   dismissOtherProfiles(profileIds: readonly string[]): Promise<void>;
   /** Also reports, once, the tap that launched the app. Returns the function that unsubscribes. */
   subscribeToTaps(listener: (payload: ReminderPayload) => void): () => void;

@@ -25,6 +25,10 @@ import { WeekStrip } from './WeekStrip';
 export const MAX_ADHERENCE_DAY_COUNT = 90;
 
 const DAY_COUNTS = [7, 30, MAX_ADHERENCE_DAY_COUNT];
+const RECORD_ENTITIES = {
+  prescription: ['med_dose'],
+  formula_plan: ['food_log', 'skipped_feed'],
+} as const;
 
 function AdherenceFigures({
   entity,
@@ -76,10 +80,11 @@ export function AdherenceCard({
   const { t } = useTranslation('medications');
   const [dayCount, setDayCount] = useState(30);
   const today = useToday();
-  const isHistoryLoaded = useIsHistoryLoaded();
+  const from = addDays(today, 1 - dayCount);
+  const isHistoryLoaded = useIsHistoryLoaded(RECORD_ENTITIES[entity], { from, to: today });
   const adherence = useMemo(
-    () => calculateAdherence(course, addDays(today, 1 - dayCount), today, now),
-    [course, today, dayCount, now],
+    () => calculateAdherence(course, from, today, now),
+    [course, from, today, now],
   );
 
   return (

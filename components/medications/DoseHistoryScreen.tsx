@@ -24,12 +24,11 @@ export function DoseHistoryScreen(): ReactElement {
   const { t } = useTranslation('medications');
   const { id } = useLocalSearchParams<{ id?: string }>();
   const { displayName, birthDate } = useActiveProfile();
-  const isHistoryLoaded = useIsHistoryLoaded();
   const today = useToday();
   const [showsAllDoses, setShowsAllDoses] = useState(false);
-  const histories = useMedicationHistories(
-    useDoses(showsAllDoses ? birthDate : addDays(today, -INITIAL_DAY_COUNT), today),
-  );
+  const from = showsAllDoses ? birthDate : addDays(today, -INITIAL_DAY_COUNT);
+  const isHistoryLoaded = useIsHistoryLoaded(['med_dose'], { from, to: today });
+  const histories = useMedicationHistories(useDoses(from, today));
   const now = useNow();
   const actions = useDoseActions(histories, now);
   const history = findHistory(histories, id);

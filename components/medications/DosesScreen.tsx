@@ -5,15 +5,17 @@ import { useTranslation } from 'react-i18next';
 import { FeedChecklist } from '@/components/formula/FeedChecklist';
 import { useFeedSlots } from '@/components/formula/useFeedCourses';
 import { SubScreen } from '@/components/navigation';
-import { Button, DateBar, LoadingState } from '@/components/ui';
+import { useReminderSync } from '@/components/reminders/useReminderSync';
+import { Banner, Button, DateBar, LoadingState } from '@/components/ui';
 import { findOnlySlotAt } from '@/domain/medications/doseSlots';
+import { getDoseSpan } from '@/domain/medications/histories';
 import type { Slot } from '@/domain/medications/types';
 import { useNow } from '@/hooks/useNow';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
 import { useSelectedDate, useToday } from '@/hooks/useToday';
 import type { LocalDate } from '@/types/dates';
-import { getDaysBetween, isLocalDate } from '@/utils/dates';
+import { isLocalDate } from '@/utils/dates';
 
 import { DoseChecklist } from './DoseChecklist';
 import { NoMedications } from './MedicationStates';
@@ -29,7 +31,6 @@ export function DosesScreen(): ReactElement {
   const now = useNow();
   const { displayName } = useActiveProfile();
   const hasMedications = useRecords('medication').length > 0;
-  const isHistoryLoaded = useIsHistoryLoaded();
 
   const initialDate = isLocalDate(params.date) ? params.date : selectedDate;
   // Null follows `today`, so a screen left open overnight shows the new day.
@@ -42,10 +43,18 @@ export function DosesScreen(): ReactElement {
   const feeds = useFeedSlots(date, now);
   const hasPlans = feeds.courses.length > 0;
   const tapped = params.time ? { date: initialDate, time: params.time } : undefined;
-  // A reminder for several things opens none of them.
+  const syncState = useReminderSync(tapped !== undefined);
+  // A reminder for several things opens none of them, and a sheet would hide the offline warning.
   const isSingle = findOnlySlotAt<Slot>([...useChecklist(date, now).slots, ...feeds.slots], tapped);
-  const listProps = { date, now, initialOccurrence: isSingle ? tapped : undefined };
-  const isLoading = !isHistoryLoaded && getDaysBetween(date, today) > 1;
+  const listProps = {
+    date,
+    now,
+    initialOccurrence: isSingle && syncState === 'current' ? tapped : undefined,
+  };
+  const isLoading = !useIsHistoryLoaded(
+    ['med_dose', 'food_log', 'skipped_feed'],
+    getDoseSpan({ from: date, to: date }),
+  );
 
   return (
     <SubScreen
@@ -61,8 +70,15 @@ export function DosesScreen(): ReactElement {
             today={today}
             onChange={(next) => setPinnedDate(next < today ? next : null)}
           />
-          {isLoading ? (
-            <LoadingState />
+          {syncState === 'unchecked' && (
+            <Banner
+              tone="warning"
+              icon="cloud-offline-outline"
+              message={t('reminders.unchecked')}
+            />
+          )}
+          {isLoading || syncState === 'checking' ? (
+            <LoadingState label={syncState === 'checking' ? t('reminders.checking') : undefined} />
           ) : (
             <>
               {(hasMedications || hasDoses || !hasPlans) && <DoseChecklist {...listProps} />}

@@ -6,11 +6,22 @@ import { useServices } from '@/context/ServicesContext';
 
 import { useReminderPermission } from './useReminderPermission';
 
-/** Renders nothing while notifications are allowed. */
+/** Renders nothing while notifications are allowed and on time. */
 export function ReminderPermissionBanner(): ReactElement | null {
   const { t } = useTranslation('medications');
   const { reminders } = useServices();
-  const { permission, requestPermission } = useReminderPermission();
+  const { permission, requestPermission, lacksExactAlarms, requestExactAlarms } =
+    useReminderPermission();
+  if (permission === 'granted' && lacksExactAlarms) {
+    return (
+      <Banner
+        tone="warning"
+        icon="alarm"
+        message={t('reminders.inexact.message')}
+        action={{ label: t('reminders.inexact.action'), onPress: requestExactAlarms }}
+      />
+    );
+  }
   if (permission === null || permission === 'granted') return null;
 
   const isBlocked = permission === 'blocked';

@@ -1,7 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Column, Divider, IconCircle, SwitchRow, Text, TimeBox } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Column,
+  Divider,
+  IconCircle,
+  SwitchRow,
+  Text,
+  TimeBox,
+} from '@/components/ui';
+import { useServices } from '@/context/ServicesContext';
 import { usePreferences, useUpdatePreferences } from '@/hooks/usePreferences';
 
 import { ReminderPermissionBanner } from './ReminderPermissionBanner';
@@ -12,7 +22,8 @@ export function ReminderSettings(): ReactElement {
   const { medicationRemindersEnabled, loggingReminderEnabled, loggingReminderTime } =
     usePreferences();
   const updatePreferences = useUpdatePreferences();
-  const { requestPermission } = useReminderPermission();
+  const { needsExactAlarmPermission } = useServices().reminders;
+  const { requestPermission, lacksExactAlarms, requestExactAlarms } = useReminderPermission();
 
   async function setEnabled(
     name: 'medicationRemindersEnabled' | 'loggingReminderEnabled',
@@ -48,6 +59,13 @@ export function ReminderSettings(): ReactElement {
           />
         )}
       </Card>
+      {needsExactAlarmPermission && !lacksExactAlarms && (
+        <Button
+          label={t('reminders.settings.exactAlarms')}
+          variant="text"
+          onPress={requestExactAlarms}
+        />
+      )}
       <Text variant="caption" color="muted">
         {t('reminders.settings.note')}
       </Text>

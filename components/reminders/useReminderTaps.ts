@@ -12,7 +12,7 @@ import { useToast } from '@/hooks/useToast';
 import type { ReminderPayload } from '@/types/reminders';
 
 /**
- * Opens the dose of a tapped reminder, in its profile. An open form saves to the active profile,
+ * Opens what a tapped reminder is about, in its profile. An open form saves to the active profile,
  * so the switch waits until every form and sheet has closed.
  */
 export function useReminderTaps(): void {
@@ -29,16 +29,20 @@ export function useReminderTaps(): void {
   /** Returns false when the pending tap has to wait. */
   const openPendingTap = useEffectEvent((): boolean => {
     if (pendingTap.current === null) return true;
-    const { profileId, trigger } = pendingTap.current;
+    const { profileId, section, trigger } = pendingTap.current;
     if (hasOverlay || (!isOnTab && profileId !== activeProfileId)) return false;
     pendingTap.current = null;
 
-    if (profileId === null) router.navigate('/');
+    if (profileId === undefined) router.navigate('/');
     else if (!profiles.some(({ id }) => id === profileId))
       toast.showInfo(t('reminders.lostProfile'));
     else {
       const occurrence = getLastFiring(trigger, getTime());
-      void setActiveProfile(profileId).then(() => openDoses(occurrence));
+      void setActiveProfile(profileId).then(() =>
+        section
+          ? router.navigate({ pathname: '/health', params: { section } })
+          : openDoses(occurrence),
+      );
     }
     return true;
   });

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useReminderPermission } from '@/components/reminders/useReminderPermission';
 import { useFormat } from '@/hooks/useFormat';
 import { usePreferences } from '@/hooks/usePreferences';
 import { joinDetails } from '@/utils/text';
@@ -12,11 +13,15 @@ export function PhoneSection(): ReactElement {
   const { t } = useTranslation('settings');
   const { formatTime } = useFormat();
   const preferences = usePreferences();
-  const reminderSummary = joinDetails([
+  const { permission } = useReminderPermission();
+  const enabledReminders = joinDetails([
     preferences.medicationRemindersEnabled && t('menu.medicationReminders'),
     preferences.loggingReminderEnabled &&
       t('menu.loggingReminder', { time: formatTime(preferences.loggingReminderTime) }),
   ]);
+  const isBlocked = permission !== null && permission !== 'granted';
+  const reminderSummary =
+    enabledReminders && isBlocked ? t('menu.remindersNotAllowed') : enabledReminders;
 
   return (
     <SettingsGroup title={t('menu.phone')}>

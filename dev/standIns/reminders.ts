@@ -40,6 +40,8 @@ export function createMemoryReminderScheduler(
     async openSettings() {
       scheduler.settingsOpenCount += 1;
     },
+    needsExactAlarmPermission: false,
+    requestExactAlarms: async () => true,
     async replaceReminders(reminders) {
       scheduler.pendingReminders = reminders;
     },
