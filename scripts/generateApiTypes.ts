@@ -9,7 +9,7 @@ import path from 'node:path';
 import openapiTypeScript, { astToString } from 'openapi-typescript';
 import { format, resolveConfig } from 'prettier';
 
-import { generateRecordSchemas, type JsonSchema } from './recordSchemas';
+import { generateRecordRules, generateRecordSchemas, type JsonSchema } from './recordSchemas';
 
 interface OpenApiDocument {
   info: { 'x-limits': Record<string, number>; 'x-permissions': object };
@@ -57,6 +57,10 @@ async function generateFiles(): Promise<Record<string, string>> {
       generatePermissions(document.info['x-permissions']),
     ),
     'types/apiRecords.ts': await formatModule(recordSchemas),
+    'types/apiRecordRules.json': await format(generateRecordRules(document.components.schemas), {
+      ...(await resolveConfig(__filename)),
+      parser: 'json',
+    }),
   };
 }
 

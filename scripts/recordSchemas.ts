@@ -93,16 +93,38 @@ class SchemaEmitter {
   }
 }
 
+function listEntitySchemas(components: Components): [entity: string, schema: JsonSchema][] {
+  return (components.Change?.oneOf ?? []).map(({ $ref = '' }) => {
+    const { entity, data } = components[getComponentName($ref)]?.properties ?? {};
+    return [String(entity?.const), data?.anyOf?.[0] ?? {}];
+  });
+}
+
 /** Returns the module's source, and makes every record field in `components` required. */
 export function generateRecordSchemas(components: Components): string {
   const emitter = new SchemaEmitter(components);
-  const entries = (components.Change?.oneOf ?? []).map((variant) => {
-    const { entity, data } = emitter.resolveSchema(variant).properties ?? {};
-    return `${String(entity?.const)}: ${emitter.emitSchema(data?.anyOf?.[0] ?? {})}`;
-  });
+  const entries = listEntitySchemas(components).map(
+    ([entity, schema]) => `${entity}: ${emitter.emitSchema(schema)}`,
+  );
   return [
     "import { z } from 'zod';",
     ...[...emitter.declarations].map(([name, source]) => `const ${name} = ${source};`),
     `export const RECORD_SCHEMAS = {${entries.join()}};`,
   ].join('\n\n');
+}
+
+/** Each entity's JSON schema with its limits, for checking records that come from a file. */
+export function generateRecordRules(components: Components): string {
+  const emitter = new SchemaEmitter(components);
+  const entities = Object.fromEntries(listEntitySchemas(components));
+  for (const schema of Object.values(entities)) emitter.emitSchema(schema);
+  const $defs = Object.fromEntries(
+    [...emitter.declarations.keys()].map((name) => [name, components[name]]),
+  );
+  const omitAnnotations = (key: string, value: unknown): unknown =>
+    ['title', 'description'].includes(key) && typeof value === 'string' ? undefined : value;
+  return JSON.stringify({ entities, $defs }, omitAnnotations).replaceAll(
+    '#/components/schemas/',
+    '#/$defs/',
+  );
 }

@@ -162,6 +162,7 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
     getInstant: (data) => data.at,
     fieldGroups: [['at', 'localDate', 'localTime']],
   },
+  import_part: { getDate: (data) => data.localDate, conflictAudience: 'nobody' },
   device_sample: {
     getDate: (data) => data.localDate,
     getNaturalKey: (data) => [data.kind, data.source, data.localDate],

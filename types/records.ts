@@ -36,6 +36,7 @@ export interface EntityData {
   sick_day_stage: Schemas['SickDayStageData'];
   sick_day_event: Schemas['SickDayEventData'];
   check_in: Schemas['CheckInData'];
+  import_part: Schemas['ImportPartData'];
   device_sample: Schemas['DeviceSampleData'];
 }
 
@@ -53,6 +54,7 @@ export type DatedEntityName =
   | 'med_dose'
   | 'skipped_feed'
   | 'lab_result'
+  | 'import_part'
   | 'device_sample';
 
 export interface RecordMetadata {

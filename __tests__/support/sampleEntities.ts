@@ -80,6 +80,17 @@ export const SAMPLE_ENTITY_EDITS = [
       containsAspartame: false,
     },
   },
+  {
+    entity: 'import_part',
+    data: {
+      importId: '0b6f3a52-7c1d-4e0a-8f53-2d9c1b7a4e10',
+      fileName: 'diary.csv',
+      importedAt: MOMENT.at,
+      localDate: DATE,
+      recordEntity: 'food_log',
+      recordIds: ['5d0c9f0e-3b7a-4c61-9a2e-7e4b8c1d6f21'],
+    },
+  },
   { entity: 'breastfeed', data: { ...MOMENT, minutes: 15, side: 'left' } },
   { entity: 'mood_entry', data: { ...MOMENT, score: 4, note: 'Cheerful 🙂' } },
   {

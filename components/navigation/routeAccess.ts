@@ -33,6 +33,7 @@ const ROUTE_RULES: Record<string, RouteRule> = {
   'settings/about': allowAll,
   'settings/appearance': allowAll,
   'settings/error-log': allowAll,
+  'settings/import': requireWrite('import_part'),
   'settings/index': allowAll,
   'settings/notices': allowAll,
   'settings/phones': allowAll,

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { ShareFoodsCard } from '@/components/dataImport/ShareFoodsCard';
 import { StaleDataBanner } from '@/components/syncStatus/StaleDataBanner';
 import { Icon, ListRow, LoadingState, Text } from '@/components/ui';
 import type { ListRowProps } from '@/components/ui/ListRow';
@@ -70,6 +71,7 @@ export function ExportScreen(): ReactElement {
               />
             ))}
           </SettingsGroup>
+          <ShareFoodsCard />
           <SettingsGroup title={t('export.singleTables')}>
             {tables.map(({ entity, count }, index) => (
               <ListRow

@@ -13,7 +13,7 @@ import { getAgeInYears } from '@/utils/dates';
 import { SettingsGroup, SettingsRow } from './SettingsRow';
 
 export function ProfileSection(): ReactElement {
-  const { t } = useTranslation(['settings', 'account', 'nutrition', 'common']);
+  const { t } = useTranslation(['settings', 'account', 'nutrition', 'common', 'dataImport']);
   const { displayName, disorder, birthDate, members } = useActiveProfile();
   const { formatTargets } = useTargetFormat();
   const { can, canWrite } = usePermissions();
@@ -64,6 +64,14 @@ export function ProfileSection(): ReactElement {
             title={t('export.title')}
             subtitle={t('menu.exportHint')}
             onPress={() => router.push('/settings/export')}
+          />
+        )}
+        {canWrite('import_part') && (
+          <SettingsRow
+            icon="folder-open-outline"
+            title={t('dataImport:menuTitle')}
+            subtitle={t('dataImport:menuHint')}
+            onPress={() => router.push('/settings/import')}
           />
         )}
       </SettingsGroup>

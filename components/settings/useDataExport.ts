@@ -18,6 +18,7 @@ import type { DocumentKey } from '@/types/documents';
 import type { EntityName } from '@/types/records';
 import type { AccessibleProfile } from '@/types/sync';
 import { toInstant } from '@/utils/dates';
+import { yieldToInterface } from '@/utils/yieldToInterface';
 
 const SPINNER_DELAY_MS = 50;
 
@@ -51,7 +52,7 @@ async function joinChunks(chunks: Iterable<string>): Promise<string> {
   let text = '';
   for (const chunk of chunks) {
     text += chunk;
-    await sleep(0);
+    await yieldToInterface();
   }
   return text;
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ImportOffer } from '@/components/dataImport/ImportOffer';
 import { DaySheetButton } from '@/components/daySheet/DaySheetButton';
 import { BreastfeedCard } from '@/components/breastfeeds/BreastfeedCard';
 import { UpNextCard } from '@/components/medications/UpNextCard';
@@ -35,6 +36,7 @@ export function DayContent({ date }: { date: LocalDate }): ReactElement {
       <TargetsCard day={day} showsLastFeed={showsTimeline && day.tense === 'today'} />
       {isFuture ? <PlanActions date={date} /> : <QuickActions date={date} isSickDay={isSickDay} />}
       {day.tense === 'today' && <UpNextCard hidesFeeds={showsTimeline} />}
+      {isEmpty && day.tense === 'today' && <ImportOffer />}
       {showsTimeline ? (
         <TimelineCard day={day} isSickDay={isSickDay} />
       ) : (

@@ -35,6 +35,7 @@ import {
   createDietSettingsTable,
   createEmergencyPlanTable,
   createExchangeTable,
+  createImportTable,
   createProfileTable,
   createTargetTable,
 } from './profileTables';
@@ -75,6 +76,7 @@ const TABLE_BUILDERS: Record<EntityName, (context: ExportContext) => Iterable<Cs
   diet_settings: createDietSettingsTable,
   planned_entry: createPlannedEntryTable,
   skipped_plan: createSkippedPlanTable,
+  import_part: createImportTable,
   food_log: createFoodLogTable,
 };
 

@@ -1,6 +1,7 @@
 import { NUTRIENT_UNITS } from '@/constants/nutrients';
 import type { CsvRow } from '@/domain/documents/csv';
 import { createTargetSchedule } from '@/domain/nutrition/targetSchedule';
+import { toLocalDate } from '@/utils/dates';
 
 import { createBooleanColumn, createTable, type ExportContext, sortByText } from './columns';
 
@@ -75,5 +76,15 @@ export function createEmergencyPlanTable(context: ExportContext): Iterable<CsvRo
     ],
     [t('csv.instructions'), (plan) => plan.instructions],
     [t('sickDays:csv.allergies'), (plan) => plan.allergies],
+  ]);
+}
+
+/** An import has one row for each entity and each part of a long list. */
+export function createImportTable(context: ExportContext): Iterable<CsvRow> {
+  const { t, records } = context;
+  return createTable(context, records.import_part, [
+    [t('csv.date'), (part) => toLocalDate(part.importedAt)],
+    [t('csv.file'), (part) => part.fileName],
+    [t('csv.recordCount'), (part) => part.recordIds.length],
   ]);
 }

@@ -72,3 +72,8 @@ export function findSpecialtyName(
   }
   return null;
 }
+
+/** Only for a name that is spelled as listed, since no user confirms the answer. */
+export function isFormulaName(name: string): boolean {
+  return findSpecialtyName(splitWords(name), () => true)?.kind === 'formula';
+}

@@ -33,6 +33,11 @@ export interface GrowthSyntax {
 
 export const EMPTY_GROWTH_TEXTS: GrowthTexts = { weight: '', ounces: '', length: '', head: '' };
 
+export function isPossibleMeasurement(kind: GrowthKind, value: number): boolean {
+  const [min, max] = POSSIBLE_RANGES[kind];
+  return value >= min && value <= max;
+}
+
 export function formatGrowthTexts(
   { kind, value }: Pick<GrowthData, 'kind' | 'value'>,
   { bodyUnits, decimalSeparator }: GrowthSyntax,
@@ -69,8 +74,7 @@ function parseValue(
     context.addIssue({ code: 'custom', path: ['ounces'], message: 'growth:errors.tooManyOunces' });
   }
   const value = ((number ?? 0) + (ounces ?? 0) / OUNCES_PER_POUND) * size;
-  const [min, max] = POSSIBLE_RANGES[kind];
-  if (value < min || value > max) {
+  if (!isPossibleMeasurement(kind, value)) {
     context.addIssue({ code: 'custom', path: [kind], message: 'growth:errors.impossible' });
   }
   return roundDecimal(value, STORED_DECIMAL_COUNT);

@@ -18,7 +18,7 @@ function scaleValue(
   nutrient: TargetNutrient,
   provenance: Provenance,
 ): Amount {
-  if (per100g === null) return UNKNOWN_AMOUNT;
+  if (per100g === null || provenance === 'unknown') return UNKNOWN_AMOUNT;
   const value = roundDecimal((per100g * grams) / 100, getDecimalCount(nutrient));
   const isEstimated = provenance === 'estimated';
   return { value, estimatedValue: isEstimated ? value : 0, isEstimated, hasUnknown: false };

@@ -4,6 +4,7 @@ import careTeam from './careTeam.json';
 import common from './common.json';
 import customFoods from './customFoods.json';
 import daySheet from './daySheet.json';
+import dataImport from './dataImport.json';
 import devices from './devices.json';
 import diagnoses from './diagnoses.json';
 import errors from './errors.json';
@@ -38,6 +39,7 @@ export const en = {
   common,
   customFoods,
   daySheet,
+  dataImport,
   devices,
   diagnoses,
   errors,

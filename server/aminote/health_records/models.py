@@ -369,3 +369,14 @@ class DeviceSample(HealthRecord):
     value: Mapped[float]
     local_date: Mapped[date]
     source: Mapped[DeviceSampleSource]
+
+
+class ImportPart(HealthRecord):
+    __tablename__ = "import_parts"
+
+    import_id: Mapped[UUID]
+    file_name: Mapped[str]
+    imported_at: Mapped[datetime]
+    local_date: Mapped[date]
+    record_entity: Mapped[str]
+    record_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))

@@ -10,6 +10,7 @@ from aminote.health_records.schemas import (
     diet_settings,
     feeds,
     formula,
+    imports,
     medications,
     monitoring,
     planning,
@@ -60,5 +61,6 @@ ENTITIES: dict[str, Entity] = {
     "sick_day_stage": Entity(sick_days.SickDayStageData, sick_day_models.SickDayStage),
     "sick_day_event": Entity(sick_days.SickDayEventData, sick_day_models.SickDayEvent),
     "check_in": Entity(sick_days.CheckInData, sick_day_models.CheckIn),
+    "import_part": Entity(imports.ImportPartData, models.ImportPart),
     "device_sample": Entity(wellbeing.DeviceSampleData, models.DeviceSample),
 }

@@ -88,6 +88,7 @@ ENTITY_ROWS: dict[str, EntityRow] = {
     "sick_day_stage": SITTER_READS,
     "sick_day_event": SITTER_READS,
     "check_in": SITTER_LOGS,
+    "import_part": FAMILY_ONLY,
     "device_sample": FAMILY_ONLY,
 }
 

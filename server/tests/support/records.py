@@ -104,6 +104,14 @@ RECORD_DATA = {
         "feedOccurrence": {"planId": MEDICATION_ID, "date": DATE, "time": "08:00"},
         "plannedEntryId": None,
     },
+    "import_part": {
+        "importId": "0b6f3a52-7c1d-4e0a-8f53-2d9c1b7a4e10",
+        "fileName": "diary.csv",
+        "importedAt": "2027-01-10T08:00:00.000Z",
+        "localDate": "2027-01-10",
+        "recordEntity": "food_log",
+        "recordIds": ["5d0c9f0e-3b7a-4c61-9a2e-7e4b8c1d6f21"],
+    },
     "breastfeed": {"minutes": 15, "side": "left", **MOMENT},
     "typed_value": {
         "foodId": "14146",

@@ -1,0 +1,79 @@
+import FileCheck from 'lucide-react-native/icons/file-check';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, ConfirmDialog, IconTile, ListRow, SectionHeader } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useRecords } from '@/hooks/useRecords';
+import { useRecordWriter } from '@/hooks/useRecordWriter';
+import { useToast } from '@/hooks/useToast';
+import { createUndoImportEdits, listImports } from '@/storage/importEdits';
+import { toLocalDate } from '@/utils/dates';
+import { yieldToInterface } from '@/utils/yieldToInterface';
+
+import { useImportFormat } from './useImportFormat';
+
+export function ImportHistory(): ReactElement | null {
+  const { t } = useTranslation('dataImport', { keyPrefix: 'history' });
+  const { formatDate } = useFormat();
+  const { getCountValues } = useImportFormat();
+  const { saveRecords } = useRecordWriter();
+  const toast = useToast();
+  const imports = listImports(useRecords('import_part'));
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [isUndoing, setIsUndoing] = useState(false);
+  const selected = imports.find(({ importId }) => importId === selectedId);
+  if (imports.length === 0) return null;
+
+  async function undoImport(): Promise<void> {
+    setIsUndoing(true);
+    await yieldToInterface();
+    const saved = await saveRecords(createUndoImportEdits(selected?.parts ?? []));
+    setIsUndoing(false);
+    setSelectedId(null);
+    if (saved) toast.showInfo(t('undone'));
+  }
+
+  return (
+    <>
+      <SectionHeader title={t('title')} />
+      <Card isFlush>
+        {imports.map(({ importId, fileName, importedAt, recordCount }, index) => (
+          <ListRow
+            key={importId}
+            leading={<IconTile icon={FileCheck} hue="gray" />}
+            title={fileName}
+            subtitle={t('summary', {
+              ...getCountValues(recordCount),
+              date: formatDate(toLocalDate(importedAt)),
+            })}
+            hasDivider={index > 0}
+            action={
+              <Button
+                label={t('undo')}
+                aria-label={t('undoLabel', { fileName })}
+                variant="secondary"
+                size="small"
+                onPress={() => setSelectedId(importId)}
+              />
+            }
+          />
+        ))}
+      </Card>
+      {selected && (
+        <ConfirmDialog
+          isDestructive
+          title={t('confirmTitle')}
+          message={t('confirmMessage', {
+            ...getCountValues(selected.recordCount),
+            fileName: selected.fileName,
+          })}
+          confirmLabel={t('confirm')}
+          isLoading={isUndoing}
+          onConfirm={undoImport}
+          onCancel={() => setSelectedId(null)}
+        />
+      )}
+    </>
+  );
+}

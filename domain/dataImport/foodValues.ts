@@ -1,0 +1,146 @@
+import { AMINO_ACIDS, mapAminoAcids, NUTRIENT_UNITS, NUTRIENTS } from '@/constants/nutrients';
+import { listImpossibleNutrients } from '@/domain/customFoods/labelChecks';
+import { getEstimationRatio } from '@/domain/customFoods/labelComposition';
+import { MILLIGRAMS_PER_GRAM } from '@/domain/nutrition/foodForms';
+import { type FoodMeasure, type PortionAmount } from '@/domain/nutrition/portionUnits';
+import { isPortionWeight } from '@/domain/nutrition/portions';
+import { API_LIMITS } from '@/types/apiLimits';
+import type { AminoAcid, Composition, Nutrient, Provenance } from '@/types/records';
+import { convertUnit } from '@/utils/units';
+
+import type { RowReader } from './rowReader';
+
+export type RowAmount = PortionAmount & FoodMeasure;
+type RowTraits = Pick<Composition, 'isFormula' | 'containsAspartame'>;
+
+interface RowValue {
+  /** Per 100 g. */
+  value: number | null;
+  provenance: Provenance;
+}
+
+const UNKNOWN_VALUE: RowValue = { value: null, provenance: 'unknown' };
+const NOMINAL_GRAMS = 100;
+/** Grams to two decimals are good to 10 mg, which is over a tenth of anything smaller. */
+const MIN_EXACT_AMINO_ACID_GRAMS = 0.05;
+
+/** An amount without a weight. Its grams only scale the values. */
+export function createNominalAmount(label = 'serving', quantity = 1): RowAmount {
+  return {
+    grams: NOMINAL_GRAMS,
+    serving: { label: `1 ${label}`, grams: NOMINAL_GRAMS / quantity, quantity },
+    density: null,
+    isWeightNominal: true,
+  };
+}
+
+/** Null for a blank or zero amount. */
+export function readAmount(reader: RowReader): RowAmount | null {
+  const column = reader.findColumn('amount');
+  const quantity = reader.readQuantity(column);
+  if (!quantity?.value) return null;
+  const { value, unit } = quantity;
+  const grams = convertUnit(value, unit, 'g');
+  const milliliters = grams === null ? convertUnit(value, unit, 'mL') : null;
+  if (!isPortionWeight(grams ?? milliliters ?? NOMINAL_GRAMS)) {
+    throw reader.createError('impossibleAmount', column);
+  }
+  if (grams !== null) return { grams, serving: null, density: null, isWeightNominal: false };
+  if (milliliters === null) {
+    return createNominalAmount(unit.slice(0, API_LIMITS.maxNameLength - 2), value);
+  }
+  const serving = { label: 'mL', grams: 1, quantity: milliliters };
+  return { grams: milliliters, serving, density: 1, isWeightNominal: true };
+}
+
+/** `amount` is what the row's values are for, unless their header says "per 100 g". */
+function readValue(reader: RowReader, nutrient: Nutrient, amount: RowAmount): RowValue {
+  const column = reader.findColumn(nutrient);
+  const quantity = reader.readQuantity(column);
+  if (quantity === null) return UNKNOWN_VALUE;
+  const isPer100g = reader.headers[column]?.isPer100g;
+  if (isPer100g && amount.isWeightNominal && amount.density === null) {
+    throw reader.createError('needsWeight', column);
+  }
+  const value = reader.convertQuantity(column, quantity, NUTRIENT_UNITS[nutrient]);
+  const isCoarse =
+    NUTRIENT_UNITS[nutrient] === 'mg' &&
+    quantity.unit.toLowerCase() === 'g' &&
+    quantity.value < MIN_EXACT_AMINO_ACID_GRAMS &&
+    Number.isInteger(value / 10);
+  if (isCoarse && value === 0) return UNKNOWN_VALUE;
+  return {
+    value: isPer100g ? value : (value * 100) / amount.grams,
+    provenance: quantity.isBound || isCoarse ? 'estimated' : 'reported',
+  };
+}
+
+/** Where the row has only amino acids, protein is estimated from the first of them. */
+function estimateProtein(values: Record<AminoAcid, RowValue>): RowValue {
+  const aminoAcid = AMINO_ACIDS.find((key) => values[key].value !== null);
+  if (aminoAcid === undefined) return UNKNOWN_VALUE;
+  const value = (values[aminoAcid].value ?? 0) / getEstimationRatio(aminoAcid, null);
+  return { value: Math.min(value, 100), provenance: 'estimated' };
+}
+
+function checkValues(reader: RowReader, composition: Composition): void {
+  const { per100g, provenance, containsAspartame, isWeightNominal } = composition;
+  const [impossibleNutrient] = isWeightNominal ? [] : listImpossibleNutrients(per100g, 100);
+  const excessiveNutrient = NUTRIENTS.find((key) => (per100g[key] ?? 0) > API_LIMITS.maxQuantity);
+  const nutrient = impossibleNutrient ?? excessiveNutrient;
+  if (nutrient) throw reader.createError('heavierThanFood', reader.findColumn(nutrient));
+
+  const maxMilligrams =
+    Math.max(per100g.protein, API_LIMITS.labelRoundedProteinGrams) * MILLIGRAMS_PER_GRAM;
+  const aminoAcid = AMINO_ACIDS.find(
+    (key) => (per100g[key] ?? 0) > maxMilligrams && !(containsAspartame && key === 'phe'),
+  );
+  if (aminoAcid && provenance.protein === 'reported') {
+    throw reader.createError('exceedsProtein', reader.findColumn(aminoAcid));
+  }
+}
+
+/** An amino acid that is blank, or 0 beside protein, is estimated from the protein or unknown. */
+export function readComposition(
+  reader: RowReader,
+  amount: RowAmount,
+  traits: RowTraits,
+): Composition {
+  const rowValues = mapAminoAcids((key) => readValue(reader, key, amount));
+  const rowProtein = readValue(reader, 'protein', amount);
+  const protein =
+    rowProtein.value === null && !traits.isFormula ? estimateProtein(rowValues) : rowProtein;
+  const aminoAcids = mapAminoAcids((key): RowValue => {
+    const rowValue = rowValues[key];
+    if (rowValue.value || !rowProtein.value || traits.isFormula) return rowValue;
+    if (traits.containsAspartame && key === 'phe') return UNKNOWN_VALUE;
+    return { value: rowProtein.value * getEstimationRatio(key, null), provenance: 'estimated' };
+  });
+  const composition: Composition = {
+    ...traits,
+    per100g: {
+      kcal: readValue(reader, 'kcal', amount).value,
+      protein: protein.value ?? 0,
+      ...mapAminoAcids((key) => aminoAcids[key].value),
+    },
+    provenance: {
+      protein: protein.provenance,
+      ...mapAminoAcids((key) => aminoAcids[key].provenance),
+    },
+    formulaProtein: traits.isFormula ? (protein.value ?? 0) : 0,
+    density: amount.density,
+    isWeightNominal: amount.isWeightNominal,
+  };
+  checkValues(reader, composition);
+  return composition;
+}
+
+export const UNKNOWN_COMPOSITION: Composition = {
+  per100g: { kcal: null, protein: 0, ...mapAminoAcids(() => null) },
+  provenance: { protein: 'unknown', ...mapAminoAcids((): Provenance => 'unknown') },
+  formulaProtein: 0,
+  isFormula: false,
+  containsAspartame: false,
+  density: null,
+  isWeightNominal: true,
+};
