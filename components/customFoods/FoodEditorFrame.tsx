@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
+import { OfferProductButton } from '@/components/products/OfferProductButton';
 import { Button, Text } from '@/components/ui';
 import { useActiveProfile } from '@/hooks/useProfiles';
 
@@ -33,6 +34,7 @@ export function FoodEditorFrame({
       {children}
       {record && (
         <>
+          <OfferProductButton food={record} />
           <Button
             variant="secondary"
             tone="danger"

@@ -64,7 +64,7 @@ export const FoodResultRow = memo(function FoodResultRow({
 
   return (
     <ListRow
-      leading={!hasLargeText && !(isNarrow && action) && <FoodIcon foodId={food.id} food={food} />}
+      leading={!hasLargeText && !isNarrow && <FoodIcon foodId={food.id} food={food} />}
       title={
         <>
           {food.name}

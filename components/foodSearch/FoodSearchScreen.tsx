@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { SubScreen } from '@/components/navigation';
+import { ProductSection } from '@/components/products/ProductSection';
+import { useProductResults } from '@/components/products/useProductResults';
 import { QuickAddCard } from '@/components/quickAdd/QuickAddCard';
 import { Banner, Column, IconButton, SegmentedControl } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
@@ -40,6 +42,8 @@ export function FoodSearchScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState(NO_FILTERS);
   const [isCreating, setIsCreating] = useState(false);
+  // A product is used by keeping it as a custom food.
+  const products = useProductResults(canCreate && tab === 'foods' ? query : '', filters);
   const selectFood = useCallback(({ id }: Food) => openPortion(id, slot), [slot]);
 
   function openCreateSheet(): void {
@@ -80,6 +84,14 @@ export function FoodSearchScreen(): ReactElement {
         {...searchProps}
         date={slot.localDate}
         onSelect={selectFood}
+        hasProducts={products.results.length > 0}
+        productSection={
+          <ProductSection
+            search={products}
+            date={slot.localDate}
+            onSelect={(foodId) => openPortion(foodId, slot)}
+          />
+        }
         fallback={<QuickAddCard name={query} slot={slot} />}
         onClearFilters={() => setFilters(NO_FILTERS)}
         onCreate={canCreate ? (isFormula) => createFood('custom', isFormula) : undefined}

@@ -19,8 +19,6 @@ interface SubScreenProps extends Omit<ScreenFrameProps, 'header'> {
   /** Names the profile under the title. Pass it on screens that write to a profile. */
   profileName?: string;
   headerRight?: ReactNode;
-  /** Pinned under the title bar, such as `UnderlineTabs`. */
-  headerBottom?: ReactNode;
   onBack?(): void;
 }
 
@@ -29,7 +27,6 @@ export function SubScreen({
   subtitle,
   profileName,
   headerRight,
-  headerBottom,
   onBack = goBack,
   ...frameProps
 }: SubScreenProps): ReactElement {
@@ -60,7 +57,6 @@ export function SubScreen({
         </Column>
         {headerRight}
       </Row>
-      {headerBottom}
     </View>
   );
 

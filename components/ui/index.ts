@@ -40,4 +40,3 @@ export { SwipeableRow } from './SwipeableRow';
 export { SwitchRow } from './SwitchRow';
 export { type ForegroundColor, Text } from './Text';
 export { Touchable } from './Touchable';
-export { UnderlineTabs } from './UnderlineTabs';

@@ -4,6 +4,7 @@ import { diagnosisRoutes } from './diagnosisRoutes';
 import { drugRoutes } from './drugRoutes';
 import { researchRoutes } from './researchRoutes';
 import { placeRoutes } from './placeRoutes';
+import { productRoutes } from './productRoutes';
 import { recipeRoutes } from './recipeRoutes';
 import { restoreRoutes } from './restoreRoutes';
 import type { Route } from './routing';
@@ -17,6 +18,7 @@ export const ROUTES: readonly Route[] = [
   ...drugRoutes,
   ...researchRoutes,
   ...placeRoutes,
+  ...productRoutes,
   ...recipeRoutes,
   ...restoreRoutes,
   ...syncRoutes,

@@ -4,7 +4,9 @@ import { DISORDERS } from '@/constants/disorders';
 import { Account } from '../stack/account';
 import { createDevEnvironment, DEV_STACK_URLS } from '../stack/devStack';
 import { createDemoProfile } from './demoProfiles';
+import { importRows } from './importRows';
 import { importSamplePlaces, suggestSamplePlace } from './places';
+import { SAMPLE_PRODUCT_ROWS } from './sampleProducts';
 
 const OWNER_EMAIL = 'parent@example.com';
 const CAREGIVER_EMAIL = 'caregiver@example.com';
@@ -25,6 +27,7 @@ async function seedDemoAccounts(): Promise<void> {
   const caregiver = await Account.signIn(DEV_STACK_URLS, CAREGIVER_EMAIL);
   if (owner.stores.data.getState().profiles.length === 0) await seedFamily(owner, caregiver);
   await importSamplePlaces(createDevEnvironment());
+  await importRows('products', SAMPLE_PRODUCT_ROWS, createDevEnvironment());
   await suggestSamplePlace(owner);
   await Promise.all([owner.close(), caregiver.close()]);
   console.log(`Sign in as ${OWNER_EMAIL} or ${CAREGIVER_EMAIL}. \`npm run dev\` prints the code.`);

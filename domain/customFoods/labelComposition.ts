@@ -25,6 +25,8 @@ export interface LabelValue {
 export const TRACE_PROTEIN_GRAMS = API_LIMITS.labelRoundedProteinGrams / 2;
 /** The clinics' rule, in mg per g of protein. */
 const PHENYLALANINE_RATIO = 50;
+/** Release 1.0 stored none of these. */
+const LATER_AMINO_ACIDS: readonly AminoAcid[] = ['thr', 'trp', 'tyr'];
 const UNKNOWN_VALUE: LabelValue = { value: null, provenance: 'unknown' };
 
 export function canEstimate(traits: FoodTraits, aminoAcid: AminoAcid): boolean {
@@ -68,7 +70,11 @@ function getRatio(entry: LabelEntry, aminoAcid: AminoAcid, source?: SourceFood):
   if (source && hasSameTraits(source, entry)) {
     const { [aminoAcid]: milligrams, protein } = source.per100g;
     // A label saved before an amino acid was counted lacks it, although it can be estimated.
-    if (milligrams === null && (!source.label || source.per100g.phe === null)) return null;
+    const predatesAminoAcid =
+      source.label &&
+      LATER_AMINO_ACIDS.includes(aminoAcid) &&
+      LATER_AMINO_ACIDS.every((key) => source.per100g[key] === null);
+    if (milligrams === null && !predatesAminoAcid) return null;
     const isEstimated = source.provenance[aminoAcid] === 'estimated';
     if (milligrams !== null && isEstimated && protein > 0) return milligrams / protein;
   }

@@ -27,7 +27,7 @@ const MAX_USUAL_RATIO = 200;
 const MIN_FORMULA_RATIO = 0.25;
 
 /** The key of the question to ask about `aminoAcid`, or null for a plausible value. */
-function findSlipKey(entry: LabelEntry, aminoAcid: AminoAcid): string | null {
+export function findSlipKey(entry: LabelEntry, aminoAcid: AminoAcid): string | null {
   const { protein, [aminoAcid]: milligrams } = entry.values;
   if (milligrams === null || entry.boundedNutrients.includes(aminoAcid)) return null;
   const isBelow = (ratio: number): boolean => subtractExactly(milligrams, ratio * protein) < 0;

@@ -1,7 +1,7 @@
 import type { Food } from '@/types/food';
-import type { CustomFood } from '@/types/records';
+import type { EntityData } from '@/types/records';
 
-export function convertCustomFood(record: CustomFood): Food {
+export function convertCustomFood(record: EntityData['custom_food'] & { id: string }): Food {
   return {
     id: record.id,
     name: record.name,

@@ -5,7 +5,6 @@ import type { EntityData, TargetNutrient } from '@/types/records';
 import type { Formatter } from '@/utils/format';
 import { floorDecimal } from '@/utils/rounding';
 
-import type { Allowance } from './allowance';
 import { type Amount, ZERO_AMOUNT } from './amounts';
 import { EXCHANGE_DECIMAL_COUNT, getExchangeSize } from './exchanges';
 import { createPortionFormatter, type PortionFormatter } from './portionFormatter';
@@ -22,8 +21,6 @@ export interface NutrientFormatter extends PortionFormatter {
   formatDifference(status: TargetStatus, showsUnit?: boolean): string;
   /** "116 mg left", "10 mg over", "20 g to go", "Reached" or "Enter a value". */
   formatRemaining(status: TargetStatus, options?: { showsUnit: boolean }): string;
-  /** "Up to 133 g today", or null when there is nothing to say. */
-  formatAllowance(allowance: Allowance, isToday: boolean): string | null;
 }
 
 export function isWhollyUnknown(amount: Amount): boolean {
@@ -83,23 +80,12 @@ export function createNutrientFormatter(
     return t(`remaining.${status.band}`, { amount: formatDifference(status, showsUnit) });
   }
 
-  function formatAllowance(allowance: Allowance, isToday: boolean): string | null {
-    if (allowance.kind === 'none') return null;
-    if (allowance.kind === 'unknown') return t(`allowance.unknown.${allowance.source}`);
-    const day = isToday ? 'today' : 'otherDay';
-    if (allowance.kind === 'unlimited') return t(`allowance.${day}.unlimited`);
-    if (allowance.grams === 0) return t(`allowance.${day}.nothing`);
-    const amount = portionFormatter.formatGrams(allowance.grams);
-    return t(`allowance.${day}.${allowance.isEstimated ? 'estimated' : 'exact'}`, { amount });
-  }
-
   return {
     getUnit,
     formatValue,
     formatAmount,
     formatDifference,
     formatRemaining,
-    formatAllowance,
     ...portionFormatter,
   };
 }

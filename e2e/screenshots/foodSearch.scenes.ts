@@ -4,10 +4,13 @@ import {
   createFormula,
   CUSTOM_FOOD_ID,
 } from '@/__tests__/support/nutritionFixtures';
+import { importRows } from '@/dev/seed/importRows';
+import { SAMPLE_PRODUCT_ROWS } from '@/dev/seed/sampleProducts';
 import { createFoodLogEdit, createTargetEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 import { toPortion } from '@/domain/nutrition/portions';
 
 import { expect, test } from '../support/fixtures';
+import { getTestUrls } from '../support/testUrls';
 import { captureScreen } from './captureScreen';
 
 const [BANANA, STRAWBERRY, POTATO, CUCUMBER, AVOCADO] = [
@@ -126,4 +129,34 @@ test('food search for a past day, in exchanges', async ({ createFamily, openPhon
   await page.getByRole('searchbox').fill('lean cuisine');
   await expect(page.getByText('Leu per 100 g')).toBeVisible();
   await captureScreen(page, 'search-exchanges');
+});
+
+test('packaged products', async ({ createFamily, openPhone }) => {
+  await importRows('products', SAMPLE_PRODUCT_ROWS, getTestUrls().serverEnvironment);
+  const page = await openPhone((await createFamily()).owner, { path });
+  const pouch = page.getByRole('button', { name: /^Apple pouch/ });
+  await page.getByRole('searchbox').fill('apple');
+  await pouch.scrollIntoViewIfNeeded();
+  await captureScreen(page, 'products-results');
+
+  await page.getByRole('searchbox').fill('sample co apple');
+  await expect(page.getByRole('button', { name: /^Apple fizz/ })).toBeVisible();
+  await captureScreen(page, 'products-brand');
+  await pouch.click();
+  await captureScreen(page, 'products-label');
+  await page.getByRole('button', { name: 'Use this product' }).click();
+  await page.getByRole('button', { name: 'Back' }).last().click();
+
+  await page.getByRole('tab', { name: 'My foods' }).click();
+  await page.getByRole('button', { name: 'Edit Apple pouch' }).click();
+  await page.getByRole('button', { name: 'Share with other families' }).click();
+  await captureScreen(page, 'products-offer');
+  await page.getByRole('button', { name: 'Send for review' }).click();
+  await page.getByRole('button', { name: 'Back' }).last().click();
+
+  await page.getByRole('tab', { name: 'Foods', exact: true }).click();
+  await page.context().setOffline(true);
+  await page.getByRole('searchbox').fill('Quavers');
+  await expect(page.getByText('Offline — try later')).toBeVisible();
+  await captureScreen(page, 'products-offline');
 });

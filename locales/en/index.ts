@@ -18,6 +18,7 @@ import nearby from './nearby.json';
 import nutrition from './nutrition.json';
 import planning from './planning.json';
 import plausibility from './plausibility.json';
+import products from './products.json';
 import recipes from './recipes.json';
 import reports from './reports.json';
 import research from './research.json';
@@ -53,6 +54,7 @@ export const en = {
   nutrition,
   planning,
   plausibility,
+  products,
   recipes,
   reports,
   research,
