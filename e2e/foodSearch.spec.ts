@@ -1,17 +1,9 @@
 import { createFoodLogEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 
 import { expect, test } from './support/fixtures';
+import { startCountingTaps } from './support/taps';
 
 const BANANA = '09040';
-
-/** Counts the taps that the page receives, so that a helper's hidden click would count too. */
-async function startCountingTaps(page) {
-  await page.evaluate(() => {
-    window.tapCount = 0;
-    document.addEventListener('pointerdown', () => (window.tapCount += 1), { capture: true });
-  });
-  return () => page.evaluate(() => window.tapCount);
-}
 
 test('a recent food is logged in 2 taps from Today', async ({ createFamily, openPhone }) => {
   const records = [createFoodLogEdit(BANANA, 100, 'snack', getDateDaysAgo(1))];

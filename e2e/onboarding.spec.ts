@@ -30,7 +30,7 @@ test('acceptance 1: a first sign-in leads through setup to an empty Today', asyn
   await page.getByRole('textbox', { name: 'Phenylalanine' }).fill('300');
   await page.getByRole('textbox', { name: 'Protein', exact: true }).fill('7');
   await page.getByRole('textbox', { name: 'Calories' }).fill('1500');
-  await page.getByRole('button', { name: 'Finish' }).click();
+  await page.getByRole('button', { name: 'Finish' }).dblclick({ delay: 80 });
 
   await expect(page.getByText('Log your first food')).toBeVisible();
   await expect(page.getByText('of 300 mg')).toBeVisible();

@@ -62,7 +62,9 @@ const ACTIONS = {
     if (!entry || entry.grams === grams) return null;
     await openRoute(`/food/portion?logId=${findLog(app, entry).id}`);
     await typeText('Amount', String(grams));
+    await pressControl('button', /^When|^Time/);
     await pickDate(/^Date/, date);
+    await pressControl('button', 'Done');
     Object.assign(entry, { grams, date });
     return { save: 'Save changes', leave: 'Back' };
   },
@@ -78,7 +80,7 @@ const ACTIONS = {
     await openRoute(`/food/custom?id=${FOODS[name].id}`);
     await typeText('Phenylalanine', String(milligrams));
     model.foods[name] = milligrams;
-    return { save: 'Save changes', leave: 'Back' };
+    return { save: 'Save food', leave: 'Back' };
   },
   async changeLimit(_app, model, { date, milligrams }) {
     const limit = milligrams + 201;
@@ -145,6 +147,7 @@ test.each([1, 2])(
       targets: [createTargetEdit('phe', 300, { effectiveFrom: dates[1], isInitial: true })],
       records: Object.values(FOODS).map(createSampleFoodEdit),
     });
+    await screen.findByText('Log your first food');
     let model = new IntakeModel();
     model.setLimit(dates[1], 300);
 

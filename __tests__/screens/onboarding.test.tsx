@@ -166,6 +166,16 @@ describe('setup', () => {
     expect(await screen.findByRole('button', { name: /^Protein: 0 of 6 exch/ })).toBeOnTheScreen();
   });
 
+  test('a formula plan is offered after setup, and can be skipped', async () => {
+    await launchSetup();
+    await openTargetsStep(/PKU/);
+    await typeText('Protein', '6');
+    await pressControl('button', 'Finish');
+    await screen.findByRole('button', { name: /^Add a formula plan/ });
+    await pressControl('button', 'Skip the formula plan');
+    expect(screen.queryByText('Add a formula plan')).toBeNull();
+  });
+
   test('an unlikely limit is questioned', async () => {
     await launchSetup();
     await openTargetsStep(/PKU/);

@@ -10,6 +10,7 @@ import { useRecords } from '@/hooks/useRecords';
 import { useTargetSchedule } from '@/hooks/useTargetSchedule';
 import type { Target } from '@/types/records';
 import { joinDetails, toNonBreaking } from '@/utils/text';
+import { isDietLimit } from '@/domain/nutrition/targets';
 
 import { useTargetFormat } from './useTargetFormat';
 
@@ -30,7 +31,8 @@ export function TargetHistory({
 
   function describeAmount(target: Target): string {
     const { nutrient, dailyLimit } = target;
-    const amount = dailyLimit !== null && toNonBreaking(`${formatRange(target)} ${getUnit(nutrient)}`);
+    const amount =
+      dailyLimit !== null && toNonBreaking(`${formatRange(target)} ${getUnit(nutrient)}`);
     return joinDetails([getName(nutrient), amount]);
   }
 
@@ -75,7 +77,9 @@ export function TargetHistory({
                   icon="trash-outline"
                   iconSize={18}
                   label={getDeleteLabel(target)}
-                  onPress={() => setDeletedTarget(target)}
+                  onPress={() =>
+                    isDietLimit(target) ? setDeletedTarget(target) : deleteChange(target)
+                  }
                 />
               )
             }

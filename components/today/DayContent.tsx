@@ -12,6 +12,7 @@ import { useDayLayout } from '@/hooks/useDayLayout';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useTargetSchedule } from '@/hooks/useTargetSchedule';
 import type { LocalDate } from '@/types/dates';
+import { FormulaOffer } from '@/components/setup/FormulaOffer';
 
 import { DayBanners } from './DayBanners';
 import { FirstFoodCard } from './FirstFoodCard';
@@ -37,6 +38,7 @@ export function DayContent({ date }: { date: LocalDate }): ReactElement {
       {isFuture ? <PlanActions date={date} /> : <QuickActions date={date} isSickDay={isSickDay} />}
       {day.tense === 'today' && <UpNextCard hidesFeeds={showsTimeline} />}
       {isEmpty && day.tense === 'today' && <ImportOffer />}
+      {day.tense === 'today' && <FormulaOffer />}
       {showsTimeline ? (
         <TimelineCard day={day} isSickDay={isSickDay} />
       ) : (

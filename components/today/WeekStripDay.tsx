@@ -8,8 +8,9 @@ import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
-import { useToday } from '@/hooks/useToday';
+import { useTargetSchedule } from '@/hooks/useTargetSchedule';
 import type { LocalDate } from '@/types/dates';
+import { listDayPeriods } from '@/domain/nutrition/targetSchedule';
 
 import { getRingProps } from './ringProps';
 import { useShownDay } from './useShownDay';
@@ -37,12 +38,15 @@ export const WeekStripDay = memo(function WeekStripDay({
   const styles = useStyles();
   const { formatDate } = useFormat();
   const { formatRemaining } = useNutrientFormat();
-  const isToday = date === useToday();
-  const { logs, plans, plannedPortions, primaryStatus, statuses } = useShownDay(date);
+  const { logs, plans, plannedPortions, primaryStatus, statuses, tense } = useShownDay(date);
+  const isToday = tense === 'today';
   const status = statuses.find(({ band }) => band === 'over') ?? primaryStatus;
+  const isSickDay = listDayPeriods(useTargetSchedule(), date).length > 0 && tense !== 'future';
+  const weekdayColor = isSickDay ? 'sick' : isSelected ? 'text' : isToday ? 'accent' : 'muted';
   const bandStyle = status && getStatusStyle(status);
   const description = [
     formatDate(date, 'long'),
+    isSickDay && t('week.sickDay'),
     logs.length > 0 && status && formatRemaining(status),
     plans.length > 0 && t('week.planned', { count: plans.length }),
   ]
@@ -62,7 +66,7 @@ export const WeekStripDay = memo(function WeekStripDay({
       <Text
         variant="small"
         weight={isSelected || isToday ? 'bold' : 'semibold'}
-        color={isSelected ? 'text' : isToday ? 'accent' : 'muted'}
+        color={weekdayColor}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >
         {formatDate(date, 'weekday')}
@@ -75,6 +79,11 @@ export const WeekStripDay = memo(function WeekStripDay({
       {bandStyle?.icon && (bandStyle.tone === 'warning' || bandStyle.tone === 'danger') && (
         <View style={styles.mark}>
           <Icon name={bandStyle.icon} size={14} color={bandStyle.tone} />
+        </View>
+      )}
+      {isSickDay && (
+        <View style={[styles.mark, styles.leftMark]}>
+          <Icon name="thermometer" size={14} color="sick" />
         </View>
       )}
     </Touchable>
@@ -97,5 +106,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.page,
   },
+  leftMark: { marginLeft: -20 },
   selected: { backgroundColor: colors.surface, boxShadow: SHADOWS.medium },
 }));

@@ -54,22 +54,45 @@ test('setup', async ({ createAccount, openPhone }) => {
   await page.getByRole('textbox', { name: 'Calories' }).fill('1,400');
   await page.getByRole('button', { name: 'Finish' }).click();
   await captureScreen(page, 'setup-targets');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('radio', { name: 'Phenylketonuria (PKU)' }).click();
+  await pressContinue(page);
+  await page.getByRole('switch', { name: 'My clinic counts in exchanges' }).click();
+  await page.getByRole('textbox', { name: 'One exchange' }).fill('50');
+  await page.getByRole('textbox', { name: 'Exchanges a day' }).fill('6');
+  await captureScreen(page, 'setup-exchanges');
+
+  await page.getByRole('button', { name: 'Finish' }).click();
+  await page.getByText('Add a formula plan').waitFor();
+  await captureScreen(page, 'setup-offers');
 });
 
 test('targets', async ({ createFamily, openPhone }) => {
   const { owner } = await createFamily({
     records: [
-      createTargetEdit('phe', 325, { effectiveFrom: getDateDaysAgo(20) }),
+      createTargetEdit('phe', 325, { dailyMinimum: 250, effectiveFrom: getDateDaysAgo(20) }),
       createTargetEdit('protein', 7.5, { effectiveFrom: getDateDaysAgo(-5) }),
       { entity: 'exchange_unit', data: { nutrient: 'phe', milligrams: 15 } },
     ],
   });
   const page = await openPhone(owner, { path: '/targets' });
   await page.getByRole('heading', { name: 'History' }).waitFor();
-  await captureScreen(page, 'targets', { height: 1100 });
+  await captureScreen(page, 'targets', { height: 1500 });
 
-  await page.getByRole('button', { name: /^Protein/ }).click();
-  await page.getByRole('textbox', { name: 'Daily amount' }).fill('8');
+  await page.getByRole('button', { name: /^Your clinic’s rule/ }).click();
+  await captureScreen(page, 'targets-free-foods');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page
+    .getByRole('button', { name: /^Delete Phenylalanine/ })
+    .first()
+    .click();
+  await captureScreen(page, 'targets-delete');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+
+  await page.getByRole('button', { name: /^Phenylalanine \d/ }).click();
+  await page.getByRole('textbox', { name: 'Daily amount' }).fill('350');
   await captureScreen(page, 'targets-edit');
 
   await page.getByRole('button', { name: 'Close' }).click();

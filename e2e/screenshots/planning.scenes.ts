@@ -9,6 +9,7 @@ import {
 
 import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { emulateFontScale } from '../support/largeText';
 import { captureScreen } from './captureScreen';
 
 const [BANANA, STRAWBERRY, POTATO, CUCUMBER] = ['09040', '09316', '11363', '11205'];
@@ -46,6 +47,10 @@ test('a planned day', async ({ createFamily, openPhone }) => {
 
   await getButton(page, /^Potato/).click();
   await captureScreen(page, 'today-edit-plan');
+
+  const largePage = await openPhone(owner, { prepare: (phone) => emulateFontScale(phone, 2) });
+  await expect(largePage.getByText(/after what’s planned/)).toBeVisible();
+  await captureScreen(largePage, 'large-text-planned', { height: 2000 });
 });
 
 test('an infant’s timeline', async ({ createFamily, openPhone }) => {
