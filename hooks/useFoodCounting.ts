@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import type { FoodResolver } from '@/domain/nutrition/foodResolver';
 import { canBeFree, isFreeByRule } from '@/domain/nutrition/freeFoods';
 import type { RecordEdit } from '@/types/records';
+import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
 
 import { useDietSettings } from './useDietSettings';
 import { useProfileAminoAcids } from './useProfileAminoAcids';
@@ -28,7 +29,7 @@ export function useFoodCounting({ getFood }: FoodResolver): FoodCounting {
       marks[entity].find((mark) => mark.foodId === foodId);
 
     function isExempt(foodId: string): boolean {
-      if (!freeFoodRule) return false;
+      if (!freeFoodRule || isRecipeFoodId(foodId)) return false;
       // Water could dilute any mix to below a threshold.
       const isMix = customFoods.some(
         ({ id, ingredients }) => id === foodId && ingredients.length > 0,

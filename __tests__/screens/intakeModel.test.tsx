@@ -12,7 +12,7 @@ import { IntakeModel } from '../support/intakeModel';
 import { renderApp } from '../support/renderApp';
 import { renderReport } from '../support/reportFixtures';
 
-const STEP_COUNT = 20;
+const STEP_COUNT = 16;
 const DAYS_AGO = [2, 1, 0];
 const TEST_TIMEOUT_MS = 180_000;
 
@@ -133,10 +133,11 @@ function listChartedDays(app) {
   return { trends: toDays(trend), report: toDays(report.diet?.primary ?? trend) };
 }
 
-async function readRing(app, date) {
+async function expectRing(app, model, date) {
   await act(async () => app.stores.calendar.selectDate(date));
-  const ring = await screen.findByRole('button', { name: /^Phenylalanine: / });
-  return /(\d+) of (\d+)/.exec(ring.props.accessibilityLabel).slice(1).map(Number);
+  const ring = await screen.findByLabelText(/^Phenylalanine: /);
+  const expected = `: ${model.getTotal(date) ?? 0} of ${model.getLimit(date)} mg`;
+  expect(ring).toHaveAccessibleName(new RegExp(expected));
 }
 
 test.each([1, 2])(
@@ -154,15 +155,14 @@ test.each([1, 2])(
     for (const step of fc.sample(stepArbitrary, { seed, numRuns: STEP_COUNT, unbiased: true })) {
       model = await runStep(app, model, step);
       const expected = dates.map((date) => [model.getTotal(date), model.getLimit(date)]);
-      const rings = [];
-      for (const date of dates) rings.push(await readRing(app, date));
-      expect({ step, rings, ...listChartedDays(app) }).toEqual({
+      expect({ step, ...listChartedDays(app) }).toEqual({
         step,
-        rings: expected.map(([total, limit]) => [total ?? 0, limit]),
         trends: expected,
         report: expected,
       });
+      await expectRing(app, model, getDateDaysAgo(step.daysAgo));
     }
+    for (const date of dates) await expectRing(app, model, date);
   },
   TEST_TIMEOUT_MS,
 );

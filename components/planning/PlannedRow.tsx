@@ -51,7 +51,7 @@ export function PlannedRow({
       }
       title={<Text weight="semibold">{name}</Text>}
       subtitle={joinDetails([
-        t('planned', { portion: toNonBreaking(formatPortion(portion)) }),
+        onConfirm ? formatPortion(portion) : t('planned', { portion: formatPortion(portion) }),
         onConfirm && toNonBreaking(formatAmount(nutrient, amount)),
         !isCounted && t('nutrition:labels.uncounted'),
       ])}

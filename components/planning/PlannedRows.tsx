@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Button, Row } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import type { CountingRule } from '@/domain/nutrition/contribution';
@@ -41,7 +42,7 @@ export function PlannedRows({ plans, ...amountProps }: PlannedRowsProps): ReactE
         />
       ))}
       {canConfirm && plans.length > 1 && (
-        <Row justify="center" style={styles.footer}>
+        <View style={styles.footer}>
           <Button
             variant="text"
             size="small"
@@ -49,7 +50,7 @@ export function PlannedRows({ plans, ...amountProps }: PlannedRowsProps): ReactE
             label={t('confirmAll', { count: plans.length })}
             onPress={() => confirmPlans(plans, 'all')}
           />
-        </Row>
+        </View>
       )}
       {editedPlan && <PlanSheet plan={editedPlan} onClose={() => setEditedPlan(null)} />}
     </>

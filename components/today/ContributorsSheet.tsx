@@ -24,6 +24,11 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import type { LocalDate } from '@/types/dates';
 import type { FoodLog } from '@/types/records';
+import { alignToExchanges } from '@/domain/nutrition/exchanges';
+import { useExchangeSize } from '@/hooks/useExchangeSize';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { FoodIcon } from '@/components/nutrition/FoodIcon';
 
 interface ContributorsSheetProps {
   status: TargetStatus;
@@ -41,12 +46,23 @@ export function ContributorsSheet({
 }: ContributorsSheetProps): ReactElement {
   const { t } = useTranslation(['today', 'nutrition']);
   const { formatDate, formatNumber } = useFormat();
-  const { formatAmount, formatValue, formatGrams } = useNutrientFormat();
+  const { formatAmount, formatValue, formatPortion } = useNutrientFormat();
+  const hasLargeText = useHasLargeText();
   const { target, consumed } = status;
   const { nutrient } = target;
   const contributors = listContributors(logs, target);
   const countedContributors = contributors.filter(({ isCounted }) => isCounted);
+  const alignedAmounts = alignToExchanges(
+    countedContributors.map(({ amount }) => amount),
+    useExchangeSize(nutrient),
+  );
+  const { canEdit, canWrite } = usePermissions();
   const uncountedContributors = contributors.filter(({ isCounted }) => !isCounted);
+
+  function editEntry(entry: FoodLog): void {
+    onClose();
+    openEntry(entry);
+  }
 
   function renderContributor(
     { entry, amount, isCounted }: Contributor<FoodLog>,
@@ -56,11 +72,16 @@ export function ContributorsSheet({
       <ListRow
         key={entry.id}
         title={entry.snapshot.name}
-        subtitle={`${t(`nutrition:meals.${entry.meal}`)} · ${formatGrams(entry.grams)}`}
+        subtitle={`${t(`nutrition:meals.${entry.meal}`)} · ${formatPortion(entry)}`}
+        leading={!hasLargeText && <FoodIcon foodId={entry.foodId} food={entry.snapshot} />}
         hasDivider={index > 0}
         trailing={
           <Column gap="none" align="flex-end">
-            <AmountText nutrient={nutrient} amount={amount} color={isCounted ? 'text' : 'muted'} />
+            <AmountText
+              nutrient={nutrient}
+              amount={(isCounted && alignedAmounts[index]) || amount}
+              color={isCounted ? 'text' : 'muted'}
+            />
             {isCounted && !consumed.hasUnknown && (
               <Text variant="caption" color="muted">
                 {t('contributors.share', {
@@ -70,10 +91,7 @@ export function ContributorsSheet({
             )}
           </Column>
         }
-        onPress={() => {
-          onClose();
-          openEntry(entry);
-        }}
+        onPress={canEdit('food_log', entry) ? () => editEntry(entry) : undefined}
       />
     );
   }
@@ -84,15 +102,17 @@ export function ContributorsSheet({
       subtitle={formatDate(date, 'long')}
       onClose={onClose}
       footer={
-        <Button
-          variant="secondary"
-          icon="options-outline"
-          label={t('editTargets')}
-          onPress={() => {
-            onClose();
-            router.navigate('/targets');
-          }}
-        />
+        canWrite('target') && (
+          <Button
+            variant="secondary"
+            icon="options-outline"
+            label={t('editTargets')}
+            onPress={() => {
+              onClose();
+              router.navigate('/targets');
+            }}
+          />
+        )
       }
     >
       <Card>

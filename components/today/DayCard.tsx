@@ -47,6 +47,7 @@ export function DayCard({ title, summary, actions, children }: DayCardProps): Re
 const useStyles = createThemedStyles((colors) => ({
   header: {
     minHeight: 48,
+    paddingVertical: 2,
     paddingLeft: SPACING.md,
     paddingRight: SPACING.ms,
     backgroundColor: colors.surface,

@@ -6,7 +6,12 @@ import { createDietHistoryEdits } from './diet';
 import { createSampleCustomFoods, SAMPLE_FOODS } from './foods';
 import { createLabHistoryEdits, createLabResultEdit } from './labs';
 import { createMedicationHistoryEdits, createSampleMedication } from './medications';
-import { createTargetEdit, getDateDaysAgo, SAMPLE_PROFILE } from './sampleRecords';
+import {
+  createPlannedEntryEdit,
+  createTargetEdit,
+  getDateDaysAgo,
+  SAMPLE_PROFILE,
+} from './sampleRecords';
 import { createPastIllnessEdits } from './sickDays';
 import { createDeviceHistoryEdits, createMoodHistoryEdits } from './trends';
 import { createEmergencyPlanEdit, createSymptomHistoryEdits } from './wellbeing';
@@ -24,6 +29,7 @@ interface ProfileOutline {
   lab: Pick<EntityData['lab_result'], 'analyte' | 'rangeLow' | 'rangeHigh'> & { values: number[] };
 }
 
+const BANANA_ID = '09040';
 const LAB_INTERVAL_DAYS = 14;
 
 const DEMO_SUBTYPES: Partial<Record<Disorder, string>> = { TYR: 'tyr1', OA: 'pa', UCD: 'otc' };
@@ -101,6 +107,7 @@ function createPkuProfile(dayCount: number): DemoProfile {
       ...createSymptomHistoryEdits(),
       ...createDeviceHistoryEdits(dayCount),
       createEmergencyPlanEdit(),
+      createPlannedEntryEdit(BANANA_ID, 100, 'lunch', getDateDaysAgo(-1)),
     ],
   };
 }

@@ -58,7 +58,7 @@ export function createSetupTargetsValues(
     ...draft,
     calorieKind: draft.calorieKind ?? getDefaultKind('kcal', patient, today),
     exchangeNutrient:
-      mainLimits.find((nutrient) => nutrient === draft.exchangeNutrient) ??
+      mainLimits.find((nutrient) => draft.usesExchanges && nutrient === draft.exchangeNutrient) ??
       mainLimits[0] ??
       'protein',
   };
