@@ -1,13 +1,14 @@
 import re
 
 SCIENTIFIC_NOTATION = re.compile(r"\d[.,]?\d*e\+?\d+", re.IGNORECASE)
-BARCODE_PATTERN = re.compile(r"[0-9]{5,14}")
+BARCODE_LENGTHS = range(5, 15)
 
 
 def normalize_barcode(text: str) -> str | None:
     """Return the digits without leading zeros, so that UPC, EAN and GTIN-14 forms are equal."""
     digits = text.replace(" ", "").replace("-", "").removeprefix("'")
-    return (digits.lstrip("0") or None) if BARCODE_PATTERN.fullmatch(digits) else None
+    is_barcode = len(digits) in BARCODE_LENGTHS and digits.isascii() and digits.isdigit()
+    return (digits.lstrip("0") or None) if is_barcode else None
 
 
 def parse_barcode_cell(text: str) -> str | None:

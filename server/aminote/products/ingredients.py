@@ -21,21 +21,8 @@ AMINO_ACID_PATTERNS = {
     AminoAcid.VAL: re.compile(r"\bvaline|bcaa"),
 }
 # Every match of the patterns above has one of these. Substring search is many times faster.
-MARKERS = (
-    "asp",
-    "nutras",
-    "nosweet",
-    "951",
-    "962",
-    "onuri",
-    "ucine",
-    "sine",
-    "onine",
-    "anine",
-    "trypt",
-    "valine",
-    "bcaa",
-)
+MARKERS = ("rtam", "rtem", "trasweet", "nosweet", "951", "962", "onuri", "trypt", "bcaa")
+AMINO_ACID_ENDINGS = ("leucine", "lysine", "rosine", "onine", "alanine", "valine")
 
 
 def scan_ingredients(ingredients: str) -> tuple[bool | None, list[AminoAcid]]:
@@ -43,7 +30,8 @@ def scan_ingredients(ingredients: str) -> tuple[bool | None, list[AminoAcid]]:
     text = ingredients.strip().lower()
     if not text:
         return None, []
-    if not any(map(text.__contains__, MARKERS)):
+    markers = MARKERS + AMINO_ACID_ENDINGS if "ine" in text else MARKERS
+    if not any(map(text.__contains__, markers)):
         return False, []
     return bool(ASPARTAME_PATTERN.search(text)), [
         amino_acid for amino_acid, pattern in AMINO_ACID_PATTERNS.items() if pattern.search(text)

@@ -21,6 +21,8 @@ class ProductOrigin(StrEnum):
 
 
 class Product(Base):
+    """A `ProductLabel` in columns, which import several times faster than JSON."""
+
     __tablename__ = "products"
     __table_args__ = (
         Index("products_search_idx", "search_vector", postgresql_using="gin"),
@@ -37,8 +39,15 @@ class Product(Base):
     origin: Mapped[ProductOrigin] = mapped_column(primary_key=True)
     name: Mapped[str]
     brand: Mapped[str | None]
-    label: Mapped[dict[str, Any]] = mapped_column(JSONB)
-    serving: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    basis_grams: Mapped[float]
+    basis_unit: Mapped[str]
+    protein: Mapped[float]
+    kcal: Mapped[float | None]
+    amino_acids: Mapped[dict[str, float]] = mapped_column(JSONB)
+    bounded_nutrients: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    zero_protein: Mapped[str | None]
+    serving_label: Mapped[str]
+    serving_grams: Mapped[float | None]
     is_formula: Mapped[bool]
     contains_aspartame: Mapped[bool | None]
     added_amino_acids: Mapped[list[str]] = mapped_column(ARRAY(Text))

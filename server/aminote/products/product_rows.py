@@ -1,11 +1,14 @@
 import hashlib
 from datetime import date
+from typing import Any
 
+from aminote.health_records.enums import AminoAcid
 from aminote.products.models import ProductOrigin
-from aminote.products.schemas import ProductLabel
+from aminote.products.schemas import ProductLabel, ProductResult
 from aminote.word_search.words import split_words
 
 KEY_DIGEST_LENGTH = 16
+BLANK_AMINO_ACIDS = {amino_acid.value: None for amino_acid in AminoAcid}
 
 
 def derive_key(product: ProductLabel) -> str:
@@ -18,7 +21,14 @@ def create_product_row(
     product: ProductLabel, origin: ProductOrigin, source: str, source_date: date
 ) -> dict[str, object]:
     name_words = " ".join(split_words(product.name))
-    return product.model_dump(include=set(ProductLabel.model_fields)) | {
+    label, serving = product.label, product.serving
+    return {
+        **product.model_dump(include={"name", "brand", "is_formula", "contains_aspartame"}),
+        **label.model_dump(exclude={"values"}),
+        **label.values.model_dump(include={"protein", "kcal"}),
+        "amino_acids": label.values.model_dump(exclude={"protein", "kcal"}, exclude_none=True),
+        "serving_label": serving.label if serving else "",
+        "serving_grams": serving.grams if serving else None,
         "key": derive_key(product),
         "origin": origin,
         "added_amino_acids": [],
@@ -28,3 +38,13 @@ def create_product_row(
         "name_words": name_words,
         "search_vector": " ".join([name_words, *split_words(product.brand or "")]),
     }
+
+
+def convert_product_row(row: dict[str, Any]) -> ProductResult:
+    values = (
+        BLANK_AMINO_ACIDS | row["amino_acids"] | {"protein": row["protein"], "kcal": row["kcal"]}
+    )
+    serving = {"label": row["serving_label"], "grams": row["serving_grams"]}
+    return ProductResult.model_validate(
+        row | {"label": row | {"values": values}, "serving": serving if serving["grams"] else None}
+    )

@@ -1,12 +1,24 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, Select, Text, bindparam, cast, exists, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Row,
+    Select,
+    Text,
+    TextClause,
+    bindparam,
+    cast,
+    exists,
+    select,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.orm import Session
 
 from aminote.products.barcodes import normalize_barcode
 from aminote.products.models import IS_CURATED, Product, ProductOrigin
+from aminote.products.product_rows import convert_product_row
 from aminote.products.schemas import ProductResult, ProductSearchResult
 from aminote.word_search.service import MAX_WORD_COUNT, MIN_QUERY_LENGTH
 from aminote.word_search.words import split_words
@@ -21,25 +33,29 @@ SELECT_PRODUCTS = select(
     (cast(Product.origin, Text) + ":" + Product.key).label("id"),
     *(column for column in Product.__table__.columns if column.name != "search_vector"),
 )
-# The subquery hides the words from the planner, which would scan the table for common ones.
-HAS_EVERY_WORD = Product.search_vector.op("@@")(
-    select(cast(bindparam("text_query"), TSQUERY)).scalar_subquery()
-)
 HAS_NAME_PREFIX = (Product.name_words >= bindparam("prefix")) & (
     Product.name_words < bindparam("prefix_end")
 )
 
 
-def select_candidates(*conditions: ColumnElement[bool] | Any) -> Select[Any]:
+def match_words(parameter_name: str) -> ColumnElement[bool]:
+    # The subquery hides the words from the planner, which would scan the table for common ones.
+    text_query = select(cast(bindparam(parameter_name), TSQUERY)).scalar_subquery()
+    return Product.search_vector.bool_op("@@")(text_query)
+
+
+def select_candidates(*conditions: ColumnElement[bool] | TextClause) -> Select[Any]:
     return SELECT_PRODUCTS.where(*conditions).limit(MAX_CANDIDATE_COUNT)
 
 
 # PostgreSQL runs the branches in order and stops at the limit. A common word begins enough names
 # to fill it from the B-tree, so its tens of thousands of other matches are never collected.
+# Whole words come before a last word's completions, which are several times slower to collect.
 SELECT_BY_WORDS = union_all(
-    select_candidates(IS_CURATED, HAS_EVERY_WORD),
+    select_candidates(IS_CURATED, match_words("prefix_query")),
     select_candidates(HAS_NAME_PREFIX).order_by(Product.name_words),
-    select_candidates(HAS_EVERY_WORD),
+    select_candidates(match_words("word_query")),
+    select_candidates(match_words("prefix_query")),
 ).limit(MAX_CANDIDATE_COUNT)
 SELECT_BY_BARCODE = SELECT_PRODUCTS.where(Product.key == bindparam("barcode"))
 
@@ -65,7 +81,8 @@ def find_products(session: Session, query: str) -> list[ProductResult]:
         prefix = " ".join(words)
         suffix = ":*" if len(words[-1]) >= MIN_PREFIX_LENGTH else ""
         parameters = {
-            "text_query": " & ".join(words) + suffix,
+            "word_query": " & ".join(words),
+            "prefix_query": " & ".join(words) + suffix,
             "prefix": prefix,
             "prefix_end": prefix + LAST_CHARACTER,
         }
@@ -74,7 +91,7 @@ def find_products(session: Session, query: str) -> list[ProductResult]:
         return []
     unique_rows = {row.id: row for row in rows}.values()
     sorted_rows = sorted(unique_rows, key=lambda row: get_sort_key(row, words))
-    return [ProductResult.model_validate(row._asdict()) for row in sorted_rows[:MAX_RESULT_COUNT]]
+    return [convert_product_row(row._asdict()) for row in sorted_rows[:MAX_RESULT_COUNT]]
 
 
 def search_catalog(session: Session, query: str) -> ProductSearchResult:

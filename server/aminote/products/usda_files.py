@@ -18,6 +18,7 @@ from aminote.products.barcodes import parse_barcode_cell
 from aminote.products.ingredients import scan_ingredients
 from aminote.word_search.words import split_words
 
+MAX_ID_LENGTH = 9
 READ_BUFFER_BYTES = 256 * 1024
 FOOD_COLUMNS = ("fdc_id", "description", "publication_date")
 NUTRIENT_COLUMNS = ("fdc_id", "nutrient_id", "amount")
@@ -79,26 +80,39 @@ def select_cells(table: CsvTable, columns: Sequence[str]) -> Iterator[tuple[str,
 
 
 def parse_id(text: str) -> int:
-    if not text.strip().isdecimal() or len(text) > len("2147483647") - 1:
-        raise ValueError(f"fdc_id {text!r:.80} is not a whole number of up to 9 digits")
+    if not text.strip().isdecimal() or len(text) > MAX_ID_LENGTH:
+        raise ValueError(
+            f"fdc_id {text!r:.80} is not a whole number of up to {MAX_ID_LENGTH} digits"
+        )
     return int(text)
 
 
-def parse_amount(text: str, field: str, table: CsvTable) -> float:
+def parse_amount(text: str, field: str, delimiter: str) -> float:
     """USDA has a few negative amounts, which the import counts as implausible."""
-    if table.delimiter == ",":
+    if delimiter == ",":
         try:
             return float(text)
         except ValueError:
             pass
-    return parse_decimal(text, field, table.delimiter)
+    return parse_decimal(text, field, delimiter)
+
+
+@lru_cache(maxsize=4096)
+def parse_serving(
+    size: str, unit: str, text: str, delimiter: str
+) -> tuple[str, float | None, str, bool]:
+    """Return the unit, the size if it is usable, the label, and whether that says "prepared"."""
+    basis_unit = BASIS_UNITS.get(unit.strip().lower())
+    amount = parse_amount(size, "serving_size", delimiter) if size and basis_unit else 0
+    usable_size = round(amount, 2) if MIN_PORTION_GRAMS <= amount <= MAX_PORTION_GRAMS else None
+    return basis_unit or "g", usable_size, clean_text(text), "prepared" in text.lower().split()
 
 
 def clean_text(text: str) -> str:
     return " ".join(text.replace("\0", "").split())[:MAX_NAME_LENGTH].rstrip()
 
 
-@lru_cache(maxsize=4096)
+@lru_cache(maxsize=32_768)
 def parse_brand(name: str, owner: str) -> tuple[str | None, str]:
     """Return the brand to show and the words to search."""
     return clean_text(name) or clean_text(owner) or None, " ".join(split_words(f"{name} {owner}"))
@@ -121,25 +135,23 @@ def read_nutrients(table: CsvTable) -> Iterator[Row]:
         elif (nutrient := NUTRIENTS_BY_ID.get(cells[nutrient_index].rstrip())) and (
             amount := cells[amount_index]
         ):
-            yield parse_id(cells[id_index]), nutrient, parse_amount(amount, "amount", table)
+            yield (
+                parse_id(cells[id_index]),
+                nutrient,
+                parse_amount(amount, "amount", table.delimiter),
+            )
 
 
 def read_branded_foods(table: CsvTable) -> Iterator[Row]:
     for cells in select_cells(table, BRANDED_COLUMNS):
         fdc_id, owner, brand, gtin, ingredients, size, unit, household, end_date, state = cells
-        basis_unit = BASIS_UNITS.get(unit.strip().lower())
-        serving_size = parse_amount(size, "serving_size", table) if size and basis_unit else 0
-        is_prepared = state.strip().upper() == "PREPARED" or "prepared" in household.lower().split()
+        *serving, is_prepared_serving = parse_serving(size, unit, household, table.delimiter)
         yield (
             parse_id(fdc_id),
             parse_barcode_cell(gtin) or f"fdc{parse_id(fdc_id)}",
             *parse_brand(brand, owner),
-            basis_unit or "g",
-            round(serving_size, 2)
-            if MIN_PORTION_GRAMS <= serving_size <= MAX_PORTION_GRAMS
-            else None,
-            clean_text(household),
+            *serving,
             *scan_ingredients(ingredients),
-            is_prepared,
+            is_prepared_serving or state.strip().upper() == "PREPARED",
             bool(end_date.strip()),
         )

@@ -1,9 +1,9 @@
 -- Joins the staging tables into one row for each product, with the reason to leave it out, if any.
 CREATE TEMPORARY TABLE usda_products ON COMMIT DROP AS
 WITH newest_versions AS (
-    SELECT DISTINCT ON (key) *
+    SELECT DISTINCT ON (key COLLATE "C") *
     FROM usda_branded_foods JOIN usda_foods USING (fdc_id)
-    ORDER BY key, published_on DESC, fdc_id DESC
+    ORDER BY key COLLATE "C", published_on DESC, fdc_id DESC
 ),
 amounts AS (
     SELECT
@@ -35,31 +35,23 @@ SELECT
         WHEN protein = 0 AND coalesce(serving_size, 0) < :min_rounded_serving_size
             THEN 'protein 0 without a usable serving size'
     END AS exclusion,
-    key,
+    key COLLATE "C" AS key,
     name,
     brand,
     -- The label rounds for one serving, so its values are restored to that basis.
-    jsonb_build_object(
-        'basis_grams', coalesce(serving_size, 100),
-        'basis_unit', basis_unit,
-        'zero_protein', NULL,
-        'values',
-        CAST(:blank_values AS jsonb)
-        || jsonb_build_object(
-            'protein', round(protein * coalesce(serving_size, 100) * 1e4) / 1e6,
-            'kcal', round(kcal * coalesce(serving_size, 100) * 1e4) / 1e6
-        )
-        || CASE WHEN amino_acid_grams <= protein THEN coalesce(milligrams, '{}') ELSE '{}' END
-    ) AS label,
+    coalesce(serving_size, 100) AS basis_grams,
+    basis_unit,
+    round(protein * coalesce(serving_size, 100) * 1e4) / 1e6 AS protein,
+    round(kcal * coalesce(serving_size, 100) * 1e4) / 1e6 AS kcal,
+    coalesce(CASE WHEN amino_acid_grams <= protein THEN milligrams END, '{}') AS amino_acids,
+    serving_label,
     -- A prepared serving's weight can include water that the values do not.
-    CASE WHEN serving_size IS NOT NULL AND NOT is_prepared
-        THEN jsonb_build_object('label', serving_label, 'grams', serving_size)
-    END AS serving,
+    CASE WHEN NOT is_prepared THEN serving_size END AS serving_grams,
     contains_aspartame,
     added_amino_acids,
     is_prepared,
     published_on AS source_date,
-    name_words,
+    name_words COLLATE "C" AS name_words,
     CAST(name_words || ' ' || brand_words AS tsvector) AS search_vector
 FROM newest_versions
 LEFT JOIN amounts USING (fdc_id)
