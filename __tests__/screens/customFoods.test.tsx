@@ -163,8 +163,8 @@ describe('from ingredients', () => {
     const app = await renderApp(`/food/mix?id=${soup.id}`, {
       records: [createSampleFoodEdit(soup)],
     });
-    await pressControl('button', 'Remove Onions');
-    expect(screen.queryByRole('button', { name: 'Remove Onions' })).toBeNull();
+    await pressControl('button', 'Remove Onion');
+    expect(screen.queryByRole('button', { name: 'Remove Onion' })).toBeNull();
 
     await pressControl('button', 'Undo');
 

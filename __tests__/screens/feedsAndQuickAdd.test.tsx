@@ -82,7 +82,7 @@ describe('a breastfeed', () => {
     await pressControl('button', 'Save breastfeed');
     await screen.findByText(/Breastfeeds not counted/);
 
-    await pressControl('button', /Breastfeed.*Left/);
+    await pressControl('button', 'Left');
     await typeText('Length', '20');
     await pressControl('button', 'Save breastfeed');
 

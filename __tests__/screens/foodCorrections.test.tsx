@@ -3,7 +3,7 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { pressControl, typeText } from '@/__tests__/support/controls';
 import { renderApp } from '@/__tests__/support/renderApp';
-import { createSampleFoodEdit, SAMPLE_FOODS } from '@/dev/seed/foods';
+import { createMixFood, createSampleFoodEdit, SAMPLE_FOODS } from '@/dev/seed/foods';
 import { createFoodLogEdit, createSamplePortion, createTargetEdit } from '@/dev/seed/sampleRecords';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { applyTypedValues } from '@/domain/nutrition/typedValues';
@@ -132,4 +132,28 @@ test('one tap in Recent names a second limit that it passes', async () => {
   await pressControl('button', /^Add .*100 g/);
 
   expect(await screen.findByText(/Now over the limit: protein by 1 g\.$/)).toBeOnTheScreen();
+});
+
+test('under a protein limit, search and Portion both give a mix’s natural protein', async () => {
+  const ingredients = [
+    createSamplePortion(SAMPLE_FOODS.formulaPowder, 25),
+    createSamplePortion('01077', 75),
+  ];
+  const bottle = createMixFood(SAMPLE_FOODS.soup.id, { name: 'Bottle', ingredients });
+  await renderApp('/food/search', {
+    profile: { disorder: 'UCD' },
+    targets: [createTargetEdit('protein', 12)],
+    records: [createSampleFoodEdit(bottle)],
+  });
+  await pressControl('tab', 'My foods');
+
+  expect(await screen.findByRole('button', { name: /^Bottle/ })).toHaveTextContent(
+    /2\.4 g.*12\.4 g/,
+  );
+
+  await pressControl('button', /^Bottle/);
+
+  expect(await screen.findByText('2.4 of 12 g today')).toBeOnTheScreen();
+  expect(screen.getByText('Natural protein')).toBeOnTheScreen();
+  expect(screen.getByText(/^10 g formula protein/)).toBeOnTheScreen();
 });

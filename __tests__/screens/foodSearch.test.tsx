@@ -108,7 +108,7 @@ test('results follow the profile’s amino acid and its exchanges', async () => 
 
   expect(await screen.findByText('Leu per 100 g')).toBeOnTheScreen();
   expect(screen.getAllByRole('button', { name: /^Banana\s+raw/ })[0]).toHaveTextContent(
-    /1\.4\s*exch\./,
+    /1\sexchange\s=\s73\sg.*1\.36\s*exch\./,
   );
 });
 

@@ -166,7 +166,7 @@ describe('logging', () => {
 
   test('an entry is edited from Today in servings, never by weight', async () => {
     const app = await renderApp('/', { records: [createRecipeLogEdit(BAKED_APPLES)] });
-    await screen.findByText('recipe · 1 serving');
+    await screen.findByText('1 serving · recipe');
     await pressControl('button', /^Baked apples/);
     await typeText('Amount', '2');
     expect(screen.queryByRole('button', { name: /^Unit, / })).toBeNull();

@@ -1,6 +1,7 @@
-import { type ReactElement, useEffect, useRef } from 'react';
-import { FlatList, type FlatListProps, Keyboard, StyleSheet } from 'react-native';
+import { type ReactElement, type RefObject, useCallback, useEffect, useRef } from 'react';
+import { FlatList, type FlatListProps, Keyboard, StyleSheet, type View } from 'react-native';
 
+import { ScrollToViewContext } from '@/components/ui/FormScrollView';
 import { SPACING } from '@/constants/theme';
 
 /** In screen heights. Every letter replaces the rows, so few are rendered ahead. */
@@ -21,15 +22,26 @@ export function SearchList<Item>({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
+  const contentRef = useRef<View>(null);
+  const scrollToView = useCallback((view: View) => {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top) =>
+      listRef.current?.scrollToOffset({ offset: top }),
+    );
+  }, []);
+
   return (
-    <FlatList
-      {...listProps}
-      ref={listRef}
-      contentContainerStyle={styles.content}
-      windowSize={WINDOW_SIZE}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
-    />
+    <ScrollToViewContext value={scrollToView}>
+      <FlatList
+        {...listProps}
+        ref={listRef}
+        innerViewRef={contentRef as RefObject<View>}
+        contentContainerStyle={styles.content}
+        windowSize={WINDOW_SIZE}
+        keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={Keyboard.dismiss}
+      />
+    </ScrollToViewContext>
   );
 }
 

@@ -16,6 +16,7 @@ import { FavoriteButton } from './FavoriteButton';
 import { FoodNotices } from './FoodNotices';
 import { FoodOptionsButton } from './FoodOptionsButton';
 import { NutrientSummary } from './NutrientSummary';
+import { UnknownCaloriesNotice } from './UnknownCaloriesNotice';
 import { useAmountForm } from './useAmountForm';
 import { useEntryEditor, useEntrySlot } from './useEntryEditor';
 import { useEntryRenewal } from './useEntryRenewal';
@@ -54,7 +55,8 @@ export function PortionEditor({ food, log, ...initial }: PortionEditorProps): Re
   const { isDirty } = amountForm.form.formState;
   const editor = useEntryEditor(log, slotState, isDirty || isRenewed || draft.hasChanges);
   const hasWarning =
-    needsAspartameWarning(snapshot, day.targets) || listMissingValues(draft, day.targets).length > 0;
+    needsAspartameWarning(snapshot, day.targets) ||
+    listMissingValues(draft, day.targets).length > 0;
 
   return (
     <EntryFrame
@@ -95,6 +97,7 @@ export function PortionEditor({ food, log, ...initial }: PortionEditorProps): Re
           action={{ label: t('outdated.action'), onPress: renewEntry }}
         />
       )}
+      {log && !isOutdated && <UnknownCaloriesNotice portion={portion} targets={day.targets} />}
       <FoodNotices basis={getValueBasis(portion)} draft={draft} targets={day.targets} />
     </EntryFrame>
   );

@@ -1,7 +1,13 @@
-import { createExchangeUnit } from '@/domain/nutrition/exchangeWeight';
+import { getCountedNutrient } from '@/domain/nutrition/contribution';
+import { createExchangeServing } from '@/domain/nutrition/exchangeWeight';
 import type { DayStatus } from '@/domain/nutrition/dayStatus';
 import { getUnitName } from '@/domain/nutrition/portionForm';
-import { getMeasureSymbol, isSameUnit, listMeasureUnits, type PortionUnit } from '@/domain/nutrition/portionUnits';
+import {
+  getMeasureSymbol,
+  isSameUnit,
+  listMeasureUnits,
+  type PortionUnit,
+} from '@/domain/nutrition/portionUnits';
 import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
 import { useExchangeSize } from '@/hooks/useExchangeSize';
 import type { Portion, Serving } from '@/types/records';
@@ -18,7 +24,11 @@ export function usePortionUnits(
   const measureNames = measures.map(getUnitName);
   const exchange =
     exchangeSize && snapshot.isCounted && measures.length > 0
-      ? createExchangeUnit(snapshot, primaryNutrient, exchangeSize, primaryStatus?.target)
+      ? createExchangeServing(
+          snapshot,
+          getCountedNutrient(primaryNutrient, primaryStatus?.target),
+          exchangeSize,
+        )
       : null;
   const otherUnits = servings.filter(
     (unit): unit is Serving =>

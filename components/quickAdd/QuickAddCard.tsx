@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import Zap from 'lucide-react-native/icons/zap';
-import type { ReactElement } from 'react';
+import { type ReactElement, use, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useAddLabel } from '@/components/portion/useAddLabel';
 import { Button, Card, Column, IconTile, Row, Text } from '@/components/ui';
+import { ScrollToViewContext } from '@/components/ui/FormScrollView';
 import { SPACING } from '@/constants/theme';
 import type { MealSlot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';
@@ -27,6 +29,8 @@ export function QuickAddCard({ name, slot }: QuickAddCardProps): ReactElement {
   const { t } = useTranslation('feeds');
   const { logPortions } = useFoodLogger();
   const [, selectDate] = useSelectedDate();
+  const scrollToView = use(ScrollToViewContext);
+  const fieldsRef = useRef<View>(null);
   const addLabel = useAddLabel(slot);
   const quickAdd = useQuickAddForm('', useDayStatus(slot.localDate).primaryNutrient);
 
@@ -34,6 +38,11 @@ export function QuickAddCard({ name, slot }: QuickAddCardProps): ReactElement {
     if (!(await logPortions([portion], slot))) return;
     selectDate(slot.localDate);
     router.dismissTo('/');
+  }
+
+  /** The keyboard would otherwise cover the button. */
+  function revealFields(): void {
+    if (fieldsRef.current) scrollToView?.(fieldsRef.current);
   }
 
   function submitForm(): Promise<void> {
@@ -54,7 +63,9 @@ export function QuickAddCard({ name, slot }: QuickAddCardProps): ReactElement {
           </Text>
         </Column>
       </Row>
-      <TotalFields quickAdd={quickAdd} />
+      <View ref={fieldsRef} collapsable={false}>
+        <TotalFields quickAdd={quickAdd} onFocus={revealFields} />
+      </View>
       <Button variant="secondary" label={addLabel} onPress={submitForm} />
     </Card>
   );

@@ -17,10 +17,15 @@ const SEPARATOR_OFFSET = 36;
 interface TotalFieldsProps {
   quickAdd: QuickAddForm;
   autoFocus?: boolean;
+  onFocus?(): void;
 }
 
 /** One number, in any of the profile's measures. The other fields show what follows from it. */
-export function TotalFields({ quickAdd, autoFocus = false }: TotalFieldsProps): ReactElement {
+export function TotalFields({
+  quickAdd,
+  autoFocus = false,
+  onFocus,
+}: TotalFieldsProps): ReactElement {
   const { t } = useTranslation(['feeds', 'nutrition']);
   const { formatNumber } = useFormat();
   const { fontScale } = useWindowDimensions();
@@ -29,7 +34,10 @@ export function TotalFields({ quickAdd, autoFocus = false }: TotalFieldsProps): 
   const fields = listTotalFields(options);
   const texts = {
     exchanges: { label: t('quickAdd.exchanges') },
-    aminoAcid: { label: t(`nutrition:nutrients.${primaryNutrient}`), unit: t('nutrition:units.mg') },
+    aminoAcid: {
+      label: t(`nutrition:nutrients.${primaryNutrient}`),
+      unit: t('nutrition:units.mg'),
+    },
     protein: { label: t('nutrition:nutrients.protein'), unit: t('nutrition:units.g') },
   };
 
@@ -63,6 +71,7 @@ export function TotalFields({ quickAdd, autoFocus = false }: TotalFieldsProps): 
             syntax={TOTAL_SYNTAXES[field]}
             placeholder={formatDerivedValue(field)}
             autoFocus={autoFocus && index === 0}
+            onFocus={onFocus}
             onChangeText={() => clearOtherFields(field)}
             style={{
               flexGrow: 1,

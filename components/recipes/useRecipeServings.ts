@@ -17,7 +17,7 @@ export interface RecipeServings {
   getFit(recipe: Recipe): RecipeFit;
 }
 
-/** Servings of recipes, judged against the active profile's intake today. */
+/** Servings of recipes, evaluated against the active profile's intake today. */
 export function useRecipeServings(): RecipeServings {
   const { t } = useTranslation('recipes');
   const day = useDayStatus(useToday());

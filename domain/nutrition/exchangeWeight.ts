@@ -1,6 +1,6 @@
-import type { Composition, Serving, TargetNutrient } from '@/types/records';
+import type { Composition, Serving } from '@/types/records';
 
-import { type CountingRule, getContribution, getCountedNutrient } from './contribution';
+import { getContribution, type IntakeNutrient } from './contribution';
 import { isPortionWeight } from './portions';
 import { EXCHANGE_LABEL } from './portionUnits';
 
@@ -11,13 +11,12 @@ const REFERENCE_GRAMS = 1_000_000;
  * The amount of `food` that holds one exchange of `exchangeSize`, in the unit of `nutrient`. Null
  * when the value is unknown, or so low that no portion holds an exchange.
  */
-export function createExchangeUnit(
+export function createExchangeServing(
   food: Composition,
-  nutrient: TargetNutrient,
+  nutrient: IntakeNutrient,
   exchangeSize: number,
-  rule?: CountingRule | null,
 ): Serving | null {
-  const amount = getContribution(food, REFERENCE_GRAMS, getCountedNutrient(nutrient, rule));
+  const amount = getContribution(food, REFERENCE_GRAMS, nutrient);
   const grams = (exchangeSize * REFERENCE_GRAMS) / amount.value;
   return !amount.hasUnknown && isPortionWeight(grams) ? { label: EXCHANGE_LABEL, grams } : null;
 }

@@ -18,7 +18,7 @@ type FormattedPortion = PortionAmount & { foodId?: string; snapshot?: FoodMeasur
 export interface PortionFormatter {
   formatGrams(grams: number): string;
   formatMilliliters(milliliters: number): string;
-  /** "1 exchange = 21 g", rounded down, for a unit from `createExchangeUnit`. */
+  /** "1 exchange = 21 g", rounded down, for a unit from `createExchangeServing`. */
   formatExchangeWeight(exchange: Serving, food: FoodMeasure): string;
   /** "80 g", "45 mL", "4 fl oz · 118 mL", "3 scoops · 15 g" or "2 × 1 cup · 244 g". */
   formatPortion(portion: FormattedPortion): string;

@@ -1,10 +1,11 @@
 import { mapAminoAcids } from '@/constants/nutrients';
+import { TRACE_PROTEIN_GRAMS } from '@/domain/customFoods/labelComposition';
 import type { AminoAcid, Composition, Provenance } from '@/types/records';
 
 import type { RatioEstimator } from './estimator';
 import type { SourceFood } from './sourceFood';
 import { isSweetenerIncluded, mayContainAspartame } from './sweeteners';
-import { isProteinFree, TRACE_PROTEIN_GRAMS } from './zeroProtein';
+import { isProteinFree } from './zeroProtein';
 
 /** Keeps USDA's precision of 1 mg, and a tenth of it where the value is small. */
 function roundMilligrams(milligrams: number): number {

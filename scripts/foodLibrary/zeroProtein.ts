@@ -1,8 +1,5 @@
 import type { SourceFood } from './sourceFood';
 
-/** Grams per 100 g assumed where a label rounded the protein to 0. */
-export const TRACE_PROTEIN_GRAMS = 0.25;
-
 const PROTEIN_FREE_NAMES = [
   /^(USDA Commodity Food, )?(oil|shortening)\b/i,
   /^(Fat|Lard|Fish oil|Animal fat|Meat drippings|Vegetable oil,|Margarine-like shortening)/,

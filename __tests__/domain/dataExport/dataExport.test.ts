@@ -1,12 +1,19 @@
 import Papa from 'papaparse';
 
 import { createLabResultEdit } from '@/dev/seed/labs';
-import { createFoodLogEdit, createTargetEdit, SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
+import {
+  createFoodLogEdit,
+  createSamplePortion,
+  createTargetEdit,
+  SAMPLE_PROFILE,
+} from '@/dev/seed/sampleRecords';
 import { createExportContext } from '@/domain/dataExport/columns';
 import { createCompleteCsv, createTableCsv } from '@/domain/dataExport/csvExport';
 import { createJsonExport } from '@/domain/dataExport/jsonExport';
+import { createFoodLog } from '@/domain/nutrition/portions';
 import { i18n } from '@/locales/i18n';
 import { ENTITY_NAMES } from '@/storage/entities';
+import { toWallClockInstant } from '@/utils/dates';
 import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
 
 import { SAMPLE_ENTITY_EDITS } from '../../support/sampleEntities';
@@ -165,4 +172,14 @@ describe('CSV', () => {
 test('JSON holds every record unchanged', () => {
   const data = createData([...ALL_EDITS, createFoodLogEdit(BOTTLE, 150)]);
   expect(JSON.parse(createJsonExport(data, '2027-03-01T08:00:00.000Z'))).toMatchObject(data);
+});
+
+test('a 07:30 breakfast logged at 21:00 is exported as 07:30, with its volume', () => {
+  const slot = { meal: 'breakfast', localDate: '2027-03-01', localTime: '07:30' };
+  const loggedAt = toWallClockInstant(slot.localDate, '21:00');
+  const data = createFoodLog(createSamplePortion('01107', 46.87), slot, loggedAt);
+
+  expect(exportRows('food_log', [{ entity: 'food_log', data }])).toMatchObject([
+    { 'Time eaten': '07:30', 'Volume (mL)': '45' },
+  ]);
 });

@@ -52,13 +52,14 @@ test('an unknown value earlier in the day hides the allowance', () => {
 });
 
 test('logging the allowance never passes a limit', () => {
-  const hundredths = (max) => fc.integer({ min: 1, max: max * 100 }).map((value) => value / 100);
+  const createDecimalArbitrary = (max) =>
+    fc.integer({ min: 1, max: max * 100 }).map((value) => value / 100);
   const cases = fc.record({
-    phe: hundredths(2000),
-    naturalProtein: hundredths(30),
-    formulaProtein: fc.oneof(fc.constant(0), hundredths(30)),
-    pheLimit: hundredths(1500),
-    proteinLimit: hundredths(40),
+    phe: createDecimalArbitrary(2000),
+    naturalProtein: createDecimalArbitrary(30),
+    formulaProtein: fc.oneof(fc.constant(0), createDecimalArbitrary(30)),
+    pheLimit: createDecimalArbitrary(1500),
+    proteinLimit: createDecimalArbitrary(40),
     includesFormula: fc.boolean(),
   });
   fc.assert(

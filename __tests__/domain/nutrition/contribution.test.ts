@@ -28,20 +28,20 @@ test.each([
 
 test('rounding agrees with integer arithmetic', () => {
   // Multiples of 50 and 25 make exact halves frequent.
-  const thousandths = fc.oneof(
+  const milligramArbitrary = fc.oneof(
     fc.nat(100_000),
     fc.nat(2000).map((count) => count * 50),
   );
-  const hundredths = fc.oneof(
+  const centigramArbitrary = fc.oneof(
     fc.nat(500_000),
     fc.nat(200).map((count) => count * 2500),
   );
   fc.assert(
-    fc.property(thousandths, hundredths, (proteinThousandths, gramHundredths) => {
-      const expectedTenths = (BigInt(proteinThousandths * gramHundredths) + 500_000n) / 1_000_000n;
-      const food = createFood({ protein: proteinThousandths / 1000 });
-      expect(getContribution(food, gramHundredths / 100, 'protein').value).toBe(
-        Number(expectedTenths) / 10,
+    fc.property(milligramArbitrary, centigramArbitrary, (proteinMilligrams, centigrams) => {
+      const expectedDecigrams = (BigInt(proteinMilligrams * centigrams) + 500_000n) / 1_000_000n;
+      const food = createFood({ protein: proteinMilligrams / 1000 });
+      expect(getContribution(food, centigrams / 100, 'protein').value).toBe(
+        Number(expectedDecigrams) / 10,
       );
     }),
     { seed: 3, numRuns: 5000 },
@@ -57,12 +57,12 @@ test('a total is exactly the sum of its rounded rows', () => {
       const portions = values.map(([protein, grams]) =>
         createPortion(createFood({ protein: protein / 100 }), grams / 10),
       );
-      const expectedTenths = portions
+      const expectedDecigrams = portions
         .map(({ snapshot, grams }) =>
           Math.round(getContribution(snapshot, grams, 'protein').value * 10),
         )
         .reduce((sum, tenths) => sum + tenths, 0);
-      expect(getCountedTotal(portions, 'protein').value).toBe(expectedTenths / 10);
+      expect(getCountedTotal(portions, 'protein').value).toBe(expectedDecigrams / 10);
     }),
     { seed: 4 },
   );

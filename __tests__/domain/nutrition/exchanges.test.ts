@@ -28,10 +28,10 @@ test('the shown rows add up to the shown total, for any size', () => {
   fc.assert(
     fc.property(values, fc.integer({ min: 5, max: 100 }), (milligramValues, size) => {
       const formatValue = createValueFormatter('phe', size);
-      const toHundredths = (amount) => Math.round(Number(formatValue(amount)) * 100);
+      const toScaledInteger = (amount) => Math.round(Number(formatValue(amount)) * 100);
       const amounts = milligramValues.map((value) => ({ ...ZERO_AMOUNT, value }));
-      const rows = alignToExchanges(amounts, size).map(toHundredths);
-      expect(rows.reduce((sum, row) => sum + row, 0)).toBe(toHundredths(sumAmounts(amounts)));
+      const rows = alignToExchanges(amounts, size).map(toScaledInteger);
+      expect(rows.reduce((sum, row) => sum + row, 0)).toBe(toScaledInteger(sumAmounts(amounts)));
     }),
     { seed: 1 },
   );

@@ -1,7 +1,7 @@
 import { createFood } from '@/__tests__/support/nutritionFixtures';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { getContribution } from '@/domain/nutrition/contribution';
-import { createExchangeUnit } from '@/domain/nutrition/exchangeWeight';
+import { createExchangeServing } from '@/domain/nutrition/exchangeWeight';
 import { convertQuantity, createAmountFormSchema } from '@/domain/nutrition/portionForm';
 import { getMilliliters, listMeasureUnits, OUNCE } from '@/domain/nutrition/portionUnits';
 
@@ -85,7 +85,7 @@ describe('a liquid', () => {
 
 describe('an exchange of 50 mg', () => {
   test('is logged as the weight that holds it', () => {
-    const exchange = createExchangeUnit(createFood({ phe: 238 }), 'phe', 50);
+    const exchange = createExchangeServing(createFood({ phe: 238 }), 'phe', 50);
 
     expect(parseForm({ quantity: '2', unit: exchange }, [null, exchange]).data).toEqual({
       grams: 42.02,
@@ -94,7 +94,7 @@ describe('an exchange of 50 mg', () => {
   });
 
   test.each([null, 0, 0.5])('has no weight in a food with %p mg per 100 g', (phe) => {
-    expect(createExchangeUnit(createFood({ phe }), 'phe', 50)).toBeNull();
+    expect(createExchangeServing(createFood({ phe }), 'phe', 50)).toBeNull();
   });
 });
 

@@ -26,7 +26,7 @@ def override_provenance(**provenance):
 
 
 @pytest.mark.parametrize("case", CASES, ids=lambda case: case["name"])
-def test_label_is_judged_as_in_the_app(case):
+def test_label_is_evaluated_as_in_the_app(case):
     label = {"basisGrams": case["basisGrams"], "values": case["values"], "zeroProtein": None}
 
     violations = get_violations(
@@ -102,3 +102,17 @@ def test_amino_acid_that_a_stored_food_lacks_is_unknown(name):
     food = CustomFoodData.model_validate(RECORD_DATA["custom_food"] | stored_fields)
 
     assert (getattr(food.per100g, name), getattr(food.provenance, name)) == (None, "unknown")
+
+
+@pytest.mark.parametrize(
+    ("bounded_nutrients", "expected"), [(["phe"], []), ([], ["formula_estimated"])]
+)
+def test_formula_has_an_estimate_only_from_a_bound_on_its_label(bounded_nutrients, expected):
+    label = RECORD_DATA["custom_food"]["label"] | {"boundedNutrients": bounded_nutrients}
+    provenance = override_provenance(phe="estimated")
+
+    assert get_violations(label=label, provenance=provenance, isFormula=True) == expected
+
+
+def test_calories_may_be_unknown():
+    assert get_violations(label=None, per100g=VALUES | {"kcal": None}) == []
