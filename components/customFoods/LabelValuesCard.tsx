@@ -2,13 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ChoiceField, NumberField } from '@/components/ui';
-import { needsZeroProteinAnswer, TRACE_PROTEIN_GRAMS } from '@/domain/customFoods/labelComposition';
+import { needsZeroProteinAnswer } from '@/domain/customFoods/labelComposition';
 import {
   hasScoopField,
   hasServingFields,
   ZERO_PROTEIN_ANSWERS,
 } from '@/domain/customFoods/labelForm';
 import { getNutrientSyntax, LABEL_BASES } from '@/domain/customFoods/labelInput';
+import { TRACE_PROTEIN_GRAMS } from '@/domain/customFoods/traceProtein';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 

@@ -1,8 +1,9 @@
 import { AMINO_ACIDS, mapAminoAcids } from '@/constants/nutrients';
 import { getAminoAcidRatios } from '@/domain/foodLibrary/aminoAcidRatios';
 import type { FoodMeasure } from '@/domain/nutrition/portionUnits';
-import { API_LIMITS } from '@/types/apiLimits';
 import type { AminoAcid, Composition, CustomFood, Provenance } from '@/types/records';
+
+import { TRACE_PROTEIN_GRAMS } from './traceProtein';
 
 export type FoodLabel = NonNullable<CustomFood['label']>;
 
@@ -21,12 +22,11 @@ export interface LabelValue {
   provenance: Provenance;
 }
 
-/** Half of what a label may round to 0. */
-export const TRACE_PROTEIN_GRAMS = API_LIMITS.labelRoundedProteinGrams / 2;
 /** The clinics' rule, in mg per g of protein. */
 const PHENYLALANINE_RATIO = 50;
 /** Release 1.0 stored none of these. */
 const LATER_AMINO_ACIDS: readonly AminoAcid[] = ['thr', 'trp', 'tyr'];
+const LATER_AMINO_ACIDS = ['thr', 'trp', 'tyr'] as const;
 const UNKNOWN_VALUE: LabelValue = { value: null, provenance: 'unknown' };
 
 export function canEstimate(traits: FoodTraits, aminoAcid: AminoAcid): boolean {
@@ -59,6 +59,12 @@ function getProteinGrams(entry: LabelEntry): number {
     : entry.values.protein;
 }
 
+/** A label from release 1.0 lacks these only because its form did not have them. */
+function listUnaskedAminoAcids({ label, per100g }: SourceFood): readonly AminoAcid[] {
+  const isFromRelease1 = label && LATER_AMINO_ACIDS.every((key) => per100g[key] === null);
+  return isFromRelease1 ? LATER_AMINO_ACIDS : [];
+}
+
 /** The milligrams per gram of protein at which a blank amino acid is estimated. */
 export function getEstimationRatio(aminoAcid: AminoAcid, group: string | null): number {
   return aminoAcid === 'phe' ? PHENYLALANINE_RATIO : getAminoAcidRatios(group)[aminoAcid];
@@ -69,12 +75,7 @@ function getRatio(entry: LabelEntry, aminoAcid: AminoAcid, source?: SourceFood):
   if (!canEstimate(entry, aminoAcid)) return null;
   if (source && hasSameTraits(source, entry)) {
     const { [aminoAcid]: milligrams, protein } = source.per100g;
-    // A label saved before an amino acid was counted lacks it, although it can be estimated.
-    const predatesAminoAcid =
-      source.label &&
-      LATER_AMINO_ACIDS.includes(aminoAcid) &&
-      LATER_AMINO_ACIDS.every((key) => source.per100g[key] === null);
-    if (milligrams === null && !predatesAminoAcid) return null;
+    if (milligrams === null && !listUnaskedAminoAcids(source).includes(aminoAcid)) return null;
     const isEstimated = source.provenance[aminoAcid] === 'estimated';
     if (milligrams !== null && isEstimated && protein > 0) return milligrams / protein;
   }
@@ -137,4 +138,21 @@ export function createLabelComposition(entry: LabelEntry, source?: SourceFood): 
     isFormula: entry.isFormula,
     containsAspartame: entry.containsAspartame,
   };
+}
+
+/** Estimates the amino acids that the form did not have when `food` was saved. */
+export function completeLabelFood(food: CustomFood): CustomFood {
+  const aminoAcids = listUnaskedAminoAcids(food);
+  if (!food.label || aminoAcids.length === 0) return food;
+  const estimates = createLabelComposition({ ...food, ...food.label }, food);
+  const completedFood = {
+    ...food,
+    per100g: { ...food.per100g },
+    provenance: { ...food.provenance },
+  };
+  for (const aminoAcid of aminoAcids) {
+    completedFood.per100g[aminoAcid] = estimates.per100g[aminoAcid];
+    completedFood.provenance[aminoAcid] = estimates.provenance[aminoAcid];
+  }
+  return completedFood;
 }

@@ -16,7 +16,7 @@ import {
 } from './labelComposition';
 
 export const LABEL_BASES = ['serving', 'per100g', 'per100mL'] as const;
-export const BASIS_UNITS = ['g', 'mL'] as const;
+const BASIS_UNITS = ['g', 'mL'] as const;
 
 type BasisUnit = FoodLabel['basisUnit'];
 

@@ -1,3 +1,4 @@
+import { completeLabelFood } from '@/domain/customFoods/labelComposition';
 import { createMixComposition, getMixGrams } from '@/domain/customFoods/mixComposition';
 import { convertCustomFood } from '@/domain/foodLibrary/customFood';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
@@ -59,7 +60,7 @@ export function createFoodResolver(records: FoodRecords): FoodResolver {
     if (!record) return getLibraryFood(foodId);
     if (!resolvedFoods.has(foodId)) {
       // Stored first, so that mixes that contain each other end the recursion at the saved values.
-      resolvedFoods.set(foodId, convertCustomFood(record));
+      resolvedFoods.set(foodId, convertCustomFood(completeLabelFood(record)));
       if (record.ingredients.length > 0) resolvedFoods.set(foodId, resolveMix(record));
     }
     return resolvedFoods.get(foodId);

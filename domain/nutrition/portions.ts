@@ -49,7 +49,7 @@ export function toPortion({ foodId, grams, serving, snapshot }: Portion): Portio
   return { foodId, grams, serving, snapshot };
 }
 
-export function getTimeEaten(
+function getTimeEaten(
   { localDate, localTime }: EntrySlot,
   loggedAt: Instant,
 ): Pick<FoodLogData, 'eatenAt' | 'localTime'> {

@@ -18,7 +18,7 @@ export interface QuickTotal {
 }
 
 /** What was not typed is estimated as on a label, except calories, which stay unknown. */
-export function createQuickComposition({ nutrient, value, kcal }: QuickTotal): Composition {
+function createQuickComposition({ nutrient, value, kcal }: QuickTotal): Composition {
   const aminoAcids = listAminoAcids(nutrient);
   const getRatio = (aminoAcid: AminoAcid): number => getEstimationRatio(aminoAcid, null);
   const protein = nutrient === 'protein' ? value : value / sumBy(aminoAcids, getRatio);
@@ -51,12 +51,19 @@ export function createQuickPortion(name: string, total: QuickTotal, servingLabel
 }
 
 /** The total that `portion` was made from, with an amino acid read as `primaryNutrient`. */
-export function readQuickTotal({ snapshot, grams }: Portion, primaryNutrient: TargetNutrient): QuickTotal {
+export function readQuickTotal(
+  { snapshot, grams }: Portion,
+  primaryNutrient: TargetNutrient,
+): QuickTotal {
   const { per100g, provenance } = snapshot;
   const scale = grams / NOMINAL_GRAMS;
   const aminoAcids = provenance.protein === 'reported' ? [] : listAminoAcids(primaryNutrient);
   const kcal = per100g.kcal && per100g.kcal * scale;
   return aminoAcids.length === 0
     ? { nutrient: 'protein', value: per100g.protein * scale, kcal }
-    : { nutrient: primaryNutrient, value: sumBy(aminoAcids, (key) => per100g[key] ?? 0) * scale, kcal };
+    : {
+        nutrient: primaryNutrient,
+        value: sumBy(aminoAcids, (key) => per100g[key] ?? 0) * scale,
+        kcal,
+      };
 }

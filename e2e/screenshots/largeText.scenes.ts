@@ -46,6 +46,8 @@ test('logging a food with text at 200%', async ({ createFamily, openPhone }) => 
 });
 
 const PATHS = [
+  '/food/quick',
+  '/food/breastfeed',
   '/labs/edit',
   '/medications/edit',
   '/symptom',

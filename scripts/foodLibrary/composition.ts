@@ -1,5 +1,5 @@
 import { mapAminoAcids } from '@/constants/nutrients';
-import { TRACE_PROTEIN_GRAMS } from '@/domain/customFoods/labelComposition';
+import { TRACE_PROTEIN_GRAMS } from '@/domain/customFoods/traceProtein';
 import type { AminoAcid, Composition, Provenance } from '@/types/records';
 
 import type { RatioEstimator } from './estimator';

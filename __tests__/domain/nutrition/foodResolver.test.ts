@@ -4,7 +4,12 @@ import { createSamplePortion } from '@/dev/seed/sampleRecords';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { getContribution } from '@/domain/nutrition/contribution';
 import { createFoodResolver } from '@/domain/nutrition/foodResolver';
-import { getMilliliters, OUNCE, scalePortion, toPortionAmount } from '@/domain/nutrition/portionUnits';
+import {
+  getMilliliters,
+  OUNCE,
+  scalePortion,
+  toPortionAmount,
+} from '@/domain/nutrition/portionUnits';
 import { applyTypedValues, getTypedValueBasis } from '@/domain/nutrition/typedValues';
 import { createRecipePortion } from '@/domain/recipes/recipePortion';
 
@@ -168,11 +173,34 @@ describe('a typed value', () => {
 });
 
 test('two servings of a recipe follow the collection from four servings to two', () => {
-  const recipe = { id: 'mash', title: 'Mash', servings: 4, ingredients: [{ foodId: '11363', grams: 400 }] };
+  const recipe = {
+    id: 'mash',
+    title: 'Mash',
+    servings: 4,
+    ingredients: [{ foodId: '11363', grams: 400 }],
+  };
   const options = { servingLabel: '1 serving', description: '', isCounted: () => true };
   const portion = scalePortion(createRecipePortion(recipe, options), 2);
 
   const { snapshot, grams } = renewPortion(portion, { recipes: [{ ...recipe, servings: 2 }] });
 
   expect(getContribution(snapshot, grams, 'phe').value).toBe(348);
+});
+
+test.each([
+  ['estimated on a label from release 1.0', { thr: null, trp: null, tyr: null }, 'estimated'],
+  ['left unknown where only it is unknown', { tyr: null }, 'unknown'],
+])('tyrosine is %s', (_, values, expected) => {
+  const pasta = createPasta();
+  const savedPasta = {
+    ...pasta,
+    per100g: { ...pasta.per100g, ...values },
+    provenance: { ...pasta.provenance, tyr: 'unknown' },
+  };
+
+  const { snapshot } = renewPortion(createSamplePortion(savedPasta, 100), {
+    customFoods: [savedPasta],
+  });
+
+  expect(snapshot.provenance.tyr).toBe(expected);
 });
