@@ -36,7 +36,10 @@ export function AmountField({ amountForm, food, day, autoFocus }: AmountFieldPro
   const { canWrite } = usePermissions();
   const { form, input, units, unit, eatenAmount } = amountForm;
   const { error } = useFormField({ control: form.control, name: 'quantity' });
-  const reading = useNumberReading(input.quantity, { allowsFraction: true, unit: getUnitName(unit) });
+  const reading = useNumberReading(input.quantity, {
+    allowsFraction: true,
+    unit: getUnitName(unit),
+  });
   const [openSheet, setOpenSheet] = useState<'unit' | 'serving' | null>(null);
 
   const { snapshot } = food;
@@ -47,13 +50,21 @@ export function AmountField({ amountForm, food, day, autoFocus }: AmountFieldPro
   const isConverted = symbol !== 'g' && symbol !== 'mL' && input.leftovers === '';
   const caption = portion && isConverted && hasMeasure ? formatPortion(portion) : reading;
   const nutrient = day.primaryNutrient;
+  const amount = portion && getPrimaryAmount(portion, day);
   const excludesFormula =
-    nutrient === 'protein' && snapshot.formulaProtein > 0 && !day.primaryStatus?.target.includesFormula;
+    nutrient === 'protein' &&
+    snapshot.formulaProtein > 0 &&
+    !day.primaryStatus?.target.includesFormula;
 
   return (
     <Column gap="xs">
       <Row gap="ms" justify="flex-end" canWrap>
-        <View style={{ flexGrow: 1, flexBasis: MIN_BOX_WIDTHS[symbol ? 'measure' : 'serving'] * fontScale }}>
+        <View
+          style={{
+            flexGrow: 1,
+            flexBasis: MIN_BOX_WIDTHS[symbol ? 'measure' : 'serving'] * fontScale,
+          }}
+        >
           <AmountBox
             amountForm={amountForm}
             autoFocus={autoFocus}
@@ -61,8 +72,8 @@ export function AmountField({ amountForm, food, day, autoFocus }: AmountFieldPro
           />
         </View>
         <Column accessible gap="none" align="flex-end" style={styles.result}>
-          {portion ? (
-            <AmountText variant="figure" nutrient={nutrient} amount={getPrimaryAmount(portion, day)} />
+          {amount ? (
+            <AmountText variant="figure" nutrient={nutrient} amount={amount} />
           ) : (
             <Text aria-hidden variant="figure" color="muted">
               –
@@ -71,6 +82,11 @@ export function AmountField({ amountForm, food, day, autoFocus }: AmountFieldPro
           <Text variant="caption" color="muted">
             {excludesFormula ? t('naturalProtein') : t(`nutrition:nutrients.${nutrient}`)}
           </Text>
+          {amount?.isEstimated && (
+            <Text variant="caption" color="muted">
+              {t('nutrition:labels.estimated')}
+            </Text>
+          )}
         </Column>
       </Row>
       <FieldError message={error} />

@@ -14,6 +14,7 @@ import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useMealSlotParams } from '@/hooks/useMealSlotParams';
 import { usePreferences } from '@/hooks/usePreferences';
+import { useIsHistoryLoaded } from '@/hooks/useRecords';
 
 import { PortionEditor } from './PortionEditor';
 
@@ -25,6 +26,7 @@ export function PortionScreen(): ReactElement {
   const lookup = useFoodLookup();
   const history = useFoodHistory();
   const log = useEditedRecord('food_log', logId);
+  const isLogLoaded = useIsHistoryLoaded(logId && !log ? ['food_log'] : []);
   const food = lookup.getFood(log?.foodId ?? foodId);
 
   if (log && isQuickAddFoodId(log.foodId)) {
@@ -53,6 +55,7 @@ export function PortionScreen(): ReactElement {
   return (
     <MissingRecordScreen
       screenTitle={t(logId ? 'editTitle' : 'title')}
+      isLoading={!isLogLoaded}
       icon="restaurant-outline"
       title={t(logId ? 'missing.entry' : 'missing.food')}
       message={t('missing.message')}

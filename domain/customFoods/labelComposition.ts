@@ -26,7 +26,6 @@ export interface LabelValue {
 const PHENYLALANINE_RATIO = 50;
 /** Release 1.0 stored none of these. */
 const LATER_AMINO_ACIDS: readonly AminoAcid[] = ['thr', 'trp', 'tyr'];
-const LATER_AMINO_ACIDS = ['thr', 'trp', 'tyr'] as const;
 const UNKNOWN_VALUE: LabelValue = { value: null, provenance: 'unknown' };
 
 export function canEstimate(traits: FoodTraits, aminoAcid: AminoAcid): boolean {

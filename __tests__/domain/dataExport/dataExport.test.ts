@@ -53,6 +53,8 @@ const BOTTLE = {
   formulaProtein: 2,
   isFormula: false,
   containsAspartame: false,
+  density: null,
+  isWeightNominal: false,
 };
 
 function createData(edits, enteredBy = 'mom') {
