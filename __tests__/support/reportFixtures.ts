@@ -5,11 +5,10 @@ import { createTargetEdit, getDateDaysAgo, SAMPLE_PROFILE } from '@/dev/seed/sam
 import { DISORDER_ANALYTES } from '@/constants/analytes';
 import { AMINO_ACIDS } from '@/constants/nutrients';
 import { createExportContext } from '@/domain/dataExport/columns';
-import { renderReportCsv } from '@/domain/reports/csv/reportCsv';
-import { renderReportHtml } from '@/domain/reports/pdf/reportHtml';
+import { renderReport as renderFormat } from '@/domain/reports/renderReport';
 import { createReport } from '@/domain/reports/report';
 import { createReportText } from '@/domain/reports/reportText';
-import { REPORT_SECTIONS } from '@/domain/reports/reportTypes';
+import { REPORT_FORMATS, REPORT_SECTIONS } from '@/domain/reports/reportTypes';
 import { i18n } from '@/locales/i18n';
 import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
 
@@ -21,6 +20,7 @@ export function renderReport(edits, { dayCount = 30, ...options } = {}) {
     profile: SAMPLE_PROFILE,
     span: { from: getDateDaysAgo(dayCount - 1), to: today },
     sections: REPORT_SECTIONS,
+    hasDietRecord: false,
     today,
     now: Date.now(),
     labUnit: 'as_entered',
@@ -29,8 +29,10 @@ export function renderReport(edits, { dayCount = 30, ...options } = {}) {
   });
   const text = createReportText(createFormatter(US_FORMAT_SETTINGS), i18n);
   const context = createExportContext({ members: [], records }, text.format, i18n);
-  const csv = renderReportCsv(report, text, context);
-  return { report, html: renderReportHtml(report, text), csv, context };
+  const [html, csv, dailyCsv] = REPORT_FORMATS.map((format) =>
+    renderFormat(format, report, text, context),
+  );
+  return { report, html, csv, dailyCsv, context };
 }
 
 /** Every nutrient has a target, and there are more tests and medications than the summary lists. */

@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
 import { StaleDataBanner } from '@/components/syncStatus/StaleDataBanner';
-import { Button, Card, ChoiceField, SectionHeader } from '@/components/ui';
+import { Button, Card, ChoiceField, SectionHeader, SwitchField } from '@/components/ui';
 import {
   createReportSchema,
   getDefaultReportValues,
   getReportSpan,
   type ReportFormValues,
 } from '@/domain/reports/reportForm';
-import { REPORT_FILE_TYPES } from '@/domain/reports/reportTypes';
+import { REPORT_FORMATS } from '@/domain/reports/reportTypes';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useIsHistoryLoaded } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
@@ -20,6 +20,7 @@ import { useToday } from '@/hooks/useToday';
 import { PeriodCard } from './PeriodCard';
 import { SavedReportList } from './SavedReportList';
 import { SectionsCard } from './SectionsCard';
+import { useAvailableSections } from './useAvailableSections';
 import { useCreateReport } from './useCreateReport';
 
 export function ReportsScreen(): ReactElement {
@@ -27,11 +28,15 @@ export function ReportsScreen(): ReactElement {
   const { displayName } = useActiveProfile();
   const today = useToday();
   const isHistoryLoaded = useIsHistoryLoaded();
+  const availableSections = useAvailableSections();
   const { control, formState, handleSubmit } = useForm<ReportFormValues>({
-    defaultValues: getDefaultReportValues(today),
+    defaultValues: getDefaultReportValues(today, availableSections),
     resolver: zodResolver(createReportSchema(today)),
   });
-  const [type, period, from, to] = useWatch({ control, name: ['type', 'period', 'from', 'to'] });
+  const [type, sections, period, from, to] = useWatch({
+    control,
+    name: ['type', 'sections', 'period', 'from', 'to'],
+  });
   const createReport = useCreateReport(getReportSpan({ period, from, to }, today));
 
   return (
@@ -43,7 +48,7 @@ export function ReportsScreen(): ReactElement {
           icon="share-outline"
           label={
             isHistoryLoaded
-              ? t('form.create', { type: t(`form.types.${type}`) })
+              ? t('form.create', { type: t(`form.types.${type === 'daily' ? 'csv' : type}`) })
               : t('form.loadingHistory')
           }
           isDisabled={!isHistoryLoaded}
@@ -64,8 +69,16 @@ export function ReportsScreen(): ReactElement {
           variant="segments"
           label={t('form.type')}
           hint={t(`form.typeHints.${type}`)}
-          options={REPORT_FILE_TYPES.map((value) => ({ value, label: t(`form.types.${value}`) }))}
+          options={REPORT_FORMATS.map((value) => ({ value, label: t(`form.types.${value}`) }))}
         />
+        {type === 'pdf' && sections.includes('diet') && (
+          <SwitchField
+            control={control}
+            name="hasDietRecord"
+            label={t('form.dietRecord')}
+            description={t('form.dietRecordHint')}
+          />
+        )}
       </Card>
       <SavedReportList />
     </SubScreen>

@@ -10,9 +10,9 @@ import {
   ListRow,
   SectionHeader,
 } from '@/components/ui';
-import { REPORT_SECTIONS } from '@/domain/reports/reportTypes';
 import type { SavedReport } from '@/domain/reports/savedReports';
 
+import { useAvailableSections } from './useAvailableSections';
 import { useReportText } from './useReportText';
 import { useSavedReports } from './useSavedReports';
 
@@ -20,15 +20,15 @@ export function SavedReportList(): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
   const { format, formatSpan } = useReportText();
   const { reports, shareReport, deleteReport } = useSavedReports();
+  const availableSections = useAvailableSections();
   const [reportToDelete, setReportToDelete] = useState<SavedReport | null>(null);
 
   function renderRow(report: SavedReport): ReactElement {
-    const sections =
-      report.sections.length === REPORT_SECTIONS.length
-        ? t('saved.allSections')
-        : report.sections.map((section) => t(`sections.${section}.title`)).join(', ');
+    const sections = availableSections.every((section) => report.sections.includes(section))
+      ? t('saved.allSections')
+      : report.sections.map((section) => t(`sections.${section}.title`)).join(', ');
     const created = t('saved.created', {
-      type: t(`form.types.${report.type}`),
+      type: t(`form.types.${report.isDaily ? 'daily' : report.type}`),
       time: format.formatInstant(report.createdAt),
     });
     const description = [formatSpan(report), sections, created].join(', ');

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Field, IconCircle, SectionHeader, SwitchRow, useFormField } from '@/components/ui';
 import type { ReportFormValues } from '@/domain/reports/reportForm';
-import { REPORT_SECTIONS, type ReportSection } from '@/domain/reports/reportTypes';
+import type { ReportSection } from '@/domain/reports/reportTypes';
 
 import { SECTION_ICONS } from './sectionIcons';
+import { useAvailableSections } from './useAvailableSections';
 
 export function SectionsCard({ control }: { control: Control<ReportFormValues> }): ReactElement {
   const { t } = useTranslation('reports');
   const { field, error } = useFormField({ control, name: 'sections' });
+  const availableSections = useAvailableSections();
   const sections = useWatch({ control, name: 'sections' });
 
   function setIncluded(section: ReportSection, isIncluded: boolean): void {
@@ -23,7 +25,7 @@ export function SectionsCard({ control }: { control: Control<ReportFormValues> }
     <Card>
       <SectionHeader title={t('form.sections')} placement="card" />
       <Field isLabelHidden label={t('form.sections')} error={error} focusRef={field.ref}>
-        {REPORT_SECTIONS.map((section) => (
+        {availableSections.map((section) => (
           <SwitchRow
             key={section}
             label={t(`sections.${section}.title`)}

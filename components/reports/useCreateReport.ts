@@ -4,8 +4,7 @@ import { listProfileRecords } from '@/components/settings/useDataExport';
 import { useServices } from '@/context/ServicesContext';
 import { useStores } from '@/context/StoresContext';
 import { createExportContext } from '@/domain/dataExport/columns';
-import { renderReportCsv } from '@/domain/reports/csv/reportCsv';
-import { renderReportHtml } from '@/domain/reports/pdf/reportHtml';
+import { renderReport } from '@/domain/reports/renderReport';
 import { createReport } from '@/domain/reports/report';
 import type { ReportFormValues } from '@/domain/reports/reportForm';
 import { createReportName, type SavedReport } from '@/domain/reports/savedReports';
@@ -33,23 +32,23 @@ export function useCreateReport(span: DateSpan): (values: ReportFormValues) => P
   const text = useReportText();
   const { reports, saveReport, shareReport } = useSavedReports();
 
-  return async ({ sections, type }) => {
+  return async ({ sections, hasDietRecord, type }) => {
     const now = getTime();
     const records = listProfileRecords(stores.data.getState().index, profile.id);
     const context = createExportContext({ members: profile.members, records }, text.format, i18n);
     const report = createReport(
       { ...records, targetSchedule },
-      { profile, span, sections, today, now, labUnit, isStale },
+      { profile, span, sections, hasDietRecord, today, now, labUnit, isStale },
     );
     const savedReport: SavedReport = {
       name: createReportName([profile.displayName, text.t('fileLabel')], span, reports),
-      type,
+      type: type === 'pdf' ? 'pdf' : 'csv',
+      isDaily: type === 'daily',
       ...span,
       sections: [...report.sections],
       createdAt: now,
     };
-    const content =
-      type === 'pdf' ? renderReportHtml(report, text) : renderReportCsv(report, text, context);
+    const content = renderReport(type, report, text, context);
     if (!(await saveReport(savedReport, content))) return;
     playSuccessHaptic();
     await shareReport(savedReport);

@@ -1,5 +1,6 @@
 import type { ProfileRecords } from '@/domain/dataExport/profileData';
 import type { ReportRecords } from '@/domain/reports/reportTypes';
+import { listSickPeriods } from '@/domain/sickDays/periods';
 import { ENTITY_NAMES } from '@/storage/entities';
 import type { EntityName, Meal, RecordEdit } from '@/types/records';
 import { createTargetSchedule } from '@/domain/nutrition/targetSchedule';
@@ -104,5 +105,8 @@ export function toProfileRecords(edits: readonly RecordEdit[]): ProfileRecords {
 }
 
 export function toReportRecords(records: ProfileRecords): ReportRecords {
-  return { ...records, targetSchedule: createTargetSchedule(records.target) };
+  return {
+    ...records,
+    targetSchedule: createTargetSchedule(records.target, listSickPeriods(records.sick_day_event)),
+  };
 }

@@ -25,6 +25,7 @@ export interface PerKg {
 export interface NutrientPerKg extends PerKg {
   /** Here `protein` is the total of natural and formula protein. */
   nutrient: IntakeNutrient;
+  points: IntakePoint[];
 }
 
 /** Three significant digits at most, and no more than two decimals. */
@@ -74,6 +75,6 @@ export function listIntakePerKg(
     const isNatural = nutrient === 'natural_protein';
     const points = getIntakeSeries(days, isNatural ? 'protein' : nutrient, !isNatural);
     const perKg = getAveragePerKg(points, weights, today);
-    return perKg ? { nutrient, ...perKg } : [];
+    return perKg ? { nutrient, points, ...perKg } : [];
   });
 }

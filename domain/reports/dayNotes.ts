@@ -1,28 +1,44 @@
-import type { IntakeDay } from '@/domain/nutrition/intakeSeries';
 import type { IntakeTrend } from '@/domain/trends/intakeTrend';
 import type { LocalDate } from '@/types/dates';
 
-import { getProteinBasis, type ReportText } from './reportText';
+import type { DietReport } from './dietReport';
+import type { ReportText } from './reportText';
 
-/** For each of `days`, what a reader must know before trusting its totals in `trends`. */
+/** For each of the diet's days, what a reader must know before trusting its totals in `trends`. */
 export function getDayNotes(
-  days: readonly IntakeDay[],
+  { days, sickPeriods, breastfeedsByDate }: DietReport,
   trends: readonly IntakeTrend[],
   today: LocalDate,
-  { t }: ReportText,
+  { t, format }: ReportText,
 ): string[] {
   const labels = t('dayNotes', { returnObjects: true });
-  const mixedProtein = trends.find(
-    (trend) => trend.nutrient === 'protein' && getProteinBasis(trend) === 'mixed',
-  );
+  const protein = trends.find((trend) => trend.nutrient === 'protein');
 
-  return days.map(({ date, logs }, index) => {
-    if (logs.length === 0) return labels.notLogged;
+  /** The day's targets are those of the stage that is running when it ends. */
+  function formatSickDay(date: LocalDate): string {
+    const period = sickPeriods.filter(({ startDate }) => startDate <= date).at(-1);
+    if (period?.endDate === date && period.endTime) {
+      return t('sickDays.until', { time: format.formatTime(period.endTime) });
+    }
+    return period?.startDate === date && period.startTime !== '00:00'
+      ? t('sickDays.from', { time: format.formatTime(period.startTime) })
+      : labels.sick;
+  }
+
+  return days.map(({ date, logs, isSick, hasOnlyFormula }, index) => {
+    const points = trends.map((trend) => trend.points[index]);
+    const proteinPoint = protein?.points[index];
+    const isOtherMeasure = proteinPoint?.amount !== proteinPoint?.comparableAmount;
     return [
-      date === today && labels.unfinished,
-      logs.every((log) => log.snapshot.isFormula) && labels.formulaOnly,
-      trends.some(({ points }) => points[index]?.amount?.hasUnknown) && labels.unknownValue,
-      mixedProtein?.points[index]?.target?.includesFormula && labels.includesFormula,
+      isSick && formatSickDay(date),
+      logs.length === 0 &&
+        (breastfeedsByDate.has(date) ? labels.breastfeedsOnly : labels.notLogged),
+      logs.length > 0 && date === today && labels.unfinished,
+      hasOnlyFormula && labels.formulaOnly,
+      points.some((point) => point?.amount?.hasUnknown) && labels.unknownValue,
+      date !== today && points.some((point) => point?.isBelowRange) && labels.belowRange,
+      isOtherMeasure &&
+        (proteinPoint?.target?.includesFormula ? labels.includesFormula : labels.excludesFormula),
     ]
       .filter(Boolean)
       .join(', ');

@@ -1,10 +1,17 @@
-import { groupLabResults, type LabReading, type LabSeries } from '@/domain/labs/labSeries';
+import {
+  compareSamples,
+  groupLabResults,
+  type LabReading,
+  type LabSeries,
+} from '@/domain/labs/labSeries';
+import { listPheTyrRatios, type PheTyrRatio } from '@/domain/labs/pheTyrRatio';
 import {
   getSampleIntake,
   getSampleIntakeSpan,
   type SampleIntake,
 } from '@/domain/labs/sampleIntake';
 import type { LocalDate } from '@/types/dates';
+import type { PendingSample } from '@/types/records';
 import { isInSpan, listDates } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';
 import { compareText } from '@/utils/text';
@@ -19,11 +26,14 @@ export interface BloodSample {
 }
 
 export interface LabReport {
-  principal: LabSeries;
+  /** Undefined when every sample of the span awaits its result. */
+  principal: LabSeries | undefined;
   /** `principal` is first. */
   series: LabSeries[];
   /** Oldest first. Empty unless the diet section is chosen too, because they disclose meals. */
   samples: BloodSample[];
+  ratios: PheTyrRatio[];
+  pendingSamples: PendingSample[];
 }
 
 function listSamples(
@@ -50,7 +60,10 @@ export function createLabReport(records: ReportRecords, options: ReportOptions):
   const results = records.lab_result.filter((result) => isInSpan(result.collectedAt, span));
   const series = groupLabResults(results, profile.disorder, labUnit);
   const [principal] = series;
-  if (!principal) return null;
+  const pendingSamples = records.pending_sample
+    .filter((sample) => isInSpan(sample.collectedAt, span))
+    .sort(compareSamples);
+  if (!principal && pendingSamples.length === 0) return null;
   const samples = sections.includes('diet') ? listSamples(series, records, options) : [];
-  return { principal, series, samples };
+  return { principal, series, samples, pendingSamples, ratios: listPheTyrRatios(results) };
 }

@@ -4,9 +4,9 @@ import type { DateSpan, LocalDate } from '@/types/dates';
 import { addDays, getDaysBetween } from '@/utils/dates';
 
 import {
-  REPORT_FILE_TYPES,
+  REPORT_FORMATS,
   REPORT_SECTIONS,
-  type ReportFileType,
+  type ReportFormat,
   type ReportSection,
 } from './reportTypes';
 
@@ -18,7 +18,8 @@ const PRESET_DAY_COUNTS = { week: 7, month: 30, quarter: 90, year: 365 };
 export interface ReportFormValues extends DateSpan {
   period: (typeof REPORT_PERIODS)[number];
   sections: ReportSection[];
-  type: ReportFileType;
+  hasDietRecord: boolean;
+  type: ReportFormat;
 }
 
 export function getSpanDayCount({ from, to }: DateSpan): number {
@@ -34,10 +35,13 @@ export function getReportSpan(
   return { from: addDays(today, 1 - PRESET_DAY_COUNTS[period]), to: today };
 }
 
-export function getDefaultReportValues(today: LocalDate): ReportFormValues {
+export function getDefaultReportValues(
+  today: LocalDate,
+  sections: ReportSection[],
+): ReportFormValues {
   const period = 'month';
   const span = getReportSpan({ period, from: today, to: today }, today);
-  return { period, ...span, sections: [...REPORT_SECTIONS], type: 'pdf' };
+  return { period, ...span, sections, hasDietRecord: false, type: 'pdf' };
 }
 
 function findSpanError(span: DateSpan, today: LocalDate): string | null {
@@ -55,7 +59,8 @@ export function createReportSchema(
       from: z.string(),
       to: z.string(),
       sections: z.array(z.enum(REPORT_SECTIONS)).min(1, 'reports:errors.noSection'),
-      type: z.enum(REPORT_FILE_TYPES),
+      hasDietRecord: z.boolean(),
+      type: z.enum(REPORT_FORMATS),
     })
     .superRefine((values, context) => {
       const message = findSpanError(getReportSpan(values, today), today);

@@ -1,6 +1,7 @@
 import type { i18n as I18n, TFunction } from 'i18next';
 
 import { joinFoodName } from '@/domain/documents/foodName';
+import { createGrowthFormatter, type GrowthFormatter } from '@/domain/growth/growthFormatter';
 import { createLabFormatter, type LabFormatter } from '@/domain/labs/labFormatter';
 import {
   createMedicationFormatter,
@@ -10,7 +11,10 @@ import {
   createNutrientFormatter,
   type NutrientFormatter,
 } from '@/domain/nutrition/nutrientFormatter';
+import { createSickDayFormatter, type SickDayFormatter } from '@/domain/sickDays/sickDayFormatter';
+import { formatChange } from '@/domain/trends/changeFormatter';
 import type { IntakeTrend } from '@/domain/trends/intakeTrend';
+import type { PrescriptionChange } from '@/domain/trends/prescriptionChanges';
 import {
   createWellbeingFormatter,
   type WellbeingFormatter,
@@ -31,19 +35,17 @@ export interface ReportText {
   labs: LabFormatter;
   medications: MedicationFormatter;
   wellbeing: WellbeingFormatter;
+  sickDays: SickDayFormatter;
+  /** Prints kilograms and centimeters, whatever the phone shows. */
+  growth: GrowthFormatter;
+  translateGrowth: TFunction<'growth'>;
+  formatChange(change: PrescriptionChange): string;
   /** Translated once, because every food row repeats them. */
-  labels: { meals: Record<Meal, string>; uncounted: string; notLogged: string };
+  labels: { meals: Record<Meal, string>; uncounted: string; notLogged: string; unknown: string };
   formatSpan(span: DateSpan): string;
   /** For protein, the name says whether formula is included. */
   getIntakeName(trend: IntakeTrend): string;
   getNutrientInSentence(nutrient: TargetNutrient): string;
-}
-
-/** `mixed`: the prescription changed between counting formula as protein and not counting it. */
-export function getProteinBasis({ points }: IntakeTrend): 'natural' | 'total' | 'mixed' {
-  const totalDayCount = points.filter((point) => point.target?.includesFormula).length;
-  if (totalDayCount === 0) return 'natural';
-  return totalDayCount === points.length ? 'total' : 'mixed';
 }
 
 export function getFoodName({ snapshot }: Portion): string {
@@ -52,17 +54,30 @@ export function getFoodName({ snapshot }: Portion): string {
 
 export function createReportText(format: Formatter, i18n: Pick<I18n, 'getFixedT'>): ReportText {
   const t = i18n.getFixedT(null, NAMESPACES);
+  const translateGrowth = i18n.getFixedT(null, 'growth');
+  const nutrients = createNutrientFormatter(format, i18n.getFixedT(null, 'nutrition'));
+  const medications = createMedicationFormatter(format, i18n.getFixedT(null, 'medications'));
   return {
     t,
     format,
-    nutrients: createNutrientFormatter(format, i18n.getFixedT(null, 'nutrition')),
+    nutrients,
+    medications,
+    translateGrowth,
     labs: createLabFormatter(format, i18n.getFixedT(null, 'labs')),
-    medications: createMedicationFormatter(format, i18n.getFixedT(null, 'medications')),
+    sickDays: createSickDayFormatter(format, i18n.getFixedT(null, 'sickDays')),
+    growth: createGrowthFormatter(format, translateGrowth, 'metric'),
+    formatChange: (change) =>
+      formatChange(change, {
+        t: i18n.getFixedT(null, ['trends', 'nutrition']),
+        nutrients,
+        medications,
+      }),
     wellbeing: createWellbeingFormatter(i18n.getFixedT(null, 'wellbeing')),
     labels: {
       meals: t('nutrition:meals', { returnObjects: true }),
       uncounted: t('notCounted'),
       notLogged: t('dayNotes.notLogged'),
+      unknown: t('nutrition:labels.unknown'),
     },
     formatSpan: ({ from, to }) =>
       t('span', {
@@ -71,7 +86,7 @@ export function createReportText(format: Formatter, i18n: Pick<I18n, 'getFixedT'
       }),
     getIntakeName: (trend) =>
       trend.nutrient === 'protein'
-        ? t(`protein.${getProteinBasis(trend)}`)
+        ? t(trend.latestTarget?.includesFormula ? 'protein.total' : 'protein.natural')
         : t(`nutrition:nutrients.${trend.nutrient}`),
     getNutrientInSentence: (nutrient) => t(`nutrition:nutrientsInSentence.${nutrient}`),
   };

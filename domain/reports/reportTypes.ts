@@ -5,11 +5,22 @@ import type { EntityData } from '@/types/records';
 import type { TargetSchedule } from '@/domain/nutrition/targetSchedule';
 
 /** In the order of the document. */
-export const REPORT_SECTIONS = ['diet', 'labs', 'medications', 'wellbeing', 'activity'] as const;
+export const REPORT_SECTIONS = [
+  'diet',
+  'labs',
+  'growth',
+  'sickDays',
+  'medications',
+  'wellbeing',
+  'activity',
+] as const;
 export type ReportSection = (typeof REPORT_SECTIONS)[number];
 
 export const REPORT_FILE_TYPES = ['pdf', 'csv'] as const;
-export type ReportFileType = (typeof REPORT_FILE_TYPES)[number];
+
+/** `daily` is a CSV file with one table, which has one row a day. */
+export const REPORT_FORMATS = [...REPORT_FILE_TYPES, 'daily'] as const;
+export type ReportFormat = (typeof REPORT_FORMATS)[number];
 
 /** Dated records are oldest first, and may reach beyond the report's span. */
 export type ReportRecords = ProfileRecords & { targetSchedule: TargetSchedule };
@@ -18,6 +29,8 @@ export interface ReportOptions {
   profile: EntityData['profile'];
   span: DateSpan;
   sections: readonly ReportSection[];
+  /** Whether the PDF's diet section ends with every food, one a row. */
+  hasDietRecord: boolean;
   today: LocalDate;
   /** Epoch milliseconds. */
   now: number;

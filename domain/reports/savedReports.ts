@@ -9,6 +9,7 @@ export const savedReportSchema = z.object({
   /** With `type`, the key of its file. */
   name: z.string(),
   type: z.enum(REPORT_FILE_TYPES),
+  isDaily: z.boolean().default(false),
   from: z.iso.date(),
   to: z.iso.date(),
   sections: z.array(z.enum(REPORT_SECTIONS)),

@@ -1,5 +1,6 @@
 import type { CsvRow } from '@/domain/documents/csv';
 
+import type { FormulaReport } from '../formulaReport';
 import type { MedicationReport } from '../medicationReport';
 import type { ReportText } from '../reportText';
 
@@ -33,5 +34,24 @@ export function createDoseRemarkTable({ doses }: MedicationReport, { t }: Report
     ...doses.flatMap(({ dose, remark }) =>
       remark ? [[dose.localDate, dose.localTime, dose.medicationName, remarks[remark]]] : [],
     ),
+  ];
+}
+
+export function createFeedAdherenceTable(
+  { courses }: FormulaReport,
+  { t, nutrients }: ReportText,
+): CsvRow[] {
+  const { formula, due } = t('columns', { returnObjects: true });
+  const { taken, skipped, missed } = t('medications:adherence', { returnObjects: true });
+  return [
+    [formula, t('formula.eachFeed'), due, taken, skipped, missed],
+    ...courses.map(({ plan: { portion }, adherence }) => [
+      portion.snapshot.name,
+      nutrients.formatPortion(portion),
+      adherence.expectedCount,
+      adherence.takenCount,
+      adherence.skippedCount,
+      adherence.missedCount,
+    ]),
   ];
 }

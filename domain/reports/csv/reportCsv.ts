@@ -5,7 +5,11 @@ import { createCsv, type CsvRow } from '@/domain/documents/csv';
 import type { Report } from '../report';
 import type { ReportText } from '../reportText';
 import type { ReportSection } from '../reportTypes';
-import { createAdherenceTable, createDoseRemarkTable } from './adherenceTables';
+import {
+  createAdherenceTable,
+  createDoseRemarkTable,
+  createFeedAdherenceTable,
+} from './adherenceTables';
 import { createDailyTable } from './dailyTable';
 import { SECTION_ENTITIES, selectReportRecords } from './reportEntities';
 
@@ -20,7 +24,17 @@ function listSummaryTables(
   context: ExportContext,
 ): TitledTable[] {
   const { t } = text;
-  if (section === 'diet') return [[t('diet.title'), createDailyTable(report, text, context)]];
+  if (section === 'diet' && report.diet) {
+    const dietContext = {
+      ...context,
+      records: { ...context.records, custom_food: report.diet.formula.recipes },
+    };
+    return [
+      [t('daily.title'), createDailyTable(report, text, context)],
+      [t('formula.plan'), createFeedAdherenceTable(report.diet.formula, text)],
+      [t('formula.recipes'), [...createEntityTable(dietContext, 'custom_food')]],
+    ];
+  }
   if (section !== 'medications' || !report.medications) return [];
   return [
     [t('medications.overview'), createAdherenceTable(report.medications, text)],
@@ -58,7 +72,10 @@ export function renderReportCsv(
   const rows: CsvRow[] = [
     [t('csv.patient'), profile.displayName],
     [t('csv.birthDate'), profile.birthDate],
-    [t('csv.disorder'), t(`nutrition:disorders.${profile.disorder}`)],
+    [
+      t('csv.disorder'),
+      text.wellbeing.formatSubtype(profile) ?? t(`nutrition:disorders.${profile.disorder}`),
+    ],
     [t('form.period'), span.from, span.to],
     [t('csv.created'), today],
     ...(report.isStale ? [[t('staleWarning')]] : []),

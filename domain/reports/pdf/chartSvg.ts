@@ -1,5 +1,5 @@
 import { createChartGeometry } from '@/domain/charts/chartGeometry';
-import type { ChartData, ChartGeometry, ChartPoint } from '@/domain/charts/chartTypes';
+import type { ChartData, ChartGeometry, ChartLabels, ChartPoint } from '@/domain/charts/chartTypes';
 import { createTickFormatter } from '@/domain/charts/tickFormatter';
 import { type Html, html } from '@/domain/documents/html';
 import type { Formatter } from '@/utils/format';
@@ -18,11 +18,12 @@ const MIN_POINT_LABEL_SPACING = 28;
 interface ChartOptions {
   height: number;
   format: Formatter;
+  labels?: ChartLabels;
   /** Labels the points, unless they are too close together. */
   formatPoint?(index: number): string;
 }
 
-function renderAxes(geometry: ChartGeometry, format: Formatter): Html {
+function renderAxes(geometry: ChartGeometry, format: Formatter, labels?: ChartLabels): Html {
   const { plot, valueTicks, dateTicks, dateStyle } = geometry;
   const formatTick = createTickFormatter(valueTicks, format);
   const dateY = plot.y + plot.height + LABEL_GAP + LABEL_SIZE;
@@ -36,10 +37,22 @@ function renderAxes(geometry: ChartGeometry, format: Formatter): Html {
   const dateLabels = dateTicks.map(
     ({ date, x }) =>
       html`<text x="${x}" y="${dateY}" text-anchor="middle"
-        >${format.formatDate(date, dateStyle)}</text
+        >${labels?.formatDate?.(date) ?? format.formatDate(date, dateStyle)}</text
       >`,
   );
-  return html`${valueLabels}${dateLabels}`;
+  const curveLabels = geometry.curves?.labels.map(
+    ({ name, x, y }) =>
+      html`<text x="${x + LABEL_GAP}" y="${y + LABEL_SIZE / 3}"
+        >${labels?.formatCurve?.(name)}</text
+      >`,
+  );
+  return html`${valueLabels}${dateLabels}${curveLabels}`;
+}
+
+function renderOverlays({ curves, shades, changePath, plot }: ChartGeometry): Html {
+  return html`${curves && html`<path class="curve-area" d="${curves.areaPath}" /><path class="median" d="${curves.medianPath}" />`}
+    ${shades.map(({ x, width }) => html`<rect class="sick" x="${x}" y="${plot.y}" width="${width}" height="${plot.height}" />`)}
+    <path class="change" d="${changePath}" />`;
 }
 
 function renderShapes({ points, dayWidth }: ChartGeometry, kind: ChartData['kind']): Html[] {
@@ -72,7 +85,10 @@ function renderPointLabels(
   );
 }
 
-export function renderChart(data: ChartData, { height, format, formatPoint }: ChartOptions): Html {
+export function renderChart(
+  data: ChartData,
+  { height, format, labels, formatPoint }: ChartOptions,
+): Html {
   const frame = { width: CHART_WIDTH, height, labelSize: LABEL_SIZE, edgeInset: EDGE_INSET };
   const geometry = createChartGeometry(data, frame);
   const bands = geometry.bands.map(
@@ -86,7 +102,7 @@ export function renderChart(data: ChartData, { height, format, formatPoint }: Ch
       />`,
   );
   return html`<svg class="chart" viewBox="0 0 ${CHART_WIDTH} ${height}" font-size="${LABEL_SIZE}">
-    ${bands} ${renderAxes(geometry, format)}
+    ${bands} ${renderOverlays(geometry)} ${renderAxes(geometry, format, labels)}
     <path class="band-edge" d="${geometry.bandEdgePath}" />
     <path class="gap" d="${geometry.gapPath}" />
     <path class="line" d="${geometry.linePath}" />
@@ -100,6 +116,8 @@ const LEGEND_SYMBOLS = {
   target: html`<path class="target" d="M0,5h16" />`,
   outside: html`<path class="outside" d="M8,1l4.5,8h-9z" />`,
   partial: html`<path class="bar hollow" d="M5,1h6v8h-6z" />`,
+  sick: html`<path class="sick" d="M4,0h8v10h-8z" />`,
+  change: html`<path class="change" d="M8,10V6l3,-3l-3,-3l-3,3l3,3" />`,
   gap: html`<path class="gap" d="M5,5h6" />`,
   band: html`<path class="band" d="M0,1h16v8h-16z" /><path class="band-edge" d="M0,1h16M0,9h16" />`,
 };

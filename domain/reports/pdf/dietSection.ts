@@ -1,13 +1,16 @@
-import { isAminoAcid } from '@/constants/nutrients';
+import { listAminoAcids } from '@/constants/nutrients';
 import type { TableCell, TableColumn } from '@/domain/documents/table';
 import type { IntakePoint } from '@/domain/nutrition/intakeSeries';
 import type { IntakeTrend } from '@/domain/trends/intakeTrend';
 import type { LocalDate } from '@/types/dates';
 import type { TargetNutrient } from '@/types/records';
+import { sumBy } from '@/utils/math';
 
 import type { DietReport } from '../dietReport';
 import { getDayNotes } from '../dayNotes';
+import type { Report } from '../report';
 import type { ReportText } from '../reportText';
+import { listFormulaParts } from './formulaSection';
 import { NO_VALUE, type ReportPart } from './reportPart';
 
 /** With more, the amino acids get a table of their own. */
@@ -30,6 +33,14 @@ function hasUncountedAmount({ uncountedAmount }: IntakePoint): boolean {
   return uncountedAmount.value > 0 || uncountedAmount.hasUnknown;
 }
 
+/** "6 · 85 min". */
+function formatBreastfeeds(diet: DietReport, date: LocalDate, { t }: ReportText): string {
+  const feeds = diet.breastfeedsByDate.get(date);
+  if (!feeds) return NO_VALUE;
+  const minutes = sumBy(feeds, (feed) => feed.minutes);
+  return `${feeds.length} · ${t('common:duration.minutes', { minutes })}`;
+}
+
 function createDailyPart(
   diet: DietReport,
   trends: readonly IntakeTrend[],
@@ -39,25 +50,27 @@ function createDailyPart(
   const { t, format, nutrients } = text;
   const { primary } = diet;
   const showsUncounted = trends.includes(primary) && primary.points.some(hasUncountedAmount);
+  const showsBreastfeeds = trends.includes(primary) && diet.breastfeedsByDate.size > 0;
   const createColumn = (name: string, nutrient: TargetNutrient, width: number): TableColumn => ({
     label: `${name} (${nutrients.getUnit(nutrient)})`,
     width,
     isNumeric: true,
   });
-  const notes = getDayNotes(diet.days, trends, today, text);
+  const notes = getDayNotes(diet, trends, today, text);
   const uncountedLabel = t('diet.uncounted', {
     nutrient: text.getNutrientInSentence(primary.nutrient),
   });
 
   return {
     title: t('diet.title'),
-    note: t('diet.note'),
+    note: t(primary.points.some((point) => point.isSick) ? 'diet.noteWithSickDays' : 'diet.note'),
     table: {
       columns: [
-        { label: t('columns.date'), width: 16 },
+        { label: t('columns.date'), width: 19 },
         ...trends.map((trend) => createColumn(text.getIntakeName(trend), trend.nutrient, 16)),
         ...(showsUncounted ? [createColumn(uncountedLabel, primary.nutrient, 13)] : []),
-        { label: t('columns.note'), width: 14 },
+        ...(showsBreastfeeds ? [{ label: t('diet.breastfeeds'), width: 13, isNumeric: true }] : []),
+        { label: t('columns.note'), width: 20 },
       ],
       rows: primary.points.map((primaryPoint, index) => [
         format.formatDate(primaryPoint.date, 'weekdayMedium'),
@@ -72,6 +85,7 @@ function createDailyPart(
                 : '',
             ]
           : []),
+        ...(showsBreastfeeds ? [formatBreastfeeds(diet, primaryPoint.date, text)] : []),
         { text: notes[index] ?? '', emphasis: 'muted' },
       ]),
     },
@@ -80,14 +94,38 @@ function createDailyPart(
 
 function splitTrends(trends: readonly IntakeTrend[]): (readonly IntakeTrend[])[] {
   if (trends.length <= MAX_NUTRIENT_COUNT) return [trends];
-  const aminoAcids = trends.filter((trend) => isAminoAcid(trend.nutrient));
+  const aminoAcids = trends.filter((trend) => listAminoAcids(trend.nutrient).length > 0);
   return [
-    aminoAcids.slice(0, MAX_AMINO_ACID_COUNT),
-    aminoAcids.slice(MAX_AMINO_ACID_COUNT),
-    trends.filter((trend) => !isAminoAcid(trend.nutrient)),
+    ...Array.from({ length: Math.ceil(aminoAcids.length / MAX_AMINO_ACID_COUNT) }, (_, index) =>
+      aminoAcids.slice(index * MAX_AMINO_ACID_COUNT, (index + 1) * MAX_AMINO_ACID_COUNT),
+    ),
+    trends.filter((trend) => !aminoAcids.includes(trend)),
   ].filter((group) => group.length > 0);
 }
 
-export function listDietParts(diet: DietReport, today: LocalDate, text: ReportText): ReportPart[] {
-  return splitTrends(diet.trends).map((trends) => createDailyPart(diet, trends, today, text));
+/** The medication section lists its own changes. */
+function createChangePart(
+  { changes }: Report,
+  { t, format, formatChange }: ReportText,
+): ReportPart {
+  return {
+    title: t('diet.changes'),
+    table: {
+      columns: [
+        { label: t('columns.date'), width: 17 },
+        { label: t('columns.change'), width: 83 },
+      ],
+      rows: changes
+        .filter(({ kind }) => kind !== 'medication')
+        .map((change) => [format.formatDate(change.date, 'weekdayMedium'), formatChange(change)]),
+    },
+  };
+}
+
+export function listDietParts(diet: DietReport, report: Report, text: ReportText): ReportPart[] {
+  return [
+    ...splitTrends(diet.trends).map((trends) => createDailyPart(diet, trends, report.today, text)),
+    createChangePart(report, text),
+    ...listFormulaParts(diet, text),
+  ];
 }

@@ -1,21 +1,16 @@
-import { MEALS } from '@/constants/nutrients';
+import type { ChartData } from '@/domain/charts/chartTypes';
 import type { Html } from '@/domain/documents/html';
-import type { TableCell, TableRow } from '@/domain/documents/table';
+import type { TableCell } from '@/domain/documents/table';
 import { createLabChart } from '@/domain/labs/labChart';
 import { isConverted, type LabReading, type LabSeries } from '@/domain/labs/labSeries';
-import type { SampleIntake } from '@/domain/labs/sampleIntake';
+import type { SampleData } from '@/domain/labs/sampleFields';
 import type { LabStatus } from '@/domain/labs/labStatus';
-import { getCountedTotal, isCountedToward } from '@/domain/nutrition/contribution';
-import type { IntakePoint } from '@/domain/nutrition/intakeSeries';
-import { isRecipeFoodId } from '@/domain/recipes/recipeFoodId';
-import type { DateSpan } from '@/types/dates';
-import type { Portion } from '@/types/records';
 
-import type { BloodSample, LabReport } from '../labReport';
-import { getFoodName, type ReportText } from '../reportText';
+import type { LabReport } from '../labReport';
+import type { ReportText } from '../reportText';
 import { renderChart } from './chartSvg';
-import { createIntakeCell } from './dietSection';
 import { NO_VALUE, type ReportPart } from './reportPart';
+import { listSampleParts } from './sampleMeals';
 
 export const STATUS_MARKS: Partial<Record<LabStatus, string>> = { above: '▲', below: '▼' };
 
@@ -28,17 +23,28 @@ export function createResultCell(reading: LabReading, { labs }: ReportText): Tab
 
 export function renderLabChart(
   { readings }: LabSeries,
-  span: DateSpan,
+  marks: Pick<ChartData, 'from' | 'to' | 'sickSpans' | 'changeDates'>,
   height: number,
   { format, labs }: ReportText,
 ): Html {
   const labels = readings.map(labs.formatValue);
   const formatPoint = (index: number): string => labels[index] ?? '';
-  return renderChart(createLabChart(readings, span), { height, format, formatPoint });
+  return renderChart(
+    { ...createLabChart(readings, marks), ...marks },
+    { height, format, formatPoint },
+  );
+}
+
+function formatCollection(
+  { collectedAt, collectedTime }: SampleData,
+  { format }: ReportText,
+): string {
+  const date = format.formatDate(collectedAt, 'weekdayMedium');
+  return collectedTime ? `${date}, ${format.formatTime(collectedTime)}` : date;
 }
 
 function createResultsPart(series: LabSeries, text: ReportText): ReportPart {
-  const { t, format, labs } = text;
+  const { t, labs } = text;
   const statusLabels = t('labs:status', { returnObjects: true });
   function getNote(reading: LabReading): string {
     const { result } = reading;
@@ -51,14 +57,14 @@ function createResultsPart(series: LabSeries, text: ReportText): ReportPart {
     title: labs.formatAnalyte(series.analyte),
     table: {
       columns: [
-        { label: t('columns.collected'), width: 17 },
+        { label: t('columns.collected'), width: 25 },
         { label: t('columns.result'), width: 17, isNumeric: true },
         { label: t('labs.range', { unit: series.unit }), width: 17, isNumeric: true },
         { label: t('columns.status'), width: 14 },
-        { label: t('columns.note'), width: 35 },
+        { label: t('columns.note'), width: 28 },
       ],
       rows: series.readings.map((reading) => [
-        format.formatDate(reading.date, 'weekdayMedium'),
+        formatCollection(reading.result, text),
         createResultCell(reading, text),
         labs.formatRange(reading) ?? NO_VALUE,
         statusLabels[reading.status],
@@ -68,68 +74,33 @@ function createResultsPart(series: LabSeries, text: ReportText): ReportPart {
   };
 }
 
-function listMealRows({ nutrient, days, points }: SampleIntake, text: ReportText): TableRow[] {
-  const { format, nutrients, labels } = text;
-  function formatFood(portion: Portion, { target }: IntakePoint): string {
-    const amount = isCountedToward(portion, nutrient, target)
-      ? nutrients.formatAmount(nutrient, getCountedTotal([portion], nutrient, target))
-      : labels.uncounted;
-    // A recipe's grams are its raw weight, which is not what was eaten.
-    const size = isRecipeFoodId(portion.foodId)
-      ? nutrients.formatPortion(portion)
-      : nutrients.formatGrams(portion.grams);
-    return `${getFoodName(portion)} ${size} (${amount})`;
-  }
-
-  return points.flatMap((point, dayIndex): TableRow[] => {
-    const date = format.formatDate(point.date, 'weekdayShort');
-    const total = createIntakeCell(point, nutrient, text);
-    const logs = days[dayIndex]?.logs ?? [];
-    if (logs.length === 0)
-      return [[date, '', { text: labels.notLogged, emphasis: 'muted' }, total]];
-    return MEALS.filter((meal) => logs.some((log) => log.meal === meal)).map((meal, index) => [
-      { text: index === 0 ? date : '', emphasis: 'strong' },
-      { text: labels.meals[meal], emphasis: 'muted' },
-      logs
-        .filter((log) => log.meal === meal)
-        .map((log) => formatFood(log, point))
-        .join('; '),
-      index === 0 ? total : '',
-    ]);
-  });
-}
-
-function listSampleParts(samples: readonly BloodSample[], text: ReportText): ReportPart[] {
-  const { t, format, labs, nutrients } = text;
-  const columnLabels = t('columns', { returnObjects: true });
-  return samples.map(({ date, reading, intake }) => ({
-    title: t('labs.sampleTitle', {
-      date: format.formatDate(date),
-      analyte: labs.formatAnalyte(reading.result.analyte),
-      measurement: labs.formatMeasurement(reading),
-    }),
-    table: {
-      columns: [
-        { label: columnLabels.date, width: 11 },
-        { label: columnLabels.meal, width: 9 },
-        {
-          label: t('labs.foods', { nutrient: text.getNutrientInSentence(intake.nutrient) }),
-          width: 72,
-        },
-        {
-          label: `${columnLabels.dayTotal} (${nutrients.getUnit(intake.nutrient)})`,
-          width: 15,
-          isNumeric: true,
-        },
-      ],
-      rows: listMealRows(intake, text),
-    },
-  }));
-}
-
-export function listLabParts({ series, samples }: LabReport, text: ReportText): ReportPart[] {
+export function listLabParts(report: LabReport, text: ReportText): ReportPart[] {
+  const { t, format } = text;
+  const collectedColumn = { label: t('columns.collected'), width: 25 };
   return [
-    ...series.map((item) => createResultsPart(item, text)),
-    ...listSampleParts(samples, text),
+    ...report.series.map((item) => createResultsPart(item, text)),
+    {
+      title: t('labs:ratio.title'),
+      table: {
+        columns: [
+          collectedColumn,
+          { label: t('labs.molarRatio'), width: 17, isNumeric: true },
+          { label: '', width: 59 },
+        ],
+        rows: report.ratios.map(({ date, value }) => [
+          format.formatDate(date, 'weekdayMedium'),
+          { text: format.formatNumber(value), emphasis: 'strong' },
+          '',
+        ]),
+      },
+    },
+    {
+      title: t('labs.pending'),
+      table: {
+        columns: [collectedColumn, { label: t('columns.note'), width: 76 }],
+        rows: report.pendingSamples.map((sample) => [formatCollection(sample, text), sample.note]),
+      },
+    },
+    ...listSampleParts(report.samples, text),
   ];
 }

@@ -6,18 +6,25 @@ import type { Report } from '../report';
 import type { ReportText } from '../reportText';
 import type { ReportSection } from '../reportTypes';
 import { listActivityParts } from './activitySection';
+import { listDietRecordParts } from './dietRecord';
 import { listDietParts } from './dietSection';
+import { listGrowthParts } from './growthSection';
 import { listLabParts } from './labSection';
 import { listMedicationParts } from './medicationSection';
 import type { ReportPart } from './reportPart';
 import { REPORT_STYLES } from './reportStyles';
+import { listSickDayParts } from './sickDaySection';
 import { renderSummary } from './summaryPage';
 import { listWellbeingParts } from './wellbeingSection';
 
 function listParts(section: ReportSection, report: Report, text: ReportText): ReportPart[] | null {
   switch (section) {
     case 'diet':
-      return report.diet && listDietParts(report.diet, report.today, text);
+      return report.diet && listDietParts(report.diet, report, text);
+    case 'growth':
+      return report.growth && listGrowthParts(report.growth, text);
+    case 'sickDays':
+      return report.sickDays && listSickDayParts(report.sickDays, report.profile.disorder, text);
     case 'labs':
       return report.labs && listLabParts(report.labs, text);
     case 'medications':
@@ -56,17 +63,20 @@ function renderPart(
   );
 }
 
-function renderSection(section: ReportSection, report: Report, text: ReportText): Html {
+function renderSection(
+  title: string,
+  allParts: ReportPart[] | null,
+  report: Report,
+  text: ReportText,
+): Html {
   const patientLabel = html`<span class="patient muted clipped"
     >${report.profile.displayName}</span
   >`;
   const heading = html`<h2 class="spread">
-    <span>${text.t(`sections.${section}.title`)}</span>
+    <span>${title}</span>
     ${patientLabel}
   </h2>`;
-  const parts = (listParts(section, report, text) ?? []).filter(
-    (part) => 'content' in part || part.table.rows.length > 0,
-  );
+  const parts = (allParts ?? []).filter((part) => 'content' in part || part.table.rows.length > 0);
   if (parts.length === 0)
     return renderBlock(
       html`${heading}
@@ -77,11 +87,23 @@ function renderSection(section: ReportSection, report: Report, text: ReportText)
 
 /** The document that `DocumentService.savePdf` prints. */
 export function renderReportHtml(report: Report, text: ReportText): string {
-  const sections = report.sections.map((section) => renderSection(section, report, text));
+  const sections = report.sections.map((section) =>
+    renderSection(
+      text.t(`sections.${section}.title`),
+      listParts(section, report, text),
+      report,
+      text,
+    ),
+  );
+  // It can be the longest part by far, so it comes last.
+  const dietRecord =
+    report.hasDietRecord &&
+    report.diet &&
+    renderSection(text.t('diet.recordTitle'), listDietRecordParts(report.diet, text), report, text);
   return renderPage({
     title: `${report.profile.displayName} · ${text.t('documentTitle')}`,
     styles: REPORT_STYLES,
     body: html`${renderSummary(report, text)}
-      <main class="new-page">${sections}</main>`,
+      <main class="new-page">${sections}${dietRecord}</main>`,
   });
 }

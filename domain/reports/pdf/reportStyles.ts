@@ -1,6 +1,6 @@
 import { PRINT_COLORS } from '@/domain/documents/printStyles';
 
-const { text, muted, line, surface, accent, danger, success } = PRINT_COLORS;
+const { text, muted, line, surface, accent, danger, success, info, sick } = PRINT_COLORS;
 
 export const REPORT_STYLES = `
 @page { @bottom-right { content: counter(page) ' / ' counter(pages); color: ${muted}; font: 9px Arial, sans-serif; } }
@@ -28,6 +28,7 @@ h2 span:first-child { flex: none; }
 .panels .wide { grid-column: span 2; }
 .panels td:first-child { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 .panels th, .panels td { padding-right: 0; }
+.panels .feeds { margin-top: 3px; }
 .panels .note { margin: 2px 0 0; }
 
 .calendar th, .calendar td { padding: 1px 0; font-size: 8px; text-align: center; }
@@ -41,11 +42,15 @@ h2 span:first-child { flex: none; }
 .grid { stroke: ${line}; stroke-width: 0.7; }
 .band { fill: ${success.tint}; }
 .band-edge { stroke: ${success.text}; stroke-width: 0.7; }
+.curve-area { fill: ${info.tint}; }
+.median { fill: none; stroke: ${info.text}; stroke-width: 0.9; stroke-dasharray: 4 3; }
+.sick { fill: ${sick.fill}; fill-opacity: 0.16; stroke: ${sick.fill}; stroke-width: 0.5; stroke-dasharray: 1 2; }
+.change { fill: ${muted}; stroke: ${muted}; stroke-width: 0.6; }
 .gap { stroke: ${text}; stroke-width: 1.2; }
-.line { fill: none; stroke: ${success.text}; stroke-width: 1.3; stroke-linejoin: round; }
+.line { fill: none; stroke: ${text}; stroke-width: 1.3; stroke-linejoin: round; }
 .target { fill: none; stroke: ${text}; stroke-width: 1.1; stroke-dasharray: 4 3; }
 .bar { color: ${success.text}; fill: ${success.fill}; fill-opacity: 0.55; }
-.dot { color: ${success.text}; fill: currentColor; }
+.dot { color: ${text}; fill: currentColor; }
 .outside { color: ${danger.fill}; fill: currentColor; }
 .hollow { fill: ${surface}; fill-opacity: 1; stroke: currentColor; }
 .faint { fill-opacity: 0.25; }

@@ -1,5 +1,5 @@
 import { type Html, html } from '@/domain/documents/html';
-import { getAgeInYears } from '@/utils/dates';
+import { formatWeightBasis } from '@/domain/growth/perKgText';
 import { clamp } from '@/utils/math';
 
 import type { Report } from '../report';
@@ -18,17 +18,21 @@ const CHART_HEIGHT = { max: 160, min: 72, withoutRows: 220, perRow: 10 };
 function renderHeader({ profile, span, today }: Report, text: ReportText): Html {
   const { t, format } = text;
   const { displayName, birthDate, disorder } = profile;
-  const age = getAgeInYears(birthDate, today);
-  const birth = t(age < 1 ? 'summary.born' : 'summary.bornWithAge', {
+  const birth = t('summary.bornWithAge', {
     date: format.formatDate(birthDate),
-    age,
+    age: text.growth.formatAge(birthDate, today),
   });
   const dayCount = t('dayCount', { count: getSpanDayCount(span) });
   return html`<header class="spread">
     <div>
       <p class="overline">${t('common:appName')} · ${t('documentTitle')}</p>
       <h1 class="${displayName.length > MAX_LARGE_NAME_LENGTH && 'long'}">${displayName}</h1>
-      <p><span class="strong">${t(`nutrition:disorders.${disorder}`)}</span> · ${birth}</p>
+      <p>
+        <span class="strong"
+          >${text.wellbeing.formatSubtype(profile) ?? t(`nutrition:disorders.${disorder}`)}</span
+        >
+        · ${birth}
+      </p>
     </div>
     <aside>
       <p class="period strong">${text.formatSpan(span)}</p>
@@ -49,7 +53,13 @@ function renderChartPanel(title: string, unit: string, legend: Html[], chart: Ht
 
 function renderCharts(report: Report, text: ReportText): Html {
   const { t, format } = text;
-  const { diet, labs, span } = report;
+  const { diet, span, sickSpans, changes } = report;
+  const level = report.labs?.principal;
+  const marks = { ...span, sickSpans, changeDates: [...new Set(changes.map(({ date }) => date))] };
+  const markLegend = [
+    ...(sickSpans.length > 0 ? [renderLegendItem('sick', t('trends:legend.sick'))] : []),
+    ...(changes.length > 0 ? [renderLegendItem('change', t('trends:legend.change'))] : []),
+  ];
   const { max, min, withoutRows, perRow } = CHART_HEIGHT;
   const height = clamp(withoutRows - perRow * countPanelRows(report), min, max);
 
@@ -63,31 +73,34 @@ function renderCharts(report: Report, text: ReportText): Html {
         ...(targetKind ? [renderLegendItem('target', t(`legend.${targetKind}`))] : []),
         ...(targetKind === 'limit' ? [renderLegendItem('outside', t('legend.over'))] : []),
         renderLegendItem('partial', t('legend.incomplete')),
-        renderLegendItem('gap', t('dayNotes.notLogged')),
+        ...(level ? [renderLegendItem('gap', t('dayNotes.notLogged'))] : markLegend),
       ],
-      renderChart(diet.primary.chart, { height, format }),
+      renderChart({ ...diet.primary.chart, ...marks }, { height, format }),
     );
   const labChart =
-    labs &&
+    level &&
     renderChartPanel(
-      t('trends:labs.title', { analyte: text.labs.formatAnalyte(labs.principal.analyte) }),
-      labs.principal.unit,
-      labs.principal.readings.some((reading) => reading.status !== 'no_range')
+      t('trends:labs.title', { analyte: text.labs.formatAnalyte(level.analyte) }),
+      level.unit,
+      level.readings.some((reading) => reading.status !== 'no_range')
         ? [
             renderLegendItem('band', t('legend.range')),
             renderLegendItem('outside', t('legend.outside')),
+            ...markLegend,
           ]
-        : [],
-      renderLabChart(labs.principal, span, height, text),
+        : markLegend,
+      renderLabChart(level, marks, height, text),
     );
-  return html`${intakeChart}${labChart}`;
+  return html`${labChart}${intakeChart}`;
 }
 
-function renderFootnote({ diet, span, today }: Report, { t }: ReportText): Html {
+function renderFootnote({ diet, growth, span, today }: Report, text: ReportText): Html {
+  const { t, format, translateGrowth } = text;
   const sentences = [
     t('summary.source'),
     diet && t('summary.dietKey'),
     diet && span.to === today && t('summary.todayExcluded'),
+    growth && formatWeightBasis(growth.perKg, format, text.growth, translateGrowth),
   ];
   return html`<p class="note">${sentences.filter(Boolean).join(' ')}</p>`;
 }

@@ -2,7 +2,6 @@ import { type Html, html } from '@/domain/documents/html';
 import { renderTable, type Table } from '@/domain/documents/table';
 import type { DeviceTrend } from '@/domain/trends/deviceTrend';
 import type { Disorder } from '@/types/records';
-import { groupBy } from '@/utils/groupBy';
 import { joinDetails } from '@/utils/text';
 
 import type { LabReport } from '../labReport';
@@ -14,10 +13,27 @@ import { formatDeviceValue } from './activitySection';
 import { createResultCell } from './labSection';
 import { formatAdherence } from './medicationSection';
 import { NO_VALUE } from './reportPart';
-import { formatLoggedDays, renderIntakeTable } from './summaryIntake';
+import {
+  formatFrequencies,
+  renderGrowthPanel,
+  renderSickDayPanel,
+  renderUrgentLine,
+} from './summaryHealth';
+import { formatLoggedDays, MAX_NUTRIENT_ROW_COUNT, renderIntakeTable } from './summaryIntake';
 
 /** Enough for the analytes that any one disorder monitors. The sections list the rest. */
 const MAX_ROW_COUNT = 5;
+const GROWTH_PANEL_ROW_COUNT = 4;
+/** Panels stand in pairs of similar height. */
+const PANEL_ORDER: readonly ReportSection[] = [
+  'diet',
+  'labs',
+  'medications',
+  'growth',
+  'sickDays',
+  'wellbeing',
+  'activity',
+];
 
 function renderShortTable({ columns, rows }: Table, { t }: ReportText): Html {
   const omittedCount = rows.length - MAX_ROW_COUNT;
@@ -25,8 +41,10 @@ function renderShortTable({ columns, rows }: Table, { t }: ReportText): Html {
   ${omittedCount > 0 && html`<p class="note">${t('summary.more', { count: omittedCount })}</p>`}`;
 }
 
-function renderLabs({ series }: LabReport, text: ReportText): Html {
+function renderLabs({ series, pendingSamples }: LabReport, text: ReportText): Html {
   const { t, format, labs } = text;
+  if (series.length === 0)
+    return html`<p>${t('summary.pending', { count: pendingSamples.length })}</p>`;
   const columns = [
     { label: t('columns.test'), width: 29 },
     { label: t('columns.latestResult'), width: 33, isNumeric: true },
@@ -61,36 +79,23 @@ function renderMedications({ courses }: MedicationReport, text: ReportText): Htm
   return renderShortTable({ columns, rows }, text);
 }
 
-/** "Headache ×3, Fever ×1", most frequent first. */
-function formatFrequencies(names: readonly string[]): string {
-  return [...groupBy(names, (name) => name)]
-    .sort(([, left], [, right]) => right.length - left.length)
-    .map(([name, occurrences]) => `${name} ×${occurrences.length}`)
-    .join(', ');
-}
-
 /** The symptoms that are urgent for `disorder` take the line, if there are any. */
 function renderSymptoms(
   { symptoms, moods }: WellbeingReport,
   disorder: Disorder,
-  { t, wellbeing }: ReportText,
-): Html {
-  const codes = symptoms.flatMap((entry) => entry.symptoms);
-  const urgentNames = [...symptoms, ...moods].flatMap((entry) => wellbeing.listUrgentNames(entry, disorder));
-  if (urgentNames.length > 0) {
-    const line = t('summary.urgentSymptoms', { symptoms: formatFrequencies(urgentNames) });
-    return html`<p class="clamped alert">${line}</p>`;
-  }
-  const typedNames = symptoms.map((entry) => entry.otherSymptom).filter(Boolean);
-  const line = formatFrequencies([...codes.map(wellbeing.formatSymptom), ...typedNames]);
-  return html`<p class="clamped muted">${line}</p>`;
-}
-
-function renderWellbeing(
-  report: WellbeingReport,
-  disorder: Disorder,
   text: ReportText,
 ): Html {
+  const { wellbeing } = text;
+  const codes = symptoms.flatMap((entry) => entry.symptoms);
+  const urgentNames = [...symptoms, ...moods].flatMap((entry) =>
+    wellbeing.listUrgentNames(entry, disorder),
+  );
+  const typedNames = symptoms.map((entry) => entry.otherSymptom).filter(Boolean);
+  const line = formatFrequencies([...codes.map(wellbeing.formatSymptom), ...typedNames]);
+  return renderUrgentLine(urgentNames, text) ?? html`<p class="clamped muted">${line}</p>`;
+}
+
+function renderWellbeing(report: WellbeingReport, disorder: Disorder, text: ReportText): Html {
   const { t, format } = text;
   const { symptoms, moodTrend } = report;
   const { average } = moodTrend;
@@ -113,7 +118,11 @@ function renderActivity(trends: readonly DeviceTrend[], text: ReportText): Html 
 function renderContent(section: ReportSection, report: Report, text: ReportText): Html | null {
   switch (section) {
     case 'diet':
-      return report.diet && renderIntakeTable(report.diet, text);
+      return report.diet && renderIntakeTable(report.diet, report, text);
+    case 'growth':
+      return report.growth && renderGrowthPanel(report.growth, text);
+    case 'sickDays':
+      return report.sickDays && renderSickDayPanel(report.sickDays, report.profile.disorder, text);
     case 'labs':
       return report.labs && renderLabs(report.labs, text);
     case 'medications':
@@ -126,20 +135,26 @@ function renderContent(section: ReportSection, report: Report, text: ReportText)
 }
 
 /** The table rows that `renderPanels` stacks. Labs and medications stand side by side. */
-export function countPanelRows({ diet, labs, medications }: Report): number {
+export function countPanelRows({ diet, labs, medications, growth, sickDays }: Report): number {
   const longestListLength = Math.max(labs?.series.length ?? 0, medications?.courses.length ?? 0);
-  return (diet?.trends.length ?? 0) + Math.min(MAX_ROW_COUNT + 1, longestListLength);
+  return (
+    Math.min(MAX_NUTRIENT_ROW_COUNT, diet?.trends.length ?? 0) +
+    Math.min(MAX_ROW_COUNT + 1, longestListLength) +
+    (growth || sickDays ? GROWTH_PANEL_ROW_COUNT : 0)
+  );
 }
 
 export function renderPanels(report: Report, text: ReportText): Html {
   const { t } = text;
-  const panels = report.sections.map((section) => {
-    const isDiet = section === 'diet';
-    const subtitle = isDiet && report.diet && formatLoggedDays(report.diet, text);
-    return html`<div class="${isDiet && 'wide'}">
-      <h3>${t(`sections.${section}.title`)} <span class="muted">${subtitle}</span></h3>
-      ${renderContent(section, report, text) ?? html`<p class="muted">${t('noEntries')}</p>`}
-    </div>`;
-  });
+  const panels = PANEL_ORDER.filter((section) => report.sections.includes(section)).map(
+    (section) => {
+      const isDiet = section === 'diet';
+      const subtitle = isDiet && report.diet && formatLoggedDays(report.diet, text);
+      return html`<div class="${isDiet && 'wide'}">
+        <h3>${t(`sections.${section}.title`)} <span class="muted">${subtitle}</span></h3>
+        ${renderContent(section, report, text) ?? html`<p class="muted">${t('noEntries')}</p>`}
+      </div>`;
+    },
+  );
   return html`<div class="panels">${panels}</div>`;
 }

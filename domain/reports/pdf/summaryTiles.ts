@@ -1,11 +1,12 @@
 import { DISORDER_RULES } from '@/constants/disorders';
 import { type Html, html } from '@/domain/documents/html';
+import type { LabSeries } from '@/domain/labs/labSeries';
 import { getAdherencePercent } from '@/domain/medications/adherence';
+import { isAveraged } from '@/domain/nutrition/intakeSummary';
 import type { IntakeTrend } from '@/domain/trends/intakeTrend';
 import { sumBy } from '@/utils/math';
 
 import type { DietReport } from '../dietReport';
-import type { LabReport } from '../labReport';
 import type { MedicationReport } from '../medicationReport';
 import type { Report } from '../report';
 import type { ReportText } from '../reportText';
@@ -25,7 +26,9 @@ function listIntakeTiles(trend: IntakeTrend, text: ReportText): Tile[] {
   const { average, averageTarget, overDayCount, loggedDayCount } = summary;
   if (average === null) return [];
 
-  const limitCount = new Set(points.flatMap((point) => point.target?.dailyLimit ?? [])).size;
+  const limitCount = new Set(
+    points.filter(isAveraged).flatMap((point) => point.target?.dailyLimit ?? []),
+  ).size;
   const name = text.getIntakeName(trend);
   const averageTile: Tile = {
     label: t('columns.averageIntake'),
@@ -64,7 +67,7 @@ function listCalorieTiles({ trends }: DietReport, { t }: ReportText): Tile[] {
   ];
 }
 
-function createLabTile({ principal }: LabReport, { t, format, labs }: ReportText): Tile {
+function createLabTile(principal: LabSeries, { t, format, labs }: ReportText): Tile {
   const { latest, analyte, unit } = principal;
   const mark = STATUS_MARKS[latest.status];
   const status = t(`labs:status.${latest.status}`);
@@ -106,7 +109,7 @@ export function renderTiles(report: Report, text: ReportText): Html | null {
   const tiles = [
     ...(diet ? listIntakeTiles(diet.primary, text) : []),
     ...(diet && hasCalorieGoal ? listCalorieTiles(diet, text) : []),
-    ...(labs ? [createLabTile(labs, text)] : []),
+    ...(labs?.principal ? [createLabTile(labs.principal, text)] : []),
     ...(medications ? listDoseTiles(medications, text) : []),
   ];
   return tiles.length === 0 ? null : html`<div class="tiles">${tiles.map(renderTile)}</div>`;
