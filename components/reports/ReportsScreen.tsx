@@ -14,23 +14,19 @@ import {
 } from '@/domain/reports/reportForm';
 import { REPORT_FORMATS } from '@/domain/reports/reportTypes';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useIsHistoryLoaded } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 
 import { PeriodCard } from './PeriodCard';
 import { SavedReportList } from './SavedReportList';
 import { SectionsCard } from './SectionsCard';
-import { useAvailableSections } from './useAvailableSections';
 import { useCreateReport } from './useCreateReport';
 
 export function ReportsScreen(): ReactElement {
   const { t } = useTranslation('reports');
   const { displayName } = useActiveProfile();
   const today = useToday();
-  const isHistoryLoaded = useIsHistoryLoaded();
-  const availableSections = useAvailableSections();
   const { control, formState, handleSubmit } = useForm<ReportFormValues>({
-    defaultValues: getDefaultReportValues(today, availableSections),
+    defaultValues: getDefaultReportValues(today),
     resolver: zodResolver(createReportSchema(today)),
   });
   const [type, sections, period, from, to] = useWatch({
@@ -46,12 +42,7 @@ export function ReportsScreen(): ReactElement {
       footer={
         <Button
           icon="share-outline"
-          label={
-            isHistoryLoaded
-              ? t('form.create', { type: t(`form.types.${type === 'daily' ? 'csv' : type}`) })
-              : t('form.loadingHistory')
-          }
-          isDisabled={!isHistoryLoaded}
+          label={t('form.create', { type: t(`form.types.${type === 'daily' ? 'csv' : type}`) })}
           isLoading={formState.isSubmitting}
           onPress={() => handleSubmit(createReport)()}
         />

@@ -17,7 +17,7 @@ export function SectionsCard({ control }: { control: Control<ReportFormValues> }
 
   function setIncluded(section: ReportSection, isIncluded: boolean): void {
     field.onChange(
-      isIncluded ? [...sections, section] : sections.filter((item) => item !== section),
+      availableSections.filter((item) => (item === section ? isIncluded : sections.includes(item))),
     );
   }
 

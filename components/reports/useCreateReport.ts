@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { listProfileRecords } from '@/components/settings/useDataExport';
 import { useServices } from '@/context/ServicesContext';
-import { useStores } from '@/context/StoresContext';
 import { createExportContext } from '@/domain/dataExport/columns';
 import { renderReport } from '@/domain/reports/renderReport';
 import { createReport } from '@/domain/reports/report';
@@ -10,12 +8,14 @@ import type { ReportFormValues } from '@/domain/reports/reportForm';
 import { createReportName, type SavedReport } from '@/domain/reports/savedReports';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useActiveProfile } from '@/hooks/useProfiles';
+import { useStorageAction } from '@/hooks/useStorageAction';
 import { useSyncState } from '@/hooks/useSyncState';
-import { useTargetSchedule } from '@/hooks/useTargetSchedule';
 import { playSuccessHaptic } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import type { DateSpan } from '@/types/dates';
 
+import { useAvailableSections } from './useAvailableSections';
+import { useReportRecords } from './useReportRecords';
 import { useReportText } from './useReportText';
 import { useSavedReports } from './useSavedReports';
 
@@ -23,23 +23,32 @@ import { useSavedReports } from './useSavedReports';
 export function useCreateReport(span: DateSpan): (values: ReportFormValues) => Promise<void> {
   const { getTime } = useServices();
   const { i18n } = useTranslation();
-  const stores = useStores();
   const profile = useActiveProfile();
   const today = useToday();
   const { labUnit } = usePreferences();
   const isStale = useSyncState().failure !== null;
-  const targetSchedule = useTargetSchedule();
+  const loadRecords = useReportRecords();
+  const availableSections = useAvailableSections();
+  const runStorageAction = useStorageAction();
   const text = useReportText();
   const { reports, saveReport, shareReport } = useSavedReports();
 
-  return async ({ sections, hasDietRecord, type }) => {
+  return async ({ sections: chosenSections, hasDietRecord, type }) => {
     const now = getTime();
-    const records = listProfileRecords(stores.data.getState().index, profile.id);
+    const records = await runStorageAction(loadRecords(span));
+    if (!records) return;
+    const sections = availableSections.filter((section) => chosenSections.includes(section));
     const context = createExportContext({ members: profile.members, records }, text.format, i18n);
-    const report = createReport(
-      { ...records, targetSchedule },
-      { profile, span, sections, hasDietRecord, today, now, labUnit, isStale },
-    );
+    const report = createReport(records, {
+      profile,
+      span,
+      sections,
+      hasDietRecord,
+      today,
+      now,
+      labUnit,
+      isStale,
+    });
     const savedReport: SavedReport = {
       name: createReportName([profile.displayName, text.t('fileLabel')], span, reports),
       type: type === 'pdf' ? 'pdf' : 'csv',

@@ -4,6 +4,7 @@ import type { Disorder, EntityData, RecordEdit } from '@/types/records';
 import { createSampleDiagnoses } from './diagnoses';
 import { createDietHistoryEdits } from './diet';
 import { createSampleCustomFoods, SAMPLE_FOODS } from './foods';
+import { createGrowthHistoryEdits } from './growth';
 import { createLabHistoryEdits, createLabResultEdit } from './labs';
 import { createMedicationHistoryEdits, createSampleMedication } from './medications';
 import {
@@ -31,6 +32,8 @@ interface ProfileOutline {
 
 const BANANA_ID = '09040';
 const LAB_INTERVAL_DAYS = 14;
+const VISIT_DAYS_AGO = [20, 110, 200, 380, 560, 740];
+const DEMO_SEXES = { HCU: 'male', MSUD: 'male', TYR: 'female', OA: 'male', UCD: 'female' } as const;
 
 const DEMO_SUBTYPES: Partial<Record<Disorder, string>> = { TYR: 'tyr1', OA: 'pa', UCD: 'otc' };
 
@@ -102,6 +105,7 @@ function createPkuProfile(dayCount: number): DemoProfile {
       ...createDietHistoryEdits({ portionFactor: 1, formula }, dayCount),
       ...createMedicationHistoryEdits(),
       ...createLabHistoryEdits(),
+      ...createGrowthHistoryEdits({ ...SAMPLE_PROFILE, sex: 'female' }, VISIT_DAYS_AGO),
       ...createSampleDiagnoses(),
       ...createMoodHistoryEdits(dayCount),
       ...createSymptomHistoryEdits(),
@@ -127,6 +131,7 @@ export function createDemoProfile(disorder: Disorder, dayCount: number): DemoPro
     edits: [
       ...targets,
       ...createDietHistoryEdits({ portionFactor }, dayCount),
+      ...createGrowthHistoryEdits({ ...profile, sex: DEMO_SEXES[disorder] }, VISIT_DAYS_AGO),
       ...sampleMedication.edits,
       ...Array.from({ length: dayCount }, (_, index) =>
         sampleMedication.createDoseEdit(getDateDaysAgo(index + 1), '08:00'),

@@ -41,7 +41,7 @@ export function getDefaultReportValues(
 ): ReportFormValues {
   const period = 'month';
   const span = getReportSpan({ period, from: today, to: today }, today);
-  return { period, ...span, sections, hasDietRecord: false, type: 'pdf' };
+  return { period, ...span, sections: [...REPORT_SECTIONS], hasDietRecord: false, type: 'pdf' };
 }
 
 function findSpanError(span: DateSpan, today: LocalDate): string | null {

@@ -54,10 +54,13 @@ test('trends with history', async ({ createFamily, openPhone }) => {
   const page = await openPhone(owner, { path: '/trends' });
   const chart = page.getByRole('slider', { name: 'Phenylalanine chart' });
   await expect(chart).toBeVisible();
+  await captureScreen(page, 'trends-30-days', { height: 2300 });
+
+  await page.getByRole('tab', { name: '7 days' }).click();
   await captureScreen(page, 'trends-7-days');
 
-  await page.getByRole('tab', { name: '30 days' }).click();
-  await captureScreen(page, 'trends-30-days', { height: 2300 });
+  await page.getByRole('tab', { name: '1 year' }).click();
+  await captureScreen(page, 'trends-1-year');
 
   await page.getByRole('tab', { name: '90 days' }).click();
   await chart.click({ position: { x: 255, y: 90 } });

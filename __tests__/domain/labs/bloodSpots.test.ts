@@ -2,6 +2,7 @@ import { listPheTyrRatios } from '@/domain/labs/pheTyrRatio';
 import { getNextSampleDate } from '@/domain/labs/sampleSchedule';
 
 import { createLabResult } from '../../support/labFixtures';
+import { planForProfiles } from '../../support/reminderPlans';
 
 describe('the phenylalanine to tyrosine ratio', () => {
   const createTyrosine = (overrides) =>
