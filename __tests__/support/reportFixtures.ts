@@ -1,3 +1,5 @@
+import { createPkuInfant } from '@/dev/seed/clinicVisits';
+import { createPastIllnessEdits } from '@/dev/seed/sickDays';
 import { createLabResultEdit } from '@/dev/seed/labs';
 import { createSampleMedication } from '@/dev/seed/medications';
 import { createClinicHistoryEdits, toProfileRecords, toReportRecords } from '@/dev/seed/reports';
@@ -50,6 +52,8 @@ export function createCrowdedEdits(disorder) {
     createTargetEdit('protein', 36, { includesFormula: true }),
     createTargetEdit('kcal', 1500),
     ...createClinicHistoryEdits(30),
+    ...createPkuInfant().edits.filter(({ entity }) => !['target', 'lab_result'].includes(entity)),
+    ...createPastIllnessEdits(),
     ...analytes.map((analyte) => createLabResultEdit(1250.5, 3, { analyte })),
     ...medicationNames.flatMap((name) => createSampleMedication(name).edits),
   ];

@@ -178,8 +178,8 @@ export function createMsudToddler(): DemoProfile {
   return {
     data: { ...SAMPLE_PROFILE, displayName: 'Leo', birthDate, disorder: 'MSUD' },
     edits: [
-      createTargetEdit('leu', 400),
-      createTargetEdit('kcal', 1000),
+      createTargetEdit('leu', 450),
+      createTargetEdit('kcal', 900),
       createTargetEdit('formula_protein', 30),
       ...createFormulaEdits(formula, 200, ['07:00', '13:00', '19:00'], daysWithFood),
       ...daysWithFood.flatMap((daysAgo) => {

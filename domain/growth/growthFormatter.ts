@@ -64,7 +64,7 @@ export function createGrowthFormatter(
       monthCount % MONTHS_PER_YEAR,
     ];
     if (dayCount === 0) return t('age.birth');
-    if (monthCount < 1) return t('age.days', { days: dayCount });
+    if (monthCount < 2) return t('age.days', { days: dayCount });
     if (years < 2) return t('age.months', { months: monthCount });
     return t(months === 0 ? 'age.years' : 'age.yearsAndMonths', { years, months });
   }

@@ -35,10 +35,7 @@ export function getReportSpan(
   return { from: addDays(today, 1 - PRESET_DAY_COUNTS[period]), to: today };
 }
 
-export function getDefaultReportValues(
-  today: LocalDate,
-  sections: ReportSection[],
-): ReportFormValues {
+export function getDefaultReportValues(today: LocalDate): ReportFormValues {
   const period = 'month';
   const span = getReportSpan({ period, from: today, to: today }, today);
   return { period, ...span, sections: [...REPORT_SECTIONS], hasDietRecord: false, type: 'pdf' };

@@ -37,3 +37,20 @@ test.each([
   const schedule = { startDate: '2027-03-01', intervalDays: 14, time: '07:00' };
   expect(getNextSampleDate(schedule, from, dates)).toBe(expected);
 });
+
+describe('the reminder', () => {
+  const sample_schedule = [{ startDate: '2027-03-01', intervalDays: 7, time: '07:00' }];
+  const now = new Date(2027, 2, 8, 6, 30).getTime();
+
+  test('of a weekly sample repeats on its weekday, and opens Labs', () => {
+    expect(planForProfiles({ Mia: { sample_schedule } }, now)).toMatchObject([
+      { title: 'Blood sample for Mia', section: 'labs', trigger: { kind: 'weekly', weekday: 1 } },
+    ]);
+  });
+
+  test('skips a day whose sample is already sent', () => {
+    const pending_sample = [{ collectedAt: '2027-03-08' }];
+    const [first] = planForProfiles({ Mia: { sample_schedule, pending_sample } }, now);
+    expect(first.trigger).toEqual({ kind: 'date', date: '2027-03-15', time: '07:00' });
+  });
+});

@@ -16,6 +16,7 @@ import { createMoodEdit, createSymptomEdit } from '@/dev/seed/wellbeing';
 import { createTableCsv } from '@/domain/dataExport/csvExport';
 import { getDayStatus } from '@/domain/nutrition/dayStatus';
 import { getDayTargets } from '@/domain/nutrition/targetSchedule';
+import { REPORT_SECTIONS } from '@/domain/reports/reportTypes';
 import { getTrends } from '@/domain/trends/trends';
 import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
 
@@ -83,8 +84,8 @@ test.each(['food_log', 'lab_result', 'med_dose', 'symptom_entry', 'device_sample
 describe('sections', () => {
   test('an empty section prints "No entries"', () => {
     const { html, csv } = renderReport([]);
-    expect(html.split('<main')[1].match(/No entries/g)).toHaveLength(5);
-    expect(listCsvRows(csv, 'No entries')).toHaveLength(5);
+    expect(html.split('<main')[1].match(/No entries/g)).toHaveLength(REPORT_SECTIONS.length);
+    expect(listCsvRows(csv, 'No entries')).toHaveLength(REPORT_SECTIONS.length);
   });
 
   const MARKERS = {
@@ -131,15 +132,19 @@ describe('diet', () => {
     expect(listDayRows(html, 1)).toEqual([['0 / 300', '3 / 7', '0 / 1,500', '20', '']]);
   });
 
-  test('a day whose protein limit includes formula says so when other days do not', () => {
+  test('a day whose protein is counted by another measure than the column says so', () => {
     const change = { includesFormula: true, effectiveFrom: getDateDaysAgo(1) };
     const { html } = renderDiet([
       createTargetEdit('protein', 30, change),
-      createIntakeEdit(1, { protein: 3 }),
-      createIntakeEdit(1, { protein: 20 }, FORMULA),
+      ...[1, 2].flatMap((daysAgo) => [
+        createIntakeEdit(daysAgo, { protein: 3 }),
+        createIntakeEdit(daysAgo, { protein: 20 }, FORMULA),
+      ]),
     ]);
-    expect(listDayRows(html, 1)[0]).toEqual(
-      expect.arrayContaining(['23 / 30', 'Protein includes formula']),
+    expect(html).toContain('Protein with formula (g)');
+    expect(listDayRows(html, 1)[0]).toContain('23 / 30');
+    expect(listDayRows(html, 2)[0]).toEqual(
+      expect.arrayContaining(['3 / 7', 'Protein excludes formula']),
     );
   });
 

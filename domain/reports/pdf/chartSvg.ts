@@ -116,6 +116,7 @@ const LEGEND_SYMBOLS = {
   target: html`<path class="target" d="M0,5h16" />`,
   outside: html`<path class="outside" d="M8,1l4.5,8h-9z" />`,
   partial: html`<path class="bar hollow" d="M5,1h6v8h-6z" />`,
+  short: html`<path class="bar" d="M8,9l4.5,-8h-9z" />`,
   sick: html`<path class="sick" d="M4,0h8v10h-8z" />`,
   change: html`<path class="change" d="M8,10V6l3,-3l-3,-3l-3,3l3,3" />`,
   gap: html`<path class="gap" d="M5,5h6" />`,

@@ -13,8 +13,8 @@ import type { ReportText } from '../reportText';
 import { listFormulaParts } from './formulaSection';
 import { NO_VALUE, type ReportPart } from './reportPart';
 
-/** With more, the amino acids get a table of their own. */
-const MAX_NUTRIENT_COUNT = 4;
+/** With more numeric columns, the amino acids get a table of their own. */
+const MAX_COLUMN_COUNT = 5;
 const MAX_AMINO_ACID_COUNT = 3;
 
 /** "280 / 300", marked when it is over the limit. */
@@ -92,8 +92,10 @@ function createDailyPart(
   };
 }
 
-function splitTrends(trends: readonly IntakeTrend[]): (readonly IntakeTrend[])[] {
-  if (trends.length <= MAX_NUTRIENT_COUNT) return [trends];
+function splitTrends({ trends, primary, breastfeedsByDate }: DietReport): IntakeTrend[][] {
+  const otherColumnCount =
+    Number(primary.points.some(hasUncountedAmount)) + Number(breastfeedsByDate.size > 0);
+  if (trends.length + otherColumnCount <= MAX_COLUMN_COUNT) return [trends];
   const aminoAcids = trends.filter((trend) => listAminoAcids(trend.nutrient).length > 0);
   return [
     ...Array.from({ length: Math.ceil(aminoAcids.length / MAX_AMINO_ACID_COUNT) }, (_, index) =>
@@ -124,7 +126,7 @@ function createChangePart(
 
 export function listDietParts(diet: DietReport, report: Report, text: ReportText): ReportPart[] {
   return [
-    ...splitTrends(diet.trends).map((trends) => createDailyPart(diet, trends, report.today, text)),
+    ...splitTrends(diet).map((trends) => createDailyPart(diet, trends, report.today, text)),
     createChangePart(report, text),
     ...listFormulaParts(diet, text),
   ];

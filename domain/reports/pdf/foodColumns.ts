@@ -17,7 +17,7 @@ export function listFoodColumns(
 ): TableColumn[] {
   return nutrients.map((nutrient) => ({
     label: `${text.t(`nutrition:nutrientsShort.${nutrient}`)} (${text.nutrients.getUnit(nutrient)})`,
-    width: 10,
+    width: 13,
     isNumeric: true,
   }));
 }

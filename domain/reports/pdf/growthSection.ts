@@ -2,7 +2,7 @@ import type { TableColumn } from '@/domain/documents/table';
 import { createGrowthChart } from '@/domain/growth/growthChart';
 import { formatChartSource, getGrowthChartLabels } from '@/domain/growth/growthChartText';
 import { getGrowthRank } from '@/domain/growth/growthReference';
-import type { GrowthData, GrowthSubject } from '@/domain/growth/growthTypes';
+import type { GrowthSubject } from '@/domain/growth/growthTypes';
 import { getGrowthUnit } from '@/domain/growth/growthUnits';
 import type { NutrientPerKg } from '@/domain/growth/intakePerKg';
 import { formatPerKg, formatWeightBasis } from '@/domain/growth/perKgText';
@@ -17,19 +17,6 @@ import { NO_VALUE, type ReportPart } from './reportPart';
 const CHART_HEIGHT = 170;
 /** The charts show the earlier ones. */
 const MAX_DATE_COUNT = 24;
-
-/** "5.4 kg · 40th". */
-export function formatRankedMeasurement(
-  measurement: GrowthData,
-  subject: GrowthSubject,
-  { growth }: ReportText,
-): string {
-  const rank = getGrowthRank(measurement, subject);
-  return joinDetails([
-    growth.formatMeasurement(measurement),
-    rank && growth.formatOrdinal(rank.percentile),
-  ]);
-}
 
 export function getPerKgHeading(
   { nutrient }: Pick<NutrientPerKg, 'nutrient'>,
@@ -81,7 +68,7 @@ function createMeasurementPart({ series, subject }: GrowthReport, text: ReportTe
     { label: t('columns.date'), width: 17 },
     { label: t('columns.age'), width: 12 },
     ...series.map((item) => ({
-      label: getKindName(item, subject, text),
+      label: text.translateGrowth(`kinds.${item.kind}`),
       width: 22,
       isNumeric: true,
     })),
@@ -92,7 +79,8 @@ function createMeasurementPart({ series, subject }: GrowthReport, text: ReportTe
     const rank = measurement && getGrowthRank(measurement, subject);
     if (!measurement) return NO_VALUE;
     return joinDetails([
-      formatRankedMeasurement(measurement, subject, text),
+      growth.formatMeasurement(measurement),
+      rank && growth.formatOrdinal(rank.percentile),
       rank && t('growth.zScore', { zScore: format.formatFixed(rank.zScore, 2).replace('-', '−') }),
     ]);
   }

@@ -13,7 +13,7 @@ h2.spread { margin-top: 6px; }
 h2 span:first-child { flex: none; }
 .note { margin-bottom: 4px; color: ${muted}; font-size: 9.5px; line-height: 12px; }
 
-.summary > * + * { margin-top: 11px; }
+.summary > * + * { margin-top: 8px; }
 .summary header { align-items: flex-end; padding-bottom: 8px; border-bottom: 2px solid ${accent.text}; }
 .summary header .overline { color: ${accent.text}; }
 .summary header aside { flex: none; text-align: right; }
@@ -24,7 +24,7 @@ h2 span:first-child { flex: none; }
 .tiles .overline { letter-spacing: 0.4px; }
 .figure { font-size: 22px; line-height: 28px; font-weight: 700; }
 .figure .muted { display: inline-block; font-size: 11px; line-height: 14px; }
-.panels { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 11px 24px; }
+.panels { display: grid; grid-template-columns: repeat(2, minmax(0, 1fr)); gap: 8px 24px; }
 .panels .wide { grid-column: span 2; }
 .panels td:first-child { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 .panels th, .panels td { padding-right: 0; }

@@ -4,11 +4,20 @@ import type { SampleIntake } from '@/domain/labs/sampleIntake';
 import { getCountedTotal, isCountedToward } from '@/domain/nutrition/contribution';
 import type { IntakePoint } from '@/domain/nutrition/intakeSeries';
 import type { Portion } from '@/types/records';
+import { groupBy } from '@/utils/groupBy';
+import { joinDetails } from '@/utils/text';
 
 import type { BloodSample } from '../labReport';
 import { getFoodName, type ReportText } from '../reportText';
 import { createIntakeCell } from './dietSection';
 import type { ReportPart } from './reportPart';
+
+/** Equal feeds are named once, with their count. */
+function joinFoods(foods: readonly string[]): string {
+  return [...groupBy(foods, (food) => food)]
+    .map(([food, { length }]) => (length > 1 ? `${food} × ${length}` : food))
+    .join('; ');
+}
 
 function listMealRows({ nutrient, days, points }: SampleIntake, text: ReportText): TableRow[] {
   const { format, nutrients, labels } = text;
@@ -20,7 +29,10 @@ function listMealRows({ nutrient, days, points }: SampleIntake, text: ReportText
   }
 
   return points.flatMap((point, dayIndex): TableRow[] => {
-    const date = format.formatDate(point.date, 'weekdayShort');
+    const date = joinDetails([
+      format.formatDate(point.date, 'weekdayShort'),
+      point.isSick && text.t('dayNotes.sick'),
+    ]);
     const total = createIntakeCell(point, nutrient, text);
     const logs = days[dayIndex]?.logs ?? [];
     if (logs.length === 0)
@@ -28,10 +40,7 @@ function listMealRows({ nutrient, days, points }: SampleIntake, text: ReportText
     return MEALS.filter((meal) => logs.some((log) => log.meal === meal)).map((meal, index) => [
       { text: index === 0 ? date : '', emphasis: 'strong' },
       { text: labels.meals[meal], emphasis: 'muted' },
-      logs
-        .filter((log) => log.meal === meal)
-        .map((log) => formatFood(log, point))
-        .join('; '),
+      joinFoods(logs.filter((log) => log.meal === meal).map((log) => formatFood(log, point))),
       index === 0 ? total : '',
     ]);
   });
@@ -48,11 +57,11 @@ export function listSampleParts(samples: readonly BloodSample[], text: ReportTex
     }),
     table: {
       columns: [
-        { label: columnLabels.date, width: 11 },
+        { label: columnLabels.date, width: 20 },
         { label: columnLabels.meal, width: 9 },
         {
           label: t('labs.foods', { nutrient: text.getNutrientInSentence(intake.nutrient) }),
-          width: 72,
+          width: 66,
         },
         {
           label: `${columnLabels.dayTotal} (${nutrients.getUnit(intake.nutrient)})`,

@@ -1,11 +1,12 @@
 import { type Html, html } from '@/domain/documents/html';
+import { getGrowthRank } from '@/domain/growth/growthReference';
 import type { Disorder } from '@/types/records';
 import { groupBy } from '@/utils/groupBy';
+import { joinDetails } from '@/utils/text';
 
 import type { GrowthReport } from '../growthReport';
 import type { ReportText } from '../reportText';
 import type { SickDayReport } from '../sickDayReport';
-import { formatRankedMeasurement } from './growthSection';
 import { formatEpisode } from './sickDaySection';
 
 /** "Headache ×3, Fever ×1", most frequent first. */
@@ -23,15 +24,20 @@ export function renderUrgentLine(urgentNames: readonly string[], { t }: ReportTe
 }
 
 export function renderGrowthPanel({ series, subject }: GrowthReport, text: ReportText): Html {
-  const { format, growth } = text;
-  return html`${series.map(
-    ({ kind, latest }) =>
-      html`<p class="clipped">
-        ${growth.formatKind(kind, subject.birthDate, latest.measuredOn)}
-        <span class="strong">${formatRankedMeasurement(latest, subject, text)}</span>
-        <span class="muted">${format.formatDate(latest.measuredOn)}</span>
-      </p>`,
-  )}`;
+  const { format, growth, translateGrowth } = text;
+  const lines = series.map(({ kind, latest }) => {
+    const rank = getGrowthRank(latest, subject);
+    const details = joinDetails([
+      rank && translateGrowth('percentile', { ordinal: growth.formatOrdinal(rank.percentile) }),
+      format.formatDate(latest.measuredOn),
+    ]);
+    return html`<p class="clipped">
+      ${growth.formatKind(kind, subject.birthDate, latest.measuredOn)}
+      <span class="strong">${growth.formatMeasurement(latest)}</span>
+      <span class="muted">${details}</span>
+    </p>`;
+  });
+  return html`${lines}`;
 }
 
 export function renderSickDayPanel(

@@ -14,7 +14,7 @@ import type { ReportText } from '../reportText';
 import { NO_VALUE } from './reportPart';
 
 /** Enough for any one disorder's targets. The daily tables have the rest. */
-export const MAX_NUTRIENT_ROW_COUNT = 7;
+export const MAX_NUTRIENT_ROW_COUNT = 6;
 
 type IntakeColumn = [label: string, getCell: (trend: IntakeTrend) => TableCell];
 

@@ -13,7 +13,7 @@ import { renderTiles } from './summaryTiles';
 /** A longer name is set smaller, so that it is never cut and the summary stays on one page. */
 const MAX_LARGE_NAME_LENGTH = 26;
 /** In CSS pixels. The charts give up height as the tables under them gain rows. */
-const CHART_HEIGHT = { max: 160, min: 72, withoutRows: 220, perRow: 10 };
+const CHART_HEIGHT = { max: 160, min: 68, withoutRows: 220, perRow: 10 };
 
 function renderHeader({ profile, span, today }: Report, text: ReportText): Html {
   const { t, format } = text;
@@ -72,6 +72,9 @@ function renderCharts(report: Report, text: ReportText): Html {
       [
         ...(targetKind ? [renderLegendItem('target', t(`legend.${targetKind}`))] : []),
         ...(targetKind === 'limit' ? [renderLegendItem('outside', t('legend.over'))] : []),
+        ...(diet.primary.summary.belowRangeDayCount > 0
+          ? [renderLegendItem('short', t('dayNotes.belowRange'))]
+          : []),
         renderLegendItem('partial', t('legend.incomplete')),
         ...(level ? [renderLegendItem('gap', t('dayNotes.notLogged'))] : markLegend),
       ],

@@ -35,16 +35,25 @@ const PANEL_ORDER: readonly ReportSection[] = [
   'activity',
 ];
 
-function renderShortTable({ columns, rows }: Table, { t }: ReportText): Html {
+function renderShortTable(
+  { columns, rows }: Table,
+  { t }: ReportText,
+  remark: string | false = false,
+): Html {
   const omittedCount = rows.length - MAX_ROW_COUNT;
+  const note = joinDetails([
+    omittedCount > 0 && t('summary.more', { count: omittedCount }),
+    remark,
+  ]);
   return html`${renderTable({ columns, rows: rows.slice(0, MAX_ROW_COUNT) })}
-  ${omittedCount > 0 && html`<p class="note">${t('summary.more', { count: omittedCount })}</p>`}`;
+  ${note && html`<p class="note clipped">${note}</p>`}`;
 }
 
 function renderLabs({ series, pendingSamples }: LabReport, text: ReportText): Html {
   const { t, format, labs } = text;
-  if (series.length === 0)
-    return html`<p>${t('summary.pending', { count: pendingSamples.length })}</p>`;
+  const pendingLine =
+    pendingSamples.length > 0 && t('summary.pending', { count: pendingSamples.length });
+  if (series.length === 0) return html`<p>${pendingLine}</p>`;
   const columns = [
     { label: t('columns.test'), width: 29 },
     { label: t('columns.latestResult'), width: 33, isNumeric: true },
@@ -57,7 +66,7 @@ function renderLabs({ series, pendingSamples }: LabReport, text: ReportText): Ht
     labs.formatRange(latest) ?? NO_VALUE,
     format.formatDate(latest.date, 'short'),
   ]);
-  return renderShortTable({ columns, rows }, text);
+  return renderShortTable({ columns, rows }, text, pendingLine);
 }
 
 function renderMedications({ courses }: MedicationReport, text: ReportText): Html {
