@@ -88,6 +88,7 @@ export const DISORDER_ANALYTES: Record<Disorder, readonly [AnalyteCode, ...Analy
   TYR: ['tyrosine', 'phenylalanine', 'succinylacetone', 'alpha_fetoprotein'],
   OA: ['ammonia', 'methylmalonic_acid', 'free_carnitine', 'blood_ketones', 'bicarbonate'],
   UCD: ['ammonia', 'glutamine', 'arginine', 'citrulline'],
+  unknown: ['ammonia'],
 };
 
 export type GuidelineSource =

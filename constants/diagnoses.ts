@@ -8,6 +8,8 @@ export const DISORDER_CODES: Record<Disorder, string> = {
   TYR: 'E70.21',
   OA: 'E71.1',
   UCD: 'E72.2',
+  // "Metabolic disorder, unspecified".
+  unknown: 'E88.9',
 };
 
 /** Diagnoses that can be picked without a search, and so offline. */

@@ -43,4 +43,5 @@ export const DISORDER_RULES: Record<Disorder, DisorderRules> = {
     asksIncludesFormula: true,
   },
   UCD: { ...NO_RULES, hasCalorieGoal: true, asksIncludesFormula: true },
+  unknown: NO_RULES,
 };

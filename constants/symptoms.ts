@@ -118,6 +118,7 @@ export const DISORDER_SYMPTOMS: Record<Disorder, DisorderSymptoms> = {
     typical: ['headache', 'poor_appetite', 'mood_swings'],
     urgent: [...CRISIS_SYMPTOMS, 'slurred_speech', 'seizure'],
   },
+  unknown: { typical: [], urgent: CRISIS_SYMPTOMS },
 };
 
 /** An ordinary illness is the emergency in these, so Today always offers sick days and the card. */

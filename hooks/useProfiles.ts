@@ -30,8 +30,9 @@ export interface MemberName {
 }
 
 /** Looks up a record's `enteredBy`. It gives null for someone who has left the care team. */
-export function useMemberName(): (userId: string | null) => MemberName | null {
-  const { members } = useActiveProfile();
+export function useMemberName(profileId?: string): (userId: string | null) => MemberName | null {
+  const activeProfile = useActiveProfile();
+  const { members } = useProfiles().find(({ id }) => id === profileId) ?? activeProfile;
   const currentUserId = useSession().user?.id;
   return useCallback(
     (userId) => {

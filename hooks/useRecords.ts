@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useStores } from '@/context/StoresContext';
 import { DATED_ENTITY_NAMES } from '@/storage/entities';
 import { type EntityIndex, NO_RECORDS } from '@/storage/entityIndex';
+import type { UnreadableRecord } from '@/storage/recordIndex';
 import type { DataState } from '@/stores/dataStore';
 import type { DateSpan, LocalDate } from '@/types/dates';
 import type { DatedEntityName, EntityName, SyncedRecord } from '@/types/records';
@@ -113,4 +114,14 @@ export function useIsHistoryLoaded(
 /** Whether everything that Today shows for `date` is there. */
 export function useIsDateLoaded(date: LocalDate): boolean {
   return useIsHistoryLoaded(DATED_ENTITY_NAMES, { from: date, to: date });
+}
+
+/** The active profile's loaded records that only a newer release can read in full. */
+export function useUnreadableRecords(): readonly UnreadableRecord[] {
+  return useStore(
+    useStores().data,
+    useShallow(({ index, activeProfile }) =>
+      index.listUnreadableRecords().filter(({ profileId }) => profileId === activeProfile?.id),
+    ),
+  );
 }

@@ -13,7 +13,7 @@ export type SyncStatus = 'synced' | 'syncing' | 'pending' | 'offline' | 'failed'
 
 export interface SyncState extends Pick<
   DataState,
-  'isSyncing' | 'failure' | 'pendingCount' | 'lastPulledAt' | 'refusals'
+  'isSyncing' | 'isStalled' | 'failure' | 'pendingCount' | 'lastPulledAt' | 'refusals'
 > {
   status: SyncStatus;
   /** Resolves to whether a sync that started after this call succeeded. It never rejects. */
@@ -22,10 +22,10 @@ export interface SyncState extends Pick<
   discardRefusals(refusals: readonly Refusal[]): Promise<unknown>;
 }
 
-function getSyncStatus({ failure, pendingCount, isUpToDate }: DataState): SyncStatus {
+function getSyncStatus({ failure, pendingCount, isUpToDate, isStalled }: DataState): SyncStatus {
   if (failure) return failure === 'offline' ? 'offline' : 'failed';
   if (pendingCount > 0) return 'pending';
-  return isUpToDate ? 'synced' : 'syncing';
+  return isUpToDate && !isStalled ? 'synced' : 'syncing';
 }
 
 export function useSyncState(): SyncState {
@@ -34,10 +34,11 @@ export function useSyncState(): SyncState {
   const state = useStore(
     useStores().data,
     useShallow((data) => {
-      const { isSyncing, failure, pendingCount, lastPulledAt, refusals } = data;
+      const { isSyncing, isStalled, failure, pendingCount, lastPulledAt, refusals } = data;
       return {
         status: getSyncStatus(data),
         isSyncing,
+        isStalled,
         failure,
         pendingCount,
         lastPulledAt,

@@ -6,16 +6,28 @@ import {
   getStandingTargets,
   type TargetSchedule,
 } from '@/domain/nutrition/targetSchedule';
+import type { LocalDate } from '@/types/dates';
+import type { EntityName } from '@/types/records';
 
-import { useRecords } from './useRecords';
+import { useRecords, useUnreadableRecords } from './useRecords';
 import { useSickPeriods } from './useSickPeriods';
 import { useToday } from './useToday';
+
+const COUNTING_ENTITIES: readonly EntityName[] = ['target', 'sick_day_event', 'food_log'];
 
 /** The one source of the active profile's targets. */
 export function useTargetSchedule(): TargetSchedule {
   const targets = useRecords('target');
   const periods = useSickPeriods();
-  return useMemo(() => createTargetSchedule(targets, periods), [targets, periods]);
+  const unreadableRecords = useUnreadableRecords();
+  return useMemo(() => {
+    const isDayIncomplete = (day: LocalDate): boolean =>
+      unreadableRecords.some(
+        ({ entity, isHidden, date = day }) =>
+          isHidden && date === day && COUNTING_ENTITIES.includes(entity),
+      );
+    return { ...createTargetSchedule(targets, periods), isDayIncomplete };
+  }, [targets, periods, unreadableRecords]);
 }
 
 /** Today's standing prescription. To evaluate intake, use `useDayStatus`. */

@@ -14,6 +14,7 @@ const METADATA_FIELDS = new Set([
   'updatedAt',
   'enteredBy',
   'lastChange',
+  'needsUpdate',
   'role',
   'permissions',
   'members',

@@ -16,6 +16,10 @@ interface MergeRules<Data> {
 }
 
 interface EntityRules<Data> extends MergeRules<Data> {
+  /** By field: what to show for a value that only a newer release knows. Without one, nothing. */
+  fallbacks?: Partial<Data>;
+  /** A new record copies earlier ones, so none can be saved while one is unreadable. */
+  copiesEarlierRecords?: boolean;
   /** The date that the record is filed under. */
   getDate?(data: Data): LocalDate;
   /** Orders the records of one date. */
@@ -29,8 +33,14 @@ type EntityRegistry = {
     (E extends DatedEntityName ? { getDate: unknown } : { getDate?: never });
 };
 
+/** An unknown schedule has no slots, rather than those of the prescription before it. */
+const COURSE_RULES = {
+  fallbacks: { schedule: { kind: 'as_needed', isUnknown: true } as const, changedTerms: null },
+  copiesEarlierRecords: true,
+};
+
 const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
-  profile: { fieldGroups: [['disorder', 'subtype']] },
+  profile: { fallbacks: { disorder: 'unknown' }, fieldGroups: [['disorder', 'subtype']] },
   // A change on the day of setup must not replace the initial target, which covers earlier days.
   target: {
     getNaturalKey: (data) => [data.nutrient, data.isInitial ? 'initial' : data.effectiveFrom],
@@ -61,7 +71,11 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   uncounted_food: { getNaturalKey: (data) => [data.foodId] },
   counted_food: { getNaturalKey: (data) => [data.foodId] },
   diet_settings: { getNaturalKey: () => [] },
-  planned_entry: { getDate: (data) => data.localDate, getInstant: (data) => data.plannedAt },
+  planned_entry: {
+    fallbacks: { meal: 'snack' },
+    getDate: (data) => data.localDate,
+    getInstant: (data) => data.plannedAt,
+  },
   skipped_plan: {
     getDate: (data) => data.localDate,
     getNaturalKey: (data) => [data.plannedEntryId],
@@ -73,6 +87,7 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   },
   saved_meal: {},
   food_log: {
+    fallbacks: { meal: 'snack' },
     getDate: (data) => data.localDate,
     getInstant: (data) => data.eatenAt ?? data.loggedAt,
     getNaturalKey: (data) => (data.plannedEntryId ? [data.plannedEntryId] : undefined),
@@ -100,6 +115,7 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   },
   medication: { fieldGroups: [['name', 'labelSetId', 'genericName']] },
   prescription: {
+    ...COURSE_RULES,
     fieldGroups: [
       ['dose', 'unit'],
       ['effectiveFrom', 'effectiveTime'],
@@ -108,6 +124,8 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
     conflictAudience: 'both',
   },
   med_dose: {
+    // A recorded dose must not show as due.
+    fallbacks: { status: 'taken' },
     getDate: (data) => data.localDate,
     getInstant: (data) => data.takenAt,
     fieldGroups: [
@@ -117,6 +135,7 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
     conflictAudience: 'both',
   },
   formula_plan: {
+    ...COURSE_RULES,
     fieldGroups: [['effectiveFrom', 'effectiveTime']],
     getItemKeys: { changedTerms: (term: string) => term },
     conflictAudience: 'both',
@@ -179,7 +198,7 @@ export function isEntityName(value: unknown): value is EntityName {
 }
 
 /** A stored record can be of an entity that only a newer release knows. */
-function getRules<E extends EntityName>(entity: E): EntityRules<EntityData[E]> {
+export function getRules<E extends EntityName>(entity: E): EntityRules<EntityData[E]> {
   return ENTITIES[entity] ?? {};
 }
 

@@ -1,8 +1,11 @@
+import type { ZodObject } from 'zod';
+
 import { RECORD_SCHEMAS } from '@/types/apiRecords';
 import type { EntityData, EntityName } from '@/types/records';
 import type { Fields } from '@/types/sync';
 
-import { isEntityName } from './entities';
+import { getRules, isEntityName } from './entities';
+import { pickFields } from './mergeFields';
 
 /**
  * Fills in the fields that an older release did not write, and keeps those of a newer one.
@@ -19,4 +22,24 @@ export function readRecordData<E extends EntityName>(
 /** Like `readRecordData`, but returns data that this release cannot read as it is. */
 export function fillDefaults(entity: EntityName, data: object): Fields {
   return (readRecordData(entity, data) ?? data) as Fields;
+}
+
+/** For data that `readRecordData` rejects: replaces each unknown value that has a fallback. */
+export function readWithFallbacks<E extends EntityName>(
+  entity: E,
+  data: object,
+): EntityData[E] | undefined {
+  const { fallbacks } = getRules(entity);
+  if (!fallbacks) return undefined;
+  const issues = RECORD_SCHEMAS[entity].safeParse(data).error?.issues ?? [];
+  const replacements = pickFields(
+    fallbacks,
+    issues.map(({ path }) => String(path[0])),
+  );
+  // A fallback need not be a value of the API, so the schema checks the other fields only.
+  const mask = Object.fromEntries(Object.keys(replacements).map((field) => [field, true] as const));
+  const otherFields = (RECORD_SCHEMAS[entity] as ZodObject)
+    .omit(mask as Record<never, true>)
+    .safeParse(data).data;
+  return otherFields && ({ ...otherFields, ...replacements } as EntityData[E]);
 }

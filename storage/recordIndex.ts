@@ -5,7 +5,7 @@ import { isJsonEqual } from '@/utils/isJsonEqual';
 
 import { findRecordDate, getRecordKey } from './changes';
 import { EntityIndex, NO_RECORDS } from './entityIndex';
-import { readRecordData } from './recordData';
+import { readRecordData, readWithFallbacks } from './recordData';
 import { findLastChange } from './recordHistory';
 
 type ProfileIndexes = { [E in EntityName]?: EntityIndex<E> };
@@ -13,6 +13,8 @@ type ProfileIndexes = { [E in EntityName]?: EntityIndex<E> };
 /** A record that only a newer release can read. */
 export interface UnreadableRecord extends RecordAddress {
   date: LocalDate | undefined;
+  /** False if it is shown with fallbacks. */
+  isHidden: boolean;
 }
 
 function getMetadata(change: Change): RecordMetadata {
@@ -50,15 +52,23 @@ export class RecordIndex {
     const { profileId, entity, id } = address;
     const indexes: { [Name in E]?: EntityIndex<Name> } = this.getProfileIndexes(profileId);
     const index = (indexes[entity] ??= new EntityIndex(entity));
-    const data = change?.data && readRecordData(entity, change.data);
+    let data = change?.data && readRecordData(entity, change.data);
     if (change?.data && !data) {
+      const partialData = readWithFallbacks(entity, change.data);
+      data = partialData && { ...partialData, needsUpdate: true };
       const date = findRecordDate(entity, change.data);
-      this.unreadableRecords.set(getRecordKey(address), { profileId, entity, id, date });
+      this.unreadableRecords.set(getRecordKey(address), {
+        profileId,
+        entity,
+        id,
+        date,
+        isHidden: !data,
+      });
       this.unreadableList = undefined;
     } else if (this.unreadableRecords.size > 0) {
       this.forgetUnreadableRecord(address);
     }
-    if (!data) return index.deleteRecord(id);
+    if (!change || !data) return index.deleteRecord(id);
     const record = { ...data, ...getMetadata(change) };
     // A write arrives twice, saved and acknowledged. Only the first should render.
     if (!isJsonEqual(record, index.getRecord(id))) index.setRecord(record);

@@ -48,6 +48,7 @@ export function createDataStore(): DataStore {
     downloads: {},
     conflictNotices: [],
     isUpToDate: false,
+    isStalled: false,
     isDownloading: true,
     pendingCount: 0,
     lastPulledAt: null,

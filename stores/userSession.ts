@@ -2,6 +2,7 @@ import { type ApiClient, type Authorization, createApiClient } from '@/api/clien
 import { ApiError, OFFLINE_CODE, SERVER_ERROR_CODE } from '@/api/errors';
 import { isOwner } from '@/domain/careTeam/members';
 import { createRestoringEdit, dismissConflictNotice } from '@/storage/conflictNotices';
+import { getRules } from '@/storage/entities';
 import { recordError } from '@/storage/errorLog';
 import type { Collection } from '@/storage/partitionKeys';
 import type { ScopedStore } from '@/storage/scopedStore';
@@ -92,6 +93,7 @@ export class UserSession {
     profileId: string,
     edits: readonly RecordEdit[],
   ): Promise<{ ids: string[]; undoEdits: RecordEdit[] }> {
+    this.assertReadable(profileId, edits);
     const created = edits.length > 0 ? await this.database.saveEdits(profileId, edits) : [];
     if (created.length > 0) void this.syncNow();
     return {
@@ -199,6 +201,15 @@ export class UserSession {
     const current = this.database.replica.getVisibleChange(notice.address);
     await this.saveEdits(notice.address.profileId, [createRestoringEdit(notice, current)]);
     await this.dismissConflict(notice);
+  }
+
+  private assertReadable(profileId: string, edits: readonly RecordEdit[]): void {
+    for (const record of this.database.replica.index.listUnreadableRecords()) {
+      if (record.profileId !== profileId || !getRules(record.entity).copiesEarlierRecords) continue;
+      if (edits.some(({ entity }) => entity === record.entity)) {
+        throw new ApiError('update_required', 426);
+      }
+    }
   }
 
   private async loadHistory(collection: Collection, span?: DateSpan): Promise<void> {

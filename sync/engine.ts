@@ -17,8 +17,9 @@ export type SyncFailure = 'offline' | 'server' | 'storage' | 'outdated' | 'unexp
 
 export interface SyncActivity {
   isSyncing: boolean;
-  /** A sync has succeeded since the app came to the foreground, and none is stalled. */
+  /** A sync has succeeded since the app came to the foreground. */
   isUpToDate: boolean;
+  isStalled: boolean;
   /** Why the last sync failed; null after a success. */
   failure: SyncFailure | null;
 }
@@ -59,14 +60,14 @@ export function createSyncEngine({
     synchronize: () => synchronizer.synchronize(),
     isTransient: (error) => !['outdated', 'unexpected'].includes(classifyFailure(error)),
     onStart() {
-      stallTimer = setTimeout(() => onActivity({ isUpToDate: false }), STALL_TIMEOUT_MS);
+      stallTimer = setTimeout(() => onActivity({ isStalled: true }), STALL_TIMEOUT_MS);
       onActivity({ isSyncing: true });
     },
     onFinish(error) {
       clearTimeout(stallTimer);
       const failure = error === null ? null : classifyFailure(error);
       if (failure === 'unexpected') void recordError(services, 'sync', error);
-      onActivity({ isSyncing: false, isUpToDate: failure === null, failure });
+      onActivity({ isSyncing: false, isStalled: false, isUpToDate: failure === null, failure });
     },
   });
   const liveUpdates = new LiveUpdates(services, token, () => void scheduler.requestSync());

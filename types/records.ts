@@ -3,7 +3,8 @@ import type { components } from './apiSchema';
 export type Schemas = components['schemas'];
 
 export interface EntityData {
-  profile: Schemas['ProfileData'];
+  /** `unknown` stands for a disorder that only a newer release knows, and is never written. */
+  profile: Omit<Schemas['ProfileData'], 'disorder'> & { disorder: Schemas['Disorder'] | 'unknown' };
   target: Schemas['TargetData'];
   exchange_unit: Schemas['ExchangeUnitData'];
   custom_food: Schemas['CustomFoodData'];
@@ -66,6 +67,8 @@ export interface RecordMetadata {
   enteredBy: string | null;
   /** Absent while the record is as it was created. `madeAt` is in epoch milliseconds. */
   lastChange?: { userId: string | null; madeAt: number };
+  /** Set if a value that only a newer release knows is shown as its entity's fallback. */
+  needsUpdate?: boolean;
 }
 
 export type SyncedRecord<E extends EntityName> = EntityData[E] & RecordMetadata;

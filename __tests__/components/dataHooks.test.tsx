@@ -65,7 +65,7 @@ test('Undo restores a deleted entry with its ID and its author', async () => {
   await runAction(saved.undo);
 
   expect(result.current.logs).toEqual([
-    { ...log, enteredBy: owner.id, updatedAt: expect.any(Number) },
+    { ...log, enteredBy: owner.id, updatedAt: expect.any(Number), lastChange: expect.anything() },
   ]);
 });
 

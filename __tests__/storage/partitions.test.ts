@@ -1,4 +1,5 @@
 import { createLogEdit, createSampleLog } from '@/dev/backend/sampleData';
+import { seedRecords } from '@/dev/backend/seeding';
 import { EntityIndex } from '@/storage/entityIndex';
 
 import { advanceTime, createFamily, installFakeClock, TODAY } from '../support/syncHarness';
@@ -94,5 +95,42 @@ describe('the index', () => {
 
     expect(index.listRecordsInRange('2027-02-01', '2027-03-01')).toEqual([]);
     expect(listIds(range)).toEqual(['a']);
+  });
+});
+
+describe('with the history not loaded', () => {
+  async function editFromOtherPhone(createEdit) {
+    const { app, backend, owner, profileId } = await createFamily([
+      createLogEdit('2026-05-01', 10),
+    ]);
+    const [{ id }] = app.listRecords(profileId);
+    await app.launch();
+    seedRecords(backend, owner, profileId, [createEdit(id)]);
+    await advanceTime();
+    await app.load();
+    return app.session.readRecords(profileId, 'food_log');
+  }
+
+  test('an old entry that another phone deleted is removed', async () => {
+    expect(await editFromOtherPhone((id) => ({ entity: 'food_log', id, data: null }))).toEqual([]);
+  });
+
+  test('an old entry that another phone moved is not counted twice', async () => {
+    expect(await editFromOtherPhone((id) => createLogEdit('2026-01-01', 10, id))).toMatchObject([
+      { localDate: '2026-01-01' },
+    ]);
+  });
+
+  test('sync loads none of it, and a range loads only itself', async () => {
+    const dates = ['2025-05-01', '2026-05-01'];
+    const { app, profileId } = await createFamily(
+      dates.map((date, i) => createLogEdit(date, i + 1)),
+    );
+    await app.launch();
+    await advanceTime();
+
+    await app.session.readRecords(profileId, 'food_log', { from: '2026-04-01', to: '2026-06-01' });
+
+    expect(app.listGrams(profileId)).toEqual([2]);
   });
 });

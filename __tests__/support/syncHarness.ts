@@ -122,3 +122,14 @@ export async function createFamily(edits = []) {
   seedCaregiver(backend, profileId, caregiver);
   return { backend, owner, caregiver, profileId, app: await startApp(backend, OWNER_EMAIL) };
 }
+
+/** The same, with the caregiver's phone as `otherApp`. */
+export async function createTwoPhones(edits = []) {
+  const family = await createFamily(edits);
+  return { ...family, otherApp: await startApp(family.backend, CAREGIVER_EMAIL) };
+}
+
+export async function reconnect(app) {
+  app.phone.setOnline(true);
+  await advanceTime();
+}

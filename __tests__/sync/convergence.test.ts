@@ -5,22 +5,14 @@ import {
   advanceTime,
   CAREGIVER_EMAIL,
   createFamily,
+  createTwoPhones,
   installFakeClock,
+  reconnect,
   startApp,
   TODAY,
 } from '../support/syncHarness';
 
 installFakeClock();
-
-async function createTwoPhones(edits = []) {
-  const family = await createFamily(edits);
-  return { ...family, otherApp: await startApp(family.backend, CAREGIVER_EMAIL) };
-}
-
-async function reconnect(app) {
-  app.phone.setOnline(true);
-  await advanceTime();
-}
 
 test('an entry logged offline shows at once and is pending', async () => {
   const { app, profileId } = await createFamily();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, ListRow, SwipeableRow } from '@/components/ui';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormat } from '@/hooks/useFormat';
+import { useLastChange } from '@/hooks/useLastChange';
 import { useMemberName } from '@/hooks/useProfiles';
 import type { Diagnosis } from '@/types/records';
 import { joinDetails } from '@/utils/text';
@@ -25,6 +26,7 @@ export function DiagnosisRow({ diagnosis, hasDivider }: DiagnosisRowProps): Reac
     code,
     diagnosedOn && t('list.since', { date: formatDate(diagnosedOn, 'medium') }),
     author && !author.isCurrentUser && t('list.addedBy', { name: author.name }),
+    useLastChange()(diagnosis),
   ]);
 
   return (

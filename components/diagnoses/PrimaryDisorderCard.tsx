@@ -13,7 +13,7 @@ export function PrimaryDisorderCard({ disorder }: { disorder: Disorder }): React
   const { t } = useTranslation(['diagnoses', 'nutrition']);
   const code = DISORDER_CODES[disorder];
   // Some members of a group have a code outside its category, so the code could be wrong.
-  const isGroup = disorder in DISORDER_SUBTYPES;
+  const isGroup = disorder in DISORDER_SUBTYPES || disorder === 'unknown';
   return (
     <Card isFlush>
       <Column gap="xs" style={styles.summary}>

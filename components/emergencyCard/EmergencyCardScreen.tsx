@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { HeaderIconButton, SubScreen } from '@/components/navigation';
 import { SickDayRow } from '@/components/sickDays/SickDayRow';
+import { UnreadableRecordsBanner } from '@/components/syncStatus/IncompleteDataBanners';
 import { Button, Card, EmptyState, Text } from '@/components/ui';
 import { renderCardDocument } from '@/domain/emergencyCard/cardDocument';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -52,6 +53,7 @@ export function EmergencyCardScreen(): ReactElement {
       }
     >
       <IdentityCard card={card} />
+      <UnreadableRecordsBanner />
       {canWrite('profile') && <SubtypePrompt />}
       {hasContacts && <ContactList contacts={card.contacts} />}
       {hasInstructions && <InstructionsCard instructions={card.instructions} />}

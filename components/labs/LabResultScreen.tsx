@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack, SubScreen } from '@/components/navigation';
+import { LastChangeNote } from '@/components/syncStatus/LastChangeNote';
 import { Banner, Button, Card, Column, Divider, Row, Text } from '@/components/ui';
 import { isConverted, type LabReading } from '@/domain/labs/labSeries';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
@@ -67,6 +68,7 @@ function ResultCard({ reading }: { reading: LabReading }): ReactElement {
           <Text selectable>{result.note}</Text>
         </Column>
       )}
+      <LastChangeNote record={result} />
     </Card>
   );
 }

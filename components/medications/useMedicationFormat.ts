@@ -7,10 +7,11 @@ import {
 } from '@/domain/medications/medicationFormatter';
 import type { Occurrence, SlotRecord } from '@/domain/medications/types';
 import { useFormat } from '@/hooks/useFormat';
+import { useLastChange } from '@/hooks/useLastChange';
 import { useActiveProfile, useMemberName } from '@/hooks/useProfiles';
 import { useToday } from '@/hooks/useToday';
 import type { LocalTime } from '@/types/dates';
-import { toNonBreaking } from '@/utils/text';
+import { joinDetails, toNonBreaking } from '@/utils/text';
 
 export interface MedicationFormat extends MedicationFormatter {
   /** "today at 8:02 AM". */
@@ -26,6 +27,7 @@ export function useMedicationFormat(): MedicationFormat {
   const format = useFormat();
   const today = useToday();
   const getMemberName = useMemberName();
+  const formatLastChange = useLastChange();
   const { relationship } = useActiveProfile();
 
   return useMemo(() => {
@@ -36,6 +38,13 @@ export function useMedicationFormat(): MedicationFormat {
       const member = getMemberName(userId);
       return member && (member.isCurrentUser ? t('author.you') : member.name);
     }
+    function formatRecorder(dose: SlotRecord): string {
+      if (dose.needsUpdate) return t('author.unknown');
+      const name = formatPerson(dose.enteredBy);
+      if (name === null) return t(`author.${dose.status}`);
+      if (dose.status === 'skipped') return t('author.skippedBy', { name });
+      return t(relationship === 'self' ? 'author.recordedBy' : 'author.givenBy', { name });
+    }
     return {
       ...formatter,
       formatPerson,
@@ -44,12 +53,7 @@ export function useMedicationFormat(): MedicationFormat {
           day: formatter.formatDay(date, today),
           time: formatTime(time),
         }),
-      formatAuthor(dose) {
-        const name = formatPerson(dose.enteredBy);
-        if (name === null) return t(`author.${dose.status}`);
-        if (dose.status === 'skipped') return t('author.skippedBy', { name });
-        return t(relationship === 'self' ? 'author.recordedBy' : 'author.givenBy', { name });
-      },
+      formatAuthor: (dose) => joinDetails([formatRecorder(dose), formatLastChange(dose)]),
     };
-  }, [format, t, today, getMemberName, relationship]);
+  }, [format, t, today, getMemberName, formatLastChange, relationship]);
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
+import { LastChangeNote } from '@/components/syncStatus/LastChangeNote';
 import { Button, Card, Divider, SegmentedControl, Text } from '@/components/ui';
 import { MEALS } from '@/constants/nutrients';
 import { SPACING } from '@/constants/theme';
@@ -88,6 +89,7 @@ export function EntryFrame({
         {summary}
       </Card>
       {log && <EntryAuthor log={log} />}
+      {log && <LastChangeNote record={log} />}
       {log && canSave && (
         <Button
           variant="secondary"

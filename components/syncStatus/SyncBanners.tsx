@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Sheet } from '@/components/ui';
 import { useSyncState } from '@/hooks/useSyncState';
 
+import { ConflictBanner } from './ConflictBanner';
 import { useEndedProfiles } from './EndedProfilesContext';
+import { IncompleteDataBanners } from './IncompleteDataBanners';
 import { RefusalList } from './RefusalList';
 
 /** The list opens in a sheet, so a user who has lost their only profile can still read it. */
@@ -27,11 +29,11 @@ function RefusalBanner({ refusalCount }: { refusalCount: number }): ReactElement
   );
 }
 
-/** Reports lost access and refused writes until the user dismisses them. */
+/** Reports what sync needs the user to know or decide. */
 export function SyncBanners(): ReactElement {
   const { t } = useTranslation('careTeam');
   const { endedProfiles, dismissProfile } = useEndedProfiles();
-  const { refusals } = useSyncState();
+  const { refusals, failure } = useSyncState();
   return (
     <>
       {endedProfiles.map(({ id, displayName }) => (
@@ -44,7 +46,17 @@ export function SyncBanners(): ReactElement {
           action={{ label: t('accessEnded.dismiss'), onPress: () => dismissProfile(id) }}
         />
       ))}
+      {failure === 'outdated' && (
+        <Banner
+          tone="warning"
+          icon="arrow-up-circle"
+          title={t('sync.states.outdated.title')}
+          message={t('sync.states.outdated.message')}
+        />
+      )}
+      <ConflictBanner />
       {refusals.length > 0 && <RefusalBanner refusalCount={refusals.length} />}
+      <IncompleteDataBanners />
     </>
   );
 }

@@ -21,7 +21,7 @@ export function useRecordDescription(
   fields: Fields | null,
   { includesAmount = true } = {},
 ): RecordDescription {
-  const { t } = useTranslation(['careTeam', 'common']);
+  const { t } = useTranslation(['careTeam', 'common', 'nutrition']);
   const { formatDate, formatNumber, formatTime } = useFormat();
   const profile = useProfiles().find(({ id }) => id === address?.profileId);
   if (!address || !isEntityName(address.entity)) {
@@ -30,7 +30,10 @@ export function useRecordDescription(
 
   const { entity } = address;
   const data = readRecordData(entity, fields) ?? null;
-  const { name, amount, date } = summarizeChange({ entity, data } as RecordContents);
+  const summary = summarizeChange({ entity, data } as RecordContents);
+  const { amount, date } = summary;
+  const name =
+    data && 'nutrient' in data ? t(`nutrition:nutrients.${data.nutrient}`) : summary.name;
   const kind = t(`refusals.kinds.${entity}`);
   return {
     title: name ? t('refusals.named', { kind, name }) : kind,

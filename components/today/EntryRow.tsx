@@ -9,6 +9,7 @@ import { listMissingValues } from '@/domain/nutrition/dayStatus';
 import type { ActiveTarget } from '@/domain/nutrition/targets';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useLastChange } from '@/hooks/useLastChange';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useMemberName } from '@/hooks/useProfiles';
@@ -48,6 +49,7 @@ export const EntryRow = memo(function EntryRow({
   const details = [
     formatPortion(log),
     author && !author.isCurrentUser && t('entry.author', { name: author.name }),
+    useLastChange()(log),
     snapshot.description,
   ];
 

@@ -1,5 +1,5 @@
 /** One invented profile for each disorder. None of its numbers is a recommendation. */
-import type { Disorder, EntityData, RecordEdit } from '@/types/records';
+import type { Disorder, EntityData, RecordEdit, Schemas } from '@/types/records';
 
 import { createSampleDiagnoses } from './diagnoses';
 import { createDietHistoryEdits } from './diet';
@@ -37,7 +37,7 @@ const DEMO_SEXES = { HCU: 'male', MSUD: 'male', TYR: 'female', OA: 'male', UCD: 
 
 const DEMO_SUBTYPES: Partial<Record<Disorder, string>> = { TYR: 'tyr1', OA: 'pa', UCD: 'otc' };
 
-const OUTLINES: Record<Exclude<Disorder, 'PKU'>, ProfileOutline> = {
+const OUTLINES: Record<Exclude<Schemas['Disorder'], 'PKU'>, ProfileOutline> = {
   HCU: {
     profile: { displayName: 'Sam', birthDate: '1994-08-03', relationship: 'self' },
     targets: [createTargetEdit('met', 190), createTargetEdit('kcal', 2700, { kind: 'limit' })],
@@ -116,7 +116,7 @@ function createPkuProfile(dayCount: number): DemoProfile {
   };
 }
 
-export function createDemoProfile(disorder: Disorder, dayCount: number): DemoProfile {
+export function createDemoProfile(disorder: Schemas['Disorder'], dayCount: number): DemoProfile {
   if (disorder === 'PKU') return createPkuProfile(dayCount);
 
   const { profile, targets, portionFactor, medication, lab } = OUTLINES[disorder];

@@ -3,7 +3,14 @@ import { isRestrictedNutrient } from '@/domain/nutrition/contribution';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { createFoodLog, createSnapshot, type NamedComposition } from '@/domain/nutrition/portions';
 import type { LocalDate } from '@/types/dates';
-import type { EntityData, Meal, Portion, RecordEdit, TargetNutrient } from '@/types/records';
+import type {
+  EntityData,
+  Meal,
+  Portion,
+  RecordEdit,
+  Schemas,
+  TargetNutrient,
+} from '@/types/records';
 import { addDays, toLocalDate, toWallClockInstant } from '@/utils/dates';
 import { createPlannedEntry } from '@/domain/planning/plans';
 
@@ -13,7 +20,7 @@ export function getDateDaysAgo(dayCount: number): LocalDate {
   return addDays(toLocalDate(Date.now()), -dayCount);
 }
 
-export const SAMPLE_PROFILE: EntityData['profile'] = {
+export const SAMPLE_PROFILE: Schemas['ProfileData'] = {
   displayName: 'Mia',
   birthDate: '2020-04-12',
   disorder: 'PKU',

@@ -56,6 +56,7 @@ export function createMedicationFormatter(
   }
 
   function formatSchedule(schedule: Schedule): string {
+    if ('isUnknown' in schedule) return t('schedule.unknown');
     if (schedule.kind === 'as_needed') return t('schedule.asNeeded');
     const times = formatList([...schedule.times].sort().map(format.formatTime));
     if (schedule.kind === 'interval') {

@@ -49,7 +49,15 @@ export interface OccurrenceSpan {
 /** A dose or a feed that was taken or skipped. */
 export type SlotRecord = Pick<
   MedDose,
-  'id' | 'enteredBy' | 'status' | 'takenAt' | 'localDate' | 'localTime' | 'scheduledOccurrence'
+  | 'id'
+  | 'enteredBy'
+  | 'status'
+  | 'takenAt'
+  | 'localDate'
+  | 'localTime'
+  | 'scheduledOccurrence'
+  | 'lastChange'
+  | 'needsUpdate'
 >;
 
 /** Something taken on a schedule, with its records of the period being calculated. */

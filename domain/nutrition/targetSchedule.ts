@@ -21,6 +21,8 @@ export interface TargetSchedule {
   initialTargets: readonly TargetData[];
   /** Oldest first. */
   periods: readonly TargetPeriod[];
+  /** Whether a target or an entry of that day is unreadable, so that no total is certain. */
+  isDayIncomplete?(date: LocalDate): boolean;
 }
 
 /** Release 1.0 set no flag: there, the targets with the earliest date are the initial ones. */
@@ -81,6 +83,12 @@ export function listDayPeriods<Period extends TargetPeriod>(
  * is running at the end of that day. A period's targets count only the entries inside it.
  */
 export function getDayTargets(schedule: TargetSchedule, date: LocalDate): ActiveTarget[] {
+  const targets = listDayTargets(schedule, date);
+  if (!schedule.isDayIncomplete?.(date)) return targets;
+  return targets.map((target) => ({ ...target, isDayIncomplete: true }));
+}
+
+function listDayTargets(schedule: TargetSchedule, date: LocalDate): ActiveTarget[] {
   const standingTargets = getStandingTargets(schedule, date);
   const period = listDayPeriods(schedule, date).at(-1);
   if (!period || period.endDate === date) return standingTargets;

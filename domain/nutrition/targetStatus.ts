@@ -47,7 +47,8 @@ export function getShortfall(consumed: Amount, { dailyMinimum }: ActiveTarget): 
 
 export function getTargetStatus(portions: readonly Portion[], target: ActiveTarget): TargetStatus {
   const portionsInSpan = portions.filter((portion) => isInTargetSpan(portion, target));
-  const consumed = getCountedTotal(portionsInSpan, target.nutrient, target);
+  const total = getCountedTotal(portionsInSpan, target.nutrient, target);
+  const consumed = target.isDayIncomplete ? { ...total, hasUnknown: true } : total;
   return {
     target,
     consumed,

@@ -13,7 +13,11 @@ export interface InstantSpan {
 }
 
 /** A target that has not been ended. With a `span`, only the entries inside it count. */
-export type ActiveTarget = TargetData & { dailyLimit: number; span?: InstantSpan };
+export type ActiveTarget = TargetData & {
+  dailyLimit: number;
+  span?: InstantSpan;
+  isDayIncomplete?: boolean;
+};
 
 /** A limit on protein or on an amino acid. */
 export function isDietLimit({ kind, nutrient }: Pick<TargetData, 'kind' | 'nutrient'>): boolean {

@@ -55,6 +55,7 @@ export function createPersonSchema(today: LocalDate): z.ZodType<Person, PersonFo
 }
 
 export const disorderFormSchema = z.object({
-  disorder: z.enum(DISORDERS, 'errors:chooseOne'),
+  // A disorder that only a newer release knows is not offered, and stays unless another is chosen.
+  disorder: z.enum([...DISORDERS, 'unknown'], 'errors:chooseOne'),
   subtype: z.string().nullable(),
 });

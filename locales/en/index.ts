@@ -28,6 +28,7 @@ import sickDays from './sickDays.json';
 import startup from './startup.json';
 import supplies from './supplies.json';
 import targets from './targets.json';
+import sync from './sync.json';
 import today from './today.json';
 import trends from './trends.json';
 import urgency from './urgency.json';
@@ -64,6 +65,7 @@ export const en = {
   startup,
   supplies,
   targets,
+  sync,
   today,
   trends,
   urgency,

@@ -1,0 +1,111 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { seedCaregiver, seedRecords, seedUser } from '@/dev/backend/seeding';
+import { createSampleMedication } from '@/dev/seed/medications';
+import {
+  createFoodLogEdit,
+  createTargetEdit,
+  getDateDaysAgo,
+  SAMPLE_TARGET_EDITS,
+} from '@/dev/seed/sampleRecords';
+
+import { pressControl } from '../support/controls';
+import { renderApp } from '../support/renderApp';
+
+const BANANA_ID = '09040';
+
+/** The user changes a record offline, and Dad changes it a second later. */
+async function renderConflict(entity, myChanges, theirChanges) {
+  const app = await renderApp('/', {
+    records: [createFoodLogEdit(BANANA_ID, 55)],
+    targets: [createTargetEdit('phe', 300)],
+  });
+  const { backend, phone, profileId, stores } = app;
+  const dad = seedUser(backend, 'dad@example.com', 'Dad');
+  const [{ id }] = app.listRecords(entity);
+  const { data } =
+    backend.state.tables.profiles[profileId].records[`${profileId}/${entity}/${id}`].change;
+  await act(async () => {
+    phone.setOnline(false);
+    await stores.session
+      .getSession()
+      .saveEdits(profileId, [{ entity, id, data: { ...data, ...myChanges } }]);
+    await jest.advanceTimersByTimeAsync(1000);
+    seedCaregiver(backend, profileId, dad);
+    seedRecords(backend, dad, profileId, [
+      { entity, id, data: theirChanges && { ...data, ...theirChanges } },
+    ]);
+    phone.setOnline(true);
+    await jest.advanceTimersByTimeAsync(0);
+  });
+  await pressControl('button', 'Review');
+  return app;
+}
+
+test('a replaced portion is shown with both values, and can be put back', async () => {
+  const app = await renderConflict('food_log', { grams: 150 }, { grams: 200 });
+  for (const text of ['In use now · Dad', 'Amount: 200 g', 'Replaced · you', 'Amount: 150 g']) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+
+  await pressControl('button', /^Put mine back/);
+
+  expect(app.listRecords('food_log')).toMatchObject([{ grams: 150 }]);
+  expect(screen.queryByText('Two people changed the same thing')).toBeNull();
+});
+
+test('a replaced target is shown with its nutrient and unit', async () => {
+  await renderConflict('target', { dailyLimit: 250 }, { dailyLimit: 280 });
+
+  expect(screen.getByText('Target: Phenylalanine')).toBeOnTheScreen();
+  expect(screen.getByText('Daily amount: 250 mg')).toBeOnTheScreen();
+});
+
+test('an entry that someone else edited says so', async () => {
+  await renderConflict('food_log', { grams: 150 }, { grams: 200 });
+
+  await pressControl('button', /^Keep as it is/);
+
+  expect(screen.getByText(/changed by Dad/)).toBeOnTheScreen();
+});
+
+test('a target of an unknown nutrient is announced, and no limit shows what is left', async () => {
+  const records = [createFoodLogEdit(BANANA_ID, 55)];
+  await renderApp('/', {
+    records,
+    targets: [...SAMPLE_TARGET_EDITS, createTargetEdit('his', 100)],
+  });
+
+  expect(screen.getByText(/can’t fully show: target\./)).toBeOnTheScreen();
+  expect(screen.queryByText(/\d+ mg left/)).toBeNull();
+});
+
+test.each(['/', '/emergency-card', '/trends', '/health', '/settings', '/medications/doses'])(
+  '%s opens with an unknown disorder and an unknown schedule',
+  async (path) => {
+    const { edits } = createSampleMedication('Kuvan', { schedule: { kind: 'tapering' } });
+
+    await renderApp(path, { profile: { disorder: 'GA1' }, records: edits });
+
+    expect(
+      (await screen.findAllByText(/update Aminote|Metabolic disorder/i)).length,
+    ).toBeGreaterThan(0);
+  },
+);
+
+test('a dose with an unknown status is not shown as due', async () => {
+  const { edits, createDoseEdit } = createSampleMedication('Kuvan');
+  const dose = createDoseEdit(getDateDaysAgo(0), '08:00', { status: 'half_given' });
+
+  await renderApp('/medications/doses', { records: [...edits, dose] });
+
+  expect(await screen.findByText(/update Aminote to see this dose/)).toBeOnTheScreen();
+});
+
+test('Doses says when this phone is not synced', async () => {
+  const app = await renderApp('/medications/doses');
+
+  await act(async () => app.phone.setOnline(false));
+
+  expect(screen.getByText('This phone isn’t synced')).toBeOnTheScreen();
+});
