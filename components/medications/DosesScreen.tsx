@@ -6,6 +6,7 @@ import { FeedChecklist } from '@/components/formula/FeedChecklist';
 import { useFeedSlots } from '@/components/formula/useFeedCourses';
 import { SubScreen } from '@/components/navigation';
 import { useReminderSync } from '@/components/reminders/useReminderSync';
+import { StaleDataBanner } from '@/components/syncStatus/StaleDataBanner';
 import { Banner, Button, DateBar, LoadingState } from '@/components/ui';
 import { findOnlySlotAt } from '@/domain/medications/doseSlots';
 import { getDoseSpan } from '@/domain/medications/histories';
@@ -61,6 +62,7 @@ export function DosesScreen(): ReactElement {
       title={t(hasPlans ? 'checklist.titleWithFeeds' : 'checklist.title')}
       profileName={displayName}
     >
+      {syncState !== 'unchecked' && <StaleDataBanner />}
       {!hasMedications && !hasDoses && !hasPlans && date === today ? (
         <NoMedications />
       ) : (
