@@ -103,7 +103,7 @@ export function useIsHistoryLoaded(
 ): boolean {
   const profileId = useHistoryRequest(entities, span);
   return useStore(useStores().data, ({ isHistoryLoaded, downloads }) => {
-    if (profileId === undefined) return false;
+    if (profileId === undefined || entities.length === 0) return profileId !== undefined;
     const completeFrom = downloads[profileId];
     if (completeFrom === null || (completeFrom && (!span || span.from < completeFrom)))
       return false;
