@@ -8,6 +8,7 @@ import type { Replica } from '@/storage/replica';
 import { LAUNCH_DAY_COUNT, type UserDatabase } from '@/storage/userDatabase';
 import type { SyncActivity } from '@/sync/engine';
 import type { DateSpan, LocalDate } from '@/types/dates';
+import type { Profile } from '@/types/records';
 import type { AccessibleProfile, ConflictNotice, Refusal } from '@/types/sync';
 import { addDays, toLocalDate } from '@/utils/dates';
 import { isJsonEqual } from '@/utils/isJsonEqual';
@@ -25,6 +26,8 @@ export interface DataState extends SyncActivity {
   index: RecordIndex;
   profiles: readonly AccessibleProfile[];
   activeProfile: AccessibleProfile | null;
+  /** After a restore, the shared profiles that stay hidden until their owner confirms the user. */
+  pausedProfiles: readonly Profile[];
   /** Whether a collection's stored records are in `index`. Without `span`, asks about all dates. */
   isHistoryLoaded(collection: Collection, span?: DateSpan): boolean;
   /** No profile can open yet, because the first pull has not brought its recent records. */
@@ -44,6 +47,7 @@ export function createDataStore(): DataStore {
     index: new RecordIndex(),
     profiles: [],
     activeProfile: null,
+    pausedProfiles: [],
     isHistoryLoaded: () => false,
     downloads: {},
     conflictNotices: [],
@@ -94,6 +98,15 @@ function listProfiles(
   return reuseIfEqual<readonly AccessibleProfile[]>(profiles, previous);
 }
 
+function listPausedProfiles(replica: Replica): readonly Profile[] {
+  return replica.checkpoint.pendingRestores
+    .filter(({ profileId }) => !replica.hasAccess(profileId))
+    .flatMap(
+      ({ profileId }) =>
+        replica.index.getEntityIndex(profileId, 'profile')?.getRecord(profileId) ?? [],
+    );
+}
+
 export function publishDatabase(store: DataStore, database: UserDatabase): void {
   const { replica, localState } = database;
   const previous = store.getState();
@@ -111,6 +124,7 @@ export function publishDatabase(store: DataStore, database: UserDatabase): void 
       findProfile(previous.activeProfile?.id) ??
       profiles[0] ??
       null,
+    pausedProfiles: reuseIfEqual(listPausedProfiles(replica), previous.pausedProfiles),
     isHistoryLoaded: (collection, span) => database.isHistoryLoaded(collection, span),
     isDownloading:
       profiles.length === 0 && (lastPulledAt === null || Object.keys(downloads).length > 0),

@@ -32,6 +32,8 @@ interface UserSessionOptions extends Omit<Authorization, 'token'> {
 export class UserSession {
   readonly api: ApiClient;
   readonly database: UserDatabase;
+  /** The profiles that the user is leaving, which need no notice that access has ended. */
+  readonly leavingProfileIds = new Set<string>();
   private readonly engine: SyncEngine;
   private isOpen = false;
 
@@ -164,8 +166,14 @@ export class UserSession {
       );
     }
     const path = { profileId, userId: this.options.credentials.user.id };
-    await this.api.DELETE('/profiles/{profileId}/members/{userId}', { params: { path } });
-    await this.dropMembership(profileId);
+    // The pull that the server prompts can arrive before this response.
+    this.leavingProfileIds.add(profileId);
+    try {
+      await this.api.DELETE('/profiles/{profileId}/members/{userId}', { params: { path } });
+      await this.dropMembership(profileId);
+    } finally {
+      this.leavingProfileIds.delete(profileId);
+    }
   }
 
   /** Queues refused edits again, with the refused profile that they belong to. */

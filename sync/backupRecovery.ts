@@ -8,6 +8,7 @@ import type { Change, Edit, Fields, PullResponse } from '@/types/sync';
 import { MILLISECONDS_PER_DAY } from '@/utils/dates';
 
 import { takeBatch, type Upload } from './batches';
+import { confirmMembers } from './membershipChanges';
 import { pushBatch } from './pushBatch';
 
 /** The time that an owner has to invite a caregiver again whose membership a restore undid. */
@@ -82,22 +83,24 @@ export class BackupRecovery {
   }
 
   private async restoreProfile(profileId: string): Promise<void> {
+    await confirmMembers(this.api, this.database.replica, profileId);
     await this.database.loadAllHistory();
     const backlog = this.backlogs.get(profileId) ?? this.listUploads(profileId);
     this.backlogs.set(profileId, backlog);
     while (backlog.length > 0) {
-      const batch = takeBatch(backlog);
-      const mergedUploads = await this.uploadBatch(batch);
+      const outcome = await this.uploadBatch(takeBatch(backlog));
       // The profile was deleted since, or is no longer this user's.
-      if (!mergedUploads) break;
-      backlog.splice(0, batch.length, ...mergedUploads);
+      if (!outcome) break;
+      backlog.splice(0, outcome.answerCount, ...outcome.mergedUploads);
     }
     this.backlogs.delete(profileId);
     await this.keepRestores((restore) => restore.profileId !== profileId);
   }
 
   /** Resolves to the merged versions that must follow, or to null if access has ended. */
-  private async uploadBatch(batch: readonly Upload[]): Promise<Upload[] | null> {
+  private async uploadBatch(
+    batch: readonly Upload[],
+  ): Promise<{ answerCount: number; mergedUploads: Upload[] } | null> {
     const { replica } = this.database;
     const authoredWriteIds = batch.flatMap(({ change }) =>
       change.enteredBy === replica.user.id ? change.writeId : [],
@@ -130,7 +133,7 @@ export class BackupRecovery {
       replica.updateCheckpoint({ epoch });
       for (const change of confirmedChanges) replica.confirmChange(change);
     }, changes);
-    return mergedUploads;
+    return { answerCount: answers.length, mergedUploads };
   }
 
   private mergeWithServer(server: Change): Change {

@@ -13,7 +13,8 @@ import { Synchronizer } from './synchronizer';
 const STALL_TIMEOUT_MS = 2000;
 
 /** `outdated`: the server needs a newer app. `unexpected`: a defect of the app itself. */
-export type SyncFailure = 'offline' | 'server' | 'storage' | 'outdated' | 'unexpected';
+export type SyncFailure =
+  'offline' | 'server' | 'throttled' | 'storage' | 'outdated' | 'unexpected';
 
 export interface SyncActivity {
   isSyncing: boolean;
@@ -43,6 +44,7 @@ function classifyFailure(error: unknown): SyncFailure {
   if (error instanceof StorageError) return 'storage';
   if (!(error instanceof ApiError)) return 'unexpected';
   if (error.code === 'update_required') return 'outdated';
+  if (error.code === 'rate_limited') return 'throttled';
   return error.code === OFFLINE_CODE ? 'offline' : 'server';
 }
 

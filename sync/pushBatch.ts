@@ -5,6 +5,7 @@ import type { Change, PushRequest, PushResponse, WriteResult } from '@/types/syn
 import { toWrite, type Upload } from './batches';
 
 export interface PushOutcome<T extends Upload> extends Omit<PushResponse, 'results'> {
+  /** For the first writes of the batch. The server leaves the rest when its answer grows large. */
   answers: (T & { result: WriteResult })[];
   /** Every version that the answers can confirm. */
   changes: Change[];
@@ -18,7 +19,7 @@ export async function pushBatch<T extends Upload>(
   const { results, ...response } = await getData(
     api.POST('/sync', { body: { ...fields, writes: batch.map(toWrite) } }),
   );
-  const answers = batch.map((upload, index) => {
+  const answers = batch.slice(0, Math.max(1, results.length)).map((upload, index) => {
     const result = results[index];
     // An unanswered write would be resent in a tight loop.
     if (result?.writeId !== upload.change.writeId) throw new ApiError(SERVER_ERROR_CODE, 200);

@@ -7,6 +7,7 @@ import type { Change, Edit, PullResponse } from '@/types/sync';
 
 import { BackupRecovery } from './backupRecovery';
 import { takeBatch, type Upload } from './batches';
+import { eraseEndedProfiles, eraseRescopedProfiles } from './membershipChanges';
 import { pushBatch } from './pushBatch';
 
 /** One round of sync: push the outbox and pull. The scheduler decides when it runs. */
@@ -22,6 +23,7 @@ export class Synchronizer {
   }
 
   async synchronize(): Promise<void> {
+    await eraseEndedProfiles(this.database);
     if (this.database.replica.checkpoint.isCursorFromFormat1) await this.database.loadAllHistory();
     try {
       await this.exchangeChanges();
@@ -43,6 +45,7 @@ export class Synchronizer {
       }
       await this.recovery.restoreProfiles();
       const page = (await this.pushOutbox()) ?? (await this.pullPage());
+      if (await eraseRescopedProfiles(this.database, page)) continue;
       await this.storePage(page);
       const hasRestores = this.recovery.listRestorableProfileIds().length > 0;
       if (!page.hasMore && !hasRestores && !replica.checkpoint.isRefetchNeeded) return;

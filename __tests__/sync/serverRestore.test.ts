@@ -1,5 +1,5 @@
 import { createLogEdit } from '@/dev/backend/sampleData';
-import { seedCaregiver } from '@/dev/backend/seeding';
+import { restoreKeepingSessions, seedCaregiver } from '@/dev/backend/seeding';
 import { SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
 
 import {
@@ -28,7 +28,7 @@ test('entries and deletions made after the backup return to the server', async (
   ]);
   await advanceTime();
 
-  backend.restoreBackup(backup);
+  restoreKeepingSessions(backend, backup);
   await app.session.syncNow();
 
   expect(await listServerGrams(backend, profileId)).toEqual([20]);
@@ -40,7 +40,7 @@ test('a profile created after the backup returns, with its queued entries', asyn
   const profileId = await app.session.createProfile(SAMPLE_PROFILE, [createLogEdit(TODAY, 10)]);
   await advanceTime();
 
-  backend.restoreBackup(backup);
+  restoreKeepingSessions(backend, backup);
   await app.session.saveEdits(profileId, [createLogEdit(TODAY, 20)]);
   await advanceTime();
 
@@ -57,7 +57,7 @@ test('a caregiver’s phone does not recreate a lost profile as its owner', asyn
   seedCaregiver(backend, profileId, caregiver);
   await advanceTime();
 
-  backend.restoreBackup(backup);
+  restoreKeepingSessions(backend, backup);
   await caregiverApp.session.syncNow();
 
   expect(backend.state.tables.profiles[profileId]).toBeUndefined();
@@ -75,6 +75,7 @@ test('a session newer than the backup restores its entries after the next sign-i
   await app.session.syncNow();
   await advanceTime();
   await app.signIn(CAREGIVER_EMAIL);
+  await (await ownerApp.launch()).signIn(OWNER_EMAIL);
 
   expect(await listServerGrams(backend, profileId)).toEqual([20]);
 });
@@ -88,7 +89,7 @@ test('a caregiver’s queued profile edit does not recreate a lost profile as it
   seedCaregiver(backend, profileId, caregiver);
   await advanceTime();
 
-  backend.restoreBackup(backup);
+  restoreKeepingSessions(backend, backup);
   await caregiverApp.session.saveEdits(profileId, [
     { entity: 'profile', data: { ...SAMPLE_PROFILE, displayName: 'May' } },
   ]);
@@ -110,7 +111,7 @@ describe('a caregiver who joined after the backup', () => {
     await app.session.syncNow();
     await app.session.saveEdits(profileId, [createLogEdit(TODAY, 10)]);
     await advanceTime();
-    backend.restoreBackup(backup);
+    restoreKeepingSessions(backend, backup);
     await app.session.saveEdits(profileId, [createLogEdit(TODAY, 20)]);
     await advanceTime();
     return { app, ownerApp, backend, caregiver, profileId };
@@ -158,8 +159,9 @@ test('a caregiver’s edit of the profile returns to the server', async () => {
   ]);
   await advanceTime();
 
-  backend.restoreBackup(backup);
-  await app.session.syncNow();
+  restoreKeepingSessions(backend, backup);
+  await ownerApp.launch();
+  await advanceTime();
 
   expect((await startApp(backend, OWNER_EMAIL)).data.activeProfile.displayName).toBe('May');
 });
@@ -176,7 +178,7 @@ test.each([
   await advanceTime();
   for (const { stores } of apps) await stores.stop();
 
-  backend.restoreBackup(backup);
+  restoreKeepingSessions(backend, backup);
   for (const index of [firstIndex, 1 - firstIndex]) {
     await apps[index].launch();
     await advanceTime();

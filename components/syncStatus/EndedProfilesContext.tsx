@@ -31,11 +31,13 @@ export function EndedProfilesProvider({ children }: { children: ReactNode }): Re
 
   useEffect(
     () =>
-      data.subscribe(({ profiles }, previous) => {
+      data.subscribe(({ profiles, pausedProfiles }, previous) => {
         if (profiles === previous.profiles) return;
-        const isSignedIn = session.getState().user !== null;
+        const { user, session: userSession } = session.getState();
+        const isSignedIn = user !== null;
         const sharedProfiles = previous.profiles
-          .filter((profile) => !isOwner(profile))
+          .filter((profile) => !isOwner(profile) && !userSession?.leavingProfileIds.has(profile.id))
+          .filter(({ id }) => !pausedProfiles.some((profile) => profile.id === id))
           .map(({ id, displayName }) => ({ id, displayName }));
         setEndedProfiles((earlierProfiles) =>
           [...earlierProfiles, ...sharedProfiles].filter(

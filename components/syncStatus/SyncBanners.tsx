@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PausedAccessBanners } from '@/components/careTeam/PausedAccessBanners';
 import { Banner, Sheet } from '@/components/ui';
 import { useSyncState } from '@/hooks/useSyncState';
 
@@ -36,6 +37,7 @@ export function SyncBanners(): ReactElement {
   const { refusals, failure } = useSyncState();
   return (
     <>
+      <PausedAccessBanners />
       {endedProfiles.map(({ id, displayName }) => (
         <Banner
           key={id}

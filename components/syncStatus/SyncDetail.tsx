@@ -26,6 +26,7 @@ const STATE_STYLES = {
   server: { icon: 'cloud-offline-outline', tone: 'warning' },
   storage: { icon: 'alert-circle-outline', tone: 'warning' },
   syncing: { icon: 'sync-outline', tone: 'info' },
+  throttled: { icon: 'hourglass-outline', tone: 'warning' },
   outdated: { icon: 'arrow-up-circle-outline', tone: 'warning' },
   unexpected: { icon: 'alert-circle-outline', tone: 'warning' },
 } as const;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Socket, SocketListener } from '@/types/services';
 
+import { endRestoredAccess } from './restoreRoutes';
 import { ROUTES } from './routes';
 import { BackendError, type Route } from './routing';
 import { BackendState } from './state';
@@ -111,6 +112,7 @@ export class MemoryBackend {
   restoreBackup(backup: string): void {
     this.state.tables = JSON.parse(backup);
     this.state.epoch = randomUUID();
+    endRestoredAccess(this.state);
   }
 
   private sendMessage(connection: Connection, message: object): void {

@@ -10,10 +10,11 @@ export function endRestoredAccess(state: BackendState): void {
   for (const profile of Object.values(state.tables.profiles)) {
     profile.invites = [];
     for (const [userId, role] of Object.entries(profile.roles)) {
-      state.updateTerms(profile, userId, {
-        isConfirmed: role === 'owner',
-        isOfferedOwnership: false,
-      });
+      const terms = { isConfirmed: role === 'owner', isOfferedOwnership: false };
+      profile.terms = {
+        ...profile.terms,
+        [userId]: { ...state.getTerms(profile, userId), ...terms },
+      };
     }
   }
 }

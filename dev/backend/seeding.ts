@@ -6,7 +6,7 @@ import { mergeEdit } from '@/storage/mergeEdit';
 import { listRevisions } from '@/storage/recordHistory';
 import { createStores } from '@/stores/createStores';
 import { toWrite } from '@/sync/batches';
-import type { EntityData, RecordEdit } from '@/types/records';
+import type { EntityData, RecordEdit, Schemas } from '@/types/records';
 import type { DataServices } from '@/types/services';
 import type { Edit, Fields, User } from '@/types/sync';
 
@@ -65,11 +65,27 @@ export function seedProfile(
   return profileId;
 }
 
-export function seedCaregiver({ state }: MemoryBackend, profileId: string, caregiver: User): void {
+export function seedCaregiver(
+  { state }: MemoryBackend,
+  profileId: string,
+  caregiver: User,
+  { role = 'caregiver', accessEndsAt = null }: Omit<Schemas['InviteRequest'], 'email'> = {},
+): void {
   const profile = state.tables.profiles[profileId];
   if (!profile) throw new Error(`Profile ${profileId} does not exist.`);
-  profile.roles[caregiver.id] = 'caregiver';
-  state.notifyMembers(profile);
+  profile.roles[caregiver.id] = role;
+  state.updateTerms(profile, caregiver.id, {
+    accessEndsAt,
+    isConfirmed: true,
+    joinedAt: state.getTime(),
+  });
+}
+
+/** Restores `backup` as if every phone had signed in again at once, with its earlier token. */
+export function restoreKeepingSessions(backend: MemoryBackend, backup: string): void {
+  const { users, sessions } = backend.state.tables;
+  backend.restoreBackup(backup);
+  Object.assign(backend.state.tables, { users, sessions });
 }
 
 /** Leaves the phone signed in, synced and with the app closed, ready for a test to launch it. */

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Action, getBundledPermissions } from '@/domain/careTeam/permissions';
+import {
+  type Action,
+  getBundledPermissions,
+  getPermissions,
+  type Permissions,
+} from '@/domain/careTeam/permissions';
 import type { Schemas } from '@/types/records';
 import type { Change, Member, Role, User } from '@/types/sync';
 
@@ -89,9 +94,13 @@ export class BackendState {
 
   /** Undefined unless the user has access now. */
   getRole(profile: StoredProfile, userId: string): Role | undefined {
-    return this.listMembers(profile).find(
-      (member) => member.userId === userId && member.isConfirmed,
-    )?.role;
+    const terms = this.getTerms(profile, userId);
+    return terms.isConfirmed && !this.hasEnded(terms) ? profile.roles[userId] : undefined;
+  }
+
+  getPermissions(profile: StoredProfile, userId: string): Permissions | undefined {
+    const role = this.getRole(profile, userId);
+    return role && getPermissions({ role, permissions: getBundledPermissions(role) }, userId);
   }
 
   revokeSessions(isRevoked: (session: StoredSession) => boolean): void {
@@ -133,8 +142,9 @@ export class BackendState {
   listMembers(profile: StoredProfile): Member[] {
     return Object.entries(profile.roles).flatMap(([userId, role]) => {
       const user = this.tables.users[userId];
-      const { accessEndsAt, isConfirmed, isOfferedOwnership } = this.getTerms(profile, userId);
-      if (!user || (accessEndsAt !== null && Date.parse(accessEndsAt) <= this.getTime())) return [];
+      const terms = this.getTerms(profile, userId);
+      if (!user || this.hasEnded(terms)) return [];
+      const { accessEndsAt, isConfirmed, isOfferedOwnership } = terms;
       const { displayName, email } = user;
       return [{ userId, displayName, email, role, accessEndsAt, isConfirmed, isOfferedOwnership }];
     });
@@ -155,5 +165,9 @@ export class BackendState {
     this.notifyMembers(profile);
     delete this.tables.profiles[profile.id];
     this.tables.deletedProfileIds.push(profile.id);
+  }
+
+  private hasEnded({ accessEndsAt }: MemberTerms): boolean {
+    return accessEndsAt !== null && Date.parse(accessEndsAt) <= this.getTime();
   }
 }

@@ -1,12 +1,13 @@
 import { getBundledPermissions } from '@/domain/careTeam/permissions';
 import type { PullResponse, User } from '@/types/sync';
-import { addDays } from '@/utils/dates';
+import { addDays, toLocalDate } from '@/utils/dates';
 import { compareText } from '@/utils/text';
 
 import { BackendError } from './errors';
 import type { BackendState, StoredProfile } from './state';
 
 const PAGE_CHANGE_COUNT = 500;
+const DAYS_BEFORE_JOINING = 3;
 export const UNDATED = '9999-12-31';
 
 type StoredRecord = StoredProfile['records'][string];
@@ -31,6 +32,21 @@ export function parseCursor(state: BackendState, text?: string | null): Cursor |
 
 function compareLatestFirst(left: Position, right: Position): number {
   return compareText(right.filedOn, left.filedOn) || right.sequenceNumber - left.sequenceNumber;
+}
+
+/** The server's rule: a role's entities and, without `view_history`, only recent dates. */
+export function isVisible(
+  state: BackendState,
+  userId: string,
+  { change, filedOn }: StoredRecord,
+): boolean {
+  const profile = state.tables.profiles[change.profileId];
+  const permissions = profile && state.getPermissions(profile, userId);
+  if (!profile || !permissions?.canRead(change.entity)) return false;
+  if (permissions.can('view_history')) return true;
+  const joinedOn = toLocalDate(state.getTerms(profile, userId).joinedAt);
+  const firstDate = addDays(joinedOn, -DAYS_BEFORE_JOINING);
+  return [filedOn, ...(change.history?.dates ?? [])].some((date) => date >= firstDate);
 }
 
 /** New changes come first, then what first downloads still lack. */
@@ -80,7 +96,9 @@ export function readPage(state: BackendState, user: User, since: Cursor | undefi
     serverTime: state.getTime(),
     cursor: JSON.stringify({ epoch: state.epoch, sequenceNumbers, downloads }),
     hasMore,
-    changes: records.map(({ change }) => change),
+    changes: records
+      .filter((record) => isVisible(state, user.id, record))
+      .map(({ change }) => change),
     downloads: Object.entries(downloads).map(([profileId, { filedOn }]) => ({
       profileId,
       completeFrom: filedOn === UNDATED ? null : addDays(filedOn, 1),

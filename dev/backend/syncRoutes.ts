@@ -5,7 +5,7 @@ import { getAgeInYears, toLocalDate } from '@/utils/dates';
 
 import { BackendError, defineRoute } from './routing';
 import type { BackendState, StoredProfile } from './state';
-import { assertEpoch, parseCursor, readPage, UNDATED } from './syncPages';
+import { assertEpoch, isVisible, parseCursor, readPage, UNDATED } from './syncPages';
 
 /** Checks the rules that tests use to provoke a refusal. The server checks every field. */
 function assertValidWrite(state: BackendState, write: Write): void {
@@ -70,7 +70,15 @@ function storeWrite(
   const stored = profile.records[getRecordKey(version)];
   const current = stored?.change;
   const isAuthor = authoredWriteIds ? authoredWriteIds.includes(writeId) : !current;
-  const enteredBy = current?.enteredBy ?? (isAuthor ? user.id : null);
+  let enteredBy = current?.enteredBy ?? (isAuthor ? user.id : null);
+  const permissions = state.getPermissions(profile, user.id);
+  if (!permissions?.canEdit(version.entity, current ?? { enteredBy })) {
+    const isRecreation = current?.data === null && version.data !== null;
+    if (!isRecreation || !permissions?.canWrite(version.entity)) {
+      throw new BackendError(403, 'permission_denied');
+    }
+    enteredBy = user.id;
+  }
   if (!current || (current.writeId === baseWriteId && current.writeId !== writeId)) {
     const change = { ...version, history: version.history ?? null, enteredBy } as Change;
     storeChange(state, profile, change, filedOn ?? UNDATED);
@@ -95,9 +103,8 @@ export function applyWrite(
     return storeWrite(state, user, write, authoredWriteIds);
   } catch (error) {
     if (!(error instanceof BackendError)) throw error;
-    const profile = state.tables.profiles[write.profileId];
-    const record =
-      (profile?.roles[user.id] && profile.records[getRecordKey(write)]?.change) ?? null;
+    const stored = state.tables.profiles[write.profileId]?.records[getRecordKey(write)];
+    const record = stored && isVisible(state, user.id, stored) ? stored.change : null;
     return {
       outcome: 'refused',
       writeId: write.writeId,

@@ -58,6 +58,7 @@ export const transferRoutes = [
     const result = applyWrite(state, user, {
       ...current,
       writeId: randomUUID(),
+      baseWriteId: current?.writeId,
       updatedAt: Math.max(state.getTime(), (current?.updatedAt ?? 0) + 1),
       data: { ...state.getProfileData(profile), relationship: body.relationship },
     } as Write);

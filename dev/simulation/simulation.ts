@@ -8,6 +8,7 @@ import type { Fields } from '@/types/sync';
 import { toLocalDate } from '@/utils/dates';
 
 import { MemoryBackend } from '../backend/memoryBackend';
+import { restoreKeepingSessions } from '../backend/seeding';
 import {
   addCaregiver,
   connectToMemoryBackend,
@@ -137,11 +138,13 @@ class Simulation {
       case 'restore_server':
         if (!backend || !this.backup) return;
         this.counts.restoreCount += 1;
-        return backend.restoreBackup(this.backup);
+        return restoreKeepingSessions(backend, this.backup);
     }
   }
 
   private async saveEdit(user: SimulatedUser, step: Step): Promise<void> {
+    // After a restore, a caregiver's profile is paused until the owner's phone has synced.
+    if (!user.phone.app.database.replica.hasAccess(this.profileId)) return;
     const today = toLocalDate(this.environment.getTime());
     const recordEdit = user.createEdit(step.editAction, step, today, (this.editCount += 1));
     if (!recordEdit) return;

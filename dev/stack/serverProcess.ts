@@ -7,7 +7,7 @@ import { findFreePort, LOOPBACK_HOST, waitForValue } from './network';
 
 export const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 export const SERVER_DIRECTORY = path.join(REPOSITORY_ROOT, 'server');
-const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
+export const PYTHON_PATH = path.join(SERVER_DIRECTORY, '.venv/bin/python');
 
 /** At its default level the server logs every request. */
 const QUIET_LOG_ARGUMENTS = ['--log-level', 'warning'];
@@ -39,6 +39,8 @@ export function createServerEnvironment(settings: {
     SIGN_IN_CODES_PER_CLIENT_PER_HOUR: '100000',
     SIGN_IN_CODES_PER_ADDRESS_PER_HOUR: '1000',
     INVITE_FAILURES_PER_CLIENT_PER_HOUR: '100000',
+    // Benchmarks upload years of history in seconds.
+    WRITE_BYTES_PER_ACCOUNT_PER_MINUTE: '1000000000',
   };
 }
 

@@ -20,6 +20,9 @@ from aminote.settings import ApiSettings
 from aminote.sync.broker import ChangeBroker
 from aminote.sync.compatibility import SCHEMA_VERSION_HEADER
 
+# Above the size of an empty pull, which is the most frequent response.
+MIN_COMPRESSED_BYTES = 4096
+
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[dict[str, object]]:
@@ -57,7 +60,7 @@ def create_app(settings: ApiSettings) -> FastAPI:
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
-    app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
     app.add_middleware(
         CORSMiddleware,
         allow_origins=settings.cors_origins,

@@ -1,4 +1,4 @@
-"""Upserts many rows as one JSON parameter.
+"""Statements that take many rows or IDs as one parameter.
 
 The SQL then has one shape for any row count, so SQLAlchemy compiles it once.
 """
@@ -6,10 +6,11 @@ The SQL then has one shape for any row count, so SQLAlchemy compiles it once.
 from collections.abc import Mapping, Sequence
 from functools import cache
 from typing import Any
+from uuid import UUID
 
-from sqlalchemy import bindparam, column, func, select
-from sqlalchemy.dialects.postgresql import JSONB, Insert, insert
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, Uuid, any_, bindparam, column, func, select
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, Insert, insert
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from aminote.database import Base
 
@@ -36,4 +37,9 @@ def create_upsert(model: type[Base]) -> Insert:
 def upsert_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
     """Each row has a value for every column, and no two rows have the same primary key."""
     if rows:
-        session.execute(create_upsert(model), {"rows": rows})
+        session.connection().execute(create_upsert(model), {"rows": rows})
+
+
+def match_any_id(column: InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
+    """Binds one array, `ids`, which is much cheaper than `IN` with a parameter for each ID."""
+    return column == any_(bindparam("ids", type_=ARRAY(Uuid)))

@@ -6,7 +6,6 @@ from pathlib import Path
 import typer
 import uvicorn
 
-from aminote import installation
 from aminote.app import create_app, create_openapi_document
 from aminote.command_support import exit_with_error, load_settings, open_engine, open_transaction
 from aminote.diagnoses.commands import commands as diagnoses_commands
@@ -17,8 +16,8 @@ from aminote.products.commands import commands as products_commands
 from aminote.provisioning import create_database_if_missing, migrate_database
 from aminote.recipes.commands import commands as recipes_commands
 from aminote.reference_data import load_bundled_data
-from aminote.research.consent import reset_all_consents
 from aminote.research.export import write_dataset_csv
+from aminote.restore.service import prepare_restored_database
 from aminote.settings import ApiSettings, DatabaseSettings, MailSettings
 from aminote.worker import run_worker
 
@@ -100,10 +99,9 @@ def export_openapi() -> None:
 
 @cli.command("rotate-epoch")
 def rotate_epoch() -> None:
-    """After a restore: make phones upload their records again, and reset research consent."""
+    """After a restore: end sessions, invites and consent, and make phones upload again."""
     with open_transaction() as session:
-        epoch = installation.rotate_epoch(session)
-        reset_all_consents(session)
+        epoch = prepare_restored_database(session)
     typer.echo(f"The sync epoch is now {epoch}.")
 
 

@@ -1,18 +1,32 @@
 """The declarative base, the engine and the per-request session."""
 
-from collections.abc import AsyncIterator
+import asyncio
+from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
 from functools import partial
-from typing import Annotated, Any, ClassVar
+from typing import Annotated, Any, ClassVar, TypeVar
+from uuid import UUID
+from weakref import WeakValueDictionary
 
 import anyio
 from fastapi import Depends
 from fastapi.concurrency import contextmanager_in_threadpool
 from fastapi.requests import HTTPConnection
 from pydantic_core import to_json
-from sqlalchemy import DateTime, Double, Engine, Enum, MetaData, Text, create_engine, make_url
+from sqlalchemy import (
+    DateTime,
+    Double,
+    Engine,
+    Enum,
+    MetaData,
+    Text,
+    create_engine,
+    event,
+    make_url,
+)
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.orm import DeclarativeBase, Session, sessionmaker
 
 from aminote.errors import ServiceUnavailableError
@@ -20,6 +34,11 @@ from aminote.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 SESSION_QUEUE_TIMEOUT_SECONDS = 20
+LOCK_TIMEOUT_MS = 3000
+STATEMENT_TIMEOUT_MS = 25_000
+MAX_CONNECTIONS_PER_CLIENT = 2
+
+T = TypeVar("T")
 
 
 class Base(DeclarativeBase):
@@ -59,6 +78,15 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
     )
 
 
+def set_timeouts(connection: DBAPIConnection, _record: object) -> None:
+    """Only the API has them, since migrations and imports run for minutes."""
+    cursor = connection.cursor()
+    cursor.execute(f"SET lock_timeout = {LOCK_TIMEOUT_MS}")
+    cursor.execute(f"SET statement_timeout = {STATEMENT_TIMEOUT_MS}")
+    cursor.execute(f"SET idle_in_transaction_session_timeout = {STATEMENT_TIMEOUT_MS}")
+    connection.commit()
+
+
 class SessionPool:
     """Opens sessions for the API, at most one for each pooled connection.
 
@@ -68,23 +96,53 @@ class SessionPool:
 
     def __init__(self, settings: DatabaseSettings) -> None:
         self.engine = create_database_engine(settings)
+        event.listen(self.engine, "connect", set_timeouts)
         self._session_factory = sessionmaker(self.engine, expire_on_commit=False)
-        self._semaphore = anyio.Semaphore(settings.database_pool_size)
+        self._semaphore = asyncio.Semaphore(settings.database_pool_size)
+        self._client_semaphores: WeakValueDictionary[UUID, asyncio.Semaphore] = (
+            WeakValueDictionary()
+        )
 
     @asynccontextmanager
     async def open_session(self) -> AsyncIterator[Session]:
         """Commits on exit, or rolls back if the block raises."""
-        try:
-            with anyio.fail_after(SESSION_QUEUE_TIMEOUT_SECONDS):
-                await self._semaphore.acquire()
-        except TimeoutError:
-            raise ServiceUnavailableError from None
-        try:
-            async with contextmanager_in_threadpool(self._session_factory()) as session:
-                yield session
-                await anyio.to_thread.run_sync(session.commit)
-        finally:
-            self._semaphore.release()
+        async with (
+            acquire_slot(self._semaphore),
+            contextmanager_in_threadpool(self._session_factory()) as session,
+        ):
+            yield session
+            await anyio.to_thread.run_sync(session.commit)
+
+    async def run_transaction(self, client_id: UUID, operation: Callable[[Session], T]) -> T:
+        """Like `open_session`, with one switch to a worker thread for the whole request.
+
+        A client's requests queue behind each other, so its abandoned retries cannot fill the pool.
+        """
+
+        def run_and_commit() -> T:
+            with self._session_factory() as session:
+                result = operation(session)
+                session.commit()
+                return result
+
+        client_semaphore = self._client_semaphores.setdefault(
+            client_id, asyncio.Semaphore(MAX_CONNECTIONS_PER_CLIENT)
+        )
+        async with acquire_slot(client_semaphore), acquire_slot(self._semaphore):
+            return await anyio.to_thread.run_sync(run_and_commit)
+
+
+@asynccontextmanager
+async def acquire_slot(semaphore: asyncio.Semaphore) -> AsyncIterator[None]:
+    try:
+        async with asyncio.timeout(SESSION_QUEUE_TIMEOUT_SECONDS):
+            await semaphore.acquire()
+    except TimeoutError:
+        raise ServiceUnavailableError from None
+    try:
+        yield
+    finally:
+        semaphore.release()
 
 
 async def get_session_pool(connection: HTTPConnection) -> SessionPool:

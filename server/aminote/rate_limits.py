@@ -9,7 +9,7 @@ from ipaddress import IPv6Address, ip_address, ip_network
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy import case, delete, update
+from sqlalchemy import Executable, bindparam, case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
@@ -18,6 +18,7 @@ from aminote.database import Base, DatabaseSession
 from aminote.errors import RateLimitedError
 from aminote.settings import ApiSettings, Settings
 
+MINUTE = timedelta(minutes=1)
 HOUR = timedelta(hours=1)
 DAY = timedelta(days=1)
 
@@ -29,6 +30,25 @@ class RateLimitCounter(Base):
     """An HMAC, so that the table holds no email or IP address."""
     hit_count: Mapped[int]
     expires_at: Mapped[datetime]
+
+
+def create_increment() -> Executable:
+    """An expired counter starts again, with a new window."""
+    statement = insert(RateLimitCounter)
+    is_expired = RateLimitCounter.expires_at <= bindparam("now")
+    return statement.on_conflict_do_update(
+        index_elements=[RateLimitCounter.key_digest],
+        set_={
+            "hit_count": case((is_expired, 0), else_=RateLimitCounter.hit_count)
+            + statement.excluded.hit_count,
+            "expires_at": case(
+                (is_expired, statement.excluded.expires_at), else_=RateLimitCounter.expires_at
+            ),
+        },
+    ).returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
+
+
+INCREMENT_COUNTER = create_increment()
 
 
 @dataclass(frozen=True)
@@ -49,15 +69,25 @@ class RateLimiter:
         Commits the session, so that the hit counts even if the request then fails. Call it before
         the request writes or locks anything.
         """
-        now = get_current_time()
         for rate_limit in rate_limits:
-            hit_count, expires_at = self._increment_counter(rate_limit, now)
-            if hit_count > rate_limit.max_hit_count:
-                raise RateLimitedError(math.ceil((expires_at - now).total_seconds()))
+            self.count_hits(rate_limit, 1)
         self._session.commit()
 
+    def count_hits(self, rate_limit: RateLimit, hit_count: int) -> None:
+        """Raises if they exceed the limit. They count only if the transaction commits."""
+        now = get_current_time()
+        parameters = {
+            "key_digest": self._digest_key(rate_limit),
+            "hit_count": hit_count,
+            "expires_at": now + rate_limit.window,
+            "now": now,
+        }
+        total, expires_at = self._session.connection().execute(INCREMENT_COUNTER, parameters).one()
+        if total > rate_limit.max_hit_count:
+            raise RateLimitedError(math.ceil((expires_at - now).total_seconds()))
+
     def revert_hits(self, rate_limits: Sequence[RateLimit]) -> None:
-        """Takes back the hit of a request that is not meant to count."""
+        """Subtracts the hit of a request that must not count."""
         for rate_limit in rate_limits:
             self._session.execute(
                 update(RateLimitCounter)
@@ -67,25 +97,6 @@ class RateLimiter:
 
     def _digest_key(self, rate_limit: RateLimit) -> bytes:
         return hmac.digest(self._signing_key, f"rate-limit:{rate_limit.key}".encode(), "sha256")
-
-    def _increment_counter(self, rate_limit: RateLimit, now: datetime) -> tuple[int, datetime]:
-        is_expired = RateLimitCounter.expires_at <= now
-        next_expiry = now + rate_limit.window
-        hit_count, expires_at = self._session.execute(
-            insert(RateLimitCounter)
-            .values(key_digest=self._digest_key(rate_limit), hit_count=1, expires_at=next_expiry)
-            .on_conflict_do_update(
-                index_elements=[RateLimitCounter.key_digest],
-                set_={
-                    "hit_count": case((is_expired, 1), else_=RateLimitCounter.hit_count + 1),
-                    "expires_at": case(
-                        (is_expired, next_expiry), else_=RateLimitCounter.expires_at
-                    ),
-                },
-            )
-            .returning(RateLimitCounter.hit_count, RateLimitCounter.expires_at)
-        ).one()
-        return hit_count, expires_at
 
 
 def delete_expired_counters(session: Session) -> None:

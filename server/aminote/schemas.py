@@ -14,6 +14,7 @@ from pydantic import (
     StringConstraints,
 )
 from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
 
 from aminote import limits
 
@@ -32,6 +33,18 @@ class Schema(BaseModel):
 def format_instant(instant: datetime) -> str:
     """Formats as JavaScript's `toISOString`, so that a phone receives the text that it sent."""
     return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+def convert_to_utc(instant: datetime) -> datetime:
+    """PostgreSQL refuses an offset of 16 hours or more."""
+    return instant.astimezone(UTC)
+
+
+def check_divisor(quantity: float) -> float:
+    """Phones handle 0, but dividing by a tiny quantity overflows."""
+    if 0 < quantity < limits.MIN_QUANTITY:
+        raise PydanticCustomError("too_small", "The value must be 0 or at least minQuantity.")
+    return quantity
 
 
 def normalize_email(address: str) -> str:
@@ -72,12 +85,16 @@ EmailAddress = Annotated[
 ]
 
 Quantity = Annotated[float, Field(strict=True, ge=0, le=limits.MAX_QUANTITY)]
-PositiveQuantity = Annotated[float, Field(strict=True, gt=0, le=limits.MAX_QUANTITY)]
+PositiveQuantity = Annotated[
+    float, Field(strict=True, ge=limits.MIN_QUANTITY, le=limits.MAX_QUANTITY)
+]
+Divisor = Annotated[Quantity, AfterValidator(check_divisor)]
 
 LocalDate = Annotated[date, Field(ge=date(1800, 1, 1), le=date(2999, 12, 31))]
 LocalTime = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 Instant = Annotated[
     AwareDatetime,
     Field(ge=datetime(1800, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
+    AfterValidator(convert_to_utc),
     PlainSerializer(format_instant, when_used="json"),
 ]

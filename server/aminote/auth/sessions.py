@@ -1,11 +1,12 @@
 """Session tokens: a JWT names a row, so deleting the row revokes the token."""
 
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete, select, update
+from sqlalchemy import Row, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -19,11 +20,16 @@ TOKEN_ALGORITHM = "HS256"
 IDLE_TIMEOUT = timedelta(days=90)
 LAST_USE_RESOLUTION = timedelta(hours=1)
 
+SELECT_SESSION = select(UserSession.user_id, UserSession.last_used_at).where(
+    UserSession.id == bindparam("session_id")
+)
+
 
 @dataclass(frozen=True)
 class Caller:
     user_id: UUID
     session_id: UUID
+    last_used_at: datetime
 
 
 def start_session(
@@ -37,7 +43,8 @@ def start_session(
     return jwt.encode({"sid": str(user_session.id)}, signing_key, TOKEN_ALGORITHM)
 
 
-def authenticate_token(session: Session, settings: ApiSettings, token: str) -> Caller:
+def decode_session_id(settings: ApiSettings, token: str) -> UUID:
+    """Checks only the signature. The session may have ended."""
     try:
         claims = jwt.decode(
             token,
@@ -47,23 +54,38 @@ def authenticate_token(session: Session, settings: ApiSettings, token: str) -> C
         )
     except jwt.InvalidTokenError:
         raise UnauthenticatedError from None
+    return UUID(claims["sid"])
 
-    now = get_current_time()
-    session_id = UUID(claims["sid"])
-    row = session.execute(
-        select(UserSession.user_id, UserSession.last_used_at).where(UserSession.id == session_id)
-    ).one_or_none()
-    if row is None and session.get(RevokedSession, session_id):
+
+def verify_session(session: Session, session_id: UUID, row: Row[*tuple[Any, ...]] | None) -> Caller:
+    """`row` has the session's `user_id` and `last_used_at`, or is None if it does not exist."""
+    if row is None and session.get(RevokedSession, session_id) is not None:
         raise SessionRevokedError
-    if row is None or now - row.last_used_at > IDLE_TIMEOUT:
+    if row is None or get_current_time() - row.last_used_at > IDLE_TIMEOUT:
         raise UnauthenticatedError
-    if now - row.last_used_at > LAST_USE_RESOLUTION:
-        session.execute(
-            update(UserSession).where(UserSession.id == session_id).values(last_used_at=now)
-        )
-        # Releases the row lock, which would otherwise precede the user and profile locks.
+    return Caller(row.user_id, session_id, row.last_used_at)
+
+
+def record_session_use(session: Session, caller: Caller) -> None:
+    """Commits before and after, so that the row's lock is never held with another."""
+    now = get_current_time()
+    if now - caller.last_used_at > LAST_USE_RESOLUTION:
         session.commit()
-    return Caller(row.user_id, session_id)
+        session.execute(
+            update(UserSession).filter_by(id=caller.session_id).values(last_used_at=now)
+        )
+        session.commit()
+
+
+def authenticate_session(session: Session, session_id: UUID) -> Caller:
+    row = session.connection().execute(SELECT_SESSION, {"session_id": session_id}).one_or_none()
+    caller = verify_session(session, session_id, row)
+    record_session_use(session, caller)
+    return caller
+
+
+def authenticate_token(session: Session, settings: ApiSettings, token: str) -> Caller:
+    return authenticate_session(session, decode_session_id(settings, token))
 
 
 def end_session(session: Session, session_id: UUID) -> None:

@@ -25,7 +25,7 @@ from aminote.health_records.models import ProfileDetails
 from aminote.profiles.access import ProfileAccess, get_roles, has_membership_ended, lock_profiles
 from aminote.profiles.models import Membership
 from aminote.profiles.permissions import PERMISSIONS, Action
-from aminote.profiles.service import check_profile_limit, get_members
+from aminote.profiles.service import check_profile_limit, list_members
 from aminote.sync.notifications import notify_profiles_changed
 
 
@@ -53,7 +53,7 @@ def add_member(session: Session, user: User, invite: Invite) -> None:
         raise InviteExpiredError
     # A membership that has ended or awaits confirmation gives way to the invite's.
     end_membership(session, profile_id, user.id)
-    if len(get_members(session, [profile_id])[profile_id]) >= limits.MAX_MEMBERS_PER_PROFILE:
+    if len(list_members(session, profile_id)) >= limits.MAX_MEMBERS_PER_PROFILE:
         raise MemberLimitReachedError
     check_profile_limit(session, user.id, invite.role)
 

@@ -13,10 +13,10 @@ from aminote.care_team.schemas import (
     InviteRequest,
 )
 from aminote.database import DatabaseSession
+from aminote.profiles import service
 from aminote.profiles.access import ProfileAccess, require_action
 from aminote.profiles.permissions import Action
 from aminote.profiles.schemas import Member
-from aminote.profiles.service import get_members
 from aminote.rate_limits import DAY, HOUR, ClientKey, RateLimit, RequestRateLimiter
 from aminote.restore.receipts import MembershipEnded, Receipts
 from aminote.settings import Settings
@@ -44,7 +44,7 @@ def serialize_invite(invite: models.Invite) -> Invite:
 
 @router.get("/profiles/{profileId}/members")
 def list_members(access: ViewAccess, session: DatabaseSession) -> list[Member]:
-    return get_members(session, [access.profile_id])[access.profile_id]
+    return service.list_members(session, access.profile_id)
 
 
 @router.delete("/profiles/{profileId}/members/{userId}", status_code=204)

@@ -26,6 +26,8 @@ class Profile(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True)
     sequence: Mapped[int] = mapped_column(BigInteger, default=0)
     """The sequence number of the latest write."""
+    byte_count: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    """The sum of its record versions' sizes."""
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     transferred_at: Mapped[datetime | None]
     """When the current owner accepted the profile from an earlier one."""

@@ -1,9 +1,9 @@
-from collections import defaultdict
-from collections.abc import Collection
+from datetime import datetime
 from hashlib import sha256
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import BindParameter, ColumnExpressionArgument, Select, delete, select, text
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -30,24 +30,25 @@ def check_profile_limit(session: Session, user_id: UUID, role: Role) -> None:
         raise ProfileLimitReachedError
 
 
-def create_profile(session: Session, profile_id: UUID, owner_id: UUID) -> Profile:
+def create_profile(session: Session, profile_id: UUID, owner_id: UUID) -> None:
     """Requires the owner's lock."""
     if session.get(DeletedProfile, digest_profile_id(profile_id)) is not None:
         raise NotAMemberError
     check_profile_limit(session, owner_id, Role.OWNER)
-    profile: Profile | None = session.scalar(
-        insert(Profile).values(id=profile_id).on_conflict_do_nothing().returning(Profile)
+    created_id = session.scalar(
+        insert(Profile).values(id=profile_id).on_conflict_do_nothing().returning(Profile.id)
     )
-    if profile is None:
+    if created_id is None:
         raise NotAMemberError
     session.add(Membership(profile_id=profile_id, user_id=owner_id, role=Role.OWNER))
     session.flush()
-    return profile
 
 
 def delete_profile(session: Session, profile_id: UUID) -> None:
     """Requires the profile's lock. Foreign keys cascade to everything that the profile holds."""
     notify_profiles_changed(session, [profile_id])
+    # The cascade through a full account can outlast the API's statement timeout.
+    session.execute(text("SET LOCAL statement_timeout = 0"))
     session.execute(delete(Profile).where(Profile.id == profile_id))
     session.execute(
         insert(DeletedProfile)
@@ -56,11 +57,12 @@ def delete_profile(session: Session, profile_id: UUID) -> None:
     )
 
 
-def get_members(session: Session, profile_ids: Collection[UUID]) -> dict[UUID, list[Member]]:
-    """Maps each profile ID to its members, in the order in which they joined."""
-    rows = session.execute(
+def select_members(
+    profile_id: UUID | ColumnExpressionArgument[UUID], now: datetime | BindParameter[datetime]
+) -> Select[*tuple[Any, ...]]:
+    """The fields of each `Member`, in the order in which they joined."""
+    return (
         select(
-            Membership.profile_id,
             Membership.user_id,
             Membership.role,
             Membership.access_ends_at,
@@ -70,15 +72,15 @@ def get_members(session: Session, profile_ids: Collection[UUID]) -> dict[UUID, l
             User.email,
         )
         .join(User)
-        .where(Membership.profile_id.in_(profile_ids), ~has_membership_ended(get_current_time()))
+        .where(Membership.profile_id == profile_id, ~has_membership_ended(now))
         .order_by(Membership.joined_at)
     )
-    members: dict[UUID, list[Member]] = defaultdict(list)
-    for row in rows:
-        members[row.profile_id].append(Member.model_validate(row._asdict()))
-    return members
+
+
+def list_members(session: Session, profile_id: UUID) -> list[Member]:
+    rows = session.execute(select_members(profile_id, get_current_time()))
+    return [Member.model_validate(row._asdict()) for row in rows]
 
 
 def list_confirmed_members(session: Session, profile_id: UUID) -> list[Member]:
-    members = get_members(session, [profile_id])[profile_id]
-    return [member for member in members if member.is_confirmed]
+    return [member for member in list_members(session, profile_id) if member.is_confirmed]

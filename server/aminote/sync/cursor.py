@@ -28,6 +28,9 @@ class Cursor:
     sequences: dict[UUID, int] = field(default_factory=dict)
     downloads: dict[UUID, DownloadPosition] = field(default_factory=dict)
 
+    def has_reached(self, profile_id: UUID, sequence: int) -> bool:
+        return self.sequences.get(profile_id) == sequence and profile_id not in self.downloads
+
 
 def encode_cursor(cursor: Cursor) -> str:
     sequences = b"".join(

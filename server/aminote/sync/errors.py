@@ -9,3 +9,8 @@ class EpochChangedError(AminoteError):
 class UpdateRequiredError(AminoteError):
     status, code = 426, ErrorCode.UPDATE_REQUIRED
     default_message = "The app's schema version is older than the oldest that this server serves."
+
+
+class StorageQuotaExceededError(AminoteError):
+    status, code = 409, ErrorCode.STORAGE_QUOTA_EXCEEDED
+    default_message = "The profile's owner has reached STORAGE_BYTES_PER_ACCOUNT."

@@ -34,6 +34,8 @@ class RecordVersion(Base):
     write_id: Mapped[UUID]
     entered_by: Mapped[UUID | None] = mapped_column(index=True)
     """No foreign key, whose check locks the user's row once a write. `delete_account` clears it."""
+    byte_count: Mapped[int]
+    """The size of the version as a pull sends it."""
     filed_on: Mapped[date]
     history: Mapped[dict[str, Any] | None] = mapped_column(JSONB)
     """A `RecordHistory`; null until the record's first edit."""

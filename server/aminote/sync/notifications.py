@@ -3,13 +3,26 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Text, cast, func, select
+from sqlalchemy import Text, bindparam, func, select
 from sqlalchemy.orm import Session
 
+from aminote.bulk import match_any_id
 from aminote.profiles.models import Membership
 
 PROFILE_CHANGED_CHANNEL = "profile_changed"
 SESSION_ENDED_CHANNEL = "session_ended"
+
+NOTIFY_MEMBERS = select(
+    func.pg_notify(
+        PROFILE_CHANGED_CHANNEL,
+        func.concat_ws(
+            " ",
+            Membership.user_id,
+            Membership.profile_id,
+            bindparam("informed_session_id", type_=Text),
+        ),
+    )
+).where(match_any_id(Membership.profile_id))
 
 
 def notify_profiles_changed(
@@ -20,13 +33,8 @@ def notify_profiles_changed(
     The payload is "<user ID> <profile ID> <informed_session_id>". That session is not prompted.
     """
     if profile_ids:
-        payload = cast(Membership.user_id, Text) + " " + cast(Membership.profile_id, Text)
-        payload += f" {informed_session_id}"
-        session.execute(
-            select(func.pg_notify(PROFILE_CHANGED_CHANNEL, payload)).where(
-                Membership.profile_id.in_(profile_ids)
-            )
-        )
+        parameters = {"ids": list(profile_ids), "informed_session_id": str(informed_session_id)}
+        session.connection().execute(NOTIFY_MEMBERS, parameters)
 
 
 def notify_session_ended(session: Session, session_id: UUID) -> None:

@@ -12,17 +12,36 @@ from aminote.sync.errors import EpochChangedError
 from aminote.sync.models import UNDATED, RecordVersion
 from aminote.sync.records import SELECT_VERSIONS, Version, list_versions_after
 from aminote.sync.schemas import Download
+from aminote.sync.state import ProfileState
 
 PAGE_SIZE = 500
+MAX_PAGE_BYTES = 1_000_000
+
+
+class PageBudget:
+    """Counts the versions of one response. The first always fits, so that sync advances."""
+
+    def __init__(self) -> None:
+        self.remaining_count = PAGE_SIZE
+        self._byte_count = 0
+
+    def add_version(self, version: Version) -> bool:
+        """Returns whether it fits. After one that does not, none does."""
+        self._byte_count += version.byte_count
+        is_first = self.remaining_count == PAGE_SIZE
+        fits = self.remaining_count > 0 and (is_first or self._byte_count <= MAX_PAGE_BYTES)
+        self.remaining_count = self.remaining_count - 1 if fits else 0
+        return fits
 
 
 def list_download_versions(
-    session: Session, profile_id: UUID, position: DownloadPosition, max_count: int
+    session: Session, profile: ProfileState, position: DownloadPosition, max_count: int
 ) -> list[Version]:
-    rows = session.execute(
+    rows = session.connection().execute(
         SELECT_VERSIONS.where(
-            RecordVersion.profile_id == profile_id,
+            RecordVersion.profile_id == profile.id,
             RecordVersion.sequence <= position.last_sequence,
+            RecordVersion.filed_on >= profile.first_date,
             tuple_(RecordVersion.filed_on, RecordVersion.sequence) < position[1:],
         )
         .order_by(RecordVersion.filed_on.desc(), RecordVersion.sequence.desc())
@@ -32,21 +51,22 @@ def list_download_versions(
 
 
 def read_page(
-    session: Session, cursor: Cursor, latest_sequences: Mapping[UUID, int]
+    session: Session, cursor: Cursor, profiles: Mapping[UUID, ProfileState]
 ) -> tuple[list[Version], Cursor]:
-    """Returns the versions and the next cursor. `latest_sequences` is by profile ID."""
+    """Returns the versions that the caller may see, and a cursor that also passes the others."""
+    budget = PageBudget()
     versions: list[Version] = []
     next_cursor = Cursor(cursor.epoch)
-    for profile_id, latest_sequence in latest_sequences.items():
-        sequence = cursor.sequences.get(profile_id, latest_sequence)
-        if sequence > latest_sequence:
+    for profile_id, profile in profiles.items():
+        sequence = cursor.sequences.get(profile_id, profile.sequence)
+        if sequence > profile.sequence:
             # Only a restore moves a sequence backward; the epoch was not rotated after it.
             raise EpochChangedError
-        if sequence < latest_sequence and len(versions) < PAGE_SIZE:
-            versions += list_versions_after(
-                session, profile_id, sequence, PAGE_SIZE - len(versions)
-            )
-            sequence = versions[-1].sequence
+        if sequence < profile.sequence and budget.remaining_count > 0:
+            candidates = list_versions_after(session, profile_id, sequence, budget.remaining_count)
+            for version in filter(budget.add_version, candidates):
+                versions.append(version)
+                sequence = version.sequence
         next_cursor.sequences[profile_id] = sequence
         if profile_id not in cursor.sequences:
             next_cursor.downloads[profile_id] = DownloadPosition(sequence, UNDATED, sequence + 1)
@@ -56,18 +76,24 @@ def read_page(
     # The profile that has received least goes first, so that every Today opens early.
     downloads = next_cursor.downloads
     for profile_id in sorted(downloads, key=lambda key: downloads[key].filed_on, reverse=True):
-        max_count = PAGE_SIZE - len(versions)
+        max_count = budget.remaining_count
         if max_count == 0:
             break
-        position = downloads.pop(profile_id)
-        page = list_download_versions(session, profile_id, position, max_count)
+        position = downloads[profile_id]
+        candidates = list_download_versions(session, profiles[profile_id], position, max_count)
+        page = list(filter(budget.add_version, candidates))
         versions += page
-        if len(page) == max_count:
+        if len(page) == len(candidates) < max_count:
+            del downloads[profile_id]
+        elif page:
             last = page[-1]
             downloads[profile_id] = position._replace(
                 filed_on=last.filed_on, sequence=last.sequence
             )
-    return versions, next_cursor
+    visible_versions = [
+        version for version in versions if profiles[version.profile_id].is_visible(version)
+    ]
+    return visible_versions, next_cursor
 
 
 def describe_downloads(cursor: Cursor) -> list[Download]:

@@ -1,67 +1,48 @@
 from collections.abc import Container
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from aminote.auth.sessions import record_session_use
 from aminote.clock import get_epoch_milliseconds
-from aminote.health_records.models import ProfileDetails
-from aminote.installation import get_epoch
-from aminote.profiles.access import get_roles
-from aminote.profiles.models import Profile
-from aminote.profiles.permissions import PERMISSIONS
-from aminote.profiles.schemas import ProfileSummary
-from aminote.profiles.service import get_members
 from aminote.sync.cursor import Cursor, encode_cursor
 from aminote.sync.errors import EpochChangedError
 from aminote.sync.pages import describe_downloads, read_page
 from aminote.sync.records import get_changes
 from aminote.sync.schemas import PullResponse
-
-
-def start_snapshot(session: Session) -> None:
-    """Makes later reads see one state, so that a commit between two of them is not skipped."""
-    session.commit()
-    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+from aminote.sync.state import SyncState, load_state
 
 
 def pull_changes(
-    session: Session, user_id: UUID, cursor: Cursor | None, known_write_ids: Container[UUID] = ()
+    session: Session, session_id: UUID, cursor: Cursor | None, known_write_ids: Container[UUID] = ()
 ) -> PullResponse:
-    start_snapshot(session)
-    epoch = get_epoch(session)
-    cursor = cursor or Cursor(epoch)
-    if cursor.epoch != epoch:
+    """Starts a transaction, so `session` must not be in one."""
+    # All reads see one state, so that a commit between two of them is not skipped.
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    state = load_state(session, session_id)
+    response = create_page(session, state, cursor or Cursor(state.epoch), known_write_ids)
+    record_session_use(session, state.caller)
+    return response
+
+
+def create_page(
+    session: Session, state: SyncState, cursor: Cursor, known_write_ids: Container[UUID]
+) -> PullResponse:
+    """Requires that no profile in which `cursor` is behind can change: a snapshot, or its lock."""
+    if cursor.epoch != state.epoch:
         raise EpochChangedError
-
-    roles = get_roles(session, user_id)
-    members = get_members(session, roles.keys())
-    profile_rows = session.execute(
-        select(Profile.id, Profile.sequence, ProfileDetails)
-        .join(ProfileDetails)
-        .where(Profile.id.in_(roles))
-        .order_by(Profile.created_at)
-    ).all()
-
-    latest_sequences = {profile_id: sequence for profile_id, sequence, _details in profile_rows}
-    versions, next_cursor = read_page(session, cursor, latest_sequences)
+    versions, next_cursor = read_page(session, cursor, state.profiles)
+    profiles = state.profiles.values()
     return PullResponse(
-        epoch=epoch,
+        epoch=state.epoch,
         server_time=get_epoch_milliseconds(),
         cursor=encode_cursor(next_cursor),
-        has_more=bool(next_cursor.downloads) or next_cursor.sequences != latest_sequences,
+        has_more=not all(
+            next_cursor.has_reached(profile.id, profile.sequence) for profile in profiles
+        ),
         changes=get_changes(
             session, [version for version in versions if version.write_id not in known_write_ids]
         ),
         downloads=describe_downloads(next_cursor),
-        profiles=[
-            ProfileSummary(
-                id=profile_id,
-                role=roles[profile_id],
-                permissions=PERMISSIONS[roles[profile_id]],
-                data=details,
-                members=members[profile_id],
-            )
-            for profile_id, _sequence, details in profile_rows
-        ],
+        profiles=list(map(vars, profiles)),
     )

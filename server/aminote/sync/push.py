@@ -1,123 +1,157 @@
-"""Applies a batch of writes. A write applies only to the version that it was based on."""
+"""Answers a batch of writes, in one transaction."""
 
-from collections.abc import Iterable
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import bindparam, update
 from sqlalchemy.orm import Session
 
-from aminote.auth.sessions import Caller
-from aminote.errors import AminoteError
-from aminote.installation import get_epoch
+from aminote.auth.sessions import record_session_use
+from aminote.errors import AminoteError, InvalidInputError
+from aminote.profiles.models import Profile
+from aminote.rate_limits import MINUTE, RateLimit, RateLimiter
 from aminote.research.contributions import propagate_writes
+from aminote.settings import ApiSettings
 from aminote.sync.admission import Admission, admit_writes
-from aminote.sync.cursor import decode_cursor
+from aminote.sync.batch import Batch
+from aminote.sync.cursor import Cursor, decode_cursor
 from aminote.sync.errors import EpochChangedError
-from aminote.sync.models import UNDATED
 from aminote.sync.notifications import notify_profiles_changed
-from aminote.sync.pull import pull_changes
-from aminote.sync.records import Version, get_changes, get_versions, store_writes
-from aminote.sync.schemas import BaseWrite, InvalidWrite, PushRequest, PushResponse, RecordKey
+from aminote.sync.pages import PageBudget
+from aminote.sync.pull import create_page, pull_changes
+from aminote.sync.records import get_changes, store_writes
+from aminote.sync.schemas import (
+    BaseWrite,
+    InvalidWrite,
+    PullResponse,
+    PushRequest,
+    PushResponse,
+    RecordKey,
+)
+
+UPDATE_PROFILE = update(Profile).where(Profile.id == bindparam("profile_id"))
 
 
-def push_writes(session: Session, caller: Caller, request: PushRequest) -> PushResponse:
-    user_id = caller.user_id
+def push_writes(
+    session: Session, settings: ApiSettings, session_id: UUID, request: PushRequest
+) -> PushResponse:
     cursor = decode_cursor(request.since) if request.since else None
-    epoch = get_epoch(session)
-    if request.epoch not in (None, epoch) or (cursor and cursor.epoch != epoch):
+    admission = admit_writes(session, session_id, request.writes)
+    state = admission.state
+    if request.epoch not in (None, state.epoch) or (cursor and cursor.epoch != state.epoch):
         raise EpochChangedError
 
-    admission = admit_writes(session, user_id, request.writes)
-    keys = [write.key for write in request.writes]
-    versions = get_versions(
-        session, [key for key in keys if key and key.profile_id in admission.profiles]
-    )
+    previous_sequences = {key: profile.sequence for key, profile in admission.profiles.items()}
+    batch = Batch(session, admission, request, settings.storage_bytes_per_account)
+    results, rejected_keys = answer_writes(admission, batch, request.writes)
+    if batch.changed_versions:
+        # A caller who receives a page with this response needs no prompt to pull.
+        store_batch(session, settings, admission, batch, session_id if cursor else None)
+    records = get_changes(session, [batch.versions[key] for key in rejected_keys.values()])
+    for index, record in zip(rejected_keys, records, strict=True):
+        results[index]["record"] = record
 
-    # The records of a restore get their author from `restore_authorship`.
-    creator_id = user_id if request.authored_write_ids is None else None
-    applied_writes: dict[RecordKey, BaseWrite] = {}
-    rejected_keys: dict[int, RecordKey | None] = {}
-    for index, (key, write) in enumerate(zip(keys, request.writes, strict=True)):
-        if key is None or isinstance(write, InvalidWrite) or index in admission.refusals:
-            rejected_keys[index] = key
-            continue
-        current = versions.get(key)
-        if current and current.write_id == write.write_id:
-            continue
-        if current is None or current.write_id == write.base_write_id:
-            author_id = current.entered_by if current else creator_id
-            profile = admission.profiles[key.profile_id]
-            profile.sequence = sequence = profile.sequence + 1
-            versions[key] = Version(
-                *key,
-                sequence,
-                write.updated_at,
-                write.write_id,
-                author_id,
-                write.filed_on or UNDATED,
-                write.history,
-            )
-            applied_writes[key] = write
-        else:
-            rejected_keys[index] = key
-
-    store_writes(session, applied_writes.values(), (versions[key] for key in applied_writes))
-    propagate_writes(session, applied_writes.values())
-    attributed_keys = restore_authorship(session, user_id, request, admission, versions)
-    changed_keys = [*applied_writes, *attributed_keys]
-    # A caller who receives a page with this response needs no prompt to pull.
-    informed_session_id = caller.session_id if cursor else None
-    notify_profiles_changed(session, {key.profile_id for key in changed_keys}, informed_session_id)
-
-    records = get_current_records(session, versions, rejected_keys.values())
-    results = [{"write_id": write.write_id, "outcome": "applied"} for write in request.writes]
-    for index, rejected_key in rejected_keys.items():
-        record = records.get(rejected_key) if rejected_key else None
-        results[index] |= describe_rejection(admission.refusals.get(index), record)
-    applied_write_ids = {write.write_id for write in applied_writes.values()}
-    page = cursor and pull_changes(session, user_id, cursor, applied_write_ids)
-    return PushResponse(epoch=epoch, results=results, page=page)
+    page = cursor and read_next_page(session, admission, batch, cursor, previous_sequences)
+    record_session_use(session, state.caller)
+    return PushResponse(epoch=state.epoch, results=results, page=page)
 
 
-def restore_authorship(
-    session: Session,
-    user_id: UUID,
-    request: PushRequest,
-    admission: Admission,
-    versions: dict[RecordKey, Version],
-) -> list[RecordKey]:
-    """Credits the caller with the listed records that have no author. Returns their keys."""
-    if not request.authored_write_ids:
-        return []
-    write_ids = set(request.authored_write_ids)
-    attributed_keys = []
-    for key in (write.key for write in request.writes if write.write_id in write_ids):
-        if key in versions and versions[key].entered_by is None:
-            profile = admission.profiles[key.profile_id]
-            profile.sequence += 1
-            versions[key] = versions[key]._replace(sequence=profile.sequence, entered_by=user_id)
-            attributed_keys.append(key)
-    store_writes(session, [], (versions[key] for key in attributed_keys))
-    return attributed_keys
-
-
-def get_current_records(
-    session: Session, versions: dict[RecordKey, Version], keys: Iterable[RecordKey | None]
-) -> dict[RecordKey, dict[str, Any]]:
-    existing_versions = [versions[key] for key in keys if key in versions]
-    changes = get_changes(session, existing_versions)
-    return {version.key: change for version, change in zip(existing_versions, changes, strict=True)}
-
-
-def describe_rejection(
-    refusal: AminoteError | None, record: dict[str, Any] | None
+def answer_write(
+    batch: Batch, write: BaseWrite | InvalidWrite, refusal: AminoteError | None
 ) -> dict[str, Any]:
-    if refusal is None:
-        return {"outcome": "stale", "record": record}
+    if isinstance(write, InvalidWrite):
+        refusal = InvalidInputError(fields=write.fields)
+    elif refusal is None:
+        try:
+            outcome = "applied" if batch.apply_write(write) else "stale"
+            return {"write_id": write.write_id, "outcome": outcome}
+        except AminoteError as error:
+            refusal = error
     return {
+        "write_id": write.write_id,
         "outcome": "refused",
         "status": refusal.status,
         "code": refusal.code,
         "fields": refusal.fields,
-        "record": record,
+        "record": None,
     }
+
+
+def answer_writes(
+    admission: Admission, batch: Batch, writes: Sequence[BaseWrite | InvalidWrite]
+) -> tuple[list[dict[str, Any]], dict[int, RecordKey]]:
+    """Returns the results and, by index, the keys of the records to send with them.
+
+    It stops early when those records fill a page, and the phone sends the other writes again.
+    """
+    budget = PageBudget()
+    results, rejected_keys = [], {}
+    for index, write in enumerate(writes):
+        result = answer_write(batch, write, admission.refusals.get(index))
+        if result["outcome"] != "applied" and write.key in batch.versions:
+            version = batch.versions[write.key]
+            if result["outcome"] == "stale" or admission.profiles[version.profile_id].is_visible(
+                version
+            ):
+                if not budget.add_version(version):
+                    break
+                rejected_keys[index] = version.key
+        results.append(result)
+    return results, rejected_keys
+
+
+def store_batch(
+    session: Session,
+    settings: ApiSettings,
+    admission: Admission,
+    batch: Batch,
+    informed_session_id: UUID | None,
+) -> None:
+    versions = batch.changed_versions.values()
+    rate_limit = RateLimit(
+        f"write-bytes:{admission.state.caller.user_id}",
+        settings.write_bytes_per_account_per_minute,
+        MINUTE,
+    )
+    written_bytes = sum(version.byte_count for version in versions)
+    RateLimiter(session, settings).count_hits(rate_limit, written_bytes)
+
+    store_writes(session, batch.applied_writes.values(), versions)
+    propagate_writes(session, batch.applied_writes.values())
+    profile_ids = {version.profile_id for version in versions}
+    for profile in (admission.profiles[profile_id] for profile_id in profile_ids):
+        session.connection().execute(
+            UPDATE_PROFILE,
+            {
+                "profile_id": profile.id,
+                "sequence": profile.sequence,
+                "byte_count": profile.byte_count,
+            },
+        )
+    notify_profiles_changed(session, profile_ids, informed_session_id)
+
+
+def read_next_page(
+    session: Session,
+    admission: Admission,
+    batch: Batch,
+    cursor: Cursor,
+    previous_sequences: dict[UUID, int],
+) -> PullResponse:
+    """Needs no query if the cursor lacked only this batch's own writes."""
+    state = admission.state
+    if all(
+        version.write_id in batch.known_write_ids for version in batch.changed_versions.values()
+    ):
+        for profile_id, sequence in previous_sequences.items():
+            if cursor.sequences.get(profile_id) == sequence:
+                cursor.sequences[profile_id] = state.profiles[profile_id].sequence
+    is_state_stable = not admission.has_profile_writes and all(
+        profile.id in admission.profiles or cursor.has_reached(profile.id, profile.sequence)
+        for profile in state.profiles.values()
+    )
+    if is_state_stable:
+        return create_page(session, state, cursor, batch.known_write_ids)
+    session.commit()
+    return pull_changes(session, state.caller.session_id, cursor, batch.known_write_ids)

@@ -3,14 +3,14 @@
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
 from datetime import date
+from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, any_, delete, literal, select
-from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy import Select, bindparam, delete, select
+from sqlalchemy.orm import Session
 
-from aminote.bulk import upsert_rows
+from aminote.bulk import match_any_id, upsert_rows
 from aminote.health_records.registry import ENTITIES
 from aminote.sync.history import RecordHistory
 from aminote.sync.models import RecordVersion
@@ -29,6 +29,7 @@ class Version(NamedTuple):
     entered_by: UUID | None
     filed_on: date
     history: RecordHistory | dict[str, Any] | None
+    byte_count: int
 
     @property
     def key(self) -> RecordKey:
@@ -38,16 +39,20 @@ class Version(NamedTuple):
 SELECT_VERSIONS = select(*(getattr(RecordVersion, name) for name in Version._fields))
 
 
-def match_any_id(column: InstrumentedAttribute[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Binds one array, which is much cheaper than the parameter for each ID that `IN` takes."""
-    return column == any_(literal(list(ids), ARRAY(Uuid)))
+# With a condition on the profile, stale statistics make PostgreSQL scan its whole history.
+SELECT_VERSIONS_BY_ID = SELECT_VERSIONS.where(match_any_id(RecordVersion.id))
+SELECT_VERSIONS_AFTER = (
+    SELECT_VERSIONS.where(
+        RecordVersion.profile_id == bindparam("profile_id"),
+        RecordVersion.sequence > bindparam("sequence"),
+    )
+    .order_by(RecordVersion.sequence)
+    .limit(bindparam("max_count"))
+)
 
 
 def get_versions(session: Session, keys: Collection[RecordKey]) -> dict[RecordKey, Version]:
-    # With a condition on the profile, stale statistics make PostgreSQL scan its whole history.
-    rows = session.execute(
-        SELECT_VERSIONS.where(match_any_id(RecordVersion.id, (key.id for key in keys)))
-    )
+    rows = session.connection().execute(SELECT_VERSIONS_BY_ID, {"ids": [key.id for key in keys]})
     versions = {version.key: version for version in map(Version._make, rows)}
     return {key: versions[key] for key in versions.keys() & keys}
 
@@ -55,14 +60,16 @@ def get_versions(session: Session, keys: Collection[RecordKey]) -> dict[RecordKe
 def list_versions_after(
     session: Session, profile_id: UUID, sequence: int, max_count: int
 ) -> list[Version]:
-    rows = session.execute(
-        SELECT_VERSIONS.where(
-            RecordVersion.profile_id == profile_id, RecordVersion.sequence > sequence
-        )
-        .order_by(RecordVersion.sequence)
-        .limit(max_count)
+    parameters = {"profile_id": profile_id, "sequence": sequence, "max_count": max_count}
+    return list(map(Version._make, session.connection().execute(SELECT_VERSIONS_AFTER, parameters)))
+
+
+@cache
+def create_data_query(entity: str) -> Select[Any]:
+    model = ENTITIES[entity].model
+    return select(model.__table__).where(
+        model.profile_id == bindparam("profile_id"), match_any_id(model.id)
     )
-    return list(map(Version._make, rows))
 
 
 def group_record_ids(keys: Iterable[RecordKey]) -> dict[tuple[UUID, str], list[UUID]]:
@@ -77,13 +84,8 @@ def get_record_data(session: Session, keys: Iterable[RecordKey]) -> dict[RecordK
     """Returns each record's columns. A deleted record has no entry."""
     record_data = {}
     for (profile_id, entity), record_ids in group_record_ids(keys).items():
-        model = ENTITIES[entity].model
-        rows = session.execute(
-            select(model.__table__).where(
-                model.profile_id == profile_id, match_any_id(model.id, record_ids)
-            )
-        )
-        for row in rows:
+        parameters = {"profile_id": profile_id, "ids": record_ids}
+        for row in session.connection().execute(create_data_query(entity), parameters):
             record_data[RecordKey(profile_id, entity, row.id)] = row._asdict()
     return record_data
 
@@ -111,6 +113,7 @@ def store_writes(
     deleted_keys = (write.key for write in writes if write.data is None)
     for (profile_id, entity), record_ids in group_record_ids(deleted_keys).items():
         model = ENTITIES[entity].model
-        session.execute(
-            delete(model).where(model.profile_id == profile_id, match_any_id(model.id, record_ids))
+        session.connection().execute(
+            delete(model).where(model.profile_id == profile_id, match_any_id(model.id)),
+            {"ids": record_ids},
         )

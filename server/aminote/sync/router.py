@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Depends, WebSocket
 
-from aminote.auth.dependencies import CurrentCaller
-from aminote.database import DatabaseSession, DatabaseSessionPool
+from aminote.auth.dependencies import SignedSessionId
+from aminote.database import DatabaseSessionPool
 from aminote.settings import Settings
 from aminote.sync import live, pull, push
 from aminote.sync.compatibility import check_schema_version
@@ -12,20 +12,30 @@ router = APIRouter(prefix="/sync", tags=["sync"])
 
 
 @router.post("", dependencies=[Depends(check_schema_version)])
-def push_writes(body: PushRequest, caller: CurrentCaller, session: DatabaseSession) -> PushResponse:
+async def push_writes(
+    body: PushRequest,
+    session_id: SignedSessionId,
+    session_pool: DatabaseSessionPool,
+    settings: Settings,
+) -> PushResponse:
     """Answers each write, in order. A refused write does not affect the others.
 
     Both sync routes require the header `Aminote-Schema-Version`.
     """
-    return push.push_writes(session, caller, body)
+    return await session_pool.run_transaction(
+        session_id, lambda session: push.push_writes(session, settings, session_id, body)
+    )
 
 
 @router.get("", dependencies=[Depends(check_schema_version)])
-def pull_changes(
-    caller: CurrentCaller, session: DatabaseSession, since: str | None = None
+async def pull_changes(
+    session_id: SignedSessionId, session_pool: DatabaseSessionPool, since: str | None = None
 ) -> PullResponse:
     """Returns one page of the changes after the cursor `since`, and all the caller's profiles."""
-    return pull.pull_changes(session, caller.user_id, decode_cursor(since) if since else None)
+    cursor = decode_cursor(since) if since else None
+    return await session_pool.run_transaction(
+        session_id, lambda session: pull.pull_changes(session, session_id, cursor)
+    )
 
 
 @router.websocket("/live")

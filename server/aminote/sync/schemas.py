@@ -174,7 +174,10 @@ class PullResponse(Schema):
 
 
 class PushResponse(Schema):
-    """`page` omits the versions that this request wrote."""
+    """`page` omits the versions that this request wrote.
+
+    `results` may cover only the first writes. The others were not applied and must be sent again.
+    """
 
     epoch: UUID
     results: list[WriteResult]

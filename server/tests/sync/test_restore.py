@@ -10,10 +10,11 @@ from tests.support.responses import get_error
 
 
 @pytest.fixture
-def stale_page(user, profile_id, command_environment):
-    """The last pull before the operator rotated the epoch."""
+def stale_page(user, profile_id, command_environment, make_user):
+    """The last pull before the operator rotated the epoch. The user then signs in again."""
     page = user.pull()
     assert CliRunner().invoke(cli, ["rotate-epoch"]).exit_code == 0
+    user.token = make_user(user.email).token
     return page
 
 

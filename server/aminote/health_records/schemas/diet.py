@@ -6,7 +6,7 @@ from pydantic import Field, StrictBool
 from aminote import limits
 from aminote.health_records.enums import ExchangeNutrient, Meal, TargetKind, TargetNutrient
 from aminote.health_records.schemas.composition import Portion, PortionList, Serving
-from aminote.schemas import Instant, LocalDate, LocalTime, Name, Quantity, Schema
+from aminote.schemas import Divisor, Instant, LocalDate, LocalTime, Name, Quantity, Schema
 
 
 class TargetData(Schema):
@@ -17,7 +17,7 @@ class TargetData(Schema):
     """
 
     nutrient: TargetNutrient
-    daily_limit: Quantity | None
+    daily_limit: Divisor | None
     kind: TargetKind
     includes_formula: StrictBool
     effective_from: LocalDate

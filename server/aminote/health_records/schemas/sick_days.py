@@ -10,6 +10,7 @@ from aminote.health_records.enums import TargetKind, TargetNutrient
 from aminote.health_records.schemas.composition import Portion
 from aminote.health_records.schemas.medications import DoseTimes
 from aminote.schemas import (
+    Divisor,
     Instant,
     Instructions,
     LocalDate,
@@ -45,7 +46,7 @@ class Alertness(StrEnum):
 
 class StageTarget(Schema):
     nutrient: TargetNutrient
-    daily_limit: Quantity
+    daily_limit: Divisor
     kind: TargetKind
     includes_formula: StrictBool
 
