@@ -39,6 +39,22 @@ test('the card asks for the subtype, and then names the disease', async () => {
   expect(screen.queryByRole('button', { name: 'Choose the type' })).toBeNull();
 });
 
+test('the profile editor saves a typed subtype', async () => {
+  const app = await renderApp('/settings/profile', { profile: { disorder: 'OA' } });
+  await pressControl('radio', 'Another type');
+  await typeText('Name of the disease', ' 3-MCC deficiency ');
+  await pressControl('button', 'Save');
+
+  expect(app.stores.data.getState().activeProfile.subtype).toBe('3-MCC deficiency');
+});
+
+test('a subtype of another disorder is not named', async () => {
+  await renderApp('/emergency-card', { profile: { disorder: 'UCD', subtype: 'ga1' } });
+
+  expect(await screen.findByText('Urea cycle disorder (UCD)')).toBeOnTheScreen();
+  expect(screen.queryByText(/Glutaric|ga1/)).toBeNull();
+});
+
 test('the card has the weight, allergies, usual diet and latest level', async () => {
   await openCard(
     createEmergencyPlanEdit({ allergies: 'Penicillin' }),

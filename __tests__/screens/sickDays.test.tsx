@@ -1,11 +1,17 @@
-import { act, screen, within } from 'expo-router/testing-library';
+import { act, screen, waitFor, within } from 'expo-router/testing-library';
 
 import { seedRecords } from '@/dev/backend/seeding';
-import { createTargetEdit } from '@/dev/seed/sampleRecords';
+import {
+  createFoodLogEdit,
+  createPlannedEntryEdit,
+  createTargetEdit,
+  getDateDaysAgo,
+} from '@/dev/seed/sampleRecords';
 import {
   createCheckInEdit,
   createSickDayEventEdit,
   createSickDayPlanEdits,
+  createStageFeedEdit,
   HALF_PROTEIN_STAGE,
   NO_PROTEIN_STAGE,
 } from '@/dev/seed/sickDays';
@@ -80,6 +86,15 @@ describe('an illness', () => {
     expect(app.listRecords('food_log')).toMatchObject([
       { grams: 150, feedOccurrence: { time: '11:00' } },
     ]);
+  });
+
+  test('has reminders for its feeds until it ends', async () => {
+    const { services } = await openApp('/sick-day', startedAt(NO_PROTEIN_STAGE, 0, '09:00'));
+    const listTitles = () => services.reminders.pendingReminders.map(({ title }) => title);
+    await waitFor(() => expect(listTitles()).toContainEqual(expect.stringContaining('2:00 PM')));
+
+    await pressControl('button', 'End sick day');
+    await waitFor(() => expect(listTitles()).toEqual([]));
   });
 
   test('keeps a start before its end', async () => {
@@ -211,4 +226,62 @@ describe('a check-in', () => {
 
     expect(screen.getByLabelText('Temperature')).toHaveDisplayValue('98.6');
   });
+});
+
+describe('the page for the hospital', () => {
+  async function shareHospitalPage(createRecords) {
+    const app = await openApp('/sick-day', () => [
+      ...startedAt(NO_PROTEIN_STAGE, 3, '09:00')(),
+      ...createRecords(),
+    ]);
+    await pressControl('button', 'For the hospital');
+    return app.sharedDocuments[0].content.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
+  }
+
+  test('totals each of the last two 24 hours, and nothing older', async () => {
+    const text = await shareHospitalPage(() => [
+      createFoodLogEdit('09040', 100, 'breakfast', getDateDaysAgo(2)),
+      createStageFeedEdit(1, '08:00'),
+      createStageFeedEdit(1, '11:00'),
+      createStageFeedEdit(0, '08:00'),
+    ]);
+
+    expect(text).toContain('Fluid 300 mL 150 mL');
+    expect(text).not.toContain('Banana');
+  });
+
+  test('says that nothing was logged, in place of 0', async () => {
+    expect(await shareHospitalPage(() => [])).toContain('Calories Not logged Not logged');
+  });
+
+  test('drops the oldest feeds from a full page, and no check-in', async () => {
+    const times = Array.from({ length: 24 }, (_, hour) => `${String(hour).padStart(2, '0')}:00`);
+    const text = await shareHospitalPage(() => [
+      createCheckInEdit({ localDate: getDateDaysAgo(2), localTime: '11:00', vomitCount: 3 }),
+      ...times.flatMap((time) => [createStageFeedEdit(2, time), createStageFeedEdit(1, time)]),
+      ...times.slice(0, 11).map((time) => createStageFeedEdit(0, time)),
+    ]);
+
+    expect(text).toMatch(/Vomited 3 times \d+ earlier lines of food or doses are left out/);
+    expect(text).toContain('Fluid 3,600 mL 3,600 mL');
+  });
+});
+
+test('the day sheet lists the stage’s remaining feeds, and no food planned before it', async () => {
+  const app = await openApp('/', () => [
+    ...startedAt(NO_PROTEIN_STAGE, 0, '07:00')(),
+    createStageFeedEdit(0, '08:00'),
+    createPlannedEntryEdit('09040', 80),
+  ]);
+  await pressControl('button', 'Print a day sheet');
+  const [{ content }] = app.sharedDocuments;
+
+  expect(content.match(/\d+:00 [AP]M/g)).toEqual([
+    '11:00 AM',
+    '2:00 PM',
+    '5:00 PM',
+    '8:00 PM',
+    '11:00 PM',
+  ]);
+  expect(content).not.toContain('Banana');
 });

@@ -13,7 +13,7 @@ import { buildChecklist } from '@/domain/medications/checklist';
 import { getRunningPeriod } from '@/domain/sickDays/periods';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useSickPeriods } from '@/hooks/useSickPeriods';
+import { useShownSickPeriods } from '@/hooks/useSickPeriods';
 import type { LocalDate } from '@/types/dates';
 import type { PlannedEntry } from '@/types/records';
 
@@ -29,7 +29,7 @@ export function DaySheetButton({ date, plans }: DaySheetButtonProps): ReactEleme
   const { refreshPortion } = useFoodLookup();
   const profile = useActiveProfile();
   const plan = useEmergencyPlan();
-  const stage = getRunningPeriod(useSickPeriods())?.stage;
+  const period = getRunningPeriod(useShownSickPeriods());
   const courses = useFeedCourses(date, date);
   const doses = useDoses(date, date);
   const histories = useMedicationHistories(doses);
@@ -40,10 +40,16 @@ export function DaySheetButton({ date, plans }: DaySheetButtonProps): ReactEleme
       prescription: { ...slot.prescription, portion: refreshPortion(slot.prescription.portion) },
     }));
     const doseSlots = buildChecklist(histories, doses, date, getTime()).slots;
-    return renderDaySheet({ date, profile, plan, stage, plans, feedSlots, doseSlots }, text);
+    return renderDaySheet({ date, profile, plan, period, plans, feedSlots, doseSlots }, text);
   }
 
   return (
-    <SharePdfButton variant="text" icon="print-outline" label={t('button')} title={t('fileName', { date })} renderHtml={renderHtml} />
+    <SharePdfButton
+      variant="text"
+      icon="print-outline"
+      label={t('button')}
+      title={t('fileName', { date })}
+      renderHtml={renderHtml}
+    />
   );
 }

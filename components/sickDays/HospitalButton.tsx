@@ -10,7 +10,7 @@ import { renderHospitalDocument } from '@/domain/sickDays/hospitalDocument';
 import { useProfileAminoAcids } from '@/hooks/useProfileAminoAcids';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecordsInRange } from '@/hooks/useRecords';
-import { useSickPeriods } from '@/hooks/useSickPeriods';
+import { useShownSickPeriods } from '@/hooks/useSickPeriods';
 import { useToday } from '@/hooks/useToday';
 import { addDays } from '@/utils/dates';
 
@@ -26,10 +26,11 @@ export function HospitalButton(props: Pick<ButtonProps, 'variant' | 'style'>): R
   const records = {
     food_log: useRecordsInRange('food_log', from, to),
     breastfeed: useRecordsInRange('breastfeed', from, to),
+    skipped_feed: useRecordsInRange('skipped_feed', from, to),
     med_dose: useRecordsInRange('med_dose', from, to),
     symptom_entry: useRecordsInRange('symptom_entry', from, to),
     check_in: useRecordsInRange('check_in', from, to),
-    periods: useSickPeriods(),
+    periods: useShownSickPeriods(),
     disorder: useActiveProfile().disorder,
   };
 

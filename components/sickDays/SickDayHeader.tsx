@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, Button, Row } from '@/components/ui';
 import { listDayPeriods } from '@/domain/nutrition/targetSchedule';
-import { useSickPeriods } from '@/hooks/useSickPeriods';
+import { useShownSickPeriods } from '@/hooks/useSickPeriods';
 import type { LocalDate } from '@/types/dates';
 
 import { SickDayBanner } from './SickDayBanner';
@@ -17,7 +17,7 @@ export function SickDayHeader({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation('sickDays');
   const formatTime = useTimeFormat();
   const { runningPeriod } = useSickDay();
-  const dayPeriods = listDayPeriods({ periods: useSickPeriods() }, date);
+  const dayPeriods = listDayPeriods({ periods: useShownSickPeriods() }, date);
   const endedStages = dayPeriods.flatMap(({ stage, endDate, endTime }) =>
     endDate && endTime
       ? [t('banner.until', { stage: stage.name, time: formatTime(endDate, endTime) })]

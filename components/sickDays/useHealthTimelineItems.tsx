@@ -11,7 +11,7 @@ import { useWellbeingEntries } from '@/components/wellbeing/useWellbeingEntries'
 import { WellbeingRow } from '@/components/wellbeing/WellbeingRow';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useRecordsOnDate } from '@/hooks/useRecords';
-import { useSickPeriods } from '@/hooks/useSickPeriods';
+import { useShownSickPeriods } from '@/hooks/useSickPeriods';
 import type { LocalDate } from '@/types/dates';
 import type { MedDose } from '@/types/records';
 import { joinDetails } from '@/utils/text';
@@ -34,7 +34,7 @@ function DoseRow({ dose }: { dose: MedDose }): ReactElement {
 /** What the day's timeline shows beside the feeds: doses, check-ins, symptoms and stage changes. */
 export function useHealthTimelineItems(date: LocalDate): TimelineItem[] {
   const { t } = useTranslation('sickDays');
-  const stageItems = useSickPeriods()
+  const stageItems = useShownSickPeriods()
     .filter(({ startDate }) => startDate === date)
     .map(({ stage, startedAt, startTime }) => ({
       key: startedAt,

@@ -8,7 +8,7 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecords } from '@/hooks/useRecords';
 import { type SavedEdits, useRecordWriter } from '@/hooks/useRecordWriter';
-import { useSickPeriods } from '@/hooks/useSickPeriods';
+import { useShownSickPeriods } from '@/hooks/useSickPeriods';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import type { SickDayEvent, SickDayStage } from '@/types/records';
@@ -39,7 +39,7 @@ export function useSickDay(): SickDay {
   const { disorder } = useActiveProfile();
   const events = useRecords('sick_day_event');
   const stages = useRecords('sick_day_stage');
-  const runningPeriod = getRunningPeriod(useSickPeriods());
+  const runningPeriod = getRunningPeriod(useShownSickPeriods());
   const canChange = usePermissions().canWrite('sick_day_event');
 
   function saveEvent(

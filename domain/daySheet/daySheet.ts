@@ -3,6 +3,7 @@ import type { CardText } from '@/domain/emergencyCard/cardText';
 import type { FeedSlot } from '@/domain/formula/types';
 import { isSlotOpen } from '@/domain/medications/doseSlots';
 import type { DoseSlot } from '@/domain/medications/types';
+import type { SickPeriod } from '@/domain/sickDays/periods';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { Meal, PlannedEntry, Portion } from '@/types/records';
 import { compareText } from '@/utils/text';
@@ -25,6 +26,8 @@ export interface DayRecords {
   date: LocalDate;
   /** Unconfirmed, each with its food as it is now. */
   plans: readonly PlannedEntry[];
+  /** The sick-day stage that is running. */
+  period: SickPeriod | undefined;
   feedSlots: readonly FeedSlot[];
   doseSlots: readonly DoseSlot[];
 }
@@ -37,8 +40,16 @@ function listOpenSlots<Slot extends FeedSlot | DoseSlot>(
   return slots.filter((slot) => slot.date === date && isSlotOpen(slot));
 }
 
+/** The sheet tells a sitter what to give, and a stage can forbid what was planned before it. */
+export function isPlannedBeforeStage(
+  { plannedAt }: PlannedEntry,
+  period: SickPeriod | undefined,
+): boolean {
+  return period !== undefined && plannedAt < period.startedAt;
+}
+
 export function listFoodRows(
-  { date, plans, feedSlots }: DayRecords,
+  { date, plans, period, feedSlots }: DayRecords,
   text: CardText,
 ): DaySheetRow[] {
   const { format, nutrients, labels } = text;
@@ -53,9 +64,9 @@ export function listFoodRows(
     amount: nutrients.formatPortion(portion),
   });
   return [
-    ...plans.map(({ meal, portion }) =>
-      createRow(MEAL_SORT_TIMES[meal], labels.meals[meal], portion),
-    ),
+    ...plans
+      .filter((plan) => !isPlannedBeforeStage(plan, period))
+      .map(({ meal, portion }) => createRow(MEAL_SORT_TIMES[meal], labels.meals[meal], portion)),
     ...listOpenSlots(feedSlots, date).map(({ time, prescription }) =>
       createRow(time, format.formatTime(time), prescription.portion),
     ),

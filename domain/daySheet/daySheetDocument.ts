@@ -5,12 +5,17 @@ import { renderBlock, renderPagedTable } from '@/domain/documents/table';
 import { renderItems, renderSection } from '@/domain/emergencyCard/cardMarkup';
 import type { CardText } from '@/domain/emergencyCard/cardText';
 import type { EmergencyPlanData } from '@/domain/emergencyCard/planForm';
-import type { StageData } from '@/domain/sickDays/periods';
 import { listWarningSigns } from '@/domain/wellbeing/urgency';
 import type { EntityData } from '@/types/records';
 import { joinDetails } from '@/utils/text';
 
-import { type DayRecords, type DaySheetRow, listDoseRows, listFoodRows } from './daySheet';
+import {
+  type DayRecords,
+  type DaySheetRow,
+  isPlannedBeforeStage,
+  listDoseRows,
+  listFoodRows,
+} from './daySheet';
 
 const { muted, sick } = PRINT_COLORS;
 
@@ -35,8 +40,6 @@ const BLANK_ROW_COUNT = 3;
 interface DaySheet extends DayRecords {
   profile: EntityData['profile'];
   plan: EmergencyPlanData;
-  /** The sick-day stage that is running. */
-  stage: StageData | undefined;
 }
 
 function renderForm(name: 'food' | 'doses', rows: readonly DaySheetRow[], { t }: CardText): Html {
@@ -47,16 +50,26 @@ function renderForm(name: 'food' | 'doses', rows: readonly DaySheetRow[], { t }:
       { label: t('daySheet:amount'), width: 22 },
       { label: t(`daySheet:${name}.answer`), width: 31 },
     ],
-    rows: rows.map((row) => [row.when, { text: row.name, emphasis: 'strong' } as const, row.amount, '']),
+    rows: rows.map((row) => [
+      row.when,
+      { text: row.name, emphasis: 'strong' } as const,
+      row.amount,
+      '',
+    ]),
   };
-  return html`<div class="form">${renderPagedTable(table, () => html`<h2>${t(`daySheet:${name}.title`)}</h2>`)}</div>`;
+  return html`<div class="form">
+    ${renderPagedTable(table, () => html`<h2>${t(`daySheet:${name}.title`)}</h2>`)}
+  </div>`;
 }
 
 function renderHelp({ profile, plan }: DaySheet, text: CardText): Html {
   const { t, wellbeing } = text;
   const contacts = [
     { title: t('daySheet:family'), detail: '' },
-    ...plan.contacts.map(({ label, phone }) => ({ title: label || t('card.defaultContact'), detail: phone })),
+    ...plan.contacts.map(({ label, phone }) => ({
+      title: label || t('card.defaultContact'),
+      detail: phone,
+    })),
   ];
   const signs = listWarningSigns(profile.disorder).map(wellbeing.formatSymptom);
   return renderBlock(
@@ -73,11 +86,16 @@ function renderHelp({ profile, plan }: DaySheet, text: CardText): Html {
 
 /** One day on paper, for a school or a sitter without the app. It holds no labs or history. */
 export function renderDaySheet(sheet: DaySheet, text: CardText): string {
-  const { profile, plan, stage, date } = sheet;
+  const { profile, plan, plans, period, date } = sheet;
+  const stage = period?.stage;
+  const hasOmittedPlans = plans.some((entry) => isPlannedBeforeStage(entry, period));
   const { t, format, wellbeing } = text;
   const name = profile.displayName;
   const disease = wellbeing.formatSubtype(profile) ?? t(`nutrition:disorders.${profile.disorder}`);
-  const foodRows = [...listFoodRows(sheet, text), ...Array<DaySheetRow>(BLANK_ROW_COUNT).fill(BLANK_ROW)];
+  const foodRows = [
+    ...listFoodRows(sheet, text),
+    ...Array<DaySheetRow>(BLANK_ROW_COUNT).fill(BLANK_ROW),
+  ];
   const doseRows = listDoseRows(sheet, text);
 
   return renderPage({
@@ -91,14 +109,19 @@ export function renderDaySheet(sheet: DaySheet, text: CardText): string {
         <p class="date">${format.formatDate(date, 'weekdayMedium')}</p>
       </header>
       <div class="card">
-        <p class="strong">${joinDetails([disease, plan.allergies && t('daySheet:allergies', { allergies: plan.allergies })])}</p>
+        <p class="strong">
+          ${joinDetails([disease, plan.allergies && t('daySheet:allergies', { allergies: plan.allergies })])}
+        </p>
         <p>${t('daySheet:introduction', { name })}</p>
       </div>
-      ${stage &&
-      html`<div class="card stage">
-        <p class="strong">${t('sickDays:banner.title', { stage: stage.name })}</p>
-        <p class="typed">${stage.instructions}</p>
-      </div>`}
+      ${
+        stage &&
+        html`<div class="card stage">
+          <p class="strong">${t('sickDays:banner.title', { stage: stage.name })}</p>
+          <p class="typed">${stage.instructions}</p>
+          ${hasOmittedPlans && html`<p>${t('daySheet:omittedPlans')}</p>`}
+        </div>`
+      }
       ${renderHelp(sheet, text)} ${renderForm('food', foodRows, text)}
       ${doseRows.length > 0 && renderForm('doses', doseRows, text)}`,
   });

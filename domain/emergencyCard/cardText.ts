@@ -41,7 +41,9 @@ export function formatTarget(
       nutrient === 'protein'
         ? t(includesFormula ? 'card.totalProtein' : 'card.naturalProtein')
         : t(`nutrition:nutrients.${nutrient}`),
-    detail: t(`card.targetKinds.${kind}`, { amount: nutrients.formatAmount(nutrient, dailyLimit) }),
+    detail: t(`card.targetKinds.${dailyLimit === 0 ? 'zero' : kind}`, {
+      amount: nutrients.formatAmount(nutrient, dailyLimit),
+    }),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { DateSpan, LocalDate } from '@/types/dates';
 import { listDates } from '@/utils/dates';
 
-import type { SickPeriod } from './periods';
+import { mergeRevisions, type SickPeriod } from './periods';
 
 /** One illness: stages that follow each other without a gap. */
 export interface SickEpisode {
@@ -15,7 +15,7 @@ export interface SickEpisode {
 /** Oldest first. */
 export function listSickEpisodes(periods: readonly SickPeriod[]): SickEpisode[] {
   const episodes: SickEpisode[] = [];
-  for (const period of periods) {
+  for (const period of mergeRevisions(periods)) {
     const episode = episodes.at(-1);
     if (episode?.periods.at(-1)?.endedAt === period.startedAt) {
       episode.periods.push(period);

@@ -33,7 +33,7 @@ h3 { margin: 4px 0 1px; font-size: 10px; line-height: 13px; }
 `;
 
 /** The lines of one column on the shortest page, which is Letter on iOS. */
-const COLUMN_LINE_COUNT = 54;
+const COLUMN_LINE_COUNT = 58;
 const SECTION_HEADING_LINE_COUNT = 3;
 const COLUMN_CHARACTER_COUNT = 68;
 

@@ -3,13 +3,15 @@ import type { EntryTime } from '@/domain/wellbeing/entryTime';
 import type { Instant, LocalDate, LocalTime } from '@/types/dates';
 import type { Disorder, FoodLog, SyncedRecord } from '@/types/records';
 import { MILLISECONDS_PER_HOUR, toInstant, toLocalDate, toWallClockInstant } from '@/utils/dates';
-import { compareText, joinDetails } from '@/utils/text';
+import { groupBy } from '@/utils/groupBy';
+import { compareText, joinDetails, toNonBreaking } from '@/utils/text';
 
 import type { SickPeriod } from './periods';
 
 export const HOSPITAL_HOUR_COUNT = 48;
 
-type LogEntity = 'food_log' | 'breastfeed' | 'med_dose' | 'symptom_entry' | 'check_in';
+type LogEntity =
+  'food_log' | 'breastfeed' | 'skipped_feed' | 'med_dose' | 'symptom_entry' | 'check_in';
 
 export type HospitalRecords = { [E in LogEntity]: readonly SyncedRecord<E>[] } & {
   periods: readonly SickPeriod[];
@@ -48,6 +50,19 @@ function createLine(
   return { at: time.at, localDate: time.localDate, localTime: time.localTime, text, kind };
 }
 
+/** Foods eaten in the same minute share a line. */
+function listFoodLines(logs: readonly FoodLog[], { nutrients }: CardText): LogLine[] {
+  const formatFood = (log: FoodLog): string =>
+    `${log.snapshot.name} ${toNonBreaking(nutrients.formatPortion(log))}`;
+  return [...groupBy(logs, (log) => `${log.localDate} ${log.localTime}`).values()].flatMap((meal) =>
+    meal
+      .slice(0, 1)
+      .map((log) =>
+        createLine({ ...log, at: getEatenInstant(log) }, meal.map(formatFood).join(', ')),
+      ),
+  );
+}
+
 function listStageLines(periods: readonly SickPeriod[], { t }: CardText): LogLine[] {
   return periods.flatMap((period, index) => {
     const { stage, endedAt, endDate, endTime } = period;
@@ -67,7 +82,7 @@ function listStageLines(periods: readonly SickPeriod[], { t }: CardText): LogLin
 
 /** Everything recorded in the last 48 hours, newest first. */
 export function listLogLines(records: HospitalRecords, now: number, text: CardText): LogLine[] {
-  const { t, nutrients, medications, wellbeing, sickDays } = text;
+  const { t, medications, wellbeing, sickDays } = text;
   const observations = [
     ...records.check_in.map((entry) => ({ entry, parts: sickDays.listFindings(entry) })),
     ...records.symptom_entry.map((entry) => ({
@@ -76,10 +91,12 @@ export function listLogLines(records: HospitalRecords, now: number, text: CardTe
     })),
   ];
   return [
-    ...records.food_log.map((log) =>
+    ...listFoodLines(records.food_log, text),
+    ...records.skipped_feed.map((skip) =>
       createLine(
-        { ...log, at: getEatenInstant(log) },
-        joinDetails([log.snapshot.name, nutrients.formatPortion(log)]),
+        { ...skip, at: toWallClockInstant(skip.localDate, skip.localTime) },
+        t('sickDays:hospital.skippedFeed'),
+        'finding',
       ),
     ),
     ...records.breastfeed.map((feed) =>

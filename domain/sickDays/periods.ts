@@ -97,3 +97,16 @@ export function listSickPeriods(events: readonly SickDayEvent[]): SickPeriod[] {
 export function getPeriodAt(periods: readonly SickPeriod[], at: Instant): SickPeriod | undefined {
   return periods.find(({ startedAt, endedAt }) => startedAt <= at && (!endedAt || at < endedAt));
 }
+
+/** For display: a stage that was corrected on a later day reads as one period, from its start. */
+export function mergeRevisions(periods: readonly SickPeriod[]): SickPeriod[] {
+  const mergedPeriods: SickPeriod[] = [];
+  for (const period of periods) {
+    const previous = mergedPeriods.at(-1);
+    const isRevision =
+      previous?.endedAt === period.startedAt && previous.stage.id === period.stage.id;
+    const { startedAt, startDate, startTime } = (isRevision && mergedPeriods.pop()) || period;
+    mergedPeriods.push({ ...period, startedAt, startDate, startTime });
+  }
+  return mergedPeriods;
+}

@@ -1,7 +1,7 @@
 import { createSickDayEventEdit, HALF_PROTEIN_STAGE, NO_PROTEIN_STAGE } from '@/dev/seed/sickDays';
 import { getDateDaysAgo } from '@/dev/seed/sampleRecords';
 import { listSickDates, listSickEpisodes } from '@/domain/sickDays/episodes';
-import { getPeriodAt, listSickPeriods } from '@/domain/sickDays/periods';
+import { getPeriodAt, listSickPeriods, mergeRevisions } from '@/domain/sickDays/periods';
 import { getDaysBetween, toWallClockInstant } from '@/utils/dates';
 
 const [HALF, NONE] = [HALF_PROTEIN_STAGE, NO_PROTEIN_STAGE];
@@ -18,7 +18,8 @@ function replayEvents(...rows) {
 }
 
 function describePeriods(periods) {
-  const formatTime = (date, time) => (date ? `${getDaysBetween(date, getDateDaysAgo(0))}d ${time}` : 'now');
+  const formatTime = (date, time) =>
+    date ? `${getDaysBetween(date, getDateDaysAgo(0))}d ${time}` : 'now';
   return periods.map(
     ({ stage, startDate, startTime, endDate, endTime }) =>
       `${stage.name}: ${formatTime(startDate, startTime)} to ${formatTime(endDate, endTime)}`,
@@ -26,26 +27,108 @@ function describePeriods(periods) {
 }
 
 test.each([
-  ['a change closes the earlier stage', [[HALF, 2, '08:00'], [NONE, 1, '09:00'], ['end', 0, '07:00']], ['Half protein: 2d 08:00 to 1d 09:00', 'No protein: 1d 09:00 to 0d 07:00']],
-  ['two phones that start one stage give one period', [[HALF, 1, '08:00'], [HALF, 1, '08:20']], ['Half protein: 1d 08:00 to now']],
-  ['one end closes an illness that two phones started', [[HALF, 1, '08:00'], [NONE, 1, '08:20'], ['end', 1, '20:00']], ['Half protein: 1d 08:00 to 1d 08:20', 'No protein: 1d 08:20 to 1d 20:00']],
-  ['the first of two ends counts', [[HALF, 1, '08:00'], ['end', 1, '18:00'], ['end', 0, '07:00']], ['Half protein: 1d 08:00 to 1d 18:00']],
-  ['a confirmation or a correction after the end restarts nothing', [[HALF, 1, '08:00'], ['end', 1, '18:00'], ['confirm', 0, '07:00'], [REVISED, 0, '07:30', 'revise']], ['Half protein: 1d 08:00 to 1d 18:00']],
-  ['a stage chosen after the end applies', [[HALF, 1, '08:00'], ['end', 1, '18:00'], [NONE, 1, '22:00']], ['Half protein: 1d 08:00 to 1d 18:00', 'No protein: 1d 22:00 to now']],
-  ['a correction on the first day replaces the stage', [[HALF, 1, '08:00'], [REVISED, 1, '12:00', 'revise']], ['Revised: 1d 08:00 to now']],
-  ['a later correction leaves the earlier days', [[HALF, 2, '08:00'], [REVISED, 1, '12:00', 'revise']], ['Half protein: 2d 08:00 to 1d 00:00', 'Revised: 1d 00:00 to now']],
-  ['a correction of another stage changes nothing', [[NONE, 1, '08:00'], [REVISED, 1, '12:00', 'revise']], ['No protein: 1d 08:00 to now']],
+  [
+    'a change closes the earlier stage',
+    [
+      [HALF, 2, '08:00'],
+      [NONE, 1, '09:00'],
+      ['end', 0, '07:00'],
+    ],
+    ['Half protein: 2d 08:00 to 1d 09:00', 'No protein: 1d 09:00 to 0d 07:00'],
+  ],
+  [
+    'two phones that start one stage give one period',
+    [
+      [HALF, 1, '08:00'],
+      [HALF, 1, '08:20'],
+    ],
+    ['Half protein: 1d 08:00 to now'],
+  ],
+  [
+    'one end closes an illness that two phones started',
+    [
+      [HALF, 1, '08:00'],
+      [NONE, 1, '08:20'],
+      ['end', 1, '20:00'],
+    ],
+    ['Half protein: 1d 08:00 to 1d 08:20', 'No protein: 1d 08:20 to 1d 20:00'],
+  ],
+  [
+    'the first of two ends counts',
+    [
+      [HALF, 1, '08:00'],
+      ['end', 1, '18:00'],
+      ['end', 0, '07:00'],
+    ],
+    ['Half protein: 1d 08:00 to 1d 18:00'],
+  ],
+  [
+    'a confirmation or a correction after the end restarts nothing',
+    [
+      [HALF, 1, '08:00'],
+      ['end', 1, '18:00'],
+      ['confirm', 0, '07:00'],
+      [REVISED, 0, '07:30', 'revise'],
+    ],
+    ['Half protein: 1d 08:00 to 1d 18:00'],
+  ],
+  [
+    'a stage chosen after the end applies',
+    [
+      [HALF, 1, '08:00'],
+      ['end', 1, '18:00'],
+      [NONE, 1, '22:00'],
+    ],
+    ['Half protein: 1d 08:00 to 1d 18:00', 'No protein: 1d 22:00 to now'],
+  ],
+  [
+    'a correction on the first day replaces the stage',
+    [
+      [HALF, 1, '08:00'],
+      [REVISED, 1, '12:00', 'revise'],
+    ],
+    ['Revised: 1d 08:00 to now'],
+  ],
+  [
+    'a later correction leaves the earlier days',
+    [
+      [HALF, 2, '08:00'],
+      [REVISED, 1, '12:00', 'revise'],
+    ],
+    ['Half protein: 2d 08:00 to 1d 00:00', 'Revised: 1d 00:00 to now'],
+  ],
+  [
+    'a correction of another stage changes nothing',
+    [
+      [NONE, 1, '08:00'],
+      [REVISED, 1, '12:00', 'revise'],
+    ],
+    ['No protein: 1d 08:00 to now'],
+  ],
 ])('%s', (_name, rows, expectedPeriods) => {
   expect(describePeriods(replayEvents(...rows))).toEqual(expectedPeriods);
   expect(describePeriods(replayEvents(...rows.toReversed()))).toEqual(expectedPeriods);
 });
 
 test('simultaneous starts give the same stage in either order of arrival', () => {
-  const rows = [[HALF, 1, '08:00'], [NONE, 1, '08:00']];
+  const rows = [
+    [HALF, 1, '08:00'],
+    [NONE, 1, '08:00'],
+  ];
   expect(replayEvents(...rows)).toEqual(replayEvents(...rows.toReversed()));
 });
 
-const TWO_ILLNESSES = [[HALF, 6, '08:00'], [NONE, 5, '09:00'], ['end', 4, '07:00'], [HALF, 1, '23:00']];
+test('a corrected stage is shown from its first start', () => {
+  const periods = replayEvents([HALF, 2, '08:00'], [REVISED, 1, '12:00', 'revise']);
+  expect(describePeriods(mergeRevisions(periods))).toEqual(['Revised: 2d 08:00 to now']);
+});
+
+const TWO_ILLNESSES = [
+  [HALF, 6, '08:00'],
+  [NONE, 5, '09:00'],
+  ['end', 4, '07:00'],
+  [HALF, 1, '23:00'],
+];
 
 test.each([
   [6, '07:59', undefined],
@@ -60,7 +143,9 @@ test.each([
 
 test('a day with any time in a stage is a sick day', () => {
   const span = { from: getDateDaysAgo(7), to: getDateDaysAgo(0) };
-  expect(listSickDates(replayEvents(...TWO_ILLNESSES), span)).toEqual([6, 5, 4, 1, 0].map((daysAgo) => getDateDaysAgo(daysAgo)));
+  expect(listSickDates(replayEvents(...TWO_ILLNESSES), span)).toEqual(
+    [6, 5, 4, 1, 0].map((daysAgo) => getDateDaysAgo(daysAgo)),
+  );
 });
 
 test('stages without a gap are one episode', () => {
