@@ -36,11 +36,7 @@ export function TodayScreen(): ReactElement {
       {isToday && <SickDayShortcuts />}
       {canViewHistory && <WeekStrip {...dateProps} />}
       {isToday ? <UnconfirmedPlansBanner /> : <DateBar {...dateProps} />}
-      {isLoaded ? (
-        <DayContent key={`${profile.id} ${date}`} date={date} />
-      ) : (
-        <HistoryLoadingState />
-      )}
+      {isLoaded ? <DayContent key={profile.id} date={date} /> : <HistoryLoadingState />}
     </TabScreen>
   );
 }
