@@ -84,7 +84,7 @@ export function toLocalTime(time: TimeInput): LocalTime {
 }
 
 export function toInstant(time: TimeInput): Instant {
-  return dayjs(time).toISOString();
+  return new Date(time).toISOString();
 }
 
 /**
@@ -92,7 +92,9 @@ export function toInstant(time: TimeInput): Instant {
  * date. The default is noon, because some daylight-saving changes skip midnight.
  */
 export function toWallClockDate(date: LocalDate, time: LocalTime = '12:00'): Date {
-  return dayjs(`${date}T${time}`).toDate();
+  // On Hermes, dayjs takes ten times as long: it looks up the time zone for each of its fields.
+  const [year = 0, month = 0, day, hour, minute] = `${date}-${time}`.split(/[-:]/).map(Number);
+  return new Date(year, month - 1, day, hour, minute);
 }
 
 export function toWallClockInstant(date: LocalDate, time: LocalTime): Instant {

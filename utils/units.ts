@@ -1,3 +1,4 @@
+import { memoizeByValue } from './memoizeByValue';
 import { roundDecimal } from './rounding';
 
 export const GRAMS_PER_OUNCE = 28.349523125;
@@ -85,13 +86,25 @@ function isSameSpelling(left: string, right: string): boolean {
   return toKey(left) === toKey(right);
 }
 
+type Converter = (value: number) => number | null;
+
+function createConverter(fromUnit: string, toUnit: string): Converter {
+  if (isSameSpelling(fromUnit, toUnit)) return (value) => value;
+  for (const dimension of DIMENSIONS) {
+    const [fromSize, toSize] = [findUnitSize(dimension, fromUnit), findUnitSize(dimension, toUnit)];
+    if (fromSize === undefined || toSize === undefined) continue;
+    if (fromSize === toSize) return (value) => value;
+    return (value) => roundDecimal((value * fromSize) / toSize, dimension.decimalCount);
+  }
+  return () => null;
+}
+
+/** An import converts between the same few units in every row. */
+const getConverter = memoizeByValue((fromUnit: string) =>
+  memoizeByValue((toUnit: string) => createConverter(fromUnit, toUnit)),
+);
+
 /** Returns null when `fromUnit` and `toUnit` measure different things. */
 export function convertUnit(value: number, fromUnit: string, toUnit: string): number | null {
-  if (isSameSpelling(fromUnit, toUnit)) return value;
-  const dimension = DIMENSIONS.find((other) => findUnitSize(other, toUnit) !== undefined);
-  const fromSize = dimension && findUnitSize(dimension, fromUnit);
-  const toSize = dimension && findUnitSize(dimension, toUnit);
-  if (!dimension || !fromSize || !toSize) return null;
-  if (fromSize === toSize) return value;
-  return roundDecimal((value * fromSize) / toSize, dimension.decimalCount);
+  return getConverter(fromUnit)(toUnit)(value);
 }

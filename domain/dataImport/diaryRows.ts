@@ -3,6 +3,7 @@ import { createFoodLog, type EntrySlot, getDefaultMeal } from '@/domain/nutritio
 import { API_LIMITS } from '@/types/apiLimits';
 import type { LocalDate } from '@/types/dates';
 import type { Composition, Meal, Portion } from '@/types/records';
+import { memoizeByValue } from '@/utils/memoizeByValue';
 
 import {
   createNominalAmount,
@@ -41,9 +42,10 @@ function createLogRecord(portion: Portion, slot: EntrySlot): KeyedRecord {
   const { localDate, localTime, meal } = slot;
   const data = createFoodLog(portion, slot, `${localDate}T12:00:00.000Z`);
   const quantity = portion.serving?.quantity ?? portion.grams;
+  data.loggedAt = data.eatenAt ?? data.loggedAt;
   return {
     entity: 'food_log',
-    data: { ...data, loggedAt: data.eatenAt ?? data.loggedAt },
+    data,
     key: [localDate, localTime, meal, quantity, portion.foodId].join('/'),
   };
 }
@@ -67,17 +69,17 @@ function readNote(reader: RowReader): string {
 
 export function createDiaryConverter(reader: RowReader): RowConverter {
   const readGap = createGapReader(reader);
-  const formulaFlags = new Map<string, boolean>();
+  const isFormulaFood = memoizeByValue(isFormulaName);
+  const findMeal = memoizeByValue(
+    (name: string) => MEAL_NAMES.find(([, pattern]) => pattern.test(name))?.[0] ?? null,
+  );
   return () => {
     const name = reader.readName('food');
     if (SUBTOTAL_NAME.test(name)) throw reader.createError('subtotal', reader.findColumn('food'));
     const [localDate, localTime] = [reader.readDate(), reader.readTime()];
     const mealName = reader.getCell(reader.findColumn('meal'));
-    const meal =
-      MEAL_NAMES.find(([, pattern]) => pattern.test(mealName))?.[0] ??
-      (localTime ? getDefaultMeal(localTime) : 'snack');
-    const isFormula = formulaFlags.get(name) ?? isFormulaName(name);
-    formulaFlags.set(name, isFormula);
+    const meal = findMeal(mealName) ?? (localTime ? getDefaultMeal(localTime) : 'snack');
+    const isFormula = isFormulaFood(name);
     const amount = readAmount(reader) ?? createNominalAmount();
     const portion = createPortion(
       { foodId: getImportedFoodId(name), name, description: readNote(reader) },

@@ -1,11 +1,18 @@
-import { AMINO_ACIDS, mapAminoAcids, NUTRIENT_UNITS, NUTRIENTS } from '@/constants/nutrients';
+import { AMINO_ACIDS, mapAminoAcids, NUTRIENT_UNITS } from '@/constants/nutrients';
 import { listImpossibleNutrients } from '@/domain/customFoods/labelChecks';
 import { getEstimationRatio } from '@/domain/customFoods/labelComposition';
 import { MILLIGRAMS_PER_GRAM } from '@/domain/nutrition/foodForms';
 import { type FoodMeasure, type PortionAmount } from '@/domain/nutrition/portionUnits';
-import { isPortionWeight } from '@/domain/nutrition/portions';
+import { isPortionWeight, MAX_PORTION_GRAMS } from '@/domain/nutrition/portions';
 import { API_LIMITS } from '@/types/apiLimits';
-import type { AminoAcid, Composition, Nutrient, Provenance } from '@/types/records';
+import type {
+  AminoAcid,
+  Composition,
+  Nutrient,
+  NutrientProvenance,
+  NutrientValues,
+  Provenance,
+} from '@/types/records';
 import { convertUnit } from '@/utils/units';
 
 import type { RowReader } from './rowReader';
@@ -85,9 +92,8 @@ function estimateProtein(values: Record<AminoAcid, RowValue>): RowValue {
 
 function checkValues(reader: RowReader, composition: Composition): void {
   const { per100g, provenance, containsAspartame, isWeightNominal } = composition;
-  const [impossibleNutrient] = isWeightNominal ? [] : listImpossibleNutrients(per100g, 100);
-  const excessiveNutrient = NUTRIENTS.find((key) => (per100g[key] ?? 0) > API_LIMITS.maxQuantity);
-  const nutrient = impossibleNutrient ?? excessiveNutrient;
+  // Without a weight, the values are those of a whole portion, which may be the largest possible.
+  const [nutrient] = listImpossibleNutrients(per100g, isWeightNominal ? MAX_PORTION_GRAMS : 100);
   if (nutrient) throw reader.createError('heavierThanFood', reader.findColumn(nutrient));
 
   const maxMilligrams =
@@ -104,32 +110,37 @@ function checkValues(reader: RowReader, composition: Composition): void {
 export function readComposition(
   reader: RowReader,
   amount: RowAmount,
-  traits: RowTraits,
+  { isFormula, containsAspartame }: RowTraits,
 ): Composition {
   const rowValues = mapAminoAcids((key) => readValue(reader, key, amount));
   const rowProtein = readValue(reader, 'protein', amount);
-  const protein =
-    rowProtein.value === null && !traits.isFormula ? estimateProtein(rowValues) : rowProtein;
-  const aminoAcids = mapAminoAcids((key): RowValue => {
-    const rowValue = rowValues[key];
-    if (rowValue.value || !rowProtein.value || traits.isFormula) return rowValue;
-    if (traits.containsAspartame && key === 'phe') return UNKNOWN_VALUE;
-    return { value: rowProtein.value * getEstimationRatio(key, null), provenance: 'estimated' };
-  });
-  const composition: Composition = {
-    ...traits,
-    per100g: {
-      kcal: readValue(reader, 'kcal', amount).value,
-      protein: protein.value ?? 0,
-      ...mapAminoAcids((key) => aminoAcids[key].value),
-    },
-    provenance: {
-      protein: protein.provenance,
-      ...mapAminoAcids((key) => aminoAcids[key].provenance),
-    },
-    formulaProtein: traits.isFormula ? (protein.value ?? 0) : 0,
-    density: amount.density,
-    isWeightNominal: amount.isWeightNominal,
+  const protein = rowProtein.value === null && !isFormula ? estimateProtein(rowValues) : rowProtein;
+  const per100g = {
+    kcal: readValue(reader, 'kcal', amount).value,
+    protein: protein.value ?? 0,
+  } as NutrientValues;
+  const provenance = { protein: protein.provenance } as NutrientProvenance;
+  for (const key of AMINO_ACIDS) {
+    let rowValue = rowValues[key];
+    if (!rowValue.value && rowProtein.value && !isFormula) {
+      rowValue =
+        containsAspartame && key === 'phe'
+          ? UNKNOWN_VALUE
+          : { value: rowProtein.value * getEstimationRatio(key, null), provenance: 'estimated' };
+    }
+    per100g[key] = rowValue.value;
+    provenance[key] = rowValue.provenance;
+  }
+  const { density, isWeightNominal } = amount;
+  const formulaProtein = isFormula ? per100g.protein : 0;
+  const composition = {
+    per100g,
+    provenance,
+    formulaProtein,
+    isFormula,
+    containsAspartame,
+    density,
+    isWeightNominal,
   };
   checkValues(reader, composition);
   return composition;

@@ -67,7 +67,7 @@ function splitUnit(text: string): [name: string, unit: string | null] {
 }
 
 export function parseHeader(text: string): Header {
-  const [rawName, unit] = splitUnit(text.replace(PER_100_GRAMS, ' '));
+  const [rawName, unit] = splitUnit(text.normalize('NFKC').replace(PER_100_GRAMS, ' '));
   const name = rawName
     .normalize('NFD')
     .toLowerCase()
@@ -88,6 +88,15 @@ export function findNamedField({ name, unit }: Header): ColumnField | null {
   const entry = Object.entries(FIELD_NAMES).find(([, pattern]) => pattern.test(name));
   if (entry) return entry[0] as ColumnField;
   return findAnalyteCode(name) === null ? null : 'level';
+}
+
+/** A spreadsheet may have its units in a row of their own, under the header. */
+export function isUnitRow(cells: readonly string[]): boolean {
+  const headers = cells.filter((cell) => /^\s*[^\s\d]/.test(cell)).map(parseHeader);
+  return (
+    headers.some(({ name, unit }) => name === '' && unit) &&
+    !cells.some((cell) => /^\s*\d/.test(cell))
+  );
 }
 
 export function isAminoAcidField(field: ColumnField | null): boolean {

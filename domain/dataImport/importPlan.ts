@@ -1,4 +1,4 @@
-import { v5 as deriveUuid } from 'uuid';
+import { parse as parseUuid, v5 as deriveUuid } from 'uuid';
 
 import type { ProfileRecords } from '@/domain/dataExport/profileData';
 import type { LocalDate } from '@/types/dates';
@@ -41,6 +41,7 @@ export interface Destination {
 
 /** Equal rows of one file are separate records, so each is numbered. */
 function createIdDeriver({ profileId, getNaturalId }: Destination) {
+  const namespace = parseUuid(profileId);
   const occurrenceCounts = new Map<string, number>();
   return (record: ImportedRecord): string => {
     const naturalId = getNaturalId(record);
@@ -48,7 +49,7 @@ function createIdDeriver({ profileId, getNaturalId }: Destination) {
     if ('id' in record) return record.id;
     const occurrenceCount = (occurrenceCounts.get(record.key) ?? 0) + 1;
     occurrenceCounts.set(record.key, occurrenceCount);
-    return deriveUuid(`${record.key}/${occurrenceCount}`, profileId);
+    return deriveUuid(`${record.key}/${occurrenceCount}`, namespace);
   };
 }
 

@@ -1,7 +1,7 @@
 import { isPossibleMeasurement } from '@/domain/growth/growthForm';
 import { GROWTH_KINDS, type GrowthKind } from '@/domain/growth/growthTypes';
 import { findAnalyteCode, getAnalyteKey } from '@/domain/labs/analyteNames';
-import { getUnitSymbol } from '@/domain/labs/units';
+import { getUnitDimension, getUnitSymbol } from '@/domain/labs/units';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { EntityData } from '@/types/records';
 import { toInstant } from '@/utils/dates';
@@ -58,9 +58,13 @@ export function createLabConverter(reader: RowReader): RowConverter {
     const name =
       fields[column] === 'result' ? reader.readName('test') : (reader.headers[column]?.name ?? '');
     if (name === '') throw reader.createError('blank', column);
+    const analyteCode = findAnalyteCode(name);
+    if (analyteCode !== null && getUnitDimension(quantity.unit) === null) {
+      throw reader.createError('wrongUnit', column);
+    }
     const collectedAt = reader.readDate();
     const data: LabResultData = {
-      analyte: findAnalyteCode(name) ?? name,
+      analyte: analyteCode ?? name,
       value: quantity.value,
       comparator,
       unit: getUnitSymbol(quantity.unit),

@@ -1,7 +1,23 @@
-import type { DecimalSeparator } from '@/utils/parseNumber';
+import { API_LIMITS } from '@/types/apiLimits';
+import {
+  type DecimalSeparator,
+  formatNumberInput,
+  parseNumber,
+  splitNumber,
+} from '@/utils/parseNumber';
+
+export interface Quantity {
+  /** For "<0.5", half of the bound. */
+  value: number;
+  unit: string;
+  isBound: boolean;
+}
 
 /** Also a space or an apostrophe between groups of three digits, as in "1 200" and "1'200". */
 const GROUPING_MARK = /(\d)[\s'’](?=\d{3}(?:\D|$))/g;
+const SCIENTIFIC_NUMBER = /^\d+([.,]\d+)?e[+-]?\d{1,2}\b/i;
+/** Anything else after a number, as in "80-100" or "310*", is not a unit. */
+const UNIT_START = /^($|[a-zµμ%×]|[^\0-\u00bf\u2000-\u2bff])/i;
 const FIRST_NUMBER = /[\d.,]*\d/;
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const DECIMAL_PART = /([.,])\d+$/;
@@ -12,8 +28,31 @@ export function isBlankCell(cell: string): boolean {
   return BLANK_CELL.test(cell);
 }
 
-export function removeGroupingMarks(cell: string): string {
-  return cell.replace(GROUPING_MARK, '$1');
+/** Rewrites the notations that spreadsheets have and form fields lack. */
+function normalizeNumberCell(cell: string, separator: DecimalSeparator): string {
+  return cell
+    .replace(GROUPING_MARK, '$1')
+    .replace(SCIENTIFIC_NUMBER, (text) =>
+      formatNumberInput(Number(text.replace(',', '.')), separator),
+    );
+}
+
+/** Null for a blank cell. */
+export function parseQuantity(
+  cell: string,
+  decimalSeparator: DecimalSeparator,
+): Quantity | 'invalid' | null {
+  if (isBlankCell(cell)) return null;
+  const text = normalizeNumberCell(cell, decimalSeparator);
+  const { unit, isBound } = splitNumber(text);
+  const value = parseNumber(text, {
+    decimalSeparator,
+    allowsFraction: true,
+    allowsBound: true,
+    unit,
+  });
+  const isValid = value !== null && value <= API_LIMITS.maxQuantity && UNIT_START.test(unit);
+  return isValid ? { value, unit, isBound } : 'invalid';
 }
 
 /** The separator that the cells prove. Where they prove none or both, `example` reads both ways. */

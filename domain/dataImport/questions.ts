@@ -49,7 +49,7 @@ function listUnitChoices(field: ColumnField | null, headerName: string): readonl
 
 /** The fields whose unit may stand in a column of its own. */
 export function takesUnitColumn(field: ColumnField | null): boolean {
-  return ['amount', 'level', 'result', 'weight'].includes(field ?? '');
+  return field === 'amount' || field === 'level' || field === 'result' || field === 'weight';
 }
 
 function listUnitQuestions(table: Table, { fields }: ColumnSettings): Question[] {

@@ -1,6 +1,6 @@
 import { API_LIMITS } from '@/types/apiLimits';
 import type { LocalDate, LocalTime } from '@/types/dates';
-import { parseNumber, splitNumber } from '@/utils/parseNumber';
+import { memoizeByValue } from '@/utils/memoizeByValue';
 import { convertUnit } from '@/utils/units';
 
 import type { ColumnField } from './columnFields';
@@ -12,17 +12,9 @@ import {
   type ProblemCode,
   UnreadableError,
 } from './importTypes';
-import { isBlankCell, removeGroupingMarks } from './numberCells';
+import { isBlankCell, parseQuantity, type Quantity } from './numberCells';
 import { EXCHANGE_UNITS, takesUnitColumn } from './questions';
 import type { TableSettings } from './tableSettings';
-
-export interface Quantity {
-  /** For "<0.5", half of the bound. */
-  value: number;
-  /** From the cell, the row's unit column, the header or the user's answer, in that order. */
-  unit: string;
-  isBound: boolean;
-}
 
 /** Converts the row that its `RowReader` is on. */
 export type RowConverter = () => KeyedRecord[];
@@ -37,16 +29,22 @@ const MAX_QUOTED_LENGTH = 40;
 export class RowReader {
   private cells: readonly string[] = [];
   private previousDateCell = '';
-  private readonly quantitiesByColumn: Map<string, Quantity>[];
-  private readonly datesByText = new Map<string, LocalDate | null>();
+  // A long table repeats few values, and parsing them is most of its cost.
+  private readonly parseQuantity = memoizeByValue((text: string) =>
+    parseQuantity(text, this.settings.decimalSeparator ?? '.'),
+  );
+  private readonly parseTime = memoizeByValue(parseTime);
+  private readonly parseDateCell = memoizeByValue((cell: string) => {
+    const { dateText, timeText } = splitDateCell(cell);
+    const date = parseDate(dateText, this.settings.dateOrder ?? 'dayFirst', this.context.today);
+    return { date, time: parseTime(timeText) };
+  });
 
   constructor(
     readonly headers: readonly Header[],
     readonly settings: TableSettings,
     readonly context: ImportContext,
-  ) {
-    this.quantitiesByColumn = headers.map(() => new Map());
-  }
+  ) {}
 
   moveToRow(cells: readonly string[]): void {
     this.cells = cells;
@@ -54,9 +52,7 @@ export class RowReader {
   }
 
   /** -1 without one, and such a column's cells are blank. */
-  findColumn(field: ColumnField): number {
-    return this.settings.fields.indexOf(field);
-  }
+  readonly findColumn = memoizeByValue((field: ColumnField) => this.settings.fields.indexOf(field));
 
   getCell(column: number): string {
     return this.cells[column]?.trim() ?? '';
@@ -95,11 +91,7 @@ export class RowReader {
     const column = this.findColumn('date');
     const cell = this.settings.repeatsDates ? this.previousDateCell : this.getCell(column);
     if (cell === '') throw this.createError('blank', column);
-    if (!this.datesByText.has(cell)) {
-      const order = this.settings.dateOrder ?? 'dayFirst';
-      this.datesByText.set(cell, parseDate(splitDateCell(cell).dateText, order, today));
-    }
-    const date = this.datesByText.get(cell);
+    const { date } = this.parseDateCell(cell);
     if (!date) throw this.createError('invalidDate', column);
     if (date > today) throw this.createError('futureDate', column);
     if (date < birthDate) throw this.createError('beforeBirth', column);
@@ -110,27 +102,24 @@ export class RowReader {
   readTime(): LocalTime | null {
     const [column, dateColumn] = [this.findColumn('time'), this.findColumn('date')];
     if (!isBlankCell(this.getCell(column))) {
-      const time = parseTime(this.getCell(column));
+      const time = this.parseTime(this.getCell(column));
       if (time === null) throw this.createError('invalidTime', column);
       return time;
     }
-    const time = parseTime(splitDateCell(this.getCell(dateColumn)).timeText);
+    const { time } = this.parseDateCell(this.getCell(dateColumn));
     // A spreadsheet writes a date alone with a time of midnight.
     return time === '00:00' ? null : time;
   }
 
-  /** Null for a blank cell. `text` stands in for a cell that has more than a number and a unit. */
+  /**
+   * Null for a blank cell. The unit is from the cell, the row's unit column, the header or the
+   * user's answer, in that order. `text` stands in for a cell that holds more than a quantity.
+   */
   readQuantity(column: number, text = this.getCell(column)): Quantity | null {
-    if (text === '') return null;
-    // A long table repeats few values, and parsing them is most of its cost.
-    const quantities = this.quantitiesByColumn[column];
-    let quantity = quantities?.get(text);
-    if (!quantity) {
-      if (isBlankCell(text)) return null;
-      quantity = this.parseQuantity(column, text);
-      quantities?.set(text, quantity);
-    }
-    return quantity.unit === '' ? { ...quantity, unit: this.getColumnUnit(column) } : quantity;
+    const quantity = this.parseQuantity(text);
+    if (quantity === 'invalid') throw this.createError('invalidNumber', column);
+    if (quantity === null || quantity.unit !== '') return quantity;
+    return { value: quantity.value, isBound: quantity.isBound, unit: this.getColumnUnit(column) };
   }
 
   convertQuantity(column: number, { value, unit }: Quantity, toUnit: string): number {
@@ -138,21 +127,6 @@ export class RowReader {
     const converted = exchangeSize ? value * exchangeSize : convertUnit(value, unit, toUnit);
     if (converted === null) throw this.createError('wrongUnit', column);
     return converted;
-  }
-
-  private parseQuantity(column: number, text: string): Quantity {
-    const cleanText = removeGroupingMarks(text);
-    const { unit, isBound } = splitNumber(cleanText);
-    const value = parseNumber(cleanText, {
-      decimalSeparator: this.settings.decimalSeparator ?? '.',
-      allowsFraction: true,
-      allowsBound: true,
-      unit,
-    });
-    if (value === null || value > API_LIMITS.maxQuantity) {
-      throw this.createError('invalidNumber', column);
-    }
-    return { value, unit, isBound };
   }
 
   private getColumnUnit(column: number): string {

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { findNamedField, type Header, parseHeader } from './headers';
+import { findNamedField, type Header, isUnitRow, parseHeader } from './headers';
 import { type ImportProblem, MAX_ROW_COUNT, UnreadableError } from './importTypes';
 
 export interface TableRow {
@@ -71,16 +71,21 @@ export function parseTable(fileText: string): Table {
   const { delimiter, index: headerIndex } = findHeader(text);
   const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
   const headerCells = data[headerIndex] ?? [];
+  const nextCells = data[headerIndex + 1] ?? [];
+  const unitCells = isUnitRow(nextCells) ? nextCells : [];
   const misquotedIndexes = new Set(errors.map(({ row }) => row));
   const table: Table = {
-    headers: headerCells.map(parseHeader),
+    headers: headerCells.map((cell, column) => {
+      const header = parseHeader(cell);
+      return { ...header, unit: header.unit ?? parseHeader(unitCells[column] ?? '').unit };
+    }),
     headerRowNumber: headerIndex + 1,
     rows: [],
     problems: [],
   };
 
   data.forEach((cells, index) => {
-    if (index <= headerIndex || !cells.some(isFilled)) return;
+    if (index <= headerIndex || cells === unitCells || !cells.some(isFilled)) return;
     if (cells.every((cell, column) => cell === headerCells[column])) return;
     const row = index + 1;
     if (misquotedIndexes.has(index)) table.problems.push({ row, code: 'unclosedQuote' });

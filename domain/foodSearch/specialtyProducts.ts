@@ -73,7 +73,15 @@ export function findSpecialtyName(
   return null;
 }
 
+const FORMULA_KEYS = new Set(indexNames(FORMULA_NAMES).keys());
+
 /** Only for a name that is spelled as listed, since no user confirms the answer. */
 export function isFormulaName(name: string): boolean {
-  return findSpecialtyName(splitWords(name), () => true)?.kind === 'formula';
+  const words = splitWords(name);
+  return words.some((_, start) => {
+    let text = '';
+    return words
+      .slice(start, start + MAX_NAME_WORD_COUNT)
+      .some((word) => FORMULA_KEYS.has((text += word)));
+  });
 }

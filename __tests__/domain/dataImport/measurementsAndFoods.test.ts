@@ -21,6 +21,13 @@ describe('blood levels', () => {
     ]);
   });
 
+  test.each([
+    ['120-360', 'invalidNumber'],
+    ['310 high', 'wrongUnit'],
+  ])('the level %s is left out', (cell, code) => {
+    expect(readProblems(`Date,Phe (µmol/L)\n2025-03-04,${cell}`)).toEqual([[2, code]]);
+  });
+
   test('a row can name its test, unit and range', () => {
     const text = 'Date,Test,Result,Unit,Low,High\n2025-03-04,Ammonia,<10,umol/l,,50';
     expect(readImportData(text)).toMatchObject([

@@ -20,6 +20,8 @@ function listOpenTopics(text) {
 
 test.each([
   ['semicolons and decimal commas', CLEAN_FILE.replaceAll(',', ';').replaceAll('.', ',')],
+  ['scientific notation', CLEAN_FILE.replace('80.5', '8.05E+01')],
+  ['a row of units', CLEAN_FILE.replace(/.*/, 'Date,Food,Amount,Protein,Phe\n,,g,g,(mg)')],
   ['tabs', CLEAN_FILE.replaceAll(',', '\t')],
   ['a byte order mark', `\uFEFF${CLEAN_FILE}`],
   ['Windows line endings', CLEAN_FILE.replaceAll('\n', '\r\n')],
