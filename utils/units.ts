@@ -90,13 +90,12 @@ type Converter = (value: number) => number | null;
 
 function createConverter(fromUnit: string, toUnit: string): Converter {
   if (isSameSpelling(fromUnit, toUnit)) return (value) => value;
-  for (const dimension of DIMENSIONS) {
-    const [fromSize, toSize] = [findUnitSize(dimension, fromUnit), findUnitSize(dimension, toUnit)];
-    if (fromSize === undefined || toSize === undefined) continue;
-    if (fromSize === toSize) return (value) => value;
-    return (value) => roundDecimal((value * fromSize) / toSize, dimension.decimalCount);
-  }
-  return () => null;
+  const dimension = DIMENSIONS.find((other) => findUnitSize(other, toUnit) !== undefined);
+  const fromSize = dimension && findUnitSize(dimension, fromUnit);
+  const toSize = dimension && findUnitSize(dimension, toUnit);
+  if (!dimension || !fromSize || !toSize) return () => null;
+  if (fromSize === toSize) return (value) => value;
+  return (value) => roundDecimal((value * fromSize) / toSize, dimension.decimalCount);
 }
 
 /** An import converts between the same few units in every row. */

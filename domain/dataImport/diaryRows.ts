@@ -93,7 +93,7 @@ export function createDiaryConverter(reader: RowReader): RowConverter {
 export function createTotalsConverter(reader: RowReader): RowConverter {
   const readGap = createGapReader(reader);
   const readDates = new Set<LocalDate>();
-  const amount = createNominalAmount('day');
+  const amount = createNominalAmount('1 day');
   return () => {
     const localDate = reader.readDate();
     const traits = { isFormula: false, containsAspartame: false };

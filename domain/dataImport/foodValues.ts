@@ -15,6 +15,7 @@ import type {
 } from '@/types/records';
 import { convertUnit } from '@/utils/units';
 
+import { isBlankCell } from './numberCells';
 import type { RowReader } from './rowReader';
 
 export type RowAmount = PortionAmount & FoodMeasure;
@@ -32,10 +33,14 @@ const NOMINAL_GRAMS = 100;
 const MIN_EXACT_AMINO_ACID_GRAMS = 0.05;
 
 /** An amount without a weight. Its grams only scale the values. */
-export function createNominalAmount(label = 'serving', quantity = 1): RowAmount {
+export function createNominalAmount(label = '1 serving', quantity = 1): RowAmount {
   return {
     grams: NOMINAL_GRAMS,
-    serving: { label: `1 ${label}`, grams: NOMINAL_GRAMS / quantity, quantity },
+    serving: {
+      label: label.slice(0, API_LIMITS.maxNameLength),
+      grams: NOMINAL_GRAMS / quantity,
+      quantity,
+    },
     density: null,
     isWeightNominal: true,
   };
@@ -44,6 +49,9 @@ export function createNominalAmount(label = 'serving', quantity = 1): RowAmount 
 /** Null for a blank or zero amount. */
 export function readAmount(reader: RowReader): RowAmount | null {
   const column = reader.findColumn('amount');
+  const cell = reader.getCell(column);
+  // Words such as "a handful" describe the amount that the row's values are for.
+  if (/^[a-z]/i.test(cell) && !isBlankCell(cell)) return createNominalAmount(cell);
   const quantity = reader.readQuantity(column);
   if (!quantity?.value) return null;
   const { value, unit } = quantity;
@@ -54,7 +62,7 @@ export function readAmount(reader: RowReader): RowAmount | null {
   }
   if (grams !== null) return { grams, serving: null, density: null, isWeightNominal: false };
   if (milliliters === null) {
-    return createNominalAmount(unit.slice(0, API_LIMITS.maxNameLength - 2), value);
+    return createNominalAmount(`1 ${unit}`, value);
   }
   const serving = { label: 'mL', grams: 1, quantity: milliliters };
   return { grams: milliliters, serving, density: 1, isWeightNominal: true };

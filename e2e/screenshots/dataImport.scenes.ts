@@ -8,7 +8,7 @@ Date,What she ate,Amount,Protein (g),Phe
 ,Low-protein pasta with tomato sauce,1 cup,0.8,
 4/4/25,Sweet potato,80 g,1.6,91
 4/4/25,Total,,3.5,140
-5/4/25,Carrot sticks,a handful,0.4,30`;
+5/4/25,Carrot sticks,a handful,0.4,lots`;
 
 test('importing a spreadsheet', async ({ createFamily, openPhone }) => {
   const page = await openPhone((await createFamily()).owner, { path: '/settings/import' });

@@ -150,3 +150,8 @@ test.each([
   expect(readProblems(text)).toEqual([[5, code]]);
   expect(readImportData(text)).toHaveLength(1);
 });
+
+test('an amount in words keeps the row’s values', () => {
+  const [log] = readImportData(`${HEADER}\n2025-03-04,Carrot sticks,a handful,0.4,30`);
+  expect([log.serving.label, getAmount(log).value]).toEqual(['a handful', 30]);
+});
