@@ -39,7 +39,7 @@ export function IngredientRow({
           <Text variant="caption" color="muted" style={styles.details}>
             {joinDetails([snapshot.description, formatPortion(ingredient)])}
           </Text>
-          <FoodBadges snapshot={snapshot} isEstimated={amount.isEstimated} />
+          <FoodBadges snapshot={snapshot} isEstimated={false} />
         </Row>
       }
       trailing={<AmountText nutrient={day.primaryNutrient} amount={amount} />}

@@ -15,7 +15,7 @@ export function FoodBadges({ snapshot, isEstimated }: FoodBadgesProps): ReactEle
   const { t } = useTranslation('nutrition');
   return (
     <>
-      {isEstimated && <Badge tone="warning" label={t('labels.estimated')} />}
+      {isEstimated && <Badge label={t('labels.estimated')} />}
       {snapshot.isFormula && <Badge tone="info" label={t('labels.formula')} />}
       {!snapshot.isCounted && <Badge label={t('labels.uncounted')} />}
     </>

@@ -62,6 +62,7 @@ export function AmountField({ amountForm, food, day, autoFocus }: AmountFieldPro
         <View
           style={{
             flexGrow: 1,
+            flexShrink: 1,
             flexBasis: MIN_BOX_WIDTHS[symbol ? 'measure' : 'serving'] * fontScale,
           }}
         >

@@ -75,6 +75,7 @@ export function TotalFields({
             onChangeText={() => clearOtherFields(field)}
             style={{
               flexGrow: 1,
+              flexShrink: 1,
               flexBasis: fields.length > 2 && index === 0 ? '100%' : MIN_FIELD_WIDTH * fontScale,
             }}
           />
