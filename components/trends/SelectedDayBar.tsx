@@ -34,6 +34,7 @@ export function SelectedDayBar({ date, span, onChange }: SelectedDayBarProps): R
         icon="chevron-back"
         color="accent"
         label={t('day.previous')}
+        isRepeatable
         isDisabled={date <= span.from}
         onPress={() => onChange(addDays(date, -1))}
       />
@@ -55,6 +56,7 @@ export function SelectedDayBar({ date, span, onChange }: SelectedDayBarProps): R
         icon="chevron-forward"
         color="accent"
         label={t('day.next')}
+        isRepeatable
         isDisabled={date >= span.to}
         onPress={() => onChange(addDays(date, 1))}
       />

@@ -1,5 +1,4 @@
-import type { DateSpan, LocalDate } from '@/types/dates';
-import { listDates } from '@/utils/dates';
+import type { LocalDate } from '@/types/dates';
 
 import { mergeRevisions, type SickPeriod } from './periods';
 
@@ -25,11 +24,4 @@ export function listSickEpisodes(periods: readonly SickPeriod[]): SickEpisode[] 
     }
   }
   return episodes;
-}
-
-/** The dates in `span` on which a stage applied for any time. */
-export function listSickDates(periods: readonly SickPeriod[], span: DateSpan): LocalDate[] {
-  return listDates(span.from, span.to).filter((date) =>
-    periods.some(({ startDate, endDate }) => startDate <= date && (!endDate || date <= endDate)),
-  );
 }

@@ -1,6 +1,6 @@
 import type { TargetPeriod } from '@/domain/nutrition/targetSchedule';
 import type { EntryTime } from '@/domain/wellbeing/entryTime';
-import type { Instant, LocalTime } from '@/types/dates';
+import type { LocalTime } from '@/types/dates';
 import type { EntityData, SickDayEvent } from '@/types/records';
 import { toInstant } from '@/utils/dates';
 import { isJsonEqual } from '@/utils/isJsonEqual';
@@ -92,10 +92,6 @@ export function listSickPeriods(events: readonly SickDayEvent[]): SickPeriod[] {
     periods.push(...applyEvent(running, event));
   }
   return periods;
-}
-
-export function getPeriodAt(periods: readonly SickPeriod[], at: Instant): SickPeriod | undefined {
-  return periods.find(({ startedAt, endedAt }) => startedAt <= at && (!endedAt || at < endedAt));
 }
 
 /** For display: a stage that was corrected on a later day reads as one period, from its start. */

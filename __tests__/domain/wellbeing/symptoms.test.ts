@@ -88,6 +88,9 @@ test.each([
   ['unconcious', 'PKU', true],
   ['convultions', 'PKU', true],
   ['no breathing', 'PKU', true],
+  ['sezuire', 'PKU', true],
+  ['went floppy', 'PKU', true],
+  ['jerking and stiff', 'PKU', true],
   ['vommiting', 'MSUD', true],
   ['feaver', 'OA', true],
   ['fewer spots', 'OA', false],
@@ -113,6 +116,7 @@ test.each([
   ['no fever, vomited twice', ['Vomiting (in the note)']],
   ['Fever? No, sezure', ['Seizure (in the note)', 'Fever (in the note)']],
   ['No fever or vomiting.', []],
+  ['Did not eat her peas', []],
   ['Ate a hot dog and a cold drink', []],
   ['Not tired. Breathing is normal.', []],
 ])('the urgent names of the note "%s" in MSUD are %j', (note, expectedNames) => {
