@@ -25,7 +25,7 @@ test('a medication from the lookup is scheduled, taken and synced', async ({
   await page.getByRole('textbox', { name: 'Amount per dose' }).fill('400');
   await page.getByRole('radio', { name: 'mg', exact: true }).click();
   await page.getByRole('button', { name: 'Save medication' }).click();
-  await page.getByRole('button', { name: 'Taken: Kuvan, 8:00 AM' }).click();
+  await page.getByRole('button', { name: 'Mark as taken: Kuvan, 8:00 AM' }).click();
 
   const secondPhone = await openPhone(owner, { path: '/medications/doses', prepare });
   await expect(secondPhone.getByText('400 mg · given by you, 7:50 AM')).toBeVisible();
@@ -50,7 +50,7 @@ test('two doses recorded offline both survive and are flagged on both phones', a
   for (const page of pages) {
     await expect(page.getByText('0 of 1 taken')).toBeVisible();
     await page.context().setOffline(true);
-    await page.getByRole('button', { name: 'Taken: Sapropterin, 8:00 AM' }).click();
+    await page.getByRole('button', { name: 'Mark as taken: Sapropterin, 8:00 AM' }).click();
     await expect(page.getByText('400 mg · given by you, 8:02 AM')).toBeVisible();
   }
   for (const page of pages) await page.context().setOffline(false);
@@ -105,7 +105,7 @@ test('a caregiver nine hours ahead sees a dose, and a stop applies at home at on
   const home = await openPhone(owner, { ...options, timezoneId: 'America/Los_Angeles' });
   const abroad = await openPhone(caregiver, { ...options, timezoneId: 'Europe/Berlin' });
 
-  await home.getByRole('button', { name: 'Taken: Betaine, 8:00 AM' }).click();
+  await home.getByRole('button', { name: 'Mark as taken: Betaine, 8:00 AM' }).click();
   await expect(abroad.getByText('400 mg · given by Mom, 8:05 AM')).toBeVisible();
 
   await abroad.getByRole('button', { name: /^Betaine\. / }).click();

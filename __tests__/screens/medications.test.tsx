@@ -1,32 +1,22 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { SAMPLE_DRUGS } from '@/dev/backend/drugRoutes';
-import { seedCaregiver, seedRecords, seedUser } from '@/dev/backend/seeding';
 import { createDailySchedule, createSampleMedication } from '@/dev/seed/medications';
 import { toWallClockDate } from '@/utils/dates';
 
 import { pickTime, pressControl, typeText } from '../support/controls';
-import { createSignedInPhone, launchApp } from '../support/renderApp';
+import { MONDAY, openOnTuesday, TUESDAY } from '../support/medicationScreens';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   useCalendars: () => [{ uses24hourClock: false }],
 }));
 
-const MONDAY = '2027-03-01';
-const TUESDAY = '2027-03-02';
-const TAKE_BUTTON = 'Taken: Sapropterin, 8:00 AM';
+const TAKE_BUTTON = 'Mark as taken: Sapropterin, 8:00 AM';
 const sapropterin = createSampleMedication('Sapropterin', { effectiveFrom: MONDAY });
 
-/** Opens `url` on Tuesday at `time`. Dad is on the care team. */
-async function openApp(url, time, records = sapropterin.edits) {
-  jest.useFakeTimers({ now: toWallClockDate(TUESDAY, time) });
-  const setup = await createSignedInPhone({ records });
-  const dad = seedUser(setup.backend, 'dad@example.com', 'Dad');
-  seedCaregiver(setup.backend, setup.profileId, dad);
-  const saveAsDad = (edit) =>
-    act(async () => seedRecords(setup.backend, dad, setup.profileId, [edit]));
-  return { ...(await launchApp(setup, url)), saveAsDad };
+function openApp(url, time, records = sapropterin.edits) {
+  return openOnTuesday(url, time, records);
 }
 
 describe('the checklist', () => {
@@ -129,6 +119,14 @@ describe('the checklist', () => {
     expect(await screen.findByText('400 mg · skipped by you')).toBeOnTheScreen();
   });
 
+  test('a skipped dose that is taken after all leaves one record', async () => {
+    const skip = sapropterin.createDoseEdit(TUESDAY, '08:00', { status: 'skipped' });
+    const app = await openApp('/medications/doses', '09:00', [...sapropterin.edits, skip]);
+    await pressControl('button', /^8:00 AM, Sapropterin/);
+    await pressControl('button', 'Mark as taken');
+    expect(app.listRecords('med_dose')).toMatchObject([{ status: 'taken' }]);
+  });
+
   test('an earlier day is back-filled at its scheduled time', async () => {
     const app = await openApp('/health', '12:00');
     await pressControl('button', 'Review yesterday');
@@ -141,18 +139,20 @@ describe('the checklist', () => {
   test('marking last night’s dose after midnight leaves tonight’s to take', async () => {
     const { edits } = createSampleMedication('Betaine', { schedule: createDailySchedule('23:00') });
     const app = await openApp('/medications/doses', '00:20', edits);
-    await pressControl('button', 'Taken: Betaine, Last night 11:00 PM');
+    await pressControl('button', 'Mark as taken: Betaine, Last night 11:00 PM');
     expect(app.listRecords('med_dose')).toMatchObject([
       { localTime: '00:20', scheduledOccurrence: { date: MONDAY } },
     ]);
-    expect(screen.getByRole('button', { name: 'Taken: Betaine, 11:00 PM' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Mark as taken: Betaine, 11:00 PM' }),
+    ).toBeOnTheScreen();
   });
 
   test('a second as-needed dose soon after the first asks first', async () => {
     const { edits } = createSampleMedication('Cetirizine', { schedule: { kind: 'as_needed' } });
     const app = await openApp('/medications/doses', '12:00', edits);
-    await pressControl('button', 'Taken: Cetirizine, as needed');
-    await pressControl('button', 'Taken: Cetirizine, as needed');
+    await pressControl('button', 'Mark as taken: Cetirizine, as needed');
+    await pressControl('button', 'Mark as taken: Cetirizine, as needed');
     expect(await screen.findByText('Another dose is close to this one')).toBeOnTheScreen();
     expect(app.listRecords('med_dose')).toHaveLength(1);
   });
@@ -232,7 +232,9 @@ describe('a medication', () => {
   test('that was deleted leaves its doses reachable from the empty list', async () => {
     await openApp('/health', '12:00', [sapropterin.createDoseEdit('2026-06-01', '08:00')]);
     await pressControl('button', 'Earlier days');
-    expect(await screen.findByRole('button', { name: /^8:02 AM, Sapropterin/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: '8:02 AM, Sapropterin, 400 mg · given by you' }),
+    ).toBeOnTheScreen();
   });
 
   test('lists doses older than three months on request', async () => {

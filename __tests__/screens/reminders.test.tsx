@@ -67,6 +67,42 @@ test('a tap that launches the app opens its dose', async () => {
   expect(await screen.findByText('For Mia · scheduled today at 8:00 AM')).toBeOnTheScreen();
 });
 
+test('a tap syncs first, and so shows a dose that another phone has just recorded', async () => {
+  const setup = await createPhoneWithMedication();
+  await (await launchApp(setup)).stores.stop();
+  screen.unmount();
+  seedRecords(setup.backend, setup.user, setup.profileId, [
+    sapropterin.createDoseEdit(TODAY, '08:00'),
+  ]);
+  setup.services.reminders.tapReminder({ profileId: setup.profileId, trigger: MORNING_TRIGGER });
+  await launchApp(setup);
+  expect(await screen.findByRole('button', { name: 'Record another dose' })).toBeOnTheScreen();
+});
+
+test('a tap without a connection says that it could not check', async () => {
+  const app = await launchApp(await createPhoneWithMedication());
+  await act(async () => {
+    app.phone.setOnline(false);
+    app.services.reminders.tapReminder({ profileId: app.profileId, trigger: MORNING_TRIGGER });
+  });
+  expect(await screen.findByText(/couldn’t check whether someone else/)).toBeOnTheScreen();
+});
+
+test('Settings does not list reminders as on before notifications are allowed', async () => {
+  const setup = await createPhoneWithMedication();
+  setup.services.reminders.permission = 'requestable';
+  await launchApp(setup, '/settings');
+  expect(await screen.findByText('Off until notifications are allowed')).toBeOnTheScreen();
+});
+
+test('Android is asked for exact alarms until they are allowed', async () => {
+  const setup = await createPhoneWithMedication();
+  setup.services.reminders.needsExactAlarmPermission = true;
+  await launchApp(setup, '/health');
+  await pressControl('button', 'Allow exact reminders');
+  expect(screen.queryByText(/hold a reminder back/)).toBeNull();
+});
+
 test('a tap opens the dose in its own profile', async () => {
   const app = await launchWithSibling('/');
   await act(async () =>

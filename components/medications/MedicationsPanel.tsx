@@ -13,6 +13,7 @@ import type { Course, MedicationHistory, Revision } from '@/domain/medications/t
 import { useNow } from '@/hooks/useNow';
 import { usePermissions } from '@/hooks/usePermissions';
 import { usePreferences } from '@/hooks/usePreferences';
+import { useRecords } from '@/hooks/useRecords';
 import type { LocalDate } from '@/types/dates';
 import { addDays } from '@/utils/dates';
 
@@ -24,8 +25,6 @@ import { NoMedications } from './MedicationStates';
 import { useDoses, useMedicationHistories } from './useMedicationHistories';
 import { useMedicationView } from './useMedicationView';
 import { YesterdayBanner } from './YesterdayBanner';
-
-const DELETED_DOSE_DAY_COUNT = 90;
 
 function EarlierDosesButton({ date }: { date: LocalDate }): ReactElement {
   const { t } = useTranslation('medications');
@@ -40,8 +39,8 @@ function EarlierDosesButton({ date }: { date: LocalDate }): ReactElement {
 }
 
 /** Keeps the doses of deleted medications reachable. */
-function DeletedDosesButton({ today }: { today: LocalDate }): ReactElement | null {
-  const lastDose = useDoses(addDays(today, -DELETED_DOSE_DAY_COUNT), today).at(-1);
+function DeletedDosesButton(): ReactElement | null {
+  const lastDose = useRecords('med_dose').at(-1);
   return lastDose ? <EarlierDosesButton date={getDoseDate(lastDose)} /> : null;
 }
 
@@ -114,7 +113,7 @@ export function MedicationsPanel(): ReactElement {
       {histories.length + feedCourses.length > 0 ? (
         <EarlierDosesButton date={yesterday} />
       ) : (
-        <DeletedDosesButton today={moment.date} />
+        <DeletedDosesButton />
       )}
     </>
   );

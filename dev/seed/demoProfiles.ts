@@ -2,13 +2,15 @@
 import type { Disorder, EntityData, RecordEdit, Schemas } from '@/types/records';
 
 import { createSampleDiagnoses } from './diagnoses';
-import { createDietHistoryEdits } from './diet';
+import { createDietHistoryEdits, FORMULA_TIMES } from './diet';
 import { createSampleCustomFoods, SAMPLE_FOODS } from './foods';
+import { createSampleFormulaPlan, createSupplyEdit } from './formula';
 import { createGrowthHistoryEdits } from './growth';
 import { createLabHistoryEdits, createLabResultEdit } from './labs';
 import { createMedicationHistoryEdits, createSampleMedication } from './medications';
 import {
   createPlannedEntryEdit,
+  createSamplePortion,
   createTargetEdit,
   getDateDaysAgo,
   SAMPLE_PROFILE,
@@ -92,7 +94,12 @@ const OUTLINES: Record<Exclude<Schemas['Disorder'], 'PKU'>, ProfileOutline> = {
 };
 
 function createPkuProfile(dayCount: number): DemoProfile {
-  const formula = { food: SAMPLE_FOODS.formulaMix, grams: 270 };
+  const formula = SAMPLE_FOODS.formulaMix;
+  const plan = createSampleFormulaPlan(
+    createSamplePortion(formula, 270),
+    [FORMULA_TIMES.breakfast, FORMULA_TIMES.dinner],
+    getDateDaysAgo(dayCount - 1),
+  );
   return {
     data: SAMPLE_PROFILE,
     edits: [
@@ -101,8 +108,15 @@ function createPkuProfile(dayCount: number): DemoProfile {
       createTargetEdit('kcal', 1500),
       createTargetEdit('formula_protein', 30),
       ...createSampleCustomFoods(),
-      { entity: 'favorite_food', data: { foodId: formula.food.id } },
-      ...createDietHistoryEdits({ portionFactor: 1, formula }, dayCount),
+      { entity: 'favorite_food', data: { foodId: formula.id } },
+      plan.edit,
+      createSupplyEdit(SAMPLE_FOODS.formulaPowder.id, {
+        packageCount: 27,
+        packageName: 'packet',
+        packageAmount: 25,
+        unit: 'g',
+      }),
+      ...createDietHistoryEdits({ portionFactor: 1, formulaPlan: plan }, dayCount),
       ...createMedicationHistoryEdits(),
       ...createLabHistoryEdits(),
       ...createGrowthHistoryEdits({ ...SAMPLE_PROFILE, sex: 'female' }, VISIT_DAYS_AGO),

@@ -1,6 +1,6 @@
 import type { Meal, RecordEdit } from '@/types/records';
 
-import type { SampleFood } from './foods';
+import type { SampleFormulaPlan } from './formula';
 import { createFoodLogEdit, getDateDaysAgo } from './sampleRecords';
 
 type MenuItem = [foodId: string, grams: number];
@@ -97,15 +97,17 @@ const MENUS: Record<Meal, MenuItem[][]> = {
 
 const UNLOGGED_DAY_INTERVAL = 19;
 
+export const FORMULA_TIMES = { breakfast: '07:30', dinner: '18:00' };
+
 export interface Diet {
   /** Scales the menus, which give about 270 mg of phenylalanine a day. */
   portionFactor: number;
   /** Taken with breakfast and dinner. */
-  formula?: { food: SampleFood; grams: number };
+  formulaPlan?: SampleFormulaPlan;
 }
 
 function createMealEdits(
-  { portionFactor, formula }: Diet,
+  { portionFactor, formulaPlan }: Diet,
   meal: Meal,
   daysAgo: number,
 ): RecordEdit[] {
@@ -114,8 +116,8 @@ function createMealEdits(
   const edits = menu.map(([foodId, grams]) =>
     createFoodLogEdit(foodId, Math.round(grams * portionFactor), meal, date),
   );
-  if (formula && (meal === 'breakfast' || meal === 'dinner')) {
-    edits.push(createFoodLogEdit(formula.food, formula.grams, meal, date));
+  if (formulaPlan && (meal === 'breakfast' || meal === 'dinner')) {
+    edits.push(formulaPlan.createFeedEdit(date, FORMULA_TIMES[meal]));
   }
   return edits;
 }

@@ -26,7 +26,7 @@ test('medications: list, checklist and details', async ({ createFamily, openPhon
   await expect(page.getByText('25 min overdue', { exact: true })).toBeVisible();
   await captureScreen(page, 'medications-permission');
   await getButton(page, 'Turn on reminders').click();
-  await getButton(page, /^Taken: Sapropterin/).click();
+  await getButton(page, /^Mark as taken: Sapropterin/).click();
   await captureScreen(page, 'medications-list', { height: 1400 });
 
   await getButton(page, /^1:00 PM, Vitamin D/).click();
@@ -102,7 +102,7 @@ test('medications: after midnight, with long text', async ({ createFamily, openP
   await getButton(page, 'Manage medications').click();
   await expect(getButton(page, 'Review yesterday')).toBeVisible();
   await captureScreen(page, 'medications-unrecorded-yesterday', { height: 1200 });
-  await getButton(page, /^Glycerol.*Changes/).click();
+  await getButton(page, /^Glycerol.*2.5 mL from/).click();
   await captureScreen(page, 'medications-planned-change');
   await getButton(page, 'Edit').click();
   await captureScreen(page, 'medications-form-edit', { height: 1300 });
@@ -141,4 +141,29 @@ test('medications: due on Today, blocked reminders and deletion', async ({
   await page.goto(`/medications/${sapropterin.id}`);
   await expect(page.getByText('This medication was deleted')).toBeVisible();
   await captureScreen(page, 'medications-missing');
+});
+
+test('medications: a conflict, a changed amount and an early dose', async ({
+  createFamily,
+  openPhone,
+}) => {
+  const sapropterin = createSampleMedication('Sapropterin', { effectiveFrom: today });
+  const tyrosine = createSampleMedication('Tyrosine', {
+    effectiveFrom: today,
+    schedule: createDailySchedule('22:00'),
+  });
+  const changes = Object.entries({ '09:00': 200, '09:30': 300 }).map(([effectiveTime, dose]) =>
+    sapropterin.createChangeEdit({ effectiveTime, dose, changedTerms: ['amount'], basisIds: [] }),
+  );
+  const { owner } = await createFamily({
+    records: [...sapropterin.edits, ...changes, ...tyrosine.edits],
+  });
+  const page = await openPhone(owner, { path: '/health', prepare: setClock('10:00') });
+  await expect(page.getByText('Sapropterin was changed on two phones')).toBeVisible();
+  await captureScreen(page, 'medications-conflict');
+  await getButton(page, /^Mark as taken: Sapropterin/).click();
+  await captureScreen(page, 'medications-changed-amount');
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Mark as taken: Tyrosine/).click();
+  await captureScreen(page, 'medications-early-dose');
 });

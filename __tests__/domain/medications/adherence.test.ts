@@ -62,3 +62,9 @@ test('each day of the strip has one state', () => {
     'open',
   ]);
 });
+
+test('a second dose 50 minutes after a once-daily dose counts as a possible double dose', () => {
+  const pair = [createDose(MONDAY, '08:00'), createDose(MONDAY, null, getTime(MONDAY, '08:50'))];
+  const onceDaily = createHistory([createPrescription(['08:00'])], pair);
+  expect(calculateAdherence(onceDaily, MONDAY, MONDAY, now).doubleDoseCount).toBe(1);
+});

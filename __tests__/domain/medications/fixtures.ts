@@ -9,7 +9,7 @@ export const TUESDAY = '2027-03-02';
 
 let recordCount = 0;
 
-function createMetadata() {
+export function createMetadata() {
   recordCount += 1;
   return { id: `id-${recordCount}`, profileId: 'mia', updatedAt: recordCount, enteredBy: 'dad' };
 }

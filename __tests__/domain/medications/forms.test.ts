@@ -4,9 +4,18 @@ import {
   createMedicationSchema,
   getMedicationFormValues,
 } from '@/domain/medications/medicationForm';
+import { getRevisionBasis, getTimingValues } from '@/domain/medications/timingForm';
 import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
 
-import { createDose, createPrescription, getTime, medication, MONDAY, TUESDAY } from './fixtures';
+import {
+  createDose,
+  createHistory,
+  createPrescription,
+  getTime,
+  medication,
+  MONDAY,
+  TUESDAY,
+} from './fixtures';
 
 const format = createFormatter(US_FORMAT_SETTINGS);
 
@@ -15,31 +24,48 @@ function getErrorPaths(result) {
 }
 
 describe('the medication form', () => {
-  const schema = createMedicationSchema('.');
-  const values = getMedicationFormValues(medication, createPrescription(['08:00']), MONDAY, format);
+  function getValues(prescription, savedMedication = prescription && medication) {
+    const { prescriptions } = createHistory(prescription ? [prescription] : []);
+    const basis = getRevisionBasis(prescriptions, undefined, { date: MONDAY, time: '12:00' });
+    const timing = getTimingValues(basis, undefined, MONDAY);
+    return getMedicationFormValues(savedMedication, prescription, timing, format);
+  }
+
+  const parseValues = (typed) => createMedicationSchema(typed, true, '.').safeParse(typed);
+  const values = getValues(createPrescription(['08:00']));
 
   test('a new medication requires a name, an amount and a unit', () => {
-    const blank = getMedicationFormValues(undefined, undefined, MONDAY, format);
-    expect(getErrorPaths(schema.safeParse(blank))).toEqual(['name', 'dose', 'unit']);
+    expect(getErrorPaths(parseValues(getValues()))).toEqual(['name', 'amount', 'unit']);
   });
 
-  test.each(['0', '-5', '12abc', '1,5,2'])('the amount %s is refused', (dose) => {
-    expect(getErrorPaths(schema.safeParse({ ...values, dose }))).toEqual(['dose']);
-  });
-
-  test('a decimal comma is read as a decimal', () => {
-    expect(schema.parse({ ...values, dose: '1,5' }).dose).toBe(1.5);
+  test.each(['0', '-5', '12abc', '1,5,2', '5 mL'])('the amount %s of mg is refused', (amount) => {
+    expect(getErrorPaths(parseValues({ ...values, amount }))).toEqual(['amount']);
   });
 
   test.each([
-    [{ times: ['08:00', '08:00'] }, ['schedule.times']],
-    [{ frequency: 'weekly', weekdays: [] }, ['schedule.weekdays']],
-    [{ frequency: 'interval', intervalDays: '0' }, ['schedule.intervalDays']],
-    [{ frequency: 'interval', intervalDays: '1.5' }, ['schedule.intervalDays']],
+    ['1,5', 'mg', 1.5],
+    ['1/2', 'tablet', 0.5],
+    ['½', 'tablet', 0.5],
+    ['50g', 'g', 50],
+    ['0.4 g', 'mg', 400],
+  ])('%s in a field of %s is %d', (amount, unit, expected) => {
+    expect(parseValues({ ...values, amount, unit }).data.amount).toBe(expected);
+  });
+
+  test('a last day before the first is refused', () => {
+    const timing = { ...values.timing, endDate: '2027-02-28' };
+    expect(getErrorPaths(parseValues({ ...values, timing }))).toEqual(['timing.endDate']);
+  });
+
+  test.each([
+    [{ times: ['08:00', '08:00'] }, ['timing.schedule.times']],
+    [{ frequency: 'weekly', weekdays: [] }, ['timing.schedule.weekdays']],
+    [{ frequency: 'interval', intervalDays: '0' }, ['timing.schedule.intervalDays']],
+    [{ frequency: 'interval', intervalDays: '1.5' }, ['timing.schedule.intervalDays']],
     [{ frequency: 'as_needed', intervalDays: 'x', times: [] }, []],
   ])('the schedule %j has the errors %j', (overrides, expected) => {
-    const schedule = { ...values.schedule, ...overrides };
-    expect(getErrorPaths(schema.safeParse({ ...values, schedule }))).toEqual(expected);
+    const timing = { ...values.timing, schedule: { ...values.timing.schedule, ...overrides } };
+    expect(getErrorPaths(parseValues({ ...values, timing }))).toEqual(expected);
   });
 
   test.each([
@@ -49,8 +75,8 @@ describe('the medication form', () => {
     { kind: 'as_needed' },
   ])('an unedited form gives back %j', (schedule) => {
     const prescription = createPrescription([], { schedule, dose: 1.125 });
-    const input = schema.parse(getMedicationFormValues(medication, prescription, MONDAY, format));
-    expect([input.dose, input.schedule]).toEqual([1.125, schedule]);
+    const input = parseValues(getValues(prescription)).data;
+    expect([input.amount, input.timing.schedule]).toEqual([1.125, schedule]);
   });
 });
 
@@ -59,7 +85,7 @@ describe('the dose form', () => {
   const values = { amount: '200', unit: 'mg', date: MONDAY, time: '23:00' };
 
   function parseDose(overrides, initialDose = dose) {
-    return createDoseSchema(initialDose, '.', () => getTime(TUESDAY, '09:00')).safeParse({
+    return createDoseSchema(initialDose, 'mg', '.', () => getTime(TUESDAY, '09:00')).safeParse({
       ...values,
       ...overrides,
     });

@@ -1,7 +1,15 @@
 import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
-import { planDoseReminders } from '@/domain/reminders/reminderPlan';
 
-import { createHistory, createPrescription, getStates, getTime, MONDAY, TUESDAY } from './fixtures';
+import { planForProfiles } from '../../support/reminderPlans';
+import {
+  createHistory,
+  createPrescription,
+  getStates,
+  getTime,
+  medication,
+  MONDAY,
+  TUESDAY,
+} from './fixtures';
 
 const TIMES = ['08:00', '12:00'];
 const first = createPrescription(TIMES);
@@ -15,7 +23,7 @@ describe.each([
 
   test('is in force at once', () => {
     const status = getPrescriptionStatus(history.prescriptions, { date: MONDAY, time: '09:00' });
-    expect(status).toMatchObject({ phase: 'stopped', upcoming: null });
+    expect(status).toMatchObject({ phase: 'stopped', planned: [] });
   });
 
   test('prompts for no more doses', () => {
@@ -23,14 +31,17 @@ describe.each([
   });
 
   test('cancels the reminders', () => {
-    const plan = planDoseReminders([{ profileId: 'mia', histories: [history] }], now);
-    expect(plan.doseReminders).toEqual([]);
+    const prescription = history.prescriptions.map(({ stored }) => stored);
+    expect(planForProfiles({ Mia: { medication: [medication], prescription } }, now)).toEqual([]);
   });
 });
 
 test('editing a stopped medication keeps the date of the stop', () => {
   const stop = createPrescription(TIMES, { effectiveTime: '10:00', isActive: false });
-  const edit = { ...stop, effectiveFrom: TUESDAY, dose: 300 };
-  const status = getPrescriptionStatus([first, stop, edit], { date: TUESDAY, time: '12:00' });
+  const edit = { ...stop, id: 'edit', effectiveFrom: TUESDAY, dose: 300 };
+  const status = getPrescriptionStatus(createHistory([first, stop, edit]).prescriptions, {
+    date: TUESDAY,
+    time: '12:00',
+  });
   expect(status).toMatchObject({ phaseDate: MONDAY, current: { dose: 300 } });
 });
