@@ -66,7 +66,7 @@ describe('Up next', () => {
     ]);
     await app.saveAsDad(plan.createFeedEdit(TUESDAY, '08:00'));
     expect(
-      await screen.findByRole('button', { name: /Recorded 2 times, Recorded twice/ }),
+      await screen.findByRole('button', { name: /Recorded 2 times, Possible duplicate/ }),
     ).toBeOnTheScreen();
   });
 

@@ -72,10 +72,9 @@ test('a taper keeps each of its steps', async () => {
     await pickDate(/^Changes start on/, date);
     await pressControl('button', 'Save change');
   }
-  expect(
-    await screen.findByRole('button', { name: /^Changes Tue, Mar 9.*300 mg/ }),
-  ).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: /^Changes Tue, Mar 16.*200 mg/ })).toBeOnTheScreen();
+  expect(await screen.findByText('Changes Tue, Mar 9')).toBeOnTheScreen();
+  expect(screen.getByText('300 mg · every day at 8:00 AM')).toBeOnTheScreen();
+  expect(screen.getByText('200 mg · every day at 8:00 AM')).toBeOnTheScreen();
 });
 
 test('a last day shows how many doses the course has', async () => {

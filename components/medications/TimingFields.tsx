@@ -16,6 +16,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useNow } from '@/hooks/useNow';
 import { useToday } from '@/hooks/useToday';
 import { getDaysBetween } from '@/utils/dates';
+import { toNonBreaking } from '@/utils/text';
 
 import type { CourseEntity } from './courseView';
 import { useMedicationFormat } from './useMedicationFormat';
@@ -116,7 +117,7 @@ export function TimingFields({ entity, basis, isPlanning }: TimingFieldsProps): 
           icon="calendar"
           title={
             todayTimes.length > 0
-              ? t('form.previewToday', { times: formatList(todayTimes) })
+              ? t('form.previewToday', { times: formatList(todayTimes.map(toNonBreaking)) })
               : t(`form.${entity}.previewNone`)
           }
           message={outlook}

@@ -88,6 +88,7 @@ function mapMovedTimes(
   const recordedTimes = new Set(
     course.dosesByDate.get(date)?.flatMap((dose) => dose.scheduledOccurrence?.time ?? []),
   );
+  if (recordedTimes.size === 0) return new Map();
   const movedTimes = [...recordedTimes].filter((time) => !times.includes(time)).sort();
   const otherDoseTimes = movedTimes.flatMap((time) =>
     listTimesPrescribedWith(course.prescriptions, { date, time }),

@@ -22,7 +22,7 @@ export function getOccurrenceKey({ date, time }: Occurrence): string {
 }
 
 export function compareOccurrences(left: Occurrence, right: Occurrence): number {
-  return compareText(getOccurrenceKey(left), getOccurrenceKey(right));
+  return compareText(left.date, right.date) || compareText(left.time, right.time);
 }
 
 export function isInOccurrenceSpan(moment: Occurrence, { start, end }: OccurrenceSpan): boolean {

@@ -12,12 +12,20 @@ export function hasStarted(prescription: PrescriptionTiming, { date, time }: Occ
   return effectiveFrom < date || (effectiveFrom === date && effectiveTime <= time);
 }
 
+/** Searches from the end of the sorted list, since most moments are recent and a history is long. */
+export function countStarted(
+  prescriptions: readonly PrescriptionTiming[],
+  moment: Occurrence,
+): number {
+  return prescriptions.findLastIndex((item) => hasStarted(item, moment)) + 1;
+}
+
 /** The prescription in force at `moment`, or null before the first. `prescriptions` is sorted. */
 export function findPrescriptionAt<Timing extends PrescriptionTiming>(
   prescriptions: readonly Timing[],
   moment: Occurrence,
 ): Timing | null {
-  return prescriptions.filter((item) => hasStarted(item, moment)).at(-1) ?? null;
+  return prescriptions[countStarted(prescriptions, moment) - 1] ?? null;
 }
 
 /**
@@ -33,10 +41,11 @@ export function applyRemoteStop<Timing extends PrescriptionTiming>(
   prescriptions: readonly Timing[],
   now: Occurrence,
 ): readonly Timing[] {
-  const stop = prescriptions.filter((item) => isFromZoneAhead(item, now)).at(-1);
+  const startedCount = countStarted(prescriptions, now);
+  const stop = prescriptions.slice(startedCount).findLast((item) => isFromZoneAhead(item, now));
   if (!stop || stop.isActive) return prescriptions;
   return [
-    ...prescriptions.filter((item) => hasStarted(item, now)),
+    ...prescriptions.slice(0, startedCount),
     { ...stop, effectiveFrom: now.date, effectiveTime: now.time },
     ...prescriptions.slice(prescriptions.indexOf(stop) + 1),
   ];

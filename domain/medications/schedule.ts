@@ -3,10 +3,11 @@ import type { Schedule } from '@/types/records';
 import { addDays, getDaysBetween, getWeekday } from '@/utils/dates';
 
 import { pairNearestTimes, START_OF_DAY } from './occurrences';
-import { findPrescriptionAt } from './prescriptions';
+import { countStarted } from './prescriptions';
 import type { Occurrence, PrescriptionTiming } from './types';
 
 const SEARCH_DAY_COUNT = 366;
+const END_OF_DAY: LocalTime = '23:59';
 
 function isDoseDate(schedule: Exclude<Schedule, { kind: 'as_needed' }>, date: LocalDate): boolean {
   if (schedule.kind === 'weekly') return schedule.weekdays.includes(getWeekday(date));
@@ -53,9 +54,11 @@ export function getDaySchedule<Timing extends PrescriptionTiming>(
   prescriptions: readonly Timing[],
   date: LocalDate,
 ): DaySchedule<Timing> | null {
-  const initial = findPrescriptionAt(prescriptions, { date, time: START_OF_DAY });
-  const changes = prescriptions.filter(
-    (item) => item.effectiveFrom === date && item.effectiveTime > START_OF_DAY,
+  const initialCount = countStarted(prescriptions, { date, time: START_OF_DAY });
+  const initial = prescriptions[initialCount - 1] ?? null;
+  const changes = prescriptions.slice(
+    initialCount,
+    countStarted(prescriptions, { date, time: END_OF_DAY }),
   );
   const prescription = [initial, ...changes].filter((item) => item?.isActive).at(-1);
   if (!prescription) return null;
@@ -81,6 +84,9 @@ export function findOccurrenceAfter(
   prescriptions: readonly PrescriptionTiming[],
   date: LocalDate,
 ): Occurrence | null {
+  const last = prescriptions.at(-1);
+  const isUnscheduled = last && (!last.isActive || last.schedule.kind === 'as_needed');
+  if (isUnscheduled && last.effectiveFrom <= date) return null;
   for (let dayCount = 1; dayCount <= SEARCH_DAY_COUNT; dayCount += 1) {
     const laterDate = addDays(date, dayCount);
     const time = getDaySchedule(prescriptions, laterDate)?.times[0];
