@@ -73,18 +73,19 @@ const ICONS: Record<FoodKind, [LucideIcon, Hue]> = {
   poultry: [Drumstick, 'orange'],
   fish: [Fish, 'blue'],
   babyFood: [Baby, 'blue'],
-  formula: [Milk, 'purple'],
+  formula: [Milk, 'blue'],
   other: [Utensils, 'gray'],
 };
 
 interface FoodIconProps {
   foodId: string;
   /** A food, or a logged entry's snapshot. */
-  food: { name: string; isFormula: boolean };
+  food: { name: string; isFormula: boolean; formulaProtein?: number };
   size?: number;
 }
 
 export function FoodIcon({ foodId, food, size }: FoodIconProps): ReactElement {
-  const [icon, hue] = ICONS[getFoodKind(foodId, food.name, food.isFormula)];
+  const hasFormula = food.isFormula || Boolean(food.formulaProtein);
+  const [icon, hue] = ICONS[getFoodKind(foodId, food.name, hasFormula)];
   return <IconTile icon={icon} hue={hue} size={size} />;
 }

@@ -7,12 +7,13 @@ type DrugName = Pick<Medication, 'name' | 'genericName'>;
 const STRENGTH_PATTERN = /\s\d[\d.,]*\s*(mg|mcg|g|ml|iu|%).*$/;
 const FORM_PATTERN =
   /\b(oral|tablets?|capsules?|powder|sachets?|packets?|solution|suspension|syrup|liquid|drops|chewable|soluble|infants?|childrens?)\b/g;
+const SEPARATOR_PATTERN = /[\s()[\],./+-]+/g;
 const DRUG_UNITS = ['mg', 'mcg', 'iu', 'drop'];
 
 /** The words that identify a drug, in lower case. */
 function normalizeDrugName(name: string): string {
   const text = name.toLowerCase().replace(STRENGTH_PATTERN, '').replace(/['’]/g, '');
-  return (text.replace(FORM_PATTERN, '').match(/[\p{L}\d]+/gu) ?? [text]).join(' ');
+  return text.replace(FORM_PATTERN, '').replace(SEPARATOR_PATTERN, ' ').trim() || text;
 }
 
 const INGREDIENTS = new Map(
