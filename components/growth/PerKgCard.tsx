@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card, Row, SectionHeader, Stat, Text } from '@/components/ui';
-import { listIntakePerKg } from '@/domain/growth/intakePerKg';
+import { listIntakePerKg, type NutrientPerKg } from '@/domain/growth/intakePerKg';
 import { formatPerKg, formatWeightBasis } from '@/domain/growth/perKgText';
 import type { IntakeNutrient } from '@/domain/nutrition/contribution';
 import { getIntakeDays } from '@/domain/nutrition/intakeSeries';
@@ -18,6 +18,10 @@ import { useToday } from '@/hooks/useToday';
 import { addDays, DAYS_PER_WEEK } from '@/utils/dates';
 
 import { useMeasurements } from './useMeasurements';
+
+function isProteinPart({ nutrient }: NutrientPerKg): boolean {
+  return nutrient === 'natural_protein' || nutrient === 'formula_protein';
+}
 
 /** The daily intake per kilogram over the seven days before today. */
 export function PerKgCard(): ReactElement | null {
@@ -65,7 +69,10 @@ export function PerKgCard(): ReactElement | null {
       <SectionHeader placement="card" title={t('perKg.title')} />
       {figures.length > 0 && (
         <Row canWrap align="flex-start" justify="center">
-          {figures.map((figure) => (
+          {[
+            ...figures.filter((figure) => !isProteinPart(figure)),
+            ...figures.filter(isProteinPart),
+          ].map((figure) => (
             <Stat
               key={figure.nutrient}
               value={formatPerKg(figure, format)}

@@ -15,6 +15,8 @@ import { SettingsGroup, SettingsRow } from './SettingsRow';
 const DATA_CREDITS = [
   { name: 'usda', url: 'https://fdc.nal.usda.gov/' },
   { name: 'cdc', url: 'https://www.cdc.gov/nchs/icd/icd-10-cm/files.html' },
+  { name: 'whoGrowth', url: 'https://www.who.int/tools/child-growth-standards' },
+  { name: 'cdcGrowth', url: 'https://www.cdc.gov/growthcharts/' },
   { name: 'dailyMed', url: 'https://dailymed.nlm.nih.gov/' },
   { name: 'medlinePlus', url: 'https://medlineplus.gov/' },
   { name: 'medQuad', url: 'https://github.com/abachaa/MedQuAD' },

@@ -32,7 +32,7 @@ export function OverviewCard({
   const format = useFormat();
   const formatDate = useDateFormat();
   const growth = useGrowthFormat();
-  const { formatAnalyte, formatValue } = useLabFormat();
+  const { formatAnalyte, formatMeasurement, formatValue } = useLabFormat();
   const { intake, level, perKg, changes } = overview;
   const { selectedDate, onSelectDate } = selectionProps;
   // Tells apart the samples of one date, which the shared date cannot.
@@ -57,9 +57,13 @@ export function OverviewCard({
   const levelLabels = useMemo(() => ({ caption: levelCaption }), [levelCaption]);
   const intakeLabels = useMemo(() => ({ caption: intakeCaption }), [intakeCaption]);
   const levelHeadline = reading
-    ? { value: formatValue(reading), unit: `${reading.unit}, ${formatDate(reading.date)}` }
-    : { value: t('labs:chart.none'), unit: t('labs.noSample'), isEmpty: true };
-  const levelText = [levelHeadline.value, levelHeadline.unit].join(' ');
+    ? {
+        value: formatValue(reading),
+        unit: reading.unit,
+        caption: `${formatAnalyte(reading.result.analyte)}, ${format.formatDate(reading.date, 'short')}`,
+      }
+    : { value: t('labs:chart.none'), caption: t('labs.noSample'), isEmpty: true };
+  const levelText = reading && `${formatMeasurement(reading)}, ${formatDate(reading.date)}`;
 
   return (
     <TrendCard

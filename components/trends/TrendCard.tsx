@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Chart } from '@/components/charts/Chart';
 import { ChartHeader } from '@/components/charts/ChartHeader';
-import { Card, Column, Figure, Row } from '@/components/ui';
+import { Card, Column, Figure, Row, Text } from '@/components/ui';
 import { type ChartSelection, selectDate } from '@/domain/charts/chartSelection';
 import type { ChartData, ChartLabels } from '@/domain/charts/chartTypes';
 import { hasEnoughPoints } from '@/domain/trends/trends';
@@ -23,6 +23,8 @@ export interface DaySelectionProps {
 export interface Headline {
   value: string;
   unit?: string;
+  /** Tells apart two figures that share a line. */
+  caption?: string;
   /** Opposite the title: a string, or a badge whose words are repeated in `statusText`. */
   trailing?: ReactNode;
   statusText?: string;
@@ -50,8 +52,17 @@ interface TrendCardProps extends DaySelectionProps, TrendCardContent {
   children?: ReactNode;
 }
 
-function HeadlineFigure({ value, unit, isEmpty }: Headline): ReactElement {
-  return <Figure variant="figure" value={value} unit={unit} color={isEmpty ? 'muted' : 'text'} />;
+function HeadlineFigure({ value, unit, isEmpty, caption }: Headline): ReactElement {
+  return (
+    <Column gap="none" isFlexible>
+      <Figure variant="figure" value={value} unit={unit} color={isEmpty ? 'muted' : 'text'} />
+      {caption ? (
+        <Text variant="caption" color="muted">
+          {caption}
+        </Text>
+      ) : null}
+    </Column>
+  );
 }
 
 export function TrendCard(props: TrendCardProps): ReactElement {
@@ -81,13 +92,9 @@ export function TrendCard(props: TrendCardProps): ReactElement {
       <Column gap="none">
         <ChartHeader title={title} trailing={headline?.trailing} />
         <Row align="flex-start" gap="xs">
-          {[leadingHeadline, headline].map(
-            (item, index) =>
-              item && (
-                <Column key={index} isFlexible>
-                  <HeadlineFigure {...item} />
-                </Column>
-              ),
+          {leadingHeadline && <HeadlineFigure {...leadingHeadline} />}
+          {headline && (
+            <HeadlineFigure {...headline} caption={leadingHeadline && t('intake.eaten')} />
           )}
         </Row>
       </Column>

@@ -15,6 +15,8 @@ const MIN_BAR_HEIGHT = 3;
 const MIN_MARK_RADIUS = 1.8;
 const MAX_MARK_RADIUS = 4.2;
 const MAX_GAP_DASH_WIDTH = 7;
+/** Narrower dashes would merge into a line that reads as a value. */
+const MIN_GAP_DAY_WIDTH = 1.5;
 const GAP_DASH_OFFSET = 7;
 
 type Position = [x: number, y: number];
@@ -105,7 +107,7 @@ function createBands(layout: Layout): Pick<ChartGeometry, 'bands' | 'bandEdgePat
 }
 
 function createGapPath({ data, plot, dayWidth, getDateX }: Layout): string {
-  if (data.kind !== 'dailyBars') return '';
+  if (data.kind !== 'dailyBars' || dayWidth < MIN_GAP_DAY_WIDTH) return '';
   const plottedDays = new Set(data.points.map((point) => getDaysBetween(data.from, point.date)));
   const halfWidth = Math.min(MAX_GAP_DASH_WIDTH, dayWidth * BAR_WIDTH_RATIO) / 2;
   const firstX = getDateX(data.from);

@@ -72,7 +72,7 @@ describe('grouping', () => {
 });
 
 describe('summary', () => {
-  test('counts only the results that a range can judge', () => {
+  test('counts only the results that a range can evaluate', () => {
     const readings = getReadings(
       { value: 200 },
       { value: 420 },
