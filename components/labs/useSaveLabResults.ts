@@ -9,7 +9,7 @@ import {
   findAnsweredSample,
 } from '@/domain/labs/labEdits';
 import type { EnteredResult } from '@/domain/labs/labForm';
-import { checkLabResult } from '@/domain/labs/labPlausibility';
+import { checkLabRange, checkLabResult } from '@/domain/labs/labPlausibility';
 import { checkBeforeBirth } from '@/domain/plausibility/rules';
 import type { SlipCheck } from '@/domain/plausibility/slip';
 import { useDateFormat } from '@/hooks/useDateFormat';
@@ -23,7 +23,14 @@ import type { RecordEdit } from '@/types/records';
 import type { LabFormStart } from './useLabForm';
 import { useLabFormat } from './useLabFormat';
 
-const CHECKED_FIELDS = ['analyte', 'value', 'unit', 'collectedAt'] as const;
+const CHECKED_FIELDS = [
+  'analyte',
+  'value',
+  'unit',
+  'collectedAt',
+  'rangeLow',
+  'rangeHigh',
+] as const;
 
 /** Returns a function that asks about likely slips, saves, and resolves to whether it saved. */
 export function useSaveLabResults(
@@ -48,6 +55,10 @@ export function useSaveLabResults(
     if (base && CHECKED_FIELDS.every((name) => result[name] === base[name])) return [];
     return [
       checkLabResult(result, otherResults, labFormatter),
+      checkLabRange(
+        result,
+        t('range.named', { analyte: labFormatter.formatAnalyte(result.analyte) }),
+      ),
       checkBeforeBirth(result.collectedAt, birthDate),
     ];
   }

@@ -58,6 +58,17 @@ function checkLevel(
   return checkRange({ subject, value, unit, range: { ...range, min }, otherUnits });
 }
 
+/** A range in another unit than its result would give the result a wrong status. */
+export function checkLabRange(result: EnteredResult, subject: string): SlipCheck {
+  const { rangeLow, rangeHigh } = result;
+  if (rangeHigh !== null)
+    return checkLevel({ ...result, value: rangeHigh, comparator: null }, subject);
+  // A lower bound may be as small as 0.
+  return rangeLow === null
+    ? null
+    : checkLevel({ ...result, value: rangeLow, comparator: '<' }, subject);
+}
+
 /** `otherResults` exclude the one being edited. At most one slip is named, the likeliest. */
 export function checkLabResult(
   result: EnteredResult,

@@ -4,7 +4,7 @@ import {
   findAnsweredSample,
 } from '@/domain/labs/labEdits';
 import { createLabFormatter } from '@/domain/labs/labFormatter';
-import { checkLabResult } from '@/domain/labs/labPlausibility';
+import { checkLabRange, checkLabResult } from '@/domain/labs/labPlausibility';
 import { groupLabResults } from '@/domain/labs/labSeries';
 import { getBoundInUnit, getSavedValueInUnit } from '@/domain/labs/unitChange';
 import { formatSlip } from '@/domain/plausibility/slipFormatter';
@@ -113,4 +113,13 @@ test.each([
     createLabFormatter(format, i18n.getFixedT(null, 'labs')),
   );
   expect(slip ? formatSlip(slip, format, i18n) : '').toMatch(expected);
+});
+
+test.each([
+  [{}, undefined],
+  [{ unit: 'mg/dL' }, 'µmol/L'],
+  [{ rangeLow: 2, rangeHigh: 6 }, 'mg/dL'],
+  [{ rangeLow: 0, rangeHigh: null }, undefined],
+])('a range of 120–360 µmol/L with %j was likely meant in %s', (overrides, expected) => {
+  expect(checkLabRange(createLabResult(overrides), 'Range')?.values.likelyUnit).toBe(expected);
 });
