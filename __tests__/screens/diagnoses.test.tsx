@@ -34,6 +34,19 @@ describe('adding a diagnosis', () => {
     ]);
   });
 
+  test('the same diagnosis a second time is asked about first', async () => {
+    const app = await renderApp('/diagnoses/edit', {
+      records: [createDiagnosisEdit('L30.9', 'Eczema')],
+    });
+    await typeText('Search by name or code', 'eczema');
+    await pressControl('button', /Dermatitis, unspecified/);
+
+    await pressControl('button', 'Save diagnosis');
+
+    expect(await screen.findByText(/^Eczema \(L30.9\) is already saved/)).toBeOnTheScreen();
+    expect(app.listRecords('diagnosis')).toHaveLength(1);
+  });
+
   test('offline, a typed code and label save', async () => {
     const app = await launchOffline('/diagnoses/edit');
     await typeText('Search by name or code', 'Hay fever');
