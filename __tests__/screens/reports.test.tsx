@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from 'expo-router/testing-library';
+import { screen, waitFor } from 'expo-router/testing-library';
 
 import { createIntakeEdit } from '@/__tests__/support/intakeEdits';
 import { createSignedInPhone, launchApp, renderApp } from '@/__tests__/support/renderApp';

@@ -35,11 +35,10 @@ export function GrowthChartCard({
   const { bodyUnits } = usePreferences();
   const [touched, setTouched] = useState<GrowthData>();
   const selected = measurements.find((item) => item === touched) ?? measurements.at(-1);
-  const unitSize = selected ? getGrowthUnit(selected.kind, bodyUnits).size : 1;
-  const chart = useMemo(
-    () => createGrowthChart(measurements, subject, unitSize),
-    [measurements, subject, unitSize],
-  );
+  const chart = useMemo(() => {
+    const unitSize = getGrowthUnit(measurements[0]?.kind ?? 'weight', bodyUnits).size;
+    return createGrowthChart(measurements, subject, unitSize);
+  }, [measurements, subject, bodyUnits]);
   if (!selected || !chart) return null;
 
   const title = growth.formatKind(selected.kind, subject.birthDate, selected.measuredOn);
