@@ -100,17 +100,21 @@ test('the server accepts the mixes that the mix form accepts', async () => {
 });
 
 test('the server accepts the results that the lab form accepts', async () => {
-  const schema = createLabFormSchema({ today: '2027-03-10', decimalSeparator: '.' });
-  const results = listAcceptedValues(schema, {
+  const row = fc.record({
     analyte: pastedText,
     comparator: fc.constantFrom('exact', '<', '>'),
     value: numberText,
     unit: pastedText,
-    collectedAt: fc.constantFrom('1900-01-01', '2027-03-10'),
     rangeLow: optionalNumberText,
     rangeHigh: optionalNumberText,
-    note: pastedText,
   });
+  const schema = createLabFormSchema({ getTime: Date.now, decimalSeparator: '.' });
+  const results = listAcceptedValues(schema, {
+    results: fc.tuple(row),
+    collectedAt: fc.constantFrom('1900-01-01', '2025-03-10'),
+    collectedTime: fc.constantFrom(null, '07:15'),
+    note: pastedText,
+  }).map((result) => ({ ...result, enteredAt: new Date().toISOString() }));
 
   expect(await listRefusals('lab_result', results)).toEqual([]);
 });

@@ -71,16 +71,18 @@ function getRemarks(
   now: number,
 ): Map<string, DoseRemark | null> {
   const remarks = new Map<string, DoseRemark | null>();
-  for (const { history, days } of courses) {
+  for (const { history, days, adherence } of courses) {
+    // Checking each dose is slow, and most courses have no double.
+    const isDouble = (dose: MedDose): boolean =>
+      adherence.doubleDoseCount > 0 && isPossibleDoubleDose(history, dose, now);
     for (const { slots, extraDoses } of days) {
       for (const slot of slots) {
         for (const dose of slot.takenDoses) {
-          const isDouble = isPossibleDoubleDose(history, dose, now);
-          remarks.set(dose.id, isDouble ? 'double' : getSlotRemark(dose, slot));
+          remarks.set(dose.id, isDouble(dose) ? 'double' : getSlotRemark(dose, slot));
         }
       }
       for (const dose of extraDoses) {
-        remarks.set(dose.id, isPossibleDoubleDose(history, dose, now) ? 'double' : 'extra');
+        remarks.set(dose.id, isDouble(dose) ? 'double' : 'extra');
       }
     }
   }
