@@ -49,7 +49,7 @@ describe('panel', () => {
     stepChart(chart, 'decrement');
 
     expect(chart).toHaveAccessibilityValue({ text: /240 µmol\/L, In range/ });
-    expect(screen.getByText(/^210 mg Phe a day/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^210 mg Phe a day/)).toBeOnTheScreen();
   });
 
   test('an upper limit alone is drawn, and a result above it is marked', async () => {

@@ -72,17 +72,19 @@ export function SampleIntakeDays({ result }: { result: LabResult }): ReactElemen
         <SectionHeader title={t('intake.title')} />
         <Text variant="label">{summaryText}</Text>
       </Column>
-      <Card isFlush>
-        {intake.points.map((point, index) => (
-          <DayRow
-            key={point.date}
-            nutrient={intake.nutrient}
-            point={point}
-            logs={intake.days[index]?.logs ?? []}
-            hasDivider={index > 0}
-          />
-        ))}
-      </Card>
+      {intake && (
+        <Card isFlush>
+          {intake.points.map((point, index) => (
+            <DayRow
+              key={point.date}
+              nutrient={intake.nutrient}
+              point={point}
+              logs={intake.days[index]?.logs ?? []}
+              hasDivider={index > 0}
+            />
+          ))}
+        </Card>
+      )}
     </Column>
   );
 }

@@ -7,9 +7,11 @@ import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { joinDetails } from '@/utils/text';
 
 /** "271 mg Phe a day · limit 300 mg", with how many of the days are logged when not all are. */
-export function useSampleIntakeText({ nutrient, points, summary }: SampleIntake): string {
-  const { t } = useTranslation(['labs', 'nutrition']);
+export function useSampleIntakeText(intake: SampleIntake | null): string {
+  const { t } = useTranslation(['labs', 'nutrition', 'common']);
   const { formatAmount } = useNutrientFormat();
+  if (!intake) return t('common:loadingHistory');
+  const { nutrient, points, summary } = intake;
   const { average, averageTarget, loggedDayCount, dayCount, incompleteDayCount } = summary;
   const { sickAverage, sickDayCount, formulaOnlyDayCount } = summary;
   if (loggedDayCount === 0) return t('intake.nothingLogged');
