@@ -125,3 +125,11 @@ export function useUnreadableRecords(): readonly UnreadableRecord[] {
     ),
   );
 }
+
+/** While the active profile's first download runs, the date from which it is complete. */
+export function useDownloadedFrom(): LocalDate | null {
+  return useStore(
+    useStores().data,
+    ({ downloads, activeProfile }) => (activeProfile && downloads[activeProfile.id]) ?? null,
+  );
+}

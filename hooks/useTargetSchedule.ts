@@ -9,7 +9,7 @@ import {
 import type { LocalDate } from '@/types/dates';
 import type { EntityName } from '@/types/records';
 
-import { useRecords, useUnreadableRecords } from './useRecords';
+import { useDownloadedFrom, useRecords, useUnreadableRecords } from './useRecords';
 import { useSickPeriods } from './useSickPeriods';
 import { useToday } from './useToday';
 
@@ -20,14 +20,16 @@ export function useTargetSchedule(): TargetSchedule {
   const targets = useRecords('target');
   const periods = useSickPeriods();
   const unreadableRecords = useUnreadableRecords();
+  const completeFrom = useDownloadedFrom();
   return useMemo(() => {
     const isDayIncomplete = (day: LocalDate): boolean =>
+      (completeFrom !== null && day < completeFrom) ||
       unreadableRecords.some(
         ({ entity, isHidden, date = day }) =>
           isHidden && date === day && COUNTING_ENTITIES.includes(entity),
       );
     return { ...createTargetSchedule(targets, periods), isDayIncomplete };
-  }, [targets, periods, unreadableRecords]);
+  }, [targets, periods, unreadableRecords, completeFrom]);
 }
 
 /** Today's standing prescription. To evaluate intake, use `useDayStatus`. */

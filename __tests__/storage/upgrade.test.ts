@@ -1,17 +1,20 @@
 import { MemoryBackend } from '@/dev/backend/memoryBackend';
 import { MemoryKeyValueStore } from '@/dev/backend/memoryKeyValueStore';
 import { createLogEdit } from '@/dev/backend/sampleData';
-
+import { seedRecords, seedUser } from '@/dev/backend/seeding';
+import { applyWrite } from '@/dev/backend/syncRoutes';
 import { openStorage } from '@/storage/migrations';
 import { UserDatabase } from '@/storage/userDatabase';
 import { Synchronizer } from '@/sync/synchronizer';
 import { addDays } from '@/utils/dates';
 
 import storedFormat1 from '../fixtures/storedFormat1.json';
+import storedFormat2 from '../fixtures/storedFormat2.json';
 import {
   CAREGIVER_EMAIL,
   createFamily,
   installFakeClock,
+  OWNER_EMAIL,
   startApp,
   TestApp,
   TODAY,
@@ -19,46 +22,84 @@ import {
 
 installFakeClock();
 
-const FORMAT_1_ENTITIES =
-  'profile target exchange_unit custom_food favorite_food uncounted_food custom_serving saved_meal food_log mood_entry symptom_entry medication prescription med_dose lab_result diagnosis emergency_plan device_sample'.split(
-    ' ',
-  );
 const copyEntries = (entries) => entries;
 
-describe('a phone that was left in format 1', () => {
-  // The fixture is what a released app wrote. Never edit it; add one for each new format.
-  async function openFixture() {
-    const app = new TestApp(new MemoryBackend());
-    for (const [key, value] of Object.entries(storedFormat1)) {
-      app.phone.keyValueStore.entries.set(key, JSON.stringify(value));
-    }
-    await app.phone.services.tokenStore.setToken('token');
-    await app.load();
-    await app.session.database.loadAllHistory();
-    return app;
+/** A fixture is what a released app wrote. Never edit one; add one for each new format. */
+async function openFixture(fixture, backend = new MemoryBackend()) {
+  const app = new TestApp(backend);
+  for (const [key, value] of Object.entries(fixture)) {
+    app.phone.keyValueStore.entries.set(key, JSON.stringify(value));
   }
+  await app.phone.services.tokenStore.setToken('token');
+  await app.load();
+  await app.session.database.loadAllHistory();
+  return app;
+}
 
+const listStoredChanges = (fixture) =>
+  Object.entries(fixture).flatMap(([key, value]) => (key.includes('dated/') ? value : []));
+
+describe.each([
+  [1, storedFormat1],
+  [2, storedFormat2],
+])('a phone that was left in format %i', (_version, fixture) => {
   test('keeps its user, profile and preferences', async () => {
-    const { stores, data } = await openFixture();
+    const { stores, data } = await openFixture(fixture);
 
     expect(stores.session.getState().user.email).toBe('alex@example.com');
     expect(data.activeProfile).toMatchObject({ displayName: 'Mia', role: 'owner' });
     expect(stores.preferences.getState().appearance).toBe('dark');
   });
 
-  test('keeps its entries, queued writes and cursor', async () => {
-    const app = await openFixture();
+  test('keeps its entries, queued writes, refused entry and cursor', async () => {
+    const app = await openFixture(fixture);
 
     expect(app.listGrams(app.data.activeProfile.id)).toEqual([10, 25, 30]);
-    expect(app.data).toMatchObject({ pendingCount: 2, refusals: [{ code: 'invalid_input' }] });
+    expect(app.data).toMatchObject({
+      pendingCount: 2,
+      refusals: [{ code: 'invalid_input', edit: { data: { grams: expect.any(Number) } } }],
+    });
     expect(app.session.database.replica.checkpoint.cursor).not.toBeNull();
   });
 
-  test.each(FORMAT_1_ENTITIES)('keeps its %s records', async (entity) => {
-    const app = await openFixture();
+  test('can read every record', async () => {
+    const { data } = await openFixture(fixture);
 
-    expect(app.listRecords(app.data.activeProfile.id, entity)).not.toEqual([]);
+    const missingChanges = listStoredChanges(fixture).filter(
+      (change) =>
+        change.data &&
+        !data.index.getEntityIndex(change.profileId, change.entity).getRecord(change.id),
+    );
+    expect([missingChanges, data.index.listUnreadableRecords()]).toEqual([[], []]);
   });
+});
+
+test('a conflict notice of format 2 is kept', async () => {
+  expect((await openFixture(storedFormat2)).data.conflictNotices).toHaveLength(1);
+});
+
+test('an unsent edit of format 1 uploads without undoing another phone’s edit', async () => {
+  const backend = new MemoryBackend();
+  const owner = seedUser(backend, OWNER_EMAIL);
+  const changes = listStoredChanges(storedFormat1);
+  for (const change of [changes.find(({ entity }) => entity === 'profile'), ...changes]) {
+    applyWrite(backend.state, owner, change);
+  }
+  const { profileId, id, data } = changes.find((change) => change.data?.grams === 20);
+  seedRecords(backend, owner, profileId, [
+    { entity: 'food_log', id, data: { ...data, meal: 'dinner' } },
+  ]);
+  const app = await openFixture(storedFormat1, backend);
+  backend.state.epoch = app.session.database.replica.checkpoint.epoch;
+
+  await app.signIn(OWNER_EMAIL);
+
+  expect((await startApp(backend, OWNER_EMAIL)).listRecords(profileId)).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ grams: 25, meal: 'dinner' }),
+      expect.objectContaining({ grams: 30 }),
+    ]),
+  );
 });
 
 test('an upgrade keeps 400 days of logs and uploads the three queued writes', async () => {

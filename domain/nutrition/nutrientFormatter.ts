@@ -76,7 +76,9 @@ export function createNutrientFormatter(
   }
 
   function formatRemaining(status: TargetStatus, { showsUnit } = { showsUnit: true }): string {
-    if (isUndetermined(status)) return t('remaining.unknown');
+    if (isUndetermined(status)) {
+      return t(status.target.isDayIncomplete ? 'remaining.incomplete' : 'remaining.unknown');
+    }
     return t(`remaining.${status.band}`, { amount: formatDifference(status, showsUnit) });
   }
 

@@ -21,7 +21,7 @@ export interface TargetSchedule {
   initialTargets: readonly TargetData[];
   /** Oldest first. */
   periods: readonly TargetPeriod[];
-  /** Whether a target or an entry of that day is unreadable, so that no total is certain. */
+  /** Whether a target or an entry of that day is unreadable or yet to arrive, so that no total is certain. */
   isDayIncomplete?(date: LocalDate): boolean;
 }
 
