@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from sqlalchemy import delete, select, union, update
+from sqlalchemy import Text, cast, delete, func, select, union, update
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Session
 
 from aminote.auth.errors import UnauthenticatedError
@@ -65,10 +66,26 @@ def delete_account(session: Session, user_id: UUID) -> list[UUID]:
     return owned_profile_ids
 
 
+def remove_from_histories(session: Session, user_id: UUID) -> None:
+    """Covers the profiles of which the user is a member, or to which they added a record."""
+    profile_ids = union(
+        select(Membership.profile_id).where(Membership.user_id == user_id),
+        select(RecordVersion.profile_id).where(RecordVersion.entered_by == user_id),
+    )
+    history_text, user_text = cast(RecordVersion.history, Text), f'"{user_id}"'
+    session.execute(
+        update(RecordVersion)
+        .where(RecordVersion.profile_id.in_(session.scalars(profile_ids).all()))
+        .where(history_text.contains(user_text))
+        .values(history=cast(func.replace(history_text, user_text, "null"), JSONB))
+    )
+
+
 def delete_user(session: Session, user: User) -> None:
     """Requires `lock_account`. Entries in other profiles lose their author."""
     for user_session in list_sessions(session, user.id):
         revoke_session(session, user_session.id)
+    remove_from_histories(session, user.id)
     session.execute(
         update(RecordVersion).where(RecordVersion.entered_by == user.id).values(entered_by=None)
     )

@@ -81,3 +81,13 @@ def test_deletion_during_pushes_neither_fails_nor_leaves_rows(
 
     assert {response.status_code for response in responses} <= {200, 204, 401}
     assert read_tables(engine).keys() <= ANONYMOUS_TABLES
+
+
+def test_deletion_removes_the_user_from_edit_histories(user, caregiver, profile_id):
+    write = create_write("food_log", profile_id)
+    revision = {"editId": write["writeId"], "userId": caregiver.id, "madeAt": 5, "fields": None}
+    user.save(write | {"history": {"revisions": [revision], "conflicts": [], "dates": []}})
+
+    caregiver.delete("/account").raise_for_status()
+
+    assert user.pull_entity("food_log")[0]["history"]["revisions"] == [revision | {"userId": None}]
