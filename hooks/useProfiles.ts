@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '@/context/StoresContext';
-import { getMemberName } from '@/domain/careTeam/members';
+import { getAuthorNames } from '@/domain/careTeam/members';
 import type { AccessibleProfile } from '@/types/sync';
 
 import { useLastNonNull } from './useLastNonNull';
@@ -29,17 +29,17 @@ export interface MemberName {
   isCurrentUser: boolean;
 }
 
-/** Looks up a record's `enteredBy`. It gives null for someone who has left the care team. */
+/** Looks up a record's `enteredBy`. It gives null for someone whose account was deleted. */
 export function useMemberName(profileId?: string): (userId: string | null) => MemberName | null {
   const activeProfile = useActiveProfile();
-  const { members } = useProfiles().find(({ id }) => id === profileId) ?? activeProfile;
+  const { members, formerMembers } =
+    useProfiles().find(({ id }) => id === profileId) ?? activeProfile;
   const currentUserId = useSession().user?.id;
   return useCallback(
     (userId) => {
-      const member = members.find((candidate) => candidate.userId === userId);
-      if (!member) return null;
-      return { name: getMemberName(member), isCurrentUser: userId === currentUserId };
+      const name = getAuthorNames({ members, formerMembers }).get(userId);
+      return name === undefined ? null : { name, isCurrentUser: userId === currentUserId };
     },
-    [members, currentUserId],
+    [members, formerMembers, currentUserId],
   );
 }

@@ -31,6 +31,7 @@ export const membershipSchema: z.ZodType<Membership> = z
     role: createOpenEnumSchema<Role>(),
     permissions: permissionsSchema.optional(),
     members: z.array(memberSchema),
+    formerMembers: z.array(z.object({ userId: z.string(), name: z.string() })).default([]),
   })
   .transform(({ permissions, ...membership }) => ({
     ...membership,

@@ -11,7 +11,7 @@ export type Change = PullResponse['changes'][number];
 export type User = Schemas['SignInResponse']['user'];
 export type Membership = Pick<
   PullResponse['profiles'][number],
-  'id' | 'role' | 'permissions' | 'members'
+  'id' | 'role' | 'permissions' | 'members' | 'formerMembers'
 >;
 export type Member = Membership['members'][number];
 export type Role = Membership['role'];

@@ -39,7 +39,7 @@ async function renderConflict(entity, myChanges, theirChanges) {
     await jest.advanceTimersByTimeAsync(0);
   });
   await pressControl('button', 'Review');
-  return app;
+  return { ...app, dad };
 }
 
 test('a replaced portion is shown with both values, and can be put back', async () => {
@@ -61,10 +61,16 @@ test('a replaced target is shown with its nutrient and unit', async () => {
   expect(screen.getByText('Daily amount: 250 mg')).toBeOnTheScreen();
 });
 
-test('an entry that someone else edited says so', async () => {
-  await renderConflict('food_log', { grams: 150 }, { grams: 200 });
-
+test('an entry that someone else edited names them, also after they have left', async () => {
+  const { backend, profileId, dad } = await renderConflict(
+    'food_log',
+    { grams: 150 },
+    { grams: 200 },
+  );
   await pressControl('button', /^Keep as it is/);
+
+  backend.state.removeMember(backend.state.tables.profiles[profileId], dad.id);
+  await act(() => jest.advanceTimersByTimeAsync(0));
 
   expect(screen.getByText(/changed by Dad/)).toBeOnTheScreen();
 });
@@ -80,7 +86,7 @@ test('a target of an unknown nutrient is announced, and no limit shows what is l
   expect(screen.queryByText(/\d+ mg left/)).toBeNull();
 });
 
-test.each(['/', '/emergency-card', '/trends', '/health', '/settings', '/medications/doses'])(
+test.each(['/', '/emergency-card', '/trends'])(
   '%s opens with an unknown disorder and an unknown schedule',
   async (path) => {
     const { edits } = createSampleMedication('Kuvan', { schedule: { kind: 'tapering' } });

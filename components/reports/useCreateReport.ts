@@ -38,7 +38,11 @@ export function useCreateReport(span: DateSpan): (values: ReportFormValues) => P
     const records = await runStorageAction(loadRecords(span));
     if (!records) return;
     const sections = availableSections.filter((section) => chosenSections.includes(section));
-    const context = createExportContext({ members: profile.members, records }, text.format, i18n);
+    const context = createExportContext(
+      { members: profile.members, formerMembers: profile.formerMembers, records },
+      text.format,
+      i18n,
+    );
     const report = createReport(records, {
       profile,
       span,

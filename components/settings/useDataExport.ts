@@ -57,7 +57,12 @@ async function joinChunks(chunks: Iterable<string>): Promise<string> {
   return text;
 }
 
-export function useDataExport({ id, displayName, members }: AccessibleProfile): DataExport {
+export function useDataExport({
+  id,
+  displayName,
+  members,
+  formerMembers,
+}: AccessibleProfile): DataExport {
   const { t, i18n } = useTranslation('settings');
   const { documents, getTime } = useServices();
   const stores = useStores();
@@ -65,7 +70,11 @@ export function useDataExport({ id, displayName, members }: AccessibleProfile): 
   const toast = useToast();
 
   function createChunks(kind: ExportKind): Iterable<string> {
-    const data = { members, records: listProfileRecords(stores.data.getState().index, id) };
+    const data = {
+      members,
+      formerMembers,
+      records: listProfileRecords(stores.data.getState().index, id),
+    };
     if (kind === 'json') return [createJsonExport(data, toInstant(getTime()))];
     const context = createExportContext(data, format, i18n);
     return kind === 'csv' ? createCompleteCsv(context) : createTableCsv(context, kind);

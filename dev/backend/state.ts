@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getMemberName } from '@/domain/careTeam/members';
 import {
   type Action,
   getBundledPermissions,
@@ -40,6 +41,7 @@ export interface StoredProfile {
   /** By record key. */
   records: Record<string, { sequenceNumber: number; filedOn: string; change: Change }>;
   invites: Schemas['Invite'][];
+  formerMembers?: Schemas['FormerMemberName'][];
 }
 
 /** Plain JSON, so that a backup is a serialized copy. */
@@ -157,6 +159,8 @@ export class BackendState {
 
   removeMember(profile: StoredProfile, userId: string): void {
     this.notifyMembers(profile);
+    const user = this.tables.users[userId];
+    if (user) (profile.formerMembers ??= []).push({ userId, name: getMemberName(user) });
     delete profile.roles[userId];
     delete profile.terms?.[userId];
   }

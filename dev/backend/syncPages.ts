@@ -109,6 +109,9 @@ export function readPage(state: BackendState, user: User, since: Cursor | undefi
       permissions: getBundledPermissions(profile.roles[user.id] ?? 'caregiver'),
       data: state.getProfileData(profile),
       members: state.listMembers(profile),
+      formerMembers: (profile.formerMembers ?? []).filter(
+        ({ userId }) => state.tables.users[userId],
+      ),
     })),
   };
 }

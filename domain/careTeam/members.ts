@@ -1,5 +1,5 @@
 import type { LocalDate } from '@/types/dates';
-import type { Member, Role } from '@/types/sync';
+import type { Member, Membership, Role } from '@/types/sync';
 import { toLocalDate } from '@/utils/dates';
 
 import { getBundledPermissions, isKnownRole } from './permissions';
@@ -9,6 +9,20 @@ export function getMemberName({
   email,
 }: Pick<Member, 'displayName' | 'email'>): string {
   return displayName ?? email;
+}
+
+/** By user ID, the names of everyone who is or was on a care team. */
+export function getAuthorNames({
+  members,
+  formerMembers = [],
+}: {
+  members: readonly Member[];
+  formerMembers?: Membership['formerMembers'];
+}): Map<string | null, string> {
+  return new Map([
+    ...formerMembers.map(({ userId, name }) => [userId, name] as const),
+    ...members.map((member) => [member.userId, getMemberName(member)] as const),
+  ]);
 }
 
 /** Identifies the owner for display and for counting. What a role may do is in `Permissions`. */

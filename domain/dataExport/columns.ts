@@ -1,6 +1,6 @@
 import type { i18n, TFunction } from 'i18next';
 
-import { getMemberName } from '@/domain/careTeam/members';
+import { getAuthorNames } from '@/domain/careTeam/members';
 import type { CsvRow } from '@/domain/documents/csv';
 import { joinFoodName } from '@/domain/documents/foodName';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
@@ -42,13 +42,11 @@ export function createExportContext(
 
 /** The header row, then one row for each of `rows`. */
 export function* createTable<Row extends RecordMetadata>(
-  { t, members, hasAuthorColumn }: ExportContext,
+  { t, members, formerMembers, hasAuthorColumn }: ExportContext,
   rows: readonly Row[],
   columns: Column<Row>[],
 ): Iterable<CsvRow> {
-  const names = new Map<string | null, string>(
-    members.map((member) => [member.userId, getMemberName(member)]),
-  );
+  const names = getAuthorNames({ members, formerMembers });
   const authorColumn: Column<Row> = [t('csv.enteredBy'), (row) => names.get(row.enteredBy) ?? null];
   const allColumns = hasAuthorColumn ? [...columns, authorColumn] : columns;
   const cellGetters = allColumns.map(([, getCell]) => getCell);

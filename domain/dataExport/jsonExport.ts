@@ -9,13 +9,17 @@ export const FORMAT_VERSION = 1;
 export const JSON_FORMATS = ['aminote-profile', 'aminote-foods'] as const;
 
 /** The records as they are stored, in the shapes of the API's schema. Unknown values are null. */
-export function createJsonExport({ members, records }: ProfileData, exportedAt: Instant): string {
+export function createJsonExport(
+  { members, formerMembers, records }: ProfileData,
+  exportedAt: Instant,
+): string {
   const document = {
     format: 'aminote-profile',
     formatVersion: FORMAT_VERSION,
     exportedAt,
     nutrientUnits: NUTRIENT_UNITS,
     members,
+    formerMembers,
     records,
   };
   return JSON.stringify(document, null, 2);

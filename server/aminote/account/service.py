@@ -11,7 +11,7 @@ from aminote.auth.users import lock_user
 from aminote.care_team.models import Invite
 from aminote.errors import NotFoundError
 from aminote.profiles.access import get_roles, lock_profiles
-from aminote.profiles.models import Membership, Role
+from aminote.profiles.models import FormerMember, Membership, Role
 from aminote.profiles.service import delete_profile
 from aminote.sync.models import RecordVersion
 from aminote.sync.notifications import notify_profiles_changed
@@ -47,6 +47,7 @@ def lock_account(session: Session, user_id: UUID) -> User:
         union(
             select(Membership.profile_id).where(Membership.user_id == user_id),
             select(RecordVersion.profile_id).where(RecordVersion.entered_by == user_id),
+            select(FormerMember.profile_id).where(FormerMember.user_id == user_id),
             select(Invite.profile_id).where(Invite.email == user.email),
         )
     ).all()
@@ -67,10 +68,9 @@ def delete_account(session: Session, user_id: UUID) -> list[UUID]:
 
 
 def remove_from_histories(session: Session, user_id: UUID) -> None:
-    """Covers the profiles of which the user is a member, or to which they added a record."""
     profile_ids = union(
         select(Membership.profile_id).where(Membership.user_id == user_id),
-        select(RecordVersion.profile_id).where(RecordVersion.entered_by == user_id),
+        select(FormerMember.profile_id).where(FormerMember.user_id == user_id),
     )
     history_text, user_text = cast(RecordVersion.history, Text), f'"{user_id}"'
     session.execute(

@@ -3,7 +3,8 @@
 import re
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, delete, func, select, update
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from aminote import limits
@@ -23,7 +24,7 @@ from aminote.clock import get_current_time
 from aminote.errors import NotFoundError
 from aminote.health_records.models import ProfileDetails
 from aminote.profiles.access import ProfileAccess, get_roles, has_membership_ended, lock_profiles
-from aminote.profiles.models import Membership
+from aminote.profiles.models import FormerMember, Membership
 from aminote.profiles.permissions import PERMISSIONS, Action
 from aminote.profiles.service import check_profile_limit, list_members
 from aminote.sync.notifications import notify_profiles_changed
@@ -98,7 +99,22 @@ def remove_member(session: Session, access: ProfileAccess, user_id: UUID) -> Non
 def end_membership(session: Session, profile_id: UUID, user_id: UUID) -> None:
     # Notify first, so that the removed member's phones are among the recipients.
     notify_profiles_changed(session, [profile_id])
-    session.execute(delete(Membership).filter_by(profile_id=profile_id, user_id=user_id))
+    delete_memberships(
+        session, (Membership.profile_id == profile_id) & (Membership.user_id == user_id)
+    )
+
+
+def delete_memberships(session: Session, condition: ColumnElement[bool]) -> None:
+    """Keeps each member's name, for their entries."""
+    name = func.coalesce(User.display_name, User.email)
+    names = select(Membership.profile_id, Membership.user_id, name).join(User).where(condition)
+    statement = insert(FormerMember).from_select(["profile_id", "user_id", "name"], names)
+    session.execute(
+        statement.on_conflict_do_update(
+            index_elements=["profile_id", "user_id"], set_={"name": statement.excluded.name}
+        )
+    )
+    session.execute(delete(Membership).where(condition))
 
 
 def confirm_members(session: Session, profile_id: UUID, members: list[ConfirmedMember]) -> None:
@@ -118,4 +134,4 @@ def delete_ended_memberships(session: Session) -> None:
     notify_profiles_changed(
         session, session.scalars(select(Membership.profile_id).where(has_ended)).all()
     )
-    session.execute(delete(Membership).where(has_ended))
+    delete_memberships(session, has_ended)

@@ -56,6 +56,19 @@ class Membership(Base):
     is_offered_ownership: Mapped[bool] = mapped_column(server_default=false())
 
 
+class FormerMember(Base):
+    """Keeps a person's entries attributed after they leave, until they delete their account."""
+
+    __tablename__ = "former_members"
+
+    profile_id: Mapped[ProfileReference] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    name: Mapped[str]
+    """The display name, or else the email address, when the membership ended."""
+
+
 class DeletedProfile(Base):
     """Stops a phone that was offline from recreating a deleted profile."""
 

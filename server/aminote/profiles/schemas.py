@@ -18,9 +18,15 @@ class Member(Schema):
     is_offered_ownership: bool
 
 
+class FormerMemberName(Schema):
+    user_id: UUID
+    name: str
+
+
 class ProfileSummary(Schema):
     id: UUID
     role: Role
     permissions: Permissions
     data: ProfileData
     members: list[Member]
+    former_members: list[FormerMemberName]

@@ -15,7 +15,7 @@ from aminote.clock import get_current_time
 from aminote.health_records.models import ProfileDetails
 from aminote.installation import Installation
 from aminote.profiles.access import is_membership_active
-from aminote.profiles.models import Membership, Profile, Role
+from aminote.profiles.models import FormerMember, Membership, Profile, Role
 from aminote.profiles.permissions import PERMISSIONS, Action, EntityAccess, Permissions
 from aminote.profiles.service import select_members
 from aminote.sync.records import Version
@@ -36,6 +36,7 @@ class ProfileState:
     data: dict[str, Any] | None
     """None only between the creation of the profile and the write of its record."""
     members: list[dict[str, Any]]
+    former_members: list[dict[str, Any]]
 
     def is_visible(self, version: Version) -> bool:
         """A record that was moved to an earlier date stays visible, or its old copy would count."""
@@ -59,6 +60,7 @@ def create_state_query() -> Executable:
     now = bindparam("now", type_=DateTime(timezone=True))
     members = select_members(Profile.id, now).correlate(Profile).subquery()
     details = ProfileDetails.__table__.alias()
+    former_members = FormerMember.__table__.alias()
     return (
         select(
             UserSession.user_id,
@@ -73,6 +75,9 @@ def create_state_query() -> Executable:
             .where(details.c.profile_id == Profile.id)
             .label("data"),
             select(func.json_agg(members.table_valued(), type_=JSON)).label("members"),
+            select(func.json_agg(former_members.table_valued(), type_=JSON))
+            .where(former_members.c.profile_id == Profile.id)
+            .label("former_members"),
         )
         .select_from(UserSession)
         .join(Installation, true())
@@ -108,5 +113,6 @@ def load_state(session: Session, session_id: UUID) -> SyncState:
             byte_count=row.byte_count,
             data=row.data,
             members=row.members,
+            former_members=row.former_members or [],
         )
     return SyncState(caller, rows[0].epoch, profiles)
