@@ -25,9 +25,7 @@ def test_caregiver_leaves_and_their_entries_stay(user, caregiver, profile_id):
     assert len(user.pull_entity("food_log")) == 1
 
 
-def test_former_member_keeps_their_name_until_they_delete_their_account(
-    user, caregiver, profile_id
-):
+def test_former_member_stays_named_until_their_account_is_deleted(user, caregiver, profile_id):
     caregiver.patch("/account", json={"displayName": "Grandma"}).raise_for_status()
     user.delete(f"/profiles/{profile_id}/members/{caregiver.id}").raise_for_status()
     expected = [{"userId": caregiver.id, "name": "Grandma"}]
