@@ -132,6 +132,19 @@ test('an edit made during an upload stays queued', async () => {
   expect([app.listGrams(profileId), otherApp.listGrams(profileId)]).toEqual([[45], [45]]);
 });
 
+test('an edit made during an upload stays on screen when only the upload is answered', async () => {
+  const { app, profileId } = await createFamily();
+  const releaseResponses = app.holdResponses();
+  const [id] = await app.session.saveEdits(profileId, [createLogEdit(TODAY, 40)]);
+  await advanceTime();
+  await app.session.saveEdits(profileId, [createLogEdit(TODAY, 45, id)]);
+  app.phone.setOnline(false);
+
+  await releaseResponses();
+
+  expect([app.listGrams(profileId), app.data.pendingCount]).toEqual([[45], 1]);
+});
+
 test('two phones that set the same target offline write one record', async () => {
   const { app, otherApp, profileId } = await createTwoPhones();
   app.phone.setOnline(false);
