@@ -1,10 +1,17 @@
-import { act, screen } from 'expo-router/testing-library';
+import * as Linking from 'expo-linking';
+import { act, screen, waitFor } from 'expo-router/testing-library';
 
 import { createSession } from '@/dev/backend/accountRoutes';
 
 import { setOnline } from '../support/careTeam';
 import { pressControl, typeText } from '../support/controls';
-import { createPhone, launchApp, OWNER_EMAIL, renderApp } from '../support/renderApp';
+import {
+  createPhone,
+  createSignedInPhone,
+  launchApp,
+  OWNER_EMAIL,
+  renderApp,
+} from '../support/renderApp';
 
 async function sync({ stores }) {
   await act(() => stores.session.getSession().syncNow());
@@ -59,4 +66,19 @@ test('the emailed code works after a restart', async () => {
   await pressControl('button', 'Continue');
 
   expect(await screen.findByText('Who is this profile for?')).toBeOnTheScreen();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a link that arrives while signed out opens after sign-in', async () => {
+  const { backend } = await createSignedInPhone();
+  jest.spyOn(Linking, 'useLinkingURL').mockReturnValue('aminote://settings/units');
+  await launchApp(createPhone(backend));
+
+  await typeText('Email', OWNER_EMAIL);
+  await pressControl('button', 'Sign in');
+  await typeText('Code', backend.getSignInCode(OWNER_EMAIL));
+  await pressControl('button', 'Continue');
+
+  await waitFor(() => expect(screen).toHavePathname('/settings/units'));
 });

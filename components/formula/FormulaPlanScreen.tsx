@@ -60,6 +60,7 @@ export function FormulaPlanScreen(): ReactElement {
   const { displayName } = useActiveProfile();
   const now = useNow();
   const moment = toOccurrence(now);
+  const { can } = usePermissions();
   const getView = useFormulaPlanView(now);
   const courses = useFeedCourses(addDays(moment.date, 1 - MAX_ADHERENCE_DAY_COUNT), moment.date);
   const course = courses.find(({ planId, isStanding }) => isStanding && planId === id);
@@ -86,7 +87,7 @@ export function FormulaPlanScreen(): ReactElement {
       )}
       <PlannedChangesCard view={view} planned={status.planned} />
       <SupplyList courseId={course.planId} now={now} />
-      <AdherenceCard entity="formula_plan" course={course} now={now} />
+      {can('view_history') && <AdherenceCard entity="formula_plan" course={course} now={now} />}
       <PrescriptionHistoryCard view={view} now={now} />
       <CourseControls view={view} current={status.current} />
     </SubScreen>

@@ -12,11 +12,12 @@ import { findOnlySlotAt } from '@/domain/medications/doseSlots';
 import { getDoseSpan } from '@/domain/medications/histories';
 import type { Slot } from '@/domain/medications/types';
 import { useNow } from '@/hooks/useNow';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
 import { useSelectedDate, useToday } from '@/hooks/useToday';
 import type { LocalDate } from '@/types/dates';
-import { isLocalDate } from '@/utils/dates';
+import { addDays, isLocalDate } from '@/utils/dates';
 
 import { DoseChecklist } from './DoseChecklist';
 import { NoMedications } from './MedicationStates';
@@ -38,6 +39,8 @@ export function DosesScreen(): ReactElement {
   const [pinnedDate, setPinnedDate] = useState<LocalDate | null>(
     initialDate < today ? initialDate : null,
   );
+  // A sitter lacks the doses from before they joined, which would show as missed.
+  const firstDate = usePermissions().can('view_history') ? undefined : addDays(today, -1);
   const date = pinnedDate ?? today;
   // A deleted medication's doses remain.
   const hasDoses = useDoses(date, date).length > 0;
@@ -70,6 +73,7 @@ export function DosesScreen(): ReactElement {
           <DateBar
             date={date}
             today={today}
+            firstDate={firstDate}
             onChange={(next) => setPinnedDate(next < today ? next : null)}
           />
           {syncState === 'unchecked' && (

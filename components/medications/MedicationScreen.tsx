@@ -45,7 +45,7 @@ export function MedicationScreen(): ReactElement {
   );
   const now = useNow();
   const actions = useDoseActions(histories, now);
-  const { canWrite } = usePermissions();
+  const { can, canWrite } = usePermissions();
   const getView = useMedicationView();
   const history = findHistory(histories, id);
   if (!history) return <MissingMedicationScreen />;
@@ -69,7 +69,7 @@ export function MedicationScreen(): ReactElement {
       )}
       {status && <PlannedChangesCard view={view} planned={status.planned} />}
       <SupplyList courseId={id} now={now} />
-      <AdherenceCard entity="prescription" course={history} now={now} />
+      {can('view_history') && <AdherenceCard entity="prescription" course={history} now={now} />}
       <Card isFlush>
         <SectionHeader
           title={t('history.recent')}
@@ -82,13 +82,15 @@ export function MedicationScreen(): ReactElement {
           .map((dose) => (
             <DoseRecordRow key={dose.id} view={actions.getRecordView(dose)} hasDivider />
           ))}
-        <ListRow
-          title={t('history.all')}
-          titleColor="accent"
-          hasChevron
-          hasDivider
-          onPress={() => openDoseHistory(id)}
-        />
+        {can('view_history') && (
+          <ListRow
+            title={t('history.all')}
+            titleColor="accent"
+            hasChevron
+            hasDivider
+            onPress={() => openDoseHistory(id)}
+          />
+        )}
         {status && canWrite('med_dose') && (
           <ListRow
             title={t(

@@ -21,6 +21,7 @@ const ROUTE_RULES: Record<string, RouteRule> = {
   'food/portion': allowAll,
   'food/quick': requireWrite('food_log'),
   'food/search': allowAll,
+  'formula/[id]': allowAll,
   health: allowAll,
   index: allowAll,
   'medications/[id]': allowAll,

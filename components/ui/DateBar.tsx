@@ -19,15 +19,23 @@ import { Touchable } from './Touchable';
 export interface DateBarProps {
   date: LocalDate;
   today: LocalDate;
+  firstDate?: LocalDate;
   /** The latest date that can be chosen. The default is today. */
   lastDate?: LocalDate;
   onChange(date: LocalDate): void;
 }
 
-export function DateBar({ date, today, lastDate = today, onChange }: DateBarProps): ReactElement {
+export function DateBar({
+  date,
+  today,
+  firstDate,
+  lastDate = today,
+  onChange,
+}: DateBarProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const [isPicking, setIsPicking] = useState(false);
+  const hasPreviousDay = firstDate === undefined || date > firstDate;
   const hasNextDay = date < lastDate;
   const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
   const isNarrow = useIsNarrowWindow();
@@ -39,9 +47,10 @@ export function DateBar({ date, today, lastDate = today, onChange }: DateBarProp
     <Card isFlush contentStyle={styles.bar}>
       <IconButton
         icon="chevron-back"
-        color="accent"
+        color={hasPreviousDay ? 'accent' : 'muted'}
         label={t('dateBar.previous')}
         isRepeatable
+        isDisabled={!hasPreviousDay}
         onPress={() => onChange(addDays(date, -1))}
       />
       <Touchable
@@ -75,6 +84,7 @@ export function DateBar({ date, today, lastDate = today, onChange }: DateBarProp
         <DatePickerDialog
           title={t('dateBar.title')}
           value={date}
+          minimumDate={firstDate}
           maximumDate={lastDate}
           onChange={onChange}
           onClose={() => setIsPicking(false)}

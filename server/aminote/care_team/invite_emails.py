@@ -25,6 +25,12 @@ def collapse_whitespace(text: str) -> str:
     return " ".join(text.split())
 
 
+def describe_validity(invite: Invite) -> str:
+    days = f"{limits.INVITE_DAYS} days"
+    is_shortened = invite.expires_at == invite.access_ends_at
+    return f"until your access ends, in under {days}" if is_shortened else days
+
+
 def compose_invite_body(session: Session, invite: Invite) -> str:
     owner = session.scalars(
         select(User)
@@ -39,7 +45,7 @@ def compose_invite_body(session: Session, invite: Invite) -> str:
         f"Your invite code is {invite.code}\n\n"
         "Sign in to the Aminote app and enter the code, or open this link on your phone:\n"
         f"aminote://join?code={invite.code}\n\n"
-        f"The code works once and lasts {limits.INVITE_DAYS} days. "
+        f"The code works once and lasts {describe_validity(invite)}. "
         "If you weren't expecting it, you can ignore this email.\n"
     )
 
