@@ -33,20 +33,33 @@ test('a proxy’s error page rejects with server_error', async () => {
   await expect(api.GET('/account')).rejects.toMatchObject({ code: 'server_error', status: 502 });
 });
 
-test('a request without an answer is aborted after 30 seconds, as offline', async () => {
-  const api = createClient(
-    (request) =>
-      new Promise((_resolve, reject) => request.signal.addEventListener('abort', reject)),
-  );
-  const failure = api.GET('/account').catch((error) => error);
+test.each([
+  ['/drugs', 8000],
+  ['/sync', 30_000],
+])(
+  'a request to %s without an answer is aborted after %i ms, as offline',
+  async (path, timeout) => {
+    const api = createClient(
+      (request) =>
+        new Promise((_resolve, reject) => request.signal.addEventListener('abort', reject)),
+    );
+    const onFailure = jest.fn();
+    api.GET(path).catch(onFailure);
 
-  await advanceTime(30_000);
+    await advanceTime(timeout - 1);
+    expect(onFailure).not.toHaveBeenCalled();
+    await advanceTime(1);
 
-  expect(await failure).toMatchObject({ code: 'offline' });
-});
+    expect(onFailure.mock.calls).toMatchObject([[{ code: 'offline' }]]);
+  },
+);
 
 test('a body that stalls after the headers times out too', async () => {
-  const api = createClient(async () => ({ status: 200, text: () => new Promise(() => {}) }));
+  const api = createClient(async () => ({
+    status: 200,
+    headers: new Headers(),
+    text: () => new Promise(() => {}),
+  }));
   const failure = api.GET('/account').catch((error) => error);
 
   await advanceTime(30_000);

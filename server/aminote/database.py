@@ -40,6 +40,9 @@ MAX_CONNECTIONS_PER_CLIENT = 2
 
 T = TypeVar("T")
 
+# Unlike `json.dumps`, it takes schemas, UUIDs and dates.
+serialize_json = partial(to_json, by_alias=False)
+
 
 class Base(DeclarativeBase):
     metadata = MetaData(
@@ -72,8 +75,7 @@ def create_database_engine(settings: DatabaseSettings) -> Engine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        # Unlike `json.dumps`, it takes the schemas, UUIDs and dates that `upsert_rows` passes.
-        json_serializer=partial(to_json, by_alias=False),
+        json_serializer=serialize_json,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
 

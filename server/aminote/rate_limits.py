@@ -6,12 +6,13 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from ipaddress import IPv6Address, ip_address, ip_network
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import Depends, Request
-from sqlalchemy import Executable, bindparam, case, delete, update
+from sqlalchemy import Row, bindparam, case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, Session, mapped_column
+from sqlalchemy.sql.dml import ReturningInsert
 
 from aminote.clock import get_current_time
 from aminote.database import Base, DatabaseSession
@@ -32,9 +33,13 @@ class RateLimitCounter(Base):
     expires_at: Mapped[datetime]
 
 
-def create_increment() -> Executable:
+def create_increment() -> ReturningInsert[int, datetime]:
     """An expired counter starts again, with a new window."""
-    statement = insert(RateLimitCounter)
+    statement = insert(RateLimitCounter).values(
+        key_digest=bindparam("counter_key"),
+        hit_count=bindparam("added_hits"),
+        expires_at=bindparam("window_end"),
+    )
     is_expired = RateLimitCounter.expires_at <= bindparam("now")
     return statement.on_conflict_do_update(
         index_elements=[RateLimitCounter.key_digest],
@@ -58,6 +63,12 @@ class RateLimit:
     window: timedelta
 
 
+def check_counter(rate_limit: RateLimit, counter: Row[*tuple[Any, ...]]) -> None:
+    """`counter` is the row that `INCREMENT_COUNTER` returned."""
+    if counter.hit_count > rate_limit.max_hit_count:
+        raise RateLimitedError(math.ceil((counter.expires_at - get_current_time()).total_seconds()))
+
+
 class RateLimiter:
     def __init__(self, session: Session, settings: ApiSettings) -> None:
         self._session = session
@@ -70,21 +81,21 @@ class RateLimiter:
         the request writes or locks anything.
         """
         for rate_limit in rate_limits:
-            self.count_hits(rate_limit, 1)
+            parameters = self.bind_hits(rate_limit, 1)
+            check_counter(
+                rate_limit, self._session.connection().execute(INCREMENT_COUNTER, parameters).one()
+            )
         self._session.commit()
 
-    def count_hits(self, rate_limit: RateLimit, hit_count: int) -> None:
-        """Raises if they exceed the limit. They count only if the transaction commits."""
+    def bind_hits(self, rate_limit: RateLimit, hit_count: int) -> dict[str, object]:
+        """Returns the parameters of `INCREMENT_COUNTER`."""
         now = get_current_time()
-        parameters = {
-            "key_digest": self._digest_key(rate_limit),
-            "hit_count": hit_count,
-            "expires_at": now + rate_limit.window,
+        return {
+            "counter_key": self._digest_key(rate_limit),
+            "added_hits": hit_count,
+            "window_end": now + rate_limit.window,
             "now": now,
         }
-        total, expires_at = self._session.connection().execute(INCREMENT_COUNTER, parameters).one()
-        if total > rate_limit.max_hit_count:
-            raise RateLimitedError(math.ceil((expires_at - now).total_seconds()))
 
     def revert_hits(self, rate_limits: Sequence[RateLimit]) -> None:
         """Subtracts the hit of a request that must not count."""

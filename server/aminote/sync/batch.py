@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
-from pydantic_core import to_json
 from sqlalchemy.orm import Session
 
+from aminote.database import serialize_json
 from aminote.health_records.registry import PROFILE_ENTITY
 from aminote.profiles.errors import PermissionDeniedError
 from aminote.profiles.permissions import EntityAccess
@@ -16,6 +16,12 @@ from aminote.sync.schemas import BaseWrite, PushRequest, RecordKey
 
 # The IDs, stamps and field names around a version's data and history.
 ENVELOPE_BYTES = 300
+
+
+def serialize_row(write: BaseWrite) -> bytes | None:
+    if write.data is None:
+        return None
+    return serialize_json({"profile_id": write.profile_id, "id": write.id, **vars(write.data)})
 
 
 class Batch:
@@ -31,12 +37,14 @@ class Batch:
         }
         authored_ids = request.authored_write_ids
         self._authored_write_ids = None if authored_ids is None else set(authored_ids)
-        keys = [key for write in request.writes if (key := write.key)]
+        keys = (write.key for write in request.writes)
         self.versions = get_versions(
-            session, [key for key in keys if key.profile_id in self._profiles]
+            session, [key for key in keys if key and key.profile_id in self._profiles]
         )
         self.changed_versions: dict[RecordKey, Version] = {}
         self.applied_writes: dict[RecordKey, BaseWrite] = {}
+        self.rows: dict[RecordKey, bytes | None] = {}
+        """The new row of each applied write, as JSON, or None for a deletion."""
         self.known_write_ids: set[UUID] = set()
         """The changed versions that the caller's phone already holds exactly."""
 
@@ -52,7 +60,8 @@ class Batch:
             self._restore_author(write, current)
             return False
 
-        byte_count = ENVELOPE_BYTES + len(to_json((write.data, write.history)))
+        row = serialize_row(write)
+        byte_count = ENVELOPE_BYTES + len(row or b"") + len(serialize_json(write.history))
         self._reserve_storage(write, byte_count - (current.byte_count if current else 0))
         self._set_version(
             Version(
@@ -67,6 +76,7 @@ class Batch:
             )
         )
         self.applied_writes[key] = write
+        self.rows[key] = row
         if current is None or current.entered_by == author_id:
             self.known_write_ids.add(write.write_id)
         return True

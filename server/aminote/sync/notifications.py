@@ -25,16 +25,17 @@ NOTIFY_MEMBERS = select(
 ).where(match_any_id(Membership.profile_id))
 
 
-def notify_profiles_changed(
-    session: Session, profile_ids: Collection[UUID], informed_session_id: UUID | None = None
-) -> None:
-    """Addresses each current member, so that API processes need no copy of the memberships.
+def bind_notification(
+    profile_ids: Collection[UUID], informed_session_id: UUID | None
+) -> dict[str, object]:
+    """The payload is "<user ID> <profile ID> <informed_session_id>". That session is skipped."""
+    return {"ids": list(profile_ids), "informed_session_id": str(informed_session_id)}
 
-    The payload is "<user ID> <profile ID> <informed_session_id>". That session is not prompted.
-    """
+
+def notify_profiles_changed(session: Session, profile_ids: Collection[UUID]) -> None:
+    """Addresses each current member, so that API processes need no copy of the memberships."""
     if profile_ids:
-        parameters = {"ids": list(profile_ids), "informed_session_id": str(informed_session_id)}
-        session.connection().execute(NOTIFY_MEMBERS, parameters)
+        session.connection().execute(NOTIFY_MEMBERS, bind_notification(profile_ids, None))
 
 
 def notify_session_ended(session: Session, session_id: UUID) -> None:

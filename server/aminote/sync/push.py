@@ -4,23 +4,18 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, update
 from sqlalchemy.orm import Session
 
 from aminote.auth.sessions import record_session_use
 from aminote.errors import AminoteError, InvalidInputError
-from aminote.profiles.models import Profile
-from aminote.rate_limits import MINUTE, RateLimit, RateLimiter
-from aminote.research.contributions import propagate_writes
 from aminote.settings import ApiSettings
 from aminote.sync.admission import Admission, admit_writes
 from aminote.sync.batch import Batch
 from aminote.sync.cursor import Cursor, decode_cursor
 from aminote.sync.errors import EpochChangedError
-from aminote.sync.notifications import notify_profiles_changed
 from aminote.sync.pages import PageBudget
 from aminote.sync.pull import create_page, pull_changes
-from aminote.sync.records import get_changes, store_writes
+from aminote.sync.records import get_changes
 from aminote.sync.schemas import (
     BaseWrite,
     InvalidWrite,
@@ -29,8 +24,7 @@ from aminote.sync.schemas import (
     PushResponse,
     RecordKey,
 )
-
-UPDATE_PROFILE = update(Profile).where(Profile.id == bindparam("profile_id"))
+from aminote.sync.storage import store_batch
 
 
 def push_writes(
@@ -99,37 +93,6 @@ def answer_writes(
                 rejected_keys[index] = version.key
         results.append(result)
     return results, rejected_keys
-
-
-def store_batch(
-    session: Session,
-    settings: ApiSettings,
-    admission: Admission,
-    batch: Batch,
-    informed_session_id: UUID | None,
-) -> None:
-    versions = batch.changed_versions.values()
-    rate_limit = RateLimit(
-        f"write-bytes:{admission.state.caller.user_id}",
-        settings.write_bytes_per_account_per_minute,
-        MINUTE,
-    )
-    written_bytes = sum(version.byte_count for version in versions)
-    RateLimiter(session, settings).count_hits(rate_limit, written_bytes)
-
-    store_writes(session, batch.applied_writes.values(), versions)
-    propagate_writes(session, batch.applied_writes.values())
-    profile_ids = {version.profile_id for version in versions}
-    for profile in (admission.profiles[profile_id] for profile_id in profile_ids):
-        session.connection().execute(
-            UPDATE_PROFILE,
-            {
-                "profile_id": profile.id,
-                "sequence": profile.sequence,
-                "byte_count": profile.byte_count,
-            },
-        )
-    notify_profiles_changed(session, profile_ids, informed_session_id)
 
 
 def read_next_page(

@@ -1,4 +1,4 @@
-"""Reads and writes the versions and the data of records, for any entity in the registry."""
+"""Reads the versions and the data of records, for any entity in the registry."""
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Sequence
@@ -10,11 +10,11 @@ from uuid import UUID
 from sqlalchemy import Select, bindparam, delete, select
 from sqlalchemy.orm import Session
 
-from aminote.bulk import match_any_id, upsert_rows
+from aminote.bulk import match_any_id
 from aminote.health_records.registry import ENTITIES
 from aminote.sync.history import RecordHistory
 from aminote.sync.models import RecordVersion
-from aminote.sync.schemas import BaseWrite, RecordKey
+from aminote.sync.schemas import RecordKey
 
 
 class Version(NamedTuple):
@@ -96,22 +96,8 @@ def get_changes(session: Session, versions: Sequence[Version]) -> list[dict[str,
     return [{**version._asdict(), "data": record_data.get(version.key)} for version in versions]
 
 
-def store_writes(
-    session: Session, writes: Collection[BaseWrite], versions: Iterable[Version]
-) -> None:
-    """No two writes are to the same record."""
-    upsert_rows(session, RecordVersion, [version._asdict() for version in versions])
-
-    rows_by_entity = defaultdict(list)
-    for write in writes:
-        if write.data is not None:
-            row = {"profile_id": write.profile_id, "id": write.id, **vars(write.data)}
-            rows_by_entity[write.entity].append(row)
-    for entity, rows in rows_by_entity.items():
-        upsert_rows(session, ENTITIES[entity].model, rows)
-
-    deleted_keys = (write.key for write in writes if write.data is None)
-    for (profile_id, entity), record_ids in group_record_ids(deleted_keys).items():
+def delete_record_data(session: Session, keys: Iterable[RecordKey]) -> None:
+    for (profile_id, entity), record_ids in group_record_ids(keys).items():
         model = ENTITIES[entity].model
         session.connection().execute(
             delete(model).where(model.profile_id == profile_id, match_any_id(model.id)),
