@@ -87,7 +87,7 @@ test('a sitter sees the day’s entries, and is offered neither mood nor trends'
 test('a sitter’s menu leaves out reports, devices and research', async () => {
   await openAsSitter('/');
 
-  await pressControl('button', 'More');
+  await pressControl('tab', 'More');
 
   expect(screen.getAllByRole('menuitem')).toHaveLength(3);
 });
