@@ -7,6 +7,8 @@ import { useProfileActions } from '@/hooks/useProfileActions';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useSyncState } from '@/hooks/useSyncState';
 
+import { SignOutButton } from './SignOutButton';
+
 /** Says what is waiting on the phone, and opens each profile's emergency card without a sign-in. */
 export function ExpiredSessionNotice(): ReactElement {
   const { t } = useTranslation('account');
@@ -37,6 +39,7 @@ export function ExpiredSessionNotice(): ReactElement {
           onPress={() => openCard(id)}
         />
       ))}
+      <SignOutButton />
     </Column>
   );
 }

@@ -32,6 +32,7 @@ WITHHELD_FROM_SITTER = {
     "device_sample",
     "diagnosis",
     "supply",
+    "import_part",
 }
 MARKER = "withheld-marker"
 OLD_DATE = "2020-01-01"
