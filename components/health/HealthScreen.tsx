@@ -25,13 +25,6 @@ const PANELS = {
   diagnoses: DiagnosesPanel,
 };
 
-const SECTION_ENTITIES = {
-  medications: 'medication',
-  labs: 'lab_result',
-  growth: 'growth_measurement',
-  diagnoses: 'diagnosis',
-} as const;
-
 /** The `section` parameter selects the panel. */
 export function HealthScreen(): ReactElement {
   const { t } = useTranslation('medications');

@@ -1,19 +1,17 @@
-import { parse, useLinkingURL } from 'expo-linking';
+import { useLinkingURL } from 'expo-linking';
 import { type Href, router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useSession } from '@/hooks/useSession';
 
-const APP_SCHEME = 'aminote';
+/** What precedes the route: the app's scheme, or a development host with Expo Go's `/--`. */
+const LINK_PREFIX = /^(aminote:\/\/|[^:]+:\/\/[^/?]*(\/--)?)\/?/;
 /** These are open without a profile, so a link to one needs no deferring. */
-const ENTRY_PATHS = ['', 'sign-in', 'setup', 'join'];
+const ENTRY_ROUTE = /^(sign-in|setup|join)?(\?|$)/;
 
 function getDeferredHref(url: string): Href | null {
-  const { scheme, hostname, path, queryParams } = parse(url);
-  // In `aminote://labs/edit`, the route's first segment is parsed as the host.
-  const routePath = [scheme === APP_SCHEME && hostname, path].filter(Boolean).join('/');
-  if (ENTRY_PATHS.includes(routePath)) return null;
-  return { pathname: `/${routePath}`, params: queryParams ?? {} } as Href;
+  const route = url.replace(LINK_PREFIX, '');
+  return ENTRY_ROUTE.test(route) ? null : (`/${route}` as Href);
 }
 
 /** Opens a link that arrived while signed out, once the user has signed in and has a profile. */

@@ -27,7 +27,7 @@ export function WeekStrip({
   today,
   lastDate,
   onChange,
-}: Required<DateBarProps>): ReactElement {
+}: Required<Omit<DateBarProps, 'firstDate'>>): ReactElement {
   const { t } = useTranslation(['today', 'common']);
   const marginHorizontal = useIsNarrowWindow() ? -NARROW_OVERHANG : 0;
   const swipe = Gesture.Pan()
