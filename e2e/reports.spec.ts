@@ -98,7 +98,8 @@ test('the fullest summary fits one page for every disorder', async ({ page }) =>
 test('a 366-day report has every day, and a header on every page without relying on thead', async ({
   page,
 }) => {
-  const edits = [...SAMPLE_TARGET_EDITS, ...createClinicHistoryEdits(366)];
+  const history = createClinicHistoryEdits(366).filter(({ entity }) => entity === 'food_log');
+  const edits = [...SAMPLE_TARGET_EDITS, ...history];
   const { html } = renderReport(edits, { dayCount: 366, sections: ['diet'] });
   const withoutRepetition = '<style>thead { display: table-row-group; }</style></head>';
   const [, ...pages] = await printPages(page, html.replace('</head>', withoutRepetition));

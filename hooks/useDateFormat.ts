@@ -7,7 +7,7 @@ import { useToday } from './useToday';
 const STYLES_WITH_YEAR = {
   short: 'medium',
   weekdayShort: 'weekdayMedium',
-  long: 'weekdayMedium',
+  long: 'longWithYear',
 } as const;
 
 /** Returns a formatter of short dates that adds the year when it is not the current one. */

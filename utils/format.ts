@@ -28,6 +28,7 @@ const DATE_PATTERNS = {
   short: { monthFirst: 'MMM D', dayFirst: 'D MMM' },
   medium: { monthFirst: 'MMM D, YYYY', dayFirst: 'D MMM YYYY' },
   long: { monthFirst: 'dddd, MMMM D', dayFirst: 'dddd D MMMM' },
+  longWithYear: { monthFirst: 'dddd, MMMM D, YYYY', dayFirst: 'dddd D MMMM YYYY' },
   weekdayShort: { monthFirst: 'ddd, MMM D', dayFirst: 'ddd D MMM' },
   weekdayMedium: { monthFirst: 'ddd, MMM D, YYYY', dayFirst: 'ddd D MMM YYYY' },
   weekday: { monthFirst: 'ddd', dayFirst: 'ddd' },

@@ -60,7 +60,7 @@ export function listDietRecordParts(diet: DietReport, text: ReportText): ReportP
   const columns = [
     { label: t('columns.time'), width: 9 },
     { label: t('columns.meal'), width: 9 },
-    { label: t('columns.food'), width: 36 },
+    { label: t('columns.food'), width: 44 },
     { label: t('columns.amount'), width: 18, isNumeric: true },
     ...listFoodColumns(nutrients, text),
   ];

@@ -17,7 +17,7 @@ h2 span:first-child { flex: none; }
 .summary header { align-items: flex-end; padding-bottom: 8px; border-bottom: 2px solid ${accent.text}; }
 .summary header .overline { color: ${accent.text}; }
 .summary header aside { flex: none; text-align: right; }
-.summary h1.long { font-size: 14px; line-height: 17px; }
+.summary h1.long { font-size: 13px; line-height: 15px; }
 .period { font-size: 13px; line-height: 18px; }
 .tiles { display: grid; grid-auto-flow: column; grid-auto-columns: minmax(0, auto); gap: 8px; }
 .tiles .card { padding: 8px 10px; }

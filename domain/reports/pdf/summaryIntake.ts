@@ -14,7 +14,7 @@ import type { ReportText } from '../reportText';
 import { NO_VALUE } from './reportPart';
 
 /** Enough for any one disorder's targets. The daily tables have the rest. */
-export const MAX_NUTRIENT_ROW_COUNT = 6;
+export const MAX_NUTRIENT_ROW_COUNT = 8;
 
 type IntakeColumn = [label: string, getCell: (trend: IntakeTrend) => TableCell];
 
@@ -134,8 +134,8 @@ export function renderIntakeTable(diet: DietReport, report: Report, text: Report
     ]),
   });
   const line = [
+    omittedCount > 0 && `${t('summary.more', { count: omittedCount })}.`,
     formatFeeds(diet, text),
-    omittedCount > 0 && t('summary.more', { count: omittedCount }),
   ]
     .filter(Boolean)
     .join(' ');

@@ -23,6 +23,8 @@ import { formatLoggedDays, MAX_NUTRIENT_ROW_COUNT, renderIntakeTable } from './s
 
 /** Enough for the analytes that any one disorder monitors. The sections list the rest. */
 const MAX_ROW_COUNT = 5;
+/** The rows of the diet's table and of the lists under it that fit the shortest page. */
+const SHARED_ROW_COUNT = 10;
 const GROWTH_PANEL_ROW_COUNT = 4;
 /** Panels stand in pairs of similar height. */
 const PANEL_ORDER: readonly ReportSection[] = [
@@ -35,21 +37,34 @@ const PANEL_ORDER: readonly ReportSection[] = [
   'activity',
 ];
 
+function countNutrientRows({ diet }: Report): number {
+  return Math.min(MAX_NUTRIENT_ROW_COUNT, diet?.trends.length ?? 0);
+}
+
+function getMaxRowCount(report: Report): number {
+  return Math.min(MAX_ROW_COUNT, SHARED_ROW_COUNT - countNutrientRows(report));
+}
+
 function renderShortTable(
   { columns, rows }: Table,
+  maxRowCount: number,
   { t }: ReportText,
   remark: string | false = false,
 ): Html {
-  const omittedCount = rows.length - MAX_ROW_COUNT;
+  const omittedCount = rows.length - maxRowCount;
   const note = joinDetails([
     omittedCount > 0 && t('summary.more', { count: omittedCount }),
     remark,
   ]);
-  return html`${renderTable({ columns, rows: rows.slice(0, MAX_ROW_COUNT) })}
+  return html`${renderTable({ columns, rows: rows.slice(0, maxRowCount) })}
   ${note && html`<p class="note clipped">${note}</p>`}`;
 }
 
-function renderLabs({ series, pendingSamples }: LabReport, text: ReportText): Html {
+function renderLabs(
+  { series, pendingSamples }: LabReport,
+  maxRowCount: number,
+  text: ReportText,
+): Html {
   const { t, format, labs } = text;
   const pendingLine =
     pendingSamples.length > 0 && t('summary.pending', { count: pendingSamples.length });
@@ -66,10 +81,14 @@ function renderLabs({ series, pendingSamples }: LabReport, text: ReportText): Ht
     labs.formatRange(latest) ?? NO_VALUE,
     format.formatDate(latest.date, 'short'),
   ]);
-  return renderShortTable({ columns, rows }, text, pendingLine);
+  return renderShortTable({ columns, rows }, maxRowCount, text, pendingLine);
 }
 
-function renderMedications({ courses }: MedicationReport, text: ReportText): Html {
+function renderMedications(
+  { courses }: MedicationReport,
+  maxRowCount: number,
+  text: ReportText,
+): Html {
   const { t, medications } = text;
   const columns = [
     { label: t('columns.medication'), width: 38 },
@@ -85,7 +104,7 @@ function renderMedications({ courses }: MedicationReport, text: ReportText): Htm
         : t('events.stopped'),
       formatAdherence(adherence, text),
     ]);
-  return renderShortTable({ columns, rows }, text);
+  return renderShortTable({ columns, rows }, maxRowCount, text);
 }
 
 /** The symptoms that are urgent for `disorder` take the line, if there are any. */
@@ -133,9 +152,11 @@ function renderContent(section: ReportSection, report: Report, text: ReportText)
     case 'sickDays':
       return report.sickDays && renderSickDayPanel(report.sickDays, report.profile.disorder, text);
     case 'labs':
-      return report.labs && renderLabs(report.labs, text);
+      return report.labs && renderLabs(report.labs, getMaxRowCount(report), text);
     case 'medications':
-      return report.medications && renderMedications(report.medications, text);
+      return (
+        report.medications && renderMedications(report.medications, getMaxRowCount(report), text)
+      );
     case 'wellbeing':
       return report.wellbeing && renderWellbeing(report.wellbeing, report.profile.disorder, text);
     case 'activity':
@@ -144,11 +165,12 @@ function renderContent(section: ReportSection, report: Report, text: ReportText)
 }
 
 /** The table rows that `renderPanels` stacks. Labs and medications stand side by side. */
-export function countPanelRows({ diet, labs, medications, growth, sickDays }: Report): number {
+export function countPanelRows(report: Report): number {
+  const { labs, medications, growth, sickDays } = report;
   const longestListLength = Math.max(labs?.series.length ?? 0, medications?.courses.length ?? 0);
   return (
-    Math.min(MAX_NUTRIENT_ROW_COUNT, diet?.trends.length ?? 0) +
-    Math.min(MAX_ROW_COUNT + 1, longestListLength) +
+    countNutrientRows(report) +
+    Math.min(getMaxRowCount(report) + 1, longestListLength) +
     (growth || sickDays ? GROWTH_PANEL_ROW_COUNT : 0)
   );
 }
