@@ -15,14 +15,10 @@ import {
   type PlanInput,
 } from '@/domain/formula/planForm';
 import type { FeedCourse } from '@/domain/formula/types';
-import { PRESCRIPTION_KIND, toRecordEdits } from '@/domain/medications/medicationEdits';
+import { createReplacementEdits, toRecordEdits } from '@/domain/medications/medicationEdits';
 import { toOccurrence } from '@/domain/medications/occurrences';
 import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
-import {
-  createActivationEdits,
-  createRevisionEdits,
-  type RevisionBasis,
-} from '@/domain/medications/revisionEdits';
+import { createRevisionEdits, type RevisionBasis } from '@/domain/medications/revisionEdits';
 import { toScheduleValues } from '@/domain/medications/scheduleForm';
 import { getRevisionBasis, getTimingValues, toTimingTerms } from '@/domain/medications/timingForm';
 import type { MedicationHistory } from '@/domain/medications/types';
@@ -104,15 +100,14 @@ export function useFormulaPlanForm(source: PlanFormSource): FormulaPlanEditor {
       shown && isSameFeed(shown.portion, input.portion) ? shown.portion : input.portion;
     const terms = { planId, portion, ...toTimingTerms(basis, input.timing) };
     const edits = createRevisionEdits(FORMULA_PLAN_KIND, basis, terms, input.timing, now);
-    const stopEdits =
-      medication && replaced?.isActive
-        ? createActivationEdits(PRESCRIPTION_KIND, medication.prescriptions, false, now)
-        : [];
+    const stopEdits = medication
+      ? createReplacementEdits(medication, input.timing.startDate, now)
+      : [];
     await saveCourse({
       name,
       timing: input.timing,
       revisionEdits: toRecordEdits('formula_plan', edits),
-      otherEdits: [...foodEdits, ...toRecordEdits('prescription', stopEdits)],
+      otherEdits: [...foodEdits, ...stopEdits],
     });
   }
 

@@ -99,15 +99,16 @@ export function MedicationsPanel(): ReactElement {
       <YesterdayBanner histories={current} now={now} />
       {medicationRemindersEnabled && hasReminders && <ReminderPermissionBanner />}
       <SupplyList now={now} />
-      {histories.length > 0 ? (
+      {histories.length > 0 && (
         <SectionHeader title={t('list.title')} trailing={canAdd && addChip} />
-      ) : (
+      )}
+      {current.length > 0 && <MedicationList histories={[...scheduled, ...asNeeded]} now={now} />}
+      <FormulaPlanList courses={feedCourses} now={now} />
+      {histories.length === 0 && (
         <Card>
           <NoMedications />
         </Card>
       )}
-      {current.length > 0 && <MedicationList histories={[...scheduled, ...asNeeded]} now={now} />}
-      <FormulaPlanList courses={feedCourses} now={now} />
       {stopped.length > 0 && <SectionHeader title={t('list.stopped')} />}
       {stopped.length > 0 && <MedicationList histories={stopped} now={now} />}
       {histories.length + feedCourses.length > 0 ? (

@@ -1,6 +1,15 @@
+import type { LocalDate } from '@/types/dates';
 import type { EntityData, RecordEdit } from '@/types/records';
+import { addDays } from '@/utils/dates';
 
-import type { RevisionEdit, RevisionKind } from './revisionEdits';
+import { toOccurrence } from './occurrences';
+import { getPrescriptionStatus } from './prescriptions';
+import {
+  createActivationEdits,
+  createTermEdits,
+  type RevisionEdit,
+  type RevisionKind,
+} from './revisionEdits';
 import type { Course, MedicationHistory } from './types';
 
 type PrescriptionData = EntityData['prescription'];
@@ -39,4 +48,27 @@ export function createDeletionEdits(history: MedicationHistory): RecordEdit[] {
     ...createRevisionDeletions('prescription', history),
     { entity: 'medication', data: null, id: history.medication.id },
   ];
+}
+
+/** Ends a medication when its replacement starts: now, or with the day before a later `startDate`. */
+export function createReplacementEdits(
+  { prescriptions }: MedicationHistory,
+  startDate: LocalDate,
+  now: number,
+): RecordEdit[] {
+  const moment = toOccurrence(now);
+  const current = getPrescriptionStatus(prescriptions, moment)?.current;
+  if (!current?.isActive) return [];
+  const source = { ...current, endDate: addDays(startDate, -1) };
+  return toRecordEdits(
+    'prescription',
+    startDate > moment.date
+      ? createTermEdits(
+          PRESCRIPTION_KIND,
+          prescriptions,
+          { source, changedTerms: ['endDate'], date: null },
+          now,
+        )
+      : createActivationEdits(PRESCRIPTION_KIND, prescriptions, false, now),
+  );
 }

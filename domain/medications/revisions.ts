@@ -26,7 +26,7 @@ function normalizeSchedule(schedule: Schedule): Schedule {
     : { ...schedule, times };
 }
 
-export function pickTerm<Data extends RevisionData>(
+function pickTerm<Data extends RevisionData>(
   data: Data,
   term: Term,
   pickAmount: AmountPicker<Data>,

@@ -12,6 +12,7 @@ import { toWallClockDate } from '@/utils/dates';
 
 import { getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
+import { emulateFontScale } from '../support/largeText';
 import { captureScreen } from './captureScreen';
 
 const today = getDateDaysAgo(0);
@@ -102,4 +103,27 @@ test('formula: the plan form', async ({ createFamily, openPhone }) => {
   await page.goto('/formula/deleted');
   await expect(page.getByText('This formula plan was deleted')).toBeVisible();
   await captureScreen(page, 'formula-missing');
+});
+
+test('formula: large text', async ({ createFamily, openPhone }) => {
+  const plan = createSampleFormulaPlan(createBottle(180), ['08:00', '17:30']);
+  const sapropterin = createSampleMedication('Sapropterin', { effectiveFrom: today });
+  const { owner } = await createFamily({
+    records: [
+      ...BOTTLE_MIX_EDITS,
+      plan.edit,
+      ...sapropterin.edits,
+      createSupplyEdit(sapropterin.id),
+    ],
+  });
+  const page = await openPhone(owner, {
+    prepare: (page) => Promise.all([setClock('08:25')(page), emulateFontScale(page, 2)]),
+  });
+  await expect(page.getByText('0 of 3 done')).toBeVisible();
+  await captureScreen(page, 'formula-large-text-today', { height: 1800 });
+  await getButton(page, /^8:00 AM, Bottle mix/).click();
+  await captureScreen(page, 'formula-large-text-feed');
+  await getButton(page, 'Close').click();
+  await page.getByRole('tab', { name: 'Health' }).click();
+  await captureScreen(page, 'formula-large-text-health', { height: 1800 });
 });

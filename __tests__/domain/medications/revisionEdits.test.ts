@@ -1,6 +1,6 @@
 import { calculateAdherence } from '@/domain/medications/adherence';
 import { listDoseSlots } from '@/domain/medications/doseSlots';
-import { createDeletionEdits } from '@/domain/medications/medicationEdits';
+import { createDeletionEdits, createReplacementEdits } from '@/domain/medications/medicationEdits';
 import { getPrescriptionEvent } from '@/domain/medications/prescriptions';
 import { findOccurrenceAfter } from '@/domain/medications/schedule';
 import { listOccurrences, NEW_CHANGE } from '@/domain/medications/timingForm';
@@ -225,4 +225,12 @@ describe('a course with a last day', () => {
 test('deleting a medication keeps its doses', () => {
   const edits = createDeletionEdits(createHistory([current], [createDose(MONDAY, '08:00')]));
   expect(edits.map(({ entity }) => entity)).toEqual(['prescription', 'medication']);
+});
+
+test('a medication that a formula plan replaces on Friday continues until then', () => {
+  const records = applyEdits(
+    [current],
+    createReplacementEdits(createHistory([current]), FRIDAY, now),
+  );
+  expect(listDoses(records, '2027-03-04', FRIDAY)).toEqual([400, undefined]);
 });
