@@ -80,7 +80,7 @@ test('dose times stay on the wall clock across a daylight-saving change', async 
 
   await page.getByRole('button', { name: 'Previous day' }).click();
   await page.getByRole('button', { name: 'Record: Betaine, 8:00 AM' }).click();
-  await page.getByRole('button', { name: 'Mark as taken' }).click();
+  await page.getByRole('button', { name: 'Mark as taken', exact: true }).click();
   await expect(page.getByText('400 mg · given by you, 8:00 AM')).toBeVisible();
 
   await page.clock.setFixedTime(new Date('2025-03-30T08:00:00+02:00'));

@@ -23,8 +23,9 @@ import { toWallClockDate } from '@/utils/dates';
 import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
 
 jest.mock('expo-notifications', () =>
-  require('../support/nativeNotifications').createNativeNotifications(),
+  jest.requireActual('../support/nativeNotifications').createNativeNotifications(),
 );
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },

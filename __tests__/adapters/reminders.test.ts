@@ -7,12 +7,13 @@ import { createLoggingReminder } from '@/domain/reminders/reminderPlan';
 import { i18n } from '@/locales/i18n';
 
 jest.mock('expo-notifications', () =>
-  require('../support/nativeNotifications').createNativeNotifications(),
+  jest.requireActual('../support/nativeNotifications').createNativeNotifications(),
 );
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
-jest.mock('expo-constants', () => ({ expoConfig: require('@/app.json').expo }));
+jest.mock('expo-constants', () => ({ expoConfig: jest.requireActual('@/app.json').expo }));
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  ResultCode: { Success: -1 },
   startActivityAsync: jest.fn(),
 }));
 
