@@ -102,7 +102,7 @@ test('a removed plan leaves the ring', async () => {
 
 test('food is planned for later today from a meal’s options', async () => {
   const app = await renderApp('/', { records: [createFoodLogEdit(BANANA, 100, 'breakfast')] });
-  await pressControl('button', 'Save or copy Lunch');
+  await pressControl('button', 'Options for Lunch');
   await pressControl('button', 'Plan food for later');
   await pressControl('button', /^Add Banana/);
   expect(app.listRecords('planned_entry')).toMatchObject([{ meal: 'lunch' }]);

@@ -28,6 +28,7 @@ interface LeadRingProps {
 function RemainingFigure({ status }: { status: TargetStatus }): ReactElement {
   const { t } = useTranslation('nutrition');
   const { formatDifference, formatRemaining, getUnit } = useNutrientFormat();
+  const isNarrow = useIsNarrowWindow();
   const { tone } = getStatusStyle(status);
   if (isUndetermined(status) || status.band === 'reached') {
     return (
@@ -38,10 +39,14 @@ function RemainingFigure({ status }: { status: TargetStatus }): ReactElement {
   }
   const suffix = t(`remaining.${status.band}`, { amount: getUnit(status.target.nutrient) });
   return (
-    <Text variant="display" color={tone}>
+    <Text variant={isNarrow ? 'figure' : 'display'} color={tone}>
       {formatDifference(status, false)}{' '}
       {/* On iOS the line height of a nested Text would replace the line height of the number. */}
-      <Text variant="heading" color={tone} style={{ lineHeight: undefined }}>
+      <Text
+        variant={isNarrow ? 'bodyStrong' : 'heading'}
+        color={tone}
+        style={{ lineHeight: undefined }}
+      >
         {toNonBreaking(suffix)}
       </Text>
     </Text>

@@ -54,7 +54,7 @@ export function MealOptions({ slot, portions }: MealOptionsProps): ReactElement 
       <IconButton
         icon="ellipsis-horizontal"
         iconSize={20}
-        label={t('meal.options', { meal: mealName })}
+        label={t(portions.length > 0 ? 'meal.options' : 'meal.emptyOptions', { meal: mealName })}
         onPress={() => setOpenSheet('options')}
       />
       {openSheet === 'options' && (
