@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { HeaderIconButton, SubScreen } from '@/components/navigation';
 import { SickDayRow } from '@/components/sickDays/SickDayRow';
 import { UnreadableRecordsBanner } from '@/components/syncStatus/IncompleteDataBanners';
-import { Button, Card, EmptyState, Text } from '@/components/ui';
+import { Button, Card, Column, EmptyState, Text } from '@/components/ui';
 import { renderCardDocument } from '@/domain/emergencyCard/cardDocument';
 import { usePermissions } from '@/hooks/usePermissions';
 
@@ -79,9 +79,12 @@ export function EmergencyCardScreen(): ReactElement {
       {card.sections.map(({ name, items }) => (
         <CardItemList key={name} title={t(`card.${name}`)} items={items} />
       ))}
-      <Text variant="caption" color="muted" align="center">
-        {t('card.offline')}
-      </Text>
+      {/* A read-only card may have no control, and a keyboard needs one to scroll to. */}
+      <Column tabIndex={0}>
+        <Text variant="caption" color="muted" align="center">
+          {t('card.offline')}
+        </Text>
+      </Column>
     </SubScreen>
   );
 }

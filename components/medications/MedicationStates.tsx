@@ -20,7 +20,7 @@ export function NoMedications(): ReactElement {
     <EmptyState
       icon="medical"
       title={t('empty.title')}
-      message={t('empty.message')}
+      message={t(canAdd ? 'empty.message' : 'empty.readOnly')}
       action={canAdd ? action : undefined}
     />
   );

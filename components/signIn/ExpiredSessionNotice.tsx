@@ -7,8 +7,6 @@ import { useProfileActions } from '@/hooks/useProfileActions';
 import { useProfiles } from '@/hooks/useProfiles';
 import { useSyncState } from '@/hooks/useSyncState';
 
-import { SignOutButton } from './SignOutButton';
-
 /** Says what is waiting on the phone, and opens each profile's emergency card without a sign-in. */
 export function ExpiredSessionNotice(): ReactElement {
   const { t } = useTranslation('account');
@@ -22,13 +20,6 @@ export function ExpiredSessionNotice(): ReactElement {
 
   return (
     <Column>
-      <Banner
-        message={
-          pendingCount > 0
-            ? t('signIn.expiredUnsent', { count: pendingCount })
-            : t('signIn.expired')
-        }
-      />
       {profiles.map(({ id, displayName }) => (
         <Button
           key={id}
@@ -39,7 +30,13 @@ export function ExpiredSessionNotice(): ReactElement {
           onPress={() => openCard(id)}
         />
       ))}
-      <SignOutButton />
+      <Banner
+        message={
+          pendingCount > 0
+            ? t('signIn.expiredUnsent', { count: pendingCount })
+            : t('signIn.expired')
+        }
+      />
     </Column>
   );
 }
