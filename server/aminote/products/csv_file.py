@@ -10,7 +10,7 @@ from aminote import limits
 from aminote.clock import get_current_time
 from aminote.health_records.enums import AminoAcid
 from aminote.health_records.schemas.custom_food import MILLIGRAMS_PER_GRAM
-from aminote.importing.cells import parse_date, parse_decimal, parse_flag
+from aminote.importing.cells import infer_day_first, parse_date, parse_decimal, parse_flag
 from aminote.importing.csv_table import CsvTable, normalize_heading
 from aminote.importing.errors import ImportFileError, describe_validation_error
 from aminote.products.barcodes import parse_barcode_cell
@@ -64,7 +64,8 @@ def split_quantity(text: str) -> tuple[bool, str, str]:
 
 
 class ProductParser:
-    def __init__(self, table: CsvTable) -> None:
+    def __init__(self, table: CsvTable, is_day_first: bool | None) -> None:
+        self._is_day_first = is_day_first
         self._delimiter = table.delimiter
         self._column_units = {"protein": "g", "kcal": "kcal"} | dict(
             UNITS_BY_HEADING[heading]
@@ -79,7 +80,7 @@ class ProductParser:
         barcode = parse_barcode_cell(cells.get("barcode", ""))
         if "barcode" in cells and barcode is None:
             raise ValueError(f"barcode {cells['barcode']!r:.80} is not 5 to 14 digits")
-        source_date = parse_date(cells["date"], "date")
+        source_date = parse_date(cells["date"], "date", self._is_day_first)
         if (source_date - get_current_time().date()).days > 1:
             raise ValueError(f"date {cells['date']!r} is in the future")
         if len(cells["source"]) > limits.MAX_NAME_LENGTH or not cells["source"].isprintable():
@@ -156,8 +157,9 @@ class ProductParser:
 def read_csv_products(text: TextIO) -> Iterator[tuple[int, dict[str, object]]]:
     """Yield the line number and the row of each product."""
     table = CsvTable(text, FIELDS_BY_HEADING, REQUIRED_FIELDS)
-    parser = ProductParser(table)
-    for line_number, values in table.read_records():
+    records = list(table.read_records())
+    parser = ProductParser(table, infer_day_first(values.get("date", "") for _, values in records))
+    for line_number, values in records:
         cells = {
             field: " ".join(cell.split())
             for field, cell in values.items()

@@ -86,3 +86,20 @@ def test_replace_removes_the_products_of_earlier_files(import_text, user):
     import_text(f"{HEADER}\n{ROW}")
     import_text(f"{HEADER}\n{ROW.replace('loaf', 'roll')}", "--replace")
     assert [product["name"] for product in search_products(user, "test")] == ["Test roll"]
+
+
+def test_unambiguous_date_sets_the_order_for_its_column(import_text, user):
+    rows = [
+        ROW.replace("2025-03-14", "05/11/2024"),
+        ROW.replace("loaf", "roll").replace("2025-03-14", "14/03/2025"),
+    ]
+    import_text("\n".join([HEADER, *rows]))
+    assert search_products(user, "loaf")[0]["sourceDate"] == "2024-11-05"
+
+
+@pytest.mark.parametrize(
+    "barcode", ["5012345678900", "5 012345 678900", '"5,012,345,678,900"', "5012345678900.0"]
+)
+def test_barcode_is_read_in_any_number_format(import_text, user, barcode):
+    import_text(f"{HEADER},Barcode\n{ROW},{barcode}")
+    assert len(search_products(user, "5012345678900")) == 1
