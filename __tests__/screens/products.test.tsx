@@ -83,7 +83,7 @@ test('a label is offered for review, and then shows as waiting', async () => {
   });
   await pressControl('button', 'Share with other families');
   await pressControl('button', 'Send for review');
-  await screen.findByText('Sent for review. Thank you');
+  await screen.findByText('Sent for review');
 
   await pressControl('button', 'Share with other families');
 

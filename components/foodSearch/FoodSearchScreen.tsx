@@ -146,5 +146,5 @@ export function FoodSearchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  top: { paddingTop: SPACING.sm, paddingHorizontal: SPACING.md },
+  top: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs, paddingHorizontal: SPACING.md },
 });

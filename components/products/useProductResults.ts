@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { CustomFoodData } from '@/domain/customFoods/labelForm';
 import { type FoodFilters, matchesFilters } from '@/domain/foodSearch/foodFilters';
-import { createProductFood, getProductFoodId, type Product } from '@/domain/products/productFood';
+import {
+  createProductFood,
+  getProductFoodId,
+  isMisleadingMatch,
+  type Product,
+} from '@/domain/products/productFood';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecords } from '@/hooks/useRecords';
 import type { CustomFood } from '@/types/records';
@@ -45,8 +50,9 @@ export function useProductResults(query: string, filters: FoodFilters): ProductR
             !(isJsonEqual(record.per100g, data.per100g) && record.isFormula === data.isFormula);
           return { product, data, foodId, record, isChanged };
         })
-        .filter(({ data }) => matchesFilters(filters, null, data.per100g.protein)),
-    [products, profileId, records, filters, t],
+        .filter(({ data }) => matchesFilters(filters, null, data.per100g.protein))
+        .filter(({ product, data }) => !isMisleadingMatch(query, product, data)),
+    [products, query, profileId, records, filters, t],
   );
   return { ...search, results };
 }

@@ -28,6 +28,7 @@ export const SAMPLE_PRODUCTS = SAMPLE_PRODUCT_ROWS.map((row): Schemas['ProductRe
   const basisGrams = parseFloat(row.per);
   return {
     id: `operator:${row.barcode}`,
+    origin: 'operator',
     name: row.name,
     brand: row.brand,
     label: {

@@ -164,7 +164,10 @@ export function isKnownWord(
   word: string,
   { vocabularies }: Pick<Lexicon, 'vocabularies'>,
 ): boolean {
-  return matchWord(vocabularies, word).size > 0;
+  return (
+    hasWord(vocabularies, word) ||
+    vocabularies.some((vocabulary) => vocabulary.listCompletions(word).length > 0)
+  );
 }
 
 /**

@@ -4,6 +4,9 @@ import { AMINO_ACIDS, mapAminoAcids } from '@/constants/nutrients';
 import type { LabelEntry } from '@/domain/customFoods/labelComposition';
 import { createLabelFood, type CustomFoodData } from '@/domain/customFoods/labelForm';
 import { findSlipKey } from '@/domain/customFoods/labelSlips';
+import { LOW_PROTEIN_GRAMS } from '@/domain/foodSearch/foodFilters';
+import { splitQuery } from '@/domain/foodSearch/queryWords';
+import { findSpecialtyName } from '@/domain/foodSearch/specialtyProducts';
 import type { AminoAcid, Schemas } from '@/types/records';
 
 import { formatBrand, formatProductName, formatServingLabel } from './productText';
@@ -62,6 +65,13 @@ export function createProductFood(product: Product, defaultServingLabel: string)
   }
   if (hasTinyServing(product) || product.isPrepared) food.provenance.protein = 'estimated';
   return food;
+}
+
+/** Every word of "low protein bread" is in USDA's "low carb protein bread", which is the opposite. */
+export function isMisleadingMatch(query: string, product: Product, food: CustomFoodData): boolean {
+  if (product.origin !== 'usda' || food.per100g.protein <= LOW_PROTEIN_GRAMS) return false;
+  const { words, isLowProtein } = splitQuery(query);
+  return isLowProtein || findSpecialtyName(words, () => true) !== null;
 }
 
 /** The reasons why the food's values are less certain than they look. */

@@ -1,6 +1,10 @@
 import { SAMPLE_PRODUCTS } from '@/dev/seed/sampleProducts';
 import { createLabelComposition } from '@/domain/customFoods/labelComposition';
-import { createProductFood, createProductLabel } from '@/domain/products/productFood';
+import {
+  createProductFood,
+  createProductLabel,
+  isMisleadingMatch,
+} from '@/domain/products/productFood';
 import { formatProductName, formatServingLabel } from '@/domain/products/productText';
 
 const [SAMPLE] = SAMPLE_PRODUCTS;
@@ -91,4 +95,15 @@ test.each([
   ['20', null],
 ])('the serving "%s" reads %j', (label, expected) => {
   expect(formatServingLabel(label)).toBe(expected);
+});
+
+test.each([
+  ['low protein bread', 'usda', true],
+  ['promin', 'usda', true],
+  ['protein bread', 'usda', false],
+  ['low protein bread', 'operator', false],
+])('for "%s", a high-protein product from %s is misleading: %s', (query, origin, expected) => {
+  expect(isMisleadingMatch(query, { ...SAMPLE, origin }, createFood({ protein: 10 }))).toBe(
+    expected,
+  );
 });

@@ -19,7 +19,7 @@ def import_usda_directory(
 ) -> None:
     """Replace the USDA products with those of an extracted Branded Foods CSV download."""
     try:
-        byte_count = sum(path.stat().st_size for path in usda_loading.list_paths(directory))
+        byte_count = usda_loading.get_progress_length(directory)
     except ImportFileError as error:
         exit_with_error(f"{directory}: {error}. Nothing was changed.")
     with run_import(directory, byte_count) as (session, on_progress):

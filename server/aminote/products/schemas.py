@@ -7,6 +7,7 @@ from pydantic import Field, StrictBool, model_validator
 from aminote.health_records.enums import AminoAcid
 from aminote.health_records.schemas.composition import Serving
 from aminote.health_records.schemas.custom_food import FoodLabel, check_amino_acid_sum
+from aminote.products.models import ProductOrigin
 from aminote.schemas import Name, Schema, ShortText
 
 
@@ -33,6 +34,7 @@ class ProductLabelInput(ProductLabel):
 
 class ProductResult(ProductLabel):
     id: str
+    origin: ProductOrigin
     added_amino_acids: list[AminoAcid] = Field(description="Listed among the ingredients.")
     is_prepared: bool = Field(description="The values may be for the dry or the prepared product.")
     source: str

@@ -1,7 +1,7 @@
 """Replaces the USDA products. The files are joined in PostgreSQL, so memory stays flat."""
 
 import csv
-import shutil
+import select
 from collections.abc import Callable, Iterator
 from concurrent.futures import ProcessPoolExecutor
 from contextlib import contextmanager
@@ -40,22 +40,22 @@ class StagedFile(NamedTuple):
     table_columns: str
 
 
-STAGED_FILES = (
+BRANDED_FILE = StagedFile(
+    "branded_food.csv",
+    usda_files.BRANDED_COLUMNS,
+    usda_files.read_branded_foods,
+    "usda_branded_foods",
+    "fdc_id int4, key text, brand text, brand_words text, basis_unit text, "
+    "serving_size float8, serving_label text, contains_aspartame bool, "
+    "added_amino_acids text[], is_prepared bool, is_discontinued bool",
+)
+SPOOLED_FILES = (
     StagedFile(
         "food.csv",
         usda_files.FOOD_COLUMNS,
         usda_files.read_foods,
         "usda_foods",
         "fdc_id int4, name text, name_words text, published_on date",
-    ),
-    StagedFile(
-        "branded_food.csv",
-        usda_files.BRANDED_COLUMNS,
-        usda_files.read_branded_foods,
-        "usda_branded_foods",
-        "fdc_id int4, key text, brand text, brand_words text, basis_unit text, "
-        "serving_size float8, serving_label text, contains_aspartame bool, "
-        "added_amino_acids text[], is_prepared bool, is_discontinued bool",
     ),
     StagedFile(
         "food_nutrient.csv",
@@ -74,21 +74,24 @@ class UsdaCounts:
     exclusion_counts: dict[str, int]
 
 
-def list_paths(directory: Path) -> list[Path]:
-    return [usda_files.find_file(directory, file.name) for file in STAGED_FILES]
+def get_progress_length(directory: Path) -> int:
+    """Return the byte count that progress runs up to, or raise if a file is missing."""
+    paths = [usda_files.find_file(directory, file.name) for file in (*SPOOLED_FILES, BRANDED_FILE)]
+    return paths[-1].stat().st_size
 
 
 def read_rows(
-    file: StagedFile, path: Path, on_progress: ProgressCallback | None = None
+    file: StagedFile, directory: Path, on_progress: ProgressCallback | None = None
 ) -> Iterator[usda_files.Row]:
+    path = usda_files.find_file(directory, file.name)
     with usda_files.open_table(path, file.columns, on_progress) as table:
         yield from file.read_rows(table)
 
 
-def spool_rows(file: StagedFile, path: Path, spool_path: Path) -> None:
-    """Runs in a second process. The rows must have no nulls."""
+def spool_rows(file: StagedFile, directory: Path, spool_path: Path) -> None:
+    """Runs in a worker process. The rows must have no nulls."""
     with spool_path.open("w", newline="", encoding="utf-8") as spool:
-        csv.writer(spool).writerows(read_rows(file, path))
+        csv.writer(spool, quoting=csv.QUOTE_ALL).writerows(read_rows(file, directory))
 
 
 @contextmanager
@@ -104,26 +107,34 @@ def open_staging_table(
     session.execute(text(f"ANALYZE {file.table_name} (fdc_id)"))
 
 
+def send_spool(spool_path: Path, copy: psycopg.Copy) -> None:
+    connection = copy.connection.pgconn
+    with spool_path.open("rb") as spool:
+        while chunk := spool.read(usda_files.READ_BUFFER_BYTES):
+            copy.write(chunk)
+            # Otherwise libpq buffers all that the server has not read yet.
+            while connection.flush():
+                select.select([], [connection.socket], [])
+
+
 def stage_files(session: Session, directory: Path, on_progress: ProgressCallback) -> None:
-    """The nutrient file takes as long as the other two, so a second process reads it meanwhile."""
-    *product_files, (nutrient_file, nutrient_path) = zip(
-        STAGED_FILES, list_paths(directory), strict=True
-    )
-    with TemporaryDirectory() as spool_directory, ProcessPoolExecutor(1) as executor:
-        spool_path = Path(spool_directory, nutrient_file.name)
-        spooling = executor.submit(spool_rows, nutrient_file, nutrient_path, spool_path)
-        for file, path in product_files:
-            with open_staging_table(session, file, "BINARY") as copy:
-                copy.set_types([column.split()[1] for column in file.table_columns.split(", ")])
-                for row in read_rows(file, path, on_progress):
-                    copy.write_row(row)
-        spooling.result()
-        with (
-            open_staging_table(session, nutrient_file, "CSV") as copy,
-            spool_path.open("rb") as spool,
-        ):
-            shutil.copyfileobj(spool, copy)
-        on_progress(nutrient_path.stat().st_size)
+    """Other processes read the other two files while this one reads, and reports, BRANDED_FILE."""
+    with (
+        TemporaryDirectory() as spool_directory,
+        ProcessPoolExecutor(len(SPOOLED_FILES)) as executor,
+    ):
+        spoolings = [
+            executor.submit(spool_rows, file, directory, Path(spool_directory, file.name))
+            for file in SPOOLED_FILES
+        ]
+        with open_staging_table(session, BRANDED_FILE, "BINARY") as copy:
+            copy.set_types([column.split()[1] for column in BRANDED_FILE.table_columns.split(", ")])
+            for row in read_rows(BRANDED_FILE, directory, on_progress):
+                copy.write_row(row)
+        for file, spooling in zip(SPOOLED_FILES, spoolings, strict=True):
+            spooling.result()
+            with open_staging_table(session, file, "CSV") as copy:
+                send_spool(Path(spool_directory, file.name), copy)
 
 
 def store_products(session: Session) -> None:
