@@ -46,17 +46,21 @@ export function createScorer(index: SearchIndex): Scorer {
     const flags = new Uint8Array(priors.length);
     const documentIndexes: number[] = [];
     matches.forEach((quality, term) => {
-      postingsByTerm.get(term)?.forEach((posting) => {
+      const storedQuality = Math.fround(quality);
+      const termPostings = postingsByTerm.get(term) ?? [];
+      // One letter has tens of thousands of postings, and a callback for each is slow on Hermes.
+      for (let postingIndex = 0; postingIndex < termPostings.length; postingIndex += 1) {
+        const posting = termPostings[postingIndex] ?? 0;
         const documentIndex = posting >> POSTING_FLAG_BITS;
         const postingFlags = posting - (documentIndex << POSTING_FLAG_BITS);
         const bestQuality = qualities[documentIndex] ?? 0;
         if (bestQuality === 0) documentIndexes.push(documentIndex);
-        const isTie = bestQuality === Math.fround(quality);
+        const isTie = bestQuality === storedQuality;
         if (isTie ? postingFlags > (flags[documentIndex] ?? 0) : quality > bestQuality) {
           qualities[documentIndex] = quality;
           flags[documentIndex] = postingFlags;
         }
-      });
+      }
     });
     return { qualities, flags, documentIndexes };
   }
