@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/ServicesContext';
 import { createFoodLog, editFoodLog, type EntrySlot } from '@/domain/nutrition/portions';
-import { createPlannedEntry, isPlanningSlot } from '@/domain/planning/plans';
+import { createLogUpdateEdits, createPlannedEntry, isPlanningSlot } from '@/domain/planning/plans';
 import type { FoodLog, Portion, RecordEdit } from '@/types/records';
 import { toInstant, toLocalDate } from '@/utils/dates';
 
@@ -83,10 +83,7 @@ export function useFoodLogger(): FoodLogger {
     async updateLog(log, portion, slot, foodEdits = []) {
       const data = editFoodLog(log, portion, slot);
       const warning = getLimitWarning([data], log.id);
-      const saved = await saveRecords([
-        { entity: 'food_log', data, id: log.id, base: log },
-        ...foodEdits,
-      ]);
+      const saved = await saveRecords([...createLogUpdateEdits(log, data), ...foodEdits]);
       return confirmSave(saved, t('toast.updated', { name: data.snapshot.name }), warning);
     },
     async deleteLog(log) {

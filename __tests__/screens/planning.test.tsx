@@ -85,6 +85,21 @@ test('a plan that was never confirmed is asked about, and counts on its own day'
   ]);
 });
 
+test('a confirmed entry that is moved to another day is not offered again', async () => {
+  const app = await renderPlannedPasta();
+  await pressControl('button', 'Ate all: Pasta');
+  await pressControl('button', /^Pasta/);
+  await pressControl('button', /^When|^Time/);
+  await pickDate(/^Date/, getDateDaysAgo(1));
+  await pressControl('button', 'Done');
+  await pressControl('button', 'Save changes');
+  await pressControl('button', 'Go to today');
+
+  await findRing(0);
+  expect(screen.queryByRole('button', { name: 'Ate all: Pasta' })).toBeNull();
+  expect(app.listRecords('food_log')).toMatchObject([{ localDate: getDateDaysAgo(1) }]);
+});
+
 test('a planned amount can be changed', async () => {
   await renderPlannedPasta();
   await pressControl('button', /^Pasta/);

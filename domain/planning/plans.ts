@@ -1,7 +1,7 @@
 import { createFoodLog, type MealSlot, toPortion } from '@/domain/nutrition/portions';
 import { scalePortion } from '@/domain/nutrition/portionUnits';
 import type { Instant, LocalDate } from '@/types/dates';
-import type { EntityData, PlannedEntry, Portion, RecordEdit } from '@/types/records';
+import type { EntityData, FoodLog, PlannedEntry, Portion, RecordEdit } from '@/types/records';
 import { addDays } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';
 import { compareText } from '@/utils/text';
@@ -50,6 +50,17 @@ export function createOutcomeEdit(
   const eatenPortion = outcome === 'half' ? scalePortion(portion, 0.5) : portion;
   const log = createFoodLog(eatenPortion, { meal, localDate }, loggedAt);
   return { entity: 'food_log', data: { ...log, plannedEntryId } };
+}
+
+/** Saves `data` over `log`. An entry that leaves its plan's date closes that plan as not eaten. */
+export function createLogUpdateEdits(log: FoodLog, data: EntityData['food_log']): RecordEdit[] {
+  const { id, plannedEntryId, localDate } = log;
+  const edit = { entity: 'food_log', id, base: log } as const;
+  if (plannedEntryId === null || data.localDate === localDate) return [{ ...edit, data }];
+  return [
+    { ...edit, data: { ...data, plannedEntryId: null } },
+    { entity: 'skipped_plan', data: { plannedEntryId, localDate } },
+  ];
 }
 
 export type MealPortion = Pick<PlannedEntry, 'portion' | 'meal' | 'localDate'>;
