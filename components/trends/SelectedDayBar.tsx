@@ -7,6 +7,7 @@ import { Column, IconButton, Row, Text, Touchable } from '@/components/ui';
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useDateFormat } from '@/hooks/useDateFormat';
+import { useFormat } from '@/hooks/useFormat';
 import { useOpenDay } from '@/hooks/useOpenDay';
 import type { DateSpan, LocalDate } from '@/types/dates';
 import { addDays } from '@/utils/dates';
@@ -25,6 +26,8 @@ export function SelectedDayBar({ date, span, onChange }: SelectedDayBarProps): R
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const formatDate = useDateFormat();
+  // The visible date omits its year, which the bar has no room for.
+  const format = useFormat();
   const openDay = useOpenDay();
   const textProps = { maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE, numberOfLines: 1 };
 
@@ -45,7 +48,7 @@ export function SelectedDayBar({ date, span, onChange }: SelectedDayBarProps): R
       >
         <Column gap="none" align="center">
           <Text {...textProps} variant="bodyStrong">
-            {formatDate(date, 'weekdayShort')}
+            {format.formatDate(date, 'weekdayShort')}
           </Text>
           <Text {...textProps} variant="small" color="accent">
             {t('day.open')}

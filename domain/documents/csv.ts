@@ -17,13 +17,10 @@ export const CHUNK_ROW_COUNT = 500;
  * the delimiter is a semicolon, as spreadsheets in those regions expect.
  */
 function formatRows(rows: readonly CsvRow[], decimalSeparator: DecimalSeparator): string {
-  const localizedRows = rows.map((row) =>
-    row.map((cell) =>
-      typeof cell === 'number' && decimalSeparator === ',' && !Number.isInteger(cell)
-        ? formatNumberInput(cell, decimalSeparator)
-        : cell,
-    ),
-  );
+  const localizeCell = (cell: CsvRow[number]): CsvRow[number] =>
+    typeof cell === 'number' && !Number.isInteger(cell) ? formatNumberInput(cell, ',') : cell;
+  const localizedRows =
+    decimalSeparator === ',' ? rows.map((row) => row.map(localizeCell)) : [...rows];
   const delimiter = decimalSeparator === ',' ? ';' : ',';
   return Papa.unparse(localizedRows, {
     delimiter,
