@@ -114,3 +114,30 @@ test('a caregiver nine hours ahead sees a dose, and a stop applies at home at on
   await expect(home.getByText('Stopped today')).toBeVisible();
   await expect(home.getByText('1 of 1 taken')).toBeVisible();
 });
+
+test('a time changed on an offline phone keeps the dose that the other phone lowered', async ({
+  createAccount,
+  createFamily,
+  openPhone,
+}) => {
+  const sapropterin = createSampleMedication('Sapropterin');
+  const { owner, profileId } = await createFamily({ records: sapropterin.edits });
+  const caregiver = await createAccount('Dad');
+  await owner.addCaregiver(profileId, caregiver);
+  const options = { path: `/medications/${sapropterin.id}` };
+  const [mom, dad] = [await openPhone(owner, options), await openPhone(caregiver, options)];
+  for (const page of [mom, dad])
+    await page.getByRole('button', { name: 'Edit', exact: true }).click();
+  await dad.context().setOffline(true);
+
+  await mom.getByRole('textbox', { name: 'Amount per dose' }).fill('200');
+  await mom.getByRole('button', { name: 'Save medication' }).click();
+  await dad.getByRole('button', { name: 'Add a time' }).click();
+  await dad.getByRole('button', { name: 'Save medication' }).click();
+  await expect(dad.getByText('Sapropterin saved')).toBeVisible();
+  await dad.context().setOffline(false);
+
+  for (const page of [mom, dad]) {
+    await expect(page.getByText(/^200 mg · every day at 8:00\sAM and 8:00\sPM$/)).toBeVisible();
+  }
+});

@@ -1,5 +1,5 @@
 import { isCarriedOver, listSlots } from '@/domain/medications/doseSlots';
-import { buildCourse } from '@/domain/medications/histories';
+import { buildCourse, createCourseResolver } from '@/domain/medications/histories';
 import { WEEKDAYS } from '@/domain/medications/medicationFormatter';
 import { compareOccurrences } from '@/domain/medications/occurrences';
 import type { RevisionKind } from '@/domain/medications/revisionEdits';
@@ -21,6 +21,11 @@ export const FORMULA_PLAN_KIND: RevisionKind<EntityData['formula_plan']> = {
     endDate,
   }),
 };
+
+const resolvePlans = createCourseResolver<FormulaPlan>(
+  (plan) => plan.planId,
+  FORMULA_PLAN_KIND.pickAmount,
+);
 
 export interface FeedRecords {
   plans: readonly FormulaPlan[];
@@ -99,9 +104,9 @@ export function buildFeedCourses(records: FeedRecords): FeedCourse[] {
   const feedGroups = groupBy(listFeeds(records), (item) => item.planId);
 
   function buildCourses(plans: readonly FormulaPlan[], isStanding: boolean): FeedCourse[] {
-    return [...groupBy(plans, (plan) => plan.planId)].map(([planId, revisions]) => {
+    return [...resolvePlans(plans)].map(([planId, revisions]) => {
       const feeds = feedGroups.get(planId)?.map((item) => item.feed) ?? [];
-      const course = buildCourse<FormulaPlan, Feed>(revisions, FORMULA_PLAN_KIND.pickAmount, feeds);
+      const course = buildCourse<FormulaPlan, Feed>(revisions, feeds);
       return { ...course, planId, isStanding, pauses: isStanding ? records.overrides : [] };
     });
   }

@@ -2,12 +2,13 @@ import type { DateSpan, LocalDate } from '@/types/dates';
 import type { MedDose, Medication, Prescription } from '@/types/records';
 import { addDays, toLocalDate } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';
+import { memoizeByIdentity } from '@/utils/memoizeByIdentity';
 import { compareText } from '@/utils/text';
 
 import { getIngredient } from './ingredients';
 import { PRESCRIPTION_KIND } from './medicationEdits';
 import { type AmountPicker, getEnteredAt, resolveRevisions } from './revisions';
-import type { Course, MedicationHistory, Revision, SlotRecord } from './types';
+import type { Course, MedicationHistory, Resolved, Revision, SlotRecord } from './types';
 
 /** How many days after its occurrence a scheduled dose can be dated. */
 export const MAX_LATE_DAY_COUNT = 14;
@@ -29,12 +30,29 @@ export function sortDoses<D extends SlotRecord>(doses: readonly D[]): D[] {
   return [...doses].sort((a, b) => compareText(a.takenAt, b.takenAt) || compareText(a.id, b.id));
 }
 
-export function buildCourse<R extends Revision, D extends SlotRecord>(
-  revisions: readonly R[],
+/**
+ * Returns a function that resolves each course's revisions, keyed by its ID. The result is cached
+ * for as long as the list is unchanged, so that recording a dose does not resolve them again.
+ */
+export function createCourseResolver<R extends Revision>(
+  getCourseId: (revision: R) => string,
   pickAmount: AmountPicker<R>,
+): (revisions: readonly R[]) => ReadonlyMap<string, readonly Resolved<R>[]> {
+  return memoizeByIdentity((revisions: readonly R[]) => {
+    const groups = [...groupBy(revisions, getCourseId)];
+    return new Map(groups.map(([id, group]) => [id, resolveRevisions(group, pickAmount)]));
+  });
+}
+
+const resolvePrescriptions = createCourseResolver<Prescription>(
+  (prescription) => prescription.medicationId,
+  PRESCRIPTION_KIND.pickAmount,
+);
+
+export function buildCourse<R extends Revision, D extends SlotRecord>(
+  prescriptions: readonly Resolved<R>[],
   records: readonly D[],
 ): Course<R, D> {
-  const prescriptions = resolveRevisions(revisions, pickAmount);
   const doses = sortDoses(records);
   return {
     prescriptions,
@@ -51,7 +69,7 @@ export function buildMedicationHistories(
   prescriptions: readonly Prescription[],
   doses: readonly MedDose[],
 ): MedicationHistory[] {
-  const prescriptionGroups = groupBy(prescriptions, (item) => item.medicationId);
+  const prescriptionGroups = resolvePrescriptions(prescriptions);
   const doseGroups = groupBy(doses, (dose) => dose.medicationId);
   const ingredientGroups = groupBy(medications, getIngredient);
   return [...medications]
@@ -59,7 +77,6 @@ export function buildMedicationHistories(
     .map((medication) => ({
       ...buildCourse<Prescription, MedDose>(
         prescriptionGroups.get(medication.id) ?? [],
-        PRESCRIPTION_KIND.pickAmount,
         doseGroups.get(medication.id) ?? [],
       ),
       medication,
