@@ -4,7 +4,16 @@ import type { KeyValueStore } from '@/types/services';
 const MAX_VALUE_LENGTH = 200_000;
 /** No JSON value starts with it, and no other key contains it. */
 const CHUNK_MARKER = '#';
-const CHUNK_PATTERN = new RegExp(`[^]{1,${MAX_VALUE_LENGTH}}[\udc00-\udfff]?`, 'g');
+
+/** Never splits a surrogate pair, whose halves are not valid text on their own. */
+function* splitValue(value: string): Iterable<string> {
+  for (let start = 0; start < value.length;) {
+    let end = start + MAX_VALUE_LENGTH;
+    if ((value.codePointAt(end - 1) ?? 0) > 0xffff) end += 1;
+    yield value.slice(start, end);
+    start = end;
+  }
+}
 
 function getOwnerKey(chunkKey: string): string {
   return chunkKey.slice(0, chunkKey.indexOf(CHUNK_MARKER));
@@ -73,7 +82,7 @@ export class ChunkedStore {
   private async writeChunks(key: string, value: string): Promise<string> {
     let head = '';
     let number = 0;
-    for (const chunk of value.match(CHUNK_PATTERN) ?? []) {
+    for (const chunk of splitValue(value)) {
       while (this.chunkKeys?.has(key + CHUNK_MARKER + number)) number += 1;
       this.chunkKeys?.add(key + CHUNK_MARKER + number);
       await this.store.setItem(key + CHUNK_MARKER + number, chunk);

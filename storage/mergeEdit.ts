@@ -1,6 +1,6 @@
 import { v5 as deriveUuid } from 'uuid';
 
-import type { Change, Conflict, Edit, Fields, Revision } from '@/types/sync';
+import type { Change, Conflict, Edit, Fields, RecordHistory, Revision } from '@/types/sync';
 import { isJsonEqual } from '@/utils/isJsonEqual';
 
 import { findRecordDate } from './changes';
@@ -63,6 +63,10 @@ function getOutcome(current: Change | undefined, edit: Edit): Outcome {
   const { entity } = edit;
   if (!current) return { data: edit.data, fields: null, conflicts: [] };
   if (!current.data) return mergeIntoTombstone(current, edit);
+  // The usual deletion, of which an undone import has thousands.
+  if (!edit.data && isJsonEqual(edit.base, current.data)) {
+    return { data: null, fields: null, conflicts: [] };
+  }
   const theirs = fillDefaults(entity, current.data);
   const base = edit.base && fillDefaults(entity, edit.base);
   if (!edit.data) return mergeDeletion(current, theirs, base ?? {}, edit);
@@ -106,11 +110,11 @@ export function mergeEdit(current: Change | undefined, edit: Edit, time: number)
   if (current && hasRevision(current, editId)) return current;
   const { data, fields, conflicts } = getOutcome(current, edit);
   const isSilent = getMergeRules(entity).conflictAudience === 'nobody';
-  const additions = {
+  const getAdditions = (): RecordHistory => ({
     revisions: [{ editId, userId, madeAt, fields }],
     conflicts: isSilent ? [] : conflicts.map((conflict) => toConflict(conflict, time)),
     dates: [current ? null : edit.base, data].flatMap((side) => findRecordDate(entity, side) ?? []),
-  };
+  });
   const isCreation = !current && !edit.base;
   return {
     // An edit yields a different version from each version that it is merged into.
@@ -121,6 +125,6 @@ export function mergeEdit(current: Change | undefined, edit: Edit, time: number)
     updatedAt: Math.min(Math.max(madeAt, (current?.updatedAt ?? 0) + 1), Number.MAX_SAFE_INTEGER),
     enteredBy: current ? current.enteredBy : userId,
     data,
-    history: isCreation ? null : extendHistory(current, additions, time),
+    history: isCreation ? null : extendHistory(current, getAdditions(), time),
   } as Change;
 }
