@@ -16,16 +16,6 @@ export const addressSchema = z.object({
   id: z.string(),
 });
 
-const envelopeSchema = addressSchema.extend({
-  writeId: z.string(),
-  updatedAt: z.number(),
-  enteredBy: z.string().nullable(),
-  data: z.object({}).nullable(),
-});
-
-/** Checks the envelope. `readRecordData` checks the data, when a screen needs it. */
-export const changeSchema = z.custom<Change>((value) => envelopeSchema.safeParse(value).success);
-
 export function getRecordKey({ profileId, entity, id }: RecordAddress): string {
   return `${profileId}/${entity}/${id}`;
 }

@@ -1,12 +1,39 @@
 import { z } from 'zod';
 
-import type { Change, RecordAddress } from '@/types/sync';
+import type { Change, RecordAddress, RecordHistory } from '@/types/sync';
 
-import { changeSchema, getRecordKey } from './changes';
+import { getRecordKey } from './changes';
 import { getPartitionKey } from './partitionKeys';
 import { parseStoredJson, type ScopedStore, type StoredEntry } from './scopedStore';
 
-const partitionSchema = z.array(changeSchema);
+/** Checks the envelope. `readRecordData` checks the data, when it is shown. */
+const partitionSchema = z.array(
+  z.object({
+    id: z.string(),
+    writeId: z.string(),
+    updatedAt: z.number(),
+    enteredBy: z.string().nullable(),
+    data: z.custom<object | null>((value) => typeof value === 'object'),
+    history: z.custom<RecordHistory | null>((value) => typeof value === 'object').default(null),
+  }),
+);
+
+/** The key names the profile and the entity, so the value does not repeat them. */
+function serializePartition(changes: Iterable<Change>): string {
+  return JSON.stringify(
+    Array.from(changes, ({ id, writeId, updatedAt, enteredBy, data, history }) => ({
+      ...{ id, writeId, updatedAt, enteredBy, data },
+      history: history ?? undefined,
+    })),
+  );
+}
+
+function parsePartition([key, text]: StoredEntry): Change[] | undefined {
+  const [profileId, entity] = key.split('/').slice(-2);
+  return parseStoredJson(text, partitionSchema)?.map(
+    (version) => Object.assign(version, { profileId, entity }) as Change,
+  );
+}
 
 /** The latest version that the server confirmed of each loaded record, tombstones included. */
 export class ConfirmedRecords {
@@ -28,7 +55,7 @@ export class ConfirmedRecords {
    * release that did not know its entity to be dated.
    */
   loadPartition([key, text]: StoredEntry): Change[] | undefined {
-    const changes = parseStoredJson(text, partitionSchema);
+    const changes = parsePartition([key, text]);
     if (!changes || (changes[0] && getPartitionKey(changes[0]) !== key)) return undefined;
     for (const change of changes) {
       // A crash while a record moves between partitions leaves an earlier version in one of them.
@@ -61,7 +88,7 @@ export class ConfirmedRecords {
     const emptyKeys: string[] = [];
     for (const key of this.dirtyKeys) {
       const partition = this.partitions.get(key);
-      if (partition?.size) entries.push([key, JSON.stringify([...partition])]);
+      if (partition?.size) entries.push([key, serializePartition(partition)]);
       else emptyKeys.push(key);
     }
     await store.writeEntries(entries);

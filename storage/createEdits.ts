@@ -3,7 +3,6 @@ import type { Change, Edit, Fields } from '@/types/sync';
 
 import { getRecordKey } from './changes';
 import { deriveRecordId } from './entities';
-import { mergeEdit } from './mergeEdit';
 import { keepNestedFields } from './mergeFields';
 import { listRevisions } from './recordHistory';
 import type { Replica } from './replica';
@@ -94,7 +93,7 @@ export function createEdits(
       isUndo,
       seenEditId: visible && listRevisions(visible).at(-1)?.editId,
     };
-    const change = mergeEdit(visible, edit, madeAt);
+    const change = replica.mergeEdit(visible, edit);
     earlierChanges.set(getRecordKey(address), change);
     return { edit, undoEdit: createUndoEdit(edit, visible, change) };
   });

@@ -22,6 +22,7 @@ export class Replica {
   readonly confirmedRecords = new ConfirmedRecords();
   readonly index = new RecordIndex();
   checkpoint: Checkpoint = EMPTY_CHECKPOINT;
+  private readonly mergeResults = new WeakMap<Edit, { current?: Change; change: Change }>();
 
   constructor(
     readonly user: User,
@@ -47,11 +48,20 @@ export class Replica {
     return this.listMemberships().some(({ id }) => id === profileId);
   }
 
+  /** Merges again only if `current` is another version than the last time. */
+  mergeEdit(current: Change | undefined, edit: Edit): Change {
+    const cached = this.mergeResults.get(edit);
+    if (cached && cached.current === current) return cached.change;
+    const change = mergeEdit(current, edit, this.getServerTime());
+    this.mergeResults.set(edit, { current, change });
+    return change;
+  }
+
   /** The confirmed version with the pending edits merged into it. */
   getVisibleChange(address: RecordAddress): Change | undefined {
     let change = this.confirmedRecords.getChange(address);
     for (const edit of this.outbox.listRecordEdits(address)) {
-      change = mergeEdit(change, edit, this.getServerTime());
+      change = this.mergeEdit(change, edit);
     }
     return change;
   }

@@ -1,7 +1,6 @@
 import { type ApiClient, getData } from '@/api/client';
 import { ApiError, hasErrorCode } from '@/api/errors';
 import { getRecordKey } from '@/storage/changes';
-import { mergeEdit } from '@/storage/mergeEdit';
 import type { UserDatabase } from '@/storage/userDatabase';
 import type { Change, Edit, PullResponse } from '@/types/sync';
 
@@ -60,7 +59,7 @@ export class Synchronizer {
       if (this.recovery.isPending(edit.profileId)) continue;
       const key = getRecordKey(edit);
       const current = latestChanges.get(key) ?? replica.confirmedRecords.getChange(edit);
-      const change = mergeEdit(current, edit, replica.getServerTime());
+      const change = replica.mergeEdit(current, edit);
       latestChanges.set(key, change);
       yield { edit, change, baseWriteId: current?.writeId ?? null };
     }

@@ -37,7 +37,10 @@ async function openFixture(fixture, backend = new MemoryBackend()) {
 }
 
 const listStoredChanges = (fixture) =>
-  Object.entries(fixture).flatMap(([key, value]) => (key.includes('dated/') ? value : []));
+  Object.entries(fixture).flatMap(([key, value]) => {
+    const [profileId, entity] = key.split('/').slice(-2);
+    return key.includes('dated/') ? value.map((change) => ({ ...change, profileId, entity })) : [];
+  });
 
 describe.each([
   [1, storedFormat1],

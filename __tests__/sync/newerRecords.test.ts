@@ -2,7 +2,7 @@
 import { createLogEdit, createSampleLog } from '@/dev/backend/sampleData';
 import { seedRecords } from '@/dev/backend/seeding';
 import { createSampleMedication } from '@/dev/seed/medications';
-import { SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
+import { createTargetEdit, SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
 import { getCountedTotal } from '@/domain/nutrition/contribution';
 
 import { advanceTime, createFamily, installFakeClock, TODAY } from '../support/syncHarness';
@@ -88,10 +88,11 @@ test('no prescription can be saved while one has an unknown schedule', async () 
 });
 
 test('a record of an unknown entity is reported, and disturbs nothing beside it', async () => {
-  const { app, profileId } = await createFamily([
-    createLogEdit(TODAY, 60),
-    { entity: 'infusion', data: { rate: 5 } },
-  ]);
+  const { app, backend, owner, profileId } = await createFamily();
+  app.interceptRequest = async (_request, send) =>
+    new Response((await (await send()).text()).replace('"entity":"target"', '"entity":"infusion"'));
+  seedRecords(backend, owner, profileId, [createLogEdit(TODAY, 60), createTargetEdit('phe', 300)]);
+  await advanceTime();
   app.phone.setOnline(false);
 
   await app.launch();

@@ -42,24 +42,27 @@ test.each([
 );
 
 test.each([
-  ['429', () => new Response('{"code":"rate_limited"}', { status: 429 })],
+  ['429', () => new Response('{"code":"rate_limited"}', { status: 429 }), 'throttled'],
   ['422 for the whole batch', () => new Response('{"code":"invalid_input"}', { status: 422 })],
   ['503', () => new Response('Unavailable', { status: 503 })],
   ['a captive portal’s page', () => new Response('<html></html>')],
   ['a response without results', () => new Response('{"results":[]}')],
-])('a write outlasts an hour of %s', async (_description, createResponse) => {
-  const { app, profileId } = await createFamily();
-  app.interceptRequest = async () => createResponse();
-  await app.session.saveEdits(profileId, [createLogEdit(TODAY, 40)]);
-  await advanceTime(3_600_000);
-  expect(app.data).toMatchObject({ pendingCount: 1, failure: 'server' });
-  expect(app.requests.length).toBeLessThan(140);
+])(
+  'a write outlasts an hour of %s',
+  async (...[_description, createResponse, failure = 'server']) => {
+    const { app, profileId } = await createFamily();
+    app.interceptRequest = async () => createResponse();
+    await app.session.saveEdits(profileId, [createLogEdit(TODAY, 40)]);
+    await advanceTime(3_600_000);
+    expect(app.data).toMatchObject({ pendingCount: 1, failure });
+    expect(app.requests.length).toBeLessThan(140);
 
-  app.interceptRequest = (_request, send) => send();
-  await advanceTime(60_000);
+    app.interceptRequest = (_request, send) => send();
+    await advanceTime(60_000);
 
-  expect(app.data).toMatchObject({ pendingCount: 0, failure: null, refusals: [] });
-});
+    expect(app.data).toMatchObject({ pendingCount: 0, failure: null, refusals: [] });
+  },
+);
 
 test('requests for a sync during a sync share one further run', async () => {
   const { app } = await createFamily();
