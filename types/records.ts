@@ -80,7 +80,6 @@ export type CustomFood = SyncedRecord<'custom_food'>;
 export type FavoriteFood = SyncedRecord<'favorite_food'>;
 export type UncountedFood = SyncedRecord<'uncounted_food'>;
 export type PlannedEntry = SyncedRecord<'planned_entry'>;
-export type CustomServing = SyncedRecord<'custom_serving'>;
 export type SavedMeal = SyncedRecord<'saved_meal'>;
 export type FoodLog = SyncedRecord<'food_log'>;
 export type Breastfeed = SyncedRecord<'breastfeed'>;
@@ -100,7 +99,6 @@ export type Diagnosis = SyncedRecord<'diagnosis'>;
 export type SickDayStage = SyncedRecord<'sick_day_stage'>;
 export type SickDayEvent = SyncedRecord<'sick_day_event'>;
 export type CheckIn = SyncedRecord<'check_in'>;
-export type DeviceSample = SyncedRecord<'device_sample'>;
 
 export type Portion = Pick<EntityData['food_log'], 'foodId' | 'grams' | 'serving' | 'snapshot'>;
 export type FoodSnapshot = Portion['snapshot'];
