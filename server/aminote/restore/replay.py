@@ -60,7 +60,8 @@ def replay_transfer(session: Session, event: ProfileTransferred, issued_at: date
     profile = lock_profiles(session, [event.profile_id]).get(event.profile_id)
     if profile is None or session.get(User, event.user_id) is None:
         return
-    if profile.transferred_at is not None and profile.transferred_at >= issued_at:
+    # A profile that the backup lacked has been created again, by the phone of its latest owner.
+    if (profile.transferred_at or profile.created_at) >= issued_at:
         return
     # The restored owner may have left since, and may have confirmed members who had been removed.
     session.execute(

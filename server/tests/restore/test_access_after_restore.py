@@ -1,9 +1,11 @@
 import pytest
-from sqlalchemy import insert, select
+from sqlalchemy import delete, insert, select
 from sqlalchemy.orm import Session
 
 from aminote.metadata import metadata
+from aminote.profiles.models import Profile
 from aminote.restore.service import prepare_restored_database
+from tests.support.records import create_write
 from tests.support.responses import get_error
 
 
@@ -147,6 +149,20 @@ def test_replayed_transfer_spares_a_later_one(user, caregiver, profile_id, repla
     replay_receipts(acceptance)
 
     assert user.get_roles() == {profile_id: "owner"}
+
+
+def test_replayed_transfer_spares_a_profile_that_was_uploaded_again(
+    user, caregiver, non_member, profile_id, session, replay_receipts
+):
+    user.offer_transfer(profile_id, caregiver)
+    acceptance = caregiver.accept_transfer(profile_id)
+    session.execute(delete(Profile))
+    session.commit()
+    non_member.save(create_write("profile", profile_id))
+
+    replay_receipts(acceptance)
+
+    assert caregiver.get_roles() == {}
 
 
 def test_session_token_is_no_receipt(user, profile_id, client):
