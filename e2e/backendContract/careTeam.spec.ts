@@ -35,6 +35,7 @@ describeEachBackend(() => {
         permissions: API_PERMISSIONS.owner,
         data: SAMPLE_PROFILE,
         members,
+        formerMembers: [],
       },
     ]);
   });
