@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { useStores } from '@/context/StoresContext';
+import { isDownloaded } from '@/storage/checkpoint';
 import { DATED_ENTITY_NAMES } from '@/storage/entities';
 import { type EntityIndex, NO_RECORDS } from '@/storage/entityIndex';
 import type { UnreadableRecord } from '@/storage/recordIndex';
@@ -104,9 +105,7 @@ export function useIsHistoryLoaded(
   const profileId = useHistoryRequest(entities, span);
   return useStore(useStores().data, ({ isHistoryLoaded, downloads }) => {
     if (profileId === undefined || entities.length === 0) return profileId !== undefined;
-    const completeFrom = downloads[profileId];
-    if (completeFrom === null || (completeFrom && (!span || span.from < completeFrom)))
-      return false;
+    if (!isDownloaded(downloads, profileId, span)) return false;
     return entities.every((entity) => isHistoryLoaded({ profileId, entity }, span));
   });
 }

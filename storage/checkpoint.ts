@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import type { DateSpan } from '@/types/dates';
+
 import { addressSchema } from './changes';
 import { membershipSchema } from './memberships';
 
@@ -44,3 +46,14 @@ export const checkpointSchema = z.object({
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
 export const EMPTY_CHECKPOINT: Checkpoint = checkpointSchema.parse({});
+
+/** Whether a profile's first download has reached `span`. Without one, whether it has ended. */
+export function isDownloaded(
+  downloads: Checkpoint['downloads'],
+  profileId: string,
+  span?: DateSpan,
+): boolean {
+  const completeFrom = downloads[profileId];
+  if (completeFrom === undefined) return true;
+  return completeFrom !== null && span !== undefined && span.from >= completeFrom;
+}

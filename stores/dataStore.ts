@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { isDownloaded } from '@/storage/checkpoint';
 import type { LocalStateDefinition } from '@/storage/localState';
 import type { Collection } from '@/storage/partitionKeys';
 import { RecordIndex } from '@/storage/recordIndex';
@@ -69,10 +70,9 @@ function reuseIfEqual<T>(value: T, previous: T | undefined): T {
 
 /** A profile opens once its plan, targets, medications and last week have arrived. */
 function hasRecentRecords(replica: Replica, profileId: string): boolean {
-  const completeFrom = replica.checkpoint.downloads[profileId];
-  if (completeFrom === undefined) return true;
-  const firstRecentDate = addDays(toLocalDate(replica.getServerTime()), -LAUNCH_DAY_COUNT);
-  return completeFrom !== null && completeFrom <= firstRecentDate;
+  const today = toLocalDate(replica.getServerTime());
+  const span = { from: addDays(today, -LAUNCH_DAY_COUNT), to: today };
+  return isDownloaded(replica.checkpoint.downloads, profileId, span);
 }
 
 function listProfiles(

@@ -1,8 +1,9 @@
 import { type ApiClient, type Authorization, createApiClient } from '@/api/client';
 import { ApiError, OFFLINE_CODE, SERVER_ERROR_CODE } from '@/api/errors';
 import { isOwner } from '@/domain/careTeam/members';
+import { isDownloaded } from '@/storage/checkpoint';
 import { createRestoringEdit, dismissConflictNotice } from '@/storage/conflictNotices';
-import { getRules } from '@/storage/entities';
+import { getRules, isDatedEntity } from '@/storage/entities';
 import { recordError } from '@/storage/errorLog';
 import type { Collection } from '@/storage/partitionKeys';
 import type { ScopedStore } from '@/storage/scopedStore';
@@ -104,12 +105,19 @@ export class UserSession {
     };
   }
 
-  /** Resolves to a profile's records of `entity`, oldest first. `span` applies to dated ones. */
+  /**
+   * Resolves to a profile's records of `entity`, oldest first. `span` applies to dated ones. It
+   * rejects while the first download has not reached them.
+   */
   async readRecords<E extends EntityName>(
     profileId: string,
     entity: E,
     span?: DateSpan,
   ): Promise<readonly SyncedRecord<E>[]> {
+    const { downloads } = this.database.replica.checkpoint;
+    if (isDatedEntity(entity) && !isDownloaded(downloads, profileId, span)) {
+      throw new ApiError('download_incomplete', 0);
+    }
     await this.loadHistory({ profileId, entity }, span);
     const index = this.database.replica.index.getEntityIndex(profileId, entity);
     return (span ? index?.listRecordsInRange(span.from, span.to) : index?.listRecords()) ?? [];

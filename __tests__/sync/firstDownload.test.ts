@@ -43,6 +43,17 @@ test('a profile stays closed while part of its last week is missing', async () =
   expect(app.data).toMatchObject({ isDownloading: true, profiles: [] });
 });
 
+test('a report cannot read the days that have yet to arrive', async () => {
+  const { app, profileId } = await cutDownload(createLogs(10));
+
+  const reading = app.session.readRecords(profileId, 'food_log', {
+    from: addDays(TODAY, -90),
+    to: TODAY,
+  });
+
+  await expect(reading).rejects.toMatchObject({ code: 'download_incomplete' });
+});
+
 test('a cut download continues after a restart', async () => {
   const { app, profileId } = await cutDownload(createLogs(10));
   app.interceptRequest = (_request, send) => send();
