@@ -50,7 +50,8 @@ function previewTable(table: Table, kindName: string | undefined, answers: strin
   for (const question of analysis.questions) {
     const choices = listChoices(question);
     const answer = answers.find((candidate) => choices.includes(candidate));
-    if (answer) settings = answerQuestion(settings, question, answer);
+    if (answer && getAnswer(settings, question) === null)
+      settings = answerQuestion(settings, question, answer);
     if (getAnswer(settings, question) !== null) continue;
     const column = 'column' in question ? table.headers[question.column]?.text : undefined;
     const text = t(`questions.${question.topic}`, { ...question, column });

@@ -56,6 +56,7 @@ const DIMENSIONS: Dimension[] = [
       [0.1, /^mm$/],
       [100, /^m$/],
       [2.54, /^(in|inch|inches)$/],
+      [30.48, /^(ft|foot|feet)$/],
     ],
   },
   {

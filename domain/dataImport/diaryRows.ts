@@ -15,6 +15,7 @@ import {
 import { DAILY_TOTAL_FOOD_ID, getImportedFoodId, NOT_LOGGED_FOOD_ID } from './importedFoodIds';
 import { type KeyedRecord, UnreadableError } from './importTypes';
 import type { RowConverter, RowReader } from './rowReader';
+import { isSummaryName } from './summaryNames';
 
 const MEAL_NAMES: [Meal, RegExp][] = [
   ['snack', /snack/i],
@@ -22,7 +23,6 @@ const MEAL_NAMES: [Meal, RegExp][] = [
   ['lunch', /lunch|mittag|almuerzo|déjeuner/i],
   ['dinner', /dinner|supper|abend|cena|dîner/i],
 ];
-const SUBTOTAL_NAME = /^((daily|day'?s?|sub|grand|meal) ?)?(totals?|sum|summe|gesamt|average)\W*$/i;
 
 function createPortion(
   food: { foodId: string; name: string; description: string },
@@ -69,13 +69,14 @@ function readNote(reader: RowReader): string {
 
 export function createDiaryConverter(reader: RowReader): RowConverter {
   const readGap = createGapReader(reader);
+  const isSummaryRow = memoizeByValue(isSummaryName);
   const isFormulaFood = memoizeByValue(isFormulaName);
   const findMeal = memoizeByValue(
     (name: string) => MEAL_NAMES.find(([, pattern]) => pattern.test(name))?.[0] ?? null,
   );
   return () => {
     const name = reader.readName('food');
-    if (SUBTOTAL_NAME.test(name)) throw reader.createError('subtotal', reader.findColumn('food'));
+    if (isSummaryRow(name)) throw reader.createError('subtotal', reader.findColumn('food'));
     const [localDate, localTime] = [reader.readDate(), reader.readTime()];
     const mealName = reader.getCell(reader.findColumn('meal'));
     const meal = findMeal(mealName) ?? (localTime ? getDefaultMeal(localTime) : 'snack');
@@ -101,6 +102,8 @@ export function createTotalsConverter(reader: RowReader): RowConverter {
     if (composition.provenance.protein === 'unknown' && composition.per100g.kcal === null) {
       throw new UnreadableError('noValues');
     }
+    // A spreadsheet's sum gives 0 for a day that was not logged, which is a gap.
+    if (!Object.values(composition.per100g).some(Boolean)) throw new UnreadableError('zeroTotal');
     if (readDates.has(localDate))
       throw reader.createError('secondTotal', reader.findColumn('date'));
     const name = reader.context.entryNames.dailyTotal;

@@ -28,6 +28,8 @@ interface RowValue {
 }
 
 const UNKNOWN_VALUE: RowValue = { value: null, provenance: 'unknown' };
+/** Cronometer's count of a measure that has a number itself: "2.00 1/2 cup", "2.00 x 1 slice". */
+const COUNTED_MEASURE = /^(\d+[.,]\d+)\s+(?:[x×]\s*)?(\d.*)$/i;
 const NOMINAL_GRAMS = 100;
 /** Grams to two decimals are good to 10 mg, which is over a tenth of anything smaller. */
 const MIN_EXACT_AMINO_ACID_GRAMS = 0.05;
@@ -52,9 +54,11 @@ export function readAmount(reader: RowReader): RowAmount | null {
   const cell = reader.getCell(column);
   // Words such as "a handful" describe the amount that the row's values are for.
   if (/^[a-z]/i.test(cell) && !isBlankCell(cell)) return createNominalAmount(cell);
-  const quantity = reader.readQuantity(column);
+  const [, countText, measure] = COUNTED_MEASURE.exec(cell) ?? [];
+  const quantity = reader.readQuantity(column, countText);
   if (!quantity?.value) return null;
   const { value, unit } = quantity;
+  if (measure !== undefined) return createNominalAmount(measure, value);
   const grams = convertUnit(value, unit, 'g');
   const milliliters = grams === null ? convertUnit(value, unit, 'mL') : null;
   if (!isPortionWeight(grams ?? milliliters ?? NOMINAL_GRAMS)) {
@@ -86,7 +90,7 @@ function readValue(reader: RowReader, nutrient: Nutrient, amount: RowAmount): Ro
   if (isCoarse && value === 0) return UNKNOWN_VALUE;
   return {
     value: isPer100g ? value : (value * 100) / amount.grams,
-    provenance: quantity.isBound || isCoarse ? 'estimated' : 'reported',
+    provenance: quantity.isEstimated || isCoarse ? 'estimated' : 'reported',
   };
 }
 

@@ -16,7 +16,8 @@ export interface Header {
 
 const PER_100_GRAMS = /(?:\b(?:per|pro|por|par)\s*|\/\s*|\b)100\s*g\b/i;
 const BRACKETED_TEXT = /[([]\s*(?:(?:in|en)\s+)?([^)\]]*)[)\]]/;
-const FILLER_WORDS = /\b(total(es)?|gesamt|daily|intake|eaten|consumed|de|in|en|of)\b/g;
+const FILLER_WORDS =
+  /\b(per (serving|portion|day)|total(es)?|gesamt|daily|intake|eaten|consumed|de|in|en|of)\b/g;
 
 /** English, and the other three languages of PKU Tools. */
 const FIELD_NAMES: Partial<Record<ColumnField, RegExp>> = {

@@ -18,8 +18,9 @@ const COMPARATORS: Record<string, LabResultData['comparator']> = {
   '>': '>',
   '≥': '>',
 };
-/** Between the parts of "7 lb 4 oz". */
-const OUNCES_BOUNDARY = /^(.*\d\s*(?:lbs?|pounds?)\.?),?\s*(\d.*)$/i;
+/** The two parts of "7 lb 4 oz" and "3 ft 7 in". */
+const COMPOUND_QUANTITY = /^(.*\d\s*(?:lbs?|pounds?|ft|feet|foot)\.?),?\s*(\d.*)$/i;
+const FOOT_AND_INCH_MARKS = /^(\d)\s*['’′]\s*([\d.,]+)\s*["”″]?$/;
 
 /** Equal for a result that was typed and the same result in a file. */
 export function getLabResultKey({ collectedAt, analyte, value }: LabResultData): string {
@@ -52,7 +53,7 @@ export function createLabConverter(reader: RowReader): RowConverter {
     const comparator = COMPARATORS[cell.charAt(0)] ?? null;
     const quantity = reader.readQuantity(column, comparator ? cell.slice(1).trim() : cell);
     if (quantity === null) return [];
-    if (quantity.isBound) throw reader.createError('invalidNumber', column);
+    if (quantity.isEstimated) throw reader.createError('invalidNumber', column);
     if (quantity.unit.length > API_LIMITS.maxNameLength)
       throw reader.createError('tooLong', column);
     const name =
@@ -88,8 +89,8 @@ export function createLabConverter(reader: RowReader): RowConverter {
 export function createGrowthConverter(reader: RowReader): RowConverter {
   function readMeasurement(kind: GrowthKind): KeyedRecord[] {
     const column = reader.findColumn(kind);
-    const cell = reader.getCell(column);
-    const parts = OUNCES_BOUNDARY.exec(cell)?.slice(1) ?? [cell];
+    const cell = reader.getCell(column).replace(FOOT_AND_INCH_MARKS, '$1 ft $2 in');
+    const parts = COMPOUND_QUANTITY.exec(cell)?.slice(1) ?? [cell];
     const quantities = parts.flatMap((part) => reader.readQuantity(column, part) ?? []);
     if (quantities.length === 0) return [];
     const unit = kind === 'weight' ? 'kg' : 'cm';

@@ -10,11 +10,13 @@ export interface Quantity {
   /** For "<0.5", half of the bound. */
   value: number;
   unit: string;
-  isBound: boolean;
+  /** A bound, or a number after "~" or "about". */
+  isEstimated: boolean;
 }
 
 /** Also a space or an apostrophe between groups of three digits, as in "1 200" and "1'200". */
 const GROUPING_MARK = /(\d)[\s'’](?=\d{3}(?:\D|$))/g;
+const APPROXIMATION_PREFIX = /^([~≈]|about|approx\.?|ca\.?)\s*(?=\d)/i;
 const SCIENTIFIC_NUMBER = /^\d+([.,]\d+)?e[+-]?\d{1,2}\b/i;
 /** Anything else after a number, as in "80-100" or "310*", is not a unit. */
 const UNIT_START = /^($|[a-zµμ%×]|[^\0-\u00bf\u2000-\u2bff])/i;
@@ -43,7 +45,8 @@ export function parseQuantity(
   decimalSeparator: DecimalSeparator,
 ): Quantity | 'invalid' | null {
   if (isBlankCell(cell)) return null;
-  const text = normalizeNumberCell(cell, decimalSeparator);
+  const exactCell = cell.replace(APPROXIMATION_PREFIX, '');
+  const text = normalizeNumberCell(exactCell, decimalSeparator);
   const { unit, isBound } = splitNumber(text);
   const value = parseNumber(text, {
     decimalSeparator,
@@ -52,7 +55,7 @@ export function parseQuantity(
     unit,
   });
   const isValid = value !== null && value <= API_LIMITS.maxQuantity && UNIT_START.test(unit);
-  return isValid ? { value, unit, isBound } : 'invalid';
+  return isValid ? { value, unit, isEstimated: isBound || exactCell !== cell } : 'invalid';
 }
 
 /** The separator that the cells prove. Where they prove none or both, `example` reads both ways. */

@@ -36,7 +36,7 @@ const FIELD_UNITS: Partial<Record<ColumnField, readonly string[]>> = {
   level: CONCENTRATION_UNITS,
   result: CONCENTRATION_UNITS,
 };
-const NUMBER_WITHOUT_UNIT = /^[<>≤≥]?[\d\s.,/'’½¼¾]*[\d½¼¾]$/;
+const NUMBER_WITHOUT_UNIT = /^([<>≤≥~≈]|about|approx\.?|ca\.?)?[\d\s.,/'’½¼¾]*[\d½¼¾]$/i;
 
 /** Empty for a column without numbers. */
 function listUnitChoices(field: ColumnField | null, headerName: string): readonly string[] {

@@ -119,7 +119,11 @@ export class RowReader {
     const quantity = this.parseQuantity(text);
     if (quantity === 'invalid') throw this.createError('invalidNumber', column);
     if (quantity === null || quantity.unit !== '') return quantity;
-    return { value: quantity.value, isBound: quantity.isBound, unit: this.getColumnUnit(column) };
+    return {
+      value: quantity.value,
+      isEstimated: quantity.isEstimated,
+      unit: this.getColumnUnit(column),
+    };
   }
 
   convertQuantity(column: number, { value, unit }: Quantity, toUnit: string): number {

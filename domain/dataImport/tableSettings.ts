@@ -24,6 +24,7 @@ export interface TableSettings {
   repeatsDates: boolean;
 }
 
+const PER_SERVING = /per[ _](serving|portion)/i;
 const CRONOMETER_NAMES = ['day', 'group', 'food name', 'amount'];
 /** The fields of PKU Tools' four files, in order: its column names depend on its language. */
 const PKU_TOOLS_KINDS: Record<string, TableKind> = {
@@ -71,6 +72,8 @@ function suggestField(header: Header, kind: TableKind): ColumnField | null {
     const isIntake = header.unit !== null && getUnitDimension(header.unit) === null;
     return isIntake ? null : 'level';
   }
+  // A diary's values are for the row's whole amount, which can be several servings.
+  if (kind === 'diary' && PER_SERVING.test(header.text)) return null;
   const namedField = findNamedField(header);
   const field = namedField === 'weight' && kind !== 'growth' ? 'amount' : namedField;
   if (field === null || !isFieldOfKind(field, kind)) return null;

@@ -155,3 +155,54 @@ test('an amount in words keeps the row’s values', () => {
   const [log] = readImportData(`${HEADER}\n2025-03-04,Carrot sticks,a handful,0.4,30`);
   expect([log.serving.label, getAmount(log).value]).toEqual(['a handful', 30]);
 });
+
+test.each(['Total for the day', 'Breakfast total', 'TOTAL PHE (mg):', 'Remaining', 'Daily limit'])(
+  'the row "%s" is not imported as a food',
+  (name) => {
+    expect(readProblems(`${HEADER}\n2025-03-04,${name},,4,200`)).toEqual([[2, 'subtotal']]);
+  },
+);
+
+test.each(['Total Greek yogurt', 'Dim sum', 'Left over pasta', 'Tea'])('"%s" is a food', (name) => {
+  expect(readImportData(`${HEADER}\n2025-03-04,${name},80,4,200`)).toHaveLength(1);
+});
+
+test.each([
+  ['0.75 1/2 cup', '1/2 cup', 0.75],
+  ['1.00 100 g', '100 g', 1],
+  ['2.00 12 fl oz can', '12 fl oz can', 2],
+  ['2.00 x 1 slice', '1 slice', 2],
+])('the amount "%s" counts a measure', (cell, label, quantity) => {
+  const [log] = readImportData(`${HEADER}\n2025-03-04,Cereal,${cell},2,100`);
+  expect([log.serving, getAmount(log).value]).toMatchObject([{ label, quantity }, 100]);
+});
+
+test.each(['~25', 'about 25', '≈ 25 mg'])('"%s" is an estimate', (cell) => {
+  const [log] = readImportData(`${HEADER}\n2025-03-04,Banana,50,,${cell}`);
+  expect(getAmount(log)).toMatchObject({ value: 25, isEstimated: true });
+});
+
+test('a daily total of nothing is a gap, and one with calories is a true zero', () => {
+  const text = 'Date,Phe (mg),Kcal\n2025-03-04,0,0\n2025-03-05,0,900';
+  expect(readProblems(text)).toEqual([[2, 'zeroTotal']]);
+  expect(readImportData(text).map((log) => getAmount(log).value)).toEqual([0]);
+});
+
+test.each([
+  'Fecha;Alimento;Peso;Phe;Kcal;Nota;Incompleto\n2025-03-04;Pan;80,5;9;42;;No',
+  'Date;Aliment;Poids;Phe;Kcal;Note;Incomplet\n2025-03-04;Pain;80,5;9;42;;Non',
+  'Datum;Gesamt Phe (in mg);Gesamt kcal;Unvollständig\n2025-03-04;9;42;Nein',
+  'Fecha;Total de Phe (en mg);Kcal totales;Incompleto\n2025-03-04;9;42;No',
+  'Date;Phe total (en mg);Total kcal;Incomplet\n2025-03-04;9;42;Non',
+])('PKU Tools’ file %j needs no answer', (text) => {
+  const [log] = readImportData(text);
+  expect(readImportFile(text).openQuestions).toEqual([]);
+  expect([getAmount(log).value, getAmount(log, 'kcal').value]).toEqual([9, 42]);
+});
+
+test('a row’s total is preferred to its value per serving', () => {
+  const [log] = readImportData(
+    'Date,Food,Phe per serving (mg),Total phe (mg)\n2025-03-04,Cookie,12,24',
+  );
+  expect(getAmount(log).value).toBe(24);
+});

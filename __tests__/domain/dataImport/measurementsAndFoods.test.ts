@@ -58,6 +58,11 @@ describe('weights', () => {
     expect(value).toBeCloseTo(expectedKilograms, 3);
   });
 
+  test.each(['3 ft 7 in', '"3\' 7\"\""'])('the height %s is 109.22 cm', (cell) => {
+    const [{ value }] = readImportData(`Date,Height\n2025-03-04,${cell}`);
+    expect(value).toBeCloseTo(109.22);
+  });
+
   test('an impossible weight is left out', () => {
     expect(readProblems('Date,Weight (kg)\n2025-03-04,5400')).toEqual([[2, 'impossibleValue']]);
   });
@@ -84,6 +89,11 @@ describe('foods', () => {
       'estimated',
       28,
     ]);
+  });
+
+  test('a header that says "per serving" names its nutrient', () => {
+    const text = 'Food,Serving size,Phe per serving (mg)\nPasta,50 g,12';
+    expect(readImportData(text, { answers: ['perServing'] })[0].per100g.phe).toBe(24);
   });
 
   test('0 g of protein is a trace', () => {
