@@ -27,13 +27,17 @@ const ALERTNESS_SYMPTOMS: Partial<Record<Alertness, Symptom>> = {
   hard_to_wake: 'unconsciousness',
 };
 
+export function isFever({ value, unit }: Temperature): boolean {
+  return value >= MIN_FEVER_TEMPERATURES[unit];
+}
+
 /** The symptoms that a check-in records, so that it is urgent exactly when they are. */
 export function listCheckInSymptoms(checkIn: Partial<CheckInValues>): Symptom[] {
   const { temperature, vomitCount, alertness } = checkIn;
   const symptoms: (Symptom | false | null | undefined)[] = [
     alertness && ALERTNESS_SYMPTOMS[alertness],
     (vomitCount ?? 0) > 0 && 'vomiting',
-    temperature && temperature.value >= MIN_FEVER_TEMPERATURES[temperature.unit] && 'fever',
+    temperature && isFever(temperature) && 'fever',
   ];
   return symptoms.filter((symptom) => typeof symptom === 'string');
 }

@@ -9,6 +9,13 @@ export interface PhraseLanguage {
   wordGroups: Record<string, string>;
   /** Each of these is a space-separated list of words. */
   negations: string;
+  /** These negate only `deniableWords`: "not vomiting" is good news and "not breathing" is not. */
+  verbNegations: string;
+  deniableWords: string;
+  /** A clause with one of these denies nothing: "has not had a seizure like this". */
+  qualifiers: string;
+  /** A negation reaches across these, as in "no more signs of fever". */
+  fillers: string;
   conjunctions: string;
   spellings: string;
 }
@@ -27,6 +34,10 @@ function normalizeText(text: string): string {
  */
 export function createSentenceParser(language: PhraseLanguage): (text: string) => string[][] {
   const negations = language.negations.split(' ');
+  const verbNegations = normalizeText(language.verbNegations).split(' ');
+  const deniableWords = language.deniableWords.split(' ');
+  const qualifiers = language.qualifiers.split(' ');
+  const fillers = language.fillers.split(' ');
   const conjunctions = language.conjunctions.split(' ');
   const spellings = SearchableMap.from<boolean>(
     language.spellings.split(' ').map((word) => [word, true] as const),
@@ -38,17 +49,20 @@ export function createSentenceParser(language: PhraseLanguage): (text: string) =
     return [word, ...[...nearWords].filter((nearWord) => nearWord[0] === word[0])];
   }
 
-  function isNegated(words: readonly string[], index: number): boolean {
+  function isNegated(words: readonly string[], index: number, isDeniable: boolean): boolean {
     const previousWord = words[index - 1] ?? '';
-    return conjunctions.includes(previousWord)
-      ? isNegated(words, index - 2)
-      : negations.includes(previousWord);
+    if (conjunctions.includes(previousWord)) return isNegated(words, index - 2, isDeniable);
+    if (fillers.includes(previousWord)) return isNegated(words, index - 1, isDeniable);
+    return negations.includes(previousWord) || (isDeniable && verbNegations.includes(previousWord));
   }
 
   function parseClause(clause: string): string[] {
     const words = clause.match(/[a-z]+/g) ?? [];
+    const canDeny = !words.some((word) => qualifiers.includes(word));
     return words.flatMap((word, index) =>
-      isNegated(words, index) ? [`no-${word}`] : listSpellings(word),
+      isNegated(words, index, canDeny && deniableWords.includes(word))
+        ? [`no-${word}`]
+        : listSpellings(word),
     );
   }
 

@@ -4,6 +4,7 @@ import { ALWAYS_URGENT_SYMPTOMS, DISORDER_SYMPTOMS, type Symptom } from '@/const
 import { type CheckInValues, listCheckInSymptoms } from '@/domain/sickDays/checkIns';
 import type { Disorder, SymptomEntry } from '@/types/records';
 
+import { hasFeverReading } from './feverReadings';
 import { createPhraseMatcher, createSentenceParser, type PhraseMatcher } from './phrases';
 import { MAX_RATING } from './ratings';
 
@@ -46,7 +47,11 @@ export function createUrgencyCheck(
   ): Symptom[] {
     if (text === '') return [];
     const sentences = parseSentences(text);
-    return signs.filter((sign) => sentences.some((words) => matchers.get(sign)?.(words)));
+    return signs.filter(
+      (sign) =>
+        sentences.some((words) => matchers.get(sign)?.(words)) ||
+        (sign === 'fever' && hasFeverReading(text)),
+    );
   }
 
   return (observation, disorder) => {

@@ -123,6 +123,45 @@ test.each([
   expect(listUrgentNames({ symptoms: ['eczema'], note }, 'MSUD')).toEqual(expectedNames);
 });
 
+test.each([
+  'Foaming at the mouth',
+  'whole body shaking',
+  'cant breth',
+  'was chocking on lunch',
+  'Out of breath',
+  'looks grey',
+  'about to pass out',
+  'non-responsive',
+  'could not be roused',
+  'rejects the bottle',
+  'has not eaten since yesterday',
+  'hasn’t stopped vomiting',
+  'never had a seizure before today',
+  'has not had a seizure like this',
+  'not vomiting, not breathing',
+  'no fever but had a seizure',
+  'the feed came back up',
+  'temp 39.5',
+  'Temperature was 38,2 at noon',
+  '102.1F this morning',
+])('the note "%s" is urgent in MSUD', (note) => {
+  expect(listUrgentNames({ note }, 'MSUD')).toHaveLength(1);
+});
+
+test.each([
+  'Did not have a seizure',
+  'No more vomiting',
+  'hasn’t vomited today',
+  'no signs of fever',
+  'has not been sick',
+  'not drowsy or confused',
+  'temp 37.2',
+  'Temperature 98.6F',
+  'It was 25 C outside, and she drank 100 mL',
+])('the note "%s" is not urgent in MSUD', (note) => {
+  expect(listUrgentNames({ note }, 'MSUD')).toEqual([]);
+});
+
 test('a note that repeats a chosen symptom does not list it twice', () => {
   expect(listUrgentNames({ symptoms: ['seizure'], note: 'A short seizure' }, 'PKU')).toEqual([
     'Seizure',
