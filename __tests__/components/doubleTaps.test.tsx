@@ -52,6 +52,16 @@ test('a tap after the double-tap timeout acts', () => {
   expect(onSecondPress).toHaveBeenCalledTimes(1);
 });
 
+test('a second attempt acts on a screen without the shield', () => {
+  jest.useFakeTimers();
+  const onPress = jest.fn();
+  render(<Touchable aria-label="Try again" onPress={onPress} />);
+  tapControl('Try again');
+  act(() => jest.advanceTimersByTime(400));
+  tapControl('Try again');
+  expect(onPress).toHaveBeenCalledTimes(2);
+});
+
 test('a control ignores presses until its action has finished', () => {
   const onPress = jest.fn(() => new Promise(() => {}));
   renderControls({ onPress });

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import Animated, { SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +11,7 @@ import { DiscardDialog } from './DiscardGuard';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay, OVERLAY_DURATION_MS } from './Overlay';
+import { useOverlayStore } from './overlayStore';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -38,6 +40,7 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const toastHeight = useOverlayStore((state) => (isVisible ? state.toastHeight : 0));
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   if (!isVisible) return null;
 
@@ -46,6 +49,9 @@ export function Sheet({
   return (
     <>
       <Overlay onDismiss={requestClose}>
+        {toastHeight > 0 && (
+          <View style={[styles.toastSpace, { height: insets.top + toastHeight }]} />
+        )}
         <Animated.View
           role="dialog"
           aria-label={title}
@@ -85,7 +91,9 @@ export function Sheet({
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  toastSpace: { pointerEvents: 'none' },
   sheet: {
+    flexShrink: 1,
     maxHeight: '88%',
     marginTop: 'auto',
     borderTopLeftRadius: RADIUS.xl,

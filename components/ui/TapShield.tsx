@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -26,6 +26,14 @@ function isShielded({ x, y }: Point): boolean {
   return center !== null && Math.hypot(x - center.x, y - center.y) < SHIELD_RADIUS;
 }
 
+/** The timer is not in `TapShield`, since the error screen has controls and no shield. */
+function showShield(center: Point): void {
+  useShieldStore.setState({ center });
+  setTimeout(() => {
+    if (useShieldStore.getState().center === center) useShieldStore.setState({ center: null });
+  }, DOUBLE_TAP_TIMEOUT_MS);
+}
+
 /**
  * Wraps `onPress` so that a double tap acts once. It also drops presses until the promise that
  * `onPress` returned has settled.
@@ -37,7 +45,7 @@ export function useSinglePress(onPress: PressHandler | undefined): PressHandler 
     const point = getPressPoint(event);
     // While the JavaScript thread is busy, a second tap is queued before the shield is mounted.
     if (isPending.current || (point && isShielded(point))) return;
-    if (point) useShieldStore.setState({ center: point });
+    if (point) showShield(point);
     const result = onPress?.(event);
     if (!(result instanceof Promise)) return;
     isPending.current = true;
@@ -51,16 +59,6 @@ export function useSinglePress(onPress: PressHandler | undefined): PressHandler 
  */
 export function TapShield(): ReactElement | null {
   const center = useShieldStore((state) => state.center);
-
-  useEffect(() => {
-    if (!center) return;
-    const timer = setTimeout(
-      () => useShieldStore.setState({ center: null }),
-      DOUBLE_TAP_TIMEOUT_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [center]);
-
   if (!center) return null;
   const position = { left: center.x - SHIELD_RADIUS, top: center.y - SHIELD_RADIUS };
   return <View collapsable={false} style={[styles.shield, position]} />;

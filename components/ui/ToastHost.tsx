@@ -14,12 +14,9 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { OVERLAY_DURATION_MS } from './Overlay';
-import { useOverlayStore } from './overlayStore';
+import { useHasOverlay, useOverlayStore } from './overlayStore';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** Keeps Undo from lying over an open sheet's main button. */
-const SHEET_FOOTER_HEIGHT = 76;
 
 function setToastHeight(toastHeight: number): void {
   useOverlayStore.setState({ toastHeight });
@@ -62,18 +59,21 @@ function ToastCard(props: MessageComponentProps): ReactElement {
   );
 }
 
-/** Shows toasts above the focused screen's bottom controls and above the keyboard. */
+/** Shows toasts above the focused screen's bottom controls, the keyboard and an open sheet. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  const clearance = useOverlayStore((state) =>
-    state.overlayIds.length > 0 ? SHEET_FOOTER_HEIGHT : state.toastClearance,
-  );
+  const clearance = useOverlayStore((state) => state.toastClearance);
+  const position = useHasOverlay() ? 'top' : 'bottom';
+  const margins = {
+    marginTop: insets.top + SPACING.sm,
+    marginBottom: insets.bottom + clearance + SPACING.sm,
+  };
 
   return (
     <KeyboardSafeView style={[StyleSheet.absoluteFill, styles.layer]}>
-      <View style={[styles.layer, { marginBottom: insets.bottom + clearance + SPACING.sm }]}>
+      <View style={[styles.layer, margins]}>
         {/* The library's hide animation would also clear a message that arrives during it. */}
-        <FlashMessage position="bottom" animated={false} MessageComponent={ToastCard} />
+        <FlashMessage position={position} animated={false} MessageComponent={ToastCard} />
       </View>
     </KeyboardSafeView>
   );
