@@ -3,8 +3,9 @@ import { useMemo } from 'react';
 import { type DayStatus, getDayStatus } from '@/domain/nutrition/dayStatus';
 import type { ActiveTarget } from '@/domain/nutrition/targets';
 import { getDayTargets } from '@/domain/nutrition/targetSchedule';
-import type { LocalDate } from '@/types/dates';
+import type { LocalDate, LocalTime } from '@/types/dates';
 import type { FoodLog, Portion } from '@/types/records';
+import { toWallClockInstant } from '@/utils/dates';
 
 import { usePendingPlans } from './usePendingPlans';
 import { useActiveProfile } from './useProfiles';
@@ -20,12 +21,22 @@ export interface LoggedDay extends DayStatus {
   targets: ActiveTarget[];
 }
 
-/** The active profile's intake on `date`. `excludedLogId` leaves out an entry being edited. */
-export function useLoggedDay(date: LocalDate, excludedLogId?: string): LoggedDay {
+/**
+ * The active profile's intake on `date`. `excludedLogId` leaves out an entry being edited, and
+ * `time` selects the targets on a day that a sick-day stage splits.
+ */
+export function useLoggedDay(
+  date: LocalDate,
+  excludedLogId?: string,
+  time?: LocalTime | null,
+): LoggedDay {
   const { disorder } = useActiveProfile();
   const schedule = useTargetSchedule();
   const allLogs = useRecordsOnDate('food_log', date);
-  const targets = useMemo(() => getDayTargets(schedule, date), [schedule, date]);
+  const targets = useMemo(
+    () => getDayTargets(schedule, date, time && toWallClockInstant(date, time)),
+    [schedule, date, time],
+  );
 
   return useMemo(() => {
     const logs = allLogs.filter((log) => log.id !== excludedLogId);
@@ -34,9 +45,13 @@ export function useLoggedDay(date: LocalDate, excludedLogId?: string): LoggedDay
 }
 
 /** The day that a new portion has to fit: what was eaten, or on a future date what is planned. */
-export function useDayStatus(date: LocalDate, excludedLogId?: string): LoggedDay {
+export function useDayStatus(
+  date: LocalDate,
+  excludedLogId?: string,
+  time?: LocalTime | null,
+): LoggedDay {
   const { disorder } = useActiveProfile();
-  const day = useLoggedDay(date, excludedLogId);
+  const day = useLoggedDay(date, excludedLogId, time);
   const plans = usePendingPlans(date);
   const isFuture = date > useToday();
 

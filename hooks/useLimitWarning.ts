@@ -40,12 +40,13 @@ export function useLimitWarning(): (
   const formatExcesses = useExcessFormat();
 
   return (newLogs, replacedLogId) => {
-    const date = newLogs[0]?.localDate;
-    if (date === undefined) return undefined;
+    if (!newLogs[0]) return undefined;
+    const { localDate: date, eatenAt, loggedAt } = newLogs[0];
     const logs =
       data.getState().index.getEntityIndex(profileId, 'food_log')?.listRecordsOnDate(date) ?? [];
     const logsAfter = [...logs.filter(({ id }) => id !== replacedLogId), ...newLogs];
-    const limits = listPassedLimits(logs, logsAfter, getDayTargets(schedule, date));
+    const targets = getDayTargets(schedule, date, eatenAt ?? loggedAt);
+    const limits = listPassedLimits(logs, logsAfter, targets);
     return limits.length > 0
       ? t('toast.overLimit', { excesses: formatExcesses(limits) })
       : undefined;

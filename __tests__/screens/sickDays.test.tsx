@@ -15,6 +15,7 @@ import {
   HALF_PROTEIN_STAGE,
   NO_PROTEIN_STAGE,
 } from '@/dev/seed/sickDays';
+import { toWallClockInstant } from '@/utils/dates';
 
 import { pickTime, pressControl, typeText } from '../support/controls';
 import { renderApp } from '../support/renderApp';
@@ -33,6 +34,14 @@ function openApp(url, createRecords = () => [], disorder = 'MSUD') {
 
 function startedAt(stage, daysAgo, time) {
   return () => [...createSickDayPlanEdits(), createSickDayEventEdit(stage, daysAgo, time)];
+}
+
+function createTimedBananaEdit(localTime) {
+  const { entity, data } = createFoodLogEdit('09040', 100, 'breakfast');
+  return {
+    entity,
+    data: { ...data, localTime, eatenAt: toWallClockInstant(data.localDate, localTime) },
+  };
 }
 
 describe('an illness', () => {
@@ -95,6 +104,28 @@ describe('an illness', () => {
 
     await pressControl('button', 'End sick day');
     await waitFor(() => expect(listTitles()).toEqual([]));
+  });
+
+  test('still shows a stage’s exceeded limit after it has ended', async () => {
+    await openApp('/', () => [
+      ...startedAt(NO_PROTEIN_STAGE, 1, '07:00')(),
+      createTimedBananaEdit('08:00'),
+      createSickDayEventEdit('end', 0, '09:00'),
+    ]);
+
+    expect(await screen.findByText('During “No protein”')).toBeOnTheScreen();
+    expect(screen.getByText('68 of 0 mg · 68 mg over')).toBeOnTheScreen();
+  });
+
+  test('compares a correction of breakfast with the usual limit', async () => {
+    await openApp('/', () => [
+      ...startedAt(NO_PROTEIN_STAGE, 0, '09:00')(),
+      createTimedBananaEdit('08:00'),
+    ]);
+    expect(await screen.findByText('68 of 450 mg')).toBeOnTheScreen();
+    await pressControl('button', /^8:00 AM.*Banana|^Banana/);
+
+    expect(await screen.findByText(/382 mg/)).toBeOnTheScreen();
   });
 
   test('keeps a start before its end', async () => {

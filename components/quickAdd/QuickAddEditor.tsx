@@ -21,11 +21,15 @@ interface QuickAddEditorProps {
   log?: FoodLog;
 }
 
-export function QuickAddEditor({ name, slot: initialSlot, log }: QuickAddEditorProps): ReactElement {
+export function QuickAddEditor({
+  name,
+  slot: initialSlot,
+  log,
+}: QuickAddEditorProps): ReactElement {
   const { t } = useTranslation(['feeds', 'nutrition']);
   const slotState = useEntrySlot(initialSlot);
-  const [{ localDate }] = slotState;
-  const day = useDayStatus(localDate, log?.id);
+  const [{ localDate, localTime }] = slotState;
+  const day = useDayStatus(localDate, log?.id, localTime);
   const quickAdd = useQuickAddForm(name, day.primaryNutrient, log);
   const { form, portion } = quickAdd;
   const editor = useEntryEditor(log, slotState, form.formState.isDirty);

@@ -5,6 +5,7 @@ import { DaySheetButton } from '@/components/daySheet/DaySheetButton';
 import { BreastfeedCard } from '@/components/breastfeeds/BreastfeedCard';
 import { UpNextCard } from '@/components/medications/UpNextCard';
 import { PlanActions } from '@/components/planning/PlanActions';
+import { EarlierStagesCard } from '@/components/sickDays/EarlierStagesCard';
 import { WellbeingCard } from '@/components/wellbeing/WellbeingCard';
 import { MEALS } from '@/constants/nutrients';
 import { listDayPeriods } from '@/domain/nutrition/targetSchedule';
@@ -36,6 +37,7 @@ export function DayContent({ date }: { date: LocalDate }): ReactElement {
       <DayBanners day={day} />
       <TargetsCard day={day} showsLastFeed={showsTimeline && day.tense === 'today'} />
       {isFuture ? <PlanActions date={date} /> : <QuickActions date={date} isSickDay={isSickDay} />}
+      {isSickDay && <EarlierStagesCard date={date} />}
       {day.tense === 'today' && <UpNextCard hidesFeeds={showsTimeline} />}
       {isEmpty && day.tense === 'today' && <ImportOffer />}
       {day.tense === 'today' && <FormulaOffer />}

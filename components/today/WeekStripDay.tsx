@@ -6,6 +6,7 @@ import { getStatusStyle } from '@/components/nutrition/bandStyles';
 import { Icon, Ring, Text, Touchable } from '@/components/ui';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { useEarlierParts } from '@/hooks/useEarlierParts';
 import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useTargetSchedule } from '@/hooks/useTargetSchedule';
@@ -40,7 +41,9 @@ export const WeekStripDay = memo(function WeekStripDay({
   const { formatRemaining } = useNutrientFormat();
   const { logs, plans, plannedPortions, primaryStatus, statuses, tense } = useShownDay(date);
   const isToday = tense === 'today';
-  const status = statuses.find(({ band }) => band === 'over') ?? primaryStatus;
+  const earlierStatuses = useEarlierParts(date).flatMap((part) => part.statuses);
+  const status =
+    [...statuses, ...earlierStatuses].find(({ band }) => band === 'over') ?? primaryStatus;
   const isSickDay = listDayPeriods(useTargetSchedule(), date).length > 0 && tense !== 'future';
   const weekdayColor = isSickDay ? 'sick' : isSelected ? 'text' : isToday ? 'accent' : 'muted';
   const bandStyle = status && getStatusStyle(status);

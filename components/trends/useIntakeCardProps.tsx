@@ -32,9 +32,9 @@ export function useIntakeCardProps(trend: IntakeTrend, isShared: boolean): Trend
     if (isWhollyUnknown(amount)) return { value: formatAmount(nutrient, amount), ...statusProps };
     return {
       value: formatValue(nutrient, amount),
-      // A stage that began during the day counts only part of this total.
+      // A stage that began or ended during the day counts only part of this total.
       unit:
-        target && !target.span
+        target && !point.partStatus
           ? t('intake.ofTarget', { target: formatAmount(nutrient, target.dailyLimit) })
           : unit,
       ...statusProps,

@@ -13,7 +13,7 @@ export function useIntakeLegend(trend: IntakeTrend, isPrimary: boolean): LegendI
   const { nutrient, latestTarget, summary, chart, points } = trend;
   const { overDayCount, belowRangeDayCount, incompleteDayCount } = summary;
   const limits = new Set(
-    points.map(({ target }) => (target?.span ? latestTarget : target)?.dailyLimit),
+    points.map(({ target }) => (target?.isTemporary ? latestTarget : target)?.dailyLimit),
   );
   const lastPoint = points.at(-1);
   const todayBand = lastPoint?.date === today && lastPoint.amount ? lastPoint.band : undefined;

@@ -5,8 +5,19 @@ import { listDates } from '@/utils/dates';
 import { type Amount, ZERO_AMOUNT } from './amounts';
 import { getCountedTotal, getUncountedTotal, isRestrictedNutrient } from './contribution';
 import type { ActiveTarget } from './targets';
-import { getDayTargets, listDayPeriods, type TargetSchedule } from './targetSchedule';
-import { type Band, getBand, getShortfall, getTargetStatus } from './targetStatus';
+import {
+  getDayTargets,
+  listDayPeriods,
+  listEarlierParts,
+  type TargetSchedule,
+} from './targetSchedule';
+import {
+  type Band,
+  getBand,
+  getShortfall,
+  getTargetStatus,
+  type TargetStatus,
+} from './targetStatus';
 
 type FoodLogData = EntityData['food_log'];
 
@@ -14,6 +25,8 @@ export interface IntakeDay<Log extends FoodLogData = FoodLogData> {
   date: LocalDate;
   logs: Log[];
   targets: ActiveTarget[];
+  /** Those that a stage's start or end replaced during the day. */
+  earlierTargets: ActiveTarget[];
   /** A sick-day stage applied for some of the day. */
   isSick: boolean;
   /** Something was logged, and all of it is medical formula. */
@@ -30,6 +43,8 @@ export interface IntakePoint {
   /** From foods that the clinic does not count. */
   uncountedAmount: Amount;
   target: ActiveTarget | null;
+  /** On a day that a stage splits: the part that is over its limit, or else the running stage. */
+  partStatus: TargetStatus | null;
   /** Null without entries or without a target. */
   band: Band | null;
   isSick: boolean;
@@ -60,6 +75,9 @@ export function getIntakeDays<Log extends FoodLogData>(
     return {
       date,
       targets,
+      earlierTargets: isSick
+        ? listEarlierParts(schedule, date).flatMap((part) => part.targets)
+        : [],
       isSick,
       logs: dayLogs,
       hasOnlyFormula: dayLogs.length > 0 && dayLogs.every((log) => log.snapshot.isFormula),
@@ -84,9 +102,20 @@ export function findLatestTarget(
   let latest: ActiveTarget | null = null;
   for (const day of days) {
     const target = findTarget(day, nutrient);
-    if (target && (!target.span || !latest || latest.span)) latest = target;
+    if (target && (!target.isTemporary || !latest || latest.isTemporary)) latest = target;
   }
   return latest;
+}
+
+function getPartStatus(day: IntakeDay, nutrient: TargetNutrient): TargetStatus | null {
+  if (!day.isSick || day.logs.length === 0) return null;
+  const evaluateTargets = (targets: readonly ActiveTarget[]): TargetStatus[] =>
+    targets
+      .filter((target) => target.nutrient === nutrient && target.spans)
+      .map((target) => getTargetStatus(day.logs, target));
+  const lastStatuses = evaluateTargets(day.targets);
+  const statuses = [...lastStatuses, ...evaluateTargets(day.earlierTargets)];
+  return statuses.find(({ band }) => band === 'over') ?? lastStatuses[0] ?? null;
 }
 
 function getIntakePoint(
@@ -97,6 +126,7 @@ function getIntakePoint(
   const { date, logs, isSick } = day;
   const target = findTarget(day, nutrient);
   const amount = logs.length === 0 ? null : getCountedTotal(logs, nutrient, target);
+  const partStatus = getPartStatus(day, nutrient);
   const isComparable =
     nutrient !== 'protein' || Boolean(target?.includesFormula) === includesFormula;
   const isLimited = isRestrictedNutrient(nutrient) || target?.kind === 'limit';
@@ -114,10 +144,8 @@ function getIntakePoint(
         ? amount
         : getCountedTotal(logs, nutrient, { kind: 'limit', includesFormula }),
     uncountedAmount: day.hasUncountedFood ? getUncountedTotal(logs, nutrient, target) : ZERO_AMOUNT,
-    band:
-      amount &&
-      target &&
-      (target.span ? getTargetStatus(logs, target).band : getBand(amount.value, target)),
+    partStatus,
+    band: partStatus?.band ?? (amount && target && getBand(amount.value, target)),
     isBelowRange:
       !!amount && !!target && !isIncomplete && !isSick && getShortfall(amount, target) > 0,
   };

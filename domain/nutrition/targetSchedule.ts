@@ -1,18 +1,10 @@
 import { TARGET_NUTRIENTS } from '@/constants/nutrients';
-import type { LocalDate } from '@/types/dates';
+import type { Instant, LocalDate } from '@/types/dates';
 import type { TargetNutrient } from '@/types/records';
 import { compareText } from '@/utils/text';
 
-import type { ActiveTarget, InstantSpan, TargetData } from './targets';
-
-/** A span of time with targets of its own, such as a sick-day stage. */
-export interface TargetPeriod extends InstantSpan {
-  startDate: LocalDate;
-  /** Null exactly when `endedAt` is. */
-  endDate: LocalDate | null;
-  /** A nutrient that is absent keeps its standing target. */
-  targets: readonly ActiveTarget[];
-}
+import { type DayPart, isInSpans, splitDay, type TargetPeriod } from './dayParts';
+import type { ActiveTarget, TargetData } from './targets';
 
 export interface TargetSchedule {
   /** The changes to the standing prescription, oldest first. An initial target leads its date. */
@@ -79,24 +71,50 @@ export function listDayPeriods<Period extends TargetPeriod>(
 }
 
 /**
- * The targets that `date` is evaluated against: the standing ones, overridden by the period that
- * is running at the end of that day. A period's targets count only the entries inside it.
+ * The targets at `instant` of `date`, by default at its end: the standing ones, overridden by the
+ * running period's, which count only the entries inside it. Once a period has ended, the standing
+ * targets count the whole day, so that ending one adds no allowance.
  */
-export function getDayTargets(schedule: TargetSchedule, date: LocalDate): ActiveTarget[] {
-  const targets = listDayTargets(schedule, date);
+export function getDayTargets(
+  schedule: TargetSchedule,
+  date: LocalDate,
+  instant?: Instant | null,
+): ActiveTarget[] {
+  const parts = splitDay(listDayPeriods(schedule, date), date);
+  const part = parts.findLast(({ spans }) => !instant || isInSpans(instant, spans));
+  const targets = listLatestTargets([
+    ...getStandingTargets(schedule, date),
+    ...(part ? listPartTargets(schedule, date, part, parts) : []),
+  ]);
   if (!schedule.isDayIncomplete?.(date)) return targets;
   return targets.map((target) => ({ ...target, isDayIncomplete: true }));
 }
 
-function listDayTargets(schedule: TargetSchedule, date: LocalDate): ActiveTarget[] {
-  const standingTargets = getStandingTargets(schedule, date);
-  const period = listDayPeriods(schedule, date).at(-1);
-  if (!period || period.endDate === date) return standingTargets;
-  // Only the first day has a bound: an entry added later, without a time, is dated by its logging.
-  const span =
-    period.startDate === date ? { startedAt: period.startedAt, endedAt: null } : undefined;
-  return listLatestTargets([
-    ...standingTargets,
-    ...period.targets.map((target) => ({ ...target, span })),
-  ]);
+/** The targets that hold during `part` alone. `parts` are all those of `date`. */
+function listPartTargets(
+  schedule: TargetSchedule,
+  date: LocalDate,
+  { period, spans }: DayPart,
+  parts: readonly DayPart[],
+): ActiveTarget[] {
+  if (period) {
+    const partSpans = parts.length > 1 ? spans : undefined;
+    return period.targets.map((target) => ({ ...target, isTemporary: true, spans: partSpans }));
+  }
+  const overridingTargets = parts.at(-1)?.period?.targets ?? [];
+  return getStandingTargets(schedule, date)
+    .filter(({ nutrient }) => overridingTargets.some((target) => target.nutrient === nutrient))
+    .map((target) => ({ ...target, spans }));
+}
+
+/** The parts of `date` before its last, each with the targets that `getDayTargets` leaves out. */
+export function listEarlierParts<Period extends TargetPeriod>(
+  schedule: Omit<TargetSchedule, 'periods'> & { periods: readonly Period[] },
+  date: LocalDate,
+): { period: Period | null; targets: ActiveTarget[] }[] {
+  const parts = splitDay(listDayPeriods(schedule, date), date);
+  return parts.slice(0, -1).map((part) => ({
+    period: part.period,
+    targets: listLatestTargets(listPartTargets(schedule, date, part, parts)),
+  }));
 }

@@ -3,6 +3,7 @@ import { roundDecimal } from '@/utils/rounding';
 
 import { type Amount, EXACT_DECIMAL_COUNT, subtractExactly } from './amounts';
 import { getCountedTotal } from './contribution';
+import { isInSpans } from './dayParts';
 import type { ActiveTarget } from './targets';
 
 /** A limit is `within` (green), `near` (amber) or `over` (red); a goal is `toGo` or `reached`. */
@@ -33,11 +34,10 @@ export function getBand(consumed: number, target: Pick<ActiveTarget, 'dailyLimit
 /** A portion that is not logged yet has no time, and counts toward every target. */
 export function isInTargetSpan(
   { eatenAt, loggedAt }: Portion & Partial<Pick<FoodLog, 'eatenAt' | 'loggedAt'>>,
-  { span }: ActiveTarget,
+  { spans }: ActiveTarget,
 ): boolean {
   const instant = eatenAt ?? loggedAt;
-  if (!span || instant === undefined) return true;
-  return span.startedAt <= instant && (span.endedAt === null || instant < span.endedAt);
+  return !spans || instant === undefined || isInSpans(instant, spans);
 }
 
 export function getShortfall(consumed: Amount, { dailyMinimum }: ActiveTarget): number {

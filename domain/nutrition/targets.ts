@@ -12,10 +12,12 @@ export interface InstantSpan {
   endedAt: string | null;
 }
 
-/** A target that has not been ended. With a `span`, only the entries inside it count. */
+/** A target that has not been ended. With `spans`, only the entries inside them count. */
 export type ActiveTarget = TargetData & {
   dailyLimit: number;
-  span?: InstantSpan;
+  spans?: readonly InstantSpan[];
+  /** It is a period's, and not the standing prescription. */
+  isTemporary?: boolean;
   isDayIncomplete?: boolean;
 };
 

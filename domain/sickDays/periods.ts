@@ -1,4 +1,4 @@
-import type { TargetPeriod } from '@/domain/nutrition/targetSchedule';
+import type { TargetPeriod } from '@/domain/nutrition/dayParts';
 import type { EntryTime } from '@/domain/wellbeing/entryTime';
 import type { LocalTime } from '@/types/dates';
 import type { EntityData, SickDayEvent } from '@/types/records';
@@ -28,6 +28,7 @@ export function sortEvents(events: readonly SickDayEvent[]): SickDayEvent[] {
 function openPeriod(stage: StageSnapshot, { at, localDate, localTime }: EntryTime): SickPeriod {
   return {
     stage,
+    key: stage.id,
     targets: stage.targets.map((target) => ({
       ...target,
       dailyMinimum: null,

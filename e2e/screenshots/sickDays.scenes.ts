@@ -3,14 +3,21 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { createDemoProfile } from '@/dev/seed/demoProfiles';
-import { createPlannedEntryEdit, createTargetEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
+import {
+  createFoodLogEdit,
+  createPlannedEntryEdit,
+  createTargetEdit,
+  getDateDaysAgo,
+} from '@/dev/seed/sampleRecords';
 import {
   createIllnessEdits,
   createSickDayEventEdit,
   createSickDayPlanEdits,
+  HALF_PROTEIN_STAGE,
   NO_PROTEIN_STAGE,
 } from '@/dev/seed/sickDays';
-import { toWallClockDate } from '@/utils/dates';
+import type { RecordEdit } from '@/types/records';
+import { toWallClockDate, toWallClockInstant } from '@/utils/dates';
 
 import { getButton, getField } from '../support/controls';
 import { expect, test } from '../support/fixtures';
@@ -55,7 +62,26 @@ test('a running illness', async ({ createFamily, openPhone }) => {
   await captureScreen(page, 'sick-stage-edit', { height: 1900 });
   await getButton(page, 'Back').click();
   await getButton(page, 'End sick day').click();
-  await captureScreen(page, 'sick-ended');
+  await captureScreen(page, 'sick-ended', { height: 1100 });
+});
+
+test('a day that two stages split', async ({ createFamily, openPhone }) => {
+  const localDate = getDateDaysAgo(0);
+  const logs = ['07:00', '09:00', '12:30'].map((localTime) => {
+    const { data } = createFoodLogEdit('09040', 100, 'snack');
+    const eatenAt = toWallClockInstant(localDate, localTime);
+    return { entity: 'food_log', data: { ...data, localTime, eatenAt } } as RecordEdit;
+  });
+  const records = [
+    ...createSickDayPlanEdits(),
+    ...logs,
+    createSickDayEventEdit(NO_PROTEIN_STAGE, 0, '08:00'),
+    createSickDayEventEdit(HALF_PROTEIN_STAGE, 0, '12:00'),
+  ];
+  const { owner } = await createFamily({ profile, targets, records });
+  const page = await openPhone(owner, { prepare: setAfternoon });
+  await expect(page.getByText('Earlier in the day')).toBeVisible();
+  await captureScreen(page, 'sick-split-day', TALL);
 });
 
 test('starting a stage', async ({ createFamily, openPhone }) => {

@@ -1,6 +1,8 @@
 import { listAminoAcids } from '@/constants/nutrients';
 import type { TableCell, TableColumn } from '@/domain/documents/table';
+import type { Amount } from '@/domain/nutrition/amounts';
 import type { IntakePoint } from '@/domain/nutrition/intakeSeries';
+import type { ActiveTarget } from '@/domain/nutrition/targets';
 import type { IntakeTrend } from '@/domain/trends/intakeTrend';
 import type { LocalDate } from '@/types/dates';
 import type { TargetNutrient } from '@/types/records';
@@ -17,15 +19,20 @@ import { NO_VALUE, type ReportPart } from './reportPart';
 const MAX_COLUMN_COUNT = 5;
 const MAX_AMINO_ACID_COUNT = 3;
 
-/** "280 / 300", marked when it is over the limit. */
+/** "280 / 300", or "280 (30 / 0)" on a day that a stage splits, marked when it is over the limit. */
 export function createIntakeCell(
-  { amount, target, band }: IntakePoint,
+  { amount, target, band, partStatus }: IntakePoint,
   nutrient: TargetNutrient,
   { nutrients }: ReportText,
 ): TableCell {
   if (amount === null) return { text: NO_VALUE, emphasis: 'muted' };
   const value = nutrients.formatValue(nutrient, amount);
-  const text = target ? `${value} / ${nutrients.formatValue(nutrient, target.dailyLimit)}` : value;
+  const formatRatio = (consumed: Amount, { dailyLimit }: ActiveTarget): string =>
+    `${nutrients.formatValue(nutrient, consumed)} / ${nutrients.formatValue(nutrient, dailyLimit)}`;
+  const dayText = target ? formatRatio(amount, target) : value;
+  const text = partStatus
+    ? `${value} (${formatRatio(partStatus.consumed, partStatus.target)})`
+    : dayText;
   return band === 'over' ? { text: `▲ ${text}`, emphasis: 'alert' } : text;
 }
 
