@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { hasErrorCode } from '@/api/errors';
 import { useServices } from '@/context/ServicesContext';
 import { type AminoteFile, readAminoteFile } from '@/domain/dataImport/aminoteFile';
 import { type ImportPlan, planImport } from '@/domain/dataImport/importPlan';
@@ -120,6 +121,9 @@ export function useImportFlow(): ImportFlow {
       if (!signal.aborted) setStep(nextStep);
     } catch (error) {
       if (signal.aborted) return;
+      if (hasErrorCode(error, 'download_incomplete')) {
+        return setStep({ name: 'start', failure: { row: 0, code: 'downloadIncomplete' } });
+      }
       const isExpected = error instanceof UnreadableError;
       if (!isExpected) void recordError(services, 'request', error);
       const { code, values } = isExpected ? error : new UnreadableError('unreadableFile');
