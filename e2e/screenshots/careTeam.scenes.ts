@@ -7,7 +7,7 @@ import { expect, test } from '../support/fixtures';
 import { requestSignInCode, submitSignInCode } from '../support/onboarding';
 import { captureScreen } from './captureScreen';
 
-const INVITES_URL = '**/profiles/*/invites';
+const INVITES_ROUTE_PATTERN = '**/profiles/*/invites';
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
 
 const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
@@ -46,16 +46,16 @@ test('care team invite states', async ({ createFamily, createAccount, openPhone 
   const heldRoutes = [];
   const page = await openPhone(owner, {
     path: '/care-team',
-    prepare: (phone) => phone.route(INVITES_URL, (route) => heldRoutes.push(route)),
+    prepare: (phone) => phone.route(INVITES_ROUTE_PATTERN, (route) => heldRoutes.push(route)),
   });
   await expect(page.getByText('Loading invites')).toBeVisible();
   await captureScreen(page, 'care-team-loading');
-  await page.route(INVITES_URL, (route) => route.abort());
+  await page.route(INVITES_ROUTE_PATTERN, (route) => route.abort());
   await Promise.all(heldRoutes.map((route) => route.abort()));
   await expect(page.getByText('Invites need a connection.')).toBeVisible();
   await captureScreen(page, 'care-team-offline');
 
-  await page.route(INVITES_URL, (route) => route.fulfill({ status: 502 }));
+  await page.route(INVITES_ROUTE_PATTERN, (route) => route.fulfill({ status: 502 }));
   await pressButton(page, 'Try again');
   await expect(page.getByText('That didn’t work')).toBeVisible();
   await captureScreen(page, 'care-team-error');
@@ -65,7 +65,7 @@ test('care team invite states', async ({ createFamily, createAccount, openPhone 
     createInvite('front.desk.butterfly.room@little-acorns.example.com', 'pending', 'failed'),
     createInvite('dad@example.com', 'pending', 'queued'),
   ];
-  await page.route(INVITES_URL, (route) => route.fulfill({ json }));
+  await page.route(INVITES_ROUTE_PATTERN, (route) => route.fulfill({ json }));
   await pressButton(page, 'Try again');
   await expect(page.getByText('Email not sent')).toBeVisible();
   await captureScreen(page, 'care-team-long', { height: 1400 });

@@ -51,7 +51,7 @@ test.each([
   ['fruit', '0900', 10, { phe: 220 }],
   ['refined starch', '2000', 0.5, { phe: 11 }],
 ])(
-  '22 mg of phenylalanine per g of protein is judged by kind: %s',
+  '22 mg of phenylalanine per g of protein is evaluated by kind: %s',
   (_, group, protein, expected) => {
     const aminoAcids = { phe: 22 * protein };
 

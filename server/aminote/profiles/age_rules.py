@@ -16,7 +16,7 @@ def get_age_in_years(birth_date: date, on_date: date) -> int:
 
 
 def check_age_rules(profile: ProfileData) -> None:
-    # The phone judged the birth date in its own time zone, so use the latest date on Earth.
+    # The phone evaluated the birth date in its own time zone, so use the latest date on Earth.
     latest_date = (get_current_time() + MAX_UTC_OFFSET).date()
     if profile.birth_date > latest_date:
         raise InvalidInputError(fields={"data.birthDate": "date_future"})
