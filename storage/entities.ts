@@ -58,6 +58,7 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
         'isFormula',
         'containsAspartame',
         'servings',
+        'servingRenames',
         'label',
         'ingredients',
         'finishedGrams',

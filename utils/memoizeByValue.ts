@@ -1,4 +1,4 @@
-/** Keeps every result for as long as the returned function lives. `compute` never gives undefined. */
+/** Keeps every result but undefined for as long as the returned function lives. */
 export function memoizeByValue<Key extends string | number, Value>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {

@@ -42,6 +42,27 @@ test('a product that was used once is found offline', async () => {
   expect(screen.getByRole('button', { name: /^Apple bar\s+Sample Co/ })).toBeOnTheScreen();
 });
 
+test('a product whose copy was deleted can be used again', async () => {
+  const app = await renderApp(SEARCH_URL);
+  await typeQuery('20000002');
+  await pressControl('button', /^Apple bar/);
+  await pressControl('button', 'Use this product');
+  await screen.findByRole('button', { name: 'Add to Lunch' });
+  screen.unmount();
+  await launchApp(app, SEARCH_URL);
+  await pressControl('tab', 'My foods');
+  await pressControl('button', 'Edit Apple bar');
+  await pressControl('button', /^Delete/);
+  await pressControl('tab', 'Foods');
+
+  await typeQuery('20000002');
+  await pressControl('button', /^Apple bar/);
+  await pressControl('button', 'Use this product');
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+
+  expect(await screen.findByRole('button', { name: 'Add to Lunch' })).toBeOnTheScreen();
+});
+
 test('the offline section loads on a retry', async () => {
   const app = await renderApp(SEARCH_URL);
   await screen.findByLabelText('Search foods');

@@ -5,6 +5,7 @@ import { createSignedInPhone, launchApp, renderApp } from '@/__tests__/support/r
 import { BAKED_APPLES, POTATO_SOUP } from '@/dev/backend/recipeRoutes';
 import { defineRoute } from '@/dev/backend/routing';
 import { createFoodLogEdit, createTargetEdit } from '@/dev/seed/sampleRecords';
+import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { createFoodLog } from '@/domain/nutrition/portions';
 import { createRecipePortion } from '@/domain/recipes/recipePortion';
 import { writeRecipeCache } from '@/storage/recipeCache';
@@ -15,7 +16,12 @@ const APPLES_SERVING_PHE = '37 mg';
 
 function createRecipeLogEdit(recipe) {
   const { localDate, loggedAt } = createFoodLogEdit('09040', 1).data;
-  const options = { servingLabel: '1 serving', description: 'recipe', isCounted: () => true };
+  const options = {
+    servingLabel: '1 serving',
+    description: 'recipe',
+    getIngredient: getLibraryFood,
+    isCounted: () => true,
+  };
   const portion = createRecipePortion(recipe, options);
   const data = createFoodLog(portion, { meal: 'snack', localDate }, loggedAt);
   return { entity: 'food_log', data };

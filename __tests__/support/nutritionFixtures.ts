@@ -54,6 +54,13 @@ export function createCustomFoodEdit({ description, ...food }, id = CUSTOM_FOOD_
   return {
     entity: 'custom_food',
     id,
-    data: { ...food, ...details, ingredients: [], finishedGrams: null, finishedMilliliters: null },
+    data: {
+      servingRenames: [],
+      ...food,
+      ...details,
+      ingredients: [],
+      finishedGrams: null,
+      finishedMilliliters: null,
+    },
   };
 }

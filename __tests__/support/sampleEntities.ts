@@ -37,6 +37,7 @@ export const SAMPLE_ENTITY_EDITS = [
       ingredients: [],
       finishedGrams: null,
       finishedMilliliters: null,
+      servingRenames: [],
     },
   },
   { entity: 'favorite_food', data: { foodId } },

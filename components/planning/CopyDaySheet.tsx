@@ -28,13 +28,15 @@ export function CopyDaySheet({ date, onClose }: CopyDaySheetProps): ReactElement
   const { getTime } = useServices();
   const { formatDate } = useFormat();
   const getDayName = useDayName();
-  const { refreshPortion } = useFoodLookup();
   const { saveRecords } = useRecordWriter();
   const toast = useToast();
   const today = useToday();
   const days = listCopyableDays(
     useRecordsInRange('food_log', addDays(today, -SOURCE_DAY_COUNT), today),
     usePendingPlans(today, addDays(date, -1)),
+  );
+  const { refreshPortion } = useFoodLookup(
+    days.flatMap(({ entries }) => entries.map(({ portion }) => portion)),
   );
 
   async function copyDay(entries: readonly MealPortion[]): Promise<void> {

@@ -23,7 +23,7 @@ export function PortionScreen(): ReactElement {
   const { foodId = '', logId } = useLocalSearchParams<{ foodId?: string; logId?: string }>();
   const { weightUnit } = usePreferences();
   const slot = useMealSlotParams();
-  const lookup = useFoodLookup();
+  const lookup = useFoodLookup([{ foodId }]);
   const history = useFoodHistory();
   const log = useEditedRecord('food_log', logId);
   const isLogLoaded = useIsHistoryLoaded(logId && !log ? ['food_log'] : []);
@@ -49,7 +49,9 @@ export function PortionScreen(): ReactElement {
   }
 
   if (renewedPortion && (isRecipeFoodId(foodId) || isQuickAddFoodId(foodId))) {
-    return <PortionEditor key={foodId} food={undefined} portion={renewedPortion} slot={slot} />;
+    // The form holds the serving's weight, which can change when the collection loads.
+    const key = `${foodId} ${renewedPortion.serving?.grams}`;
+    return <PortionEditor key={key} food={undefined} portion={renewedPortion} slot={slot} />;
   }
 
   return (

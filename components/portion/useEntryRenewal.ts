@@ -18,7 +18,7 @@ interface EntryRenewal {
 
 /** History keeps its snapshot, unless the user asks for the corrected food. */
 export function useEntryRenewal(savedPortion: Portion): EntryRenewal {
-  const { renewPortion, listServings } = useFoodLookup();
+  const { renewPortion, listServings } = useFoodLookup([savedPortion]);
   const aminoAcids = useProfileAminoAcids();
   const [isRenewed, setIsRenewed] = useState(false);
   const renewedPortion = renewPortion(savedPortion);

@@ -24,9 +24,15 @@ export function ProductSheet({ result, onSaved, onClose }: ProductSheetProps): R
   const labelServing = data.servings.find(({ grams }) => grams === product.label.basisGrams);
 
   async function keepProduct(): Promise<void> {
-    const { name, group, servings } = record ?? data;
+    const { name, group, servings, servingRenames } = record ?? data;
     const otherServings = servings.filter(({ label }) => label !== data.servings[0]?.label);
-    const food = { ...data, name, group, servings: [...data.servings, ...otherServings] };
+    const food = {
+      ...data,
+      name,
+      group,
+      servingRenames,
+      servings: [...data.servings, ...otherServings],
+    };
     if (await saveRecord('custom_food', food, { id: foodId, base: record })) onSaved();
   }
 

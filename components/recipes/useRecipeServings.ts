@@ -21,17 +21,21 @@ export interface RecipeServings {
 export function useRecipeServings(): RecipeServings {
   const { t } = useTranslation('recipes');
   const day = useDayStatus(useToday());
-  const { isCounted } = useFoodLookup();
+  const { getIngredient, isCounted, applyOwnValues } = useFoodLookup();
 
   // It does not depend on the day, so it keeps its identity when a food is logged.
   const getPortion = useMemo(() => {
     const options = {
       servingLabel: t('entry.serving'),
       description: t('entry.description'),
+      getIngredient,
       isCounted,
     };
-    return (recipe: Recipe): Portion | null => createRecipePortion(recipe, options);
-  }, [t, isCounted]);
+    return (recipe: Recipe): Portion | null => {
+      const portion = createRecipePortion(recipe, options);
+      return portion && applyOwnValues(portion);
+    };
+  }, [t, getIngredient, isCounted, applyOwnValues]);
 
   return useMemo(() => {
     const limits = listLimits(day.statuses);

@@ -14,7 +14,9 @@ type FoodTraits = Pick<CustomFood, 'group' | 'isFormula' | 'containsAspartame'>;
 export type LabelEntry = FoodLabel & FoodTraits;
 
 /** The food being copied or edited, whose estimates and unknown values carry over. */
-export type SourceFood = Composition & FoodTraits & Partial<Pick<CustomFood, 'label'>>;
+export type SourceFood = Composition &
+  FoodTraits &
+  Partial<Pick<CustomFood, 'label' | 'servingRenames'>>;
 
 export interface LabelValue {
   /** For `basisGrams` of the food. Null when unknown. */
@@ -58,10 +60,13 @@ function getProteinGrams(entry: LabelEntry): number {
     : entry.values.protein;
 }
 
+export function isFromRelease1({ per100g }: Composition): boolean {
+  return LATER_AMINO_ACIDS.every((key) => per100g[key] === null);
+}
+
 /** A label from release 1.0 lacks these only because its form did not have them. */
-function listUnaskedAminoAcids({ label, per100g }: SourceFood): readonly AminoAcid[] {
-  const isFromRelease1 = label && LATER_AMINO_ACIDS.every((key) => per100g[key] === null);
-  return isFromRelease1 ? LATER_AMINO_ACIDS : [];
+function listUnaskedAminoAcids(food: SourceFood): readonly AminoAcid[] {
+  return food.label && isFromRelease1(food) ? LATER_AMINO_ACIDS : [];
 }
 
 /** The milligrams per gram of protein at which a blank amino acid is estimated. */

@@ -30,6 +30,7 @@ import {
   readBasisGrams,
   readLabelEntry,
 } from './labelInput';
+import { type EditedServing, listServingRenames } from './servingRenames';
 
 export type CustomFoodData = EntityData['custom_food'];
 
@@ -72,6 +73,7 @@ export function createLabelFood(
     ingredients: [],
     finishedGrams: null,
     finishedMilliliters: null,
+    servingRenames: [],
   };
 }
 
@@ -122,14 +124,19 @@ function listServings(
   input: LabelFormInput,
   { servingLabel, scoopGrams, otherServings }: LabelFormFields,
   { decimalSeparator, defaultServingLabel, source }: LabelFormOptions,
-): Serving[] {
+): EditedServing[] {
   const grams =
     hasServingFields(input) &&
     readBasisGrams({ ...input, basis: 'serving' }, decimalSeparator, source);
   return [
-    ...(grams ? [{ label: servingLabel || defaultServingLabel, grams }] : []),
+    ...(grams
+      ? [{ label: servingLabel || defaultServingLabel, grams, savedLabel: input.savedServingLabel }]
+      : []),
     ...(scoopGrams ? [{ label: SCOOP_LABEL, grams: scoopGrams }] : []),
-    ...otherServings,
+    ...otherServings.map((serving, index) => ({
+      ...serving,
+      savedLabel: input.otherServings[index]?.savedLabel,
+    })),
   ];
 }
 
@@ -153,7 +160,11 @@ export function createLabelFormSchema(
       context.addIssue({ code: 'custom', path: [field], message });
     }
     const { name, brand } = fields.data;
-    const servings = listServings(input, fields.data, options);
-    return createLabelFood(entry, { name, brand: brand || null, servings }, source);
+    const editedServings = listServings(input, fields.data, options);
+    const servings = editedServings.map(({ label, grams }) => ({ label, grams }));
+    return {
+      ...createLabelFood(entry, { name, brand: brand || null, servings }, source),
+      servingRenames: listServingRenames(editedServings, source?.servingRenames ?? []),
+    };
   });
 }

@@ -69,6 +69,7 @@ export function createLabelInput(
     servingGrams: isPerServing ? formatInput(basisAmount) : '',
     servingUnit: basisUnit,
     servingLabel: labelServing?.label ?? '',
+    savedServingLabel: labelServing?.label,
     hasSavedServing: isPerServing,
     scoopGrams: formatInput(scoop?.grams ?? null),
     protein: formatValue('protein'),
@@ -80,7 +81,7 @@ export function createLabelInput(
     otherServings: food.servings
       .filter((serving) => serving !== labelServing && serving !== scoop)
       .slice(0, MAX_OTHER_SERVING_COUNT)
-      .map(({ label, grams }) => ({ label, grams: formatInput(grams) })),
+      .map(({ label, grams }) => ({ label, grams: formatInput(grams), savedLabel: label })),
   };
 }
 

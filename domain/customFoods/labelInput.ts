@@ -29,13 +29,14 @@ export interface LabelFormInput extends Record<Nutrient, string> {
   servingGrams: string;
   servingUnit: BasisUnit;
   servingLabel: string;
+  savedServingLabel?: string;
   /** A serving that was saved stays with the food when the basis changes. */
   hasSavedServing: boolean;
   scoopGrams: string;
   zeroProtein: FoodLabel['zeroProtein'];
   isFormula: boolean;
   containsAspartame: boolean;
-  otherServings: Record<keyof Serving, string>[];
+  otherServings: (Record<keyof Serving, string> & { savedLabel?: string })[];
 }
 
 export function getNutrientSyntax(nutrient: Nutrient): Omit<NumberSyntax, 'decimalSeparator'> {

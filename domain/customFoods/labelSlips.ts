@@ -29,12 +29,15 @@ const MIN_FORMULA_RATIO = 0.25;
 /** The key of the question to ask about `aminoAcid`, or null for a plausible value. */
 export function findSlipKey(entry: LabelEntry, aminoAcid: AminoAcid): string | null {
   const { protein, [aminoAcid]: milligrams } = entry.values;
-  if (milligrams === null || entry.boundedNutrients.includes(aminoAcid)) return null;
-  const isBelow = (ratio: number): boolean => subtractExactly(milligrams, ratio * protein) < 0;
+  if (milligrams === null) return null;
+  const isBounded = entry.boundedNutrients.includes(aminoAcid);
+  const maxValue = isBounded ? 2 * milligrams : milligrams;
+  const isBelow = (ratio: number): boolean => subtractExactly(maxValue, ratio * protein) < 0;
   const hasAddedAmount = entry.containsAspartame && aminoAcid === 'phe';
 
   if (hasAddedAmount && milligrams === 0) return 'zeroWithAspartame';
-  if (entry.isFormula) return milligrams > 0 && isBelow(MIN_FORMULA_RATIO) ? 'lowInFormula' : null;
+  if (entry.isFormula)
+    return milligrams > 0 && !isBounded && isBelow(MIN_FORMULA_RATIO) ? 'lowInFormula' : null;
   if (isBelow(MIN_USUAL_RATIOS[aminoAcid])) return 'low';
   const maxMilligrams = MAX_USUAL_RATIO * (protein + API_LIMITS.labelRoundedProteinGrams);
   return milligrams > maxMilligrams && !hasAddedAmount ? 'high' : null;

@@ -97,6 +97,7 @@ export function createMixFormSchema(
         brand: null,
         group: null,
         servings: listMixServings(totalGrams, servingCount ?? 1, t),
+        servingRenames: [],
         label: null,
         ...mix,
       };

@@ -15,6 +15,9 @@ const MAX_CORRECTION_COUNT = 6;
 /** After "low protein", these ask to browse the library and name no specialty product. */
 const CATEGORY_WORD = /^(food|snack|fruit|veg|veggi|vegetable|drink|sweets|candi|treat)$/;
 
+/** Foods that are sold in substitutes, named after what they are made of. */
+const STAPLE_WORD = /^(milk|cheese|yogurt|butter|cream|flour|bread|pasta|noodle|rice)$/;
+
 export interface SearchOptions {
   filters?: FoodFilters;
   isCustomOnly?: boolean;
@@ -47,6 +50,15 @@ function isDescribedBy(food: Food, words: string[]): boolean {
   if (startsBrandOrName(food, words)) return true;
   const text = splitWords(`${food.name} ${food.description} ${food.usdaName}`).join(' ');
   return ` ${text}`.includes(` ${words.join(' ')}`);
+}
+
+/** "Oat milk" asks for a milk, and oatmeal "with whole milk" only contains some. */
+function hasStapleAsIngredient({ name, usdaName }: Food, words: string[]): boolean {
+  const staple = stemWord(words.at(-1) ?? '');
+  if (words.length !== 2 || !STAPLE_WORD.test(staple)) return false;
+  const [category = ''] = (usdaName ?? name).split(',');
+  const isSubject = [name, category].some((text) => extractTerms(text).at(-1) === staple);
+  return !isSubject && extractTerms(usdaName ?? '').includes(staple);
 }
 
 /** Loads the library if needed, and indexes the profile's own foods beside it. */
@@ -91,7 +103,8 @@ export function createFoodSearch(profile: SearchProfile): FoodSearch {
   function findEveryWord(words: string[], scope: SearchScope): SearchResult | null {
     const { foods, isApproximate, isNamed } = rankFoods(interpretQuery(words, lexicon), scope);
     if (foods[0]) {
-      const isExact = !isApproximate && (isNamed || isDescribedBy(foods[0], words));
+      const isSameFood = isNamed && !hasStapleAsIngredient(foods[0], words);
+      const isExact = !isApproximate && (isSameFood || isDescribedBy(foods[0], words));
       return { foods, match: isExact ? 'exact' : 'closest' };
     }
 

@@ -6,7 +6,8 @@ const MAX_WORD_LENGTH = 30;
 const LEADING_FILLER =
   /^(?:(?:\d+ )*(?:half|one|two|g|oz|ml|tbsp|tsp|cups?|bowl|glass|slices?|pieces?|large|small|organic|some) )+/;
 const LEADING_FRACTION = /^[\d ]*\d\/\d+ (?=\S)/;
-const LOW_PROTEIN_PHRASE = /\blow ?pro(?:t|te|tei|tein|tien)?\b/;
+const LOW_PROTEIN_PHRASE =
+  /\b(?:low ?|(?:lo|no|zero|reduced) )(?:pro(?:t|te|tei|tein|tien)?|phe|phenylalanine)\b|^lp (?!drink)/;
 
 export interface QueryWords {
   words: string[];

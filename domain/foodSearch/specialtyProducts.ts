@@ -35,7 +35,7 @@ function hasFormulaWord(words: string[]): boolean {
 /** In order of precedence. A formula's protein is not limited, so a doubtful product is none. */
 const NAME_LISTS: [SearchableMap<true>, (otherWords: string[], namesFood: boolean) => boolean][] = [
   [indexNames(FORMULA_NAMES), () => true],
-  [indexNames(LOW_PROTEIN_BRANDS), () => false],
+  [indexNames(LOW_PROTEIN_BRANDS), (words) => words.includes('formula')],
   [indexNames(DISORDER_CODES), (words, namesFood) => hasFormulaWord(words) || !namesFood],
   [indexNames(MANUFACTURERS), hasFormulaWord],
 ];

@@ -1,13 +1,15 @@
-import { completeLabelFood } from '@/domain/customFoods/labelComposition';
+import { AMINO_ACIDS } from '@/constants/nutrients';
+import { completeLabelFood, isFromRelease1 } from '@/domain/customFoods/labelComposition';
 import { createMixComposition, getMixGrams } from '@/domain/customFoods/mixComposition';
 import { convertCustomFood } from '@/domain/foodLibrary/customFood';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { isRecipeFoodId, toRecipeFoodId } from '@/domain/recipes/recipeFoodId';
-import { renewRecipePortion } from '@/domain/recipes/recipePortion';
+import { type IngredientLookup, renewRecipePortion } from '@/domain/recipes/recipePortion';
 import type { Food } from '@/types/food';
 import type { Recipe } from '@/types/recipes';
-import type { CustomFood, EntityData, Portion, Serving } from '@/types/records';
+import type { Composition, CustomFood, EntityData, Portion, Serving } from '@/types/records';
 import { groupBy } from '@/utils/groupBy';
+import { memoizeByValue } from '@/utils/memoizeByValue';
 import { roundDecimal } from '@/utils/rounding';
 
 import { createSnapshot, toPortion } from './portions';
@@ -17,6 +19,7 @@ import {
   getTypedValues,
   selectTypedValues,
   type TypedValueData,
+  type TypedValues,
 } from './typedValues';
 
 export interface FoodRecords {
@@ -33,10 +36,26 @@ export interface FoodResolver {
   getFood(foodId: string): Food | undefined;
   /** Without the values that were typed for it. */
   getBaseFood(foodId: string): Food | undefined;
+  /** Keeps its identity and its results, so that the sums of recipes can be cached by it. */
+  getIngredient: IngredientLookup;
   /** The profile's own servings, then the food's. */
   listServings(foodId: string): Serving[];
+  /** Adds the values that were typed for a food that `getFood` lacks, such as a recipe. */
+  applyOwnValues(portion: Portion): Portion;
   /** The same quantity of the food as it is now. A deleted food keeps its earlier values. */
   renewPortion(portion: Portion): Portion;
+}
+
+/**
+ * Release 1.0 kept a typed value only in the snapshots. Any other value that `snapshot` has and a
+ * custom food lacks was deleted from the food or from an ingredient, and must not return.
+ */
+function getSnapshotValues(snapshot: Composition, food: Food, record?: CustomFood): TypedValues {
+  const values = getTypedValues(snapshot, food);
+  if (!record) return values;
+  if (!isFromRelease1(record)) return {};
+  const aminoAcids = AMINO_ACIDS.filter((key) => key in values && record.per100g[key] === null);
+  return Object.fromEntries(aminoAcids.map((key) => [key, values[key]]));
 }
 
 export function createFoodResolver(records: FoodRecords): FoodResolver {
@@ -75,8 +94,21 @@ export function createFoodResolver(records: FoodRecords): FoodResolver {
     return applyTypedValues(food, selectTypedValues(valuesOfUnknowns, food));
   }
 
+  const getIngredient = memoizeByValue(getFood);
+
   function listServings(foodId: string): Serving[] {
     return [...(servingsByFoodId.get(foodId) ?? []), ...(getBaseFood(foodId)?.servings ?? [])];
+  }
+
+  function applyOwnValues(portion: Portion, snapshotValues?: TypedValues): Portion {
+    const ownValues = selectTypedValues(
+      typedValuesByFoodId.get(portion.foodId) ?? [],
+      portion.snapshot,
+    );
+    return {
+      ...portion,
+      snapshot: applyTypedValues(portion.snapshot, { ...snapshotValues, ...ownValues }),
+    };
   }
 
   /** A recipe of the collection, a quick add or a deleted food. */
@@ -84,28 +116,26 @@ export function createFoodResolver(records: FoodRecords): FoodResolver {
     const recipe = isRecipeFoodId(portion.foodId)
       ? records.recipes?.find(({ id }) => toRecipeFoodId(id) === portion.foodId)
       : undefined;
-    const renewed = (recipe && renewRecipePortion(portion, recipe)) ?? toPortion(portion);
-    const values = {
-      ...getTypedValues(portion.snapshot, renewed.snapshot),
-      ...selectTypedValues(typedValuesByFoodId.get(portion.foodId) ?? [], renewed.snapshot),
-    };
-    return { ...renewed, snapshot: applyTypedValues(renewed.snapshot, values) };
+    const renewed =
+      (recipe && renewRecipePortion(portion, recipe, getIngredient)) ?? toPortion(portion);
+    const snapshotValues = getTypedValues(portion.snapshot, renewed.snapshot);
+    return applyOwnValues(renewed, snapshotValues);
   }
 
   function renewPortion(portion: Portion): Portion {
     const { foodId, snapshot } = portion;
     const food = getFood(foodId);
     if (!food) return renewUnlistedPortion(portion);
+    const record = customFoodsById.get(foodId);
     return {
-      ...renewAmount(portion, food, listServings(foodId)),
+      ...renewAmount(portion, food, listServings(foodId), record?.servingRenames),
       foodId,
-      // Release 1.0 kept a typed value only in the snapshots.
       snapshot: applyTypedValues(
         createSnapshot(food, snapshot.isCounted),
-        getTypedValues(snapshot, food),
+        getSnapshotValues(snapshot, food, record),
       ),
     };
   }
 
-  return { getFood, getBaseFood, listServings, renewPortion };
+  return { getFood, getBaseFood, getIngredient, listServings, applyOwnValues, renewPortion };
 }

@@ -57,7 +57,8 @@ export function getInitialAmount(
   const [baseUnit, ounce] = measures;
   if (baseUnit === undefined) return toPortionAmount(1, food.servings[0] ?? null);
   const lastMeasure = measures.find((unit) => lastUnit !== undefined && isSameUnit(unit, lastUnit));
-  const unit = [lastMeasure, prefersOunces ? ounce : baseUnit].find((it) => it !== undefined) ?? null;
+  const unit =
+    [lastMeasure, prefersOunces ? ounce : baseUnit].find((it) => it !== undefined) ?? null;
   if (unit === ounce) return toPortionAmount(1, unit);
   const labelServing = food.source === 'custom' ? food.servings[0] : undefined;
   const quantity = labelServing ? convertQuantity(labelServing.grams, unit) : DEFAULT_QUANTITY;
@@ -69,7 +70,10 @@ export function convertQuantity(grams: number, unit: PortionUnit): number {
   if (unit === null) return grams;
   // A stored weight has two decimals, so it can be this much below the quantity that gave it.
   const gramsTolerance = 0.005;
-  return floorDecimal((grams + gramsTolerance) / unit.grams, unit.label === 'mL' ? 1 : 2);
+  const quantity = (grams + gramsTolerance) / unit.grams;
+  // Three significant digits or more, so that a part of a large unit keeps its weight.
+  const decimalCount = Math.max(unit.label === 'mL' ? 1 : 2, 2 - Math.floor(Math.log10(quantity)));
+  return floorDecimal(quantity, decimalCount);
 }
 
 /** What may be typed after a number to mean `unit`: "g", "mL", or "slice" for "1 slice". */
@@ -116,7 +120,10 @@ export function createAmountFormSchema(
     const leftoverUnit = findAmountUnit(input.leftovers, measureUnit, units);
     const syntax = { decimalSeparator, allowsFraction: true };
     const quantitySchema = createNumberSchema({ ...syntax, unit: getUnitName(unit) });
-    const leftoverSchema = createOptionalNumberSchema({ ...syntax, unit: getUnitName(leftoverUnit) });
+    const leftoverSchema = createOptionalNumberSchema({
+      ...syntax,
+      unit: getUnitName(leftoverUnit),
+    });
     const quantity = quantitySchema.safeParse(input.quantity);
     const leftovers = leftoverSchema.safeParse(input.leftovers);
     if (!quantity.success) return addIssue('quantity', quantity.error.issues[0]?.message);

@@ -1,3 +1,4 @@
+import type { ServingRename } from '@/domain/customFoods/servingRenames';
 import type { Portion, Serving } from '@/types/records';
 
 import { isPortionWeight } from './portions';
@@ -19,12 +20,15 @@ const BATCH_LABEL = 'Whole batch';
 export function findPresentUnit(
   serving: Serving,
   units: readonly PortionUnit[],
+  renames: readonly ServingRename[] = [],
 ): Serving | undefined {
   const servings = units.filter((unit) => unit !== null);
+  const rename = renames.find(({ formerLabel }) => formerLabel === serving.label);
   const shares = SHARE_LABEL.test(serving.label) ? servings : [];
   return (
     servings.find((unit) => isSameUnit(unit, serving)) ??
     servings.find(({ label }) => label === serving.label) ??
+    servings.find(({ label }) => label === rename?.label) ??
     shares.find(({ label }) => SHARE_LABEL.test(label)) ??
     shares.find(({ label }) => label === BATCH_LABEL) ??
     servings.find(({ grams }) => grams === serving.grams)
@@ -39,12 +43,15 @@ export function renewAmount(
   { grams, serving }: Portion,
   food: FoodMeasure,
   servings: readonly Serving[],
+  renames?: readonly ServingRename[],
 ): PortionAmount {
   if (!serving) return { grams, serving };
   const measures = listMeasureUnits(food);
   // An entry from before the food had a density has ounces of weight, and a liquid's are fluid.
   const isOunce = getMeasureSymbol(serving) === 'oz';
-  const unit = isOunce ? measures[1] : findPresentUnit(serving, [...measures, ...servings]);
+  const unit = isOunce
+    ? measures[1]
+    : findPresentUnit(serving, [...measures, ...servings], renames);
   if (unit && isSameUnit(unit, serving)) return { grams, serving };
   const amount = unit && toPortionAmount(serving.quantity, unit);
   return amount && isPortionWeight(amount.grams) ? amount : toPortionAmount(grams, null);

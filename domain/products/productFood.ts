@@ -38,7 +38,9 @@ function createEntry({ label, isFormula, containsAspartame }: Product): LabelEnt
   };
   const isCredible = (key: AminoAcid): boolean => [null, 'high'].includes(findSlipKey(entry, key));
   const aminoAcids = mapAminoAcids((key) => (isCredible(key) ? label.values[key] : null));
-  return { ...entry, values: { ...label.values, ...aminoAcids } };
+  const values = { ...label.values, ...aminoAcids };
+  const boundedNutrients = label.boundedNutrients.filter((key) => values[key] !== null);
+  return { ...entry, values, boundedNutrients };
 }
 
 /** Protein says nothing about an amino acid that is, or may be, added to the product. */

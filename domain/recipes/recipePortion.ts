@@ -1,4 +1,3 @@
-import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { combinePortions, sumGrams } from '@/domain/nutrition/combinePortions';
 import { scalePortion, toPortionAmount } from '@/domain/nutrition/portionUnits';
 import { createSnapshot } from '@/domain/nutrition/portions';
@@ -13,37 +12,40 @@ function getServingGrams({ ingredients, servings }: Recipe): number {
   return Math.ceil(sumGrams(ingredients) / servings);
 }
 
-/** A collection uses the same few hundred foods in thousands of recipes. */
-const foodsById = new Map<string, Composition | undefined>();
+/** A collection uses the same few hundred foods in thousands of recipes, so memoize it. */
+export type IngredientLookup = (foodId: string) => Composition | undefined;
 
-function getIngredientFood(foodId: string): Composition | undefined {
-  if (!foodsById.has(foodId)) foodsById.set(foodId, getLibraryFood(foodId));
-  return foodsById.get(foodId);
-}
-
-const combineIngredients = memoizeByIdentity((recipe: Recipe): Composition | null => {
-  const portions = recipe.ingredients.flatMap(({ foodId, grams }) => {
-    const snapshot = getIngredientFood(foodId);
-    return snapshot ? [{ snapshot, grams }] : [];
-  });
-  if (portions.length < recipe.ingredients.length) return null;
-  return combinePortions(portions, getServingGrams(recipe) * recipe.servings);
-});
+const combineIngredients = memoizeByIdentity((getIngredient: IngredientLookup) =>
+  memoizeByIdentity((recipe: Recipe): Composition | null => {
+    const portions = recipe.ingredients.flatMap(({ foodId, grams }) => {
+      const snapshot = getIngredient(foodId);
+      return snapshot ? [{ snapshot, grams }] : [];
+    });
+    if (portions.length < recipe.ingredients.length) return null;
+    return combinePortions(portions, getServingGrams(recipe) * recipe.servings);
+  }),
+);
 
 interface RecipePortionOptions {
   servingLabel: string;
   description: string;
+  getIngredient: IngredientLookup;
   isCounted(foodId: string): boolean;
 }
 
 /** The same servings of `recipe` as it is now. Null when the library lacks an ingredient. */
-export function renewRecipePortion(portion: Portion, recipe: Recipe): Portion | null {
+export function renewRecipePortion(
+  portion: Portion,
+  recipe: Recipe,
+  getIngredient: IngredientLookup,
+): Portion | null {
   const { serving, snapshot } = portion;
   const renewed =
     serving &&
     createRecipePortion(recipe, {
       servingLabel: serving.label,
       description: snapshot.description,
+      getIngredient,
       isCounted: () => snapshot.isCounted,
     });
   return renewed && scalePortion(renewed, serving.quantity);
@@ -52,9 +54,9 @@ export function renewRecipePortion(portion: Portion, recipe: Recipe): Portion | 
 /** One serving. Null when the library lacks an ingredient, since every sum would be too low. */
 export function createRecipePortion(
   recipe: Recipe,
-  { servingLabel, description, isCounted }: RecipePortionOptions,
+  { servingLabel, description, getIngredient, isCounted }: RecipePortionOptions,
 ): Portion | null {
-  const composition = combineIngredients(recipe);
+  const composition = combineIngredients(getIngredient)(recipe);
   if (composition === null) return null;
   const foodId = toRecipeFoodId(recipe.id);
   return {

@@ -219,6 +219,8 @@ describe('confirmation', () => {
     [{ phe: '0.027', protein: '15', isFormula: true }, ['phe']],
     [{ phe: '27', leu: '1.9', protein: '15', isFormula: true }, ['leu']],
     [{ phe: '<0.5', protein: '15', isFormula: true }, []],
+    [{ phe: 'trace', protein: '5' }, ['phe']],
+    [{ phe: '<10', protein: '0.5' }, []],
   ])('%j asks about %j', (overrides, expectedAminoAcids) => {
     expect(listValuesToConfirm(readEntry(overrides), readEntry())).toEqual(expectedAminoAcids);
   });

@@ -18,6 +18,8 @@ test.each([
   ['a food that a similar one stands in for', 'crumpet', 'closest'],
   ['a brand with one food word', 'Skinny pop', 'closest'],
   ['words scattered through another food', 'real foods', 'closest'],
+  ['a substitute, beside a food that contains the staple', 'oat milk', 'closest'],
+  ['a kind of a staple', 'skim milk', 'exact'],
   ['a brand two letters from a rare food', 'Quavers', 'none'],
   ['a short brand one letter from a food', 'Skips', 'none'],
 ])('%s, "%s", is matched as %s', (_, query, expected) => {
@@ -59,6 +61,11 @@ test.each([
   ['pku bread', 'lowProtein'],
   ['low protein bread', 'lowProtein'],
   ['lowpro pasta', 'lowProtein'],
+  ['lo pro pasta', 'lowProtein'],
+  ['low phe bread', 'lowProtein'],
+  ['no protein milk', 'lowProtein'],
+  ['LP bread', 'lowProtein'],
+  ['protein-free formula', 'formula'],
 ])('"%s" is recognized as %s, and matches no ordinary food', (query, kind) => {
   expect(searchFoods(query)).toMatchObject({ match: 'none', foods: [], specialty: { kind } });
 });

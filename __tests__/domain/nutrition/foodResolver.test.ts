@@ -1,6 +1,8 @@
 import { createFood } from '@/__tests__/support/nutritionFixtures';
 import { createLabelFood, createMixFood } from '@/dev/seed/foods';
 import { createSamplePortion } from '@/dev/seed/sampleRecords';
+import { createLabelFormSchema } from '@/domain/customFoods/labelForm';
+import { createLabelInput } from '@/domain/customFoods/labelFormDefaults';
 import { getLibraryFood } from '@/domain/foodLibrary/foodLibrary';
 import { getContribution } from '@/domain/nutrition/contribution';
 import { createFoodResolver } from '@/domain/nutrition/foodResolver';
@@ -23,6 +25,18 @@ function createPasta(input = {}) {
     phe: '30',
     ...input,
   });
+}
+
+/** Saves the label form of `food` after `changeInput`. */
+function editLabel(food, changeInput) {
+  const input = createLabelInput(food, '.');
+  const schema = createLabelFormSchema({
+    decimalSeparator: '.',
+    restrictedAminoAcids: [],
+    defaultServingLabel: '1 serving',
+    source: food,
+  });
+  return { ...food, ...schema.parse({ ...input, ...changeInput(input) }) };
 }
 
 function createMix(id, ingredients, input = {}) {
@@ -70,6 +84,81 @@ test('two slices in a mix follow the slice from 25 to 50 g', () => {
   const toast = createMix('toast', [createServingPortion(createBread('25'), 2)]);
 
   expect(getRenewedValue(createServingPortion(toast, 1), [toast, createBread('50')])).toBe(80);
+});
+
+describe('two slices of 25 g, logged again,', () => {
+  const bread = createPasta({
+    phe: '80',
+    otherServings: [
+      { label: '1 slice', grams: '25' },
+      { label: '1 loaf', grams: '500' },
+    ],
+  });
+  const portion = createServingPortion(bread, 2);
+  const editSlice = (food, changes) =>
+    editLabel(food, ({ otherServings: [slice, loaf] }) => ({
+      otherServings: [{ ...slice, ...changes }, loaf],
+    }));
+
+  test('follow a slice that was renamed and reweighed', () => {
+    const food = editSlice(bread, { label: '1 thick slice', grams: '50' });
+
+    expect(getRenewedValue(portion, [food])).toBe(80);
+  });
+
+  test('follow it through a second rename and an unrelated edit', () => {
+    const renamed = editSlice(editSlice(bread, { label: 'Thick' }), {
+      label: 'Toast',
+      grams: '50',
+    });
+
+    expect(getRenewedValue(portion, [editLabel(renamed, () => ({ brand: 'Acme' }))])).toBe(80);
+  });
+
+  test('keep their weight when the slice is deleted', () => {
+    const food = editLabel(bread, ({ otherServings }) => ({
+      otherServings: otherServings.slice(1),
+    }));
+
+    expect(getRenewedValue(portion, [food])).toBe(40);
+  });
+});
+
+test('a label’s serving that was named and reweighed keeps the label’s value', () => {
+  const bread = createPasta({ basis: 'serving', servingGrams: '25', phe: '40' });
+  const food = editLabel(bread, () => ({ servingLabel: '1 slice', servingGrams: '50' }));
+
+  expect(getRenewedValue(createServingPortion(bread, 2), [food])).toBe(80);
+});
+
+describe('a value that was deleted from a label', () => {
+  const soda = createPasta({
+    protein: '0',
+    phe: '0',
+    zeroProtein: 'none',
+    containsAspartame: true,
+  });
+  const correctedSoda = editLabel(soda, () => ({ phe: '' }));
+  const punch = createMix('punch', [createSamplePortion(soda, 200)]);
+
+  test.each([
+    ['the food', soda],
+    ['a mix', punch],
+  ])('is unknown when %s is logged again', (_, food) => {
+    const { snapshot } = renewPortion(createSamplePortion(food, 100), {
+      customFoods: [correctedSoda, punch],
+    });
+
+    expect(snapshot.per100g.phe).toBeNull();
+  });
+
+  test('differs from one that release 1.0 kept in an entry', () => {
+    const per100g = { ...correctedSoda.per100g, thr: null, trp: null, tyr: null };
+    const savedSoda = { ...correctedSoda, per100g };
+    const portion = createSamplePortion(applyTypedValues(savedSoda, { phe: 30 }), 100);
+
+    expect(getRenewedValue(portion, [savedSoda])).toBe(30);
+  });
 });
 
 test('mixes that contain each other still resolve', () => {
@@ -138,6 +227,25 @@ describe('a typed value', () => {
     expect(renewPortion(earlierPortion, { typedValues }).snapshot.per100g.phe).toBe(30);
   });
 
+  test('reaches a recipe of the collection', () => {
+    const recipe = {
+      id: 'ice',
+      title: 'Ice',
+      servings: 2,
+      ingredients: [{ foodId: COLA.id, grams: 400 }],
+    };
+    const portion = createRecipePortion(recipe, {
+      servingLabel: '1 serving',
+      description: '',
+      getIngredient: getLibraryFood,
+      isCounted: () => true,
+    });
+
+    const { snapshot, grams } = renewPortion(portion, { recipes: [recipe], typedValues });
+
+    expect(getContribution(snapshot, grams, 'phe').value).toBe(60);
+  });
+
   test('reaches a mix', () => {
     const float = createMix('float', [createSamplePortion(COLA, 200)]);
     const { snapshot } = renewPortion(createSamplePortion(float, 100), {
@@ -179,7 +287,12 @@ test('two servings of a recipe follow the collection from four servings to two',
     servings: 4,
     ingredients: [{ foodId: '11363', grams: 400 }],
   };
-  const options = { servingLabel: '1 serving', description: '', isCounted: () => true };
+  const options = {
+    servingLabel: '1 serving',
+    description: '',
+    getIngredient: getLibraryFood,
+    isCounted: () => true,
+  };
   const portion = scalePortion(createRecipePortion(recipe, options), 2);
 
   const { snapshot, grams } = renewPortion(portion, { recipes: [{ ...recipe, servings: 2 }] });

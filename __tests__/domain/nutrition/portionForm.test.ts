@@ -103,6 +103,7 @@ test.each([
   [100, OUNCE, 3.52],
   [56.7, OUNCE, 2],
   [183, CUP, 1.5],
+  [55, { label: 'Whole batch', grams: 1000 }, 0.055],
 ])('%d g in the unit %j is %d', (grams, unit, expected) => {
   expect(convertQuantity(grams, unit)).toBe(expected);
 });

@@ -12,7 +12,12 @@ import { getRecipeHue } from '@/domain/recipes/recipeHue';
 import { createRecipePortion } from '@/domain/recipes/recipePortion';
 import { searchRecipes } from '@/domain/recipes/recipeSearch';
 
-const OPTIONS = { servingLabel: '1 serving', description: 'recipe', isCounted: () => true };
+const OPTIONS = {
+  servingLabel: '1 serving',
+  description: 'recipe',
+  getIngredient: getLibraryFood,
+  isCounted: () => true,
+};
 const { recipes: bundledRecipes } = JSON.parse(
   readFileSync('server/aminote/recipes/data/aminote_recipes.json', 'utf8'),
 );

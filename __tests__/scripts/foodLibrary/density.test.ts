@@ -14,6 +14,11 @@ test.each([
   ['Orange juice, raw', 1.05],
   ['Soup, chicken broth, ready-to-serve', 1.05],
   ['Infant formula, PBM PRODUCTS, store brand, ready-to-feed', 1.03],
+  ['Infant formula, NESTLE, GOOD START SOY, with DHA and ARA, ready-to-feed', 1.03],
+  ['Babyfood, juice, apple, with calcium', 1.03],
+  ['Babyfood, water, bottled', 1],
+  ['Fluid replacement, electrolyte solution', 1.055],
+  ['Shake, fast food, vanilla', 0.7],
 ])('%s weighs %d g per mL', (usdaName, expected) => {
   expect(getDensity(usdaName)).toBeCloseTo(expected, 2);
 });
@@ -25,6 +30,9 @@ test.each([
   'Yogurt, vanilla, non-fat',
   'Peaches, canned, juice pack',
   'Soup, chicken rice, dry, mix',
+  'Pork, cured, ham with natural juices, rump',
+  'Beverages, coffee, instant, with chicory',
+  'Jams, preserves, marmalades, sweetened with fruit juice',
 ])('%s is not measured as a liquid', (usdaName) => {
   expect(getDensity(usdaName)).toBeNull();
 });

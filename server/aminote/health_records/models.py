@@ -88,6 +88,7 @@ class CustomFood(HealthRecord):
     is_formula: Mapped[bool]
     contains_aspartame: Mapped[bool]
     servings: Mapped[JsonArray]
+    serving_renames: Mapped[JsonArray]
     label: Mapped[JsonObject | None]
     ingredients: Mapped[JsonArray]
     finished_grams: Mapped[float | None]

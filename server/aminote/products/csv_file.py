@@ -50,9 +50,18 @@ UNITS_BY_HEADING = {
 FIELDS_BY_HEADING = {
     heading: field for field, headings in HEADINGS_BY_FIELD.items() for heading in headings.split()
 } | {heading: code for heading, (code, _unit) in UNITS_BY_HEADING.items()}
-QUANTITY_PATTERN = re.compile(r"(?:per\s+)?(<)?\s*(.*?)\s*(mg|g|ml|kcal)?", re.I | re.S)
+# The first word of a heading that is meant as a nutrient's column, by that nutrient.
+NUTRIENT_WORD_PATTERNS = {"kcal": re.compile(r"(energ|calori|kcal|kj).*")} | {
+    code: re.compile(rf"{code}|{name[:5]}.*") for code, name in AMINO_ACID_NAMES.items()
+}
+QUANTITY_PATTERN = re.compile(r"(?:per\s+)?(<)?\s*(.*?)\s*(mg|g|ml|kcal|kj)?", re.I | re.S)
+KILOJOULES_PER_KILOCALORIE = 4.184
 # By the unit typed and the unit stored.
-UNIT_FACTORS = {("g", "mg"): MILLIGRAMS_PER_GRAM, ("mg", "g"): 1 / MILLIGRAMS_PER_GRAM}
+UNIT_FACTORS = {
+    ("g", "mg"): MILLIGRAMS_PER_GRAM,
+    ("mg", "g"): 1 / MILLIGRAMS_PER_GRAM,
+    ("kj", "kcal"): 1 / KILOJOULES_PER_KILOCALORIE,
+}
 STORED_UNITS = {"protein": "g", "kcal": "kcal"} | dict.fromkeys(AminoAcid, "mg")
 BLANK_CELLS = {"", "-", "\N{EN DASH}", "n/a", "na", "#n/a", "null"}
 
@@ -61,6 +70,20 @@ def split_quantity(text: str) -> tuple[bool, str, str]:
     """Return whether `text` is an upper bound such as "<0.5 g", its number and its unit."""
     match = QUANTITY_PATTERN.fullmatch(text)
     return (bool(match[1]), match[2], (match[3] or "").lower()) if match else (False, text, "")
+
+
+def check_nutrient_headings(table: CsvTable) -> None:
+    """Refuse an unrecognized heading of a nutrient, whose values would be lost without notice."""
+    for heading, field in zip(table.headings, table.fields, strict=True):
+        first_word = re.split(r"[\W_]", heading.strip().lower())[0]
+        for nutrient, pattern in NUTRIENT_WORD_PATTERNS.items():
+            if field is None and nutrient not in table.fields and pattern.fullmatch(first_word):
+                expected = "kcal" if nutrient == "kcal" else f"{nutrient} (mg)"
+                raise ImportFileError(
+                    f"the heading {heading!r:.80} is not recognized; write {expected!r}, "
+                    "with values for the amount in the per column",
+                    table.line_number,
+                )
 
 
 class ProductParser:
@@ -157,6 +180,7 @@ class ProductParser:
 def read_csv_products(text: TextIO) -> Iterator[tuple[int, dict[str, object]]]:
     """Yield the line number and the row of each product."""
     table = CsvTable(text, FIELDS_BY_HEADING, REQUIRED_FIELDS)
+    check_nutrient_headings(table)
     records = list(table.read_records())
     parser = ProductParser(table, infer_day_first(values.get("date", "") for _, values in records))
     for line_number, values in records:

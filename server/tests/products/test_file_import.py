@@ -64,6 +64,17 @@ def test_amino_acid_without_a_unit_is_refused(import_text):
     assert "line 2: phe '15' needs a unit" in result.stderr
 
 
+@pytest.mark.parametrize("heading", ["Phe (mg/100 g)", "Phenylalanin (mg)", "Energy (kJ)"])
+def test_unrecognized_nutrient_heading_is_refused(import_text, heading):
+    result = import_text(f"{HEADER.replace('Phe (mg)', heading)}\n{ROW}")
+    assert f"line 1: the heading '{heading}' is not recognized" in result.stderr
+
+
+def test_kilojoules_are_converted(import_text, user):
+    import_text(f"{HEADER},kcal,Energy (kJ)\n{ROW},418.4 kJ,418.4")
+    assert search_products(user, "loaf")[0]["label"]["values"]["kcal"] == 100
+
+
 def test_bound_is_stored_as_half_and_marked(import_text, user):
     import_text(f"{HEADER}\n{ROW.replace('0.5,15', 'trace,<10')}")
     label = search_products(user, "loaf")[0]["label"]

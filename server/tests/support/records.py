@@ -78,6 +78,7 @@ RECORD_DATA = {
         "ingredients": [],
         "finishedGrams": None,
         "finishedMilliliters": None,
+        "servingRenames": [],
     },
     "favorite_food": {"foodId": "09040"},
     "uncounted_food": {"foodId": "09040"},

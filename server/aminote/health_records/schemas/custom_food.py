@@ -62,6 +62,13 @@ class FoodLabel(Schema):
         return self
 
 
+class ServingRename(Schema):
+    """A portion that was saved in `formerLabel` is logged again in the serving `label`."""
+
+    former_label: ShortText
+    label: ShortText
+
+
 class CustomFoodData(Composition):
     name: Name
     brand: ShortText | None
@@ -71,6 +78,9 @@ class CustomFoodData(Composition):
     ingredients: PortionList
     finished_grams: PositiveQuantity | None
     finished_milliliters: PositiveQuantity | None = None
+    serving_renames: Annotated[
+        list[ServingRename], Field(max_length=limits.MAX_SERVINGS_PER_FOOD)
+    ] = Field(default=[])
 
     @model_validator(mode="after")
     def check_entered_values(self) -> Self:
