@@ -1,6 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { seedCaregiver, seedRecords, seedUser, signInPhone } from '@/dev/backend/seeding';
+import { createSampleMedication } from '@/dev/seed/medications';
 import { createFoodLogEdit } from '@/dev/seed/sampleRecords';
 import { ENTITY_NAMES } from '@/storage/entities';
 import { API_PERMISSIONS } from '@/types/apiPermissions';
@@ -83,6 +84,16 @@ test('a sitter sees the day’s entries, and is offered neither mood nor trends'
   expect(screen.queryByRole('button', { name: /^Mood/ })).toBeNull();
   expect(screen.queryByRole('tab', { name: 'Trends' })).toBeNull();
 });
+
+test.each(['/health', '/health?section=labs', '/health?section=growth'])(
+  '%s shows a sitter the medications, and no withheld section',
+  async (url) => {
+    await openAsSitter(url, createSampleMedication('Sapropterin').edits);
+
+    expect((await screen.findAllByText('Sapropterin'))[0]).toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: /Labs|Growth|Diagnoses/ })).toBeNull();
+  },
+);
 
 test('a sitter’s menu leaves out reports, devices and research', async () => {
   await openAsSitter('/');

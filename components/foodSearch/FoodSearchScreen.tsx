@@ -10,7 +10,7 @@ import { Banner, Column, IconButton, SegmentedControl } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { hasActiveFilter, NO_FILTERS } from '@/domain/foodSearch/foodFilters';
 import { useDayStatus } from '@/hooks/useDayStatus';
-import { useFormat } from '@/hooks/useFormat';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useMealSlotParams } from '@/hooks/useMealSlotParams';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
@@ -31,7 +31,7 @@ const TABS = ['foods', 'myFoods', 'meals'] as const;
 
 export function FoodSearchScreen(): ReactElement {
   const { t } = useTranslation(['search', 'nutrition']);
-  const { formatDate } = useFormat();
+  const formatDate = useDateFormat();
   const { displayName } = useActiveProfile();
   const today = useToday();
   const slot = useMealSlotParams();

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, ListRow, Text } from '@/components/ui';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useFormat } from '@/hooks/useFormat';
-import { useToday } from '@/hooks/useToday';
-import { isSameYear } from '@/utils/dates';
 
 import { DoseStatusIcon } from './DoseStatusIcon';
 import type { RecordView } from './slotView';
@@ -19,9 +18,9 @@ export function DoseRecordRow({
   hasDivider: boolean;
 }): ReactElement {
   const { t } = useTranslation('medications');
-  const { formatDate, formatTime } = useFormat();
+  const { formatTime } = useFormat();
+  const formatDate = useDateFormat();
   const { formatAuthor } = useMedicationFormat();
-  const isCurrentYear = isSameYear(record.localDate, useToday());
   const { date, time } = (record.status === 'skipped' && record.scheduledOccurrence) || {
     date: record.localDate,
     time: record.localTime,
@@ -29,7 +28,7 @@ export function DoseRecordRow({
 
   return (
     <ListRow
-      title={`${formatDate(date, isCurrentYear ? 'weekdayShort' : 'medium')} · ${formatTime(time)}`}
+      title={`${formatDate(date, 'weekdayShort')} · ${formatTime(time)}`}
       subtitle={
         <Column gap="none">
           <Text variant="caption" color="muted">

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui';
-import { useFormat } from '@/hooks/useFormat';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { usePendingPlans } from '@/hooks/usePendingPlans';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useShownDate, useToday } from '@/hooks/useToday';
@@ -16,7 +16,7 @@ const ENTITIES = ['planned_entry', 'skipped_plan', 'food_log'] as const;
 /** Asks about the latest past day whose planned food nobody has confirmed. */
 export function UnconfirmedPlansBanner(): ReactElement | null {
   const { t } = useTranslation('planning');
-  const { formatDate } = useFormat();
+  const formatDate = useDateFormat();
   const today = useToday();
   const [, selectDate] = useShownDate();
   // A role without history cannot see the earlier logs that confirm a plan.

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui';
 import type { DateBarProps } from '@/components/ui/DateBar';
 import { DatePickerDialog } from '@/components/ui/DatePickerDialog';
-import { useFormat } from '@/hooks/useFormat';
+import { useDateFormat } from '@/hooks/useDateFormat';
 
 export function CalendarButton({ date, lastDate, onChange }: DateBarProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const formatDate = useDateFormat();
   const [isPicking, setIsPicking] = useState(false);
 
   return (

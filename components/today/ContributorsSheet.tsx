@@ -20,6 +20,7 @@ import {
 } from '@/components/ui';
 import { type Contributor, listContributors } from '@/domain/nutrition/contributors';
 import type { TargetStatus } from '@/domain/nutrition/targetStatus';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import type { LocalDate } from '@/types/dates';
@@ -45,7 +46,8 @@ export function ContributorsSheet({
   onClose,
 }: ContributorsSheetProps): ReactElement {
   const { t } = useTranslation(['today', 'nutrition']);
-  const { formatDate, formatNumber } = useFormat();
+  const { formatNumber } = useFormat();
+  const formatDate = useDateFormat();
   const { formatAmount, formatValue, formatPortion } = useNutrientFormat();
   const hasLargeText = useHasLargeText();
   const { target, consumed } = status;

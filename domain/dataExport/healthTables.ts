@@ -1,5 +1,6 @@
 import type { CsvRow } from '@/domain/documents/csv';
 import { getLabStatus } from '@/domain/labs/labStatus';
+import { RATINGS } from '@/domain/wellbeing/ratings';
 
 import { createTable, type ExportContext } from './columns';
 
@@ -22,10 +23,14 @@ export function createLabTable(context: ExportContext): Iterable<CsvRow> {
 
 export function createMoodTable(context: ExportContext): Iterable<CsvRow> {
   const { t, records, wellbeing } = context;
+  // Translated once, since a history has thousands of rows.
+  const moodNames = new Map<number, string>(
+    RATINGS.map((score) => [score, wellbeing.formatMood(score)]),
+  );
   return createTable(context, records.mood_entry, [
     [t('csv.date'), (entry) => entry.localDate],
     [t('csv.time'), (entry) => entry.localTime],
-    [t('csv.mood'), (entry) => wellbeing.formatMood(entry.score)],
+    [t('csv.mood'), (entry) => moodNames.get(entry.score) ?? null],
     [t('csv.score'), (entry) => entry.score],
     [t('csv.note'), (entry) => entry.note],
   ]);

@@ -1,5 +1,3 @@
-import Papa from 'papaparse';
-
 import { type DecimalSeparator, formatNumberInput } from '@/utils/parseNumber';
 
 /** Null is an empty cell. */
@@ -7,26 +5,28 @@ export type CsvRow = readonly (string | number | null)[];
 
 /** Excel reads a file without one in a legacy encoding, which garbles "µmol/L". */
 const BYTE_ORDER_MARK = '\uFEFF';
-/** Papa Parse's default pattern misses text that contains a line break. */
 const FORMULA_START = /^[=+\-@\t\r]/;
+const QUOTED_TEXT = /^[=+\-@\t ]|[",;\r\n\uFEFF]| $/;
 const NEWLINE = '\r\n';
 export const CHUNK_ROW_COUNT = 500;
 
 /**
- * Text that a spreadsheet would run as a formula gets a leading apostrophe. With a decimal comma
- * the delimiter is a semicolon, as spreadsheets in those regions expect.
+ * Quotes as RFC 4180 does. Text that a spreadsheet would run as a formula gets a leading
+ * apostrophe. `Papa.unparse` takes four times as long on Hermes, since it scans numbers too.
  */
+function escapeText(text: string): string {
+  if (!QUOTED_TEXT.test(text)) return text;
+  return `"${FORMULA_START.test(text) ? "'" : ''}${text.replace(/"/g, '""')}"`;
+}
+
+/** With a decimal comma the delimiter is a semicolon, as spreadsheets in those regions expect. */
 function formatRows(rows: readonly CsvRow[], decimalSeparator: DecimalSeparator): string {
-  const localizeCell = (cell: CsvRow[number]): CsvRow[number] =>
-    typeof cell === 'number' && !Number.isInteger(cell) ? formatNumberInput(cell, ',') : cell;
-  const localizedRows =
-    decimalSeparator === ',' ? rows.map((row) => row.map(localizeCell)) : [...rows];
-  const delimiter = decimalSeparator === ',' ? ';' : ',';
-  return Papa.unparse(localizedRows, {
-    delimiter,
-    newline: NEWLINE,
-    escapeFormulae: FORMULA_START,
-  });
+  const hasDecimalComma = decimalSeparator === ',';
+  function formatCell(cell: CsvRow[number]): CsvRow[number] {
+    if (typeof cell === 'string') return escapeText(cell);
+    return hasDecimalComma && !Number.isInteger(cell) ? formatNumberInput(cell, ',') : cell;
+  }
+  return rows.map((row) => row.map(formatCell).join(hasDecimalComma ? ';' : ',')).join(NEWLINE);
 }
 
 /** Consecutive parts of one file. Each is computed on demand, so a caller can pause between them. */

@@ -4,7 +4,7 @@ import { sumBy } from '@/utils/math';
 
 import { isSlotCounted, isSlotOpen, listExtraDoses, listSlots } from './doseSlots';
 import { countDoubleDoses } from './doubleDoses';
-import type { Course, DoseState, MedicationHistory, Slot } from './types';
+import type { Course, DoseState, MedicationHistory, Revision, Slot, SlotRecord } from './types';
 
 export interface Adherence {
   /** Scheduled doses that were taken, skipped or missed. Doses still open are left out. */
@@ -28,31 +28,44 @@ export interface DaySummary {
   state: DayState;
 }
 
+export interface SlotDay<R extends Revision = Revision, D extends SlotRecord = SlotRecord> {
+  date: LocalDate;
+  slots: Slot<R, D>[];
+  extraDoses: D[];
+}
+
 function countSlots(slots: readonly Slot[], state: DoseState): number {
   return slots.filter((slot) => slot.state === state).length;
 }
 
-function getDay(
-  course: Course,
-  date: LocalDate,
+/** One item for each date from `from` to `to`. */
+export function listSlotDays<R extends Revision, D extends SlotRecord>(
+  course: Course<R, D>,
+  from: LocalDate,
+  to: LocalDate,
   now: number,
-): { slots: Slot[]; extraCount: number } {
-  const slots = listSlots(course, date, now).filter((slot) => slot.state !== 'untracked');
-  return { slots, extraCount: listExtraDoses(course.dosesByDate.get(date) ?? [], slots).length };
+): SlotDay<R, D>[] {
+  return listDates(from, to).map((date) => {
+    const slots = listSlots(course, date, now).filter((slot) => slot.state !== 'untracked');
+    return { date, slots, extraDoses: listExtraDoses(course.dosesByDate.get(date) ?? [], slots) };
+  });
 }
 
 export function getAdherencePercent(takenCount: number, expectedCount: number): number | null {
   return expectedCount === 0 ? null : Math.floor((100 * takenCount) / expectedCount);
 }
 
-/** Each day from `from` to `to` is evaluated by the prescriptions in force on that day. */
+/**
+ * Each day from `from` to `to` is evaluated by the prescriptions in force on that day. A caller
+ * that has already listed those days passes them as `days`.
+ */
 export function calculateAdherence(
   course: Course | MedicationHistory,
   from: LocalDate,
   to: LocalDate,
   now: number,
+  days: readonly SlotDay[] = listSlotDays<Revision, SlotRecord>(course, from, to, now),
 ): Adherence {
-  const days = listDates(from, to).map((date) => getDay(course, date, now));
   const slots = days.flatMap((day) => day.slots).filter(isSlotCounted);
   const takenCount = countSlots(slots, 'taken');
   return {
@@ -60,7 +73,7 @@ export function calculateAdherence(
     takenCount,
     skippedCount: countSlots(slots, 'skipped'),
     missedCount: countSlots(slots, 'missed'),
-    extraCount: sumBy(days, (day) => day.extraCount),
+    extraCount: sumBy(days, (day) => day.extraDoses.length),
     doubleDoseCount: countDoubleDoses(course, { from, to }, now),
     percent: getAdherencePercent(takenCount, slots.length),
   };
@@ -80,8 +93,8 @@ export function summarizeDays(
   to: LocalDate,
   now: number,
 ): DaySummary[] {
-  return listDates(from, to).map((date) => {
-    const { slots, extraCount } = getDay(course, date, now);
-    return { date, state: getDayState(slots, extraCount) };
-  });
+  return listSlotDays(course, from, to, now).map(({ date, slots, extraDoses }) => ({
+    date,
+    state: getDayState(slots, extraDoses.length),
+  }));
 }

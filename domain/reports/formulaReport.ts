@@ -1,8 +1,9 @@
+import { createMixComposition } from '@/domain/customFoods/mixComposition';
 import { buildFeedCourses } from '@/domain/formula/feedCourses';
 import { listFeedOverrides } from '@/domain/formula/sickDayFeeds';
 import type { FeedCourse } from '@/domain/formula/types';
 import { type Adherence, calculateAdherence } from '@/domain/medications/adherence';
-import { createFoodResolver } from '@/domain/nutrition/foodResolver';
+import { createFoodResolver, type FoodResolver } from '@/domain/nutrition/foodResolver';
 import { listSickPeriods } from '@/domain/sickDays/periods';
 import type { CustomFood, FormulaPlan } from '@/types/records';
 import { isInSpan } from '@/utils/dates';
@@ -18,9 +19,11 @@ export interface FormulaCourse {
   adherence: Adherence;
 }
 
-export interface FormulaReport {
+export interface FormulaReport extends Pick<FoodResolver, 'renewPortion'> {
   courses: FormulaCourse[];
-  /** The mixes with formula that were planned or taken in the span, as they are made now. */
+  /** The planned foods, and the profile's own formulas that were taken in the span. */
+  foodIds: ReadonlySet<string>;
+  /** The mixes among `foodIds`, as they are made now. */
   recipes: CustomFood[];
 }
 
@@ -52,20 +55,26 @@ export function createFormulaReport(records: ReportRecords, options: ReportOptio
     customServings: records.custom_serving,
     typedValues: records.typed_value,
   });
+  // A plan's next feed follows the food as it is now; a period that is over keeps the snapshot.
+  const isOver = options.span.to < options.today;
   const courses = listCourses(feedCourses, options).map((course) => ({
     ...course,
-    plan: course.isStopped
-      ? course.plan
-      : { ...course.plan, portion: renewPortion(course.plan.portion) },
+    plan:
+      course.isStopped || isOver
+        ? course.plan
+        : { ...course.plan, portion: renewPortion(course.plan.portion) },
   }));
+  const customFoodIds = new Set(records.custom_food.map(({ id }) => id));
   const foodIds = new Set([
     ...courses.map(({ plan }) => plan.portion.foodId),
     ...records.food_log
       .filter((log) => log.snapshot.formulaProtein > 0 && isInSpan(log.localDate, options.span))
-      .map((log) => log.foodId),
+      .map((log) => log.foodId)
+      .filter((foodId) => customFoodIds.has(foodId)),
   ]);
-  const recipes = records.custom_food.filter(
-    (food) => foodIds.has(food.id) && food.ingredients.length > 0,
-  );
-  return { courses, recipes };
+  const recipes = records.custom_food
+    .filter((food) => foodIds.has(food.id) && food.ingredients.length > 0)
+    .map((food) => ({ ...food, ingredients: food.ingredients.map(renewPortion) }))
+    .map((mix) => ({ ...mix, ...createMixComposition(mix) }));
+  return { courses, foodIds, recipes, renewPortion };
 }

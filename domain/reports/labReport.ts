@@ -23,6 +23,8 @@ export interface BloodSample {
   /** The result of that date that matters most for the disorder. */
   reading: LabReading;
   intake: SampleIntake;
+  /** Those of the days of `intake`. They have no amount, so they are in no total. */
+  breastfeeds: ReportRecords['breastfeed'];
 }
 
 export interface LabReport {
@@ -38,7 +40,7 @@ export interface LabReport {
 
 function listSamples(
   series: readonly LabSeries[],
-  { food_log: logs, targetSchedule }: ReportRecords,
+  { food_log: logs, breastfeed, targetSchedule }: ReportRecords,
   { profile }: ReportOptions,
 ): BloodSample[] {
   const logsByDate = groupBy(logs, (log) => log.localDate);
@@ -49,7 +51,12 @@ function listSamples(
       const { from, to } = getSampleIntakeSpan(date);
       const sampleLogs = listDates(from, to).flatMap((day) => logsByDate.get(day) ?? []);
       const records = { logs: sampleLogs, targetSchedule };
-      return { date, reading, intake: getSampleIntake(reading.result, records, profile.disorder) };
+      return {
+        date,
+        reading,
+        breastfeeds: breastfeed.filter((feed) => isInSpan(feed.localDate, { from, to })),
+        intake: getSampleIntake(reading.result, records, profile.disorder),
+      };
     })
     .sort((left, right) => compareText(left.date, right.date));
 }

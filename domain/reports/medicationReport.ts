@@ -1,5 +1,10 @@
-import { type Adherence, calculateAdherence } from '@/domain/medications/adherence';
-import { isSlotCounted, listDoseSlots, listExtraDoses } from '@/domain/medications/doseSlots';
+import {
+  type Adherence,
+  calculateAdherence,
+  listSlotDays,
+  type SlotDay,
+} from '@/domain/medications/adherence';
+import { isSlotCounted } from '@/domain/medications/doseSlots';
 import { isPossibleDoubleDose } from '@/domain/medications/doubleDoses';
 import { buildMedicationHistories, getDoseDate, sortDoses } from '@/domain/medications/histories';
 import { compareOccurrences, toOccurrence } from '@/domain/medications/occurrences';
@@ -9,22 +14,17 @@ import {
   getStart,
   type PrescriptionEvent,
 } from '@/domain/medications/prescriptions';
-import type { DoseSlot, MedicationHistory } from '@/domain/medications/types';
-import type { LocalDate } from '@/types/dates';
+import type { MedicationHistory, Slot } from '@/domain/medications/types';
 import type { MedDose, Prescription } from '@/types/records';
-import { isInSpan, listDates } from '@/utils/dates';
+import { isInSpan } from '@/utils/dates';
 
 import type { ReportOptions, ReportRecords } from './reportTypes';
 
 /** Why a record is not simply a dose taken as prescribed. `deleted`: its medication is. */
 export type DoseRemark = 'skipped' | 'double' | 'extra' | 'otherAmount' | 'deleted';
 
-export interface DoseDay {
-  date: LocalDate;
-  /** Doses that can still be taken are left out. */
-  slots: DoseSlot[];
-  extraDoses: MedDose[];
-}
+/** Doses that can still be taken are left out of `slots`. */
+export type DoseDay = SlotDay<Prescription, MedDose>;
 
 export interface MedicationCourse {
   history: MedicationHistory;
@@ -47,19 +47,20 @@ function createCourse(history: MedicationHistory, { span, now }: ReportOptions):
   const present = toOccurrence(now);
   const end = span.to < present.date ? { date: span.to, time: '23:59' } : present;
   const prescription = findPrescriptionAt(history.prescriptions, end);
+  const days = listSlotDays(history, span.from, span.to, now);
   return {
     history,
     prescription: prescription?.isActive ? prescription : null,
-    adherence: calculateAdherence(history, span.from, span.to, now),
-    days: listDates(span.from, span.to).map((date) => {
-      const slots = listDoseSlots(history, date, now);
-      const extraDoses = listExtraDoses(history.dosesByDate.get(date) ?? [], slots);
-      return { date, slots: slots.filter(isSlotCounted), extraDoses };
-    }),
+    adherence: calculateAdherence(history, span.from, span.to, now, days),
+    days: days.map(({ date, slots, extraDoses }) => ({
+      date,
+      extraDoses,
+      slots: slots.filter(isSlotCounted),
+    })),
   };
 }
 
-function getSlotRemark(dose: MedDose, { prescription }: DoseSlot): DoseRemark | null {
+function getSlotRemark(dose: MedDose, { prescription }: Slot<Prescription>): DoseRemark | null {
   return dose.amount === prescription.dose && dose.unit === prescription.unit
     ? null
     : 'otherAmount';

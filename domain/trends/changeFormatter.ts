@@ -15,11 +15,17 @@ interface ChangeText {
 export function formatChange(change: PrescriptionChange, text: ChangeText): string {
   const { t, nutrients, medications } = text;
   if (change.kind === 'target') {
-    const { nutrient, kind, dailyLimit } = change.target;
+    const { nutrient, kind, dailyLimit, dailyMinimum, includesFormula } = change.target;
     const name = t(`nutrition:nutrients.${nutrient}`);
-    return dailyLimit === null
-      ? t('changes.targetEnded', { name })
-      : t(`changes.${kind}`, { name, amount: nutrients.formatAmount(nutrient, dailyLimit) });
+    if (dailyLimit === null) return t('changes.targetEnded', { name });
+    return [
+      t(`changes.${kind}`, { name, amount: nutrients.formatAmount(nutrient, dailyLimit) }),
+      dailyMinimum !== null &&
+        t('changes.minimum', { amount: nutrients.formatAmount(nutrient, dailyMinimum) }),
+      nutrient === 'protein' && includesFormula && t('changes.includesFormula'),
+    ]
+      .filter(Boolean)
+      .join(', ');
   }
   const [name, amount] =
     change.kind === 'medication'

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { createMsudToddler, createPkuInfant } from '@/dev/seed/clinicVisits';
 import { createDemoProfile } from '@/dev/seed/demoProfiles';
 
 import { expect, test } from '../support/fixtures';
@@ -35,6 +36,28 @@ test('the tabs with text at 200%', async ({ createFamily, openPhone }) => {
   await captureScreen(page, 'large-text-settings', TALL);
 });
 
+test('growth and blood spots with text at 200%', async ({ createFamily, openPhone }) => {
+  const { data, edits } = createPkuInfant();
+  const { owner } = await createFamily({ profile: data, targets: [], records: edits });
+  const page = await openPhone(owner, { path: '/health?section=growth', prepare });
+  await expect(page.getByText('mg Phe')).toBeVisible();
+  await captureScreen(page, 'large-text-growth', { height: 2000 });
+
+  await page.getByRole('tab', { name: 'Labs' }).click();
+  await captureScreen(page, 'large-text-blood-spots', { height: 2400 });
+
+  await page.getByRole('button', { name: /^Sample reminder/ }).click();
+  await captureScreen(page, 'large-text-sample-reminder');
+});
+
+test('trends with sick days and text at 200%', async ({ createFamily, openPhone }) => {
+  const { data, edits } = createMsudToddler();
+  const { owner } = await createFamily({ profile: data, targets: [], records: edits });
+  const page = await openPhone(owner, { path: '/trends', prepare });
+  await expect(page.getByRole('slider', { name: 'Leucine level chart' })).toBeVisible();
+  await captureScreen(page, 'large-text-trends-sick-days', { height: 2200 });
+});
+
 test('logging a food with text at 200%', async ({ createFamily, openPhone }) => {
   const { owner } = await createFamily();
   const page = await openPhone(owner, { path: '/food/search', prepare });
@@ -49,6 +72,7 @@ const PATHS = [
   '/food/quick',
   '/food/breastfeed',
   '/labs/edit',
+  '/growth/edit',
   '/medications/edit',
   '/symptom',
   '/food/custom',

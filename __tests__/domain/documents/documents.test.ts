@@ -1,3 +1,5 @@
+import Papa from 'papaparse';
+
 import { CHUNK_ROW_COUNT, createCsv } from '@/domain/documents/csv';
 import { createFileName } from '@/domain/documents/fileName';
 import { html } from '@/domain/documents/html';
@@ -55,6 +57,17 @@ describe('createCsv', () => {
 
   test.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\nsecond line'])('keeps %j as text', (text) => {
     expect(createCsv([[text]])).toBe(`\uFEFF"'${text}"`);
+  });
+
+  test.each(['.', ','])('Papa Parse reads any text back with the decimal mark %j', (mark) => {
+    const row = ['a,b', 'a;b', 'say "hi"', '"', 'two\nlines', 'two\r\nlines', ' a ', '', 'µ🙂'];
+    const delimiter = mark === ',' ? ';' : ',';
+
+    expect(Papa.parse(createCsv([row, row], mark), { delimiter }).data).toEqual([row, row]);
+  });
+
+  test('keeps a negative decimal a number', () => {
+    expect(createCsv([[-1.5, -2]], ',')).toBe('\uFEFF-1,5;-2');
   });
 
   test('pairs a decimal comma with semicolons', () => {

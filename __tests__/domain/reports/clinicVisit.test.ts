@@ -37,6 +37,59 @@ test('the formula has its adherence and its recipe', () => {
   expect(findRow(html, 'Makes')[1]).toBe('360 mL');
 });
 
+describe('a formula whose label is corrected from 13.5 to 27 g of protein', () => {
+  const infant = createPkuInfant();
+  const doubleProtein = (food) => ({
+    ...food,
+    per100g: { ...food.per100g, protein: 2 * food.per100g.protein },
+    formulaProtein: 2 * food.formulaProtein,
+  });
+  const edits = infant.edits.map((edit) => {
+    const { entity, data } = edit;
+    if (entity === 'custom_food' && data.ingredients.length === 0) {
+      return { ...edit, data: doubleProtein(data) };
+    }
+    return entity === 'food_log' && data.feedOccurrence && data.localDate >= getDateDaysAgo(3)
+      ? { ...edit, data: { ...data, snapshot: doubleProtein(data.snapshot) } }
+      : edit;
+  });
+  const renderHtml = (dayCount) => renderVisit({ ...infant, edits }, { dayCount }).html;
+
+  test('the recipe has the corrected values', () => {
+    expect(findRow(renderHtml(7), 'Makes')).toEqual(['Makes', '360 mL', '0', '14.6', '254']);
+  });
+
+  test('each strength is listed as it was logged', () => {
+    const rows = listHtmlRows(renderHtml(7)).filter((row) => row[2] === '100 mL');
+
+    expect(rows.map((row) => row.slice(3))).toEqual([
+      ['0', '2', '71'],
+      ['0', '4.1', '71'],
+    ]);
+  });
+
+  test('only a period with earlier feeds says that the recipe differs', () => {
+    expect(renderHtml(7)).toContain('logged with other values');
+    expect(renderHtml(3)).not.toContain('logged with other values');
+  });
+});
+
+test('the days before a sample list their breastfeeds, also before the period', () => {
+  const { html } = renderVisit(createPkuInfant(), { dayCount: 5 });
+
+  expect(html.match(/1 breastfeed, \d+ min/g)).toEqual([
+    '1 breastfeed, 11 min',
+    '1 breastfeed, 10 min',
+    '1 breastfeed, 15 min',
+  ]);
+});
+
+test('a changed target is printed with its minimum', () => {
+  expect(renderVisit(createPkuInfant()).html).toContain(
+    'Phenylalanine limit 170 mg, at least 135 mg',
+  );
+});
+
 test('a sick episode lists its stages in order', () => {
   const { html } = renderVisit(createMsudToddler(), { sections: ['sickDays'] });
   const stages = listHtmlRows(html)

@@ -36,7 +36,7 @@ export function selectReportRecords(records: ProfileRecords, report: Report): Pr
     food_log: records.food_log.filter((log) => isInSpan(log.localDate, foodSpan)),
     lab_result: records.lab_result.filter((result) => isInSpan(result.collectedAt, span)),
     pending_sample: labs?.pendingSamples ?? [],
-    breastfeed: records.breastfeed.filter(isInPeriod),
+    breastfeed: records.breastfeed.filter((feed) => isInSpan(feed.localDate, foodSpan)),
     formula_plan: records.formula_plan.filter(hasStarted),
     skipped_feed: records.skipped_feed.filter(isInPeriod),
     growth_measurement: records.growth_measurement.filter(

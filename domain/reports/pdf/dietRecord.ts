@@ -58,9 +58,9 @@ export function listDietRecordParts(diet: DietReport, text: ReportText): ReportP
   const { t, format } = text;
   const nutrients = listFoodNutrients(diet);
   const columns = [
-    { label: t('columns.time'), width: 9 },
-    { label: t('columns.meal'), width: 9 },
-    { label: t('columns.food'), width: 44 },
+    { label: t('columns.time'), width: 11 },
+    { label: t('columns.meal'), width: 12 },
+    { label: t('columns.food'), width: 40 },
     { label: t('columns.amount'), width: 18, isNumeric: true },
     ...listFoodColumns(nutrients, text),
   ];

@@ -6,6 +6,7 @@ import type { DietReport } from '../dietReport';
 import type { FormulaCourse } from '../formulaReport';
 import { getFoodName, type ReportText } from '../reportText';
 import { listFoodCells, listFoodColumns, listFoodNutrients } from './foodColumns';
+import { createVersionPart, isCurrentVersion, listFormulaVersions } from './formulaVersions';
 import { formatAdherence } from './medicationSection';
 import type { ReportPart } from './reportPart';
 
@@ -74,8 +75,16 @@ function createRecipePart(recipe: CustomFood, diet: DietReport, text: ReportText
 }
 
 export function listFormulaParts(diet: DietReport, text: ReportText): ReportPart[] {
+  const versions = listFormulaVersions(diet, text);
+  const changedFoodIds = versions
+    .filter((version) => !isCurrentVersion(version, diet, text))
+    .map(({ portion }) => portion.foodId);
   return [
     createPlanPart(diet, text),
-    ...diet.formula.recipes.map((recipe) => createRecipePart(recipe, diet, text)),
+    createVersionPart(versions, diet, text),
+    ...diet.formula.recipes.map((recipe) => ({
+      ...createRecipePart(recipe, diet, text),
+      note: changedFoodIds.includes(recipe.id) ? text.t('formula.recipeChanged') : undefined,
+    })),
   ];
 }

@@ -1,10 +1,10 @@
 import { MEALS } from '@/constants/nutrients';
 import type { TableRow } from '@/domain/documents/table';
-import type { SampleIntake } from '@/domain/labs/sampleIntake';
 import { getCountedTotal, isCountedToward } from '@/domain/nutrition/contribution';
 import type { IntakePoint } from '@/domain/nutrition/intakeSeries';
 import type { Portion } from '@/types/records';
 import { groupBy } from '@/utils/groupBy';
+import { sumBy } from '@/utils/math';
 import { joinDetails } from '@/utils/text';
 
 import type { BloodSample } from '../labReport';
@@ -19,8 +19,9 @@ function joinFoods(foods: readonly string[]): string {
     .join('; ');
 }
 
-function listMealRows({ nutrient, days, points }: SampleIntake, text: ReportText): TableRow[] {
-  const { format, nutrients, labels } = text;
+function listMealRows({ intake, breastfeeds }: BloodSample, text: ReportText): TableRow[] {
+  const { nutrient, days, points } = intake;
+  const { t, format, nutrients, labels } = text;
   function formatFood(portion: Portion, { target }: IntakePoint): string {
     const amount = isCountedToward(portion, nutrient, target)
       ? nutrients.formatAmount(nutrient, getCountedTotal([portion], nutrient, target))
@@ -31,16 +32,25 @@ function listMealRows({ nutrient, days, points }: SampleIntake, text: ReportText
   return points.flatMap((point, dayIndex): TableRow[] => {
     const date = joinDetails([
       format.formatDate(point.date, 'weekdayShort'),
-      point.isSick && text.t('dayNotes.sick'),
+      point.isSick && t('dayNotes.sick'),
     ]);
     const total = createIntakeCell(point, nutrient, text);
     const logs = days[dayIndex]?.logs ?? [];
-    if (logs.length === 0)
+    const feeds = breastfeeds.filter((feed) => feed.localDate === point.date);
+    const lines = MEALS.flatMap((meal) => {
+      const foods = logs.filter((log) => log.meal === meal).map((log) => formatFood(log, point));
+      return foods.length === 0 ? [] : { meal: labels.meals[meal], foods: joinFoods(foods) };
+    });
+    if (feeds.length > 0) {
+      const minutes = sumBy(feeds, (feed) => feed.minutes);
+      lines.push({ meal: '', foods: t('labs.breastfeeds', { count: feeds.length, minutes }) });
+    }
+    if (lines.length === 0)
       return [[date, '', { text: labels.notLogged, emphasis: 'muted' }, total]];
-    return MEALS.filter((meal) => logs.some((log) => log.meal === meal)).map((meal, index) => [
+    return lines.map(({ meal, foods }, index) => [
       { text: index === 0 ? date : '', emphasis: 'strong' },
-      { text: labels.meals[meal], emphasis: 'muted' },
-      joinFoods(logs.filter((log) => log.meal === meal).map((log) => formatFood(log, point))),
+      { text: meal, emphasis: 'muted' },
+      foods,
       index === 0 ? total : '',
     ]);
   });
@@ -49,27 +59,27 @@ function listMealRows({ nutrient, days, points }: SampleIntake, text: ReportText
 export function listSampleParts(samples: readonly BloodSample[], text: ReportText): ReportPart[] {
   const { t, format, labs, nutrients } = text;
   const columnLabels = t('columns', { returnObjects: true });
-  return samples.map(({ date, reading, intake }) => ({
+  return samples.map((sample) => ({
     title: t('labs.sampleTitle', {
-      date: format.formatDate(date),
-      analyte: labs.formatAnalyte(reading.result.analyte),
-      measurement: labs.formatMeasurement(reading),
+      date: format.formatDate(sample.date),
+      analyte: labs.formatAnalyte(sample.reading.result.analyte),
+      measurement: labs.formatMeasurement(sample.reading),
     }),
     table: {
       columns: [
         { label: columnLabels.date, width: 20 },
         { label: columnLabels.meal, width: 9 },
         {
-          label: t('labs.foods', { nutrient: text.getNutrientInSentence(intake.nutrient) }),
+          label: t('labs.foods', { nutrient: text.getNutrientInSentence(sample.intake.nutrient) }),
           width: 66,
         },
         {
-          label: `${columnLabels.dayTotal} (${nutrients.getUnit(intake.nutrient)})`,
+          label: `${columnLabels.dayTotal} (${nutrients.getUnit(sample.intake.nutrient)})`,
           width: 15,
           isNumeric: true,
         },
       ],
-      rows: listMealRows(intake, text),
+      rows: listMealRows(sample, text),
     },
   }));
 }
