@@ -239,6 +239,33 @@ describe('result', () => {
     await waitFor(() => expect(app.listRecords('lab_result')).toMatchObject([{ value: 240 }]));
   });
 
+  test('a corrected date moves the results that were entered together, and Undo moves them back', async () => {
+    const enteredAt = '2027-01-01T10:00:00.000Z';
+    const app = await renderApp(LABS_URL, {
+      records: [
+        createLabResultEdit(420, 1, { enteredAt }),
+        createLabResultEdit(60, 1, { enteredAt, analyte: 'tyrosine' }),
+        createLabResultEdit(35, 1, { analyte: 'Ferritin', unit: 'ng/mL' }),
+      ],
+    });
+    const listValuesOn = (daysAgo) =>
+      app
+        .listRecords('lab_result')
+        .filter(({ collectedAt }) => collectedAt === getDateDaysAgo(daysAgo))
+        .map(({ value }) => value)
+        .sort();
+    await pressControl('button', /^3 days before this sample/);
+    await pressControl('button', 'Edit result');
+
+    await pickDate(/^Collection date/, getDateDaysAgo(4));
+    await pressControl('button', 'Save result');
+
+    expect(await screen.findByText(/^2 results saved/)).toBeOnTheScreen();
+    expect(listValuesOn(4)).toEqual([420, 60]);
+    await pressControl('button', 'Undo');
+    await waitFor(() => expect(listValuesOn(1)).toEqual([35, 420, 60]));
+  });
+
   test('correcting the unit of 8 to mg/dL converts the range, so the level reads high', async () => {
     const app = await renderApp(LABS_URL, { records: [createLabResultEdit(8, 1)] });
     await pressControl('button', /^3 days before this sample/);

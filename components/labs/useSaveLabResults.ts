@@ -6,6 +6,7 @@ import { useServices } from '@/context/ServicesContext';
 import {
   createCorrectionEdit,
   createSampleEdits,
+  createSampleMoveEdits,
   findAnsweredSample,
 } from '@/domain/labs/labEdits';
 import type { EnteredResult } from '@/domain/labs/labForm';
@@ -64,7 +65,12 @@ export function useSaveLabResults(
   }
 
   function createEdits(results: EnteredResult[]): RecordEdit[] {
-    if (base) return results.map((result) => createCorrectionEdit(result, base));
+    if (base) {
+      return results.flatMap((result) => [
+        createCorrectionEdit(result, base),
+        ...createSampleMoveEdits(result, base, otherResults),
+      ]);
+    }
     const [principalAnalyte] = DISORDER_ANALYTES[disorder];
     const pendingSample =
       openedSample ?? findAnsweredSample(results, pendingSamples, principalAnalyte);
@@ -75,10 +81,12 @@ export function useSaveLabResults(
   return async (results) => {
     const [first] = results;
     if (!first || !(await confirmPlausible(results.flatMap(listChecks)))) return false;
-    const saved = await saveRecords(createEdits(results));
+    const edits = createEdits(results);
+    const saved = await saveRecords(edits);
     if (!saved) return false;
     const date = formatDate(first.collectedAt);
-    toast.showSuccess(t('result.saved', { count: results.length, date }), { onUndo: saved.undo });
+    const count = edits.filter(({ entity }) => entity === 'lab_result').length;
+    toast.showSuccess(t('result.saved', { count, date }), { onUndo: saved.undo });
     return true;
   };
 }

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Column, ListRow, Text } from '@/components/ui';
-import { useDateFormat } from '@/hooks/useDateFormat';
 import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { isSameYear } from '@/utils/dates';
 
 import { DoseStatusIcon } from './DoseStatusIcon';
 import type { RecordView } from './slotView';
@@ -18,9 +19,9 @@ export function DoseRecordRow({
   hasDivider: boolean;
 }): ReactElement {
   const { t } = useTranslation('medications');
-  const { formatTime } = useFormat();
-  const formatDate = useDateFormat();
+  const { formatDate, formatTime } = useFormat();
   const { formatAuthor } = useMedicationFormat();
+  const isCurrentYear = isSameYear(record.localDate, useToday());
   const { date, time } = (record.status === 'skipped' && record.scheduledOccurrence) || {
     date: record.localDate,
     time: record.localTime,
@@ -28,7 +29,7 @@ export function DoseRecordRow({
 
   return (
     <ListRow
-      title={`${formatDate(date, 'weekdayShort')} · ${formatTime(time)}`}
+      title={`${formatDate(date, isCurrentYear ? 'weekdayShort' : 'medium')} · ${formatTime(time)}`}
       subtitle={
         <Column gap="none">
           <Text variant="caption" color="muted">

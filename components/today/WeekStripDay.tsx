@@ -7,6 +7,7 @@ import { Icon, Ring, Text, Touchable } from '@/components/ui';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
 import { useEarlierParts } from '@/hooks/useEarlierParts';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useTargetSchedule } from '@/hooks/useTargetSchedule';
@@ -38,6 +39,7 @@ export const WeekStripDay = memo(function WeekStripDay({
   const { t } = useTranslation('today');
   const styles = useStyles();
   const { formatDate } = useFormat();
+  const formatDateWithYear = useDateFormat();
   const { formatRemaining } = useNutrientFormat();
   const { logs, plans, plannedPortions, primaryStatus, statuses, tense } = useShownDay(date);
   const isToday = tense === 'today';
@@ -48,7 +50,7 @@ export const WeekStripDay = memo(function WeekStripDay({
   const weekdayColor = isSickDay ? 'sick' : isSelected ? 'text' : isToday ? 'accent' : 'muted';
   const bandStyle = status && getStatusStyle(status);
   const description = [
-    formatDate(date, 'long'),
+    formatDateWithYear(date, 'long'),
     isSickDay && t('week.sickDay'),
     logs.length > 0 && status && formatRemaining(status),
     plans.length > 0 && t('week.planned', { count: plans.length }),

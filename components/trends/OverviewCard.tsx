@@ -60,7 +60,7 @@ export function OverviewCard({
     ? {
         value: formatValue(reading),
         unit: reading.unit,
-        caption: `${formatAnalyte(reading.result.analyte)}, ${format.formatDate(reading.date, 'short')}`,
+        caption: `${formatAnalyte(reading.result.analyte)}, ${formatDate(reading.date)}`,
       }
     : { value: t('labs:chart.none'), caption: t('labs.noSample'), isEmpty: true };
   const levelText = reading && `${formatMeasurement(reading)}, ${formatDate(reading.date)}`;

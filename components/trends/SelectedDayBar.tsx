@@ -9,8 +9,9 @@ import { createThemedStyles } from '@/context/ThemeContext';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useFormat } from '@/hooks/useFormat';
 import { useOpenDay } from '@/hooks/useOpenDay';
+import { useToday } from '@/hooks/useToday';
 import type { DateSpan, LocalDate } from '@/types/dates';
-import { addDays } from '@/utils/dates';
+import { addDays, isSameYear } from '@/utils/dates';
 
 export const SELECTED_DAY_BAR_HEIGHT = 54;
 
@@ -26,7 +27,8 @@ export function SelectedDayBar({ date, span, onChange }: SelectedDayBarProps): R
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const formatDate = useDateFormat();
-  // The visible date omits its year, which the bar has no room for.
+  // The bar has room for the weekday or the year, not both.
+  const dateStyle = isSameYear(date, useToday()) ? 'weekdayShort' : 'medium';
   const format = useFormat();
   const openDay = useOpenDay();
   const textProps = { maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE, numberOfLines: 1 };
@@ -48,7 +50,7 @@ export function SelectedDayBar({ date, span, onChange }: SelectedDayBarProps): R
       >
         <Column gap="none" align="center">
           <Text {...textProps} variant="bodyStrong">
-            {format.formatDate(date, 'weekdayShort')}
+            {format.formatDate(date, dateStyle)}
           </Text>
           <Text {...textProps} variant="small" color="accent">
             {t('day.open')}

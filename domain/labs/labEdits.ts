@@ -5,6 +5,7 @@ import { toInstant } from '@/utils/dates';
 
 import { getAnalyteKey } from './analyteNames';
 import type { EnteredResult } from './labForm';
+import { compareSamples } from './labSeries';
 
 interface NewSampleOptions {
   /** A pending sample's ID, or a new one for the lifetime of the form. */
@@ -34,6 +35,20 @@ export function createSampleEdits(
 export function createCorrectionEdit(result: EnteredResult, base: LabResult): RecordEdit {
   const enteredAt = base.enteredAt ?? toInstant(base.updatedAt);
   return { entity: 'lab_result', id: base.id, base, data: { ...result, enteredAt } };
+}
+
+/** A corrected date or time is the sample's, so the results entered together with `base` follow. */
+export function createSampleMoveEdits(
+  result: EnteredResult,
+  base: LabResult,
+  otherResults: readonly LabResult[],
+): RecordEdit[] {
+  if (base.enteredAt === null || compareSamples(result, base) === 0) return [];
+  const { collectedAt, collectedTime } = result;
+  return otherResults
+    .filter((other) => other.enteredAt === base.enteredAt && compareSamples(other, base) === 0)
+    .filter((other) => getAnalyteKey(other.analyte) !== getAnalyteKey(base.analyte))
+    .map((other) => createCorrectionEdit({ ...other, collectedAt, collectedTime }, other));
 }
 
 /** The sent sample that results of `principalAnalyte` with the same date and time answer. */

@@ -22,6 +22,8 @@ export interface GrowthReport {
   series: GrowthSeries[];
   /** Empty unless the diet section is chosen too. */
   perKg: NutrientPerKg[];
+  /** They have no amount, so `perKg` is short of them. */
+  hasBreastfeeds: boolean;
 }
 
 export function listWeights({ series }: Pick<GrowthReport, 'series'>): GrowthData[] {
@@ -45,6 +47,7 @@ export function createGrowthReport(
   if (series.length === 0) return null;
   return {
     series,
+    hasBreastfeeds: diet !== null && diet.breastfeedsByDate.size > 0,
     subject: { birthDate: profile.birthDate, sex: records.growth_reference[0]?.sex ?? null },
     perKg: diet
       ? listIntakePerKg(diet.days, diet.primary.nutrient, listWeights({ series }), today)

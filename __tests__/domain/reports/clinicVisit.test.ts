@@ -84,10 +84,11 @@ test('the days before a sample list their breastfeeds, also before the period', 
   ]);
 });
 
-test('a changed target is printed with its minimum', () => {
-  expect(renderVisit(createPkuInfant()).html).toContain(
-    'Phenylalanine limit 170 mg, at least 135 mg',
-  );
+test('a target is printed with its minimum', () => {
+  const { html } = renderVisit(createPkuInfant());
+
+  expect(html).toContain('Phenylalanine limit 170 mg, at least 135 mg');
+  expect(html).toContain('114 / 120–150');
 });
 
 test('a sick episode lists its stages in order', () => {

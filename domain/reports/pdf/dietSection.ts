@@ -19,7 +19,7 @@ import { NO_VALUE, type ReportPart } from './reportPart';
 const MAX_COLUMN_COUNT = 5;
 const MAX_AMINO_ACID_COUNT = 3;
 
-/** "280 / 300", or "280 (30 / 0)" on a day that a stage splits, marked when it is over the limit. */
+/** "280 / 300", "280 / 250–300", or "280 (30 / 0)" on a day that a stage splits; marked if over. */
 export function createIntakeCell(
   { amount, target, band, partStatus }: IntakePoint,
   nutrient: TargetNutrient,
@@ -27,8 +27,11 @@ export function createIntakeCell(
 ): TableCell {
   if (amount === null) return { text: NO_VALUE, emphasis: 'muted' };
   const value = nutrients.formatValue(nutrient, amount);
-  const formatRatio = (consumed: Amount, { dailyLimit }: ActiveTarget): string =>
-    `${nutrients.formatValue(nutrient, consumed)} / ${nutrients.formatValue(nutrient, dailyLimit)}`;
+  function formatRatio(consumed: Amount, { dailyMinimum, dailyLimit }: ActiveTarget): string {
+    const minimum = dailyMinimum ? `${nutrients.formatValue(nutrient, dailyMinimum)}–` : '';
+    const limit = nutrients.formatValue(nutrient, dailyLimit);
+    return `${nutrients.formatValue(nutrient, consumed)} / ${minimum}${limit}`;
+  }
   const dayText = target ? formatRatio(amount, target) : value;
   const text = partStatus
     ? `${value} (${formatRatio(partStatus.consumed, partStatus.target)})`

@@ -33,11 +33,15 @@ export function getPerKgHeading(
   });
 }
 
-function createPerKgPart({ perKg }: GrowthReport, text: ReportText): ReportPart {
+function createPerKgPart({ perKg, hasBreastfeeds }: GrowthReport, text: ReportText): ReportPart {
   const { t, format, growth, translateGrowth } = text;
   return {
     title: t('growth.perKg'),
-    note: `${t('growth.perKgNote')} ${formatWeightBasis(perKg, format, growth, translateGrowth)}`,
+    note: [
+      t('growth.perKgNote'),
+      formatWeightBasis(perKg, format, growth, translateGrowth),
+      ...(hasBreastfeeds ? [translateGrowth('perKg.excludesBreastfeeds')] : []),
+    ].join(' '),
     table: {
       columns: perKg.map((figure) => ({ label: getPerKgHeading(figure, text), width: 1 })),
       rows:
