@@ -74,7 +74,7 @@ describe('from a label', () => {
     expect(await screen.findByText(/^0.05 mg of phenylalanine/)).toBeOnTheScreen();
     expect(app.listRecords('custom_food')).toEqual([]);
 
-    await pressControl('button', 'Yes, save it');
+    await pressControl('button', 'Save anyway');
 
     await waitFor(() => expect(app.listRecords('custom_food')).toHaveLength(1));
   });

@@ -205,7 +205,7 @@ describe('form', () => {
     await pressControl('button', 'Go back and check');
     expect(app.listRecords('lab_result')).toEqual([]);
     await pressControl('button', 'Save result');
-    await pressControl('button', 'Yes, save it');
+    await pressControl('button', 'Save anyway');
 
     await waitFor(() => expect(app.listRecords('lab_result')).toMatchObject([{ value: 420 }]));
   });

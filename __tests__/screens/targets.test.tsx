@@ -190,7 +190,7 @@ test.each([
   await savePheLimit(text);
   expect(screen.getByText(question)).toBeOnTheScreen();
   expect(getDailyLimit(app, 'phe')).toBe(300);
-  await pressControl('button', 'Yes, save it');
+  await pressControl('button', 'Save anyway');
   expect(getDailyLimit(app, 'phe')).toBe(Number(text));
 });
 

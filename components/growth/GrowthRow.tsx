@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { IconTile, ListRow } from '@/components/ui';
 import type { GrowthData } from '@/domain/growth/growthTypes';
 import { useGrowthFormat } from '@/hooks/useGrowthFormat';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useActiveProfile } from '@/hooks/useProfiles';
 
 import { openGrowthSeries } from './growthRoutes';
@@ -27,11 +28,12 @@ export function GrowthRow({ latest, hasDivider }: GrowthRowProps): ReactElement 
   const { formatKind, formatMeasurement } = useGrowthFormat();
   const formatCaption = useMeasurementCaption();
   const { birthDate } = useActiveProfile();
+  const isNarrow = useIsNarrowWindow();
   return (
     <ListRow
       hasChevron
       hasDivider={hasDivider}
-      leading={<IconTile {...TILES[latest.kind]} />}
+      leading={!isNarrow && <IconTile {...TILES[latest.kind]} />}
       title={formatKind(latest.kind, birthDate, latest.measuredOn)}
       subtitle={`${formatMeasurement(latest)}, ${formatCaption(latest)}`}
       onPress={() => openGrowthSeries(latest.kind)}
