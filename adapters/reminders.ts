@@ -20,6 +20,8 @@ import { CHANNEL_ID, parsePayload, toNativeRequest } from './reminderRequests';
 
 /** Android 14, the first to deny exact alarms by default. */
 const EXACT_ALARM_API_LEVEL = 34;
+/** Expo Go schedules the alarms itself, so the permission is its own. */
+const EXPO_GO_PACKAGE_NAME = 'host.exp.exponent';
 /** How late Android can deliver an inexact alarm. */
 const MAX_ALARM_DELAY_MINUTES = 60;
 
@@ -41,7 +43,9 @@ async function createChannel(): Promise<void> {
 
 /** The library cannot read this permission, but the system's screen reports it when it closes. */
 async function requestExactAlarms(): Promise<boolean> {
-  const packageName = Constants.expoConfig?.android?.package;
+  const packageName = isRunningInExpoGo()
+    ? EXPO_GO_PACKAGE_NAME
+    : Constants.expoConfig?.android?.package;
   const { resultCode } = await startActivityAsync(
     ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM,
     packageName ? { data: `package:${packageName}` } : {},

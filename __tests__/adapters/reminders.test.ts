@@ -124,6 +124,15 @@ test.each([
   });
 });
 
+test('in Expo Go the exact alarm screen is Expo Go’s own', async () => {
+  isRunningInExpoGo.mockReturnValueOnce(true);
+  startActivityAsync.mockResolvedValue({ resultCode: -1 });
+  await scheduler.requestExactAlarms();
+  expect(startActivityAsync).toHaveBeenLastCalledWith(expect.any(String), {
+    data: 'package:host.exp.exponent',
+  });
+});
+
 test('the tap that launched the app is reported once', () => {
   native.lastResponse = createResponse(payload);
   const listener = jest.fn();

@@ -41,6 +41,11 @@ describe('Up next', () => {
     expect(await screen.findByText(/90 of 180 mL · given by you/)).toBeOnTheScreen();
   });
 
+  test('the entry of half a feed keeps the planned amount after it leaves Up next', async () => {
+    await openOnTuesday('/', '10:00', [...RECORDS, plan.createFeedEdit(TUESDAY, '08:00', 0.5)]);
+    expect(await screen.findByText(/^90 of 180 mL/)).toBeOnTheScreen();
+  });
+
   test('a feed is logged with its powder’s corrected label', async () => {
     const app = await openOnTuesday('/', '08:05', RECORDS);
     const label = {
@@ -57,6 +62,22 @@ describe('Up next', () => {
     await pressControl('button', TAKE_BUTTON);
     // 60 g of powder at 20 g per 100 g, in 600 mL.
     expect(app.listRecords('food_log')[0].snapshot.formulaProtein).toBe(2);
+  });
+
+  test.each([
+    ['Yes, count it once', [90]],
+    ['No, log another feed', [90, 180]],
+  ])('marking a feed that was logged as a food asks first: %s', async (answer, expected) => {
+    const { data } = plan.createFeedEdit(TUESDAY, '07:50', 0.5);
+    const app = await openOnTuesday('/', '08:20', [
+      ...RECORDS,
+      { entity: 'food_log', data: { ...data, feedOccurrence: null } },
+    ]);
+    await pressControl('button', TAKE_BUTTON);
+    await pressControl('button', answer);
+    expect(await screen.findByText('1 of 3 done')).toBeOnTheScreen();
+    const grams = app.listRecords('food_log').map((log) => log.grams);
+    expect(grams.sort((left, right) => left - right)).toEqual(expected);
   });
 
   test('a feed that two phones recorded is flagged', async () => {

@@ -32,7 +32,7 @@ export function useFeedActions(
   const { formatName, formatAmount, formatTaken } = useFeedFormat();
   const { canWrite, canEdit } = usePermissions();
   const { openSlot, closeSheet, renderSheet } = useSlotSheet(initialSlot);
-  const writer = useFeedWriter();
+  const writer = useFeedWriter(courses);
 
   function recordSlot(slot: FeedSlot): Promise<boolean> {
     return writer.logFeed(slot, {
@@ -102,6 +102,7 @@ export function useFeedActions(
       <>
         {sheet}
         {writer.confirmationDialogs}
+        {writer.sameFeedDialog}
       </>
     ),
   };

@@ -15,6 +15,11 @@ export interface FeedFormat {
   formatTaken(taken: Portion, planned: Portion | undefined): string;
 }
 
+/** In the portion's own unit. Its grams change when a mix's recipe or a scoop is corrected. */
+function getQuantity({ serving, grams }: Portion): number {
+  return serving?.quantity ?? grams;
+}
+
 export function useFeedFormat(): FeedFormat {
   const { t } = useTranslation('formula');
   const { formatNumber } = useFormat();
@@ -25,10 +30,10 @@ export function useFeedFormat(): FeedFormat {
     formatName: (portion) => refreshPortion(portion).snapshot.name,
     formatAmount: formatPortion,
     formatTaken(taken, planned) {
-      const isPart = planned && taken.grams < planned.grams;
-      if (!isPart || !isSameUnit(taken.serving, planned.serving)) return formatPortion(taken);
+      const isComparable = planned && isSameUnit(taken.serving, planned.serving);
+      if (!isComparable || getQuantity(taken) >= getQuantity(planned)) return formatPortion(taken);
       return t('feed.part', {
-        taken: formatNumber(taken.serving?.quantity ?? taken.grams, 2),
+        taken: formatNumber(getQuantity(taken), 2),
         planned: formatPortion(planned),
       });
     },

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Card, Icon, IconButton, ListRow, SectionHeader } from '@/components/ui';
 import { NEW_CHANGE } from '@/domain/medications/timingForm';
 import type { Resolved } from '@/domain/medications/types';
+import { useFormat } from '@/hooks/useFormat';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
+import { joinDetails } from '@/utils/text';
 
 import type { CourseEntity, CourseRevision, CourseView } from './courseView';
 import { useMedicationFormat } from './useMedicationFormat';
@@ -24,6 +26,7 @@ export function PlannedChangesCard<E extends CourseEntity>({
 }: PlannedChangesCardProps<E>): ReactElement | null {
   const { t } = useTranslation('medications');
   const { formatTerms, formatDay } = useMedicationFormat();
+  const { formatDate } = useFormat();
   const { deleteRecord } = useRecordWriter();
   const canWrite = usePermissions().canWrite(view.entity);
   const today = useToday();
@@ -44,7 +47,11 @@ export function PlannedChangesCard<E extends CourseEntity>({
           <ListRow
             key={change.id}
             title={t('phase.changes', { day })}
-            subtitle={formatTerms(view.formatAmount(change), change.schedule)}
+            subtitle={joinDetails([
+              formatTerms(view.formatAmount(change), change.schedule),
+              change.endDate && t('conflict.until', { date: formatDate(change.endDate) }),
+              !change.isActive && t('detail.inactiveChange'),
+            ])}
             leading={<Icon name="calendar-outline" size={24} color="info" />}
             hasDivider
             onPress={canWrite ? () => view.openForm(change.id) : undefined}

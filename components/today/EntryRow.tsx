@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openEntry } from '@/components/foodSearch/foodRoutes';
+import { useFeedFormat } from '@/components/formula/useFeedFormat';
 import { AmountText } from '@/components/nutrition/AmountText';
 import { FoodIcon } from '@/components/nutrition/FoodIcon';
 import { Badge, ListRow, Row, SwipeableRow, Text } from '@/components/ui';
@@ -10,7 +11,6 @@ import type { ActiveTarget } from '@/domain/nutrition/targets';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLastChange } from '@/hooks/useLastChange';
-import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useMemberName } from '@/hooks/useProfiles';
 import { joinDetails } from '@/utils/text';
@@ -26,6 +26,7 @@ interface EntryRowProps extends EntryAmount {
 function areEqual(left: EntryRowProps, right: EntryRowProps): boolean {
   return (
     left.log === right.log &&
+    left.scheduledPortion === right.scheduledPortion &&
     left.targets === right.targets &&
     left.amount.value === right.amount.value
   );
@@ -36,18 +37,19 @@ export const EntryRow = memo(function EntryRow({
   nutrient,
   amount,
   isCounted,
+  scheduledPortion,
   targets,
   hasDivider = true,
 }: EntryRowProps): ReactElement {
   const { t } = useTranslation(['today', 'food', 'nutrition']);
-  const { formatPortion } = useNutrientFormat();
+  const { formatTaken } = useFeedFormat();
   const { deleteLog } = useFoodLogger();
   const canEdit = usePermissions().canEdit('food_log', log);
   const hasLargeText = useHasLargeText();
   const author = useMemberName()(log.enteredBy);
   const { snapshot } = log;
   const details = [
-    formatPortion(log),
+    formatTaken(log, scheduledPortion),
     author && !author.isCurrentUser && t('entry.author', { name: author.name }),
     useLastChange()(log),
     snapshot.description,

@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 
+import { useScheduledPortions } from '@/components/formula/useScheduledPortions';
 import type { Amount } from '@/domain/nutrition/amounts';
 import { isCountedToward } from '@/domain/nutrition/contribution';
 import { alignToExchanges } from '@/domain/nutrition/exchanges';
 import { getPortionAmount } from '@/domain/nutrition/portionPreview';
 import { useExchangeSize } from '@/hooks/useExchangeSize';
-import type { FoodLog, TargetNutrient } from '@/types/records';
+import type { FoodLog, Portion, TargetNutrient } from '@/types/records';
 
 import type { ShownDay } from './useShownDay';
 
@@ -14,6 +15,8 @@ export interface EntryAmount {
   nutrient: TargetNutrient;
   amount: Amount;
   isCounted: boolean;
+  /** Absent unless the entry answers a scheduled feed. */
+  scheduledPortion: Portion | undefined;
 }
 
 export function getLeadNutrient({ leadStatus, primaryNutrient }: ShownDay): TargetNutrient {
@@ -25,6 +28,7 @@ export function useEntryAmounts(day: ShownDay): EntryAmount[] {
   const { logs, leadStatus } = day;
   const nutrient = getLeadNutrient(day);
   const exchangeSize = useExchangeSize(nutrient);
+  const scheduledPortions = useScheduledPortions(logs);
   const target = leadStatus?.target;
 
   return useMemo(() => {
@@ -33,6 +37,7 @@ export function useEntryAmounts(day: ShownDay): EntryAmount[] {
       nutrient,
       amount: getPortionAmount(log, nutrient, target),
       isCounted: isCountedToward(log, nutrient, target),
+      scheduledPortion: scheduledPortions.get(log.id),
     }));
     const countedEntries = entries.filter((entry) => entry.isCounted);
     const alignedAmounts = alignToExchanges(
@@ -43,5 +48,5 @@ export function useEntryAmounts(day: ShownDay): EntryAmount[] {
       ...entry,
       amount: alignedAmounts[countedEntries.indexOf(entry)] ?? entry.amount,
     }));
-  }, [logs, nutrient, target, exchangeSize]);
+  }, [logs, nutrient, target, exchangeSize, scheduledPortions]);
 }

@@ -1,11 +1,11 @@
 import { isCarriedOver, listSlots } from '@/domain/medications/doseSlots';
-import { buildCourse, createCourseResolver } from '@/domain/medications/histories';
+import { buildCourse, createCourseResolver, getDoseDate } from '@/domain/medications/histories';
 import { WEEKDAYS } from '@/domain/medications/medicationFormatter';
 import { compareOccurrences } from '@/domain/medications/occurrences';
 import type { RevisionKind } from '@/domain/medications/revisionEdits';
 import type { Occurrence } from '@/domain/medications/types';
 import type { LocalDate } from '@/types/dates';
-import type { EntityData, FoodLog, FormulaPlan, SkippedFeed } from '@/types/records';
+import type { EntityData, FoodLog, FormulaPlan, Portion, SkippedFeed } from '@/types/records';
 import { addDays, toInstant, toLocalDate, toWallClockInstant } from '@/utils/dates';
 import { groupBy } from '@/utils/groupBy';
 
@@ -29,7 +29,7 @@ const resolvePlans = createCourseResolver<FormulaPlan>(
 
 export interface FeedRecords {
   plans: readonly FormulaPlan[];
-  /** Logs without a `feedOccurrence` are ignored. */
+  /** Only a log with a `feedOccurrence` answers a feed. */
   logs: readonly FoodLog[];
   skips: readonly SkippedFeed[];
   /** In order of starting. */
@@ -107,7 +107,8 @@ export function buildFeedCourses(records: FeedRecords): FeedCourse[] {
     return [...resolvePlans(plans)].map(([planId, revisions]) => {
       const feeds = feedGroups.get(planId)?.map((item) => item.feed) ?? [];
       const course = buildCourse<FormulaPlan, Feed>(revisions, feeds);
-      return { ...course, planId, isStanding, pauses: isStanding ? records.overrides : [] };
+      const pauses = isStanding ? records.overrides : [];
+      return { ...course, planId, isStanding, pauses, logs: records.logs };
     });
   }
 
@@ -128,6 +129,20 @@ export function listFeedSlots(
       listSlots(course, date, now).map((slot) => ({ ...slot, planId: course.planId })),
     )
     .sort(compareOccurrences);
+}
+
+/** The portion that was scheduled for each taken feed of `courses`, keyed by log ID. */
+export function mapScheduledPortions(courses: readonly FeedCourse[]): Map<string, Portion> {
+  const portions = new Map<string, Portion>();
+  for (const course of courses) {
+    for (const feed of course.doses) {
+      const slot = listSlots(course, getDoseDate(feed), Date.parse(feed.takenAt)).find(
+        ({ takenDoses }) => takenDoses.includes(feed),
+      );
+      if (slot) portions.set(feed.id, slot.prescription.portion);
+    }
+  }
+  return portions;
 }
 
 /** Today's list also has last night's open feeds, and those due just after midnight. */

@@ -10,6 +10,8 @@ export interface FeedCourse extends Course<FormulaPlan, Feed> {
   planId: string;
   /** False for a feed that an override supplies. */
   isStanding: boolean;
+  /** All food logs of the period, those that answer no feed included. */
+  logs: readonly FoodLog[];
 }
 
 export interface FeedSlot extends Slot<FormulaPlan, Feed> {

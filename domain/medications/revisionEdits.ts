@@ -9,7 +9,13 @@ import {
   isFromZoneAhead,
   isPlanned,
 } from './prescriptions';
-import { type AmountPicker, getEnteredAt, listDifferentTerms, resolveRevisions } from './revisions';
+import {
+  type AmountPicker,
+  getEnteredAt,
+  listDifferentTerms,
+  pickTerm,
+  resolveRevisions,
+} from './revisions';
 import type { Resolved, RevisionData, Term } from './types';
 
 type Stored<Data> = Data & RecordMetadata;
@@ -122,22 +128,25 @@ function changeTerms<Data extends RevisionData>(
   now: number,
 ): RevisionEdit<Data>[] {
   const date = changeDate > toOccurrence(now).date ? changeDate : null;
-  const inForce = date && findPrescriptionAt(prescriptions, { date, time: START_OF_DAY });
+  // A step after the last day is compared with the terms that end then, not with the derived stop.
+  const storedRevisions = prescriptions.filter(({ stored }) => stored !== null);
+  const inForce = date && findPrescriptionAt(storedRevisions, { date, time: START_OF_DAY });
   const basis = editsShown || !inForce ? shown : inForce;
   // The form omits an end date that has passed.
   const endDate = basis.endDate && basis.endDate < toOccurrence(now).date ? null : basis.endDate;
-  const changedTerms = listDifferentTerms<Data>(
-    { ...basis, endDate },
-    { ...basis, ...terms, isActive: basis.isActive },
-    kind.pickAmount,
-  );
+  const edited = { ...basis, ...terms, isActive: basis.isActive };
+  const changedTerms = listDifferentTerms<Data>({ ...basis, endDate }, edited, kind.pickAmount);
 
   // One day has one planned change, so a second change for that day revises the first.
   const isRevised = editsShown || (basis.effectiveFrom === date && basis !== prescriptions[0]);
   if (isRevised && basis.stored && isPlanned(basis.stored, toOccurrence(now))) {
     const allTerms = [...new Set([...basis.terms, ...changedTerms])];
-    const start = getStartFields(date, now);
-    return [updateRevision(basis.stored, { ...terms, ...start, changedTerms: allTerms })];
+    const changes = { ...getStartFields(date, now), changedTerms: allTerms };
+    // Writing an inherited value would replace another phone's change of that term.
+    for (const term of changedTerms) {
+      Object.assign(changes, pickTerm<Data>(edited, term, kind.pickAmount));
+    }
+    return [updateRevision(basis.stored, changes)];
   }
   if (changedTerms.length === 0) return [];
   return addRevision(prescriptions, terms, { changedTerms, basis, date }, now);

@@ -26,7 +26,7 @@ function normalizeSchedule(schedule: Schedule): Schedule {
     : { ...schedule, times };
 }
 
-function pickTerm<Data extends RevisionData>(
+export function pickTerm<Data extends RevisionData>(
   data: Data,
   term: Term,
   pickAmount: AmountPicker<Data>,
@@ -77,10 +77,11 @@ function applyRevision<R extends Revision>(
   return resolved;
 }
 
-/** The stop at the midnight after the end date of `last`, unless `next` starts before that. */
+/** The stop at the midnight after the end date of `last`, unless `next` leaves no gap. */
 function listCourseEnd<R extends Revision>(last: Resolved<R>, next?: R): Resolved<R>[] {
   const { isActive, endDate } = last;
-  if (!isActive || endDate === null || (next && next.effectiveFrom <= endDate)) return [];
+  if (!isActive || endDate === null) return [];
+  if (next && next.effectiveFrom <= addDays(endDate, isExtension(last, next) ? 1 : 0)) return [];
   return [
     {
       ...last,
@@ -93,6 +94,17 @@ function listCourseEnd<R extends Revision>(last: Resolved<R>, next?: R): Resolve
       effectiveTime: START_OF_DAY,
     },
   ];
+}
+
+/** True when the author of `next` saw the course running, and replaced the end date of `last`. */
+function isExtension<R extends Revision>(last: Resolved<R>, next: R): boolean {
+  const hasSeenEndDate = next.basisIds?.includes(last.sourceIds.endDate) ?? false;
+  return hasSeenEndDate && next.isActive && (next.changedTerms?.includes('endDate') ?? false);
+}
+
+/** True when `next` resumes the course, but its author had not seen `stop`. */
+function isStaleResumption(stop: Revision | undefined, next: Revision): boolean {
+  return next.isActive && stop !== undefined && next.basisIds?.includes(stop.id) === false;
 }
 
 /**
@@ -112,13 +124,18 @@ export function resolveRevisions<R extends Revision>(
   const sourceIds = { amount: id, schedule: id, isActive: id, endDate: id };
   let last: Resolved<R> = { ...first, stored: first, terms: TERMS, sourceIds };
   let lastComplete = first;
+  let stop: R | undefined;
   const resolved = [last];
   for (const stored of sorted.filter((revision) => revision !== first)) {
     // Without `changedTerms`, a revision changed what differs from the last one of its kind.
-    const terms = stored.changedTerms ?? listDifferentTerms(lastComplete, stored, pickAmount);
+    const terms = (
+      stored.changedTerms ?? listDifferentTerms(lastComplete, stored, pickAmount)
+    ).filter((term) => term !== 'isActive' || !isStaleResumption(stop, stored));
+    if (terms.includes('isActive')) stop = stored.isActive ? undefined : stored;
     if (stored.changedTerms === null) lastComplete = stored;
     const courseEnd = listCourseEnd(last, stored);
-    last = applyRevision(courseEnd[0] ?? last, stored, terms, pickAmount);
+    const previous = isExtension(last, stored) ? last : (courseEnd[0] ?? last);
+    last = applyRevision(previous, stored, terms, pickAmount);
     resolved.push(...courseEnd, last);
   }
   return [...resolved, ...listCourseEnd(last)];

@@ -27,7 +27,7 @@ export interface SupplyItem {
   unit: string;
   /** True when every course that uses it has stopped or has a last day. */
   isFinite: boolean;
-  /** By the schedule, less what was skipped, plus what was taken outside it. */
+  /** A dose counts as it was recorded, or else as scheduled. A feed is made even if it is skipped. */
   listUses(date: LocalDate): SupplyUse[];
 }
 
@@ -51,11 +51,15 @@ export function createMedicationItem(history: MedicationHistory, now: number): S
     isFinite: isFiniteCourse(history),
     listUses: (date) => [
       ...listSlots(history, date, now)
-        .filter((slot) => slot.state !== 'skipped')
+        .filter((slot) => slot.state !== 'skipped' && slot.state !== 'taken')
         .map(({ time, prescription: { dose, unit } }) => ({ time, amount: dose, unit })),
       ...(history.dosesByDate.get(date) ?? [])
-        .filter((dose) => dose.status === 'taken' && dose.scheduledOccurrence === null)
-        .map(({ localTime, amount, unit }) => ({ time: localTime, amount, unit })),
+        .filter((dose) => dose.status === 'taken')
+        .map(({ localDate, localTime, scheduledOccurrence, amount, unit }) => ({
+          time: localDate === date ? localTime : (scheduledOccurrence?.time ?? localTime),
+          amount,
+          unit,
+        })),
     ],
   };
 }

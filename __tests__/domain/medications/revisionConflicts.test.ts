@@ -49,6 +49,18 @@ test('a change made without seeing a stop is reported', () => {
   expect(listConflicts(records)).toMatchObject([{ term: 'isActive', loser: NEW_TIME }]);
 });
 
+test('resuming without seeing the latest stop leaves it stopped, and is reported', () => {
+  const stopped = applyEdits(shared, setActive(shared, getTime(TUESDAY, '09:00'), false));
+  const resumed = applyEdits(stopped, setActive(stopped, getTime(TUESDAY, '09:30'), true));
+  const records = applyEdits(
+    resumed,
+    setActive(resumed, earlier, false),
+    setActive(stopped, later, true),
+  );
+  expect(getStatus(records, now).phase).toBe('stopped');
+  expect(listConflicts(records)).toMatchObject([{ term: 'isActive' }]);
+});
+
 describe('when both phones change the dose', () => {
   const lowered = applyEdits(shared, saveForm(shared, earlier, { dose: 200 }));
   const records = applyEdits(lowered, saveForm(shared, later, { dose: 300 }));

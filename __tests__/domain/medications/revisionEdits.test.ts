@@ -216,6 +216,33 @@ describe('a course with a last day', () => {
     expect(getStatus(course, later)).toMatchObject({ phase: 'ended', phaseDate: LAST_DATE });
   });
 
+  const DATES = [LAST_DATE, '2027-03-10', '2027-03-12', '2027-03-17'];
+  const planStep = (changeDate, endDate) =>
+    edit({ change: NEW_CHANGE, dose: 200, changeDate, endDate });
+
+  test.each([
+    ['2027-03-10', '2027-03-16', [400, 200, 200, undefined]],
+    ['2027-03-10', null, [400, 200, 200, 200]],
+    ['2027-03-12', '2027-03-16', [400, undefined, 200, undefined]],
+  ])('continues with a step planned from %s until %s', (changeDate, endDate, expected) => {
+    expect(listDoses(runSteps(course, planStep(changeDate, endDate)), ...DATES)).toEqual(expected);
+  });
+
+  test('reports the last day of a step that follows it without a gap', () => {
+    const records = runSteps(course, planStep('2027-03-10', '2027-03-16'));
+    expect(getStatus(records, now).endDate).toBe('2027-03-16');
+  });
+
+  test('does not continue with such a step once the last day is moved earlier', () => {
+    const records = runSteps(course, planStep('2027-03-10', null), edit({ endDate: FRIDAY }));
+    expect(getStatus(records, later).phase).toBe('ended');
+  });
+
+  test('does not continue with such a step from a phone that missed a stop', () => {
+    const records = applyEdits(course, stop(course), planStep('2027-03-10', null)(course));
+    expect(getStatus(records, later).phase).toBe('stopped');
+  });
+
   test('has no last day once it is resumed', () => {
     const records = applyEdits(course, setActive(course, later, true));
     expect(getStatus(records, later)).toMatchObject({ phase: 'active', endDate: null });

@@ -57,6 +57,26 @@ test('an as-needed stock goes down by the recorded doses', () => {
   expect(status).toEqual({ kind: 'lasts', remainingPackageCount: 94 });
 });
 
+test.each([
+  ['a larger amount', [createDose(MONDAY, '08:00', undefined, { amount: 600 })], '07:00', 90],
+  ['two records', [createDose(MONDAY, '08:00'), createDose(MONDAY, '08:00')], '07:00', 92],
+  [
+    'a late dose after the count',
+    [createDose(MONDAY, '08:00', getTime(MONDAY, '09:30'))],
+    '09:00',
+    94,
+  ],
+  [
+    'an early dose before the count',
+    [createDose(MONDAY, '08:00', getTime(MONDAY, '07:40'))],
+    '07:50',
+    96,
+  ],
+])('a scheduled dose counts as it was recorded: %s', (_, doses, countedTime, expected) => {
+  const status = getStatus([daily], { doses, countedTime, now: getTime(MONDAY, '10:00') });
+  expect(status.remainingPackageCount).toBe(expected);
+});
+
 test('a dose in a unit that the count cannot convert to asks for a recount', () => {
   expect(getStatus([{ ...daily, dose: 4, unit: 'mL' }]).kind).toBe('otherUnit');
 });
