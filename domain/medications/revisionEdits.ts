@@ -184,7 +184,7 @@ export function createTermEdits<Data extends RevisionData>(
   const { source, changedTerms, date } = change;
   const moment = date === null ? toOccurrence(now) : { date, time: START_OF_DAY };
   const known = prescriptions.filter(
-    (item) => item === prescriptions[0] || !isPlanned(item, moment),
+    (item) => item === prescriptions[0] || !isPlanned(item.stored ?? item, moment),
   );
   const basis = known.at(-1);
   return addRevision(prescriptions, kind.pickTerms(source), { changedTerms, basis, date }, now);

@@ -88,6 +88,22 @@ test('formula: an infant’s feeds, one recorded twice', async ({ createFamily, 
   await captureScreen(page, 'formula-recorded-twice');
 });
 
+test('formula: a feed already logged as a food', async ({ createFamily, openPhone }) => {
+  const plan = createSampleFormulaPlan(createBottle(110), ['08:00']);
+  const { data } = plan.createFeedEdit(today, '07:50');
+  const { owner } = await createFamily({
+    records: [
+      ...BOTTLE_MIX_EDITS,
+      plan.edit,
+      { entity: 'food_log', data: { ...data, feedOccurrence: null } },
+    ],
+  });
+  const page = await openPhone(owner, { prepare: setClock('08:15') });
+  await getButton(page, /^Mark as taken/).click();
+  await expect(page.getByText('Is this feed already logged?')).toBeVisible();
+  await captureScreen(page, 'formula-same-feed');
+});
+
 test('formula: the plan form', async ({ createFamily, openPhone }) => {
   const { owner } = await createFamily({ records: BOTTLE_MIX_EDITS });
   const page = await openPhone(owner, { path: '/formula/edit', prepare: setClock('12:00') });

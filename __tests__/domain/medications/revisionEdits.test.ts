@@ -72,6 +72,12 @@ describe('a new medication', () => {
     });
   });
 
+  test('that is stopped and resumed before its first day starts', () => {
+    expect(listDoses(runSteps([], edit({ startDate: FRIDAY }), stop, resume), FRIDAY)).toEqual([
+      400,
+    ]);
+  });
+
   test('that is stopped before its first day never starts', () => {
     expect(listDoses(runSteps([], edit({ startDate: FRIDAY }), stop), FRIDAY)).toEqual([undefined]);
   });
