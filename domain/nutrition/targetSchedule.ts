@@ -4,6 +4,7 @@ import type { TargetNutrient } from '@/types/records';
 import { compareText } from '@/utils/text';
 
 import { type DayPart, isInSpans, splitDay, type TargetPeriod } from './dayParts';
+import { listInitialTargets } from './initialTargets';
 import type { ActiveTarget, TargetData } from './targets';
 
 export interface TargetSchedule {
@@ -15,18 +16,6 @@ export interface TargetSchedule {
   periods: readonly TargetPeriod[];
   /** Whether a target or an entry of that day is unreadable or yet to arrive, so that no total is certain. */
   isDayIncomplete?(date: LocalDate): boolean;
-}
-
-/** Release 1.0 set no flag: there, the targets with the earliest date are the initial ones. */
-function listInitialTargets(changes: readonly TargetData[]): TargetData[] {
-  const flaggedTargets = changes.filter((target) => target.isInitial === true);
-  const unflaggedTargets = changes.filter((target) => target.isInitial === null);
-  const inferredTargets = unflaggedTargets.filter(
-    ({ nutrient, effectiveFrom }) =>
-      effectiveFrom === unflaggedTargets[0]?.effectiveFrom &&
-      flaggedTargets.every((target) => target.nutrient !== nutrient),
-  );
-  return [...flaggedTargets, ...inferredTargets];
 }
 
 export function createTargetSchedule(
