@@ -9,6 +9,10 @@ interface MergeRules<Data> {
   fieldGroups?: (keyof Data & string)[][];
   /** By field: identifies the items of a list that merges item by item. */
   getItemKeys?: { [Field in keyof Data]?: (item: never) => string };
+  /** Records with equal natural keys get equal IDs, so two phones write the same record. */
+  getNaturalKey?(data: Data): string[] | undefined;
+  /** Two creations of one natural key that agree on these fields are one, whenever each was recorded. */
+  identityFields?: (keyof Data & string)[];
   /** A stop beats an edit of the same group that did not see it. */
   isStopped?(values: Partial<Data>): boolean;
   /** Who is told about a conflict. By default, the person whose value was replaced. */
@@ -24,8 +28,6 @@ interface EntityRules<Data> extends MergeRules<Data> {
   getDate?(data: Data): LocalDate;
   /** Orders the records of one date. */
   getInstant?(data: Data): string;
-  /** Records with equal natural keys get equal IDs, so two phones write the same record. */
-  getNaturalKey?(data: Data): string[] | undefined;
 }
 
 type EntityRegistry = {
@@ -80,6 +82,7 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   skipped_plan: {
     getDate: (data) => data.localDate,
     getNaturalKey: (data) => [data.plannedEntryId],
+    identityFields: ['plannedEntryId'],
   },
   custom_serving: {},
   typed_value: {
@@ -92,6 +95,7 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
     getDate: (data) => data.localDate,
     getInstant: (data) => data.eatenAt ?? data.loggedAt,
     getNaturalKey: (data) => (data.plannedEntryId ? [data.plannedEntryId] : undefined),
+    identityFields: ['plannedEntryId', 'foodId', 'grams'],
     fieldGroups: [
       ['grams', 'serving'],
       ['foodId', 'snapshot'],
@@ -144,6 +148,7 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   skipped_feed: {
     getDate: (data) => data.localDate,
     getNaturalKey: (data) => [data.planId, data.localDate, data.localTime],
+    identityFields: ['planId', 'localDate', 'localTime'],
   },
   supply: {
     getNaturalKey: (data) => [data.itemId],

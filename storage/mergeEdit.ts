@@ -59,6 +59,17 @@ function mergeDeletion(current: Change, theirs: Fields, base: Fields, edit: Edit
     : { data: null, fields: null, conflicts: others.map((lost) => ({ kept: deletion, lost })) };
 }
 
+/** Whether `edit` creates the record that `current` already is, as when two people confirm a plan. */
+export function isDuplicateCreation(current: Change | null | undefined, edit: Edit): boolean {
+  if (!current?.data || !edit.data || edit.base) return false;
+  const { identityFields, getNaturalKey } = getMergeRules(edit.entity);
+  return (
+    identityFields !== undefined &&
+    getNaturalKey?.(edit.data) !== undefined &&
+    isJsonEqual(pickFields(current.data, identityFields), pickFields(edit.data, identityFields))
+  );
+}
+
 function getOutcome(current: Change | undefined, edit: Edit): Outcome {
   const { entity } = edit;
   if (!current) return { data: edit.data, fields: null, conflicts: [] };
@@ -68,6 +79,7 @@ function getOutcome(current: Change | undefined, edit: Edit): Outcome {
     return { data: null, fields: null, conflicts: [] };
   }
   const theirs = fillDefaults(entity, current.data);
+  if (isDuplicateCreation(current, edit)) return { data: theirs, fields: [], conflicts: [] };
   const base = edit.base && fillDefaults(entity, edit.base);
   if (!edit.data) return mergeDeletion(current, theirs, base ?? {}, edit);
 

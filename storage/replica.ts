@@ -13,7 +13,7 @@ import { type Checkpoint, EMPTY_CHECKPOINT } from './checkpoint';
 import { ConfirmedRecords } from './confirmedRecords';
 import { addConflictNotice, listUserConflicts } from './conflictNotices';
 import { createOwnerMembership, membershipSchema } from './memberships';
-import { mergeEdit } from './mergeEdit';
+import { isDuplicateCreation, mergeEdit } from './mergeEdit';
 import type { Outbox } from './outbox';
 import { RecordIndex } from './recordIndex';
 
@@ -94,7 +94,10 @@ export class Replica {
       this.outbox.removeEdit(edit.editId);
       return this.confirmChange(sentChange);
     }
-    if (result.outcome === 'refused') this.outbox.setRefusalCode(edit, result.code);
+    if (result.outcome === 'refused') {
+      if (isDuplicateCreation(result.record, edit)) this.outbox.removeEdit(edit.editId);
+      else this.outbox.setRefusalCode(edit, result.code);
+    }
     if (result.record) this.confirmChange(result.record);
     else this.refreshIndex([edit]);
   }
