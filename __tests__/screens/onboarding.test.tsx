@@ -176,6 +176,17 @@ describe('setup', () => {
     expect(screen.queryByText('Add a formula plan')).toBeNull();
   });
 
+  test('an unlikely exchange size is questioned', async () => {
+    await launchSetup();
+    await openTargetsStep(/PKU/);
+    await pressControl('switch', 'My clinic counts in exchanges');
+    await typeText('One exchange', '500');
+    await typeText('Exchanges a day', '6');
+    await pressControl('button', 'Finish');
+    expect(await screen.findByText(/500\smg/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Phenylalanine: 0 of/ })).toBeNull();
+  });
+
   test('an unlikely limit is questioned', async () => {
     await launchSetup();
     await openTargetsStep(/PKU/);

@@ -34,6 +34,15 @@ async function switchToSharedProfile() {
   return { ...app, profile };
 }
 
+test('renaming a profile to another with the same birth date is questioned', async () => {
+  await switchToSharedProfile();
+  await act(async () => router.push('/settings/profile'));
+  await typeText('Name', SAMPLE_PROFILE.displayName);
+  await pressControl('button', 'Save');
+
+  expect(await screen.findByText(/with this birth date is already saved/)).toBeOnTheScreen();
+});
+
 describe('joining', () => {
   test('a typed code opens the shared profile', async () => {
     await openWithInvite('/profiles');

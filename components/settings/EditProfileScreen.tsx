@@ -5,7 +5,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { goBack, SubScreen } from '@/components/navigation';
+import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
 import { DisorderField, PersonFields } from '@/components/setup/ProfileFields';
+import { useDuplicateCheck } from '@/components/setup/useDuplicateCheck';
 import { Button, useDiscardGuard } from '@/components/ui';
 import { isOwner } from '@/domain/careTeam/members';
 import { createPersonSchema, disorderFormSchema } from '@/domain/profiles/profileForm';
@@ -23,6 +25,8 @@ export function EditProfileScreen(): ReactElement {
   const { displayName, birthDate, relationship, disorder, subtype } = profile;
   const { saveRecord } = useRecordWriter();
   const toast = useToast();
+  const checkPerson = useDuplicateCheck(profile.id);
+  const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
   const personForm = useForm({
     resolver: zodResolver(createPersonSchema(useToday())),
     defaultValues: { displayName, birthDate, relationship },
@@ -45,6 +49,7 @@ export function EditProfileScreen(): ReactElement {
   }
 
   const submitForms = personForm.handleSubmit(async (person) => {
+    if (isPersonChanged && !(await confirmPlausible([checkPerson(person)]))) return;
     const data = { ...person, ...disorderForm.getValues() };
     if (data.disorder === disorder) await saveProfile(data, goBack);
     else setUnconfirmedData(data);
@@ -72,6 +77,7 @@ export function EditProfileScreen(): ReactElement {
         />
       )}
       {discardDialog}
+      {plausibilityDialog}
     </SubScreen>
   );
 }

@@ -9,12 +9,10 @@ import { SignOutButton } from '@/components/signIn/SignOutButton';
 import { SyncBanners } from '@/components/syncStatus/SyncBanners';
 import { Button, useDiscardGuard } from '@/components/ui';
 import { useHardwareBack } from '@/components/ui/useHardwareBack';
-import { checkDuplicate } from '@/domain/plausibility/rules';
 import {
   createPersonSchema,
   disorderFormSchema,
   EMPTY_PERSON_FORM,
-  isSamePerson,
   type Person,
 } from '@/domain/profiles/profileForm';
 import { useProfileActions } from '@/hooks/useProfileActions';
@@ -23,11 +21,11 @@ import { useToday } from '@/hooks/useToday';
 import type { EntityData, RecordEdit } from '@/types/records';
 import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
 import type { Prescription } from '@/domain/profiles/setupTargetsForm';
-import { useProfiles } from '@/hooks/useProfiles';
 
 import { AccountFooter } from './AccountFooter';
 import { DisorderField, PersonFields } from './ProfileFields';
 import { TargetsStep, type TargetsDraft } from './TargetsStep';
+import { useDuplicateCheck } from './useDuplicateCheck';
 import { WizardStep } from './WizardStep';
 
 type WizardState =
@@ -37,10 +35,10 @@ type WizardState =
 
 /** The route guard closes the first profile's wizard as soon as a profile exists. */
 export function SetupScreen({ isFirstProfile }: { isFirstProfile: boolean }): ReactElement {
-  const { t } = useTranslation(['account', 'targets', 'common']);
+  const { t } = useTranslation(['account', 'common']);
   const today = useToday();
   const { createProfile } = useProfileActions();
-  const profiles = useProfiles();
+  const checkPerson = useDuplicateCheck();
   const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
   const [state, setState] = useState<WizardState>({ step: 'person' });
   const [targetsDraft, setTargetsDraft] = useState<TargetsDraft>({});
@@ -58,10 +56,7 @@ export function SetupScreen({ isFirstProfile }: { isFirstProfile: boolean }): Re
   useHardwareBack(state.step === 'disorder' ? showPersonStep : undefined);
 
   async function submitPerson(person: Person): Promise<void> {
-    const existingProfile = profiles.find((profile) => isSamePerson(profile, person));
-    const subject =
-      existingProfile && t('targets:setup.duplicateProfile', { name: existingProfile.displayName });
-    if (await confirmPlausible([checkDuplicate(subject)])) setState({ step: 'disorder', person });
+    if (await confirmPlausible([checkPerson(person)])) setState({ step: 'disorder', person });
   }
 
   async function saveProfile(

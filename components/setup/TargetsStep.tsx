@@ -10,6 +10,7 @@ import { Button, Card, NumberField, SectionHeader, SwitchField, Text } from '@/c
 import { useHardwareBack } from '@/components/ui/useHardwareBack';
 import { DISORDER_RULES } from '@/constants/disorders';
 import { SPACING } from '@/constants/theme';
+import { getExchangeSize } from '@/domain/nutrition/exchanges';
 import { listMainLimits, listOfferedLimits } from '@/domain/profiles/setupNutrients';
 import {
   createSetupTargetsSchema,
@@ -19,7 +20,7 @@ import {
   type SetupPatient,
   type SetupTargetsValues,
 } from '@/domain/profiles/setupTargetsForm';
-import { checkDailyAmount } from '@/domain/profiles/targetPlausibility';
+import { checkDailyAmount, checkExchangeSize } from '@/domain/profiles/targetPlausibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import type { TargetNutrient } from '@/types/records';
@@ -67,7 +68,13 @@ export function TargetsStep({ patient, draft, onBack, onSubmit }: TargetsStepPro
     const checks = prescription.targets.map(({ nutrient, dailyLimit }) =>
       checkDailyAmount({ subject: getName(nutrient), nutrient, value: dailyLimit ?? 0 }),
     );
-    if (await confirmPlausible(checks)) await onSubmit(prescription);
+    const { exchangeUnit } = prescription;
+    const size = exchangeUnit && getExchangeSize([exchangeUnit], exchangeNutrient);
+    const subject = t('exchanges.name', { nutrient: getName(exchangeNutrient) });
+    const sizeCheck = size
+      ? checkExchangeSize({ subject, nutrient: exchangeNutrient, value: size })
+      : null;
+    if (await confirmPlausible([sizeCheck, ...checks])) await onSubmit(prescription);
   }
 
   function renderAmountField(nutrient: TargetNutrient): ReactElement | null {

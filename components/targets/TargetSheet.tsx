@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
 import { Banner, Button, ConfirmDialog, DateField, FormSheet } from '@/components/ui';
 import { isDietLimit, type TargetData } from '@/domain/nutrition/targets';
-import { findNextChange } from '@/domain/profiles/targetHistory';
+import { findNextChange, findPreviousTarget } from '@/domain/profiles/targetHistory';
 import { checkDailyAmount } from '@/domain/profiles/targetPlausibility';
 import { useFormat } from '@/hooks/useFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
@@ -59,7 +59,9 @@ export function TargetSheet({
   async function submitChange(change: TargetData): Promise<void> {
     const amount = { subject: getName(nutrient), nutrient, value: change.dailyLimit ?? 0 };
     // A correction often undoes a tenfold slip, so it is not compared with the value that it fixes.
-    const check = checkDailyAmount(amount, isCorrection ? null : target?.dailyLimit);
+    const previous =
+      (!isCorrection && target) || findPreviousTarget(changes, nutrient, effectiveFrom);
+    const check = checkDailyAmount(amount, previous?.dailyLimit);
     if (await confirmPlausible([check])) await saveAndClose(change);
   }
 

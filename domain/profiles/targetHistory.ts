@@ -27,6 +27,18 @@ export function findNextChange(
   return sortTargetHistory(laterTargets).pop();
 }
 
+/** The latest amount of `nutrient` that started before `date`, whether or not it has ended. */
+export function findPreviousTarget(
+  targets: readonly TargetData[],
+  nutrient: TargetNutrient,
+  date: LocalDate,
+): TargetData | undefined {
+  return sortTargetHistory(targets).find(
+    (target) =>
+      target.nutrient === nutrient && target.effectiveFrom < date && target.dailyLimit !== null,
+  );
+}
+
 interface TargetOutlook {
   /** The target in force today or, without one, the next to start. */
   target: TargetData;

@@ -1,4 +1,8 @@
-import { findNextChange, sortTargetHistory } from '@/domain/profiles/targetHistory';
+import {
+  findNextChange,
+  findPreviousTarget,
+  sortTargetHistory,
+} from '@/domain/profiles/targetHistory';
 
 const MARCH_PROTEIN = { nutrient: 'protein', effectiveFrom: '2026-03-01' };
 const MARCH_PHE = { nutrient: 'phe', effectiveFrom: '2026-03-01' };
@@ -15,4 +19,13 @@ test.each([
   ['2026-05-01', undefined],
 ])('the next change after %s is the earliest later one', (date, expected) => {
   expect(findNextChange(TARGETS, 'phe', date)).toBe(expected);
+});
+
+test.each([
+  ['2026-03-01', undefined],
+  ['2026-05-01', MARCH_PHE],
+  ['2026-07-01', MAY_PHE],
+])('the previous target before %s is the latest earlier one with an amount', (date, expected) => {
+  const end = { nutrient: 'phe', effectiveFrom: '2026-06-01', dailyLimit: null };
+  expect(findPreviousTarget([...TARGETS, end], 'phe', date)).toBe(expected);
 });
