@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 
 import { type DayStatus, getDayStatus } from '@/domain/nutrition/dayStatus';
+import type { EntrySlot } from '@/domain/nutrition/portions';
 import type { ActiveTarget } from '@/domain/nutrition/targets';
 import { getDayTargets } from '@/domain/nutrition/targetSchedule';
+import { isPlanningSlot } from '@/domain/planning/plans';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { FoodLog, Portion } from '@/types/records';
 import { toWallClockInstant } from '@/utils/dates';
@@ -44,20 +46,16 @@ export function useLoggedDay(
   }, [allLogs, excludedLogId, targets, disorder]);
 }
 
-/** The day that a new portion has to fit: what was eaten, or on a future date what is planned. */
-export function useDayStatus(
-  date: LocalDate,
-  excludedLogId?: string,
-  time?: LocalTime | null,
-): LoggedDay {
+/** The day that a new portion has to fit: what was eaten and, for a planned one, the plans. */
+export function useDayStatus(slot: Omit<EntrySlot, 'meal'>, excludedLogId?: string): LoggedDay {
   const { disorder } = useActiveProfile();
-  const day = useLoggedDay(date, excludedLogId, time);
-  const plans = usePendingPlans(date);
-  const isFuture = date > useToday();
+  const day = useLoggedDay(slot.localDate, excludedLogId, slot.localTime);
+  const plans = usePendingPlans(slot.localDate);
+  const isPlanning = isPlanningSlot(slot, useToday());
 
   return useMemo(() => {
-    if (!isFuture) return day;
+    if (!isPlanning) return day;
     const portions = [...day.logs, ...plans.map((plan) => plan.portion)];
     return { ...day, ...getDayStatus(portions, day.targets, disorder), portions };
-  }, [day, plans, isFuture, disorder]);
+  }, [day, plans, isPlanning, disorder]);
 }

@@ -7,6 +7,7 @@ import { createLogUpdateEdits, createPlannedEntry, isPlanningSlot } from '@/doma
 import type { FoodLog, Portion, RecordEdit } from '@/types/records';
 import { toInstant, toLocalDate } from '@/utils/dates';
 
+import { useDeleteLog } from './useDeleteLog';
 import { useLimitWarning } from './useLimitWarning';
 import { type SavedEdits, useRecordWriter } from './useRecordWriter';
 import { useToast } from './useToast';
@@ -37,7 +38,8 @@ export interface FoodLogger {
 export function useFoodLogger(): FoodLogger {
   const { t } = useTranslation(['food', 'nutrition', 'planning']);
   const { getTime } = useServices();
-  const { saveRecords, deleteRecord } = useRecordWriter();
+  const { saveRecords } = useRecordWriter();
+  const deleteLog = useDeleteLog();
   const getLimitWarning = useLimitWarning();
   const toast = useToast();
   const recentRequestKeys = useRef(new Set<string>());
@@ -86,9 +88,6 @@ export function useFoodLogger(): FoodLogger {
       const saved = await saveRecords([...createLogUpdateEdits(log, data), ...foodEdits]);
       return confirmSave(saved, t('toast.updated', { name: data.snapshot.name }), warning);
     },
-    async deleteLog(log) {
-      const saved = await deleteRecord('food_log', log.id);
-      return confirmSave(saved, t('toast.deleted', { name: log.snapshot.name }));
-    },
+    deleteLog,
   };
 }

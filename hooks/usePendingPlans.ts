@@ -7,6 +7,8 @@ import type { PlannedEntry } from '@/types/records';
 import { useFoodLookup } from './useFoodLookup';
 import { useRecordsInRange } from './useRecords';
 
+const NO_PLANS: PlannedEntry[] = [];
+
 /** The unconfirmed planned entries from `from` to `to`, each with its food as it is now. */
 export function usePendingPlans(from: LocalDate, to: LocalDate = from): PlannedEntry[] {
   const entries = useRecordsInRange('planned_entry', from, to);
@@ -17,7 +19,7 @@ export function usePendingPlans(from: LocalDate, to: LocalDate = from): PlannedE
   return useMemo(
     () =>
       entries.length === 0
-        ? []
+        ? NO_PLANS
         : listPendingEntries(entries, [...logs, ...skippedPlans]).map((entry) => ({
             ...entry,
             portion: refreshPortion(entry.portion),

@@ -124,6 +124,13 @@ test('food is planned for later today from a meal’s options', async () => {
   expect(app.listRecords('food_log')).toHaveLength(1);
 });
 
+test('food that is planned for later today has to fit beside the other plans', async () => {
+  await renderPlannedPasta();
+  await pressControl('button', 'Options for Dinner');
+  await pressControl('button', 'Plan food for later');
+  expect(await screen.findByText(/220\smg.*left/)).toBeOnTheScreen();
+});
+
 test('a copied day keeps its meals', async () => {
   const app = await renderApp('/', {
     records: [createFoodLogEdit(BANANA, 100, 'breakfast'), createFoodLogEdit(BANANA, 50, 'dinner')],

@@ -29,6 +29,17 @@ test('a day without entries shows empty rings and invites the first food', async
   expect(screen.getByText('Log your first food')).toBeOnTheScreen();
 });
 
+test('a child who only counts sees no offer, day sheet or schedule, even on the day of setup', async () => {
+  const setupFields = { isInitial: true, effectiveFrom: getDateDaysAgo(0) };
+  await renderApp('/', {
+    targets: [createTargetEdit('phe', 300, setupFields)],
+    records: [createFoodLogEdit(BANANA, 100, 'lunch')],
+  });
+
+  await findRing(/^Phenylalanine: 49 of/);
+  expect(screen.queryAllByText(/formula plan|import|day sheet|up next|planned/i)).toEqual([]);
+});
+
 test('passing a limit raises the banner, and passing a goal does not', async () => {
   await renderApp('/', { records: [createEntryEdit(createFood({ phe: 310, kcal: 1600 }))] });
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, Card, Column, FieldError, IconCircle, SectionHeader, Text } from '@/components/ui';
 import { ScrollToViewContext } from '@/components/ui/FormScrollView';
 import { MAX_INGREDIENT_COUNT } from '@/domain/customFoods/mixForm';
-import { useDayStatus } from '@/hooks/useDayStatus';
+import { useLoggedDay } from '@/hooks/useDayStatus';
 import { useToday } from '@/hooks/useToday';
 import type { Portion } from '@/types/records';
 
@@ -33,7 +33,7 @@ export function IngredientList({
   onAdd,
 }: IngredientListProps): ReactElement {
   const { t } = useTranslation(['customFoods', 'nutrition']);
-  const { primaryNutrient } = useDayStatus(useToday());
+  const { primaryNutrient } = useLoggedDay(useToday());
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const editedIngredient = editedIndex === null ? undefined : ingredients[editedIndex];
   const isEmpty = ingredients.length === 0;

@@ -6,7 +6,7 @@ import { AmountText } from '@/components/nutrition/AmountText';
 import { FoodBadges } from '@/components/nutrition/FoodBadges';
 import { IconButton, ListRow, Row, Text } from '@/components/ui';
 import { getPrimaryAmount } from '@/domain/nutrition/portionPreview';
-import { useDayStatus } from '@/hooks/useDayStatus';
+import { useLoggedDay } from '@/hooks/useDayStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useToday } from '@/hooks/useToday';
 import type { Portion } from '@/types/records';
@@ -27,7 +27,7 @@ export function IngredientRow({
 }: IngredientRowProps): ReactElement {
   const { t } = useTranslation('customFoods');
   const { formatPortion } = useNutrientFormat();
-  const day = useDayStatus(useToday());
+  const day = useLoggedDay(useToday());
   const { snapshot } = ingredient;
   const amount = getPrimaryAmount(ingredient, day);
 

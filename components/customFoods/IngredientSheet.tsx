@@ -9,7 +9,7 @@ import { usePortionUnits } from '@/components/portion/usePortionUnits';
 import { useSnapshotDraft } from '@/components/portion/useSnapshotDraft';
 import { Banner, Card, FormSheet } from '@/components/ui';
 import { getValueBasis } from '@/domain/nutrition/valueBasis';
-import { useDayStatus } from '@/hooks/useDayStatus';
+import { useLoggedDay } from '@/hooks/useDayStatus';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useToday } from '@/hooks/useToday';
 import type { Portion, RecordEdit } from '@/types/records';
@@ -37,7 +37,7 @@ export function IngredientSheet({
   const { t } = useTranslation('customFoods');
   const { foodId, serving } = ingredient;
   const lookup = useFoodLookup();
-  const day = useDayStatus(useToday());
+  const day = useLoggedDay(useToday());
   const draft = useSnapshotDraft(ingredient);
   const { snapshot } = draft;
   const food = { foodId, snapshot };

@@ -9,7 +9,7 @@ import type { CustomFoodData } from '@/domain/customFoods/labelForm';
 import { getMixGrams } from '@/domain/customFoods/mixComposition';
 import { getPrimaryAmount } from '@/domain/nutrition/portionPreview';
 import { createSnapshot } from '@/domain/nutrition/portions';
-import { useDayStatus } from '@/hooks/useDayStatus';
+import { useLoggedDay } from '@/hooks/useDayStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useProfileAminoAcids } from '@/hooks/useProfileAminoAcids';
 import { useToday } from '@/hooks/useToday';
@@ -19,7 +19,7 @@ type PreviewAmount = 'serving' | 'per100g' | 'per100mL' | 'batch';
 export function MixPreview({ mix }: { mix: CustomFoodData }): ReactElement {
   const { t } = useTranslation(['customFoods', 'nutrition']);
   const { formatGrams, formatMilliliters } = useNutrientFormat();
-  const day = useDayStatus(useToday());
+  const day = useLoggedDay(useToday());
   const { primaryNutrient } = day;
   const unknownAminoAcids = useProfileAminoAcids().filter((key) => mix.per100g[key] === null);
   const [chosenAmount, setChosenAmount] = useState<PreviewAmount>('serving');

@@ -8,14 +8,13 @@ import { Badge, Column, ListRow, Row, Text } from '@/components/ui';
 import { getAllowance } from '@/domain/nutrition/allowance';
 import { getContribution, getCountedNutrient } from '@/domain/nutrition/contribution';
 import { needsAspartameWarning } from '@/domain/nutrition/dayStatus';
-import { createSnapshot } from '@/domain/nutrition/portions';
+import { createSnapshot, type MealSlot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useToday } from '@/hooks/useToday';
-import type { LocalDate } from '@/types/dates';
 import type { Food } from '@/types/food';
 import { joinDetails, toNonBreaking } from '@/utils/text';
 
@@ -23,8 +22,8 @@ import { ServingLine } from './ServingLine';
 
 export interface FoodResultRowProps {
   food: Food;
-  /** The day whose limits give "up to N g". Without it, that part is left out. */
-  date?: LocalDate;
+  /** Its day's limits give "up to N g". Without it, that part is left out. */
+  slot?: MealSlot;
   onSelect(food: Food): void;
   /** Marks a custom food as the user's own, where library foods are listed beside it. */
   showsSource?: boolean;
@@ -35,7 +34,7 @@ export interface FoodResultRowProps {
 
 export const FoodResultRow = memo(function FoodResultRow({
   food: listedFood,
-  date,
+  slot,
   onSelect,
   showsSource = true,
   note,
@@ -44,7 +43,9 @@ export const FoodResultRow = memo(function FoodResultRow({
   const { t } = useTranslation(['search', 'nutrition']);
   const { formatAmount } = useNutrientFormat();
   const today = useToday();
-  const { primaryNutrient, primaryStatus, statuses, targets } = useDayStatus(date ?? today);
+  const { primaryNutrient, primaryStatus, statuses, targets } = useDayStatus(
+    slot ?? { localDate: today },
+  );
   const lookup = useFoodLookup();
   const [hasLargeText, isNarrow] = [useHasLargeText(), useIsNarrowWindow()];
   const food = lookup.getFood(listedFood.id) ?? listedFood;
@@ -83,7 +84,7 @@ export const FoodResultRow = memo(function FoodResultRow({
               food={food}
               nutrient={primaryNutrient}
               countedNutrient={countedNutrient}
-              allowance={date ? getAllowance(food, statuses, isCounted) : undefined}
+              allowance={slot ? getAllowance(food, statuses, isCounted) : undefined}
             />
             <FoodBadges snapshot={createSnapshot(food, isCounted)} isEstimated={false} />
             {needsAspartameWarning(food, targets) && (

@@ -18,7 +18,7 @@ import { SearchList } from './SearchList';
 /** The rows that stay above the packaged products until the rest are asked for. */
 const FOLDED_ROW_COUNTS = { exact: 6, corrected: 6, closest: 3, none: 0 };
 
-interface FoodResultsProps extends Pick<FoodResultRowProps, 'date' | 'onSelect'> {
+interface FoodResultsProps extends Pick<FoodResultRowProps, 'slot' | 'onSelect'> {
   /** From `useFoodSearch`, which the screen calls so that the library loads before the first letter. */
   searchFoods: FoodSearch;
   query: string;
@@ -34,7 +34,7 @@ interface FoodResultsProps extends Pick<FoodResultRowProps, 'date' | 'onSelect'>
 }
 
 export function FoodResults(props: FoodResultsProps): ReactElement {
-  const { searchFoods, filters, date, onSelect, onClearFilters, onCreate, hasProducts } = props;
+  const { searchFoods, filters, slot, onSelect, onClearFilters, onCreate, hasProducts } = props;
   const { t } = useTranslation('search');
   // The field shows each letter at once, and the next letter interrupts the rows of this one.
   const query = useDeferredValue(props.query.trim());
@@ -67,7 +67,7 @@ export function FoodResults(props: FoodResultsProps): ReactElement {
       {foods.length > 0 && (
         <ResultsHeader
           title={t(match === 'closest' ? 'results.approximate' : 'results.title')}
-          date={date}
+          date={slot?.localDate}
         />
       )}
     </>
@@ -98,7 +98,7 @@ export function FoodResults(props: FoodResultsProps): ReactElement {
         <Column style={styles.section}>{props.fallback}</Column>
       )}
       {ordinaryFoods.length > 0 && (
-        <OrdinaryFoods key={query} foods={ordinaryFoods} date={date} onSelect={onSelect} />
+        <OrdinaryFoods key={query} foods={ordinaryFoods} slot={slot} onSelect={onSelect} />
       )}
       {hasRows && (
         <Column style={styles.section}>
@@ -125,7 +125,7 @@ export function FoodResults(props: FoodResultsProps): ReactElement {
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
         <CardRow isFirst={index === 0} isLast={index === foods.length - 1}>
-          <FoodResultRow food={item} date={date} onSelect={onSelect} />
+          <FoodResultRow food={item} slot={slot} onSelect={onSelect} />
         </CardRow>
       )}
       scrollResetKey={`${query} ${filters.group} ${filters.isLowProtein}`}

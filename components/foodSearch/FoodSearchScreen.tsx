@@ -35,7 +35,7 @@ export function FoodSearchScreen(): ReactElement {
   const { displayName } = useActiveProfile();
   const today = useToday();
   const slot = useMealSlotParams();
-  const { primaryStatus } = useDayStatus(slot.localDate);
+  const { primaryStatus } = useDayStatus(slot);
   const canCreate = usePermissions().canWrite('custom_food');
   const searchFoods = useFoodSearch();
   const [tab, setTab] = useState<(typeof TABS)[number]>('foods');
@@ -82,13 +82,13 @@ export function FoodSearchScreen(): ReactElement {
     return (
       <FoodResults
         {...searchProps}
-        date={slot.localDate}
+        slot={slot}
         onSelect={selectFood}
         hasProducts={products.results.length > 0}
         productSection={
           <ProductSection
             search={products}
-            date={slot.localDate}
+            slot={slot}
             onSelect={(foodId) => openPortion(foodId, slot)}
           />
         }

@@ -73,7 +73,7 @@ export function MyFoodList({
         <CardRow isFirst={index === 0} isLast={index === matchingRecords.length - 1}>
           <FoodResultRow
             food={convertCustomFood(item)}
-            date={slot.localDate}
+            slot={slot}
             showsSource={false}
             onSelect={({ id }) => openPortion(id, slot)}
             action={

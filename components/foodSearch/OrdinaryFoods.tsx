@@ -12,12 +12,12 @@ import { ResultsHeader } from './ResultsHeader';
 
 const MAX_ROW_COUNT = 10;
 
-interface OrdinaryFoodsProps extends Pick<FoodResultRowProps, 'date' | 'onSelect'> {
+interface OrdinaryFoodsProps extends Pick<FoodResultRowProps, 'slot' | 'onSelect'> {
   foods: readonly Food[];
 }
 
 /** The ordinary forms of a low-protein product, folded so that none is picked by mistake. */
-export function OrdinaryFoods({ foods, date, onSelect }: OrdinaryFoodsProps): ReactElement {
+export function OrdinaryFoods({ foods, slot, onSelect }: OrdinaryFoodsProps): ReactElement {
   const { t } = useTranslation('search');
   const [isOpen, setIsOpen] = useState(false);
   const shownFoods = isOpen ? foods.slice(0, MAX_ROW_COUNT) : [];
@@ -33,10 +33,10 @@ export function OrdinaryFoods({ foods, date, onSelect }: OrdinaryFoodsProps): Re
           onPress={() => setIsOpen(!isOpen)}
         />
       </CardRow>
-      {isOpen && <ResultsHeader title={t('ordinary.title')} date={date} />}
+      {isOpen && <ResultsHeader title={t('ordinary.title')} date={slot?.localDate} />}
       {shownFoods.map((food, index) => (
         <CardRow key={food.id} isFirst={index === 0} isLast={index === shownFoods.length - 1}>
-          <FoodResultRow food={food} date={date} onSelect={onSelect} />
+          <FoodResultRow food={food} slot={slot} onSelect={onSelect} />
         </CardRow>
       ))}
     </View>

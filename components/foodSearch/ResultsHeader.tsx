@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionHeader, Text } from '@/components/ui';
-import { useDayStatus } from '@/hooks/useDayStatus';
+import { useLoggedDay } from '@/hooks/useDayStatus';
 import { useToday } from '@/hooks/useToday';
 import type { LocalDate } from '@/types/dates';
 
@@ -10,7 +10,7 @@ import type { LocalDate } from '@/types/dates';
 export function ResultsHeader({ title, date }: { title: string; date?: LocalDate }): ReactElement {
   const { t } = useTranslation(['search', 'nutrition']);
   const today = useToday();
-  const nutrient = t(`nutrition:nutrientsShort.${useDayStatus(date ?? today).primaryNutrient}`);
+  const nutrient = t(`nutrition:nutrientsShort.${useLoggedDay(date ?? today).primaryNutrient}`);
   return (
     <SectionHeader
       placement="list"

@@ -30,7 +30,7 @@ function joinFoodNames({ portions }: SavedMeal): string {
 export function SavedMealList({ query, slot, onSearchFoods }: SavedMealListProps): ReactElement {
   const { t } = useTranslation('search');
   const records = useRecords('saved_meal');
-  const day = useDayStatus(slot.localDate);
+  const day = useDayStatus(slot);
   const { refreshPortion } = useFoodLookup(records.flatMap((meal) => meal.portions));
   const { logPortions } = useFoodLogger();
   const [openMealId, setOpenMealId] = useState<string | null>(null);

@@ -28,7 +28,7 @@ export function ShortcutList({ slot, onBrowseLowProtein }: ShortcutListProps): R
   const { t } = useTranslation('search');
   const { formatPortion } = useNutrientFormat();
   const { logPortions } = useFoodLogger();
-  const day = useDayStatus(slot.localDate);
+  const day = useDayStatus(slot);
   const shortcuts = useShortcuts();
 
   function renderRow({ food, portion }: Shortcut): ReactElement {

@@ -47,7 +47,7 @@ export function PlannedRows({ plans, ...amountProps }: PlannedRowsProps): ReactE
             variant="text"
             size="small"
             icon="checkmark-done"
-            label={t('confirmAll', { count: plans.length })}
+            label={t('confirmAll')}
             onPress={() => confirmPlans(plans, 'all')}
           />
         </View>

@@ -46,7 +46,7 @@ export function PortionEditor({ food, log, ...initial }: PortionEditorProps): Re
   const { canWrite } = usePermissions();
   const slotState = useEntrySlot(initial.slot);
   const [slot] = slotState;
-  const day = useDayStatus(slot.localDate, log?.id, slot.localTime);
+  const day = useDayStatus(slot, log?.id);
   const { portion, servings, isOutdated, isRenewed, renewEntry } = useEntryRenewal(initial.portion);
   const draft = useSnapshotDraft(portion);
   const { snapshot } = draft;

@@ -9,8 +9,8 @@ import { ResultsHeader } from '@/components/foodSearch/ResultsHeader';
 import { Banner, SectionHeader } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import { convertCustomFood } from '@/domain/foodLibrary/customFood';
+import type { MealSlot } from '@/domain/nutrition/portions';
 import { useFormat } from '@/hooks/useFormat';
-import type { LocalDate } from '@/types/dates';
 import { joinDetails, toNonBreaking } from '@/utils/text';
 
 import { ProductSheet } from './ProductSheet';
@@ -18,14 +18,14 @@ import type { ProductResult, ProductResults } from './useProductResults';
 
 interface ProductSectionProps {
   search: ProductResults;
-  date: LocalDate;
+  slot: MealSlot;
   /** Receives the ID of the profile's copy of the product. */
   onSelect(foodId: string): void;
 }
 
 export function ProductSection({
   search,
-  date,
+  slot,
   onSelect,
 }: ProductSectionProps): ReactElement | null {
   const { t } = useTranslation(['products', 'common']);
@@ -62,13 +62,13 @@ export function ProductSection({
 
   return (
     <>
-      <ResultsHeader title={t('title')} date={date} />
+      <ResultsHeader title={t('title')} date={slot.localDate} />
       {results.map((result, index) => (
         <CardRow key={result.foodId} isFirst={index === 0} isLast={index === results.length - 1}>
           <FoodResultRow
             // Under the catalog's ID, the row shows the catalog's values and not the profile's copy.
             food={convertCustomFood({ ...result.data, id: result.product.id })}
-            date={date}
+            slot={slot}
             showsSource={false}
             note={joinDetails([
               result.product.source,

@@ -9,7 +9,7 @@ import { Button, Card, Column, IconTile, Row, Text } from '@/components/ui';
 import { ScrollToViewContext } from '@/components/ui/FormScrollView';
 import { SPACING } from '@/constants/theme';
 import type { MealSlot } from '@/domain/nutrition/portions';
-import { useDayStatus } from '@/hooks/useDayStatus';
+import { useLoggedDay } from '@/hooks/useDayStatus';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
 import { useSelectedDate } from '@/hooks/useToday';
 import { API_LIMITS } from '@/types/apiLimits';
@@ -32,7 +32,7 @@ export function QuickAddCard({ name, slot }: QuickAddCardProps): ReactElement {
   const scrollToView = use(ScrollToViewContext);
   const fieldsRef = useRef<View>(null);
   const addLabel = useAddLabel(slot);
-  const quickAdd = useQuickAddForm('', useDayStatus(slot.localDate).primaryNutrient);
+  const quickAdd = useQuickAddForm('', useLoggedDay(slot.localDate).primaryNutrient);
 
   async function logPortion(portion: Portion): Promise<void> {
     if (!(await logPortions([portion], slot))) return;

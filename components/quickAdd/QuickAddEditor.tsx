@@ -28,8 +28,8 @@ export function QuickAddEditor({
 }: QuickAddEditorProps): ReactElement {
   const { t } = useTranslation(['feeds', 'nutrition']);
   const slotState = useEntrySlot(initialSlot);
-  const [{ localDate, localTime }] = slotState;
-  const day = useDayStatus(localDate, log?.id, localTime);
+  const [slot] = slotState;
+  const day = useDayStatus(slot, log?.id);
   const quickAdd = useQuickAddForm(name, day.primaryNutrient, log);
   const { form, portion } = quickAdd;
   const editor = useEntryEditor(log, slotState, form.formState.isDirty);
@@ -44,7 +44,9 @@ export function QuickAddEditor({
     >
       <Card contentStyle={{ gap: SPACING.ms }}>
         <TotalFields quickAdd={quickAdd} autoFocus={!log} />
-        {status && <DayEffect before={status} after={statusAfter ?? status} date={localDate} />}
+        {status && (
+          <DayEffect before={status} after={statusAfter ?? status} date={slot.localDate} />
+        )}
         <TextField
           control={form.control}
           name="name"

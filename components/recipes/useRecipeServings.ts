@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getRecipeFit, listLimits, type RecipeFit } from '@/domain/recipes/recipeFit';
 import { createRecipePortion } from '@/domain/recipes/recipePortion';
-import { type LoggedDay, useDayStatus } from '@/hooks/useDayStatus';
+import { type LoggedDay, useLoggedDay } from '@/hooks/useDayStatus';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useToday } from '@/hooks/useToday';
 import type { Recipe } from '@/types/recipes';
@@ -20,7 +20,7 @@ export interface RecipeServings {
 /** Servings of recipes, evaluated against the active profile's intake today. */
 export function useRecipeServings(): RecipeServings {
   const { t } = useTranslation('recipes');
-  const day = useDayStatus(useToday());
+  const day = useLoggedDay(useToday());
   const { getIngredient, isCounted, applyOwnValues } = useFoodLookup();
 
   // It does not depend on the day, so it keeps its identity when a food is logged.

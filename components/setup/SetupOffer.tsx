@@ -20,7 +20,7 @@ export function createOfferState(name: string): LocalStateDefinition<boolean> {
   return { name, scope: 'profile', schema: z.boolean(), defaultValue: true };
 }
 
-/** An optional last step of setup. Today shows it on that day only, until it is dismissed. */
+/** An optional last step of setup. Today shows it on that day, until the first entry. */
 export function SetupOffer({
   state,
   dismissLabel,

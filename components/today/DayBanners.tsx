@@ -15,7 +15,7 @@ export function DayBanners({ day }: { day: ShownDay }): ReactElement {
   const { t } = useTranslation(['today', 'nutrition', 'food']);
   const { formatDifference } = useNutrientFormat();
   const { canWrite } = usePermissions();
-  const isToday = day.tense === 'today';
+  const { isToday } = day;
   const incompleteLog = day.logs.find((log) => listMissingValues(log, day.targets).length > 0);
   const lacksLimit = isToday && day.targets.length > 0 && !day.targets.some(isDietLimit);
   const targetsAction = { label: t('editTargets'), onPress: () => router.navigate('/targets') };

@@ -5,19 +5,19 @@ import { DaySheetButton } from '@/components/daySheet/DaySheetButton';
 import { BreastfeedCard } from '@/components/breastfeeds/BreastfeedCard';
 import { UpNextCard } from '@/components/medications/UpNextCard';
 import { PlanActions } from '@/components/planning/PlanActions';
+import { FormulaOffer } from '@/components/setup/FormulaOffer';
 import { EarlierStagesCard } from '@/components/sickDays/EarlierStagesCard';
 import { WellbeingCard } from '@/components/wellbeing/WellbeingCard';
-import { MEALS } from '@/constants/nutrients';
 import { listDayPeriods } from '@/domain/nutrition/targetSchedule';
 import { useDayLayout } from '@/hooks/useDayLayout';
 import { useActiveProfile } from '@/hooks/useProfiles';
+import { useRecords } from '@/hooks/useRecords';
 import { useTargetSchedule } from '@/hooks/useTargetSchedule';
 import type { LocalDate } from '@/types/dates';
-import { FormulaOffer } from '@/components/setup/FormulaOffer';
 
 import { DayBanners } from './DayBanners';
 import { FirstFoodCard } from './FirstFoodCard';
-import { MealCard } from './MealCard';
+import { MealCards } from './MealCards';
 import { QuickActions } from './QuickActions';
 import { TargetsCard } from './TargetsCard';
 import { TimelineCard } from './timeline/TimelineCard';
@@ -26,29 +26,29 @@ import { useShownDay } from './useShownDay';
 export function DayContent({ date }: { date: LocalDate }): ReactElement {
   const day = useShownDay(date);
   const isSickDay = listDayPeriods(useTargetSchedule(), date).length > 0;
-  const isFuture = day.tense === 'future';
+  const { isToday, isFuture } = day;
   const showsTimeline = (useDayLayout() === 'timeline' || isSickDay) && !isFuture;
   const isEmpty = day.logs.length === 0 && day.plans.length === 0;
   const isDependent = useActiveProfile().relationship === 'dependent';
-  const offersDaySheet = day.tense !== 'past' && (isDependent || day.plans.length > 0);
+  const hasFeeds = useRecords('formula_plan').length > 0 || isSickDay;
+  const offersDaySheet =
+    (isToday || isFuture) && (day.plans.length > 0 || (isDependent && hasFeeds));
 
   return (
     <>
       <DayBanners day={day} />
-      <TargetsCard day={day} showsLastFeed={showsTimeline && day.tense === 'today'} />
+      <TargetsCard day={day} showsLastFeed={showsTimeline && isToday} />
       {isFuture ? <PlanActions date={date} /> : <QuickActions date={date} isSickDay={isSickDay} />}
       {isSickDay && <EarlierStagesCard date={date} />}
-      {day.tense === 'today' && <UpNextCard hidesFeeds={showsTimeline} />}
-      {isEmpty && day.tense === 'today' && <ImportOffer />}
-      {day.tense === 'today' && <FormulaOffer />}
+      {isToday && <UpNextCard hidesFeeds={showsTimeline} />}
+      {isEmpty && !isFuture && !showsTimeline && <FirstFoodCard date={date} isToday={isToday} />}
+      {isEmpty && isToday && <FormulaOffer />}
+      {isEmpty && isToday && <ImportOffer />}
       {showsTimeline ? (
         <TimelineCard day={day} isSickDay={isSickDay} />
       ) : (
         <>
-          {isEmpty && !isFuture && <FirstFoodCard date={date} isToday={day.tense === 'today'} />}
-          {MEALS.map((meal) => (
-            <MealCard key={meal} meal={meal} day={day} />
-          ))}
+          <MealCards day={day} />
           <BreastfeedCard date={date} />
           <WellbeingCard date={date} />
         </>

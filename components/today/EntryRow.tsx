@@ -8,7 +8,7 @@ import { FoodIcon } from '@/components/nutrition/FoodIcon';
 import { Badge, ListRow, Row, SwipeableRow, Text } from '@/components/ui';
 import { listMissingValues } from '@/domain/nutrition/dayStatus';
 import type { ActiveTarget } from '@/domain/nutrition/targets';
-import { useFoodLogger } from '@/hooks/useFoodLogger';
+import { useDeleteLog } from '@/hooks/useDeleteLog';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useLastChange } from '@/hooks/useLastChange';
 import { usePermissions } from '@/hooks/usePermissions';
@@ -43,7 +43,7 @@ export const EntryRow = memo(function EntryRow({
 }: EntryRowProps): ReactElement {
   const { t } = useTranslation(['today', 'food', 'nutrition']);
   const { formatTaken } = useFeedFormat();
-  const { deleteLog } = useFoodLogger();
+  const deleteLog = useDeleteLog();
   const canEdit = usePermissions().canEdit('food_log', log);
   const hasLargeText = useHasLargeText();
   const author = useMemberName()(log.enteredBy);

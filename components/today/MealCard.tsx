@@ -12,17 +12,24 @@ import type { Meal } from '@/types/records';
 import { DayCard } from './DayCard';
 import { EntryRow } from './EntryRow';
 import { MealOptions } from './MealOptions';
-import { getLeadNutrient, useEntryAmounts } from './useEntryAmounts';
+import { type EntryAmount, getLeadNutrient } from './useEntryAmounts';
+import type { MealCopy } from './useMealCopies';
 import { useOpenFoodSearch } from './useOpenFoodSearch';
 import type { ShownDay } from './useShownDay';
 
-export function MealCard({ meal, day }: { meal: Meal; day: ShownDay }): ReactElement {
+interface MealCardProps {
+  meal: Meal;
+  day: ShownDay;
+  entries: readonly EntryAmount[];
+  mealCopy: MealCopy;
+}
+
+export function MealCard({ meal, day, entries, mealCopy }: MealCardProps): ReactElement {
   const { t } = useTranslation(['today', 'nutrition', 'common']);
   const { formatAmount } = useNutrientFormat();
   const openFoodSearch = useOpenFoodSearch(day.date);
-  const isFuture = day.tense === 'future';
+  const { isFuture } = day;
   const canAdd = usePermissions().canWrite(isFuture ? 'planned_entry' : 'food_log');
-  const entries = useEntryAmounts(day).filter(({ log }) => log.meal === meal);
   const plans = day.plans.filter((plan) => plan.meal === meal);
   const plannedPortions = plans.map((plan) => plan.portion);
   const mealName = t(`nutrition:meals.${meal}`);
@@ -48,6 +55,7 @@ export function MealCard({ meal, day }: { meal: Meal; day: ShownDay }): ReactEle
           <>
             <MealOptions
               slot={{ meal, localDate: day.date }}
+              mealCopy={mealCopy}
               portions={[...entries.map(({ log }) => log), ...plannedPortions]}
             />
             <AddChip
@@ -62,7 +70,7 @@ export function MealCard({ meal, day }: { meal: Meal; day: ShownDay }): ReactEle
       {entries.map((entry) => (
         <EntryRow key={entry.log.id} {...entry} targets={day.targets} />
       ))}
-      <PlannedRows plans={plans} nutrient={nutrient} rule={target} />
+      {plans.length > 0 && <PlannedRows plans={plans} nutrient={nutrient} rule={target} />}
     </DayCard>
   );
 }

@@ -9,18 +9,19 @@ import { useToday } from '@/hooks/useToday';
 import type { Portion } from '@/types/records';
 
 import { SaveMealSheet } from './SaveMealSheet';
-import { useMealCopy } from './useMealCopy';
+import type { MealCopy } from './useMealCopies';
 
 interface MealOptionsProps {
   slot: MealSlot;
+  mealCopy: MealCopy;
   /** Eaten and planned. */
   portions: readonly Portion[];
 }
 
 /** An empty meal that the day before had shows the copy button in place of the options sheet. */
-export function MealOptions({ slot, portions }: MealOptionsProps): ReactElement | null {
+export function MealOptions({ slot, mealCopy, portions }: MealOptionsProps): ReactElement | null {
   const { t } = useTranslation(['today', 'nutrition', 'planning']);
-  const { label: copyLabel, canCopy, copyMeal } = useMealCopy(slot);
+  const { label: copyLabel, canCopy, copyMeal } = mealCopy;
   const { canWrite } = usePermissions();
   const isToday = slot.localDate === useToday();
   const [openSheet, setOpenSheet] = useState<'options' | 'save' | null>(null);

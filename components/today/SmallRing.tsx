@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getStatusStyle } from '@/components/nutrition/bandStyles';
 import { Column, Ring, Text, Touchable } from '@/components/ui';
@@ -42,11 +42,14 @@ export function SmallRing({ status, day, minWidth, onPress }: SmallRingProps): R
       onPress={onPress}
       style={[styles.item, { minWidth }]}
     >
-      <Ring
-        {...getRingProps(status, [...day.logs, ...day.plannedPortions])}
-        size={30}
-        strokeWidth={5}
-      />
+      <View style={styles.ring}>
+        <Ring
+          {...getRingProps(status, [...day.logs, ...day.plannedPortions])}
+          isAnimated={false}
+          size={30}
+          strokeWidth={5}
+        />
+      </View>
       <Column gap="none" style={styles.texts}>
         <Text variant="caption" color="muted">
           {nutrient === 'fluid' ? t('rings.fluid') : t(`nutrition:${nameStyle}.${nutrient}`)}
@@ -75,12 +78,14 @@ export function SmallRing({ status, day, minWidth, onPress }: SmallRingProps): R
 const styles = StyleSheet.create({
   item: {
     flexGrow: 1,
+    paddingTop: SPACING.xs,
     paddingRight: SPACING.xs,
     maxWidth: '100%',
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     justifyContent: 'flex-start',
     gap: 6,
   },
+  ring: { paddingTop: 3 },
   texts: { flexShrink: 1 },
 });

@@ -58,7 +58,7 @@ export function TargetsCard({ day, showsLastFeed }: TargetsCardProps): ReactElem
         {showsLastFeed && <LastFeedNote />}
       </LeadRing>
       {otherStatuses.length > 0 && (
-        <Row gap="none" canWrap>
+        <Row gap="none" align="flex-start" canWrap>
           {otherStatuses.map((status) => (
             <SmallRing
               key={status.target.nutrient}

@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { DateBarProps } from '@/components/ui/DateBar';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { usePendingPlans } from '@/hooks/usePendingPlans';
 import type { LocalDate } from '@/types/dates';
 import { addDays, DAYS_PER_WEEK, getDaysBetween, listDates } from '@/utils/dates';
+import { groupBy } from '@/utils/groupBy';
 
 import { WeekStripDay } from './WeekStripDay';
 
@@ -16,10 +18,10 @@ const SWIPE_DISTANCE = 32;
 const NARROW_OVERHANG = 10;
 
 /** The weeks are centered on today, so that yesterday and tomorrow are always one tap away. */
-function listWeekDates(date: LocalDate, today: LocalDate): LocalDate[] {
+function getWeekBounds(date: LocalDate, today: LocalDate): [LocalDate, LocalDate] {
   const weekOffset = Math.round(getDaysBetween(today, date) / DAYS_PER_WEEK);
   const middleDate = addDays(today, weekOffset * DAYS_PER_WEEK);
-  return listDates(addDays(middleDate, -SIDE_DAY_COUNT), addDays(middleDate, SIDE_DAY_COUNT));
+  return [addDays(middleDate, -SIDE_DAY_COUNT), addDays(middleDate, SIDE_DAY_COUNT)];
 }
 
 export function WeekStrip({
@@ -30,6 +32,9 @@ export function WeekStrip({
 }: Required<Omit<DateBarProps, 'firstDate'>>): ReactElement {
   const { t } = useTranslation(['today', 'common']);
   const marginHorizontal = useIsNarrowWindow() ? -NARROW_OVERHANG : 0;
+  const [weekStart, weekEnd] = getWeekBounds(date, today);
+  const plans = usePendingPlans(weekStart, weekEnd);
+  const plansByDate = useMemo(() => groupBy(plans, (plan) => plan.localDate), [plans]);
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
@@ -53,10 +58,12 @@ export function WeekStrip({
         aria-label={t('week.label')}
         style={{ flexDirection: 'row', marginHorizontal }}
       >
-        {listWeekDates(date, today).map((weekDate) => (
+        {listDates(weekStart, weekEnd).map((weekDate) => (
           <WeekStripDay
             key={weekDate}
             date={weekDate}
+            today={today}
+            plans={plansByDate.get(weekDate)}
             stepName={stepNames[weekDate]}
             isSelected={weekDate === date}
             isDisabled={weekDate > lastDate}

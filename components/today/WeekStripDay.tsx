@@ -6,22 +6,26 @@ import { getStatusStyle } from '@/components/nutrition/bandStyles';
 import { Icon, Ring, Text, Touchable } from '@/components/ui';
 import { RADIUS, SHADOWS, SPACING } from '@/constants/theme';
 import { createThemedStyles } from '@/context/ThemeContext';
+import { listDayPeriods } from '@/domain/nutrition/targetSchedule';
+import { useLoggedDay } from '@/hooks/useDayStatus';
 import { useEarlierParts } from '@/hooks/useEarlierParts';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useFormat } from '@/hooks/useFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
-import { useTargetSchedule } from '@/hooks/useTargetSchedule';
+import { useSickPeriods } from '@/hooks/useSickPeriods';
 import type { LocalDate } from '@/types/dates';
-import { listDayPeriods } from '@/domain/nutrition/targetSchedule';
+import type { PlannedEntry } from '@/types/records';
 
 import { getRingProps } from './ringProps';
-import { useShownDay } from './useShownDay';
 
 /** The cell's width is fixed, and the day's number must fit inside its ring. */
 const MAX_FONT_SCALE = 1.15;
 
 interface WeekStripDayProps {
   date: LocalDate;
+  today: LocalDate;
+  /** The unconfirmed plans of `date`. */
+  plans?: readonly PlannedEntry[];
   /** "Previous day" or "Next day", for screen readers. */
   stepName?: string;
   isSelected: boolean;
@@ -31,6 +35,8 @@ interface WeekStripDayProps {
 
 export const WeekStripDay = memo(function WeekStripDay({
   date,
+  today,
+  plans = [],
   stepName,
   isSelected,
   isDisabled,
@@ -41,12 +47,12 @@ export const WeekStripDay = memo(function WeekStripDay({
   const { formatDate } = useFormat();
   const formatDateWithYear = useDateFormat();
   const { formatRemaining } = useNutrientFormat();
-  const { logs, plans, plannedPortions, primaryStatus, statuses, tense } = useShownDay(date);
-  const isToday = tense === 'today';
+  const { logs, primaryStatus, statuses } = useLoggedDay(date);
+  const isToday = date === today;
   const earlierStatuses = useEarlierParts(date).flatMap((part) => part.statuses);
   const status =
     [...statuses, ...earlierStatuses].find(({ band }) => band === 'over') ?? primaryStatus;
-  const isSickDay = listDayPeriods(useTargetSchedule(), date).length > 0 && tense !== 'future';
+  const isSickDay = listDayPeriods({ periods: useSickPeriods() }, date).length > 0 && date <= today;
   const weekdayColor = isSickDay ? 'sick' : isSelected ? 'text' : isToday ? 'accent' : 'muted';
   const bandStyle = status && getStatusStyle(status);
   const description = [
@@ -76,7 +82,12 @@ export const WeekStripDay = memo(function WeekStripDay({
       >
         {formatDate(date, 'weekday')}
       </Text>
-      <Ring {...getRingProps(status, [...logs, ...plannedPortions])} size={32} strokeWidth={3.5}>
+      <Ring
+        {...getRingProps(status, [...logs, ...plans.map((plan) => plan.portion)])}
+        isAnimated={false}
+        size={32}
+        strokeWidth={3.5}
+      >
         <Text variant="small" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {Number(date.slice(8))}
         </Text>

@@ -8,12 +8,11 @@ import type { ShownDay } from './useShownDay';
 /** Null unless intake is under a limit's minimum. A past day without entries is only a gap. */
 export function useShortfallText(
   { target, shortfall }: TargetStatus,
-  { tense, logs }: ShownDay,
+  { isToday, isFuture, logs }: ShownDay,
 ): string | null {
   const { t } = useTranslation('today');
   const { formatAmount } = useNutrientFormat();
   if (shortfall === 0) return null;
-  if (tense === 'today')
-    return t('notes.toRange', { amount: formatAmount(target.nutrient, shortfall) });
-  return tense === 'past' && logs.length > 0 ? t('notes.belowRange') : null;
+  if (isToday) return t('notes.toRange', { amount: formatAmount(target.nutrient, shortfall) });
+  return !isFuture && logs.length > 0 ? t('notes.belowRange') : null;
 }

@@ -10,7 +10,8 @@ import type { PlannedEntry, Portion } from '@/types/records';
 
 export interface ShownDay extends LoggedDay {
   date: LocalDate;
-  tense: 'past' | 'today' | 'future';
+  isToday: boolean;
+  isFuture: boolean;
   /** The status in the large ring. */
   leadStatus: TargetStatus | null;
   /** Unconfirmed, and so in none of the statuses. */
@@ -26,7 +27,8 @@ export function useShownDay(date: LocalDate): ShownDay {
     () => ({
       ...day,
       date,
-      tense: date === today ? 'today' : date < today ? 'past' : 'future',
+      isToday: date === today,
+      isFuture: date > today,
       leadStatus: getLeadStatus(day),
       plans,
       plannedPortions: plans.map((plan) => plan.portion),

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-native-reanimated';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, type CircleProps } from 'react-native-svg';
 
 import type { Tone } from '@/constants/theme';
 import { useTheme } from '@/context/ThemeContext';
@@ -16,9 +16,22 @@ interface RingProps {
   tone: Tone;
   /** A lighter arc behind the first, up to a total that includes what is only planned. */
   faintArc?: { fraction: number; tone: Tone };
+  /** False draws the arc at once, which costs less in a list of rings. */
+  isAnimated?: boolean;
   size?: number;
   strokeWidth?: number;
   children?: ReactNode;
+}
+
+function AnimatedArc({
+  strokeDashoffset,
+  ...circleProps
+}: CircleProps & { strokeDashoffset: number }): ReactElement {
+  const offset = useDerivedValue(() =>
+    withTiming(strokeDashoffset, { duration: FILL_DURATION_MS }),
+  );
+  const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: offset.get() }));
+  return <AnimatedCircle {...circleProps} animatedProps={animatedProps} />;
 }
 
 /** Has no accessible name: adjacent text must state the same values. */
@@ -26,6 +39,7 @@ export function Ring({
   fraction,
   tone,
   faintArc,
+  isAnimated = true,
   size = 160,
   strokeWidth = Math.max(6, size / 10),
   children,
@@ -35,11 +49,7 @@ export function Ring({
   const radius = center - strokeWidth / 2;
   const circumference = 2 * Math.PI * radius;
   const circleProps = { cx: center, cy: center, r: radius, strokeWidth, fill: 'none' };
-
-  const dashOffset = useDerivedValue(() =>
-    withTiming(circumference * (1 - Math.min(fraction, 1)), { duration: FILL_DURATION_MS }),
-  );
-  const arcProps = useAnimatedProps(() => ({ strokeDashoffset: dashOffset.get() }));
+  const Arc = isAnimated ? AnimatedArc : Circle;
 
   return (
     <View style={[styles.ring, { width: size, height: size, padding: strokeWidth }]}>
@@ -56,9 +66,9 @@ export function Ring({
             />
           )}
           {fraction > 0 && (
-            <AnimatedCircle
+            <Arc
               {...circleProps}
-              animatedProps={arcProps}
+              strokeDashoffset={circumference * (1 - Math.min(fraction, 1))}
               stroke={colors[tone].fill}
               strokeDasharray={[circumference, circumference]}
               strokeLinecap="round"

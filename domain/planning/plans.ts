@@ -17,7 +17,7 @@ export function getLastPlanningDate(today: LocalDate): LocalDate {
 
 /** Whether food that is added to `slot` is planned, in place of logged as eaten. */
 export function isPlanningSlot(
-  { localDate, isPlanned = false }: MealSlot,
+  { localDate, isPlanned = false }: Omit<MealSlot, 'meal'>,
   today: LocalDate,
 ): boolean {
   return localDate > today || (isPlanned && localDate === today);

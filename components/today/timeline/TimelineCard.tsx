@@ -30,7 +30,7 @@ export function TimelineCard({ day, isSickDay }: TimelineCardProps): ReactElemen
   const canAdd = usePermissions().canWrite('food_log');
   const titleKey = isInfant(useActiveProfile().birthDate, day.date) ? 'feeds' : 'title';
   if (items.length === 0 && day.plans.length === 0 && !isSickDay) {
-    return <FirstFoodCard date={day.date} isToday={day.tense === 'today'} />;
+    return <FirstFoodCard date={day.date} isToday={day.isToday} />;
   }
 
   return (
@@ -38,7 +38,7 @@ export function TimelineCard({ day, isSickDay }: TimelineCardProps): ReactElemen
       title={t(`timeline.${titleKey}`)}
       summary={feeds.summary}
       actions={
-        isSickDay && day.tense === 'today' ? (
+        isSickDay && day.isToday ? (
           <HospitalButton />
         ) : (
           canAdd && (
@@ -51,11 +51,13 @@ export function TimelineCard({ day, isSickDay }: TimelineCardProps): ReactElemen
         )
       }
     >
-      <PlannedRows
-        plans={day.plans}
-        nutrient={getLeadNutrient(day)}
-        rule={day.leadStatus?.target}
-      />
+      {day.plans.length > 0 && (
+        <PlannedRows
+          plans={day.plans}
+          nutrient={getLeadNutrient(day)}
+          rule={day.leadStatus?.target}
+        />
+      )}
       {items.length === 0 && day.plans.length === 0 && (
         <ListRow
           hasDivider
