@@ -39,6 +39,7 @@ export function LabRangeFields({ row }: { row: ResultRow }): ReactElement {
             control={control}
             name={row.getFieldName(name)}
             label={t(`form.${name}`)}
+            syntax={{ unit }}
             onChangeText={(text) => changeBound(name, text)}
             style={styles.half}
           />

@@ -52,8 +52,8 @@ export function OtherResultRow({
 
   const status = getPreviewStatus(values, decimalSeparator);
   const range = formatRange({
-    rangeLow: parseNumber(values.rangeLow, { decimalSeparator }),
-    rangeHigh: parseNumber(values.rangeHigh, { decimalSeparator }),
+    rangeLow: parseNumber(values.rangeLow, { decimalSeparator, unit: values.unit }),
+    rangeHigh: parseNumber(values.rangeHigh, { decimalSeparator, unit: values.unit }),
   });
   return (
     <Card>

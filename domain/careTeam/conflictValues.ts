@@ -9,6 +9,7 @@ const HIDDEN_FIELDS = new Set([
   ...['at', 'loggedAt', 'eatenAt', 'takenAt', 'plannedAt', 'enteredAt', 'createdAt', 'id'],
   ...['serving', 'unit', 'comparator', 'provenance', 'description', 'changedTerms', 'isInitial'],
   ...['values', 'feedOccurrence', 'scheduledOccurrence', 'isWeightNominal', 'density'],
+  'servingRenames',
 ]);
 const FIXED_UNITS: Record<string, string> = { grams: 'g', finishedGrams: 'g', milligrams: 'mg' };
 const FIELDS_WITH_UNIT = ['amount', 'dose', 'value', 'rangeLow', 'rangeHigh'];

@@ -1,4 +1,5 @@
 import hashlib
+import unicodedata
 from datetime import date
 from typing import Any
 
@@ -13,7 +14,8 @@ BLANK_AMINO_ACIDS = {amino_acid.value: None for amino_acid in AminoAcid}
 
 def derive_key(product: ProductLabel) -> str:
     """The same brand and name is the same product, so a repeated import updates it."""
-    identity = " ".join(f"{product.brand or ''} | {product.name}".casefold().split())
+    text = unicodedata.normalize("NFC", f"{product.brand or ''} | {product.name}")
+    identity = " ".join(text.casefold().split())
     return "n" + hashlib.sha256(identity.encode()).hexdigest()[:KEY_DIGEST_LENGTH]
 
 

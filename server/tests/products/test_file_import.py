@@ -93,6 +93,12 @@ def test_repeated_import_updates_the_product(import_text, user):
     assert [item["label"]["values"]["phe"] for item in search_products(user, "loaf")] == [20]
 
 
+def test_decomposed_accent_names_the_same_product(import_text, user):
+    for name in ("Caf\u00e9", "Cafe\u0301"):
+        import_text(f"{HEADER}\n{ROW.replace('Test', name)}")
+    assert len(search_products(user, "loaf")) == 1
+
+
 def test_replace_removes_the_products_of_earlier_files(import_text, user):
     import_text(f"{HEADER}\n{ROW}")
     import_text(f"{HEADER}\n{ROW.replace('loaf', 'roll')}", "--replace")
