@@ -52,7 +52,7 @@ test('a recipe loaded earlier is logged while the API is unreachable, and then s
   await page.getByRole('button', { name: 'Log a serving' }).click();
   await page.getByRole('radio', { name: 'Breakfast' }).click();
   await page.getByRole('button', { name: 'Add to Breakfast' }).click();
-  await expect(page.getByText('recipe · 1 serving')).toBeVisible();
+  await expect(page.getByText('1 serving · recipe')).toBeVisible();
 
   await page.unroute(apiPattern);
   await page.reload();
