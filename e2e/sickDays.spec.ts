@@ -43,19 +43,22 @@ async function chooseStage(page: Page, buttonName: string) {
 }
 
 test('a three-day illness on two phones, one offline for a day', async ({
+  createAccount,
   createFamily,
   openPhone,
 }) => {
   const breakfast = createFoodLogEdit(BANANA_ID, 100, 'breakfast', getDateDaysAgo(2));
-  const { owner } = await createFamily({
+  const { owner, profileId } = await createFamily({
     profile,
     targets,
     records: [...createSickDayPlanEdits(), breakfast],
   });
+  const caregiver = await createAccount('Dad');
+  await owner.addCaregiver(profileId, caregiver);
   const prepare = (page: Page) => setTime(page, 2, '10:00');
   const [first, second] = [
     await openPhone(owner, { prepare }),
-    await openPhone(owner, { prepare }),
+    await openPhone(caregiver, { prepare }),
   ];
   const advanceBoth = (daysAgo: number, time: string) =>
     Promise.all([first, second].map((page) => setTime(page, daysAgo, time)));
