@@ -13,7 +13,7 @@ import type {
   NutrientValues,
   Provenance,
 } from '@/types/records';
-import { convertUnit } from '@/utils/units';
+import { convertUnit, MILLILITERS_PER_FLUID_OUNCE } from '@/utils/units';
 
 import { isBlankCell } from './numberCells';
 import type { RowReader } from './rowReader';
@@ -68,7 +68,10 @@ export function readAmount(reader: RowReader): RowAmount | null {
   if (milliliters === null) {
     return createNominalAmount(`1 ${unit}`, value);
   }
-  const serving = { label: 'mL', grams: 1, quantity: milliliters };
+  const serving =
+    convertUnit(value, unit, 'fl oz') === value
+      ? { label: 'fl oz', grams: MILLILITERS_PER_FLUID_OUNCE, quantity: value }
+      : { label: 'mL', grams: 1, quantity: milliliters };
   return { grams: milliliters, serving, density: 1, isWeightNominal: true };
 }
 

@@ -206,3 +206,11 @@ test('a row’s total is preferred to its value per serving', () => {
   );
   expect(getAmount(log).value).toBe(24);
 });
+
+test('fluid ounces stay fluid ounces', () => {
+  const [log] = readImportData(`${HEADER}\n2025-03-04,Juice,8.00 fl oz,1,30`);
+  expect([log.serving, getAmount(log, 'fluid').value]).toMatchObject([
+    { label: 'fl oz', quantity: 8 },
+    237,
+  ]);
+});
