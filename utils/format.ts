@@ -35,6 +35,8 @@ const DATE_PATTERNS = {
   month: { monthFirst: 'MMM YYYY', dayFirst: 'MMM YYYY' },
 } as const;
 
+const GROUP_DIGIT_COUNT = 3;
+
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
 export interface Formatter {
@@ -56,6 +58,8 @@ export function createFormatter(settings: FormatSettings): Formatter {
   const { decimalSeparator, groupingSeparator, isMonthFirst, uses24HourClock } = settings;
 
   function localizeDigits(digits: string): string {
+    // Most numbers are too short for a group, and the pattern is slow on Hermes.
+    if (digits.length <= GROUP_DIGIT_COUNT) return digits.replace('.', decimalSeparator);
     const [whole = '', decimals] = digits.split('.');
     const groupedWhole = whole.replace(/\B(?=(\d{3})+$)/g, groupingSeparator);
     return decimals === undefined ? groupedWhole : groupedWhole + decimalSeparator + decimals;

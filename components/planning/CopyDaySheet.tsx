@@ -6,7 +6,7 @@ import { Card, EmptyState, ListRow, Sheet, Text } from '@/components/ui';
 import { useServices } from '@/context/ServicesContext';
 import { createPlannedEntry, listCopyableDays, type MealPortion } from '@/domain/planning/plans';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
-import { useFormat } from '@/hooks/useFormat';
+import { useDateFormat } from '@/hooks/useDateFormat';
 import { usePendingPlans } from '@/hooks/usePendingPlans';
 import { useRecordsInRange } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
@@ -26,7 +26,7 @@ interface CopyDaySheetProps {
 export function CopyDaySheet({ date, onClose }: CopyDaySheetProps): ReactElement {
   const { t } = useTranslation(['planning', 'food']);
   const { getTime } = useServices();
-  const { formatDate } = useFormat();
+  const formatDate = useDateFormat();
   const getDayName = useDayName();
   const { saveRecords } = useRecordWriter();
   const toast = useToast();

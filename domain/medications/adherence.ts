@@ -74,7 +74,7 @@ export function calculateAdherence(
     skippedCount: countSlots(slots, 'skipped'),
     missedCount: countSlots(slots, 'missed'),
     extraCount: sumBy(days, (day) => day.extraDoses.length),
-    doubleDoseCount: countDoubleDoses(course, { from, to }, now),
+    doubleDoseCount: countDoubleDoses(course, { from, to }, slots, now),
     percent: getAdherencePercent(takenCount, slots.length),
   };
 }

@@ -3,6 +3,7 @@ import type { MedDose } from '@/types/records';
 import {
   addDays,
   isInSpan,
+  listDates,
   MILLISECONDS_PER_MINUTE,
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
@@ -14,7 +15,7 @@ import { listSlots } from './doseSlots';
 import { getDoseDate, sortDoses } from './histories';
 import { toMinuteOfDay } from './occurrences';
 import { getDaySchedule } from './schedule';
-import type { Course, DoseData, MedicationHistory, Revision, SlotRecord } from './types';
+import type { Course, DoseData, MedicationHistory, Revision, Slot, SlotRecord } from './types';
 
 const MAX_RECENT_MINUTES = 4 * MINUTES_PER_HOUR;
 /** Without a schedule, doses a few hours apart are usual, and only nearer ones are flagged. */
@@ -100,16 +101,46 @@ export function isPossibleDoubleDose(
   return listTwins(course, dose, now).length > 0;
 }
 
-/** A flagged pair counts once: as its later dose, or as the one that `course` has of the two. */
+/** Among `doses` (oldest first) and their neighbors, those within `MAX_RECENT_MINUTES` of another. */
+function listNearDoseIds(history: MedicationHistory, doses: readonly SlotRecord[]): string[] {
+  const [first, last] = [doses[0], doses.at(-1)];
+  if (!first || !last) return [];
+  // Each end can be a day off in another time zone, and so can its neighbor.
+  const moments = listDates(addDays(first.localDate, -2), addDays(last.localDate, 2))
+    .flatMap((date) => indexTakenDoses(history).get(date) ?? [])
+    .map(({ id, takenAt }) => ({ id, minute: Date.parse(takenAt) / MILLISECONDS_PER_MINUTE }))
+    .sort((left, right) => left.minute - right.minute);
+  const nearMoments = moments.filter(
+    ({ minute }, index) =>
+      minute - (moments[index - 1]?.minute ?? -Infinity) < MAX_RECENT_MINUTES ||
+      (moments[index + 1]?.minute ?? Infinity) - minute < MAX_RECENT_MINUTES,
+  );
+  return nearMoments.map(({ id }) => id);
+}
+
+/**
+ * A flagged pair counts once: as its later dose, or as the one that `course` has of the two.
+ * `slots` are those of `span`.
+ */
 export function countDoubleDoses(
   course: Course | MedicationHistory,
   span: DateSpan,
+  slots: readonly Slot[],
   now: number,
 ): number {
+  const doses = course.doses.filter((dose) => isInSpan(getDoseDate(dose), span));
+  // `listTwins` is slow, and only these doses can have one.
+  const candidateIds = new Set([
+    ...slots
+      .flatMap(({ takenDoses }) => (takenDoses.length > 1 ? takenDoses : []))
+      .map(({ id }) => id),
+    ...('medication' in course ? listNearDoseIds(course, doses) : []),
+  ]);
   const indexes = new Map(course.doses.map(({ id }, index) => [id, index]));
-  return course.doses.filter(
-    (dose, index) =>
-      isInSpan(getDoseDate(dose), span) &&
-      listTwins(course, dose, now).some(({ id }) => (indexes.get(id) ?? -1) < index),
+  const getIndex = ({ id }: SlotRecord): number => indexes.get(id) ?? -1;
+  return doses.filter(
+    (dose) =>
+      candidateIds.has(dose.id) &&
+      listTwins(course, dose, now).some((twin) => getIndex(twin) < getIndex(dose)),
   ).length;
 }
