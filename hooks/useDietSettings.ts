@@ -11,10 +11,10 @@ export function useDietSettings(): DietSettings {
   return useRecords('diet_settings')[0] ?? DEFAULT_SETTINGS;
 }
 
-export function useSaveDietSettings(): (
-  fields: Partial<DietSettings>,
-) => Promise<SavedEdits | null> {
-  const settings = useDietSettings();
+/** `base` is the settings that the caller shows: for a form, those that it opened with. */
+export function useSaveDietSettings(
+  base: DietSettings,
+): (fields: Partial<DietSettings>) => Promise<SavedEdits | null> {
   const { saveRecord } = useRecordWriter();
-  return (fields) => saveRecord('diet_settings', { ...settings, ...fields }, { base: settings });
+  return (fields) => saveRecord('diet_settings', { ...base, ...fields }, { base });
 }

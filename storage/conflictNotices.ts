@@ -9,7 +9,7 @@ import { getMergeRules } from './entities';
 import { parseStoredJson } from './scopedStore';
 
 /** A first download skips older conflicts, which the user has seen on another phone. */
-const MAX_DOWNLOADED_CONFLICT_AGE_MS = 7 * MILLISECONDS_PER_DAY;
+const MAX_DOWNLOADED_CONFLICT_AGE_MS = 30 * MILLISECONDS_PER_DAY;
 
 const valuesSchema = z.record(z.string(), z.unknown());
 

@@ -13,6 +13,10 @@ interface MergeRules<Data> {
   getNaturalKey?(data: Data): string[] | undefined;
   /** Two creations of one natural key that agree on these fields are one, whenever each was recorded. */
   identityFields?: (keyof Data & string)[];
+  /** The objects in these fields, or in their lists, merge field by field. */
+  nestedFields?: (keyof Data & string)[];
+  /** Fields that no user sets, so that their conflicts are not reported. */
+  silentFields?: (keyof Data & string)[];
   /** A stop beats an edit of the same group that did not see it. */
   isStopped?(values: Partial<Data>): boolean;
   /** Who is told about a conflict. By default, the person whose value was replaced. */
@@ -42,7 +46,10 @@ const COURSE_RULES = {
 };
 
 const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
-  profile: { fallbacks: { disorder: 'unknown' }, fieldGroups: [['disorder', 'subtype']] },
+  profile: {
+    fallbacks: { disorder: 'unknown', relationship: 'dependent' },
+    fieldGroups: [['disorder', 'subtype']],
+  },
   // A change on the day of setup must not replace the initial target, which covers earlier days.
   target: {
     getNaturalKey: (data) => [data.nutrient, data.isInitial ? 'initial' : data.effectiveFrom],
@@ -73,7 +80,11 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   favorite_food: { getNaturalKey: (data) => [data.foodId] },
   uncounted_food: { getNaturalKey: (data) => [data.foodId] },
   counted_food: { getNaturalKey: (data) => [data.foodId] },
-  diet_settings: { getNaturalKey: () => [] },
+  diet_settings: {
+    fallbacks: { dayLayout: null },
+    getNaturalKey: () => [],
+    nestedFields: ['freeFoodRule'],
+  },
   planned_entry: {
     fallbacks: { meal: 'snack' },
     getDate: (data) => data.localDate,
@@ -103,6 +114,7 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
     ],
   },
   breastfeed: {
+    fallbacks: { side: null },
     getDate: (data) => data.localDate,
     getInstant: (data) => data.at,
     fieldGroups: [['at', 'localDate', 'localTime']],
@@ -158,6 +170,7 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
   },
   lab_result: {
     getDate: (data) => data.collectedAt,
+    silentFields: ['enteredAt'],
     fieldGroups: [
       ['value', 'comparator', 'unit', 'rangeLow', 'rangeHigh', 'analyte'],
       ['collectedAt', 'collectedTime'],
@@ -178,6 +191,7 @@ const ENTITIES: { [E in EntityName]: EntityRules<EntityData[E]> } = {
       targets: ({ nutrient }: { nutrient: string }) => nutrient,
       feeds: ({ id }: { id: string }) => id,
     },
+    nestedFields: ['feeds'],
     conflictAudience: 'both',
   },
   // Undated, because a stage runs until it is ended, however long ago it started.

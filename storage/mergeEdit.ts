@@ -6,6 +6,8 @@ import { isJsonEqual } from '@/utils/isJsonEqual';
 import { findRecordDate } from './changes';
 import { getMergeRules } from './entities';
 import { listFieldGroups, mergeFields, pickFields } from './mergeFields';
+import { listItemPaths } from './mergeValue';
+import { rebaseUndo } from './rebaseUndo';
 import { fillDefaults } from './recordData';
 import { extendHistory, findRevision, hasRevision, listRevisions } from './recordHistory';
 
@@ -26,6 +28,12 @@ function isLater(edit: Edit, revision: Revision): boolean {
   return edit.madeAt === revision.madeAt
     ? edit.editId > revision.editId
     : edit.madeAt > revision.madeAt;
+}
+
+/** The revisions that last set `fields` or, since each can have another author, their list items. */
+function findLastRevisions(change: Change, fields: string[], itemPaths: string[]): Revision[] {
+  if (itemPaths.length === 0) return [findRevision(change, fields)];
+  return itemPaths.map((path) => findRevision(change, [path]));
 }
 
 function mergeIntoTombstone(tombstone: Change, edit: Edit): Outcome {
@@ -49,7 +57,15 @@ function mergeIntoTombstone(tombstone: Change, edit: Edit): Outcome {
 function mergeDeletion(current: Change, theirs: Fields, base: Fields, edit: Edit): Outcome {
   const unseenRevisions = listFieldGroups(edit.entity, theirs)
     .filter((fields) => !isJsonEqual(pickFields(theirs, fields), pickFields(base, fields)))
-    .map((fields) => findRevision(current, fields));
+    .flatMap((fields) => {
+      const [name = ''] = fields;
+      const getKey = getMergeRules(edit.entity).getItemKeys?.[name];
+      return findLastRevisions(
+        current,
+        fields,
+        listItemPaths(name, [theirs[name], base[name]], { getKey }),
+      );
+    });
   const others = [...new Map(unseenRevisions.map((other) => [other.userId, other])).values()].map(
     (revision) => ({ revision, values: theirs }),
   );
@@ -91,12 +107,11 @@ function getOutcome(current: Change | undefined, edit: Edit): Outcome {
   return {
     data,
     fields: changedFields,
-    conflicts: conflicts.map(({ fields, isMineKept, lostValues }) => {
-      const other = findRevision(current, fields);
-      return {
+    conflicts: conflicts.flatMap(({ fields, itemPaths, isMineKept, lostValues }) => {
+      return findLastRevisions(current, fields, itemPaths).map((other) => ({
         kept: { revision: isMineKept ? edit : other, values: pickFields(data, fields) },
         lost: { revision: isMineKept ? other : edit, values: lostValues },
-      };
+      }));
     }),
   };
 }
@@ -120,7 +135,7 @@ function toConflict({ kept, lost }: Outcome['conflicts'][number], resolvedAt: nu
 export function mergeEdit(current: Change | undefined, edit: Edit, time: number): Change {
   const { editId, entity, profileId, id, userId, madeAt } = edit;
   if (current && hasRevision(current, editId)) return current;
-  const { data, fields, conflicts } = getOutcome(current, edit);
+  const { data, fields, conflicts } = getOutcome(current, rebaseUndo(current, edit));
   const isSilent = getMergeRules(entity).conflictAudience === 'nobody';
   const getAdditions = (): RecordHistory => ({
     revisions: [{ editId, userId, madeAt, fields }],
@@ -137,6 +152,6 @@ export function mergeEdit(current: Change | undefined, edit: Edit, time: number)
     updatedAt: Math.min(Math.max(madeAt, (current?.updatedAt ?? 0) + 1), Number.MAX_SAFE_INTEGER),
     enteredBy: current ? current.enteredBy : userId,
     data,
-    history: isCreation ? null : extendHistory(current, getAdditions(), time),
+    history: isCreation ? null : extendHistory(current, getAdditions()),
   } as Change;
 }

@@ -3,7 +3,7 @@ import type { Fields } from '@/types/sync';
 import { isJsonEqual } from '@/utils/isJsonEqual';
 
 import { getMergeRules } from './entities';
-import { mergeLists } from './mergeLists';
+import { isObject, listItemPaths, mergeValue } from './mergeValue';
 
 export interface MergeInput {
   /** What the user saw when the edit began; null if there was no record. */
@@ -14,19 +14,17 @@ export interface MergeInput {
 
 export interface FieldConflict {
   fields: string[];
+  /** The list items that both sides changed; empty unless the field is a list. */
+  itemPaths: string[];
   isMineKept: boolean;
   lostValues: Fields;
 }
 
 export interface MergeResult {
   data: Fields;
-  /** The fields of each group in which `data` differs from `theirs`. */
+  /** The fields of each group in which `data` differs from `theirs`, and its item paths. */
   changedFields: string[];
   conflicts: FieldConflict[];
-}
-
-function isObject(value: unknown): value is Fields {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
 export function pickFields(data: Fields, fields: readonly string[]): Fields {
@@ -61,7 +59,7 @@ export function mergeFields(
   { base, mine: editedData, theirs }: MergeInput,
   isMineLater: (fields: string[]) => boolean,
 ): MergeResult {
-  const { isStopped, getItemKeys } = getMergeRules(entity);
+  const { isStopped, getItemKeys, nestedFields, silentFields } = getMergeRules(entity);
   const mine = keepNestedFields(base ?? {}, editedData);
   const result: MergeResult = { data: { ...theirs }, changedFields: [], conflicts: [] };
 
@@ -72,29 +70,35 @@ export function mergeFields(
     let myValues = pickFields(mine, fields);
     if (isJsonEqual(myValues, baseValues) || isJsonEqual(myValues, theirValues)) continue;
 
+    const [name = ''] = fields;
+    const rules = { getKey: getItemKeys?.[name], isNested: nestedFields?.includes(name) };
     let values = myValues;
     if (!isJsonEqual(theirValues, baseValues)) {
       let otherValues = theirValues;
-      const [name = ''] = fields;
-      const getKey = fields.length === 1 ? getItemKeys?.[name] : undefined;
-      if (getKey) {
-        const lists = { base: base?.[name] ?? [], mine: mine[name], theirs: theirs[name] };
-        myValues = { [name]: mergeLists(lists, getKey, 'mine') };
-        otherValues = { [name]: mergeLists(lists, getKey, 'theirs') };
+      if (fields.length === 1) {
+        const versions = { base: base?.[name], mine: mine[name], theirs: theirs[name] };
+        myValues = { [name]: mergeValue(versions, rules, 'mine') };
+        otherValues = { [name]: mergeValue(versions, rules, 'theirs') };
       }
+      const itemPaths = listItemPaths(name, [myValues[name], otherValues[name]], rules);
       const isMineStop = isStopped?.(myValues) ?? false;
       const isTheirsStop = isStopped?.(otherValues) ?? false;
-      const isMineKept = isMineStop === isTheirsStop ? isMineLater(fields) : isMineStop;
+      const isMineKept =
+        isMineStop === isTheirsStop
+          ? isMineLater(itemPaths.length > 0 ? itemPaths : fields)
+          : isMineStop;
       values = isMineKept ? myValues : otherValues;
-      if (!isJsonEqual(myValues, otherValues)) {
-        result.conflicts.push({
-          fields,
-          isMineKept,
-          lostValues: isMineKept ? otherValues : myValues,
-        });
+      if (!isJsonEqual(myValues, otherValues) && !silentFields?.includes(name)) {
+        const lostValues = isMineKept ? otherValues : myValues;
+        result.conflicts.push({ fields, itemPaths, isMineKept, lostValues });
       }
     }
-    if (!isJsonEqual(values, theirValues)) result.changedFields.push(...fields);
+    if (!isJsonEqual(values, theirValues)) {
+      result.changedFields.push(
+        ...fields,
+        ...listItemPaths(name, [values[name], theirs[name]], rules),
+      );
+    }
     Object.assign(result.data, values);
   }
   return result;

@@ -65,6 +65,6 @@ export function mergeVersions(
     ...merged,
     writeId,
     updatedAt: Math.min(updatedAt, Number.MAX_SAFE_INTEGER),
-    history: extendHistory(merged, additions, time),
+    history: extendHistory(merged, additions),
   };
 }

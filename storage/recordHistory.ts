@@ -1,12 +1,9 @@
 import { API_LIMITS } from '@/types/apiLimits';
 import type { LocalDate } from '@/types/dates';
 import type { Change, Conflict, RecordHistory, Revision } from '@/types/sync';
-import { MILLISECONDS_PER_DAY } from '@/utils/dates';
 
 import { listFiledDates } from './changes';
-
-/** How long a record carries a conflict, for the phones that have yet to hear of it. */
-const CONFLICT_RETENTION_MS = 30 * MILLISECONDS_PER_DAY;
+import { isItemPath } from './mergeValue';
 
 /** Oldest first. A record without a history has only its creation. */
 export function listRevisions({ history, writeId, enteredBy, updatedAt }: Change): Revision[] {
@@ -41,17 +38,18 @@ function pruneRevisions(revisions: Revision[]): Revision[] {
   const laterFields = new Set<string | null>();
   const keptRevisions = [...revisions].reverse().filter(({ fields }, age) => {
     const isLatest =
-      !laterFields.has(null) && (fields?.some((name) => !laterFields.has(name)) ?? true);
+      !laterFields.has(null) &&
+      (fields?.some((name) => !isItemPath(name) && !laterFields.has(name)) ?? true);
     for (const name of fields ?? [null]) laterFields.add(name);
     return isLatest || age < API_LIMITS.maxRecentRevisions;
   });
   return keptRevisions.reverse();
 }
 
-function pruneConflicts(conflicts: Conflict[], time: number): Conflict[] {
+/** Age is no reason to drop a conflict, since a phone can be offline for any length of time. */
+function pruneConflicts(conflicts: Conflict[]): Conflict[] {
   let length = 0;
   return [...new Map(conflicts.map((conflict) => [conflict.id, conflict])).values()]
-    .filter(({ resolvedAt }) => resolvedAt > time - CONFLICT_RETENTION_MS)
     .slice(-API_LIMITS.maxConflictsPerRecord)
     .reverse()
     .filter(({ keptValues, lostValues }) => {
@@ -62,18 +60,11 @@ function pruneConflicts(conflicts: Conflict[], time: number): Conflict[] {
 }
 
 /** The history of `change` with `additions` appended, within the server's limits. */
-export function extendHistory(
-  change: Change | undefined,
-  additions: RecordHistory,
-  time: number,
-): RecordHistory {
+export function extendHistory(change: Change | undefined, additions: RecordHistory): RecordHistory {
   const dates: LocalDate[] = [...(change ? listFiledDates(change) : []), ...additions.dates];
   return {
     revisions: pruneRevisions([...(change ? listRevisions(change) : []), ...additions.revisions]),
-    conflicts: pruneConflicts(
-      [...(change?.history?.conflicts ?? []), ...additions.conflicts],
-      time,
-    ),
+    conflicts: pruneConflicts([...(change?.history?.conflicts ?? []), ...additions.conflicts]),
     dates: [...new Set(dates.reverse())].slice(0, API_LIMITS.maxRecentRevisions).reverse(),
   };
 }

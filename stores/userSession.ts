@@ -6,6 +6,7 @@ import { createRestoringEdit, dismissConflictNotice } from '@/storage/conflictNo
 import { getRules, isDatedEntity } from '@/storage/entities';
 import { recordError } from '@/storage/errorLog';
 import type { Collection } from '@/storage/partitionKeys';
+import type { UnreadableRecord } from '@/storage/recordIndex';
 import type { ScopedStore } from '@/storage/scopedStore';
 import type { Credentials } from '@/storage/sessionStorage';
 import { UserDatabase } from '@/storage/userDatabase';
@@ -130,6 +131,12 @@ export class UserSession {
     });
   }
 
+  /** A profile's loaded records that only a newer release can read in full. */
+  listUnreadableRecords(profileId: string): UnreadableRecord[] {
+    const records = this.database.replica.index.listUnreadableRecords();
+    return records.filter((record) => record.profileId === profileId);
+  }
+
   hasAccess(profileId: string): boolean {
     return this.database.replica.hasAccess(profileId);
   }
@@ -220,8 +227,8 @@ export class UserSession {
   }
 
   private assertReadable(profileId: string, edits: readonly RecordEdit[]): void {
-    for (const record of this.database.replica.index.listUnreadableRecords()) {
-      if (record.profileId !== profileId || !getRules(record.entity).copiesEarlierRecords) continue;
+    for (const record of this.listUnreadableRecords(profileId)) {
+      if (!getRules(record.entity).copiesEarlierRecords) continue;
       if (edits.some(({ entity }) => entity === record.entity)) {
         throw new ApiError('update_required', 426);
       }

@@ -1,11 +1,12 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { seedCaregiver, seedRecords, seedUser } from '@/dev/backend/seeding';
+import { seedCaregiver, seedProfile, seedRecords, seedUser } from '@/dev/backend/seeding';
 import { createSampleMedication } from '@/dev/seed/medications';
 import {
   createFoodLogEdit,
   createTargetEdit,
   getDateDaysAgo,
+  SAMPLE_PROFILE,
   SAMPLE_TARGET_EDITS,
 } from '@/dev/seed/sampleRecords';
 
@@ -106,6 +107,58 @@ test('a dose with an unknown status is not shown as due', async () => {
   await renderApp('/medications/doses', { records: [...edits, dose] });
 
   expect(await screen.findByText(/update Aminote to see this dose/)).toBeOnTheScreen();
+});
+
+test('a report that would count a dose of unknown status asks for an update', async () => {
+  const { edits, createDoseEdit } = createSampleMedication('Kuvan');
+  const dose = createDoseEdit(getDateDaysAgo(1), '08:00', { status: 'refused' });
+  const { sharedDocuments } = await renderApp('/reports', { records: [...edits, dose] });
+
+  await pressControl('button', 'Share PDF report');
+
+  expect(screen.getByText('Update Aminote to continue.')).toBeOnTheScreen();
+  expect(sharedDocuments).toEqual([]);
+});
+
+test('a profile with an unknown relationship opens', async () => {
+  await renderApp('/emergency-card', { profile: { relationship: 'ward' } });
+
+  expect(screen.getByText(/can’t fully show: profile\./)).toBeOnTheScreen();
+});
+
+/** The user records a dose for Dad's child offline, and Dad removes them before it is sent. */
+async function renderUnsentDose(status) {
+  const app = await renderApp('/');
+  const { backend, phone, stores, user } = app;
+  const { edits, createDoseEdit } = createSampleMedication('Kuvan');
+  const dad = seedUser(backend, 'dad@example.com', 'Dad');
+  const profileId = seedProfile(backend, dad, SAMPLE_PROFILE, edits);
+  const session = stores.session.getSession();
+  await act(async () => {
+    seedCaregiver(backend, profileId, user);
+    await session.syncNow();
+    phone.setOnline(false);
+    await session.saveEdits(profileId, [createDoseEdit(getDateDaysAgo(0), '08:00', { status })]);
+    backend.state.removeMember(backend.state.tables.profiles[profileId], user.id);
+    phone.setOnline(true);
+    await jest.advanceTimersByTimeAsync(0);
+  });
+}
+
+test('a removed caregiver is urged to tell the family about an unsent dose', async () => {
+  await renderUnsentDose('taken');
+
+  expect(screen.getByText('The family hasn’t seen a dose that you recorded')).toBeOnTheScreen();
+  await pressControl('button', 'Review');
+  expect(screen.getByText('Dose: Kuvan')).toBeOnTheScreen();
+});
+
+test('an unsent skip does not read as a dose that was given', async () => {
+  await renderUnsentDose('skipped');
+
+  await pressControl('button', 'Review');
+
+  expect(screen.getByText('Skipped dose: Kuvan')).toBeOnTheScreen();
 });
 
 test('Doses says when this phone is not synced', async () => {

@@ -1,5 +1,8 @@
 import { createLogEdit } from '@/dev/backend/sampleData';
+import { createBottle } from '@/dev/seed/formula';
 import { createTargetEdit } from '@/dev/seed/sampleRecords';
+import { createStageEdit, NO_PROTEIN_STAGE } from '@/dev/seed/sickDays';
+import { MILLISECONDS_PER_DAY } from '@/utils/dates';
 
 import {
   advanceTime,
@@ -15,7 +18,13 @@ const CLINIC = { label: 'Clinic', phone: '555 0100' };
 const ON_CALL = { label: 'On call', phone: '555 0199' };
 const NEW_CLINIC = { ...CLINIC, phone: '555 0111' };
 const MOMENT = { at: `${TODAY}T12:00:00.000Z`, localDate: TODAY, localTime: '12:00' };
+const FEED = {
+  id: '3c1f7e52-6a0b-4d38-9e21-0b5a8c4d7f77',
+  portion: createBottle(90),
+  times: ['08:00'],
+};
 const RECORDS = [
+  createStageEdit({ ...NO_PROTEIN_STAGE, feeds: [FEED] }),
   createLogEdit(TODAY, 55),
   createTargetEdit('phe', 300),
   { entity: 'emergency_plan', data: { contacts: [CLINIC], instructions: 'Old' } },
@@ -79,6 +88,18 @@ describe.each([
 
     expect(record).toMatchObject({ ...first, ...second, ...merged });
     expect([...listConflicts(app), ...listConflicts(otherApp)]).toEqual([]);
+  });
+
+  test('a sick-day feed keeps both a new amount and a new time', async () => {
+    const [portion, times] = [createBottle(60), ['09:00']];
+    const { record } = await editOnBoth(
+      'sick_day_stage',
+      { feeds: [{ ...FEED, portion }] },
+      { feeds: [{ ...FEED, times }] },
+      offlinePhone,
+    );
+
+    expect(record.feeds).toMatchObject([{ portion: { grams: 60 }, times }]);
   });
 
   test('the later portion wins, and only the other person is told', async () => {
@@ -198,6 +219,63 @@ test.each([
 
   expect(otherApp.listRecords(profileId)).toMatchObject([expected]);
 });
+
+test.each([
+  ['an edit', 'food_log', { grams: 150 }, { grams: 70 }],
+  ['a deletion', 'food_log', { grams: 150 }, null],
+  [
+    'a list',
+    'emergency_plan',
+    { contacts: [NEW_CLINIC] },
+    { contacts: [{ ...CLINIC, phone: '555 0122' }, ON_CALL] },
+  ],
+])(
+  'Undo of %s, made offline, keeps the correction that it never saw',
+  async (_kind, entity, correction, changes) => {
+    const { app, otherApp, profileId } = await createTwoPhones(RECORDS);
+    const [base] = app.listRecords(profileId, entity);
+    app.phone.setOnline(false);
+    await saveForm(otherApp, entity, base, correction);
+    const { undoEdits } = await saveForm(app, entity, base, changes);
+
+    await app.session.saveEdits(profileId, undoEdits);
+    await reconnect(app);
+
+    expect(otherApp.listRecords(profileId, entity)).toMatchObject([correction]);
+  },
+);
+
+test('a phone that was offline for 40 days is told, although the record was edited again', async () => {
+  const { app, otherApp, profileId } = await createTwoPhones(RECORDS);
+  const [base] = app.listRecords(profileId);
+  await saveForm(app, 'food_log', base, { grams: 150 });
+  app.phone.setOnline(false);
+  await saveForm(otherApp, 'food_log', base, { grams: 200 });
+  jest.setSystemTime(Date.now() + 40 * MILLISECONDS_PER_DAY);
+  await otherApp.session.syncNow();
+
+  await saveForm(otherApp, 'food_log', otherApp.listRecords(profileId)[0], { meal: 'dinner' });
+  await reconnect(app);
+
+  expect(listConflicts(app)).toMatchObject([{ lost: { grams: 150 } }]);
+});
+
+test.each([
+  ['an edit', { contacts: [{ ...CLINIC, phone: '555 0122' }] }],
+  ['a deletion', null],
+])(
+  'the author of a contact is told when %s replaces it, whoever edited the list last',
+  async (_kind, changes) => {
+    const { app, otherApp, profileId } = await createTwoPhones(RECORDS);
+    const [base] = app.listRecords(profileId, 'emergency_plan');
+    await saveForm(app, 'emergency_plan', base, { contacts: [NEW_CLINIC] });
+    await saveForm(otherApp, 'emergency_plan', base, { contacts: [CLINIC, ON_CALL] });
+
+    await saveForm(otherApp, 'emergency_plan', base, changes);
+
+    expect(listConflicts(app)).toMatchObject([{ lost: { contacts: [NEW_CLINIC, ON_CALL] } }]);
+  },
+);
 
 test('a target with the greatest timestamp can still be edited', async () => {
   const { app, otherApp, backend, profileId } = await createTwoPhones([

@@ -15,7 +15,7 @@ import { useEditedRecord } from '@/hooks/useEditedRecord';
 import { useGrowthFormat } from '@/hooks/useGrowthFormat';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useActiveProfile } from '@/hooks/useProfiles';
-import { useRecords } from '@/hooks/useRecords';
+import { useRecord, useRecords } from '@/hooks/useRecords';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
@@ -36,6 +36,7 @@ function GrowthForm({ base }: { base?: GrowthMeasurement }): ReactElement {
   const toast = useToast();
   const { saveRecords } = useRecordWriter();
   const deleteMeasurement = useDeleteWithUndo('growth_measurement', t('deleted'));
+  const current = useRecord('growth_measurement', base?.id);
   const otherMeasurements = useRecords('growth_measurement').filter(({ id }) => id !== base?.id);
   const { form, kinds, changeUnits, restoreSavedValue } = useGrowthForm(base);
   const { control, formState } = form;
@@ -58,7 +59,7 @@ function GrowthForm({ base }: { base?: GrowthMeasurement }): ReactElement {
       : measurements.flatMap((item) => checkMeasurement(item, context));
     const saved =
       (await confirmPlausible(checks)) &&
-      (await saveRecords(createGrowthEdits(measurements, base)));
+      (await saveRecords(createGrowthEdits(measurements, base, current)));
     if (!saved) return;
     toast.showSuccess(t('saved', { date: formatDate(measuredOn) }), { onUndo: saved.undo });
     leaveForm();

@@ -7,6 +7,7 @@ import { SubScreen } from '@/components/navigation';
 import { AddChip } from '@/components/ui';
 import { getAnalyteKey } from '@/domain/labs/analyteNames';
 import { useActiveProfile } from '@/hooks/useProfiles';
+import { useIsHistoryLoaded } from '@/hooks/useRecords';
 
 import { LabResultRow } from './LabResultRow';
 import { openLabForm } from './labRoutes';
@@ -23,7 +24,8 @@ export function LabSeriesScreen(): ReactElement {
   const allSeries = useLabSeries();
   const series = allSeries.find((candidate) => candidate.key === key);
   const newestFirst = useMemo(() => [...(series?.readings ?? [])].reverse(), [series]);
-  if (!series) return <MissingLabScreen subject="series" />;
+  const isHistoryLoaded = useIsHistoryLoaded(['lab_result']);
+  if (!series || !isHistoryLoaded) return <MissingLabScreen subject="series" />;
 
   const { analyte } = series;
   const separateUnits = allSeries

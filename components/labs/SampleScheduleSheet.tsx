@@ -56,7 +56,7 @@ export function SampleScheduleSheet({ schedule, onClose }: SampleScheduleSheetPr
   const { field: intervalField } = useController({ control, name: 'intervalDays' });
 
   const submitForm = form.handleSubmit(async (data) => {
-    const saved = await saveRecord('sample_schedule', data, { base: schedule });
+    const saved = await saveRecord('sample_schedule', data, { base: schedule ?? null });
     if (!saved) return;
     onClose();
     toast.showSuccess(t('schedule.saved'), { onUndo: saved.undo });

@@ -42,7 +42,7 @@ export function DoseRecordRow({
           )}
         </Column>
       }
-      leading={<DoseStatusIcon status={record.status} isFlagged={isFlagged} />}
+      leading={<DoseStatusIcon record={record} isFlagged={isFlagged} />}
       hasChevron={open !== undefined}
       hasDivider={hasDivider}
       onPress={open}

@@ -27,7 +27,7 @@ export function ExtraDoseRow({ view, isAsNeeded = false }: ExtraDoseRowProps): R
         author: formatAuthor(record),
       })}
       alert={isFlagged ? { text: t(`double.${view.entity}.title`), tone: 'danger' } : undefined}
-      statusIcon={<DoseStatusIcon status={record.status} isFlagged={isFlagged} />}
+      statusIcon={<DoseStatusIcon record={record} isFlagged={isFlagged} />}
       onPress={view.open}
     />
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { openFormulaPlanForm } from '@/components/formula/formulaRoutes';
 import { SubScreen } from '@/components/navigation';
 import { SupplyList } from '@/components/supplies/SupplyList';
+import { IncompleteDataBanners } from '@/components/syncStatus/IncompleteDataBanners';
 import { Card, ListRow, SectionHeader, Text } from '@/components/ui';
 import { createDoseData } from '@/domain/medications/doseRecords';
 import { findHistory } from '@/domain/medications/histories';
@@ -60,6 +61,7 @@ export function MedicationScreen(): ReactElement {
       profileName={displayName}
       headerRight={<EditCourseButton view={view} />}
     >
+      <IncompleteDataBanners />
       <RevisionConflicts view={view} now={now} />
       {status && (
         <CourseCard view={view} status={status}>

@@ -52,7 +52,7 @@ export function SlotRow({ view, date, now, layout = 'time' }: SlotRowProps): Rea
         {...rowProps}
         details={count > 1 ? t('double.count', { count }) : details}
         alert={isFlagged ? { text: t(`double.${entity}.title`), tone: 'danger' } : undefined}
-        statusIcon={<DoseStatusIcon status={record.status} isFlagged={isFlagged} />}
+        statusIcon={<DoseStatusIcon record={record} isFlagged={isFlagged} />}
         onPress={view.open}
       />
     );

@@ -1,3 +1,4 @@
+import { ApiError } from '@/api/errors';
 import { getSampleIntakeSpan } from '@/domain/labs/sampleIntake';
 import { getDoseSpan } from '@/domain/medications/histories';
 import type { ReportRecords } from '@/domain/reports/reportTypes';
@@ -5,7 +6,22 @@ import { useActiveProfile } from '@/hooks/useProfiles';
 import { useUserSession } from '@/hooks/useSession';
 import { useTargetSchedule } from '@/hooks/useTargetSchedule';
 import { ENTITY_NAMES, isDatedEntity } from '@/storage/entities';
+import type { UnreadableRecord } from '@/storage/recordIndex';
 import type { DateSpan } from '@/types/dates';
+import type { EntityName } from '@/types/records';
+import { isInSpan } from '@/utils/dates';
+
+/** A document outlives the app's notice, so it must not omit one of these or show its fallback. */
+const REPORTED_ENTITIES: readonly EntityName[] = [
+  'food_log',
+  'target',
+  'med_dose',
+  'prescription',
+  'formula_plan',
+  'lab_result',
+  'sick_day_event',
+  'check_in',
+];
 
 /**
  * Returns a function that loads a report's records. They include the meals before a sample on
@@ -28,6 +44,13 @@ export function useReportRecords(): (span: DateSpan) => Promise<ReportRecords> {
         ),
       ]),
     );
+    const isMisreported = ({ entity, isHidden, date = span.from }: UnreadableRecord): boolean =>
+      (isHidden || entity !== 'food_log') &&
+      REPORTED_ENTITIES.includes(entity) &&
+      isInSpan(date, span);
+    if (session.listUnreadableRecords(profileId).some(isMisreported)) {
+      throw new ApiError('update_required', 426);
+    }
     return { ...Object.fromEntries(entries), targetSchedule } as ReportRecords;
   };
 }

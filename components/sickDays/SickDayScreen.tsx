@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { goBack, SubScreen } from '@/components/navigation';
+import { UnreadableRecordsBanner } from '@/components/syncStatus/IncompleteDataBanners';
 import { Banner, Button, Card, EmptyState, Row, SectionHeader, Text } from '@/components/ui';
 import { SPACING } from '@/constants/theme';
 import type { StageSnapshot } from '@/domain/sickDays/periods';
@@ -57,6 +58,7 @@ export function SickDayScreen(): ReactElement {
       }
     >
       <CallClinicButton />
+      <UnreadableRecordsBanner />
       <Row canWrap style={{ rowGap: 0, marginVertical: -SPACING.xs }}>
         <Button
           variant="secondary"

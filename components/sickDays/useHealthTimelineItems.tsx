@@ -18,14 +18,15 @@ import { joinDetails } from '@/utils/text';
 
 function DoseRow({ dose }: { dose: MedDose }): ReactElement {
   const { t } = useTranslation('sickDays');
-  const { formatDose } = useMedicationFormat();
+  const { formatDose, formatAuthor } = useMedicationFormat();
+  const author = useAuthorFormat()(dose);
   const amount =
     dose.status === 'taken' ? formatDose(dose.amount, dose.unit) : t('timeline.skipped');
   return (
     <ListRow
       leading={!useHasLargeText() && <IconTile icon={Pill} hue="purple" />}
       title={<Text weight="semibold">{dose.medicationName}</Text>}
-      subtitle={joinDetails([amount, useAuthorFormat()(dose)])}
+      subtitle={joinDetails([amount, dose.needsUpdate ? formatAuthor(dose) : author])}
       onPress={() => router.navigate('/medications/doses')}
     />
   );

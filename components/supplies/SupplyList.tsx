@@ -18,7 +18,7 @@ export function SupplyList({ courseId, now }: SupplyListProps): ReactElement | n
   const { t } = useTranslation('supplies');
   const canWrite = usePermissions().canWrite('supply');
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const entries = useSupplies(now).filter(({ item, stock }) =>
+  const entries = (useSupplies(now) ?? []).filter(({ item, stock }) =>
     courseId ? item.courseIds.includes(courseId) && item.unit !== '' : stock !== null,
   );
   const selected = entries.find(({ item }) => item.id === selectedId);

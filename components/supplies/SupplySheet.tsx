@@ -78,7 +78,7 @@ export function SupplySheet({
       base && !isRecount
         ? { ...base, reorderDays: input.reorderDays }
         : { ...input, itemId: item.id, unit, countedOn, countedTime };
-    const saved = await saveRecord('supply', data, { base });
+    const saved = await saveRecord('supply', data, { base: base ?? null });
     if (!saved) return;
     toast.showSuccess(t('toast.saved', { name: item.name }), { onUndo: saved.undo });
     onClose();

@@ -9,7 +9,7 @@ import {
 } from '@/domain/supplies/supplyItems';
 import { getSupplyStatus, type SupplyStatus } from '@/domain/supplies/supplyStatus';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
-import { useRecords } from '@/hooks/useRecords';
+import { useIsHistoryLoaded, useRecords } from '@/hooks/useRecords';
 import type { Supply } from '@/types/records';
 import { toLocalDate } from '@/utils/dates';
 
@@ -19,17 +19,21 @@ export interface SupplyEntry {
   stock: { supply: Supply; status: SupplyStatus } | null;
 }
 
-/** Every formula product and medication of the active profile, with its stock at `now`. */
-export function useSupplies(now: number): SupplyEntry[] {
+/**
+ * Every formula product and medication of the active profile, with its stock at `now`. It is null
+ * until the doses since the earliest count have loaded.
+ */
+export function useSupplies(now: number): SupplyEntry[] | null {
   const today = toLocalDate(now);
   const supplies = useRecords('supply');
   const firstDate = supplies.map((supply) => supply.countedOn).sort()[0] ?? today;
   const histories = useMedicationHistories(useDoses(firstDate, today));
+  const isLoaded = useIsHistoryLoaded(['med_dose'], { from: firstDate, to: today });
   const courses = useFeedCourses(today, today);
   const customFoods = useRecords('custom_food');
   const { renewPortion } = useFoodLookup();
 
-  return useMemo(
+  const entries = useMemo(
     () =>
       [
         ...listFormulaItems(courses, { customFoods, renewPortion }, now),
@@ -43,4 +47,5 @@ export function useSupplies(now: number): SupplyEntry[] {
       }),
     [supplies, histories, courses, customFoods, renewPortion, now],
   );
+  return isLoaded ? entries : null;
 }

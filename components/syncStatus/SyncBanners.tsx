@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { PausedAccessBanners } from '@/components/careTeam/PausedAccessBanners';
 import { Banner, Sheet } from '@/components/ui';
 import { useSyncState } from '@/hooks/useSyncState';
+import type { Refusal } from '@/types/sync';
 
 import { ConflictBanner } from './ConflictBanner';
 import { useEndedProfiles } from './EndedProfilesContext';
@@ -11,16 +12,20 @@ import { IncompleteDataBanners } from './IncompleteDataBanners';
 import { RefusalList } from './RefusalList';
 
 /** The list opens in a sheet, so a user who has lost their only profile can still read it. */
-function RefusalBanner({ refusalCount }: { refusalCount: number }): ReactElement {
+function RefusalBanner({ refusals }: { refusals: readonly Refusal[] }): ReactElement {
   const { t } = useTranslation('careTeam');
   const [isListVisible, setIsListVisible] = useState(false);
-  const title = t('refusals.title', { count: refusalCount });
+  const title = t('refusals.title', { count: refusals.length });
+  const hasUnseenDose = refusals.some(
+    ({ code, edit }) =>
+      code === 'not_a_member' && edit?.entity === 'med_dose' && edit.data?.status === 'taken',
+  );
   return (
     <>
       <Banner
-        tone="warning"
-        title={title}
-        message={t('refusals.message')}
+        tone={hasUnseenDose ? 'danger' : 'warning'}
+        title={hasUnseenDose ? t('refusals.doseTitle') : title}
+        message={t(hasUnseenDose ? 'refusals.doseMessage' : 'refusals.message')}
         action={{ label: t('refusals.review'), onPress: () => setIsListVisible(true) }}
       />
       <Sheet isVisible={isListVisible} title={title} onClose={() => setIsListVisible(false)}>
@@ -57,7 +62,7 @@ export function SyncBanners(): ReactElement {
         />
       )}
       <ConflictBanner />
-      {refusals.length > 0 && <RefusalBanner refusalCount={refusals.length} />}
+      {refusals.length > 0 && <RefusalBanner refusals={refusals} />}
       <IncompleteDataBanners />
     </>
   );

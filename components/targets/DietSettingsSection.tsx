@@ -15,9 +15,10 @@ export function DietSettingsSection(): ReactElement | null {
   const { t } = useTranslation(['targets', 'nutrition']);
   const hasLargeText = useHasLargeText();
   const { formatAmount } = useTargetFormat();
-  const { freeFoodRule: rule } = useDietSettings();
+  const settings = useDietSettings();
+  const rule = settings.freeFoodRule;
   const dayLayout = useDayLayout();
-  const saveSettings = useSaveDietSettings();
+  const saveSettings = useSaveDietSettings(settings);
   const [isEditingRule, setIsEditingRule] = useState(false);
   if (!usePermissions().canWrite('diet_settings')) return null;
 

@@ -17,8 +17,9 @@ export function FreeFoodSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation(['targets', 'common', 'nutrition', 'account']);
   const { decimalSeparator } = useFormat();
   const toast = useToast();
-  const [{ freeFoodRule }] = useState(useDietSettings());
-  const saveSettings = useSaveDietSettings();
+  const [base] = useState(useDietSettings());
+  const { freeFoodRule } = base;
+  const saveSettings = useSaveDietSettings(base);
   const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
   const [profileAminoAcid] = useProfileAminoAcids();
   const aminoAcid = freeFoodRule?.maxProduce?.aminoAcid ?? profileAminoAcid;

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SubScreen } from '@/components/navigation';
+import { UnreadableRecordsBanner } from '@/components/syncStatus/IncompleteDataBanners';
 import { AddChip, EmptyState, SectionHeader, Text } from '@/components/ui';
 import { TARGET_NUTRIENTS } from '@/constants/nutrients';
 import { SPACING } from '@/constants/theme';
@@ -39,6 +40,7 @@ export function TargetsScreen(): ReactElement {
       profileName={displayName}
       contentStyle={{ gap: SPACING.sm, paddingTop: SPACING.sm }}
     >
+      <UnreadableRecordsBanner />
       {outlooks.length === 0 ? (
         <EmptyState
           icon="speedometer-outline"

@@ -4,16 +4,11 @@ import { parseValues } from '@/storage/conflictNotices';
 import type { Edit, Fields } from '@/types/sync';
 
 import type { SimulatedPhone } from './simulatedPhone';
+import { listTrackedValues } from './trackedValues';
 
-/** Every value that the simulation gives one of these fields is unique. */
-const TRACKED_FIELDS = ['grams', 'foodId', 'localTime', 'dailyLimit'];
-
-function listChangedFields({ base, data }: Edit): string[] {
-  return TRACKED_FIELDS.filter((field) => base?.[field] !== data?.[field]);
-}
-
-function getValueKey(recordId: string, field: string, values: Fields | null | undefined): string {
-  return `${field} = ${String(values?.[field])} of ${recordId}`;
+function listMissingValues(id: string, source: Fields | null, target: Fields | null): string[] {
+  const targetValues = listTrackedValues(id, target);
+  return listTrackedValues(id, source).filter((value) => !targetValues.includes(value));
 }
 
 /** Knows only what each user saw and saved, and nothing of how edits merge. */
@@ -29,32 +24,31 @@ export class Oracle {
    * its user's phone shows it in a notice or a refusal. A replaced value returns only by Undo.
    */
   assertNothingLost(records: readonly (Fields & { id: string })[]): void {
-    const finalValues = new Set(
-      records.flatMap((record) => TRACKED_FIELDS.map((f) => getValueKey(record.id, f, record))),
-    );
+    const finalValues = new Set(records.flatMap((record) => listTrackedValues(record.id, record)));
+    for (const { id, value, rangeHigh } of records) {
+      assert.equal(rangeHigh, value, `The value and the range of ${id} are from different edits.`);
+    }
     const acceptedEdits = this.savedEdits.filter(({ phone, edit }) =>
       phone.listRefusals().every(({ id }) => id !== edit.editId),
     );
     const undoneIds = new Set(acceptedEdits.flatMap(({ edit }) => (edit.isUndo ? edit.id : [])));
     const replacedValues = new Set<string>();
     for (const { edit } of acceptedEdits) {
-      for (const field of edit.base ? listChangedFields(edit) : []) {
-        const key = getValueKey(edit.id, field, edit.base);
-        replacedValues.add(key);
-        assert(!finalValues.has(key) || undoneIds.has(edit.id), `${key} has returned.`);
+      for (const value of listMissingValues(edit.id, edit.base, edit.data)) {
+        replacedValues.add(value);
+        assert(!finalValues.has(value) || undoneIds.has(edit.id), `${value} has returned.`);
       }
     }
 
-    for (const { phone, edit } of acceptedEdits) {
-      for (const field of edit.data && !edit.isUndo ? listChangedFields(edit) : []) {
-        const key = getValueKey(edit.id, field, edit.data);
-        const isTold = phone
-          .listNotices()
-          .some(
-            ({ address, conflict }) =>
-              getValueKey(address.id, field, parseValues(conflict.lostValues)) === key,
-          );
-        assert(finalValues.has(key) || replacedValues.has(key) || isTold, `${key} was lost.`);
+    for (const { phone, edit } of acceptedEdits.filter(({ edit }) => !edit.isUndo)) {
+      const reportedValues = phone
+        .listNotices()
+        .flatMap(({ address, conflict }) =>
+          listTrackedValues(address.id, parseValues(conflict.lostValues)),
+        );
+      for (const value of listMissingValues(edit.id, edit.data, edit.base)) {
+        const isKept = finalValues.has(value) || replacedValues.has(value);
+        assert(isKept || reportedValues.includes(value), `${value} was lost.`);
       }
     }
   }

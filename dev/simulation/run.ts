@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { connectToStack } from '../backend/testServer';
 import { startTestStack } from '../stack/testStack';
+import { createStackBackups } from './backups';
 import {
   createCounts,
   runMemorySimulation,
@@ -32,7 +33,11 @@ async function runSeeds(): Promise<void> {
   try {
     for (let seed = firstSeed; seed < firstSeed + seedCount; seed += 1) {
       const run = stack
-        ? runSimulation(seed, { server: connectToStack(stack), getTime: Date.now })
+        ? runSimulation(seed, {
+            server: connectToStack(stack),
+            getTime: Date.now,
+            backups: createStackBackups(stack),
+          })
         : runMemorySimulation(seed);
       const counts = await run.catch((cause: unknown) => {
         throw new Error(`Seed ${seed} failed.`, { cause });

@@ -14,6 +14,7 @@ const editArbitrary = fc.oneof(
   { weight: 2, arbitrary: fc.constant('delete') },
   { weight: 1, arbitrary: fc.constant('undo') },
   { weight: 2, arbitrary: fc.constant('set_target') },
+  { weight: 1, arbitrary: fc.constant('end_target') },
 );
 
 const actionArbitrary = fc.oneof(
@@ -40,12 +41,13 @@ const stepArbitrary = fc.record({
   action: actionArbitrary,
   editAction: editArbitrary,
   phoneIndex: fc.nat(PHONE_COUNT - 1),
+  entity: fc.constantFrom('food_log', 'food_log', 'lab_result', 'emergency_plan'),
   /** Selects the record to edit or delete. */
   recordIndex: fc.nat(1000),
   /** Spans several partitions, on both sides of the launch window. */
   dayOffset: fc.nat(30),
-  /** Selects the one field group that an edit changes. */
-  groupIndex: fc.nat(2),
+  /** Selects the one field group or list item that an edit changes. */
+  groupIndex: fc.nat(3),
   clockSkew: fc.integer({ min: -2 * MILLISECONDS_PER_DAY, max: 2 * MILLISECONDS_PER_DAY }),
   /** One for each of the step's requests, in order. */
   faults: fc.array(faultArbitrary, { maxLength: 3 }),

@@ -1,25 +1,25 @@
 import type { LocalDate } from '@/types/dates';
-import type { FoodLog, RecordEdit } from '@/types/records';
+import type { RecordEdit } from '@/types/records';
+import type { Fields } from '@/types/sync';
 import { addDays } from '@/utils/dates';
 
-import { createSampleLog } from '../backend/sampleData';
 import { createTargetEdit } from '../seed/sampleRecords';
 import type { EditAction, Step } from './scenario';
 import type { SimulatedPhone } from './simulatedPhone';
+import { createChanges, createData } from './trackedValues';
 
 /** Above the server's limit for a portion. */
 const REFUSED_GRAMS = 9000;
 
-/** Values that no other edit of the run has, one object for each field group. */
-function createValues(editNumber: number, localDate: LocalDate): Partial<FoodLog>[] {
-  const localTime = new Date(editNumber * 60_000).toISOString().slice(11, 16);
-  return [{ grams: editNumber }, { foodId: `food-${editNumber}` }, { localDate, localTime }];
+interface OpenRecord {
+  entity: Step['entity'];
+  base: Fields & { id: string };
 }
 
 /** Turns a step into the edit that a screen would save, from what this user's phone shows. */
 export class SimulatedUser {
   undoEdit: RecordEdit | undefined;
-  private openForm: FoodLog | undefined;
+  private openForm: OpenRecord | undefined;
 
   constructor(
     readonly phone: SimulatedPhone,
@@ -33,35 +33,42 @@ export class SimulatedUser {
     editNumber: number,
   ): RecordEdit | undefined {
     const date = addDays(today, -step.dayOffset);
-    const values = createValues(editNumber, date);
-    const logs = this.phone.listRecords(this.profileId, 'food_log');
-    const log = logs[step.recordIndex % logs.length];
-    const editLog = (
-      base: FoodLog | undefined,
-      fields = values[step.groupIndex],
-    ): RecordEdit | undefined =>
-      base && { entity: 'food_log', id: base.id, base, data: { ...base, ...fields } };
+    const selectRecord = (entity: Step['entity']): OpenRecord | undefined => {
+      const records = this.phone.listRecords(this.profileId, entity);
+      const record = records[step.recordIndex % records.length];
+      return record && { entity, base: { ...record } };
+    };
+    const editRecord = (record?: OpenRecord, fields?: Fields): RecordEdit | undefined => {
+      if (!record) return undefined;
+      const { entity, base } = record;
+      const changes = createChanges(entity, base, editNumber, date);
+      const data = { ...base, ...(fields ?? changes[step.groupIndex % changes.length]) };
+      return { entity, id: base.id, base, data } as unknown as RecordEdit;
+    };
+    const { entity } = step;
+    const record = selectRecord(entity);
+    const effectiveFrom = addDays('2026-01-01', step.dayOffset % 3);
 
     switch (action) {
       case 'create':
-        return { entity: 'food_log', data: Object.assign(createSampleLog(date, 1), ...values) };
+        return { entity, data: createData(entity, editNumber, date) } as unknown as RecordEdit;
       case 'edit':
-        return editLog(log);
+        return editRecord(record);
       case 'edit_invalid':
-        return editLog(log, { grams: REFUSED_GRAMS + editNumber });
+        return editRecord(selectRecord('food_log'), { grams: REFUSED_GRAMS + editNumber });
       case 'open_form':
-        this.openForm = log;
+        this.openForm = record;
         return undefined;
       case 'save_form':
-        return editLog(this.openForm);
+        return editRecord(this.openForm);
       case 'delete':
-        return log && { entity: 'food_log', id: log.id, base: log, data: null };
+        return record && ({ ...record, id: record.base.id, data: null } as unknown as RecordEdit);
       case 'undo':
         return this.undoEdit;
       case 'set_target':
-        return createTargetEdit('phe', editNumber, {
-          effectiveFrom: addDays('2026-01-01', step.dayOffset % 3),
-        });
+        return createTargetEdit('phe', editNumber, { effectiveFrom });
+      case 'end_target':
+        return createTargetEdit('phe', editNumber, { effectiveFrom, dailyLimit: null });
     }
   }
 

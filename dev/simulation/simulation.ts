@@ -8,7 +8,6 @@ import type { Fields } from '@/types/sync';
 import { toLocalDate } from '@/utils/dates';
 
 import { MemoryBackend } from '../backend/memoryBackend';
-import { restoreKeepingSessions } from '../backend/seeding';
 import {
   addCaregiver,
   connectToMemoryBackend,
@@ -16,10 +15,12 @@ import {
   type TestServer,
 } from '../backend/testServer';
 import { SAMPLE_PROFILE } from '../seed/sampleRecords';
+import { type Backups, createMemoryBackups } from './backups';
 import { Oracle } from './oracle';
 import { generateSteps, type Step } from './scenario';
 import { SimulatedPhone } from './simulatedPhone';
 import { SimulatedUser } from './simulatedUser';
+import { TRACKED_ENTITIES } from './trackedValues';
 
 export interface SimulationCounts {
   saveCount: number;
@@ -44,15 +45,13 @@ export function createCounts(): SimulationCounts {
 interface Environment {
   server: TestServer;
   getTime(): number;
-  /** Only the in-memory backend can be backed up and restored during a run. */
-  backend?: MemoryBackend;
+  backups: Backups;
 }
 
 class Simulation {
   readonly counts = createCounts();
   private readonly oracle = new Oracle();
   private readonly users: SimulatedUser[];
-  private backup: string | undefined;
   private editCount = 0;
 
   constructor(
@@ -61,7 +60,6 @@ class Simulation {
     private readonly profileId: string,
   ) {
     this.users = phones.map((phone) => new SimulatedUser(phone, profileId));
-    this.backup = environment.backend?.createBackup();
   }
 
   async runStep(step: Step): Promise<void> {
@@ -105,7 +103,7 @@ class Simulation {
 
   private async readRecords(phone: SimulatedPhone): Promise<(Fields & { id: string })[]> {
     await phone.app.database.loadAllHistory();
-    const records = (['food_log', 'target'] as const).flatMap((entity): readonly object[] =>
+    const records = TRACKED_ENTITIES.flatMap((entity): readonly object[] =>
       phone.listRecords(this.profileId, entity),
     );
     // The JSON round trip removes differences between the prototypes of Jest's realms.
@@ -116,7 +114,7 @@ class Simulation {
   }
 
   private async runAction(user: SimulatedUser, step: Step): Promise<void> {
-    const { backend } = this.environment;
+    const { backups } = this.environment;
     const { phone } = user;
     switch (step.action) {
       case 'save':
@@ -124,7 +122,7 @@ class Simulation {
       case 'sync':
         return phone.app.synchronizer.synchronize();
       case 'load_history':
-        return phone.app.database.loadHistory({ profileId: this.profileId, entity: 'food_log' });
+        return phone.app.database.loadHistory({ profileId: this.profileId, entity: step.entity });
       case 'restart':
         return user.restartPhone();
       case 'skew_clock':
@@ -133,12 +131,10 @@ class Simulation {
       case 'deliver_delayed_request':
         return phone.network.deliverDelayedRequest();
       case 'back_up_server':
-        this.backup = backend?.createBackup();
-        return;
+        return backups.createBackup();
       case 'restore_server':
-        if (!backend || !this.backup) return;
         this.counts.restoreCount += 1;
-        return restoreKeepingSessions(backend, this.backup);
+        return backups.restoreBackup();
     }
   }
 
@@ -161,13 +157,14 @@ export async function runSimulation(
   seed: number,
   environment: Environment,
 ): Promise<SimulationCounts> {
-  const { server, getTime, backend } = environment;
+  const { server, getTime, backups } = environment;
   const owner = await signInAccount(server);
   const caregivers = [await signInAccount(server), await signInAccount(server)];
-  // A real server keeps the profiles of earlier runs, so there the IDs must differ between runs.
-  const namespace = backend ? deriveUuid.URL : owner.user.id;
   let uuidCount = 0;
-  const services = { getTime, createUuid: () => deriveUuid(`${seed}/${uuidCount++}`, namespace) };
+  const services = {
+    getTime,
+    createUuid: () => deriveUuid(`${seed}/${uuidCount++}`, deriveUuid.URL),
+  };
   const ownerPhone = new SimulatedPhone(server, owner, services);
   const phones = [
     ownerPhone,
@@ -184,6 +181,7 @@ export async function runSimulation(
   await ownerPhone.app.synchronizer.synchronize();
   for (const caregiver of caregivers) await addCaregiver(owner, caregiver, profileId);
 
+  await backups.createBackup();
   const simulation = new Simulation(environment, phones, profileId);
   await simulation.syncAllPhones();
   for (const step of generateSteps(seed)) await simulation.runStep(step);
@@ -201,5 +199,9 @@ export function runMemorySimulation(seed: number): Promise<SimulationCounts> {
   let readingCount = 0;
   const getTime = (): number => Date.UTC(2027, 2, 10, 12) + Math.floor(readingCount++ / 10);
   const backend = new MemoryBackend(getTime);
-  return runSimulation(seed, { server: connectToMemoryBackend(backend), getTime, backend });
+  return runSimulation(seed, {
+    server: connectToMemoryBackend(backend),
+    getTime,
+    backups: createMemoryBackups(backend),
+  });
 }

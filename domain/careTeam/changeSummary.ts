@@ -10,6 +10,10 @@ export interface ChangeSummary {
   name?: string;
   amount?: { value: number; unit: string };
   date?: LocalDate;
+  /** A dose that was not given. */
+  isSkipped?: boolean;
+  /** The medication or food whose name the record does not hold itself. */
+  itemId?: string;
 }
 
 /** A deletion carries no data, so its summary is empty. */
@@ -23,16 +27,35 @@ export function summarizeChange({ entity, data }: RecordContents): ChangeSummary
         date: data.localDate,
       };
     case 'med_dose':
+      if (data.status === 'skipped') {
+        return { name: data.medicationName, isSkipped: true, date: data.localDate };
+      }
       return {
         name: data.medicationName,
         amount: { value: data.amount, unit: data.unit },
         date: data.localDate,
       };
     case 'prescription':
-      return { amount: { value: data.dose, unit: data.unit }, date: data.effectiveFrom };
+      return {
+        itemId: data.medicationId,
+        amount: { value: data.dose, unit: data.unit },
+        date: data.effectiveFrom,
+      };
+    case 'supply':
+      return { itemId: data.itemId };
+    case 'formula_plan':
+      return { name: data.portion.snapshot.name, date: data.effectiveFrom };
+    case 'growth_measurement':
+      return {
+        amount: { value: data.value, unit: data.kind === 'weight' ? 'kg' : 'cm' },
+        date: data.measuredOn,
+      };
+    case 'pending_sample':
+      return { date: data.collectedAt };
     case 'lab_result':
       return { amount: { value: data.value, unit: data.unit }, date: data.collectedAt };
     case 'skipped_plan':
+    case 'skipped_feed':
     case 'breastfeed':
     case 'mood_entry':
     case 'symptom_entry':

@@ -12,7 +12,7 @@ const HIDDEN_FIELDS = new Set([
   'servingRenames',
 ]);
 const FIXED_UNITS: Record<string, string> = { grams: 'g', finishedGrams: 'g', milligrams: 'mg' };
-const FIELDS_WITH_UNIT = ['amount', 'dose', 'value', 'rangeLow', 'rangeHigh'];
+const FIELDS_WITH_UNIT = ['amount', 'dose', 'packageAmount', 'value', 'rangeLow', 'rangeHigh'];
 const TARGET_FIELDS = ['dailyLimit', 'dailyMinimum'];
 /** Any other lower-case word is the value of an enum. */
 const TEXT_FIELDS = ['name', 'displayName', 'label', 'note', 'instructions', 'allergies', 'brand'];
@@ -35,6 +35,7 @@ function toWords(identifier: string): string {
 
 function getUnit(field: string, owner: Fields, context: ValueContext): unknown {
   if (TARGET_FIELDS.includes(field)) return context.describeNutrient(owner.nutrient)?.unit;
+  if (field === 'value' && 'measuredOn' in owner) return owner.kind === 'weight' ? 'kg' : 'cm';
   if (FIELDS_WITH_UNIT.includes(field)) return owner.unit;
   return FIXED_UNITS[field] ?? context.describeNutrient(field)?.unit;
 }

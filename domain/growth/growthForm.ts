@@ -112,16 +112,23 @@ export function convertTypedOunces(texts: GrowthTexts, syntax: GrowthSyntax): Gr
   return { ...texts, ounces: '', ...formatGrowthTexts({ kind: 'weight', value }, syntax) };
 }
 
-/** A measurement's ID derives from its date, so moving it deletes the one on the old date. */
+/**
+ * A measurement's ID derives from its date, so moving it deletes the one on the old date. `current`
+ * is `base` as it is now; its value moves, unless the form changed the value too.
+ */
 export function createGrowthEdits(
   measurements: readonly GrowthData[],
   base?: GrowthMeasurement,
+  current: GrowthMeasurement | undefined = base,
 ): RecordEdit[] {
-  const isMoved = base !== undefined && measurements[0]?.measuredOn !== base.measuredOn;
-  const edits = measurements.map((data): RecordEdit => ({
-    entity: 'growth_measurement',
-    data,
-    base: isMoved ? undefined : base,
-  }));
-  return isMoved ? [{ entity: 'growth_measurement', id: base.id, data: null }, ...edits] : edits;
+  const entity = 'growth_measurement';
+  const [measurement] = measurements;
+  if (!base || !current || !measurement || measurement.measuredOn === base.measuredOn) {
+    return measurements.map((data) => ({ entity, data, base }));
+  }
+  const isValueChanged = measurement.value !== base.value;
+  return [
+    { entity, id: base.id, data: null, base: isValueChanged ? base : current },
+    { entity, data: isValueChanged ? measurement : { ...measurement, value: current.value } },
+  ];
 }

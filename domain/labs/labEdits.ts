@@ -24,6 +24,7 @@ export function createSampleEdits(
   const edits = results.map((result): RecordEdit => ({
     entity: 'lab_result',
     id: deriveUuid(getAnalyteKey(result.analyte), sampleId),
+    base: null,
     data: { ...result, enteredAt: toInstant(now) },
   }));
   return pendingSample

@@ -105,11 +105,11 @@ export function listLogLines(records: HospitalRecords, now: number, text: CardTe
     ...records.med_dose.map((dose) =>
       createLine(
         { ...dose, at: dose.takenAt },
-        t(`sickDays:hospital.doses.${dose.status}`, {
+        t(`sickDays:hospital.doses.${dose.needsUpdate ? 'unknown' : dose.status}`, {
           name: dose.medicationName,
           amount: medications.formatDose(dose.amount, dose.unit),
         }),
-        dose.status === 'taken' ? 'routine' : 'finding',
+        dose.status === 'taken' && !dose.needsUpdate ? 'routine' : 'finding',
       ),
     ),
     ...observations.map(({ entry, parts }) => {
