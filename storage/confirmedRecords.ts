@@ -1,28 +1,35 @@
 import { z } from 'zod';
 
 import type { Change, RecordAddress, RecordHistory } from '@/types/sync';
+import { isJsonEqual } from '@/utils/isJsonEqual';
 
 import { getRecordKey } from './changes';
 import { getPartitionKey } from './partitionKeys';
 import { parseStoredJson, type ScopedStore, type StoredEntry } from './scopedStore';
 
 /** Checks the envelope. `readRecordData` checks the data, when it is shown. */
-const partitionSchema = z.array(
-  z.object({
-    id: z.string(),
-    writeId: z.string(),
-    updatedAt: z.number(),
-    enteredBy: z.string().nullable(),
-    data: z.custom<object | null>((value) => typeof value === 'object'),
-    history: z.custom<RecordHistory | null>((value) => typeof value === 'object').default(null),
-  }),
+const partitionSchema = z.compile(
+  z.array(
+    z.object({
+      id: z.string(),
+      writeId: z.string(),
+      updatedAt: z.number(),
+      enteredBy: z.string().nullable(),
+      data: z.custom<object | null>((value) => typeof value === 'object'),
+      history: z.custom<RecordHistory | null>((value) => typeof value === 'object').default(null),
+    }),
+  ),
 );
 
 /** The key names the profile and the entity, so the value does not repeat them. */
 function serializePartition(changes: Iterable<Change>): string {
   return JSON.stringify(
     Array.from(changes, ({ id, writeId, updatedAt, enteredBy, data, history }) => ({
-      ...{ id, writeId, updatedAt, enteredBy, data },
+      id,
+      writeId,
+      updatedAt,
+      enteredBy,
+      data,
       history: history ?? undefined,
     })),
   );
@@ -68,6 +75,8 @@ export class ConfirmedRecords {
 
   /** The partitions of all of `listFiledDates(change)` must be loaded. */
   setChange(change: Change): void {
+    // The pull after a long upload returns every uploaded version.
+    if (isJsonEqual(change, this.getChange(change))) return;
     const key = getPartitionKey(change);
     this.insertChange(change, key);
     this.dirtyKeys.add(key);
@@ -97,13 +106,14 @@ export class ConfirmedRecords {
   }
 
   private insertChange(change: Change, key: string): void {
-    const current = this.getChange(change);
+    const recordKey = getRecordKey(change);
+    const current = this.changes.get(recordKey);
     if (current) {
       const currentKey = getPartitionKey(current);
       this.partitions.get(currentKey)?.delete(current);
       this.dirtyKeys.add(currentKey);
     }
-    this.changes.set(getRecordKey(change), change);
+    this.changes.set(recordKey, change);
     this.partitions.set(key, (this.partitions.get(key) ?? new Set<Change>()).add(change));
   }
 }

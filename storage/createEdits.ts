@@ -79,11 +79,14 @@ export function createEdits(
   return recordEdits.map(({ entity, data, id: editedId, base: formBase, isUndo }) => {
     const id = (data && deriveRecordId(profileId, entity, data)) ?? editedId ?? createUuid();
     const address = { profileId, entity, id };
-    const visible = earlierChanges.get(getRecordKey(address)) ?? replica.getVisibleChange(address);
+    const key = getRecordKey(address);
+    const visible = earlierChanges.get(key) ?? replica.getVisibleChange(address);
     const { base, isUpdate } = getBase(formBase, visible, id);
     const fields = data && toFields(data);
     const edit: Edit = {
-      ...address,
+      profileId,
+      entity,
+      id,
       editId: createUuid(),
       userId: replica.user.id,
       madeAt,
@@ -94,7 +97,7 @@ export function createEdits(
       seenEditId: visible && listRevisions(visible).at(-1)?.editId,
     };
     const change = replica.mergeEdit(visible, edit);
-    earlierChanges.set(getRecordKey(address), change);
+    earlierChanges.set(key, change);
     return { edit, undoEdit: createUndoEdit(edit, visible, change) };
   });
 }

@@ -9,13 +9,16 @@ export const NO_RECORDS: readonly never[] = [];
 
 const MAX_CACHED_RANGE_COUNT = 100;
 
-/** The index of the first element of `sortedDates` that is not before `date`. */
-function findLowerBound(sortedDates: readonly LocalDate[], date: LocalDate): number {
+/** The index of the first of `sortedItems` for which `isBefore` is false. */
+function findLowerBound<Item>(
+  sortedItems: readonly Item[],
+  isBefore: (item: Item) => boolean,
+): number {
   let low = 0;
-  let high = sortedDates.length;
+  let high = sortedItems.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if ((sortedDates[middle] ?? date) < date) low = middle + 1;
+    if (isBefore(sortedItems[middle] as Item)) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -60,7 +63,7 @@ export class EntityIndex<E extends EntityName> {
     if (cachedRange) return cachedRange.records;
 
     const records = this.sortedDates
-      .slice(findLowerBound(this.sortedDates, from), findLowerBound(this.sortedDates, to) + 1)
+      .slice(this.findDateIndex(from), this.findDateIndex(to) + 1)
       .flatMap((date) => (date <= to ? this.listRecordsOnDate(date) : NO_RECORDS));
     if (this.cachedRanges.size >= MAX_CACHED_RANGE_COUNT) this.cachedRanges.clear();
     this.cachedRanges.set(rangeKey, { from, to, records });
@@ -70,13 +73,15 @@ export class EntityIndex<E extends EntityName> {
   setRecord(record: SyncedRecord<E>): void {
     this.deleteRecord(record.id);
     this.recordsById.set(record.id, record);
-    this.updateDate(record, (records) =>
-      [...records, record].sort(
-        (left, right) =>
-          compareText(getRecordInstant(this.entity, left), getRecordInstant(this.entity, right)) ||
-          compareText(left.id, right.id),
-      ),
-    );
+    const instant = getRecordInstant(this.entity, record);
+    const isBefore = (other: SyncedRecord<E>): boolean =>
+      (compareText(getRecordInstant(this.entity, other), instant) ||
+        compareText(other.id, record.id)) < 0;
+    this.updateDate(record, (records) => {
+      const updatedRecords = records.slice();
+      updatedRecords.splice(findLowerBound(records, isBefore), 0, record);
+      return updatedRecords;
+    });
   }
 
   deleteRecord(id: string): void {
@@ -84,6 +89,10 @@ export class EntityIndex<E extends EntityName> {
     if (!record) return;
     this.recordsById.delete(id);
     this.updateDate(record, (records) => records.filter((other) => other !== record));
+  }
+
+  private findDateIndex(date: LocalDate): number {
+    return findLowerBound(this.sortedDates, (other) => other < date);
   }
 
   private updateDate(
@@ -95,7 +104,7 @@ export class EntityIndex<E extends EntityName> {
     if (date === undefined) return;
 
     if (!this.recordsByDate.has(date)) {
-      this.sortedDates.splice(findLowerBound(this.sortedDates, date), 0, date);
+      this.sortedDates.splice(this.findDateIndex(date), 0, date);
     }
     this.recordsByDate.set(date, update(this.listRecordsOnDate(date)));
     for (const [rangeKey, range] of this.cachedRanges) {

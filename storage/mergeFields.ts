@@ -28,7 +28,9 @@ export interface MergeResult {
 }
 
 export function pickFields(data: Fields, fields: readonly string[]): Fields {
-  return Object.fromEntries(fields.flatMap((name) => (name in data ? [[name, data[name]]] : [])));
+  const picked: Fields = {};
+  for (const name of fields) if (name in data) picked[name] = data[name];
+  return picked;
 }
 
 /** Partitions the fields of `versions`. A field outside the entity's groups is its own group. */
@@ -65,10 +67,11 @@ export function mergeFields(
 
   for (const group of listFieldGroups(entity, editedData)) {
     const fields = group.filter((name) => mine[name] !== undefined);
+    if (base && fields.every((name) => isJsonEqual(mine[name], base[name]))) continue;
     const baseValues = base && pickFields(base, fields);
     const theirValues = pickFields(theirs, fields);
     let myValues = pickFields(mine, fields);
-    if (isJsonEqual(myValues, baseValues) || isJsonEqual(myValues, theirValues)) continue;
+    if (isJsonEqual(myValues, theirValues)) continue;
 
     const [name = ''] = fields;
     const rules = { getKey: getItemKeys?.[name], isNested: nestedFields?.includes(name) };

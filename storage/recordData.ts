@@ -1,11 +1,16 @@
-import type { ZodObject } from 'zod';
+import { z, type ZodObject, type ZodType } from 'zod';
 
 import { RECORD_SCHEMAS } from '@/types/apiRecords';
 import type { EntityData, EntityName } from '@/types/records';
 import type { Fields } from '@/types/sync';
+import { memoizeByValue } from '@/utils/memoizeByValue';
 
 import { getRules, isEntityName } from './entities';
 import { pickFields } from './mergeFields';
+
+const getCompiledSchema = memoizeByValue((entity: EntityName) =>
+  z.compile<ZodType>(RECORD_SCHEMAS[entity]),
+);
 
 /**
  * Fills in the fields that an older release did not write, and keeps those of a newer one.
@@ -16,7 +21,7 @@ export function readRecordData<E extends EntityName>(
   data: unknown,
 ): EntityData[E] | undefined {
   if (!isEntityName(entity)) return undefined;
-  return RECORD_SCHEMAS[entity].safeParse(data).data as EntityData[E] | undefined;
+  return getCompiledSchema(entity).safeParse(data).data as EntityData[E] | undefined;
 }
 
 /** Like `readRecordData`, but returns data that this release cannot read as it is. */

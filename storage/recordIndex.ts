@@ -21,7 +21,8 @@ function getMetadata(change: Change): RecordMetadata {
   const { id, profileId, updatedAt, enteredBy } = change;
   const revision = findLastChange(change);
   const lastChange = revision && { userId: revision.userId, madeAt: revision.madeAt };
-  return { id, profileId, updatedAt, enteredBy, ...(lastChange && { lastChange }) };
+  const metadata = { id, profileId, updatedAt, enteredBy };
+  return lastChange ? { ...metadata, lastChange } : metadata;
 }
 
 /** The records that screens read: confirmed records with the pending edits merged into them. */
@@ -69,7 +70,8 @@ export class RecordIndex {
       this.forgetUnreadableRecord(address);
     }
     if (!change || !data) return index.deleteRecord(id);
-    const record = { ...data, ...getMetadata(change) };
+    // `data` is the schema's copy.
+    const record = Object.assign(data, getMetadata(change));
     // A write arrives twice, saved and acknowledged. Only the first should render.
     if (!isJsonEqual(record, index.getRecord(id))) index.setRecord(record);
   }

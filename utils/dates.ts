@@ -27,9 +27,13 @@ export function fromDayNumber(dayNumber: number): LocalDate {
   return new Date(dayNumber * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
+/** `Date.UTC` reads a year below 100 as one of the 1900s. */
+const DATE_PATTERN = /^(?!00)\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+
 export function isLocalDate(value: unknown): value is LocalDate {
-  if (typeof value !== 'string' || !/^\d{4}-\d{2}-\d{2}$/.test(value)) return false;
-  return fromDayNumber(toDayNumber(value)) === value;
+  if (typeof value !== 'string' || !DATE_PATTERN.test(value)) return false;
+  // Every month has 28 days, and formatting a date is slow.
+  return value.slice(8) <= '28' || fromDayNumber(toDayNumber(value)) === value;
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

@@ -3,7 +3,8 @@ import { act, screen, waitFor } from 'expo-router/testing-library';
 import { createFoodLogEdit } from '@/dev/seed/sampleRecords';
 import { pickData } from '@/domain/dataExport/jsonExport';
 import { createTargetSchedule, getStandingTargets } from '@/domain/nutrition/targetSchedule';
-import { toLocalDate } from '@/utils/dates';
+import { StorageError } from '@/storage/errors';
+import { addDays, toLocalDate } from '@/utils/dates';
 
 import { pressControl } from '../support/controls';
 import { CRONOMETER_FILE, PKU_TOOLS_LEVELS_FILE } from '../support/importFiles';
@@ -69,6 +70,45 @@ test('importing a file twice adds nothing', async () => {
 
   expect(await screen.findByText('Nothing new in this file')).toBeOnTheScreen();
   expect(await app.readRecords('food_log')).toHaveLength(3);
+});
+
+describe('an import that full storage interrupts', () => {
+  async function interruptImport() {
+    const app = await openImport();
+    const [header, row] = CRONOMETER_FILE.split(/\r?\n/);
+    const rows = Array.from({ length: 300 }, (_, index) =>
+      row.replace(/\d{4}-\d\d-\d\d/, addDays('2024-01-01', index)),
+    );
+    const text = [header, ...rows].join('\n');
+    await chooseFile(app, text);
+    const { database } = app.stores.session.getSession();
+    const saveEdits = database.saveEdits.bind(database);
+    jest
+      .spyOn(database, 'saveEdits')
+      .mockImplementationOnce(saveEdits)
+      .mockRejectedValueOnce(new StorageError(new Error('database or disk is full')));
+    await saveImport();
+    return { app, text };
+  }
+
+  test('is completed by importing the file again', async () => {
+    const { app, text } = await interruptImport();
+    expect(screen.getByText('Only part of “history.csv” was added')).toBeOnTheScreen();
+    await chooseFile(app, text);
+    await screen.findByText(/^250 records are already here/);
+    await saveImport();
+
+    expect(await app.readRecords('food_log')).toHaveLength(300);
+  });
+
+  test('can be undone', async () => {
+    const { app } = await interruptImport();
+    await pressControl('button', 'Undo the import of history.csv');
+    await pressControl('button', 'Undo import');
+    await screen.findByText('Import undone');
+
+    expect(await app.readRecords('food_log')).toEqual([]);
+  });
 });
 
 test('two equal rows are two entries', async () => {

@@ -5,38 +5,39 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, ConfirmDialog, IconTile, ListRow, SectionHeader } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecords } from '@/hooks/useRecords';
-import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
-import { createUndoImportEdits, listImports } from '@/storage/importEdits';
+import { createUndoBatches, listImports } from '@/storage/importEdits';
 import { toLocalDate } from '@/utils/dates';
-import { yieldToInterface } from '@/utils/yieldToInterface';
 
+import { ImportProgress } from './ImportProgress';
+import { useBatchWriter } from './useBatchWriter';
 import { useImportFormat } from './useImportFormat';
 
 export function ImportHistory(): ReactElement | null {
   const { t } = useTranslation('dataImport', { keyPrefix: 'history' });
   const { formatDate } = useFormat();
   const { getCountValues } = useImportFormat();
-  const { saveRecords } = useRecordWriter();
+  const { savedFraction, saveBatches } = useBatchWriter();
   const toast = useToast();
   const imports = listImports(useRecords('import_part'));
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const [isUndoing, setIsUndoing] = useState(false);
   const selected = imports.find(({ importId }) => importId === selectedId);
   if (imports.length === 0) return null;
 
   async function undoImport(): Promise<void> {
-    setIsUndoing(true);
-    await yieldToInterface();
-    const saved = await saveRecords(createUndoImportEdits(selected?.parts ?? []));
-    setIsUndoing(false);
+    const batches = createUndoBatches(selected?.parts ?? []);
     setSelectedId(null);
-    if (saved) toast.showInfo(t('undone'));
+    if ((await saveBatches(batches)) === batches.length) toast.showInfo(t('undone'));
   }
 
   return (
     <>
       <SectionHeader title={t('title')} />
+      {savedFraction !== null && (
+        <Card>
+          <ImportProgress label={t('undoing')} fraction={savedFraction} />
+        </Card>
+      )}
       <Card isFlush>
         {imports.map(({ importId, fileName, importedAt, recordCount }, index) => (
           <ListRow
@@ -54,6 +55,7 @@ export function ImportHistory(): ReactElement | null {
                 aria-label={t('undoLabel', { fileName })}
                 variant="secondary"
                 size="small"
+                isDisabled={savedFraction !== null}
                 onPress={() => setSelectedId(importId)}
               />
             }
@@ -69,7 +71,6 @@ export function ImportHistory(): ReactElement | null {
             fileName: selected.fileName,
           })}
           confirmLabel={t('confirm')}
-          isLoading={isUndoing}
           onConfirm={undoImport}
           onCancel={() => setSelectedId(null)}
         />

@@ -33,6 +33,9 @@ function ImportSteps(): ReactElement {
           plan={step.plan}
           source={step.source}
           onChangeColumns={({ table, settings }) => showStep({ name: 'columns', table, settings })}
+          onInterrupted={() =>
+            showStep({ name: 'start', failure: { row: 0, code: 'interrupted' } })
+          }
           onClose={returnToStart}
         />
       );

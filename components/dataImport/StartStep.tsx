@@ -44,7 +44,10 @@ export function StartStep({ fileName, failure, onChooseFile }: StartStepProps): 
       {failure && (
         <Banner
           tone="danger"
-          title={t('start.failedTitle', { fileName })}
+          title={t(
+            failure.code === 'interrupted' ? 'start.interruptedTitle' : 'start.failedTitle',
+            { fileName },
+          )}
           message={formatProblem(failure)}
         />
       )}
