@@ -8,17 +8,15 @@ import { getPartitionKey } from './partitionKeys';
 import { parseStoredJson, type ScopedStore, type StoredEntry } from './scopedStore';
 
 /** Checks the envelope. `readRecordData` checks the data, when it is shown. */
-const partitionSchema = z.compile(
-  z.array(
-    z.object({
-      id: z.string(),
-      writeId: z.string(),
-      updatedAt: z.number(),
-      enteredBy: z.string().nullable(),
-      data: z.custom<object | null>((value) => typeof value === 'object'),
-      history: z.custom<RecordHistory | null>((value) => typeof value === 'object').default(null),
-    }),
-  ),
+const partitionSchema = z.array(
+  z.object({
+    id: z.string(),
+    writeId: z.string(),
+    updatedAt: z.number(),
+    enteredBy: z.string().nullable(),
+    data: z.custom<object | null>((value) => typeof value === 'object'),
+    history: z.custom<RecordHistory | null>((value) => typeof value === 'object').default(null),
+  }),
 );
 
 /** The key names the profile and the entity, so the value does not repeat them. */

@@ -1,15 +1,16 @@
-import { z, type ZodObject, type ZodType } from 'zod';
+import type { ZodObject } from 'zod';
 
 import { RECORD_SCHEMAS } from '@/types/apiRecords';
 import type { EntityData, EntityName } from '@/types/records';
 import type { Fields } from '@/types/sync';
+import { createParser } from '@/utils/createParser';
 import { memoizeByValue } from '@/utils/memoizeByValue';
 
 import { getRules, isEntityName } from './entities';
 import { pickFields } from './mergeFields';
 
-const getCompiledSchema = memoizeByValue((entity: EntityName) =>
-  z.compile<ZodType>(RECORD_SCHEMAS[entity]),
+const getParser = memoizeByValue((entity: EntityName) =>
+  createParser<unknown>(RECORD_SCHEMAS[entity]),
 );
 
 /**
@@ -21,7 +22,7 @@ export function readRecordData<E extends EntityName>(
   data: unknown,
 ): EntityData[E] | undefined {
   if (!isEntityName(entity)) return undefined;
-  return getCompiledSchema(entity).safeParse(data).data as EntityData[E] | undefined;
+  return getParser(entity)(data).data as EntityData[E] | undefined;
 }
 
 /** Like `readRecordData`, but returns data that this release cannot read as it is. */

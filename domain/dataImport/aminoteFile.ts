@@ -4,7 +4,9 @@ import { FORMAT_VERSION, JSON_FORMATS, pickData } from '@/domain/dataExport/json
 import recordRules from '@/types/apiRecordRules.json';
 import { RECORD_SCHEMAS } from '@/types/apiRecords';
 import type { EntityData, EntityName } from '@/types/records';
+import { createParser } from '@/utils/createParser';
 import { toInstant } from '@/utils/dates';
+import { memoizeByValue } from '@/utils/memoizeByValue';
 
 import {
   forEachInSteps,
@@ -59,19 +61,16 @@ export function parseAminoteFile(text: string): AminoteFile {
   return { profile: (profile as EntityData['profile'] | undefined) ?? null, rows };
 }
 
-const rulesByEntity = new Map<EntityName, z.ZodType>();
+const getParsers = memoizeByValue((entity: EntityName) => {
+  const rules = { ...recordRules.entities[entity], $defs: recordRules.$defs };
+  return {
+    parseFields: createParser<Record<string, unknown>>(RECORD_SCHEMAS[entity]),
+    // The server's limits on each field. `RECORD_SCHEMAS` has only the types and the defaults.
+    checkRules: createParser(z.fromJSONSchema(rules as z.core.JSONSchema.JSONSchema)),
+  };
+});
 
-/** The server's limits on each field. `RECORD_SCHEMAS` has only the types and the defaults. */
-function getRules(entity: EntityName): z.ZodType {
-  const schema = { ...recordRules.entities[entity], $defs: recordRules.$defs };
-  const rules =
-    rulesByEntity.get(entity) ?? z.fromJSONSchema(schema as z.core.JSONSchema.JSONSchema);
-  rulesByEntity.set(entity, rules);
-  return rules;
-}
-
-function parseWithSchema<Output>(schema: z.ZodType<Output>, value: unknown): Output {
-  const { data, error } = schema.safeParse(value);
+function getParsedValue<Output>({ data, error }: z.ZodSafeParseResult<Output>): Output {
   if (error)
     throw new UnreadableError('invalidField', { field: error.issues[0]?.path.join('.') || 'id' });
   return data;
@@ -80,9 +79,10 @@ function parseWithSchema<Output>(schema: z.ZodType<Output>, value: unknown): Out
 function readRecord({ number: row, entity, value }: AminoteFile['rows'][number]): ImportedRecord {
   if (!Object.keys(RECORD_SCHEMAS).includes(entity)) throw new UnreadableError('newerRecord');
   const name = entity as EntityName;
-  const { id, updatedAt } = parseWithSchema(identifiedSchema, value);
-  const fields = parseWithSchema<Record<string, unknown>>(RECORD_SCHEMAS[name], value);
-  parseWithSchema(getRules(name), fields);
+  const { id, updatedAt } = getParsedValue(identifiedSchema.safeParse(value));
+  const { parseFields, checkRules } = getParsers(name);
+  const fields = getParsedValue(parseFields(value));
+  getParsedValue(checkRules(fields));
   const data = pickData(name, fields);
   // Without it, records are ordered by their last write, which the import replaces.
   if (data.enteredAt === null) data.enteredAt = toInstant(updatedAt);

@@ -20,6 +20,8 @@ const APPROXIMATION_PREFIX = /^([~≈]|about|approx\.?|ca\.?)\s*(?=\d)/i;
 const SCIENTIFIC_NUMBER = /^\d+([.,]\d+)?e[+-]?\d{1,2}\b/i;
 /** Anything else after a number, as in "80-100" or "310*", is not a unit. */
 const UNIT_START = /^($|[a-zµμ%×]|[^\0-\u00bf\u2000-\u2bff])/i;
+/** How apps export nearly every cell. It needs none of the rules for typed numbers. */
+const EXPORTED_QUANTITY = /^((?:0|[1-9]\d{0,3})\.\d\d?)(?: (g))?$/;
 const FIRST_NUMBER = /[\d.,]*\d/;
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const DECIMAL_PART = /([.,])\d+$/;
@@ -44,6 +46,8 @@ export function parseQuantity(
   cell: string,
   decimalSeparator: DecimalSeparator,
 ): Quantity | 'invalid' | null {
+  const exported = decimalSeparator === '.' && EXPORTED_QUANTITY.exec(cell);
+  if (exported) return { value: Number(exported[1]), unit: exported[2] ?? '', isEstimated: false };
   if (isBlankCell(cell)) return null;
   const exactCell = cell.replace(APPROXIMATION_PREFIX, '');
   const text = normalizeNumberCell(exactCell, decimalSeparator);

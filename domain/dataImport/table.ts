@@ -65,7 +65,7 @@ function checkRowCount(rowCount: number): void {
 }
 
 export function parseTable(fileText: string): Table {
-  const text = fileText.replace(/\r\n?/g, '\n');
+  const text = fileText.replaceAll('\r\n', '\n').replaceAll('\r', '\n');
   // Counting lines takes a fraction of the time of parsing them.
   checkRowCount((text.match(/\n[,;\t"]*[^\n,;\t"]/g)?.length ?? 0) - LEADING_ROW_COUNT);
   const { delimiter, index: headerIndex } = findHeader(text);
