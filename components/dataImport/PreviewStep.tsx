@@ -83,12 +83,12 @@ export function PreviewStep(props: PreviewStepProps): ReactElement {
           : onClose
       }
     >
+      <PreviewNotices plan={plan} fileProfile={isTable ? null : source.profile} isTable={isTable} />
       <AdditionsCard
         fileName={fileName}
         sourceName={t(`sources.${isTable ? detectSource(source.table) : 'aminote'}`)}
         plan={plan}
       />
-      <PreviewNotices plan={plan} fileProfile={isTable ? null : source.profile} isTable={isTable} />
       {isTable && <ExampleList additions={plan.additions} />}
       {isTable && (
         <Button
