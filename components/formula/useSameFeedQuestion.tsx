@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMedicationFormat } from '@/components/medications/useMedicationFormat';
-import { Button, ConfirmDialog } from '@/components/ui';
+import { ConfirmDialog } from '@/components/ui';
 import type { FoodLog } from '@/types/records';
 
 import { useFeedFormat } from './useFeedFormat';
@@ -35,13 +35,8 @@ export function useSameFeedQuestion(): SameFeedQuestion {
         confirmLabel={t('sameFeed.same')}
         onConfirm={() => respond('same')}
         onCancel={() => respond('cancel')}
-      >
-        <Button
-          label={t('sameFeed.different')}
-          variant="secondary"
-          onPress={() => respond('different')}
-        />
-      </ConfirmDialog>
+        alternative={{ label: t('sameFeed.different'), onPress: () => respond('different') }}
+      />
     );
   }
 

@@ -17,6 +17,8 @@ export interface ConfirmDialogProps {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** A second way to go on, shown between the confirm and cancel buttons. */
+  alternative?: { label: string; onPress(): unknown };
   isDestructive?: boolean;
   /** Gives the cancel button the primary style. */
   isCancelPreferred?: boolean;
@@ -33,6 +35,7 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   cancelLabel,
+  alternative,
   isDestructive = false,
   isCancelPreferred = false,
   isLoading,
@@ -69,6 +72,7 @@ export function ConfirmDialog({
             isDisabled={isConfirmDisabled}
             onPress={onConfirm}
           />
+          {alternative && <Button {...alternative} variant="secondary" />}
           <Button
             label={cancelLabel ?? t('cancel')}
             variant={isCancelPreferred ? 'primary' : 'secondary'}
