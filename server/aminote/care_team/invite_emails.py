@@ -9,7 +9,7 @@ from aminote import limits
 from aminote.auth.models import User
 from aminote.care_team.models import EmailStatus, Invite, InviteStatus
 from aminote.clock import get_current_time
-from aminote.health_records.models import ProfileDetails
+from aminote.health_records.models.clinical import ProfileDetails
 from aminote.mail import MailUnavailableError, RecipientRejectedError, send_email
 from aminote.profiles.models import Membership, Role
 from aminote.settings import MailSettings

@@ -22,7 +22,7 @@ from aminote.care_team.models import Invite, InviteStatus
 from aminote.care_team.schemas import AcceptedInvite, ConfirmedMember
 from aminote.clock import get_current_time
 from aminote.errors import NotFoundError
-from aminote.health_records.models import ProfileDetails
+from aminote.health_records.models.clinical import ProfileDetails
 from aminote.profiles.access import ProfileAccess, get_roles, has_membership_ended, lock_profiles
 from aminote.profiles.models import FormerMember, Membership
 from aminote.profiles.permissions import PERMISSIONS, Action

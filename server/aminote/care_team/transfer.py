@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 from aminote.care_team.errors import TransferNotOfferedError
 from aminote.errors import InvalidInputError
 from aminote.health_records.enums import Relationship
-from aminote.health_records.models import ProfileDetails
+from aminote.health_records.models.clinical import ProfileDetails
 from aminote.health_records.schemas.clinical import ProfileData
 from aminote.profiles.access import ProfileAccess, get_roles
 from aminote.profiles.age_rules import check_age_rules

@@ -8,7 +8,8 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from aminote.bulk import upsert_rows
-from aminote.health_records.models import Medication, ProfileDetails
+from aminote.health_records.models.clinical import ProfileDetails
+from aminote.health_records.models.medications import Medication
 from aminote.health_records.registry import PROFILE_ENTITY
 from aminote.research.deidentification import (
     SHARED_ENTITIES,

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from aminote.clock import get_epoch_milliseconds
 from aminote.health_records.enums import Relationship
-from aminote.health_records.models import ProfileDetails
+from aminote.health_records.models.clinical import ProfileDetails
 from aminote.health_records.registry import PROFILE_ENTITY
 from aminote.profiles.access import ProfileAccess
 from aminote.profiles.models import Profile

@@ -12,7 +12,7 @@ from sqlalchemy.orm import Session
 from aminote.auth.models import UserSession
 from aminote.auth.sessions import Caller, verify_session
 from aminote.clock import get_current_time
-from aminote.health_records.models import ProfileDetails
+from aminote.health_records.models.clinical import ProfileDetails
 from aminote.installation import Installation
 from aminote.profiles.access import is_membership_active
 from aminote.profiles.models import FormerMember, Membership, Profile, Role

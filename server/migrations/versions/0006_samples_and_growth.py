@@ -2,30 +2,11 @@
 
 import sqlalchemy as sa
 from alembic import op
-from sqlalchemy.schema import SchemaItem
+
+from aminote.migration_operations import create_enum, create_record_table
 
 revision = "0006"
 down_revision = "0005"
-
-
-def create_enum(name: str, *values: str) -> sa.Enum:
-    return sa.Enum(*values, name=name, native_enum=False, create_constraint=True, length=32)
-
-
-def create_record_table(table_name: str, *items: SchemaItem) -> None:
-    op.create_table(
-        table_name,
-        sa.Column("profile_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
-        *items,
-        sa.ForeignKeyConstraint(
-            ["profile_id"],
-            ["profiles.id"],
-            name=op.f(f"{table_name}_profile_id_fkey"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("profile_id", "id", name=op.f(f"{table_name}_pkey")),
-    )
 
 
 def upgrade() -> None:

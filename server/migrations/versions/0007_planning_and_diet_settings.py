@@ -4,6 +4,8 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
+from aminote.migration_operations import create_enum, create_record_table
+
 revision = "0007"
 down_revision = "0006"
 
@@ -11,20 +13,6 @@ EXCHANGE_NUTRIENTS = [
     *("protein", "ile", "leu", "lys", "met", "phe", "thr", "trp", "tyr", "val"),
     "phe_tyr",
 ]
-
-
-def create_enum(name: str, *values: str) -> sa.Enum:
-    return sa.Enum(*values, name=name, native_enum=False, create_constraint=True, length=32)
-
-
-def create_record_table(name: str, *columns: sa.schema.SchemaItem) -> None:
-    op.create_table(
-        name,
-        sa.Column("profile_id", sa.Uuid(), sa.ForeignKey("profiles.id", ondelete="CASCADE")),
-        sa.Column("id", sa.Uuid()),
-        *columns,
-        sa.PrimaryKeyConstraint("profile_id", "id"),
-    )
 
 
 def upgrade() -> None:

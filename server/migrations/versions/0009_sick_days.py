@@ -6,12 +6,10 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
+from aminote.migration_operations import create_enum, create_record_table
+
 revision = "0009"
 down_revision = "0008"
-
-
-def create_enum(name: str, *values: str) -> sa.Enum:
-    return sa.Enum(*values, name=name, native_enum=False, create_constraint=True, length=32)
 
 
 def create_time_columns() -> list[sa.Column[Any]]:
@@ -20,16 +18,6 @@ def create_time_columns() -> list[sa.Column[Any]]:
         sa.Column("local_date", sa.Date(), nullable=False),
         sa.Column("local_time", sa.Text(), nullable=False),
     ]
-
-
-def create_record_table(name: str, *columns: sa.Column[Any]) -> None:
-    profile_key = sa.ForeignKey("profiles.id", ondelete="CASCADE")
-    op.create_table(
-        name,
-        sa.Column("profile_id", sa.Uuid(), profile_key, primary_key=True),
-        sa.Column("id", sa.Uuid(), primary_key=True),
-        *columns,
-    )
 
 
 def upgrade() -> None:

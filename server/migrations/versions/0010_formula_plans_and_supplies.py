@@ -5,26 +5,11 @@ from typing import Any
 import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
-from sqlalchemy.schema import SchemaItem
+
+from aminote.migration_operations import create_record_table
 
 revision = "0010"
 down_revision = "0009"
-
-
-def create_record_table(table_name: str, *items: SchemaItem) -> None:
-    op.create_table(
-        table_name,
-        sa.Column("profile_id", sa.Uuid(), nullable=False),
-        sa.Column("id", sa.Uuid(), nullable=False),
-        *items,
-        sa.ForeignKeyConstraint(
-            ["profile_id"],
-            ["profiles.id"],
-            name=op.f(f"{table_name}_profile_id_fkey"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("profile_id", "id", name=op.f(f"{table_name}_pkey")),
-    )
 
 
 def create_revision_columns() -> list[sa.Column[Any]]:

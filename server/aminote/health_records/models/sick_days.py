@@ -2,7 +2,7 @@ from datetime import date, datetime
 
 from sqlalchemy.orm import Mapped
 
-from aminote.health_records.models import HealthRecord, JsonArray, JsonObject
+from aminote.health_records.models.base import HealthRecord, JsonArray, JsonObject
 from aminote.health_records.schemas.sick_days import Alertness, SickDayEventKind, UrineKetones
 
 
