@@ -1,10 +1,8 @@
 import { act, screen, waitFor, within } from 'expo-router/testing-library';
 
-import { seedRecords } from '@/dev/backend/seeding';
 import {
   createFoodLogEdit,
   createPlannedEntryEdit,
-  createTargetEdit,
   getDateDaysAgo,
 } from '@/dev/seed/sampleRecords';
 import {
@@ -18,23 +16,12 @@ import {
 import { toWallClockInstant } from '@/utils/dates';
 
 import { pickTime, pressControl, typeText } from '../support/controls';
-import { renderApp } from '../support/renderApp';
+import { createIllnessFactory, openSickDayApp } from '../support/sickDayScreens';
 
 jest.mock('expo-localization', () => ({
   ...jest.requireActual('expo-localization'),
   useCalendars: () => [{ uses24hourClock: false }],
 }));
-
-/** `createRecords` runs on the fake clock, at 10:50. */
-function openApp(url, createRecords = () => [], disorder = 'MSUD') {
-  jest.useFakeTimers({ now: new Date(2027, 2, 2, 10, 50) });
-  const targets = [createTargetEdit('leu', 450), createTargetEdit('kcal', 1200)];
-  return renderApp(url, { profile: { disorder }, targets, records: createRecords() });
-}
-
-function startedAt(stage, daysAgo, time) {
-  return () => [...createSickDayPlanEdits(), createSickDayEventEdit(stage, daysAgo, time)];
-}
 
 function createTimedBananaEdit(localTime) {
   const { entity, data } = createFoodLogEdit('09040', 100, 'breakfast');
@@ -46,7 +33,7 @@ function createTimedBananaEdit(localTime) {
 
 describe('an illness', () => {
   test('starts offline in two taps, offers the call, and leaves the prescription', async () => {
-    const app = await openApp('/', createSickDayPlanEdits);
+    const app = await openSickDayApp('/', createSickDayPlanEdits);
     const targets = app.listRecords('target');
     await act(async () => app.phone.setOnline(false));
     await pressControl('button', 'Sick day');
@@ -59,7 +46,7 @@ describe('an illness', () => {
   });
 
   test('is offered by the urgent prompt', async () => {
-    await openApp('/symptom', createSickDayPlanEdits);
+    await openSickDayApp('/symptom', createSickDayPlanEdits);
     await pressControl('checkbox', 'Vomiting');
     await pressControl('button', 'Save symptom');
     await pressControl('button', 'Start a sick day');
@@ -68,7 +55,7 @@ describe('an illness', () => {
   });
 
   test('ends in two taps, and Undo resumes it', async () => {
-    await openApp('/', startedAt(HALF_PROTEIN_STAGE, 1, '09:00'));
+    await openSickDayApp('/', createIllnessFactory(HALF_PROTEIN_STAGE, 1, '09:00'));
     await pressControl('button', /^Sick day · Half protein/);
     await pressControl('button', 'End sick day');
     expect(await screen.findByText('of 450 mg')).toBeOnTheScreen();
@@ -78,7 +65,7 @@ describe('an illness', () => {
   });
 
   test('still runs after a month, and asks once a day whether it applies', async () => {
-    await openApp('/', startedAt(HALF_PROTEIN_STAGE, 30, '09:00'));
+    await openSickDayApp('/', createIllnessFactory(HALF_PROTEIN_STAGE, 30, '09:00'));
     await pressControl('button', 'Yes, it does');
     expect(screen.queryByText(/still apply today/)).toBeNull();
 
@@ -88,7 +75,7 @@ describe('an illness', () => {
   });
 
   test('puts the stage’s feed on the timeline, to be logged in one tap', async () => {
-    const app = await openApp('/', startedAt(NO_PROTEIN_STAGE, 0, '09:00'));
+    const app = await openSickDayApp('/', createIllnessFactory(NO_PROTEIN_STAGE, 0, '09:00'));
     expect(await screen.findByText('Next feed at 11:00 AM, in 10 min')).toBeOnTheScreen();
     await pressControl('button', 'Mark as taken: Sick-day mix, 11:00 AM');
 
@@ -98,7 +85,10 @@ describe('an illness', () => {
   });
 
   test('has reminders for its feeds until it ends', async () => {
-    const { services } = await openApp('/sick-day', startedAt(NO_PROTEIN_STAGE, 0, '09:00'));
+    const { services } = await openSickDayApp(
+      '/sick-day',
+      createIllnessFactory(NO_PROTEIN_STAGE, 0, '09:00'),
+    );
     const listTitles = () => services.reminders.pendingReminders.map(({ title }) => title);
     await waitFor(() => expect(listTitles()).toContainEqual(expect.stringContaining('2:00 PM')));
 
@@ -107,8 +97,8 @@ describe('an illness', () => {
   });
 
   test('still shows a stage’s exceeded limit after it has ended', async () => {
-    await openApp('/', () => [
-      ...startedAt(NO_PROTEIN_STAGE, 1, '07:00')(),
+    await openSickDayApp('/', () => [
+      ...createIllnessFactory(NO_PROTEIN_STAGE, 1, '07:00')(),
       createTimedBananaEdit('08:00'),
       createSickDayEventEdit('end', 0, '09:00'),
     ]);
@@ -118,8 +108,8 @@ describe('an illness', () => {
   });
 
   test('compares a correction of breakfast with the usual limit', async () => {
-    await openApp('/', () => [
-      ...startedAt(NO_PROTEIN_STAGE, 0, '09:00')(),
+    await openSickDayApp('/', () => [
+      ...createIllnessFactory(NO_PROTEIN_STAGE, 0, '09:00')(),
       createTimedBananaEdit('08:00'),
     ]);
     expect(await screen.findByText('68 of 450 mg')).toBeOnTheScreen();
@@ -129,8 +119,8 @@ describe('an illness', () => {
   });
 
   test('keeps a start before its end', async () => {
-    await openApp('/sick-day', () => [
-      ...startedAt(HALF_PROTEIN_STAGE, 0, '07:00')(),
+    await openSickDayApp('/sick-day', () => [
+      ...createIllnessFactory(HALF_PROTEIN_STAGE, 0, '07:00')(),
       createSickDayEventEdit('end', 0, '09:00'),
     ]);
     await pressControl('button', /^Half protein started/);
@@ -141,95 +131,15 @@ describe('an illness', () => {
   });
 
   test('is not on Today for PKU', async () => {
-    await openApp('/', undefined, 'PKU');
+    await openSickDayApp('/', undefined, 'PKU');
     await screen.findByRole('button', { name: 'Log food' });
     expect(screen.queryByRole('button', { name: /Sick day|Emergency card/ })).toBeNull();
   });
 });
 
-describe('a stage', () => {
-  test('starts blank, and saves only what was typed', async () => {
-    const app = await openApp('/sick-day/stage');
-    await typeText('Name of the stage', 'No protein');
-    await typeText('Leucine limit', '0');
-    await typeText('Fluid goal', '1.2 l');
-    await pressControl('button', 'Save stage');
-
-    expect(app.listRecords('sick_day_stage')).toMatchObject([
-      {
-        targets: [
-          { nutrient: 'leu', dailyLimit: 0, kind: 'limit' },
-          { nutrient: 'fluid', dailyLimit: 1200, kind: 'goal' },
-        ],
-      },
-    ]);
-  });
-
-  test('with a limit above the usual one is asked about', async () => {
-    await openApp('/sick-day/stage');
-    await typeText('Name of the stage', 'Half protein');
-    await typeText('Leucine limit', '2250');
-    await pressControl('button', 'Save stage');
-
-    expect(await screen.findByText(/2,250 mg is above the usual 450 mg/)).toBeOnTheScreen();
-  });
-
-  test('without protein asks about a blank amino acid', async () => {
-    await openApp('/sick-day/stage');
-    await typeText('Name of the stage', 'No protein');
-    await typeText('Protein limit', '0');
-    await pressControl('button', 'Save stage');
-
-    expect(await screen.findByText(/^Leucine is blank, so the usual 450 mg/)).toBeOnTheScreen();
-  });
-
-  test('takes a mix with its amount, and needs its times', async () => {
-    const app = await openApp('/sick-day/stage', createSickDayPlanEdits);
-    await typeText('Name of the stage', 'Sips');
-    await pressControl('button', 'Add a feed or mix');
-    await pressControl('button', /^Sick-day mix/);
-    await typeText('Amount', '60');
-    await pressControl('button', 'Use this for each feed');
-    await pressControl('button', 'Save stage');
-    expect(app.listRecords('sick_day_stage')).toHaveLength(2);
-
-    await pressControl('button', 'Every 4 hours');
-    await pressControl('button', 'Save stage');
-    const { feeds } = app.listRecords('sick_day_stage').find(({ name }) => name === 'Sips');
-    expect(feeds).toMatchObject([
-      { portion: { grams: 60 }, times: ['00:00', '04:00', '08:00', '12:00', '16:00', '20:00'] },
-    ]);
-  });
-
-  test('that is corrected while it runs changes today’s target', async () => {
-    await openApp('/', startedAt(HALF_PROTEIN_STAGE, 1, '09:00'));
-    await pressControl('button', /^Sick day · Half protein/);
-    await pressControl('button', 'Edit Half protein');
-    await typeText('Leucine limit', '225');
-    await pressControl('button', 'Save stage');
-    await pressControl('button', 'Back');
-
-    expect(await screen.findByText('of 225 mg')).toBeOnTheScreen();
-  });
-
-  test('that another phone started from an older plan offers the edited one', async () => {
-    const app = await openApp('/sick-day', createSickDayPlanEdits);
-    const olderStage = { ...HALF_PROTEIN_STAGE, instructions: 'An older letter.' };
-    await act(async () =>
-      seedRecords(app.backend, app.user, app.profileId, [
-        createSickDayEventEdit(olderStage, 0, '09:00'),
-      ]),
-    );
-    await pressControl('button', 'Use the edited plan');
-
-    expect(await screen.findByText(HALF_PROTEIN_STAGE.instructions)).toBeOnTheScreen();
-    expect(screen.queryByText(/has been edited/)).toBeNull();
-  });
-});
-
 describe('a check-in', () => {
   test('shows on the timeline', async () => {
-    await openApp('/', startedAt(HALF_PROTEIN_STAGE, 0, '09:00'));
+    await openSickDayApp('/', createIllnessFactory(HALF_PROTEIN_STAGE, 0, '09:00'));
     await pressControl('button', 'Check-in');
     await pressControl('radio', '°C');
     await typeText('Temperature', '37,2');
@@ -242,7 +152,7 @@ describe('a check-in', () => {
   });
 
   test('with a fever prompts a call', async () => {
-    await openApp('/sick-day/check-in');
+    await openSickDayApp('/sick-day/check-in');
     await typeText('Temperature', '101');
     await pressControl('radio', '°F');
     await pressControl('button', 'Save check-in');
@@ -251,7 +161,9 @@ describe('a check-in', () => {
   });
 
   test('converts a saved temperature when its unit changes', async () => {
-    await openApp('/', () => [createCheckInEdit({ temperature: { value: 37, unit: '°C' } })]);
+    await openSickDayApp('/', () => [
+      createCheckInEdit({ temperature: { value: 37, unit: '°C' } }),
+    ]);
     await pressControl('button', /^37\s°C/);
     await pressControl('radio', '°F');
 
@@ -261,8 +173,8 @@ describe('a check-in', () => {
 
 describe('the page for the hospital', () => {
   async function shareHospitalPage(createRecords) {
-    const app = await openApp('/sick-day', () => [
-      ...startedAt(NO_PROTEIN_STAGE, 3, '09:00')(),
+    const app = await openSickDayApp('/sick-day', () => [
+      ...createIllnessFactory(NO_PROTEIN_STAGE, 3, '09:00')(),
       ...createRecords(),
     ]);
     await pressControl('button', 'For the hospital');
@@ -299,8 +211,8 @@ describe('the page for the hospital', () => {
 });
 
 test('the day sheet lists the stage’s remaining feeds, and no food planned before it', async () => {
-  const app = await openApp('/', () => [
-    ...startedAt(NO_PROTEIN_STAGE, 0, '07:00')(),
+  const app = await openSickDayApp('/', () => [
+    ...createIllnessFactory(NO_PROTEIN_STAGE, 0, '07:00')(),
     createStageFeedEdit(0, '08:00'),
     createPlannedEntryEdit('09040', 80),
   ]);

@@ -1,3 +1,5 @@
+import Papa from 'papaparse';
+
 import { createPkuInfant } from '@/dev/seed/clinicVisits';
 import { createPastIllnessEdits } from '@/dev/seed/sickDays';
 import { createLabResultEdit } from '@/dev/seed/labs';
@@ -13,6 +15,8 @@ import { createReportText } from '@/domain/reports/reportText';
 import { REPORT_FORMATS, REPORT_SECTIONS } from '@/domain/reports/reportTypes';
 import { i18n } from '@/locales/i18n';
 import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
+
+const { formatDate } = createFormatter(US_FORMAT_SETTINGS);
 
 /** By default every section of the sample profile's last 30 days. */
 export function renderReport(edits, { dayCount = 30, ...options } = {}) {
@@ -64,4 +68,13 @@ export function listHtmlRows(html) {
   return [...html.matchAll(/<tr>(.*?)<\/tr>/gs)].map(([, row]) =>
     [...row.matchAll(/<t[dh][^>]*>(.*?)<\/t[dh]>/gs)].map(([, cell]) => cell.trim()),
   );
+}
+
+export function listDayRows(html, daysAgo) {
+  const date = formatDate(getDateDaysAgo(daysAgo), 'weekdayMedium');
+  return listHtmlRows(html).flatMap(([first, ...cells]) => (first === date ? [cells] : []));
+}
+
+export function listCsvRows(csv, firstCell) {
+  return Papa.parse(csv, { delimiter: ',' }).data.filter((row) => row[0] === firstCell);
 }

@@ -1,7 +1,12 @@
 import Papa from 'papaparse';
 
 import { createIntakeEdit } from '@/__tests__/support/intakeEdits';
-import { listHtmlRows, renderReport } from '@/__tests__/support/reportFixtures';
+import {
+  listCsvRows,
+  listDayRows,
+  listHtmlRows,
+  renderReport,
+} from '@/__tests__/support/reportFixtures';
 import { createLabResultEdit } from '@/dev/seed/labs';
 import { createSampleMedication } from '@/dev/seed/medications';
 import { createClinicHistoryEdits, toProfileRecords, toReportRecords } from '@/dev/seed/reports';
@@ -29,15 +34,6 @@ const TOTAL_HEADERS = [
   'Formula protein (g)',
 ];
 const FORMULA = { name: 'Formula', isFormula: true, formulaProtein: 20 };
-
-function listDayRows(html, daysAgo) {
-  const date = formatDate(getDateDaysAgo(daysAgo), 'weekdayMedium');
-  return listHtmlRows(html).flatMap(([first, ...cells]) => (first === date ? [cells] : []));
-}
-
-function listCsvRows(csv, firstCell) {
-  return Papa.parse(csv, { delimiter: ',' }).data.filter((row) => row[0] === firstCell);
-}
 
 function getDailyRow(csv, daysAgo) {
   const [headers] = listCsvRows(csv, 'Date');
@@ -210,44 +206,6 @@ describe('labs', () => {
     expect(listDayRows(html, 2)[0]).toEqual(
       expect.arrayContaining(['363 µmol/L', 'Reported as 6 mg/dL.']),
     );
-  });
-});
-
-describe('medications', () => {
-  const medication = createSampleMedication('Sapropterin', { dose: 200 });
-  const createDose = (daysAgo, overrides) =>
-    medication.createDoseEdit(getDateDaysAgo(daysAgo), '08:00', overrides);
-  const span = { from: getDateDaysAgo(8), to: getDateDaysAgo(5) };
-
-  test('doses taken are counted against those due', () => {
-    const doses = [createDose(8), createDose(7), createDose(6, { status: 'skipped' })];
-    const { html } = renderReport([...medication.edits, ...doses], { span });
-    expect(listHtmlRows(html)).toContainEqual([
-      'Sapropterin',
-      '200 mg · every day at 8:00 AM',
-      '2 of 4 (50%)',
-      '1',
-      '1',
-      '0',
-    ]);
-  });
-
-  test('a prescription change is listed and leaves earlier doses as they were', () => {
-    const change = medication.createChangeEdit({ effectiveFrom: getDateDaysAgo(6), dose: 300 });
-    const { html, csv } = renderReport([...medication.edits, change, createDose(8)], { span });
-    expect(listDayRows(html, 6)).toEqual([
-      ['Sapropterin', 'Changed', '300 mg · every day at 8:00 AM'],
-    ]);
-    expect(listCsvRows(csv, getDateDaysAgo(8))).toEqual([expect.arrayContaining(['200', 'Taken'])]);
-  });
-
-  test.each([
-    ['double', [...medication.edits, createDose(7), createDose(7)]],
-    ['otherAmount', [...medication.edits, createDose(7, { amount: 100 })]],
-    ['extra', [...medication.edits, createDose(7, { scheduledOccurrence: null })]],
-    ['deleted', [createDose(7)]],
-  ])('a dose gets the remark %s', (expected, edits) => {
-    expect(renderReport(edits, { span }).report.medications.doses[0].remark).toBe(expected);
   });
 });
 
