@@ -1,6 +1,7 @@
 import { memoizeByValue } from './memoizeByValue';
 import { roundDecimal } from './rounding';
 
+export const MILLIGRAMS_PER_GRAM = 1000;
 export const GRAMS_PER_OUNCE = 28.349523125;
 /** The US fluid ounce, which USDA's measures and US bottles use. */
 export const MILLILITERS_PER_FLUID_OUNCE = 29.5735295625;

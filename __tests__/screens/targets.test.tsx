@@ -154,11 +154,11 @@ describe.each([
   });
 });
 
-test('a double tap on the trash deletes nothing, and the answer deletes one change', async () => {
+test('a double tap on the deleteButton deletes nothing, and the answer deletes one change', async () => {
   const app = await renderApp('/targets');
-  const trash = await screen.findByRole('button', { name: /^Delete Phenylalanine change/ });
-  fireEvent.press(trash);
-  fireEvent.press(trash);
+  const deleteButton = await screen.findByRole('button', { name: /^Delete Phenylalanine change/ });
+  fireEvent.press(deleteButton);
+  fireEvent.press(deleteButton);
   expect(app.listRecords('target')).toHaveLength(3);
   await pressControl('button', 'Delete the change');
   expect(app.listRecords('target')).toHaveLength(2);

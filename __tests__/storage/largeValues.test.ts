@@ -16,7 +16,7 @@ const createLogs = (count) => Array.from({ length: count }, () => createLogEdit(
 const getLargestByteCount = ({ entries }) =>
   Math.max(...[...entries.values()].map((value) => Buffer.byteLength(value)));
 
-function crashAfter(store, writeCount) {
+function failAfterWrites(store, writeCount) {
   store.beforeMutation = () => {
     if (writeCount-- <= 0) throw new Error('The phone crashed.');
   };
@@ -48,11 +48,11 @@ test.each([1, 3, 6])(
   async (writeCount) => {
     const { app, profileId } = await createFamily();
     app.phone.setOnline(false);
-    crashAfter(app.phone.keyValueStore, writeCount);
+    failAfterWrites(app.phone.keyValueStore, writeCount);
     await expect(app.session.saveEdits(profileId, createLogs(1200))).rejects.toMatchObject({
       code: 'storage_failed',
     });
-    crashAfter(app.phone.keyValueStore, Infinity);
+    failAfterWrites(app.phone.keyValueStore, Infinity);
 
     await app.launch();
     await app.session.saveEdits(profileId, [createLogEdit(TODAY, 40)]);
@@ -67,7 +67,7 @@ test.each([0, 1, 2, 3])(
   async (writeCount) => {
     const store = new MemoryKeyValueStore();
     await new ScopedStore(store).writeJson('key', 'a'.repeat(500_000));
-    crashAfter(store, writeCount);
+    failAfterWrites(store, writeCount);
 
     await expect(new ScopedStore(store).writeJson('key', 'b'.repeat(500_000))).rejects.toThrow();
 

@@ -9,7 +9,7 @@ import {
   createLabelInput,
 } from '@/domain/customFoods/labelFormDefaults';
 import type { LabelFormInput } from '@/domain/customFoods/labelInput';
-import { listLabelSlips } from '@/domain/customFoods/labelSlips';
+import { listLabelAnomalies } from '@/domain/customFoods/labelAnomalies';
 import { useFormat } from '@/hooks/useFormat';
 import type { Food } from '@/types/food';
 import type { CustomFood } from '@/types/records';
@@ -49,8 +49,8 @@ export function LabelEditor({
   const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
 
   const submitForm = form.handleSubmit(async (food) => {
-    const slips = listLabelSlips(entry, initialEntry, tNutrition);
-    if (await confirmPlausible(slips)) await editor.saveFood(food);
+    const anomalies = listLabelAnomalies(entry, initialEntry, tNutrition);
+    if (await confirmPlausible(anomalies)) await editor.saveFood(food);
   });
 
   return (

@@ -10,7 +10,7 @@ import {
   createMixFormSchema,
   createMixInput,
 } from '@/domain/customFoods/mixForm';
-import { checkFinishedAmounts } from '@/domain/customFoods/mixSlips';
+import { checkFinishedAmounts } from '@/domain/customFoods/mixAnomalies';
 import { useFoodLookup } from '@/hooks/useFoodLookup';
 import { useFormat } from '@/hooks/useFormat';
 import type { CustomFood } from '@/types/records';
@@ -79,11 +79,7 @@ export function MixEditor({ initialName, record }: MixEditorProps): ReactElement
   const { data: mix } = schema.safeParse({ ...input, name: t('titles.newMix') });
 
   return (
-    <FoodEditorFrame
-      editor={editor}
-      newTitle={t('titles.newMix')}
-      onSubmit={submitForm}
-    >
+    <FoodEditorFrame editor={editor} newTitle={t('titles.newMix')} onSubmit={submitForm}>
       <TextField
         control={control}
         name="name"
@@ -100,7 +96,9 @@ export function MixEditor({ initialName, record }: MixEditorProps): ReactElement
           setHasPicked(true);
         }}
       />
-      {input.ingredients.length > 0 && <MixYieldCard control={control} ingredients={input.ingredients} />}
+      {input.ingredients.length > 0 && (
+        <MixYieldCard control={control} ingredients={input.ingredients} />
+      )}
       {mix && <MixPreview mix={mix} />}
       {!mix && input.ingredients.length > 0 && <Banner message={t('preview.needsValidAmounts')} />}
       {plausibilityDialog}

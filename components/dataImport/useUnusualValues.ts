@@ -5,8 +5,8 @@ import { useLabFormat } from '@/components/labs/useLabFormat';
 import type { Addition } from '@/domain/dataImport/importPlan';
 import { checkMeasurement } from '@/domain/growth/growthPlausibility';
 import { checkLabResult } from '@/domain/labs/labPlausibility';
-import type { SlipCheck } from '@/domain/plausibility/slip';
-import { formatSlip } from '@/domain/plausibility/slipFormatter';
+import type { AnomalyCheck } from '@/domain/plausibility/anomaly';
+import { formatAnomaly } from '@/domain/plausibility/anomalyFormatter';
 import { useFormat } from '@/hooks/useFormat';
 import { useGrowthFormat } from '@/hooks/useGrowthFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
@@ -23,13 +23,15 @@ export function useUnusualValues(
 
   return useMemo(() => {
     const subject = { birthDate, sex: null };
-    function checkAddition({ entity, data }: Addition): SlipCheck | undefined {
+    function checkAddition({ entity, data }: Addition): AnomalyCheck | undefined {
       if (entity === 'lab_result') return checkLabResult(data, [], labFormat);
       if (entity !== 'growth_measurement') return null;
       const context = { subject, otherMeasurements: [], bodyUnits: 'metric', growth, t } as const;
       return checkMeasurement(data, context)[0];
     }
-    const slips = additions.flatMap((addition) => checkAddition(addition) ?? []);
-    return slips[0] ? { count: slips.length, example: formatSlip(slips[0], format, i18n) } : null;
+    const anomalies = additions.flatMap((addition) => checkAddition(addition) ?? []);
+    return anomalies[0]
+      ? { count: anomalies.length, example: formatAnomaly(anomalies[0], format, i18n) }
+      : null;
   }, [additions, birthDate, format, growth, i18n, labFormat, t]);
 }

@@ -48,11 +48,11 @@ export function FeedSheet({ slot, writer, onClose }: FeedSheetProps): ReactEleme
   });
   const unit = getMeasureSymbol(planned.serving);
 
-  async function closeAfter(write: Promise<boolean>): Promise<void> {
+  async function closeAfterWrite(write: Promise<boolean>): Promise<void> {
     if (await write) onClose();
   }
 
-  const submitForm = handleSubmit((input) => closeAfter(writer.logFeed(slot, input)));
+  const submitForm = handleSubmit((input) => closeAfterWrite(writer.logFeed(slot, input)));
 
   function logPart(factor: number): Promise<void> {
     setValue('quantity', formatQuantity(scalePortion(planned, factor)));
@@ -70,7 +70,7 @@ export function FeedSheet({ slot, writer, onClose }: FeedSheetProps): ReactEleme
           <Button
             label={t('feed.skip')}
             variant="secondary"
-            onPress={() => closeAfter(writer.skipFeed(slot))}
+            onPress={() => closeAfterWrite(writer.skipFeed(slot))}
           />
         </>
       }

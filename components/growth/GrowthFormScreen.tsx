@@ -52,10 +52,10 @@ function GrowthForm({ base }: { base?: GrowthMeasurement }): ReactElement {
     const measurements = parsedMeasurements.map(restoreSavedValue);
     const measuredOn = form.getValues('measuredOn');
     const context = { subject, otherMeasurements, bodyUnits, growth, t };
-    const dateSlip = checkBeforeBirth(measuredOn, subject.birthDate);
+    const dateAnomaly = checkBeforeBirth(measuredOn, subject.birthDate);
     // With a wrong date, every value would look wrong for the age as well.
-    const checks = dateSlip
-      ? [dateSlip]
+    const checks = dateAnomaly
+      ? [dateAnomaly]
       : measurements.flatMap((item) => checkMeasurement(item, context));
     const saved =
       (await confirmPlausible(checks)) &&

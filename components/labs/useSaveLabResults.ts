@@ -12,7 +12,7 @@ import {
 import type { EnteredResult } from '@/domain/labs/labForm';
 import { checkLabRange, checkLabResult } from '@/domain/labs/labPlausibility';
 import { checkBeforeBirth } from '@/domain/plausibility/rules';
-import type { SlipCheck } from '@/domain/plausibility/slip';
+import type { AnomalyCheck } from '@/domain/plausibility/anomaly';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecordId } from '@/hooks/useRecordId';
@@ -33,7 +33,7 @@ const CHECKED_FIELDS = [
   'rangeHigh',
 ] as const;
 
-/** Returns a function that asks about likely slips, saves, and resolves to whether it saved. */
+/** Returns a function that asks about anomalies, saves, and resolves to whether it saved. */
 export function useSaveLabResults(
   start: LabFormStart,
   confirmPlausible: PlausibilityCheck['confirmPlausible'],
@@ -52,7 +52,7 @@ export function useSaveLabResults(
   const newSampleId = useRecordId(undefined);
 
   /** A correction that leaves the measurement alone is not asked about it again. */
-  function listChecks(result: EnteredResult): SlipCheck[] {
+  function listChecks(result: EnteredResult): AnomalyCheck[] {
     if (base && CHECKED_FIELDS.every((name) => result[name] === base[name])) return [];
     return [
       checkLabResult(result, otherResults, labFormatter),

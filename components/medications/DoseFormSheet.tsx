@@ -52,7 +52,7 @@ export function DoseFormSheet({
   const { control, formState, handleSubmit } = form;
   const occurrence = dose.scheduledOccurrence;
 
-  async function closeAfter(write: Promise<boolean>): Promise<void> {
+  async function closeAfterWrite(write: Promise<boolean>): Promise<void> {
     if (await write) onClose();
   }
 
@@ -61,21 +61,21 @@ export function DoseFormSheet({
       <Button
         label={t(record?.status === 'taken' ? 'dose.saveCorrection' : 'dose.markTaken')}
         icon="checkmark"
-        onPress={handleSubmit((data) => closeAfter(writer.saveDose(data, record)))}
+        onPress={handleSubmit((data) => closeAfterWrite(writer.saveDose(data, record)))}
       />
       {record && (
         <Button
           label={t('dose.remove')}
           variant="text"
           tone="danger"
-          onPress={() => closeAfter(writer.deleteDose(record))}
+          onPress={() => closeAfterWrite(writer.deleteDose(record))}
         />
       )}
       {!record && occurrence && (
         <Button
           label={t('dose.skip')}
           variant="secondary"
-          onPress={() => closeAfter(writer.saveDose({ ...dose, status: 'skipped' }))}
+          onPress={() => closeAfterWrite(writer.saveDose({ ...dose, status: 'skipped' }))}
         />
       )}
     </>

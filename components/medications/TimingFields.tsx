@@ -53,7 +53,7 @@ export function TimingFields({ entity, basis, isPlanning }: TimingFieldsProps): 
     return getDaySchedule(getTimings(includesEarlierDoses), today)?.times.map(formatTime) ?? [];
   }
 
-  function formatOutlook(hasDosesToday: boolean): string {
+  function formatPreview(hasDosesToday: boolean): string {
     const timings = getTimings(values.includesEarlierDoses);
     const next = findOccurrenceAfter(timings, today);
     const { startDate, endDate } = values;
@@ -69,7 +69,7 @@ export function TimingFields({ entity, basis, isPlanning }: TimingFieldsProps): 
   }
 
   const todayTimes = listTodayTimes(values.includesEarlierDoses);
-  const outlook = formatOutlook(todayTimes.length > 0);
+  const previewText = formatPreview(todayTimes.length > 0);
 
   return (
     <>
@@ -111,7 +111,7 @@ export function TimingFields({ entity, basis, isPlanning }: TimingFieldsProps): 
           description={t('form.includeEarlierHint')}
         />
       )}
-      {outlook !== '' && (
+      {previewText !== '' && (
         <Banner
           tone="accent"
           icon="calendar"
@@ -120,7 +120,7 @@ export function TimingFields({ entity, basis, isPlanning }: TimingFieldsProps): 
               ? t('form.previewToday', { times: formatList(todayTimes.map(toNonBreaking)) })
               : t(`form.${entity}.previewNone`)
           }
-          message={outlook}
+          message={previewText}
         />
       )}
     </>

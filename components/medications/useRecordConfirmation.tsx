@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
 import { ConfirmDialog } from '@/components/ui';
-import type { SlipCheck } from '@/domain/plausibility/slip';
+import type { AnomalyCheck } from '@/domain/plausibility/anomaly';
 
 import type { RecordView } from './slotView';
 import { useMedicationFormat } from './useMedicationFormat';
@@ -14,8 +14,8 @@ export interface RecordConflict extends Pick<RecordView, 'record' | 'entity' | '
 }
 
 export interface RecordConfirmation {
-  /** Asks about a conflict, or else about slips. Resolves to whether the record may be saved. */
-  confirmRecord(conflict: RecordConflict | null, checks: readonly SlipCheck[]): Promise<boolean>;
+  /** Asks about a conflict, or else about anomalies. Resolves to whether the record may be saved. */
+  confirmRecord(conflict: RecordConflict | null, checks: readonly AnomalyCheck[]): Promise<boolean>;
   /** Resolves to false, without calling `write`, while another write for `key` is running. */
   runExclusively(key: string, write: () => Promise<boolean>): Promise<boolean>;
   confirmationDialogs: ReactElement;

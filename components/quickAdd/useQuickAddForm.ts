@@ -12,7 +12,11 @@ import {
   type QuickAddInput,
   type QuickAddOptions,
 } from '@/domain/quickAdd/quickAddForm';
-import { createQuickPortion, type QuickTotal, readQuickTotal } from '@/domain/quickAdd/quickAddPortion';
+import {
+  createQuickPortion,
+  type QuickTotal,
+  readQuickTotal,
+} from '@/domain/quickAdd/quickAddPortion';
 import { useExchangeSize } from '@/hooks/useExchangeSize';
 import { useFormat } from '@/hooks/useFormat';
 import type { Portion, TargetNutrient } from '@/types/records';
@@ -25,7 +29,7 @@ export interface QuickAddForm {
   /** Null while the total is missing or invalid. */
   portion: Portion | null;
   plausibilityDialog: ReactElement;
-  /** Validates, asks about a likely slip, and then calls `save`. */
+  /** Validates, asks about an anomaly, and then calls `save`. */
   submitPortion(save: (portion: Portion) => Promise<unknown>): Promise<void>;
 }
 
@@ -36,7 +40,11 @@ export function useQuickAddForm(
 ): QuickAddForm {
   const { t } = useTranslation(['feeds', 'nutrition']);
   const { decimalSeparator } = useFormat();
-  const options = { decimalSeparator, primaryNutrient, exchangeSize: useExchangeSize(primaryNutrient) };
+  const options = {
+    decimalSeparator,
+    primaryNutrient,
+    exchangeSize: useExchangeSize(primaryNutrient),
+  };
   const schema = createQuickAddSchema(options);
   const savedTotal = savedPortion ? readQuickTotal(savedPortion, primaryNutrient) : null;
   const form = useForm({
@@ -55,8 +63,8 @@ export function useQuickAddForm(
   const submitPortion: QuickAddForm['submitPortion'] = (save) =>
     form.handleSubmit(async (total) => {
       const subject = t(`nutrition:nutrients.${total.nutrient}`);
-      const slip = total.value === savedTotal?.value ? null : checkQuickTotal(total, subject);
-      if (await confirmPlausible([slip])) await save(createPortion(total));
+      const anomaly = total.value === savedTotal?.value ? null : checkQuickTotal(total, subject);
+      if (await confirmPlausible([anomaly])) await save(createPortion(total));
     })();
 
   const portion = typedTotal ? createPortion(typedTotal) : null;

@@ -47,7 +47,7 @@ function StageForm({ stage }: { stage: SickDayStage | undefined }): ReactElement
   const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
   const { discardDialog, allowLeaving } = useDiscardGuard(formState.isDirty);
 
-  async function leaveAfter(write: Promise<boolean>): Promise<void> {
+  async function leaveAfterWrite(write: Promise<boolean>): Promise<void> {
     if (!(await write)) return;
     allowLeaving();
     goBack();
@@ -60,7 +60,8 @@ function StageForm({ stage }: { stage: SickDayStage | undefined }): ReactElement
         getName,
         savedTargets: stage?.targets ?? [],
       });
-      if (await confirmPlausible(checks)) await leaveAfter(saveStage(terms, foodEdits.current));
+      if (await confirmPlausible(checks))
+        await leaveAfterWrite(saveStage(terms, foodEdits.current));
     })();
 
   if (isPicking) {
@@ -90,7 +91,7 @@ function StageForm({ stage }: { stage: SickDayStage | undefined }): ReactElement
               icon="trash-outline"
               color="danger"
               label={t('form.delete')}
-              onPress={() => leaveAfter(deleteStage(stage))}
+              onPress={() => leaveAfterWrite(deleteStage(stage))}
             />
           )
         }

@@ -28,7 +28,7 @@ export function SupplyRow({ item, supply, status, onPress }: SupplyRowProps): Re
   const stock = formatDose(roundDecimal(status.remainingPackageCount, 1), supply.packageName);
   const isReorderDue = status.kind === 'runsOut' && status.isReorderDue;
 
-  function formatOutlook(): string {
+  function formatForecast(): string {
     if (status.kind === 'otherUnit') return t('status.recount');
     if (status.kind !== 'runsOut') return item.isFinite ? t('status.enough') : '';
     if (status.remainingPackageCount === 0) return t('status.runOut');
@@ -42,10 +42,10 @@ export function SupplyRow({ item, supply, status, onPress }: SupplyRowProps): Re
     return isReorderDue ? t('status.reorder', { stock }) : stock;
   }
 
-  const [outlook, details] = [formatOutlook(), formatDetails()];
+  const [forecast, details] = [formatForecast(), formatDetails()];
   return (
     <Touchable
-      aria-label={[item.name, outlook, details].filter(Boolean).join(', ')}
+      aria-label={[item.name, forecast, details].filter(Boolean).join(', ')}
       onPress={onPress}
       style={styles.row}
     >
@@ -57,7 +57,7 @@ export function SupplyRow({ item, supply, status, onPress }: SupplyRowProps): Re
               {item.name}
             </Text>
             <Text variant="label" weight="bold">
-              {outlook}
+              {forecast}
             </Text>
           </Row>
           {status.kind === 'runsOut' && (

@@ -58,7 +58,7 @@ export function TargetSheet({
 
   async function submitChange(change: TargetData): Promise<void> {
     const amount = { subject: getName(nutrient), nutrient, value: change.dailyLimit ?? 0 };
-    // A correction often undoes a tenfold slip, so it is not compared with the value that it fixes.
+    // A correction often undoes a tenfold error, so it is not compared with the value that it fixes.
     const previous =
       (!isCorrection && target) || findPreviousTarget(changes, nutrient, effectiveFrom);
     const check = checkDailyAmount(amount, previous?.dailyLimit);

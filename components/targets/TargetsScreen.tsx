@@ -6,7 +6,7 @@ import { UnreadableRecordsBanner } from '@/components/syncStatus/IncompleteDataB
 import { AddChip, EmptyState, SectionHeader, Text } from '@/components/ui';
 import { TARGET_NUTRIENTS } from '@/constants/nutrients';
 import { SPACING } from '@/constants/theme';
-import { listTargetOutlooks } from '@/domain/profiles/targetHistory';
+import { listTargetOverviews } from '@/domain/profiles/targetHistory';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useStandingTargets, useTargetSchedule } from '@/hooks/useTargetSchedule';
@@ -25,7 +25,7 @@ export function TargetsScreen(): ReactElement {
   const today = useToday();
   const canEdit = usePermissions().canWrite('target');
   const currentTargets = useStandingTargets();
-  const outlooks = listTargetOutlooks(useTargetSchedule(), today);
+  const overviews = listTargetOverviews(useTargetSchedule(), today);
   const [selection, setSelection] = useState<TargetSelection | 'nutrient' | null>(null);
 
   const unusedNutrients = TARGET_NUTRIENTS.filter((nutrient) =>
@@ -41,7 +41,7 @@ export function TargetsScreen(): ReactElement {
       contentStyle={{ gap: SPACING.sm, paddingTop: SPACING.sm }}
     >
       <UnreadableRecordsBanner />
-      {outlooks.length === 0 ? (
+      {overviews.length === 0 ? (
         <EmptyState
           icon="speedometer-outline"
           title={t('targets.empty.title')}
@@ -54,7 +54,7 @@ export function TargetsScreen(): ReactElement {
           trailing={addAction && unusedNutrients.length > 0 && <AddChip {...addAction} />}
         />
       )}
-      {outlooks.map(({ target, laterChanges }) => {
+      {overviews.map(({ target, laterChanges }) => {
         const { nutrient } = target;
         const isCorrection = target.effectiveFrom > today;
         return (

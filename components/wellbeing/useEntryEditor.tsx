@@ -5,7 +5,7 @@ import { goBack } from '@/components/navigation';
 import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityCheck';
 import { useDiscardGuard } from '@/components/ui';
 import { checkBeforeBirth } from '@/domain/plausibility/rules';
-import type { SlipCheck } from '@/domain/plausibility/slip';
+import type { AnomalyCheck } from '@/domain/plausibility/anomaly';
 import { useDateFormat } from '@/hooks/useDateFormat';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useActiveProfile } from '@/hooks/useProfiles';
@@ -31,7 +31,7 @@ export interface EntryEditor {
   /** The form renders these. */
   dialogs: ReactElement;
   /** Asks about `checks`, saves, and then closes the form or prompts a call. */
-  submitEntry(data: EntityData[EntryEntity], checks?: readonly SlipCheck[]): Promise<void>;
+  submitEntry(data: EntityData[EntryEntity], checks?: readonly AnomalyCheck[]): Promise<void>;
   /** Undefined for a new entry. */
   deleteEntry?(): Promise<void>;
 }
@@ -56,7 +56,7 @@ export function useEntryEditor(
 
   async function submitEntry(
     data: EntityData[EntryEntity],
-    checks: readonly SlipCheck[] = [],
+    checks: readonly AnomalyCheck[] = [],
   ): Promise<void> {
     if (!(await confirmPlausible([...checks, checkBeforeBirth(data.localDate, birthDate)]))) return;
     if (!(await saveRecord(ENTRY_ENTITIES[kind], data, { id: recordId, base: entry }))) return;

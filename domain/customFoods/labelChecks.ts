@@ -1,9 +1,9 @@
 import { AMINO_ACIDS, NUTRIENT_UNITS, NUTRIENTS } from '@/constants/nutrients';
 import { subtractExactly } from '@/domain/nutrition/amounts';
-import { MILLIGRAMS_PER_GRAM } from '@/domain/nutrition/foodForms';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { AminoAcid, Nutrient, NutrientValues } from '@/types/records';
 import { sumBy } from '@/utils/math';
+import { MILLIGRAMS_PER_GRAM } from '@/utils/units';
 
 import { canEstimate, type LabelEntry, needsZeroProteinAnswer } from './labelComposition';
 

@@ -1,7 +1,6 @@
 import { AMINO_ACIDS, mapAminoAcids, NUTRIENT_UNITS } from '@/constants/nutrients';
 import { listImpossibleNutrients } from '@/domain/customFoods/labelChecks';
 import { getEstimationRatio } from '@/domain/customFoods/labelComposition';
-import { MILLIGRAMS_PER_GRAM } from '@/domain/nutrition/foodForms';
 import { type FoodMeasure, type PortionAmount } from '@/domain/nutrition/portionUnits';
 import { isPortionWeight, MAX_PORTION_GRAMS } from '@/domain/nutrition/portions';
 import { API_LIMITS } from '@/types/apiLimits';
@@ -13,7 +12,7 @@ import type {
   NutrientValues,
   Provenance,
 } from '@/types/records';
-import { convertUnit, MILLILITERS_PER_FLUID_OUNCE } from '@/utils/units';
+import { convertUnit, MILLIGRAMS_PER_GRAM, MILLILITERS_PER_FLUID_OUNCE } from '@/utils/units';
 
 import { isBlankCell } from './numberCells';
 import type { RowReader } from './rowReader';

@@ -112,11 +112,11 @@ export function* planImport(result: ImportResult, destination: Destination): Ste
     const address = `${entity}/${id}`;
     const existing =
       existingRecords.get(address) ?? ('key' in record ? existingRecords.get(record.key) : null);
-    const twin = existing ?? additions.get(address)?.data;
+    const duplicate = existing ?? additions.get(address)?.data;
     const conflictCode = existing ? 'keptExisting' : 'conflictsInFile';
-    const code = twin ? !hasSameValues(record, twin) && conflictCode : checkDay(record);
+    const code = duplicate ? !hasSameValues(record, duplicate) && conflictCode : checkDay(record);
     if (code) problems.set(row, { row, code });
-    else if (twin) duplicateCount += 1;
+    else if (duplicate) duplicateCount += 1;
     else additions.set(address, { entity, data, id } as Addition);
   });
 

@@ -1,5 +1,5 @@
 import { checkBeforeBirth, checkDuplicate } from '@/domain/plausibility/rules';
-import type { SlipCheck } from '@/domain/plausibility/slip';
+import type { AnomalyCheck } from '@/domain/plausibility/anomaly';
 import type { LocalDate } from '@/types/dates';
 
 import type { DiagnosisData } from './diagnosisForm';
@@ -19,7 +19,7 @@ function isSameDiagnosis(left: DiagnosisData, right: DiagnosisData): boolean {
 export function checkDiagnosis(
   diagnosis: DiagnosisData,
   { birthDate, otherDiagnoses, base }: DiagnosisContext,
-): SlipCheck[] {
+): AnomalyCheck[] {
   const isUnchanged = base?.code === diagnosis.code && base.label === diagnosis.label;
   const existing = otherDiagnoses.find((other) => isSameDiagnosis(other, diagnosis));
   return [

@@ -44,7 +44,7 @@ export function createSpellChecker(loadEntries: () => SpellingEntry[]): SpellChe
         addCandidate(spelling, index, distance);
       }
     }
-    // Swapped neighbors are two edits, but one slip.
+    // Swapped neighbors are two edits, but one typo.
     for (const spelling of listTranspositions(word)) {
       const index = entryIndexes.get(stemWord(spelling));
       if (index !== undefined) addCandidate(stemWord(spelling), index, 0);

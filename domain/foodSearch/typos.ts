@@ -1,4 +1,4 @@
-/** Tells a slip of the finger or the ear from a different word, such as a brand that we lack. */
+/** Distinguishes a keyboard or phonetic typo from a different word, such as an unlisted brand. */
 
 /** Below this, any letter that is replaced gives some other word. */
 const LONG_WORD_LENGTH = 6;

@@ -14,7 +14,7 @@ import { roundDecimal } from '@/utils/rounding';
 import type { GrowthData, GrowthKind } from './growthTypes';
 import { getGrowthUnit, MAX_INFANT_KILOGRAMS, OUNCES_PER_POUND, splitPounds } from './growthUnits';
 
-/** In kilograms or centimeters: beyond any person. Smaller slips get a question. */
+/** In kilograms or centimeters: beyond any person. Smaller errors get a question. */
 const POSSIBLE_RANGES = { weight: [0.2, 650], length: [15, 280], head: [12, 90] } as const;
 /** Keeps a tenth of an ounce and a sixteenth of an inch through a round trip. */
 const STORED_DECIMAL_COUNT = 4;

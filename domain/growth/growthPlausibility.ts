@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { checkRange, type PlausibleRange } from '@/domain/plausibility/rules';
-import type { SlipCheck } from '@/domain/plausibility/slip';
+import type { AnomalyCheck } from '@/domain/plausibility/anomaly';
 import type { BodyUnits } from '@/types/preferences';
 import { getDaysBetween } from '@/utils/dates';
 import { roundDecimal } from '@/utils/rounding';
@@ -31,7 +31,7 @@ interface GrowthCheckContext {
   t: TFunction<'growth'>;
 }
 
-/** Either sex's curves are close enough to find a slip. */
+/** Either sex's curves are close enough to find an anomaly. */
 function assumeSex(subject: GrowthSubject): GrowthSubject {
   return { ...subject, sex: subject.sex ?? SEXES[0] };
 }
@@ -63,7 +63,7 @@ function isAbruptChange(
 export function checkMeasurement(
   measurement: GrowthData,
   context: GrowthCheckContext,
-): SlipCheck[] {
+): AnomalyCheck[] {
   const { subject, bodyUnits, growth, t } = context;
   const { kind, value, measuredOn } = measurement;
   const name = growth.formatKind(kind, subject.birthDate, measuredOn);
@@ -74,21 +74,24 @@ export function checkMeasurement(
     previous: growth.formatMeasurement(previous),
     date: { date: previous.measuredOn },
   };
-  const replacementSlip =
+  const replacementAnomaly =
     values && previous.measuredOn === measuredOn && previous.value !== value
-      ? { messageKey: 'growth:slips.replaces', values }
+      ? { messageKey: 'growth:anomalies.replaces', values }
       : null;
-  if (previous && !isAbruptChange(measurement, previous, subject)) return [replacementSlip];
+  if (previous && !isAbruptChange(measurement, previous, subject)) return [replacementAnomaly];
 
   const { symbol, size } = getGrowthUnit(kind, bodyUnits);
   const otherUnit = getGrowthUnit(kind, bodyUnits === 'us' ? 'metric' : 'us');
   const { min, max } = getUsualRange(measurement, subject);
-  const rangeSlip = checkRange({
+  const rangeAnomaly = checkRange({
     subject: name,
     value: roundDecimal(value / size, 2),
     unit: t(`units.${symbol}`),
     range: { min: min / size, max: max / size },
     otherUnits: [{ unit: t(`units.${otherUnit.symbol}`), factor: otherUnit.size / size }],
   });
-  return [rangeSlip ?? (values && { messageKey: 'growth:slips.change', values }), replacementSlip];
+  return [
+    rangeAnomaly ?? (values && { messageKey: 'growth:anomalies.change', values }),
+    replacementAnomaly,
+  ];
 }

@@ -5,7 +5,7 @@ import {
   checkRange,
   type PlausibleRange,
 } from '@/domain/plausibility/rules';
-import type { SlipCheck } from '@/domain/plausibility/slip';
+import type { AnomalyCheck } from '@/domain/plausibility/anomaly';
 import type { LabResult } from '@/types/records';
 
 import { findAnalyteCode, getAnalyteKey } from './analyteNames';
@@ -16,7 +16,7 @@ import { convertLabValue, getConversionFactor } from './units';
 
 /** Real levels swing severalfold within a week, so only about tenfold is questioned. */
 const MIN_JUMP_RATIO = 8;
-const SLIPPED_UNITS = ['µmol/L', 'mmol/L', 'mg/dL'];
+const CONFUSABLE_UNITS = ['µmol/L', 'mmol/L', 'mg/dL'];
 
 /** Null for an analyte without known levels, and for a unit that does not convert. */
 function findPlausibleRange(analyte: string, unit: string): PlausibleRange | null {
@@ -44,12 +44,12 @@ export function isPlausibleOnlyIn(
 function checkLevel(
   { analyte, value, unit, comparator }: EnteredResult,
   subject: string,
-): SlipCheck {
+): AnomalyCheck {
   const code = findAnalyteCode(analyte);
   const range = findPlausibleRange(analyte, unit);
   if (!code || !range) return null;
   const { canonicalUnit, alternativeUnit = canonicalUnit } = ANALYTES[code];
-  const otherUnits = [canonicalUnit, alternativeUnit, ...SLIPPED_UNITS].flatMap((otherUnit) => {
+  const otherUnits = [canonicalUnit, alternativeUnit, ...CONFUSABLE_UNITS].flatMap((otherUnit) => {
     const factor = getConversionFactor(code, otherUnit, unit);
     return factor === null ? [] : { unit: otherUnit, factor };
   });
@@ -59,7 +59,7 @@ function checkLevel(
 }
 
 /** A range in another unit than its result would give the result a wrong status. */
-export function checkLabRange(result: EnteredResult, subject: string): SlipCheck {
+export function checkLabRange(result: EnteredResult, subject: string): AnomalyCheck {
   const { rangeLow, rangeHigh } = result;
   if (rangeHigh !== null)
     return checkLevel({ ...result, value: rangeHigh, comparator: null }, subject);
@@ -69,12 +69,12 @@ export function checkLabRange(result: EnteredResult, subject: string): SlipCheck
     : checkLevel({ ...result, value: rangeLow, comparator: '<' }, subject);
 }
 
-/** `otherResults` exclude the one being edited. At most one slip is named, the likeliest. */
+/** `otherResults` exclude the one being edited. At most one anomaly is named, the likeliest. */
 export function checkLabResult(
   result: EnteredResult,
   otherResults: readonly LabResult[],
   { formatAnalyte, formatMeasurement }: LabFormatter,
-): SlipCheck {
+): AnomalyCheck {
   const { analyte, value, unit, collectedAt, collectedTime, comparator } = result;
   const subject = formatAnalyte(analyte);
   const earlierResults = otherResults

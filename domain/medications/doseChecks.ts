@@ -1,4 +1,4 @@
-import type { SlipCheck } from '@/domain/plausibility/slip';
+import type { AnomalyCheck } from '@/domain/plausibility/anomaly';
 import { MINUTES_PER_HOUR } from '@/utils/dates';
 
 import { getMinutesSince } from './occurrences';
@@ -10,10 +10,10 @@ const MAX_EARLY_MINUTES = 2 * MINUTES_PER_HOUR;
 export function checkEarlyRecord(
   name: string,
   record: Pick<SlotRecord, 'status' | 'takenAt' | 'scheduledOccurrence'>,
-): SlipCheck {
+): AnomalyCheck {
   if (record.status === 'skipped' || record.scheduledOccurrence === null) return null;
   const earlyMinutes = -getMinutesSince(record.scheduledOccurrence, Date.parse(record.takenAt));
   if (earlyMinutes <= MAX_EARLY_MINUTES) return null;
   const hours = Math.round(earlyMinutes / MINUTES_PER_HOUR);
-  return { messageKey: 'medications:slips.early', values: { name, hours } };
+  return { messageKey: 'medications:anomalies.early', values: { name, hours } };
 }

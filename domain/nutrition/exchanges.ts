@@ -1,5 +1,6 @@
 import type { EntityData, ExchangeNutrient, TargetNutrient } from '@/types/records';
 import { roundDecimal } from '@/utils/rounding';
+import { MILLIGRAMS_PER_GRAM } from '@/utils/units';
 
 import type { Amount } from './amounts';
 import { isRestrictedNutrient } from './contribution';
@@ -8,8 +9,6 @@ export type ExchangeUnitData = EntityData['exchange_unit'];
 
 /** With one decimal, 302 mg and 300 mg would both read as 6 exchanges of 50 mg. */
 export const EXCHANGE_DECIMAL_COUNT = 2;
-
-const MILLIGRAMS_PER_GRAM = 1000;
 
 export function isExchangeNutrient(nutrient: TargetNutrient): nutrient is ExchangeNutrient {
   return isRestrictedNutrient(nutrient);

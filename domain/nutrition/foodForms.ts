@@ -3,10 +3,9 @@ import { z } from 'zod';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { AminoAcid, Composition, Serving } from '@/types/records';
 import { createNumberSchema, type DecimalSeparator } from '@/utils/parseNumber';
+import { MILLIGRAMS_PER_GRAM } from '@/utils/units';
 
 import { createGramsSchema } from './portionForm';
-
-export const MILLIGRAMS_PER_GRAM = 1000;
 
 export const nameSchema = z
   .string()

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@/types/dates';
 
-import type { SlipCheck } from './slip';
+import type { AnomalyCheck } from './anomaly';
 
 /** A misplaced decimal point gives a ratio of 10, less whatever really changed. */
 const DEFAULT_MIN_RATIO = 5;
@@ -25,7 +25,7 @@ interface RangeRule extends Quantity {
 }
 
 /** Questions a value outside `range`, and names the first unit that would bring it inside. */
-export function checkRange({ range, otherUnits = [], ...quantity }: RangeRule): SlipCheck {
+export function checkRange({ range, otherUnits = [], ...quantity }: RangeRule): AnomalyCheck {
   const isInRange = (value: number): boolean => value >= range.min && value <= range.max;
   if (isInRange(quantity.value)) return null;
 
@@ -47,7 +47,7 @@ export function checkJump({
   previous,
   minRatio = DEFAULT_MIN_RATIO,
   ...quantity
-}: JumpRule): SlipCheck {
+}: JumpRule): AnomalyCheck {
   if (!previous || quantity.value === 0) return null;
   const ratio = Math.max(quantity.value / previous, previous / quantity.value);
   if (ratio < minRatio) return null;
@@ -57,7 +57,7 @@ export function checkJump({
   };
 }
 
-export function checkBeforeBirth(date: LocalDate | null, birthDate: LocalDate): SlipCheck {
+export function checkBeforeBirth(date: LocalDate | null, birthDate: LocalDate): AnomalyCheck {
   if (date === null || date >= birthDate) return null;
   return {
     messageKey: 'plausibility:beforeBirth',
@@ -66,6 +66,6 @@ export function checkBeforeBirth(date: LocalDate | null, birthDate: LocalDate): 
 }
 
 /** `subject` names the record that already exists; null or undefined means that none does. */
-export function checkDuplicate(subject: string | null | undefined): SlipCheck {
+export function checkDuplicate(subject: string | null | undefined): AnomalyCheck {
   return subject ? { messageKey: 'plausibility:duplicate', values: { subject } } : null;
 }

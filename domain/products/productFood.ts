@@ -3,7 +3,7 @@ import { v5 as deriveUuid } from 'uuid';
 import { AMINO_ACIDS, mapAminoAcids } from '@/constants/nutrients';
 import type { LabelEntry } from '@/domain/customFoods/labelComposition';
 import { createLabelFood, type CustomFoodData } from '@/domain/customFoods/labelForm';
-import { findSlipKey } from '@/domain/customFoods/labelSlips';
+import { findAnomalyKey } from '@/domain/customFoods/labelAnomalies';
 import { LOW_PROTEIN_GRAMS } from '@/domain/foodSearch/foodFilters';
 import { splitQuery } from '@/domain/foodSearch/queryWords';
 import { findSpecialtyName } from '@/domain/foodSearch/specialtyProducts';
@@ -36,7 +36,8 @@ function createEntry({ label, isFormula, containsAspartame }: Product): LabelEnt
     isFormula,
     containsAspartame: containsAspartame === true,
   };
-  const isCredible = (key: AminoAcid): boolean => [null, 'high'].includes(findSlipKey(entry, key));
+  const isCredible = (key: AminoAcid): boolean =>
+    [null, 'high'].includes(findAnomalyKey(entry, key));
   const aminoAcids = mapAminoAcids((key) => (isCredible(key) ? label.values[key] : null));
   const values = { ...label.values, ...aminoAcids };
   const boundedNutrients = label.boundedNutrients.filter((key) => values[key] !== null);

@@ -39,7 +39,7 @@ export function findPreviousTarget(
   );
 }
 
-interface TargetOutlook {
+interface TargetOverview {
   /** The target in force today or, without one, the next to start. */
   target: TargetData;
   /** Soonest first. */
@@ -47,7 +47,7 @@ interface TargetOutlook {
 }
 
 /** One item for each nutrient that has a target today or will have one. */
-export function listTargetOutlooks(schedule: TargetSchedule, today: LocalDate): TargetOutlook[] {
+export function listTargetOverviews(schedule: TargetSchedule, today: LocalDate): TargetOverview[] {
   const upcomingChanges = schedule.changes.filter((change) => change.effectiveFrom > today);
   const candidates = new Set([...getStandingTargets(schedule, today), ...upcomingChanges]);
   return TARGET_NUTRIENTS.flatMap((nutrient) => {

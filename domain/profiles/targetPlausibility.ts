@@ -1,6 +1,6 @@
 import { NUTRIENT_UNITS, type NutrientUnit } from '@/constants/nutrients';
 import { checkJump, checkRange } from '@/domain/plausibility/rules';
-import type { SlipCheck } from '@/domain/plausibility/slip';
+import type { AnomalyCheck } from '@/domain/plausibility/anomaly';
 import type { TargetNutrient } from '@/types/records';
 
 type UnitRule = Pick<Parameters<typeof checkRange>[0], 'range' | 'otherUnits'>;
@@ -33,7 +33,7 @@ interface NamedAmount {
 export function checkDailyAmount(
   { subject, nutrient, value }: NamedAmount,
   previous?: number | null,
-): SlipCheck {
+): AnomalyCheck {
   if (value === 0 || value === previous) return null;
   const quantity = { subject, value, unit: NUTRIENT_UNITS[nutrient] };
   return (
@@ -42,13 +42,13 @@ export function checkDailyAmount(
   );
 }
 
-export function checkExchangeSize({ subject, nutrient, value }: NamedAmount): SlipCheck {
+export function checkExchangeSize({ subject, nutrient, value }: NamedAmount): AnomalyCheck {
   const range = EXCHANGE_SIZE_RANGES[nutrient === 'protein' ? 'protein' : 'aminoAcid'];
   return checkRange({ subject, value, unit: NUTRIENT_UNITS[nutrient], range });
 }
 
 /** A threshold that is too high would silently leave real protein uncounted. */
-export function checkFreeFoodThreshold({ subject, nutrient, value }: NamedAmount): SlipCheck {
+export function checkFreeFoodThreshold({ subject, nutrient, value }: NamedAmount): AnomalyCheck {
   const range = {
     min: 0,
     max: MAX_FREE_PER_100G[nutrient === 'protein' ? 'protein' : 'aminoAcid'],

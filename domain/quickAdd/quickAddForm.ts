@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import { listAminoAcids } from '@/constants/nutrients';
-import { MILLIGRAMS_PER_GRAM } from '@/domain/nutrition/foodForms';
 import { checkRange } from '@/domain/plausibility/rules';
-import type { SlipCheck } from '@/domain/plausibility/slip';
+import type { AnomalyCheck } from '@/domain/plausibility/anomaly';
 import { shortTextSchema } from '@/domain/textSchemas';
 import type { TargetNutrient } from '@/types/records';
 import {
@@ -11,6 +10,7 @@ import {
   type DecimalSeparator,
   formatNumberInput,
 } from '@/utils/parseNumber';
+import { MILLIGRAMS_PER_GRAM } from '@/utils/units';
 
 import type { QuickTotal } from './quickAddPortion';
 
@@ -50,7 +50,11 @@ export function createQuickAddSchema(
 ): z.ZodType<QuickTotal & { name: string }, QuickAddInput> {
   const { decimalSeparator, primaryNutrient, exchangeSize } = options;
   const createTotalSchema = (field: TotalField): z.ZodType<number | null, string> =>
-    createOptionalNumberSchema({ decimalSeparator, max: MAX_TOTALS[field], ...TOTAL_SYNTAXES[field] });
+    createOptionalNumberSchema({
+      decimalSeparator,
+      max: MAX_TOTALS[field],
+      ...TOTAL_SYNTAXES[field],
+    });
 
   return z
     .object({
@@ -86,7 +90,7 @@ export function createQuickAddInput(
 }
 
 /** `subject` is the translated name of the total's nutrient. */
-export function checkQuickTotal({ nutrient, value }: QuickTotal, subject: string): SlipCheck {
+export function checkQuickTotal({ nutrient, value }: QuickTotal, subject: string): AnomalyCheck {
   if (value === 0) return null;
   const [unit, range, otherUnit] =
     nutrient === 'protein'

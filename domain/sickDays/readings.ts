@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { checkRange, type PlausibleRange } from '@/domain/plausibility/rules';
-import type { SlipCheck } from '@/domain/plausibility/slip';
+import type { AnomalyCheck } from '@/domain/plausibility/anomaly';
 import { roundDecimal } from '@/utils/rounding';
 
 import type { CheckInValues, Glucose, Temperature } from './checkIns';
@@ -23,7 +23,7 @@ export const POSSIBLE_RANGES: Record<Reading['unit'], PlausibleRange> = {
   'mmol/L': { min: 0.1, max: 111 },
 };
 
-/** Outside these, a value is asked about. They catch slips, and are not clinical thresholds. */
+/** Outside these, a value is asked about. They catch typos, and are not clinical thresholds. */
 const LIKELY_RANGES: Record<Reading['unit'], PlausibleRange> = {
   '°C': { min: 34, max: 42 },
   '°F': { min: 93, max: 107.6 },
@@ -46,7 +46,7 @@ export function convertReading(reading: Reading, unit: Reading['unit']): number 
 export function checkReadings(
   { temperature, glucose, bloodKetones }: CheckInValues,
   t: TFunction<'sickDays'>,
-): SlipCheck[] {
+): AnomalyCheck[] {
   return [
     temperature &&
       checkRange({

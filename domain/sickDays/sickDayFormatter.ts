@@ -10,7 +10,7 @@ import { KETONE_UNIT } from './readings';
 export interface SickDayFormatter {
   /** "Once", for the form's chips. */
   formatVomitCount(count: number): string;
-  /** One text for each thing that was checked: "38.4 °C", "Urine ketones small". */
+  /** One text for each recorded field: "38.4 °C", "Urine ketones small". */
   listFindings(checkIn: CheckInValues): string[];
 }
 

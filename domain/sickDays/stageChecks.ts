@@ -1,6 +1,6 @@
 import { NUTRIENT_UNITS } from '@/constants/nutrients';
 import type { ActiveTarget } from '@/domain/nutrition/targets';
-import type { SlipCheck } from '@/domain/plausibility/slip';
+import type { AnomalyCheck } from '@/domain/plausibility/anomaly';
 import { checkDailyAmount } from '@/domain/profiles/targetPlausibility';
 import type { TargetNutrient } from '@/types/records';
 
@@ -25,13 +25,13 @@ function findAmount(
 export function checkStageTargets(
   targets: StageTargets,
   { savedTargets, standingTargets, getName }: StageCheckContext,
-): SlipCheck[] {
+): AnomalyCheck[] {
   const describeNutrient = (nutrient: TargetNutrient): { subject: string; unit: string } => ({
     subject: getName(nutrient),
     unit: NUTRIENT_UNITS[nutrient],
   });
 
-  function checkAmount({ nutrient, dailyLimit: value, kind }: StageTargets[number]): SlipCheck {
+  function checkAmount({ nutrient, dailyLimit: value, kind }: StageTargets[number]): AnomalyCheck {
     const usual = findAmount(standingTargets, nutrient);
     const amount = { ...describeNutrient(nutrient), nutrient, value };
     if (kind === 'goal') return checkDailyAmount(amount, usual);

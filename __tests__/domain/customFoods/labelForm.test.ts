@@ -5,7 +5,7 @@ import { createTarget } from '@/__tests__/support/nutritionFixtures';
 import { AMINO_ACIDS, mapAminoAcids, NUTRIENTS } from '@/constants/nutrients';
 import { listOutdatedAminoAcids } from '@/domain/customFoods/labelChecks';
 import { readLabelEntry } from '@/domain/customFoods/labelInput';
-import { listLabelSlips } from '@/domain/customFoods/labelSlips';
+import { listLabelAnomalies } from '@/domain/customFoods/labelAnomalies';
 import { getAminoAcidRatios } from '@/domain/foodLibrary/aminoAcidRatios';
 import { getContribution } from '@/domain/nutrition/contribution';
 import { needsAspartameWarning } from '@/domain/nutrition/dayStatus';
@@ -204,7 +204,7 @@ describe('validation', () => {
 describe('confirmation', () => {
   function listValuesToConfirm(entry, initialEntry) {
     const translate = (key) => key.split('.').at(-1);
-    return listLabelSlips(entry, initialEntry, translate).map(({ values }) => values.nutrient);
+    return listLabelAnomalies(entry, initialEntry, translate).map(({ values }) => values.nutrient);
   }
 
   test.each([

@@ -1,6 +1,6 @@
 import { createMixFood, SAMPLE_FOODS } from '@/dev/seed/foods';
 import { createSamplePortion } from '@/dev/seed/sampleRecords';
-import { checkFinishedAmounts } from '@/domain/customFoods/mixSlips';
+import { checkFinishedAmounts } from '@/domain/customFoods/mixAnomalies';
 import { getContribution } from '@/domain/nutrition/contribution';
 import { getMilliliters } from '@/domain/nutrition/portionUnits';
 
@@ -33,17 +33,17 @@ test('powder and water have no volume until it is measured', () => {
 });
 
 test.each([
-  [[CARROTS], { finishedGrams: '5000' }, ['customFoods:slips.finishedHigh']],
-  [[CARROTS], { finishedGrams: '90' }, ['customFoods:slips.finishedLow']],
+  [[CARROTS], { finishedGrams: '5000' }, ['customFoods:anomalies.finishedHigh']],
+  [[CARROTS], { finishedGrams: '90' }, ['customFoods:anomalies.finishedLow']],
   [[CARROTS], { finishedGrams: '900' }, []],
   [[POWDER], { finishedGrams: '600' }, []],
   [[POWDER], { finishedMilliliters: '600' }, []],
-  [[POWDER], { finishedMilliliters: '6000' }, ['customFoods:slips.finishedHigh']],
+  [[POWDER], { finishedMilliliters: '6000' }, ['customFoods:anomalies.finishedHigh']],
 ])(
   'the finished amount of case %# is questioned only when unlikely',
   (ingredients, input, expectedKeys) => {
-    const slips = checkFinishedAmounts(createMix(ingredients, input)).filter(Boolean);
+    const anomalies = checkFinishedAmounts(createMix(ingredients, input)).filter(Boolean);
 
-    expect(slips.map(({ messageKey }) => messageKey)).toEqual(expectedKeys);
+    expect(anomalies.map(({ messageKey }) => messageKey)).toEqual(expectedKeys);
   },
 );

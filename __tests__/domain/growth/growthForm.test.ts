@@ -3,7 +3,7 @@ import { createGrowthSchema, EMPTY_GROWTH_TEXTS } from '@/domain/growth/growthFo
 import { createGrowthFormatter } from '@/domain/growth/growthFormatter';
 import { checkMeasurement } from '@/domain/growth/growthPlausibility';
 import { GROWTH_KINDS } from '@/domain/growth/growthTypes';
-import { formatSlip } from '@/domain/plausibility/slipFormatter';
+import { formatAnomaly } from '@/domain/plausibility/anomalyFormatter';
 import { i18n } from '@/locales/i18n';
 import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
 
@@ -77,9 +77,9 @@ test.each([
     growth,
     t,
   });
-  expect(checks.map((slip) => (slip ? formatSlip(slip, format, i18n) : '')).join('')).toMatch(
-    expected,
-  );
+  expect(
+    checks.map((anomaly) => (anomaly ? formatAnomaly(anomaly, format, i18n) : '')).join(''),
+  ).toMatch(expected);
 });
 
 describe('the chart', () => {

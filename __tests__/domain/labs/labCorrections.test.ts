@@ -7,7 +7,7 @@ import { createLabFormatter } from '@/domain/labs/labFormatter';
 import { checkLabRange, checkLabResult } from '@/domain/labs/labPlausibility';
 import { groupLabResults } from '@/domain/labs/labSeries';
 import { getBoundInUnit, getSavedValueInUnit } from '@/domain/labs/unitChange';
-import { formatSlip } from '@/domain/plausibility/slipFormatter';
+import { formatAnomaly } from '@/domain/plausibility/anomalyFormatter';
 import { i18n } from '@/locales/i18n';
 import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
 
@@ -107,12 +107,12 @@ test.each([
 ])('after 240 µmol/L, a result with %j asks %s', (overrides, expected) => {
   const format = createFormatter(US_FORMAT_SETTINGS);
   const result = createLabResult({ collectedAt: '2027-03-08', ...overrides });
-  const slip = checkLabResult(
+  const anomaly = checkLabResult(
     result,
     [createLabResult()],
     createLabFormatter(format, i18n.getFixedT(null, 'labs')),
   );
-  expect(slip ? formatSlip(slip, format, i18n) : '').toMatch(expected);
+  expect(anomaly ? formatAnomaly(anomaly, format, i18n) : '').toMatch(expected);
 });
 
 test.each([

@@ -84,7 +84,7 @@ test('a range without entries has no average', () => {
   expect(summarizeIntake(getSeries([]), 'leu', null).average).toBeNull();
 });
 
-function summarize(logs, nutrient, targets, periods) {
+function summarizeLogs(logs, nutrient, targets, periods) {
   const days = getIntakeDays(logs, createTargetSchedule(targets, periods), MONDAY, WEDNESDAY);
   return summarizeIntake(getIntakeSeries(days, nutrient), nutrient, null);
 }
@@ -94,7 +94,7 @@ const logFormula = (date) =>
 
 test('a formula-only day still counts toward the average of a goal', () => {
   const targets = [createTarget('kcal', 1000, { kind: 'goal' })];
-  expect(summarize([logFormula(MONDAY)], 'kcal', targets).average.value).toBe(400);
+  expect(summarizeLogs([logFormula(MONDAY)], 'kcal', targets).average.value).toBe(400);
 });
 
 test('sick days are averaged apart, with their formula-only zeros', () => {
@@ -106,7 +106,7 @@ test('sick days are averaged apart, with their formula-only zeros', () => {
     targets: [],
   };
   const logs = [logLeucine(MONDAY, 500), logLeucine(TUESDAY, 200), logFormula(WEDNESDAY)];
-  expect(summarize(logs, 'leu', [], [period])).toMatchObject({
+  expect(summarizeLogs(logs, 'leu', [], [period])).toMatchObject({
     average: { value: 500 },
     sickAverage: { value: 100 },
     sickDayCount: 2,
@@ -127,7 +127,7 @@ test.each([
       createLog(date, createPortion(createFood({ protein: 6.3 }), 100)),
       logFormula(date),
     ]);
-    expect(summarize(logs, 'protein', targets)).toMatchObject({
+    expect(summarizeLogs(logs, 'protein', targets)).toMatchObject({
       average: { value: average },
       averageTarget: limit,
     });

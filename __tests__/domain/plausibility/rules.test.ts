@@ -4,12 +4,12 @@ import {
   checkJump,
   checkRange,
 } from '@/domain/plausibility/rules';
-import { formatSlip } from '@/domain/plausibility/slipFormatter';
+import { formatAnomaly } from '@/domain/plausibility/anomalyFormatter';
 import { i18n } from '@/locales/i18n';
 import { createFormatter, US_FORMAT_SETTINGS } from '@/utils/format';
 
 const formatCheck = (check) =>
-  check && formatSlip(check, createFormatter(US_FORMAT_SETTINGS), i18n);
+  check && formatAnomaly(check, createFormatter(US_FORMAT_SETTINGS), i18n);
 const limit = { subject: 'Limit', unit: 'mg' };
 
 test.each([

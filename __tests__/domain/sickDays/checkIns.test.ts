@@ -50,9 +50,9 @@ test.each([
   [{ temperature: { value: 43, unit: '°C' } }, [{ values: { value: 43 } }]],
   [{ bloodKetones: 15 }, [{ values: { value: 15 } }]],
   [{ temperature: { value: 40.5, unit: '°C' }, glucose: { value: 35, unit: 'mg/dL' } }, []],
-])('the questions about %j are %j', (values, expectedSlips) => {
+])('the questions about %j are %j', (values, expectedAnomalies) => {
   const checks = checkReadings({ ...EMPTY_CHECK_IN, ...values }, i18n.getFixedT('en', 'sickDays'));
-  expect(checks.filter(Boolean)).toMatchObject(expectedSlips);
+  expect(checks.filter(Boolean)).toMatchObject(expectedAnomalies);
 });
 
 test.each([

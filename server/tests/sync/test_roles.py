@@ -45,11 +45,11 @@ def get_code(member, write):
     return result.get("code", result["outcome"])
 
 
-def edit_current(write, **fields):
+def create_current_edit(write, **fields):
     return create_edit(write, **fields) | {"baseWriteId": write["writeId"]}
 
 
-def delete_current(write):
+def create_current_deletion(write):
     return create_deletion(write) | {"baseWriteId": write["writeId"]}
 
 
@@ -64,7 +64,7 @@ def test_caregiver_edits_the_owners_record(entity, user, caregiver, profile_id):
     write = create_write(entity, profile_id)
     user.save(write)
 
-    assert get_code(caregiver, edit_current(write)) == "applied"
+    assert get_code(caregiver, create_current_edit(write)) == "applied"
 
 
 @parametrize_entities
@@ -80,7 +80,7 @@ def test_sitter_changes_no_record_of_another_member(entity, user, sitter, profil
     user.save(write)
     expected_changes = user.pull()["changes"]
 
-    results = sitter.push(edit_current(write), delete_current(write))
+    results = sitter.push(create_current_edit(write), create_current_deletion(write))
 
     assert [result["status"] for result in results] == [403, 403]
     assert user.pull()["changes"] == expected_changes
@@ -89,9 +89,9 @@ def test_sitter_changes_no_record_of_another_member(entity, user, sitter, profil
 @pytest.mark.parametrize("entity", sorted(SITTER_LOGS))
 def test_sitter_edits_and_deletes_their_own_entry(entity, sitter, profile_id):
     write = create_write(entity, profile_id)
-    edit = edit_current(write)
+    edit = create_current_edit(write)
 
-    results = sitter.push(write, edit, delete_current(edit))
+    results = sitter.push(write, edit, create_current_deletion(edit))
 
     assert [result["outcome"] for result in results] == ["applied"] * 3
 
@@ -100,7 +100,7 @@ def test_sitter_becomes_the_author_of_a_deleted_entrys_id(user, sitter, profile_
     deletion = create_deletion(create_write("food_log", profile_id))
     user.save(deletion)
 
-    sitter.save(edit_current(deletion))
+    sitter.save(create_current_edit(deletion))
 
     assert user.pull_entity("food_log")[0]["enteredBy"] == sitter.id
 
@@ -161,6 +161,8 @@ def test_sitter_learns_that_an_entry_moved_to_an_earlier_date(user, sitter, prof
     cursor = sitter.pull()["cursor"]
     history = {"revisions": [], "conflicts": [], "dates": [today, OLD_DATE]}
 
-    user.save(edit_current(write, localDate=OLD_DATE) | {"filedOn": OLD_DATE, "history": history})
+    user.save(
+        create_current_edit(write, localDate=OLD_DATE) | {"filedOn": OLD_DATE, "history": history}
+    )
 
     assert [change["data"]["localDate"] for change in sitter.pull(cursor)["changes"]] == [OLD_DATE]

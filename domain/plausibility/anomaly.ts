@@ -1,7 +1,7 @@
 import type { LocalDate } from '@/types/dates';
 
 /** A likely mistake in a value that is nevertheless possible. It is asked about, never refused. */
-export interface Slip {
+export interface Anomaly {
   /** A namespaced translation key, such as "plausibility:beforeBirth". */
   messageKey: string;
   /** The message's interpolation values. Numbers and dates are formatted for the phone's region. */
@@ -9,4 +9,4 @@ export interface Slip {
 }
 
 /** A rule's result. Null means that the value is plausible. */
-export type SlipCheck = Slip | null;
+export type AnomalyCheck = Anomaly | null;

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { AMINO_ACIDS } from '@/constants/nutrients';
 import { subtractExactly } from '@/domain/nutrition/amounts';
-import type { Slip } from '@/domain/plausibility/slip';
+import type { Anomaly } from '@/domain/plausibility/anomaly';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { AminoAcid } from '@/types/records';
 
@@ -27,7 +27,7 @@ const MAX_USUAL_RATIO = 200;
 const MIN_FORMULA_RATIO = 0.25;
 
 /** The key of the question to ask about `aminoAcid`, or null for a plausible value. */
-export function findSlipKey(entry: LabelEntry, aminoAcid: AminoAcid): string | null {
+export function findAnomalyKey(entry: LabelEntry, aminoAcid: AminoAcid): string | null {
   const { protein, [aminoAcid]: milligrams } = entry.values;
   if (milligrams === null) return null;
   const isBounded = entry.boundedNutrients.includes(aminoAcid);
@@ -44,21 +44,21 @@ export function findSlipKey(entry: LabelEntry, aminoAcid: AminoAcid): string | n
 }
 
 /** The amino acids that do not suit the protein, except those that `initialEntry` already had. */
-export function listLabelSlips(
+export function listLabelAnomalies(
   entry: LabelEntry,
   initialEntry: LabelEntry,
   t: TFunction<'nutrition'>,
-): Slip[] {
+): Anomaly[] {
   const { protein } = entry.values;
   return AMINO_ACIDS.flatMap((aminoAcid) => {
-    const key = findSlipKey(entry, aminoAcid);
+    const key = findAnomalyKey(entry, aminoAcid);
     const value = entry.values[aminoAcid] ?? 0;
     const wasAccepted =
-      key === findSlipKey(initialEntry, aminoAcid) &&
+      key === findAnomalyKey(initialEntry, aminoAcid) &&
       protein === initialEntry.values.protein &&
       value === initialEntry.values[aminoAcid];
     if (key === null || wasAccepted) return [];
     const nutrient = t(`nutrientsInSentence.${aminoAcid}`);
-    return { messageKey: `customFoods:slips.${key}`, values: { nutrient, value, protein } };
+    return { messageKey: `customFoods:anomalies.${key}`, values: { nutrient, value, protein } };
   });
 }
