@@ -2,6 +2,7 @@
 
 export const USERS_PREFIX = 'user/';
 export const SESSION_KEY = 'session';
+export const SESSION_EXPIRED_KEY = 'sessionExpired';
 export const CHALLENGE_KEY = 'signInChallenge';
 export const RECEIPTS_KEY = 'receipts';
 export const PREFERENCES_KEY = 'preferences';

@@ -10,6 +10,7 @@ import {
   getUserPrefix,
   OUTBOX_PREFIX,
   RECEIPTS_KEY,
+  SESSION_EXPIRED_KEY,
   SESSION_KEY,
   USERS_PREFIX,
 } from './keys';
@@ -36,9 +37,9 @@ function isOutboxKey(key: string): boolean {
 }
 
 /**
- * The user, in the key-value store, and the token, in the secure store. A user without a token has
- * an expired session. A token without a user has yet to be revoked: its user signed out offline, or
- * the iOS keychain kept it through an uninstall.
+ * The user, in the key-value store, and the token, in the secure store. An expired session keeps its
+ * token, to learn of the account's deletion. A token without a user has yet to be revoked: its user
+ * signed out offline, or the iOS keychain kept it through an uninstall.
  */
 export class SessionStorage {
   constructor(
@@ -50,13 +51,21 @@ export class SessionStorage {
     return parseStoredJson(await this.storage.readValue(SESSION_KEY), userSchema);
   }
 
+  async isExpired(): Promise<boolean> {
+    return parseStoredJson(await this.storage.readValue(SESSION_EXPIRED_KEY), z.boolean()) ?? false;
+  }
+
+  markExpired(): Promise<void> {
+    return this.storage.writeJson(SESSION_EXPIRED_KEY, true);
+  }
+
   async readTokenToRevoke(): Promise<string | null> {
     return (await this.readUser()) ? null : this.tokenStore.getToken();
   }
 
   /** The user is removed first and written last, so it is never paired with another's token. */
   async writeCredentials({ user, token }: Credentials): Promise<void> {
-    await this.storage.removeKeys([SESSION_KEY, CHALLENGE_KEY]);
+    await this.storage.removeKeys([SESSION_KEY, SESSION_EXPIRED_KEY, CHALLENGE_KEY]);
     await this.tokenStore.setToken(token);
     await this.writeUser(user);
   }
@@ -70,7 +79,7 @@ export class SessionStorage {
     await this.removeDataKeys(
       (key) => key.startsWith(getUserPrefix(userId)) && !(keepsOutbox && isOutboxKey(key)),
     );
-    await this.storage.removeKeys([SESSION_KEY]);
+    await this.storage.removeKeys([SESSION_KEY, SESSION_EXPIRED_KEY]);
   }
 
   /**

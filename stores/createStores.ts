@@ -30,7 +30,7 @@ export interface Stores {
 export function createStores(services: DataServices): Stores {
   let storage: Promise<ScopedStore> | undefined;
   let stopClock: (() => void) | undefined;
-  let unsubscribeFromConnectivity: (() => void) | undefined;
+  let deviceUnsubscribers: (() => void)[] | undefined;
   const getStorage = (): Promise<ScopedStore> => (storage ??= openStorage(services.keyValueStore));
 
   const events: SessionEvents = { signedOut: new Emitter(), profilePurged: new Emitter() };
@@ -47,12 +47,19 @@ export function createStores(services: DataServices): Stores {
     await Promise.all([preferences.loadPreferences(), session.resumeSession()]);
   }
 
+  function sendWhileSignedOut(): void {
+    if (!session.getState().user) void session.sendDeferredRequests();
+  }
+
   function startSync(): void {
     if (session.getState().user) session.getSession().startSync();
     void session.sendDeferredRequests();
-    unsubscribeFromConnectivity ??= services.deviceEvents.subscribeToConnectivity((isConnected) => {
-      if (isConnected && !session.getState().user) void session.sendDeferredRequests();
-    });
+    deviceUnsubscribers ??= [
+      services.deviceEvents.subscribeToForeground(sendWhileSignedOut),
+      services.deviceEvents.subscribeToConnectivity((isConnected) => {
+        if (isConnected) sendWhileSignedOut();
+      }),
+    ];
   }
 
   return {
@@ -67,8 +74,8 @@ export function createStores(services: DataServices): Stores {
     async stop() {
       stopClock?.();
       stopClock = undefined;
-      unsubscribeFromConnectivity?.();
-      unsubscribeFromConnectivity = undefined;
+      deviceUnsubscribers?.forEach((unsubscribe) => unsubscribe());
+      deviceUnsubscribers = undefined;
       await session.closeSession();
     },
   };

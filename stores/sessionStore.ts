@@ -92,7 +92,14 @@ export function createSessionStore(
     transitions.runTask(async () =>
       transition(new SessionStorage(await getStorage(), services.tokenStore)),
     );
-  const sendDeferred = (): Promise<void> => sendDeferredRequests(services, runTransition);
+
+  async function sendDeferred(): Promise<void> {
+    const { session, expiredUser } = store.getState();
+    if (expiredUser) await session?.eraseEndedProfiles().catch(ignoreFailure);
+    await sendDeferredRequests(services, runTransition);
+    // The answer is a 401 either way. If the account has been deleted, its code wipes this phone.
+    if (expiredUser) await session?.api.GET('/account').catch(ignoreFailure);
+  }
 
   /** Skips `transition` if `session` has been closed by the time that its turn comes. */
   function runSessionTransition(
@@ -138,10 +145,11 @@ export function createSessionStore(
   }
 
   async function expireSession(session: UserSession): Promise<void> {
-    await runSessionTransition(session, async (_sessionStorage, user) => {
+    if (store.getState().expiredUser) return;
+    await runSessionTransition(session, async (sessionStorage, user) => {
       session.stopSync();
       store.setState({ user: null, expiredUser: user });
-      await services.tokenStore.deleteToken();
+      await sessionStorage.markExpired();
     });
     // A restore ends every session, so this may be the first sign of one.
     await sendDeferred();
@@ -233,9 +241,10 @@ export function createSessionStore(
     if (challenge && challenge.expiresAt > services.getTime()) store.setState({ challenge });
     if (!user) return;
     const token = await services.tokenStore.getToken();
+    const isExpired = token === null || (await sessionStorage.isExpired());
     const session = await openSession({ user, token: token ?? '' });
-    if (token === null) session.stopSync();
-    store.setState(token === null ? { session, expiredUser: user } : { session, user });
+    if (isExpired) session.stopSync();
+    store.setState(isExpired ? { session, expiredUser: user } : { session, user });
   }
 
   return {

@@ -11,6 +11,7 @@ import type { ScopedStore } from '@/storage/scopedStore';
 import type { Credentials } from '@/storage/sessionStorage';
 import { UserDatabase } from '@/storage/userDatabase';
 import { createSyncEngine, type SyncEngine } from '@/sync/engine';
+import { eraseEndedProfiles } from '@/sync/membershipChanges';
 import { API_LIMITS } from '@/types/apiLimits';
 import type { DateSpan } from '@/types/dates';
 import type { EntityData, EntityName, RecordEdit, SyncedRecord } from '@/types/records';
@@ -75,6 +76,11 @@ export class UserSession {
 
   stopSync(): void {
     this.engine.stop();
+  }
+
+  /** Each sync does this. A session that has expired no longer syncs. */
+  eraseEndedProfiles(): Promise<void> {
+    return eraseEndedProfiles(this.database);
   }
 
   close(): Promise<void> {

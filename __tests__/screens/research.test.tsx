@@ -102,6 +102,34 @@ test('switching a category on does not restore one that another phone switched o
   expect(getSwitch('Mood and symptoms')).not.toBeChecked();
 });
 
+test('an open screen shows a withdrawal from another phone after the next sync', async () => {
+  const { stores, profileId } = await renderActiveApp();
+  const session = stores.session.getSession();
+  await session.api.PUT('/research/consent', {
+    params: { query: { profileId } },
+    body: { status: 'withdrawn' },
+  });
+
+  await act(() => session.syncNow());
+
+  expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
+});
+
+test('after a deletion, choosing one category shares only that one', async () => {
+  await renderActiveApp();
+  await pressControl('button', 'Delete my contributed data');
+  await pressControl('button', 'Delete');
+  await screen.findByText('Withdrawn');
+
+  await pressControl('switch', 'Lab results');
+  await pressControl('button', AGREE);
+
+  await screen.findByText('Active');
+  expect(getSwitch('Lab results')).toBeChecked();
+  expect(getSwitch('Diet')).not.toBeChecked();
+  expect(getSwitch('Mood and symptoms')).not.toBeChecked();
+});
+
 test('deleting the contributed data also withdraws', async () => {
   await renderActiveApp();
   await pressControl('button', 'Delete my contributed data');

@@ -41,7 +41,7 @@ test('a revoked phone erases its data and says why', async () => {
 
 test('the emergency card opens, read-only, after the session has expired', async () => {
   const app = await renderApp();
-  app.backend.state.tables.sessions = {};
+  app.backend.state.expireSessions();
   await sync(app);
   await setOnline(app, false);
   screen.unmount();

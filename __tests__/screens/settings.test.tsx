@@ -6,7 +6,7 @@ import { seedCaregiver, seedProfile, seedUser, signInPhone } from '@/dev/backend
 import { createLabResultEdit } from '@/dev/seed/labs';
 import { createFoodLogEdit, getDateDaysAgo, SAMPLE_PROFILE } from '@/dev/seed/sampleRecords';
 
-import { pressControl, typeText } from '../support/controls';
+import { pickDate, pressControl, typeText } from '../support/controls';
 import {
   createPhone,
   createSignedInPhone,
@@ -36,10 +36,10 @@ async function waitForExportedRecords({ sharedDocuments }) {
   return JSON.parse(sharedDocuments[0].content).records;
 }
 
-async function renderCaregiverApp() {
+async function renderCaregiverApp(profile = SAMPLE_PROFILE) {
   const setup = createPhone();
   const owner = seedUser(setup.backend, OWNER_EMAIL, 'Mom');
-  const profileId = seedProfile(setup.backend, owner, SAMPLE_PROFILE);
+  const profileId = seedProfile(setup.backend, owner, profile);
   seedCaregiver(setup.backend, profileId, seedUser(setup.backend, 'dad@example.com', 'Dad'));
   await signInPhone(setup.backend, setup.services, 'dad@example.com');
   return launchApp({ ...setup, profileId }, '/settings');
@@ -52,6 +52,14 @@ describe('profile', () => {
     await typeText('Name', 'Mia Rose');
     await pressControl('button', 'Save');
     expect(await screen.findByRole('button', { name: 'Edit Mia Rose’s profile' })).toBeVisible();
+  });
+
+  test('a caregiver who makes a self-managed owner under 13 is told to ask the owner', async () => {
+    await renderCaregiverApp({ ...SAMPLE_PROFILE, relationship: 'self', birthDate: '1990-01-01' });
+    await pressControl('button', 'Edit Mia’s profile');
+    await pickDate(/^Birth date/, getDateDaysAgo(3000));
+    await pressControl('button', 'Save');
+    expect(await screen.findByText(/must be 13 or older.*ask them/)).toBeOnTheScreen();
   });
 
   test('changing the disorder first names the kept and the missing targets', async () => {

@@ -77,6 +77,21 @@ test('a sitter’s phone erases the profile after the last day, also offline', a
   expect(app.getStoredText()).not.toContain('Leo');
 });
 
+test('the last day also ends the access of a sitter whose session has expired', async () => {
+  const accessEndsAt = new Date(Date.now() + MILLISECONDS_PER_HOUR).toISOString();
+  const app = await launchApp(await joinTeam({ role: 'sitter', accessEndsAt }));
+  app.backend.state.expireSessions();
+  await act(() => app.stores.session.getSession().syncNow());
+  await screen.findByRole('button', { name: 'Leo’s emergency card' });
+
+  jest.setSystemTime(Date.parse(accessEndsAt));
+  await act(async () => app.phone.enterForeground());
+  await act(() => jest.advanceTimersByTimeAsync(0));
+
+  expect(screen.queryByRole('button', { name: 'Leo’s emergency card' })).toBeNull();
+  expect(app.getStoredText()).not.toContain('Leo');
+});
+
 test('a sitter sees the day’s entries, and is offered neither mood nor trends', async () => {
   await openAsSitter('/', [createFoodLogEdit('09040', 80)]);
 

@@ -18,7 +18,7 @@ installFakeClock();
 const OTHER_USER_EMAIL = 'kim@example.com';
 
 async function expireSessionWithQueuedEntry({ app, backend, profileId }) {
-  backend.state.tables.sessions = {};
+  backend.state.expireSessions();
   await app.session.saveEdits(profileId, [createLogEdit(TODAY, 40)]);
   await advanceTime();
 }
@@ -254,6 +254,33 @@ describe('account deletion', () => {
       expiredUser: null,
       isRevoked: true,
     });
+  });
+
+  test.each([
+    ['launch', (app) => app.launch()],
+    ['return to the foreground', (app) => app.phone.enterForeground()],
+  ])('wipes a phone whose session had expired, at its next %s', async (_event, openApp) => {
+    const family = await createFamily([createLogEdit(TODAY, 60)]);
+    await expireSessionWithQueuedEntry(family);
+    const otherApp = await startApp(family.backend, OWNER_EMAIL);
+    await otherApp.stores.session.actions.deleteAccount();
+
+    await openApp(family.app);
+    await advanceTime();
+
+    expect([...family.app.phone.keyValueStore.entries.keys()]).toEqual(['formatVersion']);
+    expect(family.app.stores.session.getState().isRevoked).toBe(true);
+  });
+
+  test('leaves an expired phone nothing to upload into a new account of that address', async () => {
+    const family = await createFamily([createLogEdit(TODAY, 60)]);
+    await expireSessionWithQueuedEntry(family);
+    const otherApp = await startApp(family.backend, OWNER_EMAIL);
+    await otherApp.stores.session.actions.deleteAccount();
+
+    await family.app.signIn(OWNER_EMAIL);
+
+    expect(family.app.data).toMatchObject({ profiles: [], pendingCount: 0, refusals: [] });
   });
 
   test('changes nothing while offline', async () => {

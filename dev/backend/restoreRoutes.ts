@@ -5,7 +5,7 @@ import { assignOwner } from './transferRoutes';
 
 /** What `rotate-epoch` does to access. */
 export function endRestoredAccess(state: BackendState): void {
-  state.tables.sessions = {};
+  state.expireSessions();
   state.tables.challenges = {};
   for (const profile of Object.values(state.tables.profiles)) {
     profile.invites = [];

@@ -51,6 +51,7 @@ export interface Tables {
   userCreationTimes: Record<string, number>;
   /** By token. */
   sessions: Record<string, StoredSession>;
+  expiredSessions: Record<string, StoredSession>;
   revokedTokens: string[];
   challenges: Record<string, { email: string; code: string; expiresAt: number }>;
   profiles: Record<string, StoredProfile>;
@@ -63,6 +64,7 @@ export class BackendState {
     users: {},
     userCreationTimes: {},
     sessions: {},
+    expiredSessions: {},
     revokedTokens: [],
     challenges: {},
     profiles: {},
@@ -105,11 +107,18 @@ export class BackendState {
     return role && getPermissions({ role, permissions: getBundledPermissions(role) }, userId);
   }
 
+  expireSessions(): void {
+    Object.assign(this.tables.expiredSessions, this.tables.sessions);
+    this.tables.sessions = {};
+  }
+
   revokeSessions(isRevoked: (session: StoredSession) => boolean): void {
-    for (const [token, session] of Object.entries(this.tables.sessions)) {
+    const { sessions, expiredSessions } = this.tables;
+    for (const [token, session] of Object.entries({ ...sessions, ...expiredSessions })) {
       if (!isRevoked(session)) continue;
       for (const { id } of this.listProfiles(session.userId)) this.notifyUser(session.userId, id);
-      delete this.tables.sessions[token];
+      delete sessions[token];
+      delete expiredSessions[token];
       this.tables.revokedTokens.push(token);
     }
   }

@@ -54,7 +54,7 @@ class ApiSettings(DatabaseSettings, MailSettings):
     sign_in_codes_per_client_per_hour: PositiveInt = 60
     sign_in_codes_per_address_per_hour: PositiveInt = 6
     invite_failures_per_client_per_hour: PositiveInt = 60
-    storage_bytes_per_account: PositiveInt = 1_000_000_000
+    storage_bytes_per_account: PositiveInt = 3_000_000_000
     write_bytes_per_account_per_minute: int = Field(default=50_000_000, ge=10_000_000)
 
     @field_validator("cors_origins", mode="before")

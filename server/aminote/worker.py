@@ -7,7 +7,7 @@ from sqlalchemy import Engine
 from sqlalchemy.orm import Session
 
 from aminote.auth.service import delete_expired_challenges
-from aminote.auth.sessions import delete_idle_sessions
+from aminote.auth.sessions import expire_idle_sessions
 from aminote.care_team.invite_emails import send_next_invite_email
 from aminote.care_team.invites import expire_invites
 from aminote.care_team.members import delete_ended_memberships
@@ -31,7 +31,7 @@ def remove_expired_rows(engine: Engine) -> None:
         expire_invites,
         delete_ended_memberships,
         delete_expired_challenges,
-        delete_idle_sessions,
+        expire_idle_sessions,
         delete_expired_counters,
     ):
         with Session(engine) as session, session.begin():

@@ -6,7 +6,7 @@ from sqlalchemy.orm import Session
 
 from aminote.auth.errors import UnauthenticatedError
 from aminote.auth.models import SignInChallenge, User
-from aminote.auth.sessions import list_sessions, revoke_session
+from aminote.auth.sessions import list_sessions, revoke_all_sessions, revoke_session
 from aminote.auth.users import lock_user
 from aminote.care_team.models import Invite
 from aminote.errors import NotFoundError
@@ -83,8 +83,7 @@ def remove_from_histories(session: Session, user_id: UUID) -> None:
 
 def delete_user(session: Session, user: User) -> None:
     """Requires `lock_account`. Entries in other profiles lose their author."""
-    for user_session in list_sessions(session, user.id):
-        revoke_session(session, user_session.id)
+    revoke_all_sessions(session, user.id)
     remove_from_histories(session, user.id)
     session.execute(
         update(RecordVersion).where(RecordVersion.entered_by == user.id).values(entered_by=None)

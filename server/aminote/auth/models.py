@@ -26,6 +26,15 @@ class UserSession(Base):
     last_used_at: Mapped[datetime] = mapped_column(default=get_current_time)
 
 
+class ExpiredSession(Base):
+    """Its phone still holds the account's data, so the account's deletion must revoke it."""
+
+    __tablename__ = "expired_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+
+
 class RevokedSession(Base):
     """Tells a phone to erase its data, which it keeps if its session merely expired."""
 

@@ -6,12 +6,12 @@ from typing import Any
 from uuid import UUID
 
 import jwt
-from sqlalchemy import Row, bindparam, delete, select, update
+from sqlalchemy import ColumnElement, Row, bindparam, delete, select, union, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from aminote.auth.errors import SessionRevokedError, UnauthenticatedError
-from aminote.auth.models import RevokedSession, UserSession
+from aminote.auth.models import ExpiredSession, RevokedSession, UserSession
 from aminote.clock import get_current_time
 from aminote.settings import ApiSettings
 from aminote.sync.notifications import notify_session_ended
@@ -110,6 +110,21 @@ def revoke_session(session: Session, session_id: UUID) -> None:
     session.execute(insert(RevokedSession).values(id=session_id).on_conflict_do_nothing())
 
 
-def delete_idle_sessions(session: Session) -> None:
-    cutoff = get_current_time() - IDLE_TIMEOUT
-    session.execute(delete(UserSession).where(UserSession.last_used_at < cutoff))
+def revoke_all_sessions(session: Session, user_id: UUID) -> None:
+    """Includes the expired ones. Requires the user's lock."""
+    session_ids = union(
+        select(UserSession.id).filter_by(user_id=user_id),
+        select(ExpiredSession.id).filter_by(user_id=user_id),
+    )
+    for session_id in session.scalars(session_ids).all():
+        revoke_session(session, session_id)
+
+
+def expire_sessions(session: Session, condition: ColumnElement[bool]) -> None:
+    """Ends the rows of `UserSession` that match `condition`. Their phones keep their data."""
+    ended = delete(UserSession).where(condition).returning(UserSession.id, UserSession.user_id)
+    session.execute(insert(ExpiredSession).from_select(["id", "user_id"], select(ended.cte())))
+
+
+def expire_idle_sessions(session: Session) -> None:
+    expire_sessions(session, UserSession.last_used_at < get_current_time() - IDLE_TIMEOUT)

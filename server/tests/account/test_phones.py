@@ -1,5 +1,6 @@
 import pytest
 
+from aminote.worker import remove_expired_rows
 from tests.support.clock import advance_clock
 from tests.support.responses import get_error
 
@@ -43,3 +44,13 @@ def test_phone_of_a_deleted_account_is_told_to_erase_its_data(user, other_phone)
 def test_phone_whose_session_expired_keeps_its_data(user):
     with advance_clock(days=91):
         assert get_error(user.get("/sync")) == (401, "unauthenticated")
+
+
+def test_deletion_reaches_a_phone_whose_session_had_expired(user, make_user, engine):
+    with advance_clock(days=91):
+        remove_expired_rows(engine)
+        assert get_error(user.get("/account")) == (401, "unauthenticated")
+
+        make_user(user.email).delete("/account").raise_for_status()
+
+        assert get_error(user.get("/account")) == (401, "session_revoked")

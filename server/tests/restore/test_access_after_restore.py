@@ -55,6 +55,17 @@ def test_sessions_end_without_erasing_the_phones(user, restore_backup):
     assert get_error(user.get("/sync")) == (401, "unauthenticated")
 
 
+def test_replayed_deletion_erases_the_accounts_other_phone(
+    user, sign_in_again, restore_backup, replay_receipts
+):
+    deletion = sign_in_again(user).delete("/account")
+    restore_backup()
+
+    replay_receipts(deletion)
+
+    assert get_error(user.get("/account")) == (401, "session_revoked")
+
+
 def test_invites_end(user, non_member, profile_id, session, sign_in_again):
     code = user.invite(profile_id, non_member.email)["code"]
     prepare_restored_database(session)

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from sqlalchemy import select, text
 
@@ -11,6 +13,7 @@ from tests.support.records import RECORD_DATA, create_deletion, create_edit, cre
 from tests.support.responses import get_error
 
 LARGE_MEAL_COUNT = 40
+MAX_IMPORT_ROW_COUNT = 200_000
 
 
 def create_large_meals(profile_id, count):
@@ -59,6 +62,17 @@ def full_account(user, profile_id, settings, session, monkeypatch):
         settings, "storage_bytes_per_account", session.scalar(select(Profile.byte_count))
     )
     return write
+
+
+def test_largest_import_takes_a_small_part_of_the_quota(user, profile_id, settings, session):
+    initial_bytes = session.scalar(select(Profile.byte_count))
+    revision = {"editId": str(uuid4()), "userId": user.id, "madeAt": 2**41, "fields": None}
+    history = {"revisions": [revision], "conflicts": [], "dates": ["2027-01-10"]}
+
+    user.save(create_write("food_log", profile_id) | {"history": history})
+
+    entry_bytes = session.scalar(select(Profile.byte_count)) - initial_bytes
+    assert entry_bytes * MAX_IMPORT_ROW_COUNT <= settings.storage_bytes_per_account / 10
 
 
 def test_full_account_refuses_a_caregivers_new_entry(full_account, caregiver, profile_id):
