@@ -102,15 +102,12 @@ test('switching a category on does not restore one that another phone switched o
   expect(getSwitch('Mood and symptoms')).not.toBeChecked();
 });
 
-test('an open screen shows a withdrawal from another phone after the next sync', async () => {
+test('an open screen shows a withdrawal that was made elsewhere', async () => {
   const { stores, profileId } = await renderActiveApp();
-  const session = stores.session.getSession();
-  await session.api.PUT('/research/consent', {
-    params: { query: { profileId } },
-    body: { status: 'withdrawn' },
-  });
+  const request = { params: { query: { profileId } }, body: { status: 'withdrawn' } };
 
-  await act(() => session.syncNow());
+  await act(() => stores.session.getSession().api.PUT('/research/consent', request));
+  await act(() => jest.advanceTimersByTimeAsync(0));
 
   expect(await screen.findByText('Withdrawn')).toBeOnTheScreen();
 });

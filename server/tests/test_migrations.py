@@ -1,6 +1,7 @@
 import json
 from operator import itemgetter
 from pathlib import Path
+from uuid import uuid4
 
 import pytest
 import time_machine
@@ -47,15 +48,16 @@ def test_migrations_create_every_check_constraint_of_the_models(migrated_engine)
     }
 
 
-@pytest.mark.parametrize("fixture_path", FIXTURE_PATHS, ids=lambda path: path.stem)
-def test_database_of_an_earlier_release_still_opens(settings, fixture_path):
-    release = json.loads(fixture_path.read_bytes())
+@pytest.fixture(params=FIXTURE_PATHS, ids=lambda path: path.stem)
+def upgraded_release(settings, request):
+    """Yields a release's fixture, and its user on a server with the migrated database."""
+    release = json.loads(request.param.read_bytes())
     with create_temporary_database() as database_url:
         release_settings = settings.model_copy(update={"database_url": database_url})
         engine = create_database_engine(release_settings)
         migrate_database(engine, release["revision"])
         with engine.begin() as connection:
-            connection.exec_driver_sql(fixture_path.with_suffix(".sql").read_text("utf-8"))
+            connection.exec_driver_sql(request.param.with_suffix(".sql").read_text("utf-8"))
         migrate_database(engine)
         engine.dispose()
 
@@ -63,10 +65,15 @@ def test_database_of_an_earlier_release_still_opens(settings, fixture_path):
             time_machine.travel(release["savedAt"]),
             TestClient(create_app(release_settings)) as client,
         ):
-            user = SignedInUser(client, **release["user"])
-            page = user.pull()
-            consent = get_consent(user, page["profiles"][0]["id"])
-            incremental_page = user.pull(release["cursor"])
+            yield release, SignedInUser(client, **release["user"])
+
+
+def test_database_of_an_earlier_release_still_opens(upgraded_release):
+    release, user = upgraded_release
+
+    page = user.pull()
+    consent = get_consent(user, page["profiles"][0]["id"])
+    incremental_page = user.pull(release["cursor"])
 
     # A first download is ordered by date, and the release's was not.
     page["changes"].sort(key=itemgetter("writeId"))
@@ -74,3 +81,18 @@ def test_database_of_an_earlier_release_still_opens(settings, fixture_path):
     expected = {"changes": released_changes, "profiles": release["profiles"]}
     assert select_released_fields(page, expected) == expected
     assert (consent, incremental_page["changes"]) == (release["consent"], [])
+
+
+def test_every_record_of_an_earlier_release_can_be_saved_again(upgraded_release):
+    _release, user = upgraded_release
+    changes = user.pull()["changes"]
+    writes = [
+        change | {"baseWriteId": change["writeId"], "writeId": str(uuid4())} for change in changes
+    ]
+
+    results = user.push(*writes)
+
+    assert {result["outcome"] for result in results} == {"applied"}
+    assert {change["id"]: change["data"] for change in user.pull()["changes"]} == {
+        change["id"]: change["data"] for change in changes
+    }

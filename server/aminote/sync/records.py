@@ -7,10 +7,23 @@ from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, delete, select
+from sqlalchemy import (
+    JSON,
+    Executable,
+    Select,
+    Text,
+    Uuid,
+    bindparam,
+    cast,
+    delete,
+    func,
+    select,
+    true,
+)
 from sqlalchemy.orm import Session
 
 from aminote.bulk import match_any_id
+from aminote.database import serialize_json
 from aminote.health_records.registry import ENTITIES
 from aminote.sync.history import RecordHistory
 from aminote.sync.models import RecordVersion
@@ -39,8 +52,22 @@ class Version(NamedTuple):
 SELECT_VERSIONS = select(*(getattr(RecordVersion, name) for name in Version._fields))
 
 
-# With a condition on the profile, stale statistics make PostgreSQL scan its whole history.
-SELECT_VERSIONS_BY_ID = SELECT_VERSIONS.where(match_any_id(RecordVersion.id))
+def create_versions_query() -> Executable:
+    """Probes the primary key once for each ID, whatever the table's statistics say.
+
+    With `id = ANY(...)` or a condition on the profile, PostgreSQL may scan a growing table instead.
+    """
+    ids = func.json_array_elements_text(cast(bindparam("ids", type_=Text), JSON)).table_valued(
+        "value"
+    )
+    # The offset stops the planner from flattening the subquery into a join.
+    versions = (
+        SELECT_VERSIONS.where(RecordVersion.id == cast(ids.c.value, Uuid)).offset(0).lateral()
+    )
+    return select(versions).select_from(ids).join(versions, true())
+
+
+SELECT_VERSIONS_BY_ID = create_versions_query()
 SELECT_VERSIONS_AFTER = (
     SELECT_VERSIONS.where(
         RecordVersion.profile_id == bindparam("profile_id"),
@@ -52,7 +79,8 @@ SELECT_VERSIONS_AFTER = (
 
 
 def get_versions(session: Session, keys: Collection[RecordKey]) -> dict[RecordKey, Version]:
-    rows = session.connection().execute(SELECT_VERSIONS_BY_ID, {"ids": [key.id for key in keys]})
+    ids = serialize_json([key.id for key in keys]).decode()
+    rows = session.connection().execute(SELECT_VERSIONS_BY_ID, {"ids": ids})
     versions = {version.key: version for version in map(Version._make, rows)}
     return {key: versions[key] for key in versions.keys() & keys}
 

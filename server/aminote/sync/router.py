@@ -4,11 +4,12 @@ from aminote.auth.dependencies import SignedSessionId
 from aminote.database import DatabaseSessionPool
 from aminote.settings import Settings
 from aminote.sync import live, pull, push
+from aminote.sync.body_parsing import SyncRoute
 from aminote.sync.compatibility import check_schema_version
 from aminote.sync.cursor import decode_cursor
 from aminote.sync.schemas import PullResponse, PushRequest, PushResponse
 
-router = APIRouter(prefix="/sync", tags=["sync"])
+router = APIRouter(prefix="/sync", tags=["sync"], route_class=SyncRoute)
 
 
 @router.post("", dependencies=[Depends(check_schema_version)])

@@ -101,11 +101,8 @@ def isolate_invalid_write(value: object, validate: ValidatorFunctionWrapHandler)
         )
 
 
-Write = Annotated[
-    BaseWrite | InvalidWrite,
-    create_entity_union("Write", BaseWrite),
-    WrapValidator(isolate_invalid_write),
-]
+WRITE_UNION = create_entity_union("Write", BaseWrite)
+Write = Annotated[BaseWrite | InvalidWrite, WRITE_UNION, WrapValidator(isolate_invalid_write)]
 
 
 class PushRequest(Schema):
@@ -123,6 +120,15 @@ class PushRequest(Schema):
     authored_write_ids: (
         Annotated[list[UUID], Field(max_length=limits.MAX_WRITES_PER_BATCH)] | None
     ) = None
+
+
+class ValidPushRequest(PushRequest):
+    """Fails as a whole on an invalid write. Isolating one costs a Python object for each value."""
+
+    writes: Annotated[
+        list[Annotated[BaseWrite | InvalidWrite, WRITE_UNION]],
+        Field(max_length=limits.MAX_WRITES_PER_BATCH, fail_fast=True),
+    ]
 
 
 class AppliedWrite(WriteIdentity):

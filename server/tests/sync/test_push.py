@@ -1,3 +1,5 @@
+import json
+
 import pytest
 
 from aminote import limits
@@ -127,6 +129,16 @@ def test_one_bad_write_does_not_block_the_rest(user, profile_id, write, defect):
     results = user.push(write | defect, create_write("mood_entry", profile_id))
 
     assert get_outcomes(results) == ["invalid_input", "applied"]
+
+
+def test_lone_surrogate_refuses_only_its_write(user, profile_id, write):
+    """A text that was cut inside an emoji ends in one, which pydantic's JSON parser rejects."""
+    writes = [create_write("mood_entry", profile_id, note="\ud83d"), write]
+    headers = {"Content-Type": "application/json"}
+
+    response = user.post("/sync", content=json.dumps({"writes": writes}), headers=headers)
+
+    assert [result["outcome"] for result in response.json()["results"]] == ["refused", "applied"]
 
 
 def test_refusal_names_the_field_and_returns_the_servers_record(user, write):
