@@ -64,7 +64,9 @@ export function useFormField<Values extends FieldValues, Output>({
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name, rules: { deps: dependentField } });
   const key = fieldState.error?.message;
-  return { field, error: key ? t(key, { defaultValue: key, replace: errorValues }) : undefined };
+  // i18next selects a key's variant from the options, and never from `replace`.
+  const options = { defaultValue: key, replace: errorValues, context: errorValues?.context };
+  return { field, error: key ? t(key, options) : undefined };
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
