@@ -39,7 +39,7 @@ export interface FieldFocusProps {
 export interface FormFieldProps<Values extends FieldValues, Output> extends FieldFrameProps {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
-  /** Interpolated into the error's translation. */
+  /** Interpolated into the error's translation. `context` selects the key's variant. */
   errorValues?: Record<string, string | number>;
 }
 
@@ -65,8 +65,8 @@ export function useFormField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name, rules: { deps: dependentField } });
   const key = fieldState.error?.message;
   // i18next selects a key's variant from the options, and never from `replace`.
-  const options = { defaultValue: key, replace: errorValues, context: errorValues?.context };
-  return { field, error: key ? t(key, options) : undefined };
+  const options = { replace: errorValues, context: errorValues?.context?.toString() };
+  return { field, error: key ? t(key, { defaultValue: key, ...options }) : undefined };
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
