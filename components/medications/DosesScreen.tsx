@@ -39,8 +39,9 @@ export function DosesScreen(): ReactElement {
   const [pinnedDate, setPinnedDate] = useState<LocalDate | null>(
     initialDate < today ? initialDate : null,
   );
+  const { can, canWrite } = usePermissions();
   // A sitter lacks the doses from before they joined, which would show as missed.
-  const firstDate = usePermissions().can('view_history') ? undefined : addDays(today, -1);
+  const firstDate = can('view_history') ? undefined : addDays(today, -1);
   const date = pinnedDate ?? today;
   // A deleted medication's doses remain.
   const hasDoses = useDoses(date, date).length > 0;
@@ -91,13 +92,15 @@ export function DosesScreen(): ReactElement {
               <FeedChecklist {...listProps} />
             </>
           )}
-          <Button
-            label={t('checklist.manage')}
-            variant="text"
-            onPress={() =>
-              router.dismissTo({ pathname: '/health', params: { section: 'medications' } })
-            }
-          />
+          {canWrite('medication') && (
+            <Button
+              label={t('checklist.manage')}
+              variant="text"
+              onPress={() =>
+                router.dismissTo({ pathname: '/health', params: { section: 'medications' } })
+              }
+            />
+          )}
         </>
       )}
     </SubScreen>

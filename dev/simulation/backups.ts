@@ -48,7 +48,9 @@ export function createStackBackups({ databaseUrl, environment }: TestStack): Bac
     async restoreBackup() {
       await runScript(restoreTables);
       await runServerCommand(['rotate-epoch'], environment);
-      await runScript(() => restoreTables(['user_sessions', 'revoked_sessions']));
+      await runScript(() =>
+        restoreTables(['user_sessions', 'expired_sessions', 'revoked_sessions']),
+      );
     },
   };
 }
