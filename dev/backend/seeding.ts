@@ -83,9 +83,9 @@ export function seedCaregiver(
 
 /** Restores `backup` as if every phone had signed in again at once, with its earlier token. */
 export function restoreKeepingSessions(backend: MemoryBackend, backup: string): void {
-  const { users, sessions } = backend.state.tables;
+  const { users, sessions, expiredSessions } = backend.state.tables;
   backend.restoreBackup(backup);
-  Object.assign(backend.state.tables, { users, sessions });
+  Object.assign(backend.state.tables, { users, sessions, expiredSessions });
 }
 
 /** Leaves the phone signed in, synced and with the app closed, ready for a test to launch it. */
