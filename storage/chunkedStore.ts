@@ -15,6 +15,10 @@ function* splitValue(value: string): Iterable<string> {
   }
 }
 
+function isChunkKey(key: string): boolean {
+  return key.includes(CHUNK_MARKER);
+}
+
 function getOwnerKey(chunkKey: string): string {
   return chunkKey.slice(0, chunkKey.indexOf(CHUNK_MARKER));
 }
@@ -29,13 +33,13 @@ export class ChunkedStore {
 
   constructor(private readonly store: KeyValueStore) {}
 
-  /** Also lists a key of which only chunks are left, so that a wipe removes them. */
-  async getAllKeys(): Promise<readonly string[]> {
-    const keys = await this.store.getAllKeys();
-    const chunkKeys = keys.filter((key) => key.includes(CHUNK_MARKER));
-    this.chunkKeys ??= new Set(chunkKeys);
-    if (chunkKeys.length === 0) return keys;
-    return [...new Set(keys.map((key) => (key.includes(CHUNK_MARKER) ? getOwnerKey(key) : key)))];
+  /**
+   * The keys from `lowerKey` up to, but not including, `upperKey`. Also lists a key of which only
+   * chunks are left, so that a wipe removes them.
+   */
+  async listKeys(lowerKey: string, upperKey: string): Promise<string[]> {
+    const keys = (await this.store.getAllKeys()).filter((key) => key >= lowerKey && key < upperKey);
+    return [...new Set(keys.map((key) => (isChunkKey(key) ? getOwnerKey(key) : key)))];
   }
 
   async getItem(key: string): Promise<string | null> {
@@ -92,9 +96,10 @@ export class ChunkedStore {
   }
 
   private async listChunkKeys(ownerKeys: readonly string[]): Promise<string[]> {
-    if (!this.chunkKeys) await this.getAllKeys();
+    const storedKeys = this.chunkKeys ? [] : await this.store.getAllKeys();
+    this.chunkKeys ??= new Set(storedKeys.filter(isChunkKey));
     const owners = new Set(ownerKeys);
-    return [...(this.chunkKeys ?? [])].filter((chunkKey) => owners.has(getOwnerKey(chunkKey)));
+    return [...this.chunkKeys].filter((chunkKey) => owners.has(getOwnerKey(chunkKey)));
   }
 
   private async removeChunks(chunkKeys: readonly string[]): Promise<void> {

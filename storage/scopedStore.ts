@@ -28,11 +28,8 @@ export class ScopedStore {
 
   /** Lists the keys, which are ASCII, that sort from `lowerBound` up to, but not including, `upperBound`. */
   async listKeys(lowerBound = '', upperBound = '\x7f'): Promise<string[]> {
-    const [lowerKey, upperKey] = [this.prefix + lowerBound, this.prefix + upperBound];
-    const keys = await this.store.getAllKeys();
-    return keys
-      .filter((key) => key >= lowerKey && key < upperKey)
-      .map((key) => key.slice(this.prefix.length));
+    const keys = await this.store.listKeys(this.prefix + lowerBound, this.prefix + upperBound);
+    return keys.map((key) => key.slice(this.prefix.length));
   }
 
   readValue(key: string): Promise<string | null> {

@@ -70,6 +70,7 @@ function reuseIfEqual<T>(value: T, previous: T | undefined): T {
 
 /** A profile opens once its plan, targets, medications and last week have arrived. */
 function hasRecentRecords(replica: Replica, profileId: string): boolean {
+  if (isDownloaded(replica.checkpoint.downloads, profileId)) return true;
   const today = toLocalDate(replica.getServerTime());
   const span = { from: addDays(today, -LAUNCH_DAY_COUNT), to: today };
   return isDownloaded(replica.checkpoint.downloads, profileId, span);

@@ -1,3 +1,4 @@
+import { CRONOMETER_FILE } from '../../__tests__/support/importFiles';
 import { expect, test } from '../support/fixtures';
 import { chooseImportFile } from '../support/importFiles';
 import { captureScreen } from './captureScreen';
@@ -48,4 +49,24 @@ test('reading a long file', async ({ createFamily, openPhone }) => {
   await chooseImportFile(page, 'servings.csv', DIARY);
   await expect(page.getByRole('progressbar', { name: /Reading/ })).toBeVisible();
   await captureScreen(page, 'import-reading');
+});
+
+test('saving an import', async ({ createFamily, openPhone }) => {
+  const page = await openPhone((await createFamily()).owner, { path: '/settings/import' });
+  await chooseImportFile(page, 'servings.csv', CRONOMETER_FILE);
+  const saveButton = page.getByRole('button', { name: /^Add \d+ records$/ });
+  await expect(saveButton).toBeVisible();
+  // Drops the timer that precedes the first batch.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = ((callback: () => void, delay?: number) => {
+      if (delay !== 0 || !String(callback).includes('native code'))
+        return setTimeout(callback, delay);
+      window.setTimeout = setTimeout;
+      return 0;
+    }) as typeof setTimeout;
+  });
+  await saveButton.click();
+  await expect(page.getByRole('progressbar', { name: /Adding/ })).toBeVisible();
+  await captureScreen(page, 'import-saving');
 });
