@@ -8,6 +8,7 @@ export const MILLISECONDS_PER_DAY = 86_400_000;
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 1440;
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 /** 1970-01-01 was a Thursday. */
 const EPOCH_WEEKDAY = 4;
 

@@ -25,7 +25,7 @@ export interface NumberRules extends NumberSyntax {
 }
 
 const PLAIN_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
-const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
+export const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const COMMA_GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
 const POINT_GROUPED_NUMBER = /^[1-9]\d{0,2}(\.\d{3})+(,\d*)?$/;
 const FRACTION = /^(?:(\d+)\s+)?(\d+)\/(\d+)$/;

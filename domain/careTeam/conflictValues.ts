@@ -94,8 +94,9 @@ export function describeValues(
   record: Fields,
   context: ValueContext,
 ): string[] {
-  const describe = (side: Fields): string[] => listLines(side, { ...record, ...side }, context);
-  const otherLines = otherValues ? describe(otherValues) : [];
-  const lines = describe(values).filter((line) => !otherLines.includes(line));
+  const listSideLines = (side: Fields): string[] =>
+    listLines(side, { ...record, ...side }, context);
+  const otherLines = otherValues ? listSideLines(otherValues) : [];
+  const lines = listSideLines(values).filter((line) => !otherLines.includes(line));
   return lines.length > 0 ? lines : [context.t('values.different')];
 }

@@ -1,9 +1,10 @@
 import { API_LIMITS } from '@/types/apiLimits';
 import {
-  type DecimalSeparator,
+  AMBIGUOUS_NUMBER,
   formatNumberInput,
   parseNumber,
   splitNumber,
+  type DecimalSeparator,
 } from '@/utils/parseNumber';
 
 export interface Quantity {
@@ -23,7 +24,6 @@ const UNIT_START = /^($|[a-zµμ%×]|[^\0-\u00bf\u2000-\u2bff])/i;
 /** How apps export nearly every cell. It needs none of the rules for typed numbers. */
 const EXPORTED_QUANTITY = /^((?:0|[1-9]\d{0,3})\.\d\d?)(?: (g))?$/;
 const FIRST_NUMBER = /[\d.,]*\d/;
-const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const DECIMAL_PART = /([.,])\d+$/;
 /** What people type for a value that they do not have. */
 const BLANK_CELL = /^(|[-–—?]+|n\/?a|null|nan|unknown)$/i;

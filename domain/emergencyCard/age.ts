@@ -1,7 +1,6 @@
 import type { LocalDate } from '@/types/dates';
-import { getAgeInYears, getDaysBetween } from '@/utils/dates';
+import { getAgeInYears, getDaysBetween, MONTHS_PER_YEAR } from '@/utils/dates';
 
-const MONTHS_PER_YEAR = 12;
 /** Clinicians state a younger child's age in months. */
 const MIN_AGE_IN_YEARS = 2;
 

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 
 import type { ChartData, PercentileSample } from '@/domain/charts/chartTypes';
 import type { DateSpan, LocalDate } from '@/types/dates';
-import { addDays, getDaysBetween, toLocalDate } from '@/utils/dates';
+import { addDays, getDaysBetween, MONTHS_PER_YEAR, toLocalDate } from '@/utils/dates';
 
 import { findGrowthReference } from './growthReference';
 import type { GrowthData, GrowthKind, GrowthSubject } from './growthTypes';
@@ -14,7 +14,6 @@ const OUTER_Z_SCORE = 1.8808;
 const CURVE_SEGMENT_COUNT = 48;
 /** The charts end at 20 years. */
 const MAX_CHILD_MONTHS = 240;
-const MONTHS_PER_YEAR = 12;
 /** An infant's axis starts at birth, and ends at the first of these after the last measurement. */
 const INFANT_AXES = [
   { endMonths: 6, stepMonths: 2 },

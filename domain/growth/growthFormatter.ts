@@ -3,14 +3,12 @@ import type { TFunction } from 'i18next';
 
 import type { LocalDate } from '@/types/dates';
 import type { BodyUnits } from '@/types/preferences';
-import { getDaysBetween } from '@/utils/dates';
+import { getDaysBetween, MONTHS_PER_YEAR } from '@/utils/dates';
 import type { Formatter } from '@/utils/format';
 
 import type { GrowthData, GrowthKind } from './growthTypes';
 import { getGrowthUnit, MAX_INFANT_KILOGRAMS, splitPounds } from './growthUnits';
 import { CDC_START_DAYS } from './lms';
-
-const MONTHS_PER_YEAR = 12;
 
 type Measurement = Pick<GrowthData, 'kind' | 'value'>;
 

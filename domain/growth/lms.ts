@@ -13,9 +13,9 @@ export function interpolateLms(rows: readonly LmsRow[], ageDays: number): LmsRow
   if (!previous) return next[0] === ageDays ? next : null;
 
   const fraction = (ageDays - previous[0]) / (next[0] - previous[0]);
-  const interpolate = (column: 1 | 2 | 3): number =>
+  const interpolateColumn = (column: 1 | 2 | 3): number =>
     previous[column] + fraction * (next[column] - previous[column]);
-  return [ageDays, interpolate(1), interpolate(2), interpolate(3)];
+  return [ageDays, interpolateColumn(1), interpolateColumn(2), interpolateColumn(3)];
 }
 
 export function getZScore([, l, m, s]: LmsRow, value: number): number {

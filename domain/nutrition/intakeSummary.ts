@@ -52,7 +52,7 @@ export function summarizeIntake(
   const sickPoints = loggedPoints.filter((point) => point.isSick);
   const countDays = (isCounted: (point: IntakePoint) => boolean): number =>
     loggedPoints.filter(isCounted).length;
-  const round = (value: number): number => roundDecimal(value, getDecimalCount(nutrient));
+  const roundAmount = (value: number): number => roundDecimal(value, getDecimalCount(nutrient));
 
   function getAverage(averagedPoints: readonly IntakePoint[]): Amount | null {
     const count = averagedPoints.length;
@@ -60,8 +60,8 @@ export function summarizeIntake(
     const total = sumPoints(averagedPoints);
     return {
       ...total,
-      value: round(total.value / count),
-      estimatedValue: round(total.estimatedValue / count),
+      value: roundAmount(total.value / count),
+      estimatedValue: roundAmount(total.estimatedValue / count),
     };
   }
 
@@ -84,7 +84,7 @@ export function summarizeIntake(
     underGoalDayCount: countDays((point) => point.band === 'toGo'),
     average: getAverage(wellPoints),
     sickAverage: getAverage(sickPoints),
-    averageTarget: meanTarget === null ? null : round(meanTarget),
+    averageTarget: meanTarget === null ? null : roundAmount(meanTarget),
     estimatedShare: total.value === 0 ? 0 : total.estimatedValue / total.value,
   };
 }

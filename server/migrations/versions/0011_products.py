@@ -4,20 +4,14 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import postgresql
 
+from aminote.migration_operations import create_enum
+
 revision = "0011"
 down_revision = "0010"
 
 
 def upgrade() -> None:
-    origin_type = sa.Enum(
-        "usda",
-        "operator",
-        "family",
-        name="productorigin",
-        native_enum=False,
-        create_constraint=True,
-        length=32,
-    )
+    origin_type = create_enum("productorigin", "usda", "operator", "family")
     op.create_table(
         "products",
         sa.Column("key", sa.Text(collation="C"), primary_key=True),
