@@ -137,3 +137,19 @@ test('swiping an entry reveals Delete, and Undo restores it', async ({
 
   await expectRing(page, 49, success.fill);
 });
+
+test('swiping the week strip to the right opens the week before', async ({
+  createFamily,
+  openPhone,
+}) => {
+  const page = await openPhone((await createFamily()).owner);
+  const { x, y, height } = await page.getByRole('group', { name: 'Week' }).boundingBox();
+
+  await page.mouse.move(x + 30, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + 230, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+
+  const dayOfMonth = Number(getDateDaysAgo(7).slice(8));
+  await expect(page.locator('[aria-current=date]')).toHaveText(new RegExp(`\\D${dayOfMonth}$`));
+});

@@ -38,8 +38,9 @@ export function WeekStrip({
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
-    .onStart(({ velocityX }) => {
-      const nextDate = addDays(date, velocityX > 0 ? -DAYS_PER_WEEK : DAYS_PER_WEEK);
+    .onEnd(({ translationX }, isCompleted) => {
+      if (!isCompleted || translationX === 0) return;
+      const nextDate = addDays(date, translationX > 0 ? -DAYS_PER_WEEK : DAYS_PER_WEEK);
       onChange(nextDate > lastDate ? lastDate : nextDate);
     });
   // On any other day the date bar has these two controls.
