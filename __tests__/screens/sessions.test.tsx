@@ -12,7 +12,7 @@ import {
   renderApp,
 } from '../support/renderApp';
 
-async function sync({ stores }) {
+async function syncNow({ stores }) {
   await act(() => stores.session.getSession().syncNow());
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
@@ -42,7 +42,7 @@ test('a revoked phone erases its data and says why', async () => {
 test('the emergency card opens, read-only, after the session has expired', async () => {
   const app = await renderApp();
   app.backend.state.expireSessions();
-  await sync(app);
+  await syncNow(app);
   await setOnline(app, false);
   screen.unmount();
   await launchApp(app);

@@ -7,6 +7,7 @@ import { createStores } from '@/stores/createStores';
 export const TODAY = '2027-03-10';
 export const OWNER_EMAIL = 'alex@example.com';
 export const CAREGIVER_EMAIL = 'sam@example.com';
+export const OTHER_USER_EMAIL = 'kim@example.com';
 
 const launchedStores = [];
 

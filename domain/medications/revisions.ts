@@ -8,7 +8,7 @@ import { compareOccurrences, START_OF_DAY } from './occurrences';
 import { getStart } from './prescriptions';
 import type { Resolved, Revision, RevisionData, Term } from './types';
 
-export const TERMS: readonly Term[] = ['amount', 'schedule', 'isActive', 'endDate'];
+const TERMS: readonly Term[] = ['amount', 'schedule', 'isActive', 'endDate'];
 
 /** Picks the fields that make up the amount: a dose and its unit, or a feed's portion. */
 export type AmountPicker<Data> = (data: Data) => Partial<Data>;

@@ -26,22 +26,22 @@ def test_resent_batch_changes_nothing(user, write):
     assert user.pull(cursor)["changes"] == []
 
 
-def base_on(edit, base):
+def add_base_write_id(edit, base):
     return edit | {"baseWriteId": base["writeId"]}
 
 
 def test_edit_of_an_earlier_version_is_stale_and_gets_the_current_record(user, write):
     edit = create_edit(write, grams=60)
-    user.save(write, base_on(edit, write))
+    user.save(write, add_base_write_id(edit, write))
 
-    [result] = user.push(base_on(create_edit(edit, meal="dinner"), write))
+    [result] = user.push(add_base_write_id(create_edit(edit, meal="dinner"), write))
 
     assert (result["outcome"], result["record"]) == ("stale", edit | {"enteredBy": user.id})
 
 
 def test_edits_of_one_batch_build_on_each_other(user, write):
-    first_edit = base_on(create_edit(write, grams=60), write)
-    second_edit = base_on(create_edit(write, grams=70), first_edit)
+    first_edit = add_base_write_id(create_edit(write, grams=60), write)
+    second_edit = add_base_write_id(create_edit(write, grams=70), first_edit)
 
     assert get_outcomes(user.push(write, first_edit, second_edit)) == ["applied"] * 3
     assert user.pull_entity("food_log")[0]["data"]["grams"] == 70
@@ -51,7 +51,9 @@ def test_greatest_timestamp_does_not_freeze_a_record(user, caregiver, profile_id
     target = create_write("target", profile_id)
     caregiver.save(target | {"updatedAt": 2**53 - 1})
 
-    assert get_outcomes(user.push(base_on(create_deletion(target), target))) == ["applied"]
+    assert get_outcomes(user.push(add_base_write_id(create_deletion(target), target))) == [
+        "applied"
+    ]
 
 
 def test_history_is_pulled_as_it_was_pushed(user, write):
