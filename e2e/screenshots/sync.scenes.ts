@@ -1,6 +1,7 @@
-import { createSampleMedication } from '@/dev/seed/medications';
+import { createDailySchedule, createSampleMedication } from '@/dev/seed/medications';
 import { createFoodLogEdit, getDateDaysAgo } from '@/dev/seed/sampleRecords';
 import { createEmergencyPlanEdit } from '@/dev/seed/wellbeing';
+import { toLocalTime } from '@/utils/dates';
 
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './captureScreen';
@@ -99,4 +100,45 @@ test('a history that is still arriving', async ({ createFamily, createAccount, o
   await page.getByText('Leo', { exact: true }).click();
   await expect(page.getByText('Leo’s history is still arriving')).toBeVisible();
   await captureScreen(page, 'sync-downloading');
+});
+
+test('a dose with a status of a newer release', async ({ createFamily, openPhone }) => {
+  const { edits, createDoseEdit } = createSampleMedication('Sapropterin');
+  const { owner, profileId } = await createFamily({ records: edits });
+  const page = await openPhone(owner);
+  await page.route(isSyncUrl, async (route) => {
+    const response = await route.fetch();
+    const body = (await response.text()).replace('"status":"taken"', '"status":"vomited"');
+    await route.fulfill({ response, body });
+  });
+  await owner.saveRecords(profileId, [createDoseEdit(getDateDaysAgo(0), '08:00')]);
+
+  await page.goto('/medications/doses');
+  await expect(page.getByText(/update Aminote to see this dose/)).toBeVisible();
+  await captureScreen(page, 'sync-dose-unknown');
+});
+
+test('a removed caregiver’s unsent dose', async ({ createFamily, createAccount, openPhone }) => {
+  const schedule = createDailySchedule(toLocalTime(Date.now()));
+  const records = createSampleMedication('Sapropterin', { schedule }).edits;
+  const { owner, profileId } = await createFamily({ records });
+  const dad = await createAccount('Dad');
+  await owner.addCaregiver(profileId, dad);
+  const page = await openPhone(dad);
+  const takeButton = page.getByLabel(/^Mark as taken: Sapropterin/).first();
+  await expect(takeButton).toBeVisible();
+  await page.route(isSyncUrl, (route) => route.abort());
+  await takeButton.click();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await owner.stores.session.getSession().api.DELETE('/profiles/{profileId}/members/{userId}', {
+    params: { path: { profileId, userId: dad.stores.session.getState().user.id } },
+  });
+  await page.unroute(isSyncUrl);
+  await page.reload();
+
+  await expect(page.getByText('The family hasn’t seen a dose that you recorded')).toBeVisible();
+  await captureScreen(page, 'sync-unsent-dose-banner');
+  await page.getByRole('button', { name: 'Review' }).click();
+  await expect(page.getByText('Dose: Sapropterin')).toBeVisible();
+  await captureScreen(page, 'sync-unsent-dose');
 });
