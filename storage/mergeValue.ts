@@ -64,20 +64,34 @@ export function mergeValue(
 }
 
 /**
- * Names the items in which two versions of the list `field` differ, so that a revision can record
- * who set each. A key is user text of any length, so the path holds its hash.
+ * The items of the list `field` by their paths, under which a revision records who set each. A key
+ * is user text of any length, so the path holds its hash.
  */
+export function indexItemsByPath(
+  field: string,
+  items: unknown,
+  getKey: (item: never) => string,
+): Map<string, unknown> {
+  return new Map(
+    [...indexItems(items, getKey)].map(([key, item]) => [
+      field + ITEM_PATH_SEPARATOR + deriveUuid(key, deriveUuid.URL).slice(0, 8),
+      item,
+    ]),
+  );
+}
+
+/** The paths of the items in which two versions of the list `field` differ. */
 export function listItemPaths(
   field: string,
   lists: [unknown, unknown],
   { getKey }: ValueRules,
 ): string[] {
   if (!getKey) return [];
-  const left = indexItems(lists[0], getKey);
-  const right = indexItems(lists[1], getKey);
-  return [...new Set([...left.keys(), ...right.keys()])]
-    .filter((key) => !isJsonEqual(left.get(key), right.get(key)))
-    .map((key) => field + ITEM_PATH_SEPARATOR + deriveUuid(key, deriveUuid.URL).slice(0, 8));
+  const left = indexItemsByPath(field, lists[0], getKey);
+  const right = indexItemsByPath(field, lists[1], getKey);
+  return [...new Set([...left.keys(), ...right.keys()])].filter(
+    (path) => !isJsonEqual(left.get(path), right.get(path)),
+  );
 }
 
 export function isItemPath(name: string): boolean {

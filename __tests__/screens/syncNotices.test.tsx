@@ -107,6 +107,7 @@ test('a dose with an unknown status is not shown as due', async () => {
   await renderApp('/medications/doses', { records: [...edits, dose] });
 
   expect(await screen.findByText(/update Aminote to see this dose/)).toBeOnTheScreen();
+  expect(screen.getByText(/0 of 1 taken/)).toBeOnTheScreen();
 });
 
 test('a report that would count a dose of unknown status asks for an update', async () => {

@@ -2,7 +2,13 @@ import type { LocalDate } from '@/types/dates';
 import { listDates } from '@/utils/dates';
 import { sumBy } from '@/utils/math';
 
-import { isSlotCounted, isSlotOpen, listExtraDoses, listSlots } from './doseSlots';
+import {
+  isOutcomeUnknown,
+  isSlotCounted,
+  isSlotOpen,
+  listExtraDoses,
+  listSlots,
+} from './doseSlots';
 import { countDoubleDoses } from './doubleDoses';
 import type { Course, DoseState, MedicationHistory, Revision, Slot, SlotRecord } from './types';
 
@@ -47,7 +53,8 @@ export function listSlotDays<R extends Revision, D extends SlotRecord>(
 ): SlotDay<R, D>[] {
   return listDates(from, to).map((date) => {
     const slots = listSlots(course, date, now).filter((slot) => slot.state !== 'untracked');
-    return { date, slots, extraDoses: listExtraDoses(course.dosesByDate.get(date) ?? [], slots) };
+    const extraDoses = listExtraDoses(course.dosesByDate.get(date) ?? [], slots);
+    return { date, slots: slots.filter((slot) => !isOutcomeUnknown(slot)), extraDoses };
   });
 }
 

@@ -2,7 +2,7 @@ import type { LocalDate } from '@/types/dates';
 import type { MedDose, Prescription } from '@/types/records';
 import { addDays, toLocalDate } from '@/utils/dates';
 
-import { isCarriedOver, listDoseSlots, listExtraDoses } from './doseSlots';
+import { isCarriedOver, isOutcomeUnknown, listDoseSlots, listExtraDoses } from './doseSlots';
 import { getDoseDate, sortDoses } from './histories';
 import { compareOccurrences, toOccurrence } from './occurrences';
 import { findCurrentPrescription } from './prescriptions';
@@ -64,6 +64,6 @@ export function buildChecklist(
     extraDoses: sortDoses(listExtraDoses(ownDoses, ownSlots)),
     asNeededItems: histories.flatMap((history) => listAsNeededItems(history, date, now)),
     scheduledCount: ownSlots.length,
-    takenCount: ownSlots.filter((slot) => slot.state === 'taken').length,
+    takenCount: ownSlots.filter((slot) => slot.state === 'taken' && !isOutcomeUnknown(slot)).length,
   };
 }

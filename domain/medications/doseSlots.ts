@@ -31,6 +31,11 @@ export function isSlotOpen({ state }: Pick<Slot, 'state'>): boolean {
   return state === 'upcoming' || state === 'due' || state === 'overdue';
 }
 
+/** True when its records have a status that only a newer release knows. */
+export function isOutcomeUnknown({ takenDoses }: Slot): boolean {
+  return takenDoses.length > 0 && takenDoses.every((dose) => dose.needsUpdate);
+}
+
 /** True when its outcome is settled and counts toward adherence. */
 export function isSlotCounted(slot: Slot): boolean {
   return !isSlotOpen(slot) && slot.state !== 'untracked';

@@ -68,3 +68,14 @@ test('a second dose 50 minutes after a once-daily dose counts as a possible doub
   const onceDaily = createHistory([createPrescription(['08:00'])], pair);
   expect(calculateAdherence(onceDaily, MONDAY, MONDAY, now).doubleDoseCount).toBe(1);
 });
+
+test('a dose whose status only a newer release knows is neither taken nor missed', () => {
+  const unknownDose = { ...createDose(MONDAY, '08:00'), needsUpdate: true };
+  const course = createHistory([prescription], [unknownDose, createDose(MONDAY, '20:00')]);
+
+  expect(calculateAdherence(course, MONDAY, MONDAY, now)).toMatchObject({
+    expectedCount: 1,
+    takenCount: 1,
+    extraCount: 0,
+  });
+});
