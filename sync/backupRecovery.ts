@@ -114,7 +114,9 @@ export class BackupRecovery {
     const refusedEdits: Edit[] = [];
     for (const { change, result } of answers) {
       if (result.outcome === 'applied') {
-        if (change !== replica.confirmedRecords.getChange(change)) confirmedChanges.push(change);
+        // A crash can have stored this version without the notices of its conflicts.
+        const isNew = change !== replica.confirmedRecords.getChange(change);
+        if (isNew || change.history?.conflicts.length) confirmedChanges.push(change);
       } else if (result.outcome === 'stale') {
         const merged = this.mergeWithServer(result.record);
         if (merged === result.record) confirmedChanges.push(merged);
