@@ -39,7 +39,9 @@ export function useFoodLookup(portions: readonly Pick<Portion, 'foodId'>[] = [])
   const customServings = useRecords('custom_serving');
   const typedValues = useRecords('typed_value');
   const { data: cache } = useRecipeCache(portions.some(({ foodId }) => isRecipeFoodId(foodId)));
-  const resolver = getResolver(customFoods)(customServings)(typedValues)(cache?.recipes ?? NO_RECIPES);
+  const resolver = getResolver(customFoods)(customServings)(typedValues)(
+    cache?.recipes ?? NO_RECIPES,
+  );
   const counting = useFoodCounting(resolver);
 
   return useMemo(() => {

@@ -7,6 +7,8 @@ export function parseNested<Output>(
   context: z.RefinementCtx,
 ): Output | undefined {
   const { data, error } = schema.safeParse(text);
-  error?.issues.forEach(({ message }) => context.addIssue({ code: 'custom', path: [name], message }));
+  error?.issues.forEach(({ message }) =>
+    context.addIssue({ code: 'custom', path: [name], message }),
+  );
   return data;
 }

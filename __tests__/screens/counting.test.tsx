@@ -19,7 +19,11 @@ const RULE_EDIT = {
   entity: 'diet_settings',
   data: {
     dayLayout: null,
-    freeFoodRule: { maxProtein: 0.5, maxProduce: { aminoAcid: 'phe', milligrams: 75 }, exceptions: [] },
+    freeFoodRule: {
+      maxProtein: 0.5,
+      maxProduce: { aminoAcid: 'phe', milligrams: 75 },
+      exceptions: [],
+    },
   },
 };
 

@@ -31,6 +31,7 @@ export class IntakeModel {
 
   getLimit(date) {
     const pastLimits = this.limits.filter((limit) => limit.date <= date);
-    return pastLimits.reduce((latest, limit) => (limit.date > latest.date ? limit : latest)).milligrams;
+    return pastLimits.reduce((latest, limit) => (limit.date > latest.date ? limit : latest))
+      .milligrams;
   }
 }

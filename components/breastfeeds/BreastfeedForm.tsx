@@ -6,7 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { HeaderIconButton, SubScreen } from '@/components/navigation';
 import { EntryTimeRow } from '@/components/portion/EntryTimeRow';
 import { Button, Card, Chip, ChipRow, ChoiceField, NumberField, Text } from '@/components/ui';
-import { BREAST_SIDES, createBreastfeedSchema, MINUTES_SYNTAX } from '@/domain/nutrition/breastfeedForm';
+import {
+  BREAST_SIDES,
+  createBreastfeedSchema,
+  MINUTES_SYNTAX,
+} from '@/domain/nutrition/breastfeedForm';
 import { useFormat } from '@/hooks/useFormat';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
@@ -53,7 +57,9 @@ export function BreastfeedForm({ feed, date }: BreastfeedFormProps): ReactElemen
           />
         )
       }
-      footer={canSave && <Button label={t('breastfeed.save')} onPress={handleSubmit(editor.saveFeed)} />}
+      footer={
+        canSave && <Button label={t('breastfeed.save')} onPress={handleSubmit(editor.saveFeed)} />
+      }
     >
       <Card>
         <NumberField
@@ -71,7 +77,12 @@ export function BreastfeedForm({ feed, date }: BreastfeedFormProps): ReactElemen
               key={minutes}
               label={formatInput(minutes)}
               aria-label={t('common:duration.minutes', { minutes })}
-              onPress={() => setValue('minutes', formatInput(minutes), { shouldDirty: true, shouldValidate: true })}
+              onPress={() =>
+                setValue('minutes', formatInput(minutes), {
+                  shouldDirty: true,
+                  shouldValidate: true,
+                })
+              }
             />
           ))}
         </ChipRow>

@@ -18,7 +18,8 @@ export function BreastfeedScreen(): ReactElement {
   const feed = useEditedRecord('breastfeed', id);
   const isHistoryLoaded = useIsHistoryLoaded(id && !feed ? ['breastfeed'] : []);
 
-  if (!id || feed) return <BreastfeedForm feed={feed} date={localDate < today ? localDate : today} />;
+  if (!id || feed)
+    return <BreastfeedForm feed={feed} date={localDate < today ? localDate : today} />;
   return (
     <MissingRecordScreen
       screenTitle={t('breastfeed.title')}

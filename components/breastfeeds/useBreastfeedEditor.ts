@@ -40,12 +40,14 @@ export function useBreastfeedEditor(
     feed ?? { localDate: date, localTime: date === today ? undefined : toLocalTime(getTime()) },
   );
   const [time, changeTime] = useState(initialTime);
-  const isMoved = time.localDate !== initialTime.localDate || time.localTime !== initialTime.localTime;
+  const isMoved =
+    time.localDate !== initialTime.localDate || time.localTime !== initialTime.localTime;
   const { discardDialog, allowLeaving } = useDiscardGuard(isDirty || isMoved);
 
   /** An unchanged time keeps its instant, which another time zone may have saved. */
   function getMoment(): Pick<Breastfeed, 'at' | 'localDate' | 'localTime'> {
-    if (feed && !isMoved) return { at: feed.at, localDate: feed.localDate, localTime: feed.localTime };
+    if (feed && !isMoved)
+      return { at: feed.at, localDate: feed.localDate, localTime: feed.localTime };
     const { localDate, localTime } = time;
     if (localTime) return { at: toWallClockInstant(localDate, localTime), localDate, localTime };
     const now = getTime();

@@ -74,4 +74,3 @@ export function EmergencyPlanScreen(): ReactElement {
     </SubScreen>
   );
 }
-

@@ -25,7 +25,12 @@ export function openPortion(foodId: string, slot: MealSlot): void {
 }
 
 /** `name` prefills the form; the slot lets the form continue to Portion after saving. */
-export function openNewFood(kind: NewFoodKind, name: string, slot: MealSlot, isFormula = false): void {
+export function openNewFood(
+  kind: NewFoodKind,
+  name: string,
+  slot: MealSlot,
+  isFormula = false,
+): void {
   router.navigate({
     pathname: `/food/${kind}`,
     params: { name: name.trim(), ...toSlotParams(slot), ...(isFormula && { isFormula: '1' }) },

@@ -28,9 +28,7 @@ export function TimesInput({ times, error, hasPresets, onChange }: TimesInputPro
             <Chip
               key={hourCount}
               label={t('form.preset', { hourCount })}
-              onPress={() =>
-                onChange(listTimesAroundClock(times[0] ?? START_OF_DAY, hourCount))
-              }
+              onPress={() => onChange(listTimesAroundClock(times[0] ?? START_OF_DAY, hourCount))}
             />
           ))}
         </ChipRow>
@@ -45,9 +43,7 @@ export function TimesInput({ times, error, hasPresets, onChange }: TimesInputPro
             value={time}
             style={styles.time}
             onChange={(next) =>
-              onChange(
-                times.map((other, otherIndex) => (otherIndex === index ? next : other)),
-              )
+              onChange(times.map((other, otherIndex) => (otherIndex === index ? next : other)))
             }
             onClear={
               times.length > 1

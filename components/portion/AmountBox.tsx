@@ -43,7 +43,12 @@ export function AmountBox({ amountForm, autoFocus, onChooseUnit }: AmountBoxProp
 
   return (
     <View
-      style={[fieldStyles.box, styles.box, isFocused && fieldStyles.focused, !!error && fieldStyles.invalid]}
+      style={[
+        fieldStyles.box,
+        styles.box,
+        isFocused && fieldStyles.focused,
+        !!error && fieldStyles.invalid,
+      ]}
     >
       <Input
         ref={ref}
@@ -66,7 +71,10 @@ export function AmountBox({ amountForm, autoFocus, onChooseUnit }: AmountBoxProp
       />
       {onChooseUnit ? (
         <Touchable
-          aria-label={t('common:field.labelWithValue', { label: t('amount.unit'), value: unitLabel })}
+          aria-label={t('common:field.labelWithValue', {
+            label: t('amount.unit'),
+            value: unitLabel,
+          })}
           onPress={() => {
             Keyboard.dismiss();
             onChooseUnit();

@@ -59,12 +59,16 @@ export function AmountShortcuts({
   if (symbol === undefined) return null;
 
   const unitText = t(`nutrition:portionUnits.${symbol}`);
-  const quantity = allowance.kind === 'grams' ? getFittingQuantity(allowance.grams, measureUnit) : 0;
+  const quantity =
+    allowance.kind === 'grams' ? getFittingQuantity(allowance.grams, measureUnit) : 0;
   const mark = allowance.kind === 'grams' && allowance.isEstimated ? '≈' : '';
 
   function toggleLeftovers(): void {
     setHasLeftovers(!hasLeftovers);
-    form.setValue('leftovers', '', { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+    form.setValue('leftovers', '', {
+      shouldDirty: true,
+      shouldValidate: form.formState.isSubmitted,
+    });
   }
 
   return (
@@ -73,7 +77,9 @@ export function AmountShortcuts({
         {quantity > 0 && (
           <Shortcut
             icon="speedometer-outline"
-            label={t('amount.allThatFits', { amount: `${mark}${formatNumber(quantity)} ${unitText}` })}
+            label={t('amount.allThatFits', {
+              amount: `${mark}${formatNumber(quantity)} ${unitText}`,
+            })}
             onPress={() => setAmount(quantity, measureUnit)}
           />
         )}

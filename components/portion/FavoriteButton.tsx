@@ -16,7 +16,9 @@ export function FavoriteButton({ foodId }: { foodId: string }): ReactElement {
       color={favorite ? 'accent' : 'muted'}
       label={t(favorite ? 'favorite.remove' : 'favorite.add')}
       onPress={() =>
-        favorite ? deleteRecord('favorite_food', favorite.id) : saveRecord('favorite_food', { foodId })
+        favorite
+          ? deleteRecord('favorite_food', favorite.id)
+          : saveRecord('favorite_food', { foodId })
       }
     />
   );

@@ -22,7 +22,11 @@ interface NutrientSummaryProps {
 }
 
 /** The profile's other nutrients in one line, which opens to all of them. */
-export function NutrientSummary({ food, grams, primaryNutrient }: NutrientSummaryProps): ReactElement {
+export function NutrientSummary({
+  food,
+  grams,
+  primaryNutrient,
+}: NutrientSummaryProps): ReactElement {
   const { t } = useTranslation(['food', 'nutrition']);
   const { formatValue, getUnit } = useNutrientFormat();
   const [isExpanded, setIsExpanded] = useState(false);

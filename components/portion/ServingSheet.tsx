@@ -48,7 +48,10 @@ export function ServingSheet({
   );
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createServingSchema(decimalSeparator, symbol)),
-    defaultValues: { label: '', grams: formatInput(initialGrams && convertQuantity(initialGrams, unit)) },
+    defaultValues: {
+      label: '',
+      grams: formatInput(initialGrams && convertQuantity(initialGrams, unit)),
+    },
   });
 
   async function saveServing({ label, grams: quantity }: Serving): Promise<void> {
@@ -87,7 +90,9 @@ export function ServingSheet({
               <ListRow
                 key={serving.id}
                 title={serving.label}
-                subtitle={formatPortion(toPortionAmount(convertQuantity(serving.grams, unit), unit))}
+                subtitle={formatPortion(
+                  toPortionAmount(convertQuantity(serving.grams, unit), unit),
+                )}
                 hasDivider={index > 0}
                 action={
                   <IconButton

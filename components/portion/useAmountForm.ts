@@ -8,7 +8,11 @@ import {
   createAmountFormSchema,
   findAmountUnit,
 } from '@/domain/nutrition/portionForm';
-import { getMeasureSymbol, type PortionAmount, type PortionUnit } from '@/domain/nutrition/portionUnits';
+import {
+  getMeasureSymbol,
+  type PortionAmount,
+  type PortionUnit,
+} from '@/domain/nutrition/portionUnits';
 import { useFormat } from '@/hooks/useFormat';
 import { splitNumber } from '@/utils/parseNumber';
 

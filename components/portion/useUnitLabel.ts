@@ -1,7 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { getUnitName } from '@/domain/nutrition/portionForm';
-import { EXCHANGE_LABEL, getMeasureSymbol, type PortionUnit } from '@/domain/nutrition/portionUnits';
+import {
+  EXCHANGE_LABEL,
+  getMeasureSymbol,
+  type PortionUnit,
+} from '@/domain/nutrition/portionUnits';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 /** Returns a function that names a unit as it follows a number: "grams", "mL" or "slice". */

@@ -32,7 +32,10 @@ export function useRecipes(): RecipesState {
       const recipes = await getData(api.GET('/recipes'));
       // On a full phone the downloaded list is still shown, and the previous cache stays.
       await writeRecipeCache(services, recipes).catch(() => undefined);
-      queryClient.setQueryData(RECIPE_CACHE_QUERY_KEY, { recipes, downloadedAt: services.getTime() });
+      queryClient.setQueryData(RECIPE_CACHE_QUERY_KEY, {
+        recipes,
+        downloadedAt: services.getTime(),
+      });
       return recipes;
     },
     enabled: () => !cacheQuery.isPending && isCacheExpired(),

@@ -37,7 +37,10 @@ export function StageTargetFields(): ReactElement {
               name={`targets.${index}.amount`}
               label={t(`stage.targetKinds.${kind}`, { nutrient: getName(nutrient) })}
               unit={getUnit(nutrient)}
-              hint={standingTarget && t('form.usualAmount', { amount: formatAmount(nutrient, standingTarget.dailyLimit) })}
+              hint={
+                standingTarget &&
+                t('form.usualAmount', { amount: formatAmount(nutrient, standingTarget.dailyLimit) })
+              }
             />
             {nutrient === 'protein' && amount !== '' && asksIncludesFormula && (
               <IncludesFormulaField control={control} name="includesFormula" />

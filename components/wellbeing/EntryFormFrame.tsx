@@ -66,7 +66,14 @@ export function EntryFormFrame({
         <Column gap="xs">
           <FieldError message={error} />
           {urgentNames.length > 0 && (
-            <Button variant="tinted" tone="warning" size="small" icon="call" label={t('urgent.hint')} onPress={() => setIsPromptVisible(true)} />
+            <Button
+              variant="tinted"
+              tone="warning"
+              size="small"
+              icon="call"
+              label={t('urgent.hint')}
+              onPress={() => setIsPromptVisible(true)}
+            />
           )}
           <Button label={t(`${kind}.save`)} isLoading={isSubmitting} onPress={onSubmit} />
         </Column>
@@ -96,7 +103,9 @@ export function EntryFormFrame({
         placeholder={t(`${kind}.notePlaceholder`)}
       />
       {dialogs}
-      {isPromptVisible && <UrgentSymptomSheet symptomNames={urgentNames} onClose={() => setIsPromptVisible(false)} />}
+      {isPromptVisible && (
+        <UrgentSymptomSheet symptomNames={urgentNames} onClose={() => setIsPromptVisible(false)} />
+      )}
     </SubScreen>
   );
 }

@@ -21,7 +21,10 @@ function listStageColumns<Row>(
 
   return [
     [t('sickDays:csv.stage'), (row) => getStage(row)?.name ?? null],
-    [t('sickDays:csv.targets'), (row) => getStage(row)?.targets.map(formatTarget).join('; ') ?? null],
+    [
+      t('sickDays:csv.targets'),
+      (row) => getStage(row)?.targets.map(formatTarget).join('; ') ?? null,
+    ],
     [t('sickDays:csv.feeds'), (row) => getStage(row)?.feeds.map(formatFeed).join('; ') ?? null],
     [t('csv.instructions'), (row) => getStage(row)?.instructions ?? null],
   ];
@@ -29,7 +32,11 @@ function listStageColumns<Row>(
 
 export function createStageTable(context: ExportContext): Iterable<CsvRow> {
   const stages = sortByText(context.records.sick_day_stage, (stage) => stage.createdAt);
-  return createTable(context, stages, listStageColumns<SickDayStage>(context, (stage) => stage));
+  return createTable(
+    context,
+    stages,
+    listStageColumns<SickDayStage>(context, (stage) => stage),
+  );
 }
 
 export function createSickDayEventTable(context: ExportContext): Iterable<CsvRow> {
@@ -52,11 +59,17 @@ export function createCheckInTable(context: ExportContext): Iterable<CsvRow> {
     [t('sickDays:checkIn.temperature'), (entry) => entry.temperature?.value ?? null],
     [t('sickDays:csv.temperatureUnit'), (entry) => entry.temperature?.unit ?? null],
     [t('sickDays:csv.vomitCount'), (entry) => entry.vomitCount],
-    [t('sickDays:checkIn.urineKetones'), (entry) => entry.urineKetones && ketoneNames[entry.urineKetones]],
+    [
+      t('sickDays:checkIn.urineKetones'),
+      (entry) => entry.urineKetones && ketoneNames[entry.urineKetones],
+    ],
     [t('sickDays:csv.bloodKetones'), (entry) => entry.bloodKetones],
     [t('sickDays:checkIn.glucose'), (entry) => entry.glucose?.value ?? null],
     [t('sickDays:csv.glucoseUnit'), (entry) => entry.glucose?.unit ?? null],
-    [t('sickDays:checkIn.alertness'), (entry) => entry.alertness && alertnessNames[entry.alertness]],
+    [
+      t('sickDays:checkIn.alertness'),
+      (entry) => entry.alertness && alertnessNames[entry.alertness],
+    ],
     [t('csv.note'), (entry) => entry.note],
   ]);
 }

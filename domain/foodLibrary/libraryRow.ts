@@ -53,7 +53,8 @@ export function encodeFood(food: Food): LibraryRow {
 
 export function decodeFood(row: LibraryRow): Food {
   const [id, usdaName, name, description, brand, group, isRetired, ...nutrition] = row;
-  const [kcal, protein, milligrams, provenanceCodes, containsAspartame, servings, density] = nutrition;
+  const [kcal, protein, milligrams, provenanceCodes, containsAspartame, servings, density] =
+    nutrition;
   return {
     id,
     name,

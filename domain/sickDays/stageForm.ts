@@ -9,7 +9,11 @@ import { getAmountRules } from '@/domain/profiles/targetRules';
 import { createRequiredTextSchema, instructionsSchema } from '@/domain/textSchemas';
 import type { Disorder, Portion, TargetNutrient } from '@/types/records';
 import { parseNested } from '@/utils/parseNested';
-import { createOptionalNumberSchema, type DecimalSeparator, formatNumberInput } from '@/utils/parseNumber';
+import {
+  createOptionalNumberSchema,
+  type DecimalSeparator,
+  formatNumberInput,
+} from '@/utils/parseNumber';
 
 import type { StageData, StageFeed } from './periods';
 
@@ -35,10 +39,19 @@ interface StageFormContext {
 const LETTER_NUTRIENTS: readonly TargetNutrient[] = ['protein', 'formula_protein', 'kcal', 'fluid'];
 
 /** A new stage is blank: every number comes from the clinic's letter. */
-export function createStageFormValues({ stage, standingTargets, disorder, decimalSeparator }: StageFormContext): StageFormValues {
+export function createStageFormValues({
+  stage,
+  standingTargets,
+  disorder,
+  decimalSeparator,
+}: StageFormContext): StageFormValues {
   const knownTargets = [...(stage?.targets ?? []), ...standingTargets];
   const { requiredAminoAcids, asksIncludesFormula } = DISORDER_RULES[disorder];
-  const nutrients = [...knownTargets.map((target) => target.nutrient), ...requiredAminoAcids, ...LETTER_NUTRIENTS];
+  const nutrients = [
+    ...knownTargets.map((target) => target.nutrient),
+    ...requiredAminoAcids,
+    ...LETTER_NUTRIENTS,
+  ];
   const offeredNutrients = TARGET_NUTRIENTS.filter((nutrient) => nutrients.includes(nutrient));
   const aminoAcids = offeredNutrients.filter((nutrient) => !LETTER_NUTRIENTS.includes(nutrient));
 
@@ -49,16 +62,23 @@ export function createStageFormValues({ stage, standingTargets, disorder, decima
 
   return {
     name: stage?.name ?? '',
-    targets: [...aminoAcids, ...LETTER_NUTRIENTS].map((nutrient) => ({ nutrient, amount: formatAmount(nutrient) })),
+    targets: [...aminoAcids, ...LETTER_NUTRIENTS].map((nutrient) => ({
+      nutrient,
+      amount: formatAmount(nutrient),
+    })),
     includesFormula:
-      knownTargets.find((target) => target.nutrient === 'protein')?.includesFormula ?? (asksIncludesFormula ? null : false),
+      knownTargets.find((target) => target.nutrient === 'protein')?.includesFormula ??
+      (asksIncludesFormula ? null : false),
     feeds: stage?.feeds ?? [],
     instructions: stage?.instructions ?? '',
   };
 }
 
 /** In illness, energy, formula and fluid are always something to reach. */
-export function getStageTargetKind(nutrient: TargetNutrient, standingTargets: readonly ActiveTarget[]): ActiveTarget['kind'] {
+export function getStageTargetKind(
+  nutrient: TargetNutrient,
+  standingTargets: readonly ActiveTarget[],
+): ActiveTarget['kind'] {
   if (!isRestrictedNutrient(nutrient)) return 'goal';
   return standingTargets.find((target) => target.nutrient === nutrient)?.kind ?? 'limit';
 }
@@ -80,17 +100,23 @@ export function createStageSchema({
       name: createRequiredTextSchema('sickDays:errors.noName'),
       targets: z.array(targetSchema).transform((targets) => targets.flat()),
       includesFormula: z.boolean().nullable(),
-      feeds: z.array(z.object({ id: z.string(), portion: z.custom<Portion>(), times: timesSchema })),
+      feeds: z.array(
+        z.object({ id: z.string(), portion: z.custom<Portion>(), times: timesSchema }),
+      ),
       instructions: instructionsSchema,
     })
     .refine(
-      ({ targets, includesFormula }) => includesFormula !== null || targets.every(({ nutrient }) => nutrient !== 'protein'),
+      ({ targets, includesFormula }) =>
+        includesFormula !== null || targets.every(({ nutrient }) => nutrient !== 'protein'),
       { path: ['includesFormula'], message: 'errors:chooseOne' },
     )
-    .refine(({ targets, feeds, instructions }) => targets.length + feeds.length + instructions.length > 0, {
-      path: ['instructions'],
-      message: 'sickDays:errors.emptyStage',
-    })
+    .refine(
+      ({ targets, feeds, instructions }) => targets.length + feeds.length + instructions.length > 0,
+      {
+        path: ['instructions'],
+        message: 'sickDays:errors.emptyStage',
+      },
+    )
     .transform(({ targets, includesFormula, ...terms }) => ({
       ...terms,
       targets: targets.map((target) => ({

@@ -13,7 +13,14 @@ const VEGETABLES = createFood({ phe: 60, protein: 1.5, kcal: 40 });
 
 function createInput(overrides = {}) {
   const ingredients = [createPortion(VEGETABLES, 1000)];
-  return { name: 'Stew', ingredients, finishedGrams: '', finishedMilliliters: '', servingCount: '', ...overrides };
+  return {
+    name: 'Stew',
+    ingredients,
+    finishedGrams: '',
+    finishedMilliliters: '',
+    servingCount: '',
+    ...overrides,
+  };
 }
 
 function parseMix(overrides = {}) {

@@ -19,8 +19,16 @@ test.each([
   ['food at the protein threshold', createGroupFood({ protein: 0.5, phe: 25 }, null), true],
   ['a vegetable at the threshold', createGroupFood({ protein: 2, phe: 75 }, '1100'), true],
   ['a grain below the produce threshold', createGroupFood({ protein: 1, phe: 50 }, '2000'), false],
-  ['an exception typed as a plural', createGroupFood({ protein: 1, phe: 50 }, '1100', 'Potato'), false],
-  ['an exception typed as a singular', createGroupFood({ protein: 1, phe: 20 }, '0900', 'Cherries'), false],
+  [
+    'an exception typed as a plural',
+    createGroupFood({ protein: 1, phe: 50 }, '1100', 'Potato'),
+    false,
+  ],
+  [
+    'an exception typed as a singular',
+    createGroupFood({ protein: 1, phe: 20 }, '0900', 'Cherries'),
+    false,
+  ],
   ['a dilute formula', { ...createFormula({ protein: 0.4 }), group: null }, false],
 ])('the rule is applied to %s', (_, food, expected) => {
   expect(isFreeByRule(food, RULE)).toBe(expected);
