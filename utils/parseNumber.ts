@@ -24,6 +24,8 @@ export interface NumberRules extends NumberSyntax {
   rangeMessage?: string;
 }
 
+export const DAYS_SYNTAX = { unit: 'days' } as const;
+
 const PLAIN_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)$/;
 export const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const COMMA_GROUPED_NUMBER = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;

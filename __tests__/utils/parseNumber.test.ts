@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {
   createNumberSchema,
   createOptionalNumberSchema,
+  DAYS_SYNTAX,
   formatNumberInput,
   parseNumber,
 } from '@/utils/parseNumber';
@@ -123,4 +124,14 @@ test.each([
   ['<', null],
 ])('the label value %p is %p g', (text, expected) => {
   expect(parseNumber(text, { decimalSeparator: '.', allowsBound: true, unit: 'g' })).toBe(expected);
+});
+
+test.each([
+  ['14 days', 14],
+  ['1 Day', 1],
+  ['2 weeks', null],
+  ['14 hours', null],
+  ['1 month', null],
+])('a day count of %p is %p', (text, expected) => {
+  expect(parseNumber(text, { ...DAYS_SYNTAX, decimalSeparator: '.' })).toBe(expected);
 });

@@ -25,6 +25,7 @@ import { useToast } from '@/hooks/useToast';
 import { useToday } from '@/hooks/useToday';
 import type { SampleSchedule } from '@/types/records';
 import { API_LIMITS } from '@/types/apiLimits';
+import { DAYS_SYNTAX } from '@/utils/parseNumber';
 
 const INTERVAL_SHORTCUTS = ['7', '14', '28'] as const;
 const DEFAULT_TIME = '07:00';
@@ -76,6 +77,7 @@ export function SampleScheduleSheet({ schedule, onClose }: SampleScheduleSheetPr
         <NumberField
           control={control}
           name="intervalDays"
+          syntax={DAYS_SYNTAX}
           keyboardType="number-pad"
           label={t('schedule.intervalDays')}
           errorValues={{ max: API_LIMITS.maxIntervalDays }}

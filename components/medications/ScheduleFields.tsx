@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { ChoiceField, DateField, NumberField, Row } from '@/components/ui';
 import { FREQUENCIES } from '@/domain/medications/scheduleForm';
 import { API_LIMITS } from '@/types/apiLimits';
+import { DAYS_SYNTAX } from '@/utils/parseNumber';
 
 import { TimesField } from './TimesField';
 import { useTimingForm } from './useTimingForm';
@@ -34,6 +35,7 @@ export function ScheduleFields({ isForFeeds = false }: { isForFeeds?: boolean })
           <NumberField
             control={control}
             name="timing.schedule.intervalDays"
+            syntax={DAYS_SYNTAX}
             label={t('form.interval')}
             unit={t('form.intervalUnit')}
             keyboardType="number-pad"

@@ -22,6 +22,7 @@ import { useToast } from '@/hooks/useToast';
 import { API_LIMITS } from '@/types/apiLimits';
 import { roundDecimal } from '@/utils/rounding';
 import { convertUnit } from '@/utils/units';
+import { DAYS_SYNTAX } from '@/utils/parseNumber';
 
 import type { SupplyEntry } from './useSupplies';
 
@@ -133,6 +134,7 @@ export function SupplySheet({
       <NumberField
         control={control}
         name="reorderDays"
+        syntax={DAYS_SYNTAX}
         label={t('form.reorderDays')}
         unit={t('form.reorderUnit')}
         keyboardType="number-pad"

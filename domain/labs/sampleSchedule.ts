@@ -4,7 +4,7 @@ import { API_LIMITS } from '@/types/apiLimits';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { EntityData } from '@/types/records';
 import { addDays, getDaysBetween } from '@/utils/dates';
-import { createNumberSchema, type DecimalSeparator } from '@/utils/parseNumber';
+import { createNumberSchema, DAYS_SYNTAX, type DecimalSeparator } from '@/utils/parseNumber';
 
 export type SampleScheduleData = EntityData['sample_schedule'];
 
@@ -20,6 +20,7 @@ export function createSampleScheduleSchema(
   return z.object({
     startDate: z.string(),
     intervalDays: createNumberSchema({
+      ...DAYS_SYNTAX,
       decimalSeparator,
       isInteger: true,
       min: 1,

@@ -4,7 +4,7 @@ import { API_LIMITS } from '@/types/apiLimits';
 import type { LocalDate, LocalTime } from '@/types/dates';
 import type { Schedule } from '@/types/records';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '@/utils/dates';
-import { createNumberSchema, type DecimalSeparator } from '@/utils/parseNumber';
+import { createNumberSchema, DAYS_SYNTAX, type DecimalSeparator } from '@/utils/parseNumber';
 
 import { WEEKDAYS } from './medicationFormatter';
 import { START_OF_DAY, toMinuteOfDay } from './occurrences';
@@ -42,6 +42,7 @@ export function createScheduleSchema(
     z.object({
       frequency: z.literal('interval'),
       intervalDays: createNumberSchema({
+        ...DAYS_SYNTAX,
         decimalSeparator,
         isInteger: true,
         min: 1,

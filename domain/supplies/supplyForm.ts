@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createAmountSchema } from '@/domain/medications/medicationForm';
 import { createRequiredTextSchema } from '@/domain/textSchemas';
 import { API_LIMITS } from '@/types/apiLimits';
-import { createNumberSchema, type DecimalSeparator } from '@/utils/parseNumber';
+import { createNumberSchema, DAYS_SYNTAX, type DecimalSeparator } from '@/utils/parseNumber';
 import { convertUnit } from '@/utils/units';
 
 import type { SupplyData } from './supplyStatus';
@@ -39,6 +39,7 @@ export function createSupplySchema(
         ? createAmountSchema(decimalSeparator, unit)
         : z.string().transform(() => knownAmount),
     reorderDays: createNumberSchema({
+      ...DAYS_SYNTAX,
       decimalSeparator,
       isInteger: true,
       max: API_LIMITS.maxReorderDays,
