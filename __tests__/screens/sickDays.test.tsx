@@ -107,6 +107,22 @@ describe('an illness', () => {
     expect(screen.getByText('68 of 0 mg · 68 mg over')).toBeOnTheScreen();
   });
 
+  test.each([
+    [4, []],
+    [5, [expect.stringMatching(/^Leucine for the whole day is 26\smg above the usual limit/)]],
+  ])('with %d bananas before its start, compares the whole day', async (count, expected) => {
+    await openSickDayApp('/', () => [
+      ...createIllnessFactory(HALF_PROTEIN_STAGE, 0, '09:00')(),
+      ...Array.from({ length: count }, () => createTimedBananaEdit('08:00')),
+      createTimedBananaEdit('10:00'),
+      createTimedBananaEdit('10:30'),
+    ]);
+    await screen.findByText('Before the sick day');
+
+    const notices = screen.queryAllByText(/above the usual limit/);
+    expect(notices.map(({ props }) => props.children)).toEqual(expected);
+  });
+
   test('compares a correction of breakfast with the usual limit', async () => {
     await openSickDayApp('/', () => [
       ...createIllnessFactory(NO_PROTEIN_STAGE, 0, '09:00')(),

@@ -6,13 +6,16 @@ import { openEntry } from '@/components/foodSearch/foodRoutes';
 import { Banner } from '@/components/ui';
 import { listMissingValues } from '@/domain/nutrition/dayStatus';
 import { isDietLimit } from '@/domain/nutrition/targets';
+import { listSplitDayLimits } from '@/domain/nutrition/targetSchedule';
+import { getTargetStatus } from '@/domain/nutrition/targetStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { usePermissions } from '@/hooks/usePermissions';
+import { useTargetSchedule } from '@/hooks/useTargetSchedule';
 
 import type { ShownDay } from './useShownDay';
 
 export function DayBanners({ day }: { day: ShownDay }): ReactElement {
-  const { t } = useTranslation(['today', 'nutrition', 'food']);
+  const { t } = useTranslation(['today', 'nutrition', 'food', 'sickDays']);
   const { formatDifference } = useNutrientFormat();
   const { canWrite } = usePermissions();
   const { isToday } = day;
@@ -31,6 +34,15 @@ export function DayBanners({ day }: { day: ShownDay }): ReactElement {
         },
       );
     });
+  const wholeDaySentences = listSplitDayLimits(useTargetSchedule(), day.date)
+    .map((limit) => getTargetStatus(day.logs, limit))
+    .filter((status) => status.band === 'over')
+    .map((status) =>
+      t('sickDays:wholeDay.over', {
+        nutrient: t(`nutrition:nutrients.${status.target.nutrient}`),
+        amount: formatDifference(status),
+      }),
+    );
 
   return (
     <>
@@ -43,6 +55,12 @@ export function DayBanners({ day }: { day: ShownDay }): ReactElement {
       )}
       {overSentences.length > 0 && (
         <Banner tone="danger" message={[...overSentences, t('over.keepLogging')].join(' ')} />
+      )}
+      {wholeDaySentences.length > 0 && (
+        <Banner
+          tone="warning"
+          message={[...wholeDaySentences, t('sickDays:wholeDay.explanation')].join(' ')}
+        />
       )}
       {incompleteLog && (
         <Banner

@@ -107,3 +107,12 @@ export function listEarlierParts<Period extends TargetPeriod>(
     targets: listLatestTargets(listPartTargets(schedule, date, part, parts)),
   }));
 }
+
+/** The standing limits of `date` whose replacements count only a part of that day. */
+export function listSplitDayLimits(schedule: TargetSchedule, date: LocalDate): ActiveTarget[] {
+  const partialTargets = getDayTargets(schedule, date).filter(({ spans }) => spans);
+  return getStandingTargets(schedule, date).filter(
+    ({ kind, nutrient }) =>
+      kind === 'limit' && partialTargets.some((target) => target.nutrient === nutrient),
+  );
+}
