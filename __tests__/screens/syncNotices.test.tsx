@@ -121,6 +121,20 @@ test('a report that would count a dose of unknown status asks for an update', as
   expect(sharedDocuments).toEqual([]);
 });
 
+test.each([
+  [/^Spreadsheet/, 'Kuvan,Unknown (update Aminote)'],
+  [/^Data file/, '"status": null'],
+])('the export %s does not state a dose of unknown status as taken', async (name, expected) => {
+  const { edits, createDoseEdit } = createSampleMedication('Kuvan');
+  const dose = createDoseEdit(getDateDaysAgo(1), '08:00', { status: 'refused' });
+  const { sharedDocuments } = await renderApp('/settings/export', { records: [...edits, dose] });
+
+  await pressControl('button', name);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+
+  expect(sharedDocuments[0].content).toContain(expected);
+});
+
 test('a profile with an unknown relationship opens', async () => {
   await renderApp('/emergency-card', { profile: { relationship: 'ward' } });
 
@@ -160,6 +174,32 @@ test('an unsent skip does not read as a dose that was given', async () => {
   await pressControl('button', 'Review');
 
   expect(screen.getByText('Skipped dose: Kuvan')).toBeOnTheScreen();
+});
+
+test('a sitter whose amount for a plan differs from the owner’s is told to tell the family', async () => {
+  const { backend, phone, stores, user } = await renderApp('/');
+  const dad = seedUser(backend, 'dad@example.com', 'Dad');
+  const profileId = seedProfile(backend, dad, SAMPLE_PROFILE);
+  const session = stores.session.getSession();
+  function createAnswerEdit(grams) {
+    const { entity, data } = createFoodLogEdit(BANANA_ID, grams);
+    return { entity, data: { ...data, plannedEntryId: '5f0c1c0e-8a57-4a0b-9d57-0d2f6f1f7a11' } };
+  }
+  await act(async () => {
+    seedCaregiver(backend, profileId, user, { role: 'sitter' });
+    await session.syncNow();
+    phone.setOnline(false);
+    seedRecords(backend, dad, profileId, [createAnswerEdit(100)]);
+    await jest.advanceTimersByTimeAsync(1000);
+    await session.saveEdits(profileId, [createAnswerEdit(50)]);
+    phone.setOnline(true);
+    await jest.advanceTimersByTimeAsync(0);
+  });
+
+  await pressControl('button', 'Review');
+
+  expect(screen.getByText(/^Someone else already logged this planned food/)).toBeOnTheScreen();
+  expect(screen.getByText('The family hasn’t seen this. Tell them about it.')).toBeOnTheScreen();
 });
 
 test('Doses says when this phone is not synced', async () => {

@@ -23,6 +23,12 @@ export function RefusalRow({ refusal, onRetry, onDiscard }: RefusalRowProps): Re
   const title = edit?.data === null ? t('refusals.deletion', { kind: name }) : name;
   // A dose that the family never hears of can be given twice.
   const hasLostAccess = code === 'not_a_member';
+  // Every answer to a plan has the same ID, and a sitter cannot replace another member's record.
+  const isSecondAnswer =
+    code === 'permission_denied' &&
+    edit?.entity === 'food_log' &&
+    Boolean(edit.data?.plannedEntryId);
+  const shouldTellFamily = hasLostAccess || isSecondAnswer;
 
   function shareDescription(): Promise<unknown> {
     const message = t('refusals.shareMessage', { description: joinDetails([title, details]) });
@@ -42,12 +48,12 @@ export function RefusalRow({ refusal, onRetry, onDiscard }: RefusalRowProps): Re
           </Text>
         )}
         <Text variant="caption" weight="semibold" color="warning">
-          {getErrorMessage(refusal)}
+          {isSecondAnswer ? t('refusals.alreadyConfirmed') : getErrorMessage(refusal)}
         </Text>
-        {hasLostAccess && <Text variant="caption">{t('refusals.tellFamily')}</Text>}
+        {shouldTellFamily && <Text variant="caption">{t('refusals.tellFamily')}</Text>}
       </Column>
       <Row canWrap gap="sm">
-        {hasLostAccess && (
+        {shouldTellFamily && (
           <Button
             variant="tinted"
             size="small"
@@ -59,7 +65,7 @@ export function RefusalRow({ refusal, onRetry, onDiscard }: RefusalRowProps): Re
         )}
         {edit && (
           <Button
-            variant={hasLostAccess ? 'secondary' : 'tinted'}
+            variant={shouldTellFamily ? 'secondary' : 'tinted'}
             size="small"
             label={t('refusals.retry')}
             aria-label={t('refusals.retryNamed', { title })}

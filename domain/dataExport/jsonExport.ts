@@ -20,7 +20,13 @@ export function createJsonExport(
     nutrientUnits: NUTRIENT_UNITS,
     members,
     formerMembers,
-    records,
+    records: {
+      ...records,
+      // With `needsUpdate`, `status` is this release's fallback and not the stored value.
+      med_dose: records.med_dose.map((dose) =>
+        dose.needsUpdate ? { ...dose, status: null } : dose,
+      ),
+    },
   };
   return JSON.stringify(document, null, 2);
 }

@@ -62,7 +62,7 @@ export function createDoseTable(context: ExportContext): Iterable<CsvRow> {
     [t('csv.date'), (dose) => dose.localDate],
     [t('csv.time'), (dose) => dose.localTime],
     [t('csv.medication'), (dose) => dose.medicationName],
-    [t('csv.status'), (dose) => statusNames[dose.status]],
+    [t('csv.status'), (dose) => statusNames[dose.needsUpdate ? 'unknown' : dose.status]],
     [t('csv.dose'), (dose) => dose.amount],
     [t('csv.unit'), (dose) => dose.unit],
     [t('csv.scheduledDate'), (dose) => dose.scheduledOccurrence?.date ?? null],

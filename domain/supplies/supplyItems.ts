@@ -1,6 +1,6 @@
 import { getMixGrams } from '@/domain/customFoods/mixComposition';
 import type { FeedCourse } from '@/domain/formula/types';
-import { listSlots } from '@/domain/medications/doseSlots';
+import { isOutcomeUnknown, listSlots } from '@/domain/medications/doseSlots';
 import { toOccurrence } from '@/domain/medications/occurrences';
 import { getPrescriptionStatus } from '@/domain/medications/prescriptions';
 import type { Course, MedicationHistory } from '@/domain/medications/types';
@@ -51,10 +51,10 @@ export function createMedicationItem(history: MedicationHistory, now: number): S
     isFinite: isFiniteCourse(history),
     listUses: (date) => [
       ...listSlots(history, date, now)
-        .filter((slot) => slot.state !== 'skipped' && slot.state !== 'taken')
+        .filter((slot) => isOutcomeUnknown(slot) || !['skipped', 'taken'].includes(slot.state))
         .map(({ time, prescription: { dose, unit } }) => ({ time, amount: dose, unit })),
       ...(history.dosesByDate.get(date) ?? [])
-        .filter((dose) => dose.status === 'taken')
+        .filter((dose) => dose.status === 'taken' && !dose.needsUpdate)
         .map(({ localDate, localTime, scheduledOccurrence, amount, unit }) => ({
           time: localDate === date ? localTime : (scheduledOccurrence?.time ?? localTime),
           amount,

@@ -57,6 +57,12 @@ test('an as-needed stock goes down by the recorded doses', () => {
   expect(status).toEqual({ kind: 'lasts', remainingPackageCount: 94 });
 });
 
+test('a dose of unknown status counts as scheduled, whatever its amount', () => {
+  const doses = [{ ...createDose(MONDAY, '08:00'), amount: 600, needsUpdate: true }];
+  const options = { countedTime: '07:00', now: getTime(MONDAY, '10:00') };
+  expect(getStatus([daily], { ...options, doses })).toEqual(getStatus([daily], options));
+});
+
 test.each([
   ['a larger amount', [createDose(MONDAY, '08:00', undefined, { amount: 600 })], '07:00', 90],
   ['two records', [createDose(MONDAY, '08:00'), createDose(MONDAY, '08:00')], '07:00', 92],
