@@ -9,8 +9,8 @@ import { usePlausibilityCheck } from '@/components/plausibility/usePlausibilityC
 import { DisorderField, PersonFields } from '@/components/setup/ProfileFields';
 import { useDuplicateCheck } from '@/components/setup/useDuplicateCheck';
 import { Button, useDiscardGuard } from '@/components/ui';
-import { isOwner } from '@/domain/careTeam/members';
 import { createPersonSchema, disorderFormSchema } from '@/domain/profiles/profileForm';
+import { usePermissions } from '@/hooks/usePermissions';
 import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecordWriter } from '@/hooks/useRecordWriter';
 import { useToast } from '@/hooks/useToast';
@@ -24,6 +24,7 @@ export function EditProfileScreen(): ReactElement {
   const [profile] = useState(useActiveProfile());
   const { displayName, birthDate, relationship, disorder, subtype } = profile;
   const { saveRecord } = useRecordWriter();
+  const { can } = usePermissions();
   const toast = useToast();
   const checkPerson = useDuplicateCheck(profile.id);
   const { confirmPlausible, plausibilityDialog } = usePlausibilityCheck();
@@ -67,7 +68,7 @@ export function EditProfileScreen(): ReactElement {
         />
       }
     >
-      <PersonFields control={personForm.control} asksRelationship={isOwner(profile)} />
+      <PersonFields control={personForm.control} asksRelationship={can('manage_team')} />
       <DisorderField control={disorderForm.control} />
       {unconfirmedData && (
         <DisorderChangeDialog
