@@ -40,3 +40,18 @@ test('unreadable storage at launch', async ({ createFamily, openPhone }) => {
   await expect(page.getByRole('button', { name: /restart/i })).toBeVisible();
   await captureScreen(page, 'startup-failure');
 });
+
+test('an error during rendering', async ({ createFamily, openPhone }) => {
+  const page = await openPhone((await createFamily()).owner);
+  await expect(page.getByText('Log your first food')).toBeVisible();
+  // Today calls `findLast` while it renders a day's targets.
+  await page.evaluate(() => {
+    // eslint-disable-next-line no-extend-native -- The injected failure affects this page only.
+    Array.prototype.findLast = () => {
+      throw new Error('Array.prototype.findLast failed');
+    };
+  });
+  await page.getByRole('button', { name: 'Previous day' }).click();
+  await expect(page.getByText('Everything you saved is still on this phone.')).toBeVisible();
+  await captureScreen(page, 'crash');
+});
