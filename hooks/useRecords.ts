@@ -44,6 +44,13 @@ export function useRecord<E extends EntityName>(
   return record;
 }
 
+/** Whether any of `ids` was deleted. For an entity without dates, since it loads no history. */
+export function useHasTombstone(entity: EntityName, ids: readonly (string | undefined)[]): boolean {
+  return useStore(useStores().data, (state) =>
+    ids.some((id) => id !== undefined && selectIndex(state, entity)?.tombstoneIds.has(id)),
+  );
+}
+
 /** Oldest first. */
 export function useRecordsOnDate<E extends DatedEntityName>(
   entity: E,

@@ -13,6 +13,7 @@ const METADATA_FIELDS = new Set([
   'updatedAt',
   'enteredBy',
   'lastChange',
+  'firstSavedAt',
   'needsUpdate',
   'role',
   'permissions',

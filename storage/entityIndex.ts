@@ -29,6 +29,8 @@ function findLowerBound<Item>(
  * identity until a record in it changes. A write copies only the records of its date.
  */
 export class EntityIndex<E extends EntityName> {
+  /** The IDs whose latest version is a tombstone. */
+  readonly tombstoneIds = new Set<string>();
   private readonly recordsById = new Map<string, SyncedRecord<E>>();
   private readonly recordsByDate = new Map<LocalDate, readonly SyncedRecord<E>[]>();
   private readonly sortedDates: LocalDate[] = [];

@@ -6,7 +6,7 @@ import { isJsonEqual } from '@/utils/isJsonEqual';
 import { findRecordDate, getRecordKey } from './changes';
 import { EntityIndex, NO_RECORDS } from './entityIndex';
 import { readRecordData, readWithFallbacks } from './recordData';
-import { findLastChange } from './recordHistory';
+import { findLastChange, listRevisions } from './recordHistory';
 
 type ProfileIndexes = { [E in EntityName]?: EntityIndex<E> };
 
@@ -22,7 +22,8 @@ function getMetadata(change: Change): RecordMetadata {
   const revision = findLastChange(change);
   const lastChange = revision && { userId: revision.userId, madeAt: revision.madeAt };
   const metadata = { id, profileId, updatedAt, enteredBy };
-  return lastChange ? { ...metadata, lastChange } : metadata;
+  if (!lastChange) return metadata;
+  return { ...metadata, lastChange, firstSavedAt: listRevisions(change)[0]?.madeAt };
 }
 
 /** The records that screens read: confirmed records with the pending edits merged into them. */
@@ -53,6 +54,8 @@ export class RecordIndex {
     const { profileId, entity, id } = address;
     const indexes: { [Name in E]?: EntityIndex<Name> } = this.getProfileIndexes(profileId);
     const index = (indexes[entity] ??= new EntityIndex(entity));
+    if (change && !change.data) index.tombstoneIds.add(id);
+    else index.tombstoneIds.delete(id);
     let data = change?.data && readRecordData(entity, change.data);
     if (change?.data && !data) {
       const partialData = readWithFallbacks(entity, change.data);

@@ -67,6 +67,8 @@ export interface RecordMetadata {
   enteredBy: string | null;
   /** Absent while the record is as it was created. `madeAt` is in epoch milliseconds. */
   lastChange?: { userId: string | null; madeAt: number };
+  /** Set with `lastChange`. Without it, `updatedAt` is the time of creation. */
+  firstSavedAt?: number;
   /** Set if a value that only a newer release knows is shown as its entity's fallback. */
   needsUpdate?: boolean;
 }

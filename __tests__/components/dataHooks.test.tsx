@@ -65,7 +65,13 @@ test('Undo restores a deleted entry with its ID and its author', async () => {
   await runAction(saved.undo);
 
   expect(result.current.logs).toEqual([
-    { ...log, enteredBy: owner.id, updatedAt: expect.any(Number), lastChange: expect.anything() },
+    {
+      ...log,
+      enteredBy: owner.id,
+      updatedAt: expect.any(Number),
+      lastChange: expect.anything(),
+      firstSavedAt: log.updatedAt,
+    },
   ]);
 });
 

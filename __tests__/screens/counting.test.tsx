@@ -8,6 +8,7 @@ import {
   getDateDaysAgo,
   SAMPLE_PROFILE,
 } from '@/dev/seed/sampleRecords';
+import { createTargetSchedule, getStandingTargets } from '@/domain/nutrition/targetSchedule';
 import { toInstant, toLocalTime } from '@/utils/dates';
 
 import { pressControl, typeText } from '../support/controls';
@@ -77,6 +78,40 @@ test('Today says that the main limit is missing', async () => {
   expect(await screen.findByText('No phenylalanine limit set')).toBeOnTheScreen();
 });
 
+describe('with a protein limit from setup', () => {
+  const NOTICE = 'No phenylalanine limit set';
+  const [proteinEdit, pheEdit] = [
+    createTargetEdit('protein', 7, { isInitial: true }),
+    createTargetEdit('phe', 300, { isInitial: true }),
+  ];
+
+  test('a prescription in protein alone misses no limit', async () => {
+    await renderApp('/', { targets: [proteinEdit] });
+    await screen.findByText('of 7 g');
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+
+  test('Today says that the main limit was ended', async () => {
+    const endEdit = createTargetEdit('phe', null, {
+      isInitial: false,
+      effectiveFrom: getDateDaysAgo(1),
+    });
+    await renderApp('/', { targets: [proteinEdit, pheEdit, endEdit] });
+    expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  test('Today says that the main limit was deleted', async () => {
+    const { listRecords, profileId, stores } = await renderApp('/', {
+      targets: [proteinEdit, pheEdit],
+    });
+    const { id } = listRecords('target').find(({ nutrient }) => nutrient === 'phe');
+    await act(() =>
+      stores.session.getSession().saveEdits(profileId, [{ entity: 'target', id, data: null }]),
+    );
+    expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
+  });
+});
+
 test('Today warns when no limit is left', async () => {
   await renderApp('/', { targets: [createTargetEdit('kcal', 1500)] });
   expect(await screen.findByText(/^No protein or amino acid limit is set/)).toBeOnTheScreen();
@@ -130,3 +165,28 @@ describe('the free-food rule', () => {
     expect(app.listRecords('food_log')).toMatchObject([{ snapshot: { isCounted: true } }]);
   });
 });
+
+test.each([
+  ['protein', 8, 300],
+  ['phe', 320, 320],
+])(
+  'beside a backdated limit of release 1.0, an edit of %s leaves earlier days their limit',
+  async (nutrient, dailyLimit, expectedLimit) => {
+    const { listRecords, profileId, stores } = await renderApp('/', {
+      targets: [createTargetEdit('phe', 300, { effectiveFrom: getDateDaysAgo(1) })],
+    });
+    async function saveLater(edit) {
+      await act(() => jest.advanceTimersByTimeAsync(60_000));
+      await act(() => stores.session.getSession().saveEdits(profileId, [edit]));
+    }
+    await saveLater(createTargetEdit('protein', 7, { effectiveFrom: getDateDaysAgo(3) }));
+    const base = listRecords('target').find((target) => target.nutrient === nutrient);
+
+    await saveLater({ entity: 'target', data: { ...base, dailyLimit }, base });
+
+    const schedule = createTargetSchedule(listRecords('target'));
+    expect(getStandingTargets(schedule, getDateDaysAgo(5))).toMatchObject([
+      { nutrient: 'phe', dailyLimit: expectedLimit },
+    ]);
+  },
+);

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui';
-import { listMissingLimits } from '@/domain/nutrition/targets';
 import {
   getTargetStatus,
   isInTargetSpan,
@@ -10,9 +9,9 @@ import {
   type TargetStatus,
 } from '@/domain/nutrition/targetStatus';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
-import { useActiveProfile } from '@/hooks/useProfiles';
 import { useRecordsOnDate } from '@/hooks/useRecords';
 
+import { useMissingLimit } from './useMissingLimit';
 import type { ShownDay } from './useShownDay';
 import { useShortfallText } from './useShortfallText';
 
@@ -20,11 +19,10 @@ import { useShortfallText } from './useShortfallText';
 export function LeadNotes({ day, status }: { day: ShownDay; status: TargetStatus }): ReactElement {
   const { t } = useTranslation(['today', 'nutrition', 'sickDays']);
   const { formatDifference } = useNutrientFormat();
-  const { disorder } = useActiveProfile();
   const hasBreastfeeds = useRecordsOnDate('breastfeed', day.date).length > 0;
   const shortfallText = useShortfallText(status, day);
   const plannedStatus = getTargetStatus([...day.logs, ...day.plannedPortions], status.target);
-  const [missingLimit] = listMissingLimits(disorder, day.targets);
+  const missingLimit = useMissingLimit(day);
   const notes = [
     shortfallText,
     day.logs.some((log) => !isInTargetSpan(log, status.target)) &&

@@ -3,16 +3,18 @@ import type { RecordMetadata } from '@/types/records';
 
 import { isDietLimit, type TargetData } from './targets';
 
-type StoredTarget = TargetData & Partial<Pick<RecordMetadata, 'updatedAt' | 'lastChange'>>;
+type StoredTarget = TargetData & Partial<Pick<RecordMetadata, 'updatedAt' | 'firstSavedAt'>>;
 
-/** Whether `target` was created after a limit with a later date. An edit hides its creation time. */
+function getCreationTime({ firstSavedAt, updatedAt }: StoredTarget): number {
+  return firstSavedAt ?? updatedAt ?? 0;
+}
+
+/** Whether `target` was created after a limit with a later date. */
 function isBackdated(target: StoredTarget, limits: readonly StoredTarget[]): boolean {
-  const { effectiveFrom, updatedAt = 0, lastChange } = target;
-  return (
-    lastChange === undefined &&
-    limits.some(
-      (other) => other.effectiveFrom > effectiveFrom && (other.updatedAt ?? 0) < updatedAt,
-    )
+  return limits.some(
+    (other) =>
+      other.effectiveFrom > target.effectiveFrom &&
+      getCreationTime(other) < getCreationTime(target),
   );
 }
 
