@@ -5,6 +5,7 @@ import { listPassedLimits } from '@/domain/nutrition/portionPreview';
 import { getDayTargets } from '@/domain/nutrition/targetSchedule';
 import type { TargetStatus } from '@/domain/nutrition/targetStatus';
 import type { EntityData } from '@/types/records';
+import { toNonBreaking } from '@/utils/text';
 
 import { useNutrientFormat } from './useNutrientFormat';
 import { useActiveProfile } from './useProfiles';
@@ -19,7 +20,7 @@ export function useExcessFormat(): (statuses: readonly TargetStatus[]) => string
       .map((status) =>
         t('preview.excess', {
           nutrient: t(`nutrition:nutrientsInSentence.${status.target.nutrient}`),
-          amount: formatDifference(status),
+          amount: toNonBreaking(formatDifference(status)),
         }),
       )
       .join(', ');

@@ -83,7 +83,7 @@ describe('a breastfeed', () => {
     await screen.findByText(/Breastfeeds not counted/);
 
     await pressControl('button', 'Left');
-    await typeText('Length', '20');
+    await typeText('Duration', '20');
     await pressControl('button', 'Save breastfeed');
 
     await waitFor(() =>
@@ -94,7 +94,7 @@ describe('a breastfeed', () => {
 
   test('of 0 minutes gets a message', async () => {
     await renderApp('/food/breastfeed', { profile: INFANT });
-    await typeText('Length', '0');
+    await typeText('Duration', '0');
 
     await pressControl('button', 'Save breastfeed');
 

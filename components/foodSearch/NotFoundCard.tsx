@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Card, Column, IconTile, Text } from '@/components/ui';
+import { SPACING } from '@/constants/theme';
 import type { SearchResult } from '@/domain/foodSearch/foodSearch';
 import { useActiveProfile } from '@/hooks/useProfiles';
 
@@ -21,7 +22,7 @@ export function NotFoundCard({ query, result, onCreate }: NotFoundCardProps): Re
   const invitation = t(`notFound.add.${relationship}`, { name });
 
   return (
-    <Card>
+    <Card contentStyle={{ gap: SPACING.ms }}>
       <Column align="center" gap="sm">
         {!isCompact && <IconTile icon={PackageSearch} hue="blue" size={44} />}
         <Text role="heading" variant={isCompact ? 'bodyStrong' : 'heading'} align="center">

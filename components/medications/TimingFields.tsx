@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner, DateField, Row, SwitchField } from '@/components/ui';
 import type { RevisionBasis } from '@/domain/medications/revisionEdits';
@@ -25,6 +25,9 @@ import { useTimingForm } from './useTimingForm';
 /** A longer course is not counted dose by dose. */
 const MAX_COUNTED_DAY_COUNT = 366;
 
+/** At the default text size. With less room, the dates are stacked. */
+const MIN_DATE_WIDTH = 168;
+
 interface TimingFieldsProps {
   entity: CourseEntity;
   basis: RevisionBasis<RevisionData>;
@@ -39,6 +42,8 @@ export function TimingFields({ entity, basis, isPlanning }: TimingFieldsProps): 
   const { formatList, formatMoment } = useMedicationFormat();
   const today = useToday();
   const now = useNow();
+  const { fontScale } = useWindowDimensions();
+  const dateStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_DATE_WIDTH * fontScale };
   const { control } = useTimingForm();
   const values = useWatch({ control, name: 'timing' });
   const [first, ...changes] = basis.prescriptions;
@@ -92,7 +97,7 @@ export function TimingFields({ entity, basis, isPlanning }: TimingFieldsProps): 
             label={t(isStarted ? 'form.started' : 'form.starts')}
             // The earliest revision that sets every term begins the course, so two must not swap.
             maximumDate={changes.find((item) => item.stored?.changedTerms === null)?.effectiveFrom}
-            style={styles.field}
+            style={dateStyle}
           />
         )}
         <DateField
@@ -100,7 +105,7 @@ export function TimingFields({ entity, basis, isPlanning }: TimingFieldsProps): 
           name="timing.endDate"
           label={t('form.lastDay')}
           isClearable
-          style={styles.field}
+          style={dateStyle}
         />
       </Row>
       {listTodayTimes(true).length > listTodayTimes(false).length && (
@@ -126,5 +131,3 @@ export function TimingFields({ entity, basis, isPlanning }: TimingFieldsProps): 
     </>
   );
 }
-
-const styles = StyleSheet.create({ field: { flexGrow: 1, flexBasis: 168 } });

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Chart } from '@/components/charts/Chart';
 import { ChartHeader } from '@/components/charts/ChartHeader';
@@ -13,6 +14,9 @@ import type { LocalDate } from '@/types/dates';
 import { TrendPrompt, type TrendPromptProps } from './TrendPrompt';
 
 export const CHART_HEIGHTS = { large: 160, regular: 124 };
+
+/** At the default text size. With less room, the second figure moves below the first. */
+const MIN_FIGURE_WIDTH = 116;
 
 /** The day that is selected on every chart at once. */
 export interface DaySelectionProps {
@@ -53,8 +57,9 @@ interface TrendCardProps extends DaySelectionProps, TrendCardContent {
 }
 
 function HeadlineFigure({ value, unit, isEmpty, caption }: Headline): ReactElement {
+  const flexBasis = MIN_FIGURE_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Column gap="none" isFlexible>
+    <Column gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
       <Figure variant="figure" value={value} unit={unit} color={isEmpty ? 'muted' : 'text'} />
       {caption ? (
         <Text variant="caption" color="muted">
@@ -91,7 +96,7 @@ export function TrendCard(props: TrendCardProps): ReactElement {
     <Card aria-label={title}>
       <Column gap="none">
         <ChartHeader title={title} trailing={headline?.trailing} />
-        <Row align="flex-start" gap="xs">
+        <Row align="flex-start" gap="ms" canWrap>
           {leadingHeadline && <HeadlineFigure {...leadingHeadline} />}
           {headline && (
             <HeadlineFigure {...headline} caption={leadingHeadline && t('intake.eaten')} />
