@@ -7,6 +7,7 @@ import {
   getMemberName,
   listTransferCandidates,
 } from '@/domain/careTeam/members';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useApi } from '@/hooks/useSession';
 import type { AccessibleProfile } from '@/types/sync';
 
@@ -22,6 +23,7 @@ interface TransferControlsProps {
 export function TransferControls({ profile, label }: TransferControlsProps): ReactElement | null {
   const { t } = useTranslation('careTeam');
   const api = useApi();
+  const isNarrow = useIsNarrowWindow();
   const [isOffering, setIsOffering] = useState(false);
   const { mutate: withdrawOffer } = useTeamRequest(
     () =>
@@ -43,7 +45,7 @@ export function TransferControls({ profile, label }: TransferControlsProps): Rea
       ) : (
         <Button
           variant="secondary"
-          icon="key-outline"
+          icon={isNarrow ? undefined : 'key-outline'}
           label={label}
           onPress={() => setIsOffering(true)}
         />

@@ -9,6 +9,8 @@ import { SPACING } from '@/constants/theme';
 import type { MealSlot } from '@/domain/nutrition/portions';
 import { useDayStatus } from '@/hooks/useDayStatus';
 import { useFoodLogger } from '@/hooks/useFoodLogger';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { joinDetails } from '@/utils/text';
 
@@ -30,6 +32,7 @@ export function ShortcutList({ slot, onBrowseLowProtein }: ShortcutListProps): R
   const { logPortions } = useFoodLogger();
   const day = useDayStatus(slot);
   const shortcuts = useShortcuts();
+  const [hasLargeText, isNarrow] = [useHasLargeText(), useIsNarrowWindow()];
 
   function renderRow({ food, portion }: Shortcut): ReactElement {
     const amountText = portion ? formatPortion(portion) : t('shortcuts.chooseAmount');
@@ -40,7 +43,11 @@ export function ShortcutList({ slot, onBrowseLowProtein }: ShortcutListProps): R
     };
     if (!portion)
       return (
-        <ListRow {...rowProps} leading={<FoodIcon foodId={food.id} food={food} />} hasChevron />
+        <ListRow
+          {...rowProps}
+          leading={!hasLargeText && !isNarrow && <FoodIcon foodId={food.id} food={food} />}
+          hasChevron
+        />
       );
 
     const label = t('shortcuts.add', { name: food.name, portion: amountText });

@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useToday } from '@/hooks/useToday';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, toNonBreaking } from '@/utils/text';
 
 import { useTargetFormat } from './useTargetFormat';
 
@@ -31,7 +31,9 @@ export function TargetCard({ target, laterChanges, onPress }: TargetCardProps): 
   const details = [
     hasExchanges && nutrientFormat.formatAmount(nutrient, dailyLimit ?? 0),
     includesFormula && t('targets:includesFormula'),
-    t(isUpcoming ? 'targets:starts' : 'targets.since', { date: formatDate(effectiveFrom) }),
+    t(isUpcoming ? 'targets:starts' : 'targets.since', {
+      date: toNonBreaking(formatDate(effectiveFrom)),
+    }),
   ];
 
   function describeChange(change: TargetData): string {
@@ -49,7 +51,7 @@ export function TargetCard({ target, laterChanges, onPress }: TargetCardProps): 
             variant="figure"
             color={isUpcoming ? 'muted' : 'text'}
             value={formatRange(target)}
-            unit={t('setup.perDay', { unit: getUnit(nutrient) })}
+            unit={toNonBreaking(t('setup.perDay', { unit: getUnit(nutrient) }))}
           />
           <Text variant="caption" color="muted">
             {joinDetails(details)}

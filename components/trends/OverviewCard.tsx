@@ -12,6 +12,7 @@ import { useDateFormat } from '@/hooks/useDateFormat';
 import { useFormat } from '@/hooks/useFormat';
 import { useGrowthFormat } from '@/hooks/useGrowthFormat';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
+import { toNonBreaking } from '@/utils/text';
 
 import { ChangeList } from './ChangeList';
 import { IntakeNotes } from './IntakeNotes';
@@ -60,7 +61,7 @@ export function OverviewCard({
     ? {
         value: formatValue(reading),
         unit: reading.unit,
-        caption: `${formatAnalyte(reading.result.analyte)}, ${formatDate(reading.date)}`,
+        caption: `${formatAnalyte(reading.result.analyte)}, ${toNonBreaking(formatDate(reading.date))}`,
       }
     : { value: t('labs:chart.none'), caption: t('labs.noSample'), isEmpty: true };
   const levelText = reading && `${formatMeasurement(reading)}, ${formatDate(reading.date)}`;

@@ -7,6 +7,7 @@ import type { IntakeTrend } from '@/domain/trends/intakeTrend';
 import { useNutrientFormat } from '@/hooks/useNutrientFormat';
 import { useOpenDay } from '@/hooks/useOpenDay';
 import { useToday } from '@/hooks/useToday';
+import { toNonBreaking } from '@/utils/text';
 
 import type { Headline, TrendCardContent } from './TrendCard';
 import { useIntakeStatus } from './useIntakeStatus';
@@ -53,7 +54,9 @@ export function useIntakeCardProps(trend: IntakeTrend, isShared: boolean): Trend
       const unitText = t('intake.ofGoal', { amount: formatAmount(nutrient, average) });
       return { value: t('intake.percent', { percent }), unit: unitText, trailing };
     }
-    const unitText = t(isShared ? 'intake.perDay' : 'intake.average', { unit });
+    const unitText = isShared
+      ? toNonBreaking(t('intake.perDay', { unit }))
+      : t('intake.average', { unit });
     return { value: formatValue(nutrient, average), unit: unitText, trailing };
   }
 
