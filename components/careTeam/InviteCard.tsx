@@ -26,13 +26,9 @@ export function InviteCard({ invite }: { invite: Invite }): ReactElement {
 
   return (
     <Card>
-      <Row canWrap justify="space-between">
-        <Text variant="bodyStrong" style={styles.email}>
-          {invite.email}
-        </Text>
-        <Badge {...STATUS_BADGES[status]} label={t(`invites.statuses.${status}`)} />
-      </Row>
+      <Text variant="bodyStrong">{invite.email}</Text>
       <Row canWrap>
+        <Badge {...STATUS_BADGES[status]} label={t(`invites.statuses.${status}`)} />
         <RoleBadges role={invite.role} accessEndsAt={invite.accessEndsAt} />
       </Row>
       {status === 'expired' ? (
@@ -68,7 +64,6 @@ export function InviteCard({ invite }: { invite: Invite }): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  email: { maxWidth: '100%' },
   codePanel: { padding: SPACING.sm, borderRadius: RADIUS.md, backgroundColor: colors.accent.tint },
   code: { letterSpacing: 2 },
 }));

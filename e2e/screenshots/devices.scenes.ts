@@ -23,12 +23,15 @@ test('connecting both sources', async ({ createFamily, openPhone }) => {
   await expect(page.getByTestId('toast')).toBeHidden();
   await captureScreen(page, 'devices-connected', { height: 1300 });
 
-  await page.context().setOffline(true);
-  await page.getByRole('button', { name: 'Sync now, Apple Health' }).click();
+  await page.route(/\/sync(\?|$)/, (route) => route.abort());
+  await page.reload();
   await expect(page.getByText('Offline — try later')).toBeVisible();
+  await page.getByRole('button', { name: 'Sync now, Apple Health' }).click();
+  await expect(page.getByText(/The next sync is due at \d/)).toBeVisible();
   await captureScreen(page, 'devices-offline-not-due');
 
-  await page.context().setOffline(false);
+  await page.unrouteAll();
+  await page.reload();
   await page.getByRole('switch', { name: 'Apple Health' }).click();
   const deleteButton = page.getByRole('button', { name: /^Delete saved readings/ });
   await expect(deleteButton).toBeVisible();

@@ -33,7 +33,7 @@ test('labs with history', async ({ createFamily, openPhone }) => {
     ],
   });
   const page = await openLabs(openPhone, owner);
-  await expect(page.getByRole('slider')).toBeVisible();
+  await expect(page.getByRole('slider', { name: /^Phenylalanine chart/ })).toBeVisible();
   await captureScreen(page, 'labs-filled');
 
   await page.getByRole('button', { name: /^All \d+ results/ }).click();

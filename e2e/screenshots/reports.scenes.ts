@@ -13,8 +13,12 @@ test('reports and export while the history loads', async ({ createFamily, openPh
     path: '/reports',
     prepare: (newPage) => stallHistoryLoading(newPage, date),
   });
-  await expect(page.getByText('Loading earlier entries')).toBeVisible();
+  const shareButton = page.getByRole('button', { name: 'Share PDF report' });
+  await page.getByRole('radio', { name: '90 days' }).click();
+  await shareButton.click();
+  await expect(shareButton).toHaveAttribute('aria-busy', 'true');
   await captureScreen(page, 'reports-loading');
+  await expect(page.getByRole('button', { name: /^Share again/ })).toHaveCount(0);
 
   await page.goto('/settings/export');
   await expect(page.getByRole('progressbar')).toBeVisible();
@@ -31,7 +35,7 @@ test('reports', async ({ createFamily, openPhone }) => {
   await expect(page.getByRole('button', { name: /^Share again/ })).toHaveCount(1);
   await page.getByRole('switch', { name: 'Activity' }).click();
   await page.getByRole('radio', { name: '7 days' }).click();
-  await page.getByRole('radio', { name: 'CSV' }).click();
+  await page.getByRole('radio', { name: 'CSV', exact: true }).click();
   await shareButton.click();
   await expect(page.getByRole('button', { name: /^Share again/ })).toHaveCount(2);
   await captureScreen(page, 'reports-earlier', { height: 1300 });
@@ -43,12 +47,13 @@ test('reports', async ({ createFamily, openPhone }) => {
   await captureScreen(page, 'reports-delete');
   await page.getByRole('button', { name: 'Cancel' }).click();
 
-  await page.context().setOffline(true);
+  await page.route(/\/sync(\?|$)/, (route) => route.abort());
+  await page.reload();
   await page.getByRole('radio', { name: 'Choose dates' }).click();
   await page.getByRole('button', { name: /^First day/ }).click();
   await page.getByLabel('YYYY-MM-DD').fill(getDateDaysAgo(400));
   await page.getByRole('button', { name: 'OK' }).click();
-  for (const name of ['Diet', 'Labs', 'Medications', 'Mood and symptoms']) {
+  for (const name of ['Diet', 'Labs', 'Medications', 'Mood and symptoms', 'Activity']) {
     await page.getByRole('switch', { name }).click();
   }
   await shareButton.click();
